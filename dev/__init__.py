@@ -1,0 +1,1 @@
+"""Development tooling. The release does not use it."""

@@ -1,0 +1,1 @@
+"""Plana's API server."""

@@ -1,0 +1,1 @@
+"""Logged activities, such as injections and didactics."""

@@ -1,0 +1,1 @@
+"""Links between typed attending names and faculty members."""

@@ -1,0 +1,69 @@
+"""Access rules of routes. They run before input validation, and a route without a rule is refused."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any, TypeVar
+
+from flask import Response, current_app, g, request
+from flask_jwt_extended import JWTManager, get_jwt, verify_jwt_in_request
+
+from plana.auth.caller import build_session_error, load_caller
+from plana.auth.permissions import Permission
+from plana.errors import ApiError, ForbiddenError
+
+ViewT = TypeVar("ViewT", bound=Callable[..., Any])
+
+jwt_manager = JWTManager()
+
+
+@dataclass(frozen=True)
+class AccessRule:
+    """A view decorator that declares who may call the view."""
+
+    is_anonymous: bool = False
+    uses_refresh_token: bool = False
+    permission: Permission | None = None
+
+    def __call__(self, view: ViewT) -> ViewT:
+        vars(view)["access_rule"] = self
+        return view
+
+
+allow_anonymous = AccessRule(is_anonymous=True)
+require_user = AccessRule()
+require_refresh_token = AccessRule(uses_refresh_token=True)
+
+
+def require_permission(permission: Permission) -> AccessRule:
+    return AccessRule(permission=permission)
+
+
+def get_access_rule(view: Callable[..., Any]) -> AccessRule | None:
+    return vars(view).get("access_rule")
+
+
+def enforce_access_rule() -> None:
+    if request.endpoint is None:
+        return
+    rule = get_access_rule(current_app.view_functions[request.endpoint])
+    if rule is None:
+        raise ForbiddenError()
+    if rule.is_anonymous:
+        return
+    locations = ["headers", "cookies"] if rule.uses_refresh_token else ["headers"]
+    verify_jwt_in_request(refresh=rule.uses_refresh_token, locations=locations)
+    g.caller = load_caller(get_jwt())
+    if rule.permission and rule.permission not in g.caller.permissions:
+        raise ForbiddenError()
+
+
+@jwt_manager.unauthorized_loader
+@jwt_manager.invalid_token_loader
+def handle_invalid_token(_reason: str) -> Response:
+    """Answer 401. The library's default for a malformed token is 422, which sync would read as a refused record."""
+    return ApiError(401, "invalid_token", "Sign in to continue.").build_response()
+
+
+@jwt_manager.expired_token_loader
+def handle_expired_token(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
+    return build_session_error(claims).build_response()

@@ -1,0 +1,1 @@
+"""Logged surgical cases."""

@@ -1,0 +1,67 @@
+"""The SQLAlchemy session and the base classes of all models."""
+
+from collections.abc import Iterable
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    SmallInteger,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    cast,
+    literal,
+)
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+
+
+def get_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    registry = registry(
+        metadata=metadata,
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            list[str]: ARRAY(Text),
+            list[int]: ARRAY(SmallInteger),
+            StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=get_enum_values),
+        },
+    )
+
+
+class Entity(Base):
+    """A model whose primary key is a UUID."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def match_any_id(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, with one array parameter, which is faster for hundreds of ids."""
+    array_literal = "{" + ",".join(row_id.hex for row_id in ids) + "}"
+    return column == any_(cast(literal(array_literal), ARRAY(Uuid)))

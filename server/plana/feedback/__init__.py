@@ -1,0 +1,1 @@
+"""Feedback requests and their answers."""

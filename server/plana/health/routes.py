@@ -1,0 +1,14 @@
+from sqlalchemy import select
+
+from plana.auth.access import allow_anonymous
+from plana.blueprint import create_blueprint
+from plana.database import db
+
+blueprint = create_blueprint("health")
+
+
+@blueprint.get("/health", responses={204: None})
+@allow_anonymous
+def check_health() -> None:
+    """Answer 204 while the database answers."""
+    db.session.execute(select(1))

@@ -1,0 +1,1 @@
+"""Catalog procedures, custom procedures and favorites."""

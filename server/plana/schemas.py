@@ -1,0 +1,61 @@
+"""The base class and field types of all request and response schemas."""
+
+from datetime import UTC, date, datetime
+from typing import Annotated
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
+from pydantic.alias_generators import to_camel
+
+NO_NUL_PATTERN = r"^[^\x00]*$"
+SUPPORTED_YEARS = range(1970, 3000)
+
+
+class Schema(BaseModel):
+    """Fields are snake_case in Python and camelCase in JSON. Class names are unique: OpenAPI has one namespace."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        hide_input_in_errors=True,
+    )
+
+
+def reject_number(value: object) -> object:
+    """Stop Pydantic from reading a number as a Unix timestamp."""
+    if isinstance(value, int | float):
+        raise ValueError("must be an ISO 8601 string")
+    return value
+
+
+def check_year(value: date) -> date:
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year must be from {SUPPORTED_YEARS[0]} to {SUPPORTED_YEARS[-1]}")
+    return value
+
+
+def format_timestamp(value: datetime, timespec: str = "milliseconds") -> str:
+    """Format `value` like JavaScript's toISOString, so that the app can order timestamps as strings."""
+    return value.astimezone(UTC).isoformat(timespec=timespec).replace("+00:00", "Z")
+
+
+# PostgreSQL cannot store NUL, so every request string that reaches the database has this type.
+Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
+CalendarDate = Annotated[date, BeforeValidator(reject_number), AfterValidator(check_year)]
+Timestamp = Annotated[
+    AwareDatetime,
+    BeforeValidator(reject_number),
+    AfterValidator(check_year),
+    PlainSerializer(lambda value: format_timestamp(value), when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]

@@ -1,0 +1,1 @@
+"""Replication of a fellow's records between the server and their devices."""

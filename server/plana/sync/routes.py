@@ -1,0 +1,24 @@
+from plana.auth.access import require_permission
+from plana.auth.caller import get_caller
+from plana.auth.permissions import Permission
+from plana.blueprint import create_blueprint
+from plana.sync.pull import pull_records
+from plana.sync.push import push_records
+from plana.sync.schemas import PullPage, PullQuery, PushBody, PushResults
+
+blueprint = create_blueprint("sync")
+
+
+@blueprint.post("/sync/push", responses={200: PushResults})
+@require_permission(Permission.SYNC_OWN_LOG)
+def push_changes(body: PushBody) -> PushResults:
+    """Upload at most 500 of the caller's records. The later updatedAt wins."""
+    return PushResults(results=push_records(get_caller().user.id, body))
+
+
+@blueprint.get("/sync/pull", responses={200: PullPage})
+@require_permission(Permission.SYNC_OWN_LOG)
+def pull_changes(query: PullQuery) -> PullPage:
+    """Download the caller's records that changed after a cursor, tombstones included."""
+    caller = get_caller()
+    return pull_records(caller.user.id, caller.membership.program_id if caller.membership else None, query.since)

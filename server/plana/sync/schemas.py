@@ -1,0 +1,52 @@
+from typing import Annotated
+
+from pydantic import Field, SkipValidation
+
+from plana.activities.schemas import ActivityItem, ActivityRecord
+from plana.cases.schemas import CaseItem, CaseRecord
+from plana.feedback.schemas import FeedbackRequestItem, FeedbackRequestRecord
+from plana.procedures.schemas import FavoriteItem, FavoriteRecord, ProcedureItem, ProcedureRecord
+from plana.schemas import Schema, Timestamp
+
+OMIT_IF_NONE = Field(exclude_if=lambda value: value is None)
+
+
+class PushBody(Schema):
+    """Items are validated one by one, so an invalid item does not fail its batch."""
+
+    procedures: list[SkipValidation[ProcedureItem]] = Field(default_factory=list)
+    favorites: list[SkipValidation[FavoriteItem]] = Field(default_factory=list)
+    cases: list[SkipValidation[CaseItem]] = Field(default_factory=list)
+    feedback_requests: list[SkipValidation[FeedbackRequestItem]] = Field(default_factory=list)
+    activities: list[SkipValidation[ActivityItem]] = Field(default_factory=list)
+
+
+class PushResult(Schema):
+    """`status` is the item's HTTP code. `record` is the stored version when it can differ from the pushed one."""
+
+    id: str | None
+    status: int
+    field: Annotated[str | None, OMIT_IF_NONE] = None
+    message: Annotated[str | None, OMIT_IF_NONE] = None
+    record: Annotated[
+        CaseRecord | ActivityRecord | FeedbackRequestRecord | ProcedureRecord | FavoriteRecord | None, OMIT_IF_NONE
+    ] = None
+
+
+class PushResults(Schema):
+    results: list[PushResult]
+
+
+class PullQuery(Schema):
+    since: Timestamp | None = Field(None, description="The `nextCursor` of the previous page.")
+
+
+class PullPage(Schema):
+    procedures: list[ProcedureRecord] = Field(default_factory=list)
+    favorites: list[FavoriteRecord] = Field(default_factory=list)
+    cases: list[CaseRecord] = Field(default_factory=list)
+    feedback_requests: list[FeedbackRequestRecord] = Field(default_factory=list)
+    activities: list[ActivityRecord] = Field(default_factory=list)
+    next_cursor: str
+    has_more: bool
+    sync_epoch: str

@@ -1,0 +1,35 @@
+"""The built website, served under /app/."""
+
+from flask import Flask, Response, redirect, send_from_directory
+from flask.typing import ResponseReturnValue
+from whitenoise import WhiteNoise
+
+from plana.auth.access import allow_anonymous
+from plana.blueprint import create_blueprint
+from plana.settings import Settings, get_settings
+
+blueprint = create_blueprint("website")
+
+
+@blueprint.route("/")
+@allow_anonymous
+def redirect_to_website() -> ResponseReturnValue:
+    return redirect("/app/")
+
+
+@blueprint.route("/app/", defaults={"screen_path": ""})
+@blueprint.route("/app/<path:screen_path>")
+@allow_anonymous
+def get_page(screen_path: str) -> Response:
+    """Return the same page for every `screen_path`. The app resolves the path to a screen."""
+    file_name = screen_path if screen_path.startswith("assets/") else "index.html"
+    return send_from_directory(get_settings().website_directory, file_name)
+
+
+def serve_assets(app: Flask, settings: Settings) -> None:
+    """Serve the precompressed assets. Their file names contain a content hash, so they are cached indefinitely."""
+    assets_directory = settings.website_directory / "assets"
+    if assets_directory.is_dir():
+        app.wsgi_app = WhiteNoise(  # type: ignore[method-assign]
+            app.wsgi_app, root=assets_directory, prefix="/app/assets/", immutable_file_test="."
+        )

@@ -1,0 +1,57 @@
+"""The background worker. Any number can run at once: each task claims its rows with FOR UPDATE SKIP LOCKED."""
+
+import signal
+import time
+from collections.abc import Callable
+from dataclasses import dataclass
+from threading import Event
+from traceback import format_tb
+
+import click
+from flask import current_app
+from flask.cli import with_appcontext
+
+from plana.database import db
+from plana.mail.delivery import send_due_mail
+
+POLL_INTERVAL_SECONDS = 1
+
+
+@dataclass(frozen=True)
+class Task:
+    """`run` commits its own work."""
+
+    run: Callable[[], None]
+    interval_seconds: int
+
+
+TASKS = [
+    Task(send_due_mail, interval_seconds=1),
+]
+
+
+def run_task(task: Task) -> None:
+    try:
+        task.run()
+    except Exception as error:
+        # An exception's message can quote row values, so only its class and traceback are logged.
+        traceback = "".join(format_tb(error.__traceback__))
+        current_app.logger.error("Task %s raised %s\n%s", task.run.__name__, type(error).__name__, traceback)
+    finally:
+        db.session.remove()
+
+
+@click.command("worker")
+@with_appcontext
+def run_worker() -> None:
+    """Run the background tasks until SIGINT or SIGTERM."""
+    stop_event = Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, lambda *_: stop_event.set())
+    due_times = dict.fromkeys(TASKS, time.monotonic())
+    while not stop_event.is_set():
+        for task in TASKS:
+            if due_times[task] <= time.monotonic():
+                due_times[task] = time.monotonic() + task.interval_seconds
+                run_task(task)
+        stop_event.wait(POLL_INTERVAL_SECONDS)

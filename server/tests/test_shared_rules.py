@@ -1,0 +1,28 @@
+"""The rules that the app also implements, tested against the same vector files."""
+
+import json
+from pathlib import Path
+
+import pytest
+
+from plana.attendings.names import normalize_name
+from plana.deidentification import contains_identifier
+
+
+def load_vectors(name):
+    return json.loads((Path(__file__).parents[2] / "vectors" / f"{name}.json").read_text(encoding="utf-8"))
+
+
+@pytest.mark.parametrize("text", load_vectors("deidentification")["accepted"])
+def test_retina_shorthand_is_not_an_identifier(text):
+    assert not contains_identifier(text)
+
+
+@pytest.mark.parametrize("text", load_vectors("deidentification")["rejected"])
+def test_dates_and_record_numbers_are_identifiers(text):
+    assert contains_identifier(text)
+
+
+@pytest.mark.parametrize("vector", load_vectors("attending_names"), ids=lambda vector: vector["input"])
+def test_attending_name_is_normalized(vector):
+    assert normalize_name(vector["input"]) == vector["expected"]
