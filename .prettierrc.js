@@ -1,0 +1,7 @@
+module.exports = {
+  bracketSameLine: true,
+  bracketSpacing: false,
+  printWidth: 120,
+  singleQuote: true,
+  trailingComma: 'all',
+};
