@@ -1,0 +1,64 @@
+import {COLLECTION_NAMES, groupEntries, listEntries} from '../../js/sync/collections';
+
+const EMPTY_PAGE = Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, []]));
+
+/** Cursors differ only in their microseconds, so a client that parses them with Date stalls. */
+const formatCursor = (sequence) => `2027-01-01T00:00:00.${String(sequence).padStart(6, '0')}Z`;
+
+/** The server's side of the sync protocol, in memory, for one user. */
+export function createFakeSyncStore() {
+  const rows = new Map();
+  let sequence = 0;
+
+  const syncStore = {
+    epoch: 'initial',
+    pageSize: 1000,
+    /** Returns `{status, message, field}` to refuse a pushed record. */
+    validateRecord: () => null,
+
+    listRecords: (collection) => groupEntries([...rows.values()])[collection] ?? [],
+
+    /** Stores `{cases: [...], ...}` without any check, as another device or the server itself would. */
+    writeRecords(recordsByCollection) {
+      for (const {collection, record} of listEntries(recordsByCollection)) {
+        const merged = {...rows.get(record.id)?.record, ...record};
+        // Deleting first keeps the Map in cursor order.
+        rows.delete(record.id);
+        rows.set(record.id, {collection, record: merged, cursor: formatCursor(++sequence)});
+      }
+    },
+
+    restoreEmptyBackup() {
+      rows.clear();
+      syncStore.epoch = `restored after ${sequence}`;
+    },
+
+    pushRecords(body) {
+      const results = listEntries(body).map(({collection, record}) => {
+        const stored = rows.get(record.id)?.record;
+        if (stored && stored.updatedAt >= record.updatedAt) {
+          return {id: record.id, status: 200, record: stored};
+        }
+        const refusal = syncStore.validateRecord(record);
+        if (!refusal) {
+          syncStore.writeRecords({[collection]: [record]});
+        }
+        return {id: record.id, status: 200, ...refusal};
+      });
+      return {results};
+    },
+
+    pullRecords(since = formatCursor(0)) {
+      const changedRows = [...rows.values()].filter((row) => row.cursor > since);
+      const pageRows = changedRows.slice(0, syncStore.pageSize);
+      return {
+        ...EMPTY_PAGE,
+        ...groupEntries(pageRows),
+        nextCursor: pageRows.at(-1)?.cursor ?? since,
+        hasMore: changedRows.length > pageRows.length,
+        syncEpoch: syncStore.epoch,
+      };
+    },
+  };
+  return syncStore;
+}

@@ -1,0 +1,50 @@
+/** Returns a Map from each item's id to the item. */
+export function indexById(items) {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+/** Returns a Map from each key to its items. Keys and items keep their order of first appearance. */
+export function groupItems(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+/** Keeps the first item for each key. */
+export function removeDuplicates(items, getKey) {
+  return Array.from(groupItems(items, getKey).values(), (group) => group[0]);
+}
+
+/** Returns the distinct keys of `items`, most frequent first. Ties keep their order of first appearance. */
+export function rankByFrequency(items, getKey) {
+  return Array.from(groupItems(items, getKey))
+    .sort(([, first], [, second]) => second.length - first.length)
+    .map(([key]) => key);
+}
+
+export function splitIntoChunks(items, chunkSize) {
+  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+/** Merges two arrays that are each sorted by `compare`, in linear time. */
+export function mergeSorted(first, second, compare) {
+  const merged = [];
+  let firstIndex = 0;
+  for (const item of second) {
+    while (firstIndex < first.length && compare(first[firstIndex], item) <= 0) {
+      merged.push(first[firstIndex++]);
+    }
+    merged.push(item);
+  }
+  return merged.concat(first.slice(firstIndex));
+}

@@ -1,0 +1,31 @@
+// The words that users see for the API's enum values.
+export const CASE_ROLE_LABELS = {primary: 'Primary', assisting: 'Assisting'};
+
+export const CATEGORY_LABELS = {PPV: 'PPV', SB: 'SB', injection: 'Injection', laser: 'Laser', other: 'Other'};
+
+export const MEMBER_ROLE_LABELS = {
+  fellow: 'Fellow',
+  attending: 'Attending',
+  director: 'Program director',
+  coordinator: 'Coordinator',
+};
+
+/** In ascending order of autonomy. */
+export const ZWISCH_LEVEL_LABELS = {
+  show_and_tell: 'Show and tell',
+  active_help: 'Active help',
+  passive_help: 'Passive help',
+  supervision_only: 'Supervision only',
+};
+
+/** Converts a label table to the `options` of a picker. */
+export function listOptions(labels) {
+  return Object.entries(labels).map(([value, label]) => ({value, label}));
+}
+
+export function getAccountRoleLabel({membership, permissions}) {
+  if (permissions.includes('administer_app')) {
+    return 'Plana team';
+  }
+  return membership?.status === 'active' ? MEMBER_ROLE_LABELS[membership.role] : 'Not in a program';
+}

@@ -1,0 +1,52 @@
+import {combineSlices, configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {createApiClient} from './api/apiClient';
+import {queryCache} from './api/queryCache';
+import {endSession} from './session/sessionActions';
+import {deviceSlice, selectIsOnline} from './state/deviceSlice';
+import {sessionClosed, sessionSlice} from './state/sessionSlice';
+import {userValuesSlice} from './storage/userValues';
+import {recordsSlice} from './sync/recordsSlice';
+import {requestSync, runSync} from './sync/syncEngine';
+import {createSyncScheduler} from './sync/syncScheduler';
+import {syncSlice} from './sync/syncSlice';
+
+const reduceSlices = combineSlices(deviceSlice, queryCache, recordsSlice, sessionSlice, syncSlice, userValuesSlice);
+
+/** Closing a session resets every slice except `device`, so the next user starts with nothing of the previous one. */
+function reduceState(state, action) {
+  return reduceSlices(sessionClosed.match(action) ? {device: state.device} : state, action);
+}
+
+/** A mutation can change the account or the catalog, which sync refreshes. */
+function createMutationListener() {
+  const listener = createListenerMiddleware();
+  listener.startListening({
+    matcher: queryCache.endpoints.writeResource.matchFulfilled,
+    effect: (_action, {dispatch}) => dispatch(requestSync()),
+  });
+  return listener.middleware;
+}
+
+/** @param {import('./state/services').Services} services */
+export function createStore(services) {
+  const extraArgument = {
+    services,
+    apiClient: createApiClient({
+      services,
+      isOnline: () => selectIsOnline(store.getState()),
+      onSessionRefused: (code) => store.dispatch(endSession(code)),
+    }),
+    syncScheduler: createSyncScheduler(() => store.dispatch(runSync())),
+  };
+  const store = configureStore({
+    reducer: reduceState,
+    devTools: __DEV__,
+    // The two development checks traverse every record on every action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({thunk: {extraArgument}, immutableCheck: false, serializableCheck: false}).concat(
+        queryCache.middleware,
+        createMutationListener(),
+      ),
+  });
+  return store;
+}

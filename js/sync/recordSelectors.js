@@ -1,0 +1,39 @@
+// The signed-in user's own records. Lists omit deleted records and are sorted latest first.
+import {createSelector} from '@reduxjs/toolkit';
+import {indexById} from '../domain/collections';
+import {selectCatalog} from './accountSelectors';
+
+/** @typedef {{syncState: 'pending' | 'synced' | 'error', syncError: ?{message: string, field: ?string}}} SyncFields */
+/** @typedef {import('../api/types').Schemas['CaseRecord'] & SyncFields} Case */
+
+/** A page of the first download can hold a case whose custom procedure is in a later page. */
+const UNKNOWN_PROCEDURE = {name: 'Custom procedure', category: 'other', requirementKeys: []};
+
+const createUndeletedSelector = (collection) =>
+  createSelector([(state) => state.records[collection]], (records) => records.filter((record) => !record.deletedAt));
+
+/** @type {(state: object) => Case[]} */
+export const selectCases = createUndeletedSelector('cases');
+export const selectActivities = createUndeletedSelector('activities');
+export const selectFeedbackRequests = createUndeletedSelector('feedbackRequests');
+export const selectCustomProcedures = createUndeletedSelector('procedures');
+export const selectFavorites = createUndeletedSelector('favorites');
+
+export const selectCase = createSelector([selectCases, (_state, caseId) => caseId], (cases, caseId) =>
+  cases.find((record) => record.id === caseId),
+);
+
+/** The procedures that a new case can use: the catalog, most common first, then the custom ones. */
+export const selectProcedures = createSelector([selectCatalog, selectCustomProcedures], (catalog, custom) => [
+  ...catalog.procedures,
+  ...custom,
+]);
+
+/** Returns `getProcedure(procedureId)`, which also finds deleted custom procedures, because old cases keep them. */
+export const selectProcedureLookup = createSelector(
+  [selectCatalog, (state) => state.records.procedures],
+  (catalog, custom) => {
+    const proceduresById = indexById([...catalog.procedures, ...custom]);
+    return (procedureId) => proceduresById.get(procedureId) ?? {...UNKNOWN_PROCEDURE, id: procedureId};
+  },
+);

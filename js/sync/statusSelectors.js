@@ -1,0 +1,46 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {selectIsOnline} from '../state/deviceSlice';
+import {selectUserValue} from '../storage/userValues';
+import {COLLECTION_NAMES} from './collections';
+import {selectSyncProgress} from './syncSlice';
+import {PULL_STATE_KEY, REPLACED_EDITS_KEY} from './valueKeys';
+
+const NO_ENTRIES = [];
+
+/** The records that the server has not accepted, in upload order. */
+export const selectUnsyncedEntries = createSelector([(state) => state.records], (records) =>
+  COLLECTION_NAMES.flatMap((collection) =>
+    records[collection].filter((record) => record.syncState !== 'synced').map((record) => ({collection, record})),
+  ),
+);
+
+export const selectPendingEntries = createSelector([selectUnsyncedEntries], (entries) =>
+  entries.filter(({record}) => record.syncState === 'pending'),
+);
+
+export const selectRefusedEntries = createSelector([selectUnsyncedEntries], (entries) =>
+  entries.filter(({record}) => record.syncState === 'error'),
+);
+
+export const selectReplacedEdits = (state) => selectUserValue(state, REPLACED_EDITS_KEY) ?? NO_ENTRIES;
+
+/** Whether this device has downloaded the whole log at least once since sign-in. */
+export const selectIsLogComplete = (state) => selectUserValue(state, PULL_STATE_KEY)?.isComplete ?? false;
+
+/** Whether the first download is still under way, so that figures would be too low. */
+export const selectIsLogLoading = (state) =>
+  !selectIsLogComplete(state) && selectIsOnline(state) && selectSyncProgress(state).failureMessage === null;
+
+/** @returns {'refused' | 'offline' | 'failed' | 'syncing' | 'synced'} */
+export function selectSyncStatus(state) {
+  if (selectRefusedEntries(state).length > 0) {
+    return 'refused';
+  }
+  if (!selectIsOnline(state)) {
+    return 'offline';
+  }
+  if (selectSyncProgress(state).failureMessage) {
+    return 'failed';
+  }
+  return selectPendingEntries(state).length > 0 || !selectIsLogComplete(state) ? 'syncing' : 'synced';
+}
