@@ -1,0 +1,39 @@
+import {useEffect, useState} from 'react';
+import {useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider as StoreProvider} from 'react-redux';
+import {ErrorBoundary} from './components/ErrorBoundary';
+import {ToastProvider} from './components/Toast';
+import {RootNavigator} from './navigation/RootNavigator';
+import {startLifecycle} from './session/lifecycle';
+import {ServicesContext} from './state/services';
+import {createStore} from './store';
+import {DARK_THEME, LIGHT_THEME} from './theme/theme';
+
+/** @param {{services: import('./state/services').Services}} props */
+export function App({services}) {
+  const [store] = useState(() => createStore(services));
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => store.dispatch(startLifecycle()), [store]);
+
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <PaperProvider theme={theme}>
+              <ErrorBoundary>
+                <ToastProvider>
+                  <RootNavigator />
+                </ToastProvider>
+              </ErrorBoundary>
+            </PaperProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,79 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {formatDayHeading, joinDetails} from '../domain/formatting';
+import {SPACING} from '../theme/tokens';
+import {RowGroupItem} from './Card';
+import {FLOATING_ACTION_CLEARANCE, useRefreshControl} from './Screen';
+import {Text} from './Text';
+
+const getItemId = (item) => item.id;
+// By default FlashList keeps the visible rows in place, which would hide a new first row above the viewport.
+const SCROLL_ANCHORING = {disabled: true};
+
+function listItemsOfDay(items, firstIndex, getDate) {
+  const date = getDate(items[firstIndex]);
+  let endIndex = firstIndex + 1;
+  while (endIndex < items.length && getDate(items[endIndex]) === date) {
+    endIndex += 1;
+  }
+  return items.slice(firstIndex, endIndex);
+}
+
+/**
+ * A virtualized list with one card per day. It belongs in a Screen with `isScrollable={false}`.
+ * `items` have an `id` and are sorted by `getDate(item)`. `describeDay(itemsOfDay)` extends the day's heading.
+ * Other props go to FlashList.
+ */
+export function DayGroupedList({items, today, getDate, describeDay, renderRow, onRefresh, ...props}) {
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = FLOATING_ACTION_CLEARANCE + useSafeAreaInsets().bottom;
+
+  // A row finds its group from its neighbors, so no work depends on the length of the list.
+  const renderItem = useCallback(
+    ({item, index}) => {
+      const date = getDate(item);
+      const isFirst = index === 0 || getDate(items[index - 1]) !== date;
+      const isLast = index === items.length - 1 || getDate(items[index + 1]) !== date;
+      return (
+        <View>
+          {isFirst && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="textMuted"
+              role="heading"
+              aria-level={2}
+              style={[styles.heading, index === 0 && styles.firstHeading]}>
+              {joinDetails(formatDayHeading(date, today), describeDay?.(listItemsOfDay(items, index, getDate)))}
+            </Text>
+          )}
+          <RowGroupItem isFirst={isFirst} isLast={isLast}>
+            {renderRow(item)}
+          </RowGroupItem>
+        </View>
+      );
+    },
+    [items, today, getDate, describeDay, renderRow],
+  );
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemId}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{paddingBottom}}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
+  firstHeading: {paddingTop: SPACING.xs},
+});

@@ -1,0 +1,17 @@
+import {useController} from 'react-hook-form';
+import {TextField} from './TextField';
+
+/** Binds a text field to a React Hook Form `control`. `as` is TextField or one of its variants. */
+export function FormField({as: Input = TextField, control, name, rules, ...props}) {
+  const {field, fieldState} = useController({control, name, rules});
+  return (
+    <Input
+      {...props}
+      ref={field.ref}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {RowGroup} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {OptionRow} from '../../components/OptionSheet';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {SearchField} from '../../components/TextField';
+import {Avatar, Thumbnail} from '../../components/Thumbnail';
+import {normalizeName} from '../../domain/attendingNames';
+import {MAX_LENGTHS} from '../../domain/caseValidation';
+import {listAttendingNames} from '../../domain/suggestions';
+import {searchItems} from '../../domain/text';
+import {selectAttendings} from '../../sync/accountSelectors';
+import {selectCases} from '../../sync/recordSelectors';
+
+const MAX_SUGGESTIONS = 30;
+
+const selectAttendingNames = createSelector([selectCases, selectAttendings], listAttendingNames);
+
+export function AttendingSheet({programId, value, onSelect, onDismiss}) {
+  const [text, setText] = useState('');
+  const names = useSelector((state) => selectAttendingNames(state, programId));
+  const typedName = text.trim();
+  const suggestions = searchItems(names, normalizeName(typedName), normalizeName).slice(0, MAX_SUGGESTIONS);
+
+  function selectName(name) {
+    onDismiss();
+    onSelect(name);
+  }
+
+  const searchField = (
+    <SearchField
+      label="Attending name"
+      placeholder="Type a name"
+      value={text}
+      maxLength={MAX_LENGTHS.attendingName}
+      autoFocus={names.length === 0}
+      autoCapitalize="words"
+      enterKeyHint="done"
+      onChangeText={setText}
+      onSubmitEditing={() => typedName && selectName(typedName)}
+    />
+  );
+
+  return (
+    <Sheet isTall title="Attending" header={searchField} onDismiss={onDismiss}>
+      <RowGroup>
+        {suggestions.map((name) => (
+          <OptionRow
+            key={name}
+            leading={<Avatar name={name} />}
+            title={name}
+            isSelected={name === value}
+            onPress={() => selectName(name)}
+          />
+        ))}
+        {typedName !== '' && !suggestions.includes(typedName) && (
+          <ListRow
+            leading={<Thumbnail icon="plus" />}
+            title={`Use “${typedName}”`}
+            trailing={null}
+            onPress={() => selectName(typedName)}
+          />
+        )}
+      </RowGroup>
+      <Text variant="caption" color="textMuted" align="center">
+        Not listed? Type the name, and your director can link it later.
+      </Text>
+    </Sheet>
+  );
+}

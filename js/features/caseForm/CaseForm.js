@@ -1,0 +1,118 @@
+import {useRef, useState} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Button} from '../../components/Button';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useAsyncAction} from '../../components/useAsyncAction';
+import {listEmptyFields, REQUIRED_FIELD_LABELS, validateCase} from '../../domain/caseValidation';
+import {getToday} from '../../domain/dates';
+import {DEIDENTIFICATION_MESSAGE} from '../../domain/deidentification';
+import {selectFellowship} from '../../sync/accountSelectors';
+import {CaseDetailRows} from './CaseDetailRows';
+import {DiagnosisField} from './DiagnosisField';
+import {FeedbackRequestFields} from './FeedbackRequestFields';
+import {FieldPicker} from './FieldPicker';
+import {ProcedureField} from './ProcedureField';
+import {RoleField} from './RoleField';
+
+/** The controlled form of Log case and Edit case. It calls `onSave` only while `values` are valid. */
+export function CaseForm({
+  title,
+  actions,
+  notice,
+  programId,
+  values,
+  acceptedDate,
+  isRoleCarriedOver,
+  canRequestFeedback,
+  onChange,
+  onSave,
+}) {
+  const fellowship = useSelector(selectFellowship);
+  const scrollRef = useRef(null);
+  const inputRefs = {diagnosis: useRef(null), patientCode: useRef(null), note: useRef(null)};
+  // The field whose picker is open, or that Next has highlighted.
+  const [activeField, setActiveField] = useState(null);
+  const [saveCase, isSaving] = useAsyncAction(
+    onSave,
+    'Couldn’t save this case on the device. Free up space and try again.',
+  );
+
+  const emptyFields = listEmptyFields(values);
+  const [nextField] = emptyFields;
+  // Next leads to the empty fields, so only a field with a value shows an error.
+  const allErrors = validateCase(values, {fellowship, today: getToday(), acceptedDate});
+  const errors = Object.fromEntries(Object.entries(allErrors).filter(([field]) => !emptyFields.includes(field)));
+
+  function focusField(field) {
+    setActiveField(field);
+    if (inputRefs[field]) {
+      inputRefs[field].current.focus();
+    } else {
+      Keyboard.dismiss();
+    }
+  }
+
+  function submitForm() {
+    const [invalidField] = Object.keys(errors);
+    if (invalidField) {
+      focusField(invalidField);
+    } else {
+      saveCase();
+    }
+  }
+
+  const setField = (field, value) => onChange({...values, [field]: value});
+  const fieldProps = {values, errors, inputRefs, setField, focusField};
+  const footer = (
+    <>
+      {nextField && (
+        <Button
+          label={`Next: ${REQUIRED_FIELD_LABELS[nextField]}`}
+          trailingIcon="arrow-right"
+          onPress={() => focusField(nextField)}
+          style={styles.nextButton}
+        />
+      )}
+      <Button
+        label="Save"
+        isDisabled={Boolean(nextField)}
+        isLoading={isSaving}
+        onPress={submitForm}
+        style={styles.saveButton}
+      />
+    </>
+  );
+
+  return (
+    <Screen isModal title={title} actions={actions} footer={footer} scrollRef={scrollRef}>
+      {notice}
+      <ProcedureField {...fieldProps} />
+      <DiagnosisField {...fieldProps} />
+      <RoleField
+        {...fieldProps}
+        isActive={activeField === 'role'}
+        isCarriedOver={isRoleCarriedOver}
+        scrollRef={scrollRef}
+      />
+      <CaseDetailRows {...fieldProps} />
+      {canRequestFeedback && <FeedbackRequestFields {...fieldProps} />}
+      <Text variant="caption" color="textMuted" align="center">
+        {DEIDENTIFICATION_MESSAGE}
+      </Text>
+      <FieldPicker
+        field={activeField}
+        programId={programId}
+        value={values[activeField]}
+        onSelect={(value) => setField(activeField, value)}
+        onDismiss={() => setActiveField(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  nextButton: {flexGrow: 3, flexShrink: 1, paddingHorizontal: 16},
+  saveButton: {flexGrow: 1},
+});

@@ -1,0 +1,26 @@
+import {useSelector} from 'react-redux';
+import {OptionSheet} from '../../components/OptionSheet';
+import {selectActiveLocations} from '../../sync/accountSelectors';
+import {ProcedureSheet} from '../procedures/ProcedureSheet';
+import {AttendingSheet} from './AttendingSheet';
+import {RecordDateSheet} from './RecordDateSheet';
+
+function LocationSheet({programId, ...props}) {
+  const locations = useSelector((state) => selectActiveLocations(state, programId));
+  return (
+    <OptionSheet {...props} title="Location" options={locations.map(({id, name}) => ({value: id, label: name}))} />
+  );
+}
+
+const PICKERS = {
+  procedureId: ProcedureSheet,
+  locationId: LocationSheet,
+  attendingName: AttendingSheet,
+  surgeryDate: RecordDateSheet,
+};
+
+/** Renders the sheet that chooses a value for `field`, if that field has one. */
+export function FieldPicker({field, ...props}) {
+  const Picker = PICKERS[field];
+  return Picker ? <Picker {...props} /> : null;
+}

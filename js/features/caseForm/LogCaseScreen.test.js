@@ -1,0 +1,146 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
+import {buildCase} from '../../../testing/fixtures';
+import {chooseOption, fillField, launchApp, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
+
+const renderWithOneCase = (fields) => renderApp({path: 'log', records: {cases: [buildCase(fields)]}});
+
+async function completeForm() {
+  await chooseOption('PPV + ILM peel');
+  await chooseOption('Macular hole');
+}
+
+describe('acceptance check 1: a new fellow opens Log case', () => {
+  test('only the date is filled', async () => {
+    await renderApp({path: 'log'});
+    expect(screen.getByRole('button', {name: 'Date: Today, Jan 14'})).toBeOnTheScreen();
+    expect(screen.queryAllByRole('radio', {checked: true})).toHaveLength(0);
+    expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('');
+    expect(screen.getByRole('button', {name: 'Location: Choose'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Attending: Choose'})).toBeOnTheScreen();
+  });
+
+  test('Next focuses the procedure search', async () => {
+    await renderApp({path: 'log'});
+    await pressButton('Next: Procedure');
+    expect(screen.getByLabelText('Search procedures')).toHaveProp('autoFocus', true);
+  });
+});
+
+test('acceptance check 2: role, location and attending carry over', async () => {
+  await renderWithOneCase({role: 'primary', locationId: 'Location A', attendingName: 'X'});
+  expect(screen.getByRole('radio', {name: 'Primary'})).toBeChecked();
+  expect(screen.getByRole('button', {name: 'Location: Location A'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Attending: X'})).toBeOnTheScreen();
+});
+
+describe('acceptance check 3: only the diagnosis is missing', () => {
+  test('Next focuses the diagnosis', async () => {
+    await renderWithOneCase();
+    await chooseOption('PPV');
+    await pressButton('Next: Diagnosis');
+    expect(TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label']).toBe('Diagnosis');
+  });
+
+  test('Save is disabled until the diagnosis is filled', async () => {
+    await renderWithOneCase();
+    await chooseOption('PPV');
+    expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+    await fillField('Diagnosis', 'Floaters');
+    expect(screen.getByRole('button', {name: 'Save'})).toBeEnabled();
+  });
+});
+
+test('acceptance check 6: a birth date as the patient code shows the error and is not saved', async () => {
+  const {syncStore} = await renderWithOneCase();
+  await completeForm();
+  await fillField('Patient code', '03/04/1960');
+  await pressButton('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent('De-identified data only.');
+  expect(syncStore.listRecords('cases')).toHaveLength(1);
+});
+
+test('the next case of the day takes 4 taps and no typing', async () => {
+  const {syncStore} = await renderApp({records: {cases: [buildCase()]}});
+  await pressButton('Log case');
+  await chooseOption('PPV + ILM peel');
+  await chooseOption('Macular hole');
+  await pressButton('Save');
+  expect(syncStore.listRecords('cases')[1]).toMatchObject({
+    procedureId: 'PPV + ILM peel',
+    diagnosis: 'Macular hole',
+    role: 'primary',
+    locationId: 'Location A',
+    attendingName: 'Ada Okafor',
+    surgeryDate: '2027-01-14',
+  });
+});
+
+test('a double tap on Save creates one case', async () => {
+  const {syncStore} = await renderWithOneCase();
+  await completeForm();
+  const saveButton = screen.getByRole('button', {name: 'Save'});
+  await runAndFlush(() => [saveButton, saveButton].forEach((button) => fireEvent.press(button)));
+  expect(syncStore.listRecords('cases')).toHaveLength(2);
+});
+
+test('a failed storage write keeps the form open with an error', async () => {
+  const {services} = await renderWithOneCase();
+  await completeForm();
+  jest.spyOn(services.storage, 'setMany').mockRejectedValue(new Error('Disk full'));
+  await pressButton('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save this case/);
+  expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('Macular hole');
+});
+
+test('an archived location is not offered', async () => {
+  await renderApp({path: 'log'});
+  await pressButton('Location: Choose');
+  expect(screen.getAllByRole('radio', {name: /Location|clinic/})).toHaveLength(2);
+});
+
+describe('drafts', () => {
+  test('a draft survives a restart', async () => {
+    const {services} = await renderApp({path: 'log'});
+    await fillField('Diagnosis', 'Giant tear');
+    screen.unmount();
+    await launchApp(services, 'log');
+    await pressButton('Resume draft');
+    expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('Giant tear');
+  });
+
+  async function reopenForm() {
+    await pressButton('Close');
+    await pressButton('Log case');
+  }
+
+  test('a draft is not loaded unasked', async () => {
+    await renderWithOneCase();
+    await fillField('Diagnosis', 'Giant tear');
+    await reopenForm();
+    expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('');
+  });
+
+  test('an untouched form leaves no draft', async () => {
+    await renderWithOneCase();
+    await reopenForm();
+    expect(screen.queryByRole('button', {name: 'Resume draft'})).toBeNull();
+  });
+
+  test('saving another case keeps the earlier draft', async () => {
+    await renderWithOneCase();
+    await fillField('Diagnosis', 'Giant tear');
+    await reopenForm();
+    await completeForm();
+    await pressButton('Save');
+    await pressButton('Log another');
+    expect(screen.getByText('Giant tear · Today')).toBeOnTheScreen();
+  });
+
+  test('text that fails de-identification is not stored', async () => {
+    const {services} = await renderApp({path: 'log'});
+    await fillField('Diagnosis', 'RRD 03/04/1960');
+    const storedValues = await services.storage.getMany(await services.storage.getAllKeys());
+    expect(JSON.stringify(storedValues)).not.toContain('1960');
+  });
+});

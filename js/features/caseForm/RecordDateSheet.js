@@ -1,0 +1,49 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {Button} from '../../components/Button';
+import {DateField} from '../../components/DateField';
+import {PillGroup} from '../../components/Pill';
+import {Sheet} from '../../components/Sheet';
+import {getDateBounds, validateRecordDate} from '../../domain/caseValidation';
+import {addDays, parseDate} from '../../domain/dates';
+import {formatRelativeDate} from '../../domain/formatting';
+import {selectToday} from '../../state/deviceSlice';
+import {selectFellowship} from '../../sync/accountSelectors';
+
+const SHORTCUT_DAY_COUNT = 7;
+
+function listRecentDays(fellowship, today) {
+  return Array.from({length: SHORTCUT_DAY_COUNT}, (_, dayOffset) => {
+    const date = addDays(today, -dayOffset);
+    return {value: date, label: dayOffset < 2 ? formatRelativeDate(date, today) : parseDate(date).format('ddd D')};
+  }).filter(({value}) => !validateRecordDate(value, fellowship, today));
+}
+
+/** Chooses the date of a case or an activity. Each day of the last week takes one tap. */
+export function RecordDateSheet({value, onSelect, onDismiss}) {
+  const today = useSelector(selectToday);
+  const fellowship = useSelector(selectFellowship);
+  const [date, setDate] = useState(value);
+  const error = validateRecordDate(date, fellowship, today);
+
+  function selectDate(selectedDate) {
+    onDismiss();
+    onSelect(selectedDate);
+  }
+
+  return (
+    <Sheet
+      title="Date"
+      footer={<Button label="Use this date" isDisabled={Boolean(error)} onPress={() => selectDate(date)} />}
+      onDismiss={onDismiss}>
+      <PillGroup label="Recent days" options={listRecentDays(fellowship, today)} value={date} onChange={selectDate} />
+      <DateField
+        label="Another date"
+        value={date}
+        error={error}
+        {...getDateBounds(fellowship, today)}
+        onChange={setDate}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,63 @@
+import {v4 as createUuid} from 'uuid';
+import {matchAttending, normalizeName} from '../../domain/attendingNames';
+import {toCalendarDate} from '../../domain/dates';
+import {selectAttendings, selectFellowship} from '../../sync/accountSelectors';
+import {saveRecords} from '../../sync/recordActions';
+
+function pickCaseFields(values) {
+  return {
+    id: values.id,
+    procedureId: values.procedureId,
+    diagnosis: values.diagnosis.trim(),
+    role: values.role,
+    locationId: values.locationId,
+    attendingName: values.attendingName.trim(),
+    surgeryDate: values.surgeryDate,
+    patientCode: values.patientCode?.trim() || null,
+  };
+}
+
+/** Predicts the server's match, so that figures group an unsynced case under the right attending. */
+function predictAttendingId(attendingName, attendings) {
+  return matchAttending(attendingName, attendings)?.id ?? null;
+}
+
+/**
+ * Saves new cases from validated form values, all or none, with a feedback request for each that asks for one.
+ * Each value has its own `id`, so repeating the call cannot duplicate a case.
+ */
+export const createCases =
+  (valuesList, {importBatchId = null} = {}) =>
+  (dispatch, getState) => {
+    const {programId} = selectFellowship(getState());
+    const attendings = selectAttendings(getState(), programId);
+    const now = new Date();
+    const loggedAt = now.toISOString();
+    const creationFields = {programId, loggedAt, loggedLocalDate: toCalendarDate(now), importBatchId};
+    const cases = valuesList.map((values) => ({
+      ...pickCaseFields(values),
+      ...creationFields,
+      attendingMemberId: predictAttendingId(values.attendingName, attendings),
+    }));
+    const feedbackRequests = valuesList
+      .filter((values) => values.isFeedbackRequested)
+      .map((values) => ({
+        id: createUuid(),
+        caseId: values.id,
+        note: values.note.trim() || null,
+        status: 'pending',
+        createdAt: loggedAt,
+      }));
+    return dispatch(saveRecords({cases, feedbackRequests}));
+  };
+
+export const updateCase = (record, values) => (dispatch, getState) => {
+  const changes = pickCaseFields(values);
+  if (normalizeName(changes.attendingName) !== normalizeName(record.attendingName)) {
+    changes.attendingMemberId = predictAttendingId(
+      changes.attendingName,
+      selectAttendings(getState(), record.programId),
+    );
+  }
+  return dispatch(saveRecords({cases: [changes]}));
+};

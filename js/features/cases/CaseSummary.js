@@ -1,0 +1,34 @@
+import {Card, RowGroup} from '../../components/Card';
+import {Row, Stack} from '../../components/Layout';
+import {ValueRow} from '../../components/ListRow';
+import {Text} from '../../components/Text';
+import {CategoryThumbnail} from '../../components/Thumbnail';
+import {formatDateWithDayName} from '../../domain/formatting';
+import {CASE_ROLE_LABELS} from '../../domain/labels';
+
+/** All fields of a case, read-only. `procedure` is `{name, category}`. `children` follow the diagnosis. */
+export function CaseSummary({record, procedure, locationName, today, children}) {
+  return (
+    <>
+      <Card>
+        <Row gap="md">
+          <CategoryThumbnail category={procedure.category} />
+          <Stack fill gap="none">
+            <Text variant="subtitle" role="heading" aria-level={2}>
+              {procedure.name}
+            </Text>
+            <Text color="textMuted">{record.diagnosis}</Text>
+          </Stack>
+        </Row>
+        {children}
+      </Card>
+      <RowGroup>
+        <ValueRow icon="account-outline" label="Role" value={CASE_ROLE_LABELS[record.role]} />
+        <ValueRow icon="hospital-building" label="Location" value={locationName} placeholder="Unknown" />
+        <ValueRow icon="doctor" label="Attending" value={record.attendingName} />
+        <ValueRow icon="calendar-blank-outline" label="Date" value={formatDateWithDayName(record.surgeryDate, today)} />
+        <ValueRow icon="shield-check-outline" label="Patient code" value={record.patientCode} placeholder="None" />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import {screen} from '@testing-library/react-native';
+import {FAKE_PASSWORD} from '../../../dev/standIns/fakeServer';
+import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+
+async function submitPassword(password) {
+  await fillField('Email', 'maya@example.org');
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+test('a refused sign-in shows "Wrong email or password"', async () => {
+  await renderApp({isSignedIn: false});
+  await submitPassword('incorrect');
+  expect(screen.getByRole('alert')).toHaveTextContent('Wrong email or password');
+});
+
+test('Retry signs in after the server was unreachable', async () => {
+  const {server} = await renderApp({isSignedIn: false});
+  const restoreRoute = server.setRoute('POST /auth/login', () => Promise.reject(new TypeError('Network failure')));
+  await submitPassword(FAKE_PASSWORD);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach the server/);
+  restoreRoute();
+  await pressButton('Retry');
+  expect(await screen.findByRole('tab', {name: 'Cases'})).toBeOnTheScreen();
+});

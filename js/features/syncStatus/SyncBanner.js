@@ -1,0 +1,56 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {Banner} from '../../components/Banner';
+import {useOpenScreen} from '../../components/useOpenScreen';
+import {formatCount} from '../../domain/formatting';
+import {
+  selectIsLogComplete,
+  selectPendingEntries,
+  selectRefusedEntries,
+  selectReplacedEdits,
+  selectSyncStatus,
+} from '../../sync/statusSelectors';
+import {requestSync} from '../../sync/syncEngine';
+import {formatEntryCount} from './entryDescriptions';
+
+function describeLocalData(pendingEntries, isLogComplete) {
+  if (!isLogComplete) {
+    return 'Your log hasn’t finished downloading.';
+  }
+  return pendingEntries.length > 0
+    ? `${formatEntryCount(pendingEntries)} saved on this device.`
+    : 'Your log still works.';
+}
+
+/** Tells the user when sync needs their attention, and otherwise renders nothing. */
+export function SyncBanner() {
+  const dispatch = useDispatch();
+  const openScreen = useOpenScreen();
+  const status = useSelector(selectSyncStatus);
+  const refusedEntries = useSelector(selectRefusedEntries);
+  const replacedCount = useSelector(selectReplacedEdits).length;
+  const localData = describeLocalData(useSelector(selectPendingEntries), useSelector(selectIsLogComplete));
+  const reviewAction = {label: 'Review', onPress: () => openScreen('SyncStatus')};
+
+  if (status === 'refused') {
+    return <Banner tone="error" message={`${formatEntryCount(refusedEntries)} couldn’t sync.`} action={reviewAction} />;
+  }
+  if (replacedCount > 0) {
+    const message = `A newer change from another device replaced ${formatCount(replacedCount, 'edit')} made here.`;
+    return <Banner tone="warning" message={message} action={reviewAction} />;
+  }
+  if (status === 'offline') {
+    return <Banner tone="warning" icon="cloud-off-outline" message={`You’re offline. ${localData}`} />;
+  }
+  if (status === 'failed') {
+    const retryAction = {label: 'Retry', onPress: () => dispatch(requestSync())};
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-alert-outline"
+        message={`Can’t sync right now. ${localData}`}
+        action={retryAction}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,111 @@
+import moment from 'moment';
+import {useDispatch, useSelector} from 'react-redux';
+import {Button} from '../../components/Button';
+import {RowGroup} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {Stack} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {useAsyncAction} from '../../components/useAsyncAction';
+import {useOpenScreen} from '../../components/useOpenScreen';
+import {formatNumber, joinDetails} from '../../domain/formatting';
+import {CASE_ROLE_LABELS} from '../../domain/labels';
+import {saveUserValue} from '../../storage/userValues';
+import {retryEntries} from '../../sync/recordActions';
+import {selectProcedureLookup} from '../../sync/recordSelectors';
+import {
+  selectPendingEntries,
+  selectRefusedEntries,
+  selectReplacedEdits,
+  selectSyncStatus,
+} from '../../sync/statusSelectors';
+import {requestSync} from '../../sync/syncEngine';
+import {selectSyncProgress} from '../../sync/syncSlice';
+import {REPLACED_EDITS_KEY} from '../../sync/valueKeys';
+import {describeEntry} from './entryDescriptions';
+import {SYNC_STATUS_BADGES} from './SyncStatusButton';
+
+const MAX_LISTED_ENTRIES = 20;
+
+function describeStatus(status, {failureMessage, lastSyncedAt}) {
+  const messages = {
+    synced: lastSyncedAt
+      ? `Everything was up to date at ${moment(lastSyncedAt).format('LT')}.`
+      : 'Nothing is waiting to upload.',
+    syncing: 'You can keep working while this finishes.',
+    offline: 'Your work is saved on this device and uploads when you reconnect.',
+    failed: failureMessage,
+    refused: 'Your work is saved on this device. Fix what’s listed below, or try again.',
+  };
+  return messages[status];
+}
+
+const getRefusalReason = (record) => record.syncError.message;
+const summarizeRecord = (record) =>
+  joinDetails(record.diagnosis, CASE_ROLE_LABELS[record.role], record.attendingName, record.patientCode, record.note);
+
+function EntrySection({title, action, entries, getSubtitle}) {
+  const openScreen = useOpenScreen();
+  const getProcedure = useSelector(selectProcedureLookup);
+  if (entries.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title} action={action}>
+      <RowGroup>
+        {entries.slice(0, MAX_LISTED_ENTRIES).map((entry) => {
+          const {id, updatedAt, deletedAt} = entry.record;
+          const isCase = entry.collection === 'cases' && !deletedAt;
+          return (
+            <ListRow
+              key={id + updatedAt}
+              title={describeEntry(entry, getProcedure)}
+              subtitle={getSubtitle(entry.record)}
+              onPress={isCase ? () => openScreen('CaseDetail', {caseId: id}) : undefined}
+            />
+          );
+        })}
+        {entries.length > MAX_LISTED_ENTRIES && (
+          <ListRow title={`and ${formatNumber(entries.length - MAX_LISTED_ENTRIES)} more`} color="textMuted" />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function SyncStatusScreen() {
+  const dispatch = useDispatch();
+  const status = useSelector(selectSyncStatus);
+  const progress = useSelector(selectSyncProgress);
+  const refusedEntries = useSelector(selectRefusedEntries);
+  const pendingEntries = useSelector(selectPendingEntries);
+  const replacedEdits = useSelector(selectReplacedEdits);
+  const [syncNow, isSyncing] = useAsyncAction(() => dispatch(requestSync()));
+  const [retryAll] = useAsyncAction(() => dispatch(retryEntries(refusedEntries)));
+  const [dismissReplacedEdits] = useAsyncAction(() => dispatch(saveUserValue(REPLACED_EDITS_KEY, null)));
+  const {label, tone, icon} = SYNC_STATUS_BADGES[status];
+
+  return (
+    <Screen title="Sync" onRefresh={syncNow}>
+      <Stack>
+        <EmptyState isCompact icon={icon} tone={tone} title={label} message={describeStatus(status, progress)}>
+          <Button label="Sync now" icon="sync" variant="outlined" isLoading={isSyncing} onPress={syncNow} />
+        </EmptyState>
+      </Stack>
+      <EntrySection
+        title="Couldn’t sync"
+        action={{label: 'Retry all', onPress: retryAll}}
+        entries={refusedEntries}
+        getSubtitle={getRefusalReason}
+      />
+      <EntrySection
+        title="Edits that were replaced"
+        action={{label: 'Dismiss', onPress: dismissReplacedEdits}}
+        entries={replacedEdits}
+        getSubtitle={summarizeRecord}
+      />
+      <EntrySection title="Waiting to upload" entries={pendingEntries} getSubtitle={summarizeRecord} />
+    </Screen>
+  );
+}

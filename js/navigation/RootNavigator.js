@@ -1,0 +1,77 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import {useDispatch, useSelector} from 'react-redux';
+import {ErrorState} from '../components/EmptyState';
+import {GradientBackground} from '../components/GradientBackground';
+import {Logo} from '../components/Logo';
+import {MenuContext} from '../components/useOpenScreen';
+import {restoreSession} from '../session/sessionActions';
+import {useServices} from '../state/services';
+import {selectSessionEndReason, selectSessionStatus} from '../state/sessionSlice';
+import {selectAccount} from '../sync/accountSelectors';
+import {useTheme} from '../theme/theme';
+import {buildScreenMap} from './screenMap';
+import {StackNavigator} from './StackNavigator';
+
+const DOCUMENT_TITLE = {formatter: (options) => (options?.title ? `${options.title} · Plana` : 'Plana')};
+const RESTORE_ERROR = {
+  message: 'Plana couldn’t open its data on this device. Nothing was erased. Try again, or update the app.',
+};
+
+function LaunchScreen() {
+  return (
+    <View accessible role="progressbar" aria-label="Opening Plana" style={styles.launchScreen}>
+      <GradientBackground />
+      <Logo size={96} />
+    </View>
+  );
+}
+
+function AccountNavigator() {
+  const {serverUrl} = useServices();
+  const {dark, colors} = useTheme();
+  const account = useSelector(selectAccount);
+  const hasSignedOut = useSelector(selectSessionEndReason) === 'signed_out';
+  const screenMap = useMemo(() => buildScreenMap(account, serverUrl), [account, serverUrl]);
+  const theme = useMemo(
+    () => ({...DefaultTheme, dark, colors: {...colors, card: colors.surface, notification: colors.accent}}),
+    [dark, colors],
+  );
+
+  return (
+    <MenuContext value={screenMap.menuNames}>
+      <NavigationContainer
+        // A new user or role gets a new container, which resolves the current URL against its own screens.
+        key={`${account?.user.id}:${screenMap.menuNames.tabNames}`}
+        initialState={hasSignedOut ? {routes: [{name: screenMap.initialRouteName}]} : undefined}
+        linking={screenMap.linking}
+        documentTitle={DOCUMENT_TITLE}
+        theme={theme}>
+        <Portal.Host>
+          <StackNavigator screenMap={screenMap} />
+        </Portal.Host>
+      </NavigationContainer>
+    </MenuContext>
+  );
+}
+
+export function RootNavigator() {
+  const dispatch = useDispatch();
+  const {dark, colors} = useTheme();
+  const status = useSelector(selectSessionStatus);
+  return (
+    <View style={[styles.root, {backgroundColor: colors.background}]}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      {status === 'restoring' && <LaunchScreen />}
+      {status === 'failed' && <ErrorState error={RESTORE_ERROR} onRetry={() => dispatch(restoreSession())} />}
+      {(status === 'signedIn' || status === 'signedOut') && <AccountNavigator />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1},
+  launchScreen: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+});

@@ -1,0 +1,18 @@
+import {useIsFocused} from '@react-navigation/native';
+import {ErrorBoundary} from '../components/ErrorBoundary';
+import {Stack} from '../components/Layout';
+
+function ScreenBoundary({children}) {
+  // An inactive screen stays mounted. On the website, `inert` removes its controls from the tab order.
+  const isFocused = useIsFocused();
+  return (
+    <Stack fill gap="none" inert={!isFocused}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </Stack>
+  );
+}
+
+/** The `screenLayout` of both navigators. It confines a rendering error to its screen. */
+export function renderScreenBoundary({children}) {
+  return <ScreenBoundary>{children}</ScreenBoundary>;
+}

@@ -1,0 +1,96 @@
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import {ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {GradientBackground} from '../components/GradientBackground';
+import {Icon} from '../components/Icon';
+import {Row, Stack} from '../components/Layout';
+import {Logo} from '../components/Logo';
+import {Text} from '../components/Text';
+import {Avatar} from '../components/Thumbnail';
+import {Touchable} from '../components/Touchable';
+import {TABS_ROUTE_NAME} from '../components/useOpenScreen';
+import {getAccountRoleLabel} from '../domain/labels';
+import {selectAccount} from '../sync/accountSelectors';
+import {createStyleHook} from '../theme/theme';
+import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
+
+/** Returns the name of the topmost open screen that is in the menu. */
+function getCurrentItemName(items, stackState) {
+  const [tabsRoute, ...stackRoutes] = stackState.routes;
+  const menuRoute = stackRoutes.findLast((route) => items.some((item) => item.name === route.name));
+  return menuRoute?.name ?? getFocusedRouteNameFromRoute(tabsRoute) ?? items[0].name;
+}
+
+export function SideMenu({items, stackState, navigation}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const account = useSelector(selectAccount);
+  const currentName = getCurrentItemName(items, stackState);
+
+  function openItem({name, isSideMenuOnly}) {
+    if (isSideMenuOnly) {
+      navigation.reset({index: 1, routes: [stackState.routes[0], {name}]});
+    } else {
+      navigation.navigate(TABS_ROUTE_NAME, {screen: name}, {pop: true});
+    }
+  }
+
+  return (
+    <Stack role="navigation" style={[styles.menu, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
+      <GradientBackground />
+      <Row style={styles.brand}>
+        <Logo size={32} />
+        <Text variant="subtitle" weight="bold" color="onGradient">
+          Plana
+        </Text>
+      </Row>
+      <ScrollView contentContainerStyle={styles.items}>
+        {items.map((item) => {
+          const isCurrent = item.name === currentName;
+          const color = isCurrent ? 'gradientEnd' : 'onGradient';
+          return (
+            <Touchable
+              key={item.name}
+              label={item.label}
+              aria-current={isCurrent ? 'page' : undefined}
+              onPress={() => openItem(item)}
+              style={[styles.item, isCurrent && styles.currentItem]}>
+              <Icon name={item.icon} color={color} />
+              <Text weight="medium" color={color}>
+                {item.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      <Row style={styles.account}>
+        <Avatar name={account.user.displayName} />
+        <Stack fill gap="none">
+          <Text weight="semibold" color="onGradient" numberOfLines={1}>
+            {account.user.displayName}
+          </Text>
+          <Text variant="caption" color="onGradientMuted">
+            {getAccountRoleLabel(account)}
+          </Text>
+        </Stack>
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  menu: {width: 232},
+  brand: {paddingHorizontal: SPACING.xl, paddingTop: 28, paddingBottom: SPACING.lg},
+  items: {gap: SPACING.xs, paddingHorizontal: 14},
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: RADII.pill,
+  },
+  currentItem: {backgroundColor: colors.onGradient},
+  account: {padding: SPACING.xl, paddingTop: 0},
+}));

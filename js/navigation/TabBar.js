@@ -1,0 +1,48 @@
+import {View} from 'react-native';
+import {Icon} from '../components/Icon';
+import {Text} from '../components/Text';
+import {Touchable} from '../components/Touchable';
+import {createStyleHook} from '../theme/theme';
+import {RADII, SPACING} from '../theme/tokens';
+
+export function TabBar({tabs, state, navigation, insets}) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {tabs.map(({name, label, icon}, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'textMuted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}>
+            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+              <Icon name={icon} color={color} />
+            </View>
+            <Text
+              variant="small"
+              weight={isSelected ? 'bold' : 'medium'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.label}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  bar: {flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface},
+  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm},
+  indicator: {alignItems: 'center', width: 54, paddingVertical: 3, overflow: 'hidden', borderRadius: RADII.pill},
+  selectedIndicator: {backgroundColor: colors.selectedBackground},
+  label: {fontSize: 11},
+}));

@@ -1,0 +1,61 @@
+import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import moment from 'moment';
+import {useState} from 'react';
+import {Platform} from 'react-native';
+import {Button} from '../../components/Button';
+import {SelectBox} from '../../components/SelectBox';
+import {Sheet} from '../../components/Sheet';
+import {clampDate, getToday, toCalendarDate} from '../../domain/dates';
+import {formatDate} from '../../domain/formatting';
+import {useTheme} from '../../theme/theme';
+
+// Local noon exists on every date, including one whose daylight saving change skips midnight.
+const toLocalNoon = (date) => moment(date).hour(12).toDate();
+
+export function DateInput({label, value, minimumDate, maximumDate, hasError, onChange}) {
+  const theme = useTheme();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const initialDate = clampDate(value ?? getToday(), minimumDate, maximumDate);
+
+  function selectDate(date) {
+    setIsCalendarOpen(false);
+    onChange(date);
+  }
+
+  const pickerProps = {
+    mode: 'date',
+    value: toLocalNoon(initialDate),
+    minimumDate: minimumDate ? moment(minimumDate).toDate() : undefined,
+    maximumDate: maximumDate ? moment(maximumDate).endOf('day').toDate() : undefined,
+    onValueChange: (_event, date) => onChange(toCalendarDate(date)),
+  };
+
+  function openPicker() {
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open(pickerProps);
+    } else {
+      setIsCalendarOpen(true);
+    }
+  }
+
+  return (
+    <>
+      <SelectBox
+        label={label}
+        icon="calendar-blank-outline"
+        value={value && formatDate(value)}
+        placeholder="Choose a date"
+        hasError={hasError}
+        onPress={openPicker}
+      />
+      {isCalendarOpen && (
+        <Sheet
+          title={label}
+          onDismiss={() => setIsCalendarOpen(false)}
+          footer={<Button label="Done" onPress={() => selectDate(initialDate)} />}>
+          <DateTimePicker {...pickerProps} display="inline" accentColor={theme.colors.primary} />
+        </Sheet>
+      )}
+    </>
+  );
+}

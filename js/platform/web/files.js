@@ -1,0 +1,38 @@
+const PRINT_FRAME_ID = 'print-frame';
+
+function removePrintFrame() {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
+}
+
+const decodeBase64 = (text) => Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
+
+export const files = {
+  async shareFile({fileName, mimeType, content, encoding = 'utf8'}) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(
+      new Blob([encoding === 'base64' ? decodeBase64(content) : content], {type: mimeType}),
+    );
+    link.download = fileName;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+
+  /** Opens the browser's print dialog, which offers "Save as PDF". */
+  async sharePdf({html}) {
+    removePrintFrame();
+    const frame = Object.assign(document.createElement('iframe'), {
+      id: PRINT_FRAME_ID,
+      sandbox: 'allow-same-origin allow-modals',
+      srcdoc: html,
+      inert: true,
+    });
+    frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+    await new Promise((resolve) => {
+      frame.addEventListener('load', resolve);
+      document.body.append(frame);
+    });
+    frame.contentWindow.print();
+  },
+
+  clearExports: async () => removePrintFrame(),
+};
