@@ -35,12 +35,13 @@ def quote_database_name(connection: Connection, database_url: str) -> str:
     return connection.dialect.identifier_preparer.quote(str(make_url(database_url).database))
 
 
-def create_database(database_url: str) -> None:
+def create_database(database_url: str, template_name: str = "template0") -> None:
     """Create the database of `database_url` if it does not exist."""
     with connect_to_server(database_url) as connection:
         if make_url(database_url).database not in connection.scalars(text("SELECT datname FROM pg_database")).all():
             name = quote_database_name(connection, database_url)
-            connection.execute(text(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'"))
+            template = connection.dialect.identifier_preparer.quote(template_name)
+            connection.execute(text(f"CREATE DATABASE {name} TEMPLATE {template} ENCODING 'UTF8'"))
 
 
 def drop_database(database_url: str) -> None:
@@ -64,10 +65,20 @@ def run_create(database_name: str | None) -> None:
     click.echo(database_url)
 
 
+@cli.command("copy")
+@click.argument("source_name")
+@click.argument("target_name")
+def run_copy(source_name: str, target_name: str) -> None:
+    """Replace the database TARGET_NAME with a copy of SOURCE_NAME."""
+    drop_database(get_database_url(target_name))
+    create_database(get_database_url(target_name), source_name)
+
+
 @cli.command("drop")
-@click.argument("database_name")
-def run_drop(database_name: str) -> None:
-    drop_database(get_database_url(database_name))
+@click.argument("database_names", nargs=-1)
+def run_drop(database_names: tuple[str, ...]) -> None:
+    for database_name in database_names:
+        drop_database(get_database_url(database_name))
 
 
 if __name__ == "__main__":

@@ -1,0 +1,1 @@
+"""Deterministic demo data, dated relative to today."""

@@ -1,0 +1,23 @@
+// Inactive screens stay in the DOM, so controls are located by role, which skips hidden elements.
+const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+const pressButton = (page, name) => getButton(page, name).click();
+const chooseOption = (page, name) => page.getByRole('radio', {name, exact: true}).click();
+const openTab = (page, name) => page.getByRole('tab', {name, exact: true}).click();
+const fillField = (page, name, text) => page.getByRole('textbox', {name, exact: true}).fill(text);
+
+/** Locates `text` on the active screen. */
+const getText = (page, text) => page.getByRole('main').getByText(text, {exact: true});
+
+/** Fills an empty Log case form. */
+async function fillCaseForm(page, {diagnosis = 'Mac-off RRD', attendingName = 'Dr. Ada Okafor'} = {}) {
+  await chooseOption(page, 'PPV for RD');
+  await fillField(page, 'Diagnosis', diagnosis);
+  await chooseOption(page, 'Primary');
+  await pressButton(page, /^Location:/);
+  await chooseOption(page, 'Other location');
+  await pressButton(page, /^Attending:/);
+  await fillField(page, 'Attending name', attendingName);
+  await page.keyboard.press('Enter');
+}
+
+module.exports = {chooseOption, fillCaseForm, fillField, getButton, getText, openTab, pressButton};
