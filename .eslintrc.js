@@ -75,6 +75,7 @@ module.exports = {
       },
     },
     {files: ['js/platform/web/**/*.js', 'e2e/**/*.js', 'benchmarks/**/*.js'], env: {browser: true}},
+    {files: TEST_FILES, env: {jest: true}},
     {files: ['**/*.js'], excludedFiles: ['js/**/!(*.test).js'], env: {node: true}},
   ],
 };

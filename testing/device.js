@@ -20,7 +20,7 @@ export function createTestServices(server) {
     tokenStorage: createMemoryTokenStorage(),
     instanceChannel: createInstanceChannel(),
     connectivity: createFakeConnectivity(),
-    files: {shareFile: jest.fn(), sharePdf: jest.fn(), clearExports: jest.fn()},
+    files: {shareFile: jest.fn(), sharePdf: jest.fn(), clearExports: jest.fn(), pickFile: jest.fn()},
   };
 }
 

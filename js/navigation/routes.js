@@ -1,6 +1,18 @@
+import {accountRoutes} from '../features/account/routes';
+import {adminProgramRoutes} from '../features/adminPrograms/routes';
+import {announcementRoutes} from '../features/announcements/routes';
+import {attendingRoutes} from '../features/attendings/routes';
+import {breakRoomRoutes} from '../features/breakRoom/routes';
 import {caseFormRoutes} from '../features/caseForm/routes';
+import {caseImportRoutes} from '../features/caseImport/routes';
 import {caseRoutes} from '../features/cases/routes';
+import {feedbackRoutes} from '../features/feedback/routes';
+import {joinRoutes} from '../features/join/routes';
 import {moreRoutes} from '../features/more/routes';
+import {notificationRoutes} from '../features/notifications/routes';
+import {oversightRoutes} from '../features/oversight/routes';
+import {privacyRoutes} from '../features/privacy/routes';
+import {programRoutes} from '../features/program/routes';
 import {signInRoutes} from '../features/signIn/routes';
 import {syncStatusRoutes} from '../features/syncStatus/routes';
 
@@ -21,6 +33,18 @@ const ROUTES = [
   ...caseRoutes,
   ...moreRoutes,
   ...syncStatusRoutes,
+  ...accountRoutes,
+  ...joinRoutes,
+  ...adminProgramRoutes,
+  ...programRoutes,
+  ...feedbackRoutes,
+  ...attendingRoutes,
+  ...oversightRoutes,
+  ...notificationRoutes,
+  ...announcementRoutes,
+  ...privacyRoutes,
+  ...breakRoomRoutes,
+  ...caseImportRoutes,
 ];
 
 /** Returns the routes that `account` can open. `account` is undefined when nobody is signed in. */

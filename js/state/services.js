@@ -34,12 +34,13 @@ import {createContext, useContext} from 'react';
  */
 
 /**
- * The share methods also resolve when the user cancels.
+ * When the user cancels, the share methods resolve and `pickFile` resolves to null.
  *
  * @typedef {object} Files
  * @property {(file: {fileName, mimeType, content: string, encoding?: 'utf8' | 'base64'}) => Promise<void>} shareFile
  * @property {(document: {baseName: string, html: string}) => Promise<void>} sharePdf
  * @property {() => Promise<void>} clearExports
+ * @property {() => Promise<?{name: string, byteCount: number, readText: () => Promise<string>}>} pickFile
  */
 
 export const ServicesContext = createContext(null);

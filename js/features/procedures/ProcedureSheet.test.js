@@ -1,4 +1,3 @@
-import {screen} from '@testing-library/react-native';
 import {buildCase, buildRecord} from '../../../testing/fixtures';
 import {chooseOption, fillField, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
 
