@@ -13,6 +13,7 @@ from plana.auth.schemas import Tokens
 from plana.database import db
 from plana.dates import get_now
 from plana.errors import ApiError
+from plana.rate_limits.credentials import limit_failures
 from plana.sync.epoch import get_database_epoch
 
 # A phone that loses a refresh response in the operating room may not have a signal again until the next day.
@@ -20,10 +21,11 @@ ROTATION_GRACE_PERIOD = timedelta(hours=24)
 
 
 def authenticate_user(email: str, password: str) -> User:
-    user = db.session.scalar(select(User).where(User.email == email))
-    is_valid = verify_password(user.password_hash if user else None, password)
-    if user is None or not is_valid:
-        raise ApiError(401, "invalid_credentials", "Wrong email or password")
+    with limit_failures("password", email):
+        user = db.session.scalar(select(User).where(User.email == email))
+        is_valid = verify_password(user.password_hash if user else None, password)
+        if user is None or not is_valid:
+            raise ApiError(401, "invalid_credentials", "Wrong email or password")
     return user
 
 
