@@ -1,0 +1,1 @@
+"""Notifications, their per-user preferences, and weekly summaries."""

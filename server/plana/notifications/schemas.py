@@ -1,0 +1,58 @@
+from uuid import UUID
+
+from pydantic import Field, StrictBool
+
+from plana.notifications.models import DevicePlatform, NotificationType
+from plana.schemas import Schema, Timestamp
+
+
+class NotificationItem(Schema):
+    id: UUID
+    type: NotificationType
+    title: str
+    body: str
+    screen_path: str = Field(description="The path below /app/ of the screen that the notification opens.")
+    created_at: Timestamp
+    read_at: Timestamp | None
+
+
+class NotificationPageQuery(Schema):
+    cursor: UUID | None = None
+
+
+class NotificationPage(Schema):
+    items: list[NotificationItem]
+    next_cursor: UUID | None
+
+
+class NotificationPath(Schema):
+    id: UUID
+
+
+class UnreadNotificationCount(Schema):
+    unread_count: int
+
+
+class NotificationPreferences(Schema):
+    enabled_types: list[NotificationType]
+    is_offer_due: bool = Field(description="True until the member answers the offer of the program's defaults.")
+
+
+class NotificationPreferencePath(Schema):
+    type: NotificationType
+
+
+class NotificationPreferenceBody(Schema):
+    enabled: StrictBool
+
+
+class NotificationOfferBody(Schema):
+    accepted_types: list[NotificationType] = Field(max_length=len(NotificationType))
+
+
+class DeviceBody(Schema):
+    platform: DevicePlatform
+
+
+class DeviceDeliveries(Schema):
+    items: list[NotificationItem]

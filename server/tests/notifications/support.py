@@ -1,0 +1,31 @@
+"""Helpers that read and change notification state as a user does."""
+
+from sqlalchemy import select
+
+from plana.database import db
+from plana.mail.models import QueuedMail
+from plana.notifications.models import NotificationType
+from plana.notifications.service import NotificationContent, notify_users
+
+
+def enable_notifications(actor, *notification_types):
+    for notification_type in notification_types:
+        response = actor.client.put(f"/notification-preferences/{notification_type}", json={"enabled": True})
+        assert response.status_code == 200, response.text
+
+
+def list_notifications(actor):
+    return actor.client.get("/notifications").json["items"]
+
+
+def list_mail(actor):
+    return db.session.scalars(select(QueuedMail).where(QueuedMail.recipient == actor.user.email)).all()
+
+
+def build_content(title="Requirements changed", **fields):
+    return NotificationContent(**{"title": title, "body": "See the new targets.", "screen_path": "stats"} | fields)
+
+
+def send_program_update(actor, title="Requirements changed", **fields):
+    notify_users([actor.user.id], NotificationType.PROGRAM_UPDATE, build_content(title, **fields))
+    db.session.commit()
