@@ -17,11 +17,12 @@ export function useApiQuery(path, params, {isAnonymous, ...options} = {}) {
 /**
  * GETs a list whose endpoint takes `cursor` and returns `{items, nextCursor}`.
  * The result also has `items`, from all loaded pages, and `loadNextPage`, for a list's onEndReached.
+ * With `body`, it POSTs `body` and the cursor instead, which keeps search text out of URLs and proxy logs.
  *
  * @param {keyof import('./types').Paths} path
  */
-export function useApiPages(path, params, options) {
-  const query = queryCache.useReadPagesInfiniteQuery({path, params}, options);
+export function useApiPages(path, params, {body, ...options} = {}) {
+  const query = queryCache.useReadPagesInfiniteQuery({path, params, body}, options);
   const items = useMemo(() => query.currentData?.pages.flatMap((page) => page.items) ?? [], [query.currentData]);
 
   function loadNextPage() {

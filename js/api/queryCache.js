@@ -11,6 +11,13 @@ async function sendQuery({method = 'GET', path, params, body, isAnonymous}, {ext
   }
 }
 
+function buildPageRequest({path, params, body}, cursor) {
+  if (body) {
+    return {method: 'POST', path, params, body: {...body, cursor}};
+  }
+  return {path, params: {...params, query: {...params?.query, cursor}}};
+}
+
 /**
  * The in-memory cache of everything that does not go through sync. It is never persisted, so lost access takes
  * effect at once. A successful mutation refetches every mounted query, so no screen has to list what it outdates.
@@ -23,10 +30,7 @@ export const queryCache = createApi({
   endpoints: (build) => ({
     readResource: build.query({query: (request) => request, providesTags: [SERVER_DATA_TAG]}),
     readPages: build.infiniteQuery({
-      query: ({queryArg: {path, params}, pageParam: cursor}) => ({
-        path,
-        params: {...params, query: {...params?.query, cursor}},
-      }),
+      query: ({queryArg, pageParam}) => buildPageRequest(queryArg, pageParam),
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor},
       providesTags: [SERVER_DATA_TAG],
     }),
