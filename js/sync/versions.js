@@ -4,6 +4,9 @@ import {COLLECTIONS} from './collections';
 export const PENDING = {syncState: 'pending', syncError: null};
 export const SYNCED = {syncState: 'synced', syncError: null};
 
+// The item status of a feedback request whose case was refused. It stays pending and uploads with the corrected case.
+const FAILED_DEPENDENCY = 424;
+
 /** Returns `stored` with `changes` as a pending version that is later than `stored`, whatever the clock says. */
 export function createVersion(stored, changes, now) {
   const updatedAt = new Date(stored ? Math.max(now, Date.parse(stored.updatedAt) + 1) : now).toISOString();
@@ -26,7 +29,7 @@ export function mergePushResult(stored, pushed, result) {
   if (result.status < 300) {
     return {...stored, ...SYNCED};
   }
-  if (result.status < 500) {
+  if (result.status < 500 && result.status !== FAILED_DEPENDENCY) {
     return {...stored, syncState: 'error', syncError: {message: result.message, field: result.field ?? null}};
   }
   return stored;
