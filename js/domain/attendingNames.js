@@ -20,6 +20,11 @@ export function getSurname(name) {
   return removeTitles(name).split(',')[0].trim().split(' ').at(-1);
 }
 
+/** "Dr. Ada Okafor" → "Ada". */
+export function getGivenName(name) {
+  return removeTitles(name).split(' ')[0];
+}
+
 /** "Dr. Ada Okafor" → "AO". */
 export function getInitials(name) {
   const [firstWord, ...otherWords] = removeTitles(name).split(' ');

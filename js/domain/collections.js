@@ -48,3 +48,14 @@ export function mergeSorted(first, second, compare) {
   }
   return merged.concat(first.slice(firstIndex));
 }
+
+/** Caches the results of a one-argument function, for a pass over records that repeat a few values. */
+export function memoizeByArgument(computeResult) {
+  const results = new Map();
+  return (argument) => {
+    if (!results.has(argument)) {
+      results.set(argument, computeResult(argument));
+    }
+    return results.get(argument);
+  };
+}

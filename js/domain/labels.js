@@ -29,3 +29,7 @@ export function getAccountRoleLabel({membership, permissions}) {
   }
   return membership?.status === 'active' ? MEMBER_ROLE_LABELS[membership.role] : 'Not in a program';
 }
+
+export const DISCLAIMER =
+  'Plana is a training logbook. It is not a medical device and is not for clinical decisions. ' +
+  'It is not affiliated with ASRS or AUPO.';

@@ -1,0 +1,103 @@
+// The building blocks of PDF reports. All text is escaped, because the phone's converter runs scripts.
+import {formatNumber} from '../formatting';
+import {DISCLAIMER} from '../labels';
+import {countBothRoles, sumRoleCounts} from '../logSummary';
+import {STARTER_TARGETS_NOTICE} from '../requirements';
+import {html} from './html';
+import {REPORT_STYLE} from './reportStyle';
+
+const formatCell = (cell) => (typeof cell === 'number' ? formatNumber(cell) : cell);
+
+const renderTerms = (pairs) =>
+  pairs.map(
+    ([label, value]) =>
+      html`<div>
+        <dt>${label}</dt>
+        <dd>${formatCell(value)}</dd>
+      </div>`,
+  );
+
+/** Returns a complete HTML document as a string. `details` are `[label, value]` pairs below the title. */
+export function renderDocument({kind, title, details, sections}) {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <title>${kind} – ${title}</title>
+        ${REPORT_STYLE}
+      </head>
+      <body>
+        <header>
+          <div class="brand">Plana · ${kind}</div>
+          <h1>${title}</h1>
+          <dl>${renderTerms(details)}</dl>
+        </header>
+        ${sections}
+        <footer>${DISCLAIMER}</footer>
+      </body>
+    </html>`.text;
+}
+
+/** A row of headline figures from `[label, value]` pairs. */
+export const renderFigures = (pairs) => html`<dl class="figures">${renderTerms(pairs)}</dl>`;
+
+/** A section stays on one page unless `canBreak` is set. */
+export function renderSection(title, content, {canBreak = false} = {}) {
+  return html`<section class="${!canBreak && 'unbroken'}">
+    <h2>${title}</h2>
+    ${content}
+  </section>`;
+}
+
+export const renderNote = (text) => html`<p class="note">${text}</p>`;
+
+export const renderStarterNotice = (areTargetsConfirmed) =>
+  !areTargetsConfirmed && renderNote(`${STARTER_TARGETS_NOTICE}.`);
+
+export const renderBar = (fraction) =>
+  html`<div class="track"><div class="bar" style="width: ${(fraction * 100).toFixed(1)}%"></div></div>`;
+
+export const renderSignatures = (labels) =>
+  html`<div class="signatures">${labels.map((label) => html`<div class="note">${label}</div>`)}</div>`;
+
+/** `columns` are `{label, isNumeric?}`. A cell is text, a number or markup. */
+export function renderTable({columns, rows, totalRow, emptyMessage}) {
+  if (rows.length === 0) {
+    return renderNote(emptyMessage);
+  }
+  const getClass = (index) => columns[index].isNumeric && 'numeric';
+  const renderCells = (cells) =>
+    cells.map((cell, index) => html`<td class="${getClass(index)}">${formatCell(cell)}</td>`);
+  return html`<table>
+    <thead>
+      <tr>
+        ${columns.map(({label}, index) => html`<th class="${getClass(index)}">${label}</th>`)}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(
+        (cells) =>
+          html`<tr>
+            ${renderCells(cells)}
+          </tr>`,
+      )}
+      ${
+        totalRow &&
+        html`<tr class="total">
+          ${renderCells(totalRow)}
+        </tr>`
+      }
+    </tbody>
+  </table>`;
+}
+
+/** A table of `rows`, which are `{name, primary, assisting}`, with a total row. */
+export function renderRoleTable(nameLabel, rows, emptyMessage) {
+  const listCells = (row) => [row.name, row.primary, row.assisting, countBothRoles(row)];
+  return renderTable({
+    columns: [{label: nameLabel}, ...['Primary', 'Assisting', 'Total'].map((label) => ({label, isNumeric: true}))],
+    rows: rows.map(listCells),
+    totalRow: listCells({name: 'Total', ...sumRoleCounts(rows)}),
+    emptyMessage,
+  });
+}

@@ -1,0 +1,144 @@
+import {html} from './html';
+
+/** The print stylesheet of every report. */
+export const REPORT_STYLE = html`<style>
+  @page {
+    size: letter;
+    margin: 0.6in;
+  }
+  * {
+    box-sizing: border-box;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  body {
+    margin: 0;
+    color: #102a2b;
+    font:
+      10pt/1.4 Inter,
+      -apple-system,
+      Roboto,
+      Helvetica,
+      Arial,
+      sans-serif;
+    overflow-wrap: anywhere;
+  }
+  header {
+    padding-bottom: 12pt;
+    border-bottom: 2pt solid #0b7575;
+  }
+  .brand {
+    color: #0b7575;
+    font-size: 9pt;
+    font-weight: 700;
+    letter-spacing: 0.08em;
+    text-transform: uppercase;
+  }
+  h1 {
+    margin: 4pt 0 8pt;
+    font-size: 22pt;
+    line-height: 1.15;
+  }
+  h2 {
+    margin: 18pt 0 6pt;
+    font-size: 12pt;
+    break-after: avoid;
+  }
+  dl {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6pt 28pt;
+    margin: 0;
+  }
+  dt,
+  .note,
+  footer {
+    color: #546b6c;
+    font-size: 8.5pt;
+  }
+  dd {
+    margin: 0;
+    font-weight: 600;
+  }
+  .figures {
+    flex-wrap: nowrap;
+    gap: 6pt;
+    margin-top: 14pt;
+    break-inside: avoid;
+  }
+  .figures div {
+    flex: 1;
+    padding: 8pt 10pt;
+    border-radius: 8pt;
+    background: #f3f7f7;
+  }
+  .figures dd {
+    font-size: 17pt;
+    font-weight: 700;
+    white-space: nowrap;
+  }
+  .unbroken,
+  tr,
+  footer {
+    break-inside: avoid;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  th,
+  td {
+    padding: 3.5pt 6pt;
+    border-bottom: 0.5pt solid #dde6e6;
+    text-align: left;
+  }
+  th {
+    border-bottom: 1pt solid #546b6c;
+    color: #546b6c;
+    font-size: 8.5pt;
+    overflow-wrap: normal;
+  }
+  .numeric {
+    text-align: right;
+    font-variant-numeric: tabular-nums;
+  }
+  td.numeric {
+    white-space: nowrap;
+  }
+  .total td {
+    border-bottom: 0;
+    background: #f3f7f7;
+    font-weight: 700;
+  }
+  .track {
+    width: 100%;
+    min-width: 70pt;
+    height: 6pt;
+    overflow: hidden;
+    border-radius: 3pt;
+    background: #dde6e6;
+  }
+  .bar {
+    height: 100%;
+    background: #1db3b3;
+  }
+  .note {
+    margin: 6pt 0 0;
+  }
+  footer {
+    margin-top: 20pt;
+    padding-top: 8pt;
+    border-top: 0.5pt solid #dde6e6;
+  }
+  .signatures {
+    display: flex;
+    gap: 24pt;
+    margin-top: 44pt;
+    break-inside: avoid;
+  }
+  .signatures div {
+    flex: 1;
+    padding-top: 3pt;
+    border-top: 0.75pt solid #102a2b;
+  }
+</style>`;
