@@ -7,6 +7,13 @@ const WIDE_VIEWPORT = {width: 1280, height: 800};
 // The time zone of the demo programs.
 const TIME_ZONE = 'America/Chicago';
 
+const EXPECTED_ERRORS = [
+  // Chromium logs every refused or offline request, and tests cause those on purpose.
+  /^Failed to load resource/,
+  // In a development build, React warns about an attribute that react-native-circular-progress sets.
+  /^Invalid DOM property.*transform-origin/,
+];
+
 /** Returns the demo account whose address starts with `name`, such as 'maya'. */
 function getAccount(name) {
   return accounts.find((account) => account.email.startsWith(name));
@@ -23,8 +30,7 @@ async function signIn(page, {email, password}) {
 function collectErrors(context, errors) {
   context.on('weberror', (webError) => errors.push(webError.error().stack));
   context.on('console', (message) => {
-    // Chromium logs every refused or offline request, and tests cause those on purpose.
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+    if (message.type() === 'error' && !EXPECTED_ERRORS.some((pattern) => pattern.test(message.text()))) {
       errors.push(message.text());
     }
   });

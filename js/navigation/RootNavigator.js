@@ -30,11 +30,11 @@ function LaunchScreen() {
 }
 
 function AccountNavigator() {
-  const {serverUrl} = useServices();
+  const services = useServices();
   const {dark, colors} = useTheme();
   const account = useSelector(selectAccount);
   const hasSignedOut = useSelector(selectSessionEndReason) === 'signed_out';
-  const screenMap = useMemo(() => buildScreenMap(account, serverUrl), [account, serverUrl]);
+  const screenMap = useMemo(() => buildScreenMap(account, services), [account, services]);
   const theme = useMemo(
     () => ({...DefaultTheme, dark, colors: {...colors, card: colors.surface, notification: colors.accent}}),
     [dark, colors],

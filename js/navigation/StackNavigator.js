@@ -31,8 +31,8 @@ export function StackNavigator({screenMap: {menuItems, tabs, stackRoutes}}) {
   return (
     <Navigator layout={renderLayout} screenLayout={renderScreenBoundary} screenOptions={screenOptions}>
       {tabs.length > 0 && <Screen name={TABS_ROUTE_NAME}>{() => <TabNavigator tabs={tabs} />}</Screen>}
-      {stackRoutes.map(({name, title, component}) => (
-        <Screen key={name} name={name} component={component} options={{title}} />
+      {stackRoutes.map(({name, title, component, options}) => (
+        <Screen key={name} name={name} component={component} options={{title, ...options}} />
       ))}
     </Navigator>
   );

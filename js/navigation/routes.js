@@ -1,4 +1,5 @@
 import {accountRoutes} from '../features/account/routes';
+import {activityRoutes} from '../features/activity/routes';
 import {adminProgramRoutes} from '../features/adminPrograms/routes';
 import {announcementRoutes} from '../features/announcements/routes';
 import {attendingRoutes} from '../features/attendings/routes';
@@ -6,6 +7,7 @@ import {breakRoomRoutes} from '../features/breakRoom/routes';
 import {caseFormRoutes} from '../features/caseForm/routes';
 import {caseImportRoutes} from '../features/caseImport/routes';
 import {caseRoutes} from '../features/cases/routes';
+import {dashboardRoutes} from '../features/dashboard/routes';
 import {feedbackRoutes} from '../features/feedback/routes';
 import {joinRoutes} from '../features/join/routes';
 import {moreRoutes} from '../features/more/routes';
@@ -13,7 +15,9 @@ import {notificationRoutes} from '../features/notifications/routes';
 import {oversightRoutes} from '../features/oversight/routes';
 import {privacyRoutes} from '../features/privacy/routes';
 import {programRoutes} from '../features/program/routes';
+import {recentsRoutes} from '../features/recents/routes';
 import {signInRoutes} from '../features/signIn/routes';
+import {statsRoutes} from '../features/stats/routes';
 import {syncStatusRoutes} from '../features/syncStatus/routes';
 
 /**
@@ -23,6 +27,8 @@ import {syncStatusRoutes} from '../features/syncStatus/routes';
  * @property {string} title The title of the browser tab.
  * @property {import('react').ComponentType} component
  * @property {'signedOut' | 'signedIn' | 'public' | import('../api/types').Schemas['Permission']} access
+ * @property {boolean} [isWebsiteOnly]
+ * @property {object} [options] Further options of the stack screen.
  */
 
 /** @type {Route[]} */
@@ -31,6 +37,10 @@ const ROUTES = [
   ...signInRoutes,
   ...caseFormRoutes,
   ...caseRoutes,
+  ...activityRoutes,
+  ...dashboardRoutes,
+  ...recentsRoutes,
+  ...statsRoutes,
   ...moreRoutes,
   ...syncStatusRoutes,
   ...accountRoutes,
@@ -48,7 +58,7 @@ const ROUTES = [
 ];
 
 /** Returns the routes that `account` can open. `account` is undefined when nobody is signed in. */
-export function listRoutes(account) {
+export function listRoutes(account, clientType) {
   const grants = account ? ['public', 'signedIn', ...account.permissions] : ['public', 'signedOut'];
-  return ROUTES.filter((route) => grants.includes(route.access));
+  return ROUTES.filter((route) => grants.includes(route.access) && (clientType === 'web' || !route.isWebsiteOnly));
 }

@@ -6,8 +6,8 @@ const getName = (item) => item.name;
 const mapPaths = (routes) => Object.fromEntries(routes.map(({name, path, alias}) => [name, {path, alias}]));
 
 /** Arranges the routes of `account` into tabs, stack screens and the linking configuration for both. */
-export function buildScreenMap(account, serverUrl) {
-  const routes = listRoutes(account);
+export function buildScreenMap(account, {serverUrl, clientType}) {
+  const routes = listRoutes(account, clientType);
   const menuItems = listMenuItems(account, routes);
   const tabs = menuItems.filter((item) => !item.isSideMenuOnly);
   const tabRoutes = tabs.map((tab) => tab.route);

@@ -1,7 +1,6 @@
-import {usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {selectCase} from '../../sync/recordSelectors';
 import {MissingCaseScreen} from '../cases/MissingCaseScreen';
 import {updateCase} from './caseActions';
@@ -11,20 +10,14 @@ function EditCaseForm({navigation, record}) {
   const dispatch = useDispatch();
   const [initialValues] = useState({...record, patientCode: record.patientCode ?? ''});
   const [values, setValues] = useState(initialValues);
-  const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState(null);
-
-  usePreventRemove(!isSaved && !shallowEqual(values, initialValues), ({data}) => setBlockedAction(data.action));
-
-  useEffect(() => {
-    if (isSaved) {
-      navigation.popTo('CaseDetail', {caseId: record.id});
-    }
-  }, [isSaved, navigation, record.id]);
+  const {discardSheet, leaveScreen} = useDiscardGuard(
+    !shallowEqual(values, initialValues),
+    'The case will stay as it was.',
+  );
 
   async function saveCase() {
     await dispatch(updateCase(record, values));
-    setIsSaved(true);
+    leaveScreen(() => navigation.popTo('CaseDetail', {caseId: record.id}));
   }
 
   return (
@@ -37,17 +30,7 @@ function EditCaseForm({navigation, record}) {
         onChange={setValues}
         onSave={saveCase}
       />
-      {blockedAction && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="The case will stay as it was."
-          confirmLabel="Discard changes"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onDismiss={() => setBlockedAction(null)}
-        />
-      )}
+      {discardSheet}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
+import {Button} from '../../components/Button';
 import {getDateBounds} from '../../domain/caseValidation';
 import {getToday} from '../../domain/dates';
 import {copyCaseContext, getCarryOver} from '../../domain/suggestions';
@@ -41,6 +42,7 @@ function NewCaseForm({navigation, repeatedCaseId}) {
   const store = useStore();
   const {programId} = useSelector(selectFellowship);
   const {feedbackEnabled} = useSelector(selectProgram);
+  const hasCases = useSelector((state) => selectCases(state).length > 0);
   const [initialValues] = useState(() => buildInitialValues(store.getState(), repeatedCaseId));
   const [values, setValues] = useState(initialValues);
   const isRoleCarriedOver =
@@ -64,6 +66,7 @@ function NewCaseForm({navigation, repeatedCaseId}) {
   return (
     <CaseForm
       title="Log case"
+      actions={hasCases && <Button label="Recents" variant="text" onPress={() => navigation.navigate('Recents')} />}
       notice={values === initialValues && <DraftOffer onResume={(draft) => setValues(draft.values)} />}
       programId={programId}
       values={values}

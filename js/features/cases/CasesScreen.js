@@ -1,39 +1,63 @@
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {Skeleton, SkeletonRows} from '../../components/Skeleton';
+import {EMPTY_CASE_FILTER, filterCases, isFilterActive} from '../../domain/caseFilter';
 import {usePermission} from '../../session/usePermission';
-import {selectCases} from '../../sync/recordSelectors';
+import {selectToday} from '../../state/deviceSlice';
+import {selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
 import {selectIsLogLoading} from '../../sync/statusSelectors';
+import {selectCaseSummary} from '../stats/figureSelectors';
 import {SyncBanner} from '../syncStatus/SyncBanner';
-import {SyncStatusButton} from '../syncStatus/SyncStatusButton';
+import {CaseFilterBar} from './CaseFilterBar';
+import {CaseLogMenu} from './CaseLogMenu';
+import {EmptyLog} from './EmptyLog';
 import {LogButton} from './LogButton';
 import {OwnCaseList} from './OwnCaseList';
 
-export function CasesScreen({navigation}) {
+export function CasesScreen() {
   const cases = useSelector(selectCases);
+  const getProcedure = useSelector(selectProcedureLookup);
+  const {attendingCounts} = useSelector(selectCaseSummary);
+  const today = useSelector(selectToday);
   const isLoading = useSelector(selectIsLogLoading);
   const canLog = usePermission('log_cases');
+  const [filter, setFilter] = useState(EMPTY_CASE_FILTER);
+  // The search box shows a keystroke before the list has been filtered.
+  const deferredFilter = useDeferredValue(filter);
+  const results = useMemo(
+    () => filterCases(cases, deferredFilter, getProcedure),
+    [cases, deferredFilter, getProcedure],
+  );
   const hasCases = cases.length > 0;
+
   return (
     <Screen
       title="Cases"
-      actions={<SyncStatusButton />}
+      width="list"
+      actions={<CaseLogMenu filteredCases={isFilterActive(deferredFilter) ? results : null} />}
       isScrollable={!hasCases}
       floatingAction={canLog && (hasCases || isLoading) && <LogButton />}>
       <SyncBanner />
-      {hasCases && <OwnCaseList cases={cases} />}
+      {hasCases && (
+        <>
+          <CaseFilterBar
+            hasSyncFilter
+            filter={filter}
+            today={today}
+            attendingCounts={attendingCounts}
+            resultCount={results.length}
+            onChange={setFilter}
+          />
+          <OwnCaseList cases={results} filter={deferredFilter} />
+        </>
+      )}
       {!hasCases && isLoading && (
         <Skeleton>
           <SkeletonRows />
         </Skeleton>
       )}
-      {!hasCases && !isLoading && (
-        <EmptyState title="Your log starts here" message="A case takes a few taps, and it works without a signal.">
-          {canLog && <Button label="Log your first case" onPress={() => navigation.navigate('LogCase')} />}
-        </EmptyState>
-      )}
+      {!hasCases && !isLoading && <EmptyLog />}
     </Screen>
   );
 }

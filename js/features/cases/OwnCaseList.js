@@ -1,26 +1,36 @@
+import {memo, useEffect, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {DayGroupedList} from '../../components/DayGroupedList';
 import {formatCount} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {requestSync} from '../../sync/syncEngine';
+import {NoMatchingCases} from './CaseFilterBar';
 import {OwnCaseRow} from './OwnCaseRow';
 
 const getSurgeryDate = (record) => record.surgeryDate;
 const describeDay = (cases) => formatCount(cases.length, 'case');
 const renderRow = (record) => <OwnCaseRow record={record} />;
 
-export function OwnCaseList({cases, ...props}) {
+/** The `cases` that match `filter`. A new filter scrolls the list to its top. */
+export const OwnCaseList = memo(({cases, filter}) => {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({offset: 0, animated: false});
+  }, [filter]);
+
   return (
     <DayGroupedList
+      ref={listRef}
       items={cases}
       today={today}
       getDate={getSurgeryDate}
       describeDay={describeDay}
       renderRow={renderRow}
+      ListEmptyComponent={NoMatchingCases}
       onRefresh={() => dispatch(requestSync())}
-      {...props}
     />
   );
-}
+});

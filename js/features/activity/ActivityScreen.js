@@ -1,0 +1,128 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {getErrorMessage} from '../../api/ApiError';
+import {Button} from '../../components/Button';
+import {RowGroup} from '../../components/Card';
+import {Grid} from '../../components/Layout';
+import {Pill} from '../../components/Pill';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/Toast';
+import {ACTIVITY_LABELS, listLatestGroups} from '../../domain/activities';
+import {getDateBounds, validateRecordDate} from '../../domain/caseValidation';
+import {countCasesAndActivities} from '../../domain/figures';
+import {formatRelativeDate} from '../../domain/formatting';
+import {selectToday} from '../../state/deviceSlice';
+import {selectFellowship} from '../../sync/accountSelectors';
+import {selectActivities} from '../../sync/recordSelectors';
+import {requestSync} from '../../sync/syncEngine';
+import {useIsWideLayout} from '../../theme/theme';
+import {RADII} from '../../theme/tokens';
+import {RecordDateSheet} from '../caseForm/RecordDateSheet';
+import {selectLogSummary} from '../stats/figureSelectors';
+import {SyncBanner} from '../syncStatus/SyncBanner';
+import {ActivityGroupRow} from './ActivityGroupRow';
+import {ActivityTile} from './ActivityTile';
+import {AddSeveralSheet} from './AddSeveralSheet';
+import {useLogActivities} from './useLogActivities';
+
+const HISTORY_ROW_COUNT = 5;
+
+function LatestActivities({today, onSeeAll}) {
+  const groups = listLatestGroups(useSelector(selectActivities), HISTORY_ROW_COUNT);
+  return (
+    groups.length > 0 && (
+      <Section title="History" action={{label: 'See all', onPress: onSeeAll}}>
+        <RowGroup>
+          {groups.map((group) => (
+            <ActivityGroupRow key={group.id} group={group} subtitle={formatRelativeDate(group.date, today)} />
+          ))}
+        </RowGroup>
+      </Section>
+    )
+  );
+}
+
+export function ActivityScreen({navigation}) {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const isWide = useIsWideLayout();
+  const today = useSelector(selectToday);
+  const fellowship = useSelector(selectFellowship);
+  const summary = useSelector(selectLogSummary);
+  const logActivities = useLogActivities();
+  const [chosenDate, setChosenDate] = useState(null);
+  const [lastType, setLastType] = useState(null);
+  const [openSheet, setOpenSheet] = useState(null);
+  const date = chosenDate ?? getDateBounds(fellowship, today).maximumDate;
+
+  // A chosen date applies to this visit only, so that a later tap is not silently backdated.
+  useEffect(() => {
+    function resetChoices() {
+      setChosenDate(null);
+      setLastType(null);
+    }
+    resetChoices();
+    return navigation.addListener('blur', resetChoices);
+  }, [navigation, today]);
+
+  // Each tap counts, so this does not use useAsyncAction, which ignores a tap while the previous one is saving.
+  function logActivity(type) {
+    const dateError = validateRecordDate(date, fellowship, today);
+    if (dateError) {
+      showToast({message: dateError, isError: true});
+      return;
+    }
+    setLastType(type);
+    logActivities({type, date, count: 1}).catch((error) => showToast({message: getErrorMessage(error), isError: true}));
+  }
+
+  const dateLabel = formatRelativeDate(date, today);
+  const datePill = (
+    <Pill
+      role="button"
+      label={dateLabel}
+      accessibilityLabel={`Date: ${dateLabel}`}
+      trailingIcon="chevron-down"
+      isSelected={date !== today}
+      onPress={() => setOpenSheet('date')}
+    />
+  );
+
+  return (
+    <Screen title="Activity" width="list" actions={datePill} onRefresh={() => dispatch(requestSync())}>
+      <SyncBanner />
+      <Text variant="caption" color="textMuted">
+        Tap to log one. Use Add several for a whole clinic.
+      </Text>
+      <Grid columnCount={isWide ? 4 : 2}>
+        {Object.keys(ACTIVITY_LABELS).map((type) => (
+          <ActivityTile
+            key={type}
+            type={type}
+            count={countCasesAndActivities(summary, type).total}
+            isHighlighted={type === lastType}
+            onPress={() => logActivity(type)}
+          />
+        ))}
+        <Button
+          isCompact
+          label="Add several"
+          icon="playlist-plus"
+          variant="outlined"
+          onPress={() => setOpenSheet('several')}
+          style={styles.addSeveral}
+        />
+      </Grid>
+      <LatestActivities today={today} onSeeAll={() => navigation.navigate('ActivityHistory')} />
+      {openSheet === 'date' && (
+        <RecordDateSheet value={date} onSelect={setChosenDate} onDismiss={() => setOpenSheet(null)} />
+      )}
+      {openSheet === 'several' && <AddSeveralSheet initialDate={date} onDismiss={() => setOpenSheet(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({addSeveral: {flexGrow: 1, borderRadius: RADII.tile}});

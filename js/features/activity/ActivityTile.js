@@ -1,0 +1,44 @@
+import {Card} from '../../components/Card';
+import {Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {Thumbnail} from '../../components/Thumbnail';
+import {ACTIVITY_LABELS} from '../../domain/activities';
+import {formatNumber} from '../../domain/formatting';
+import {createStyleHook} from '../../theme/theme';
+import {RADII, SPACING} from '../../theme/tokens';
+
+export const ACTIVITY_ICONS = {
+  injection: 'needle',
+  laser: 'flare',
+  diagnostic: 'eye-outline',
+  didactic: 'school-outline',
+  conference: 'account-group-outline',
+  presentation: 'presentation',
+  publication: 'file-document-outline',
+};
+
+export function ActivityTile({type, count, isHighlighted, onPress}) {
+  const styles = useStyles();
+  const color = isHighlighted ? 'primary' : 'text';
+  return (
+    <Card
+      label={`${ACTIVITY_LABELS[type]}: ${count}. Log one`}
+      onPress={onPress}
+      style={[styles.tile, isHighlighted && styles.highlighted]}>
+      <Row spread wrap gap="xs">
+        <Thumbnail icon={ACTIVITY_ICONS[type]} />
+        <Text variant={count < 1000 ? 'title' : 'subtitle'} weight="bold" color={color}>
+          {formatNumber(count)}
+        </Text>
+      </Row>
+      <Text weight="semibold" color={color}>
+        {ACTIVITY_LABELS[type]}
+      </Text>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  tile: {flexGrow: 1, gap: SPACING.lg, borderRadius: RADII.tile, borderWidth: 1, borderColor: colors.surface},
+  highlighted: {borderColor: colors.brand, backgroundColor: colors.selectedBackground},
+}));

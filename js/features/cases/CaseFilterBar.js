@@ -1,0 +1,60 @@
+import {StyleSheet} from 'react-native';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {DateRangePill, FilterPill} from '../../components/FilterPill';
+import {Row} from '../../components/Layout';
+import {PillScroller} from '../../components/Pill';
+import {Text} from '../../components/Text';
+import {SearchField} from '../../components/TextField';
+import {EMPTY_CASE_FILTER, isFilterActive} from '../../domain/caseFilter';
+import {formatCount} from '../../domain/formatting';
+import {CASE_ROLE_LABELS, CATEGORY_LABELS, listOptions} from '../../domain/labels';
+import {sortByCaseCount} from '../../domain/logSummary';
+import {SPACING} from '../../theme/tokens';
+
+const SYNC_STATE_LABELS = {synced: 'Synced', pending: 'Pending', error: 'Couldn’t sync'};
+
+/** The search box and filters of a case log. `attendingCounts` are those of the log's LogSummary. */
+export function CaseFilterBar({filter, today, attendingCounts, resultCount, hasSyncFilter = false, onChange}) {
+  const getPillProps = (field) => ({value: filter[field], onChange: (value) => onChange({...filter, [field]: value})});
+  const attendingOptions = sortByCaseCount(attendingCounts).map(({key, name}) => ({value: key, label: name}));
+  return (
+    <>
+      <SearchField
+        label="Search cases"
+        placeholder="Procedure, diagnosis, attending or code"
+        value={filter.query}
+        onChangeText={(query) => onChange({...filter, query})}
+        style={styles.search}
+      />
+      <PillScroller>
+        <DateRangePill value={filter} today={today} onChange={(range) => onChange({...filter, ...range})} />
+        <FilterPill label="Role" options={listOptions(CASE_ROLE_LABELS)} {...getPillProps('role')} />
+        <FilterPill label="Category" options={listOptions(CATEGORY_LABELS)} {...getPillProps('category')} />
+        <FilterPill label="Attending" options={attendingOptions} {...getPillProps('attendingKey')} />
+        {hasSyncFilter && (
+          <FilterPill label="Sync" options={listOptions(SYNC_STATE_LABELS)} {...getPillProps('syncState')} />
+        )}
+      </PillScroller>
+      {isFilterActive(filter) && (
+        <Row spread style={styles.results}>
+          <Text role="status" weight="semibold">
+            {resultCount === undefined ? 'Searching…' : formatCount(resultCount, 'result')}
+          </Text>
+          <Button label="Clear" variant="text" onPress={() => onChange(EMPTY_CASE_FILTER)} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+export function NoMatchingCases() {
+  return (
+    <EmptyState isCompact icon="magnify" title="No matching cases" message="Try another word, or clear the filters." />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {fontSize: 15},
+  results: {marginTop: -SPACING.sm, marginBottom: -SPACING.md, marginRight: -SPACING.sm},
+});

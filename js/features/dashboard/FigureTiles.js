@@ -1,0 +1,64 @@
+import {StyleSheet} from 'react-native';
+import {Card} from '../../components/Card';
+import {Grid, Stack} from '../../components/Layout';
+import {StatTile} from '../../components/StatTile';
+import {Text} from '../../components/Text';
+import {Thumbnail} from '../../components/Thumbnail';
+import {formatCount, formatNumber} from '../../domain/formatting';
+import {RADII, SPACING} from '../../theme/tokens';
+import {TotalCard} from './TotalCard';
+
+function StreakTile({label, value, icon, tone, onPress}) {
+  return (
+    <Card label={`${label}: ${value}`} onPress={onPress} style={styles.streakTile}>
+      <Thumbnail icon={icon} tone={tone} />
+      <Stack fill gap="none">
+        <Text weight="semibold">{value}</Text>
+        <Text variant="caption" color="textMuted">
+          {label}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+/** One fellow's headline figures, for the fellow and for staff. Every tile calls `onPress`, if it is given. */
+export function FigureTiles({figures, fellowship, onPress}) {
+  return (
+    <Stack>
+      <TotalCard figures={figures} fellowship={fellowship} onPress={onPress} />
+      <Grid columnCount={3}>
+        <StatTile label="Primary PPV" value={formatNumber(figures.primaryPpvCount)} onPress={onPress} />
+        <StatTile label="Primary SB" value={formatNumber(figures.primarySbCount)} onPress={onPress} />
+        <StatTile label="Injections" value={formatNumber(figures.injections.total)} onPress={onPress} />
+      </Grid>
+      <Grid columnCount={2}>
+        <StreakTile
+          label="Daily streak"
+          value={formatCount(figures.dailyStreak, 'day')}
+          icon="fire"
+          tone="warning"
+          onPress={onPress}
+        />
+        <StreakTile
+          label="Weekly streak"
+          value={formatCount(figures.weeklyStreak, 'week')}
+          icon="calendar-check-outline"
+          onPress={onPress}
+        />
+      </Grid>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  streakTile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    paddingRight: SPACING.xs,
+    borderRadius: RADII.tile,
+  },
+});

@@ -1,0 +1,119 @@
+import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {v4 as createUuid} from 'uuid';
+import {Button} from '../../components/Button';
+import {Card, RowGroup} from '../../components/Card';
+import {DateField} from '../../components/DateField';
+import {Grid, Stack} from '../../components/Layout';
+import {Screen} from '../../components/Screen';
+import {Stepper} from '../../components/Stepper';
+import {TextField} from '../../components/TextField';
+import {useToast} from '../../components/Toast';
+import {useAsyncAction} from '../../components/useAsyncAction';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {MAX_COPY_COUNT, validateCopies} from '../../domain/bulkDuplicate';
+import {getDateBounds, MAX_LENGTHS} from '../../domain/caseValidation';
+import {formatCount} from '../../domain/formatting';
+import {selectToday} from '../../state/deviceSlice';
+import {selectFellowship} from '../../sync/accountSelectors';
+import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
+import {createCases} from '../caseForm/caseActions';
+import {CaseRow} from '../cases/CaseRow';
+import {MissingCaseScreen} from '../cases/MissingCaseScreen';
+
+const TWO_COLUMN_MIN_WIDTH = 380;
+
+function CopyFields({title, copy, errors, dateBounds, onChange}) {
+  const {width, fontScale} = useWindowDimensions();
+  return (
+    <Card title={title}>
+      <Grid columnCount={width / fontScale >= TWO_COLUMN_MIN_WIDTH ? 2 : 1}>
+        <DateField
+          label="Date"
+          accessibilityLabel={`${title} date`}
+          value={copy.surgeryDate}
+          error={errors.surgeryDate}
+          {...dateBounds}
+          onChange={(surgeryDate) => onChange({...copy, surgeryDate})}
+        />
+        <TextField
+          label="Patient code"
+          accessibilityLabel={`${title} patient code`}
+          placeholder="Optional"
+          value={copy.patientCode}
+          error={errors.patientCode}
+          maxLength={MAX_LENGTHS.patientCode}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          onChangeText={(patientCode) => onChange({...copy, patientCode})}
+        />
+      </Grid>
+    </Card>
+  );
+}
+
+function BulkDuplicateForm({navigation, record}) {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const today = useSelector(selectToday);
+  const fellowship = useSelector(selectFellowship);
+  const getProcedure = useSelector(selectProcedureLookup);
+  const dateBounds = getDateBounds(fellowship, today);
+  // All ten rows exist from the start, so lowering the count and raising it again keeps what was typed.
+  const [initialRows] = useState(() =>
+    Array.from({length: MAX_COPY_COUNT}, () => ({
+      id: createUuid(),
+      surgeryDate: dateBounds.maximumDate,
+      patientCode: '',
+    })),
+  );
+  const [rows, setRows] = useState(initialRows);
+  const [copyCount, setCopyCount] = useState(1);
+  const {discardSheet, leaveScreen} = useDiscardGuard(rows !== initialRows, 'No copies will be saved.');
+  const copies = rows.slice(0, copyCount);
+  const errors = validateCopies(copies, fellowship, today);
+  const countLabel = formatCount(copyCount, 'copy', 'copies');
+
+  const [saveCopies, isSaving] = useAsyncAction(async () => {
+    const invalidIndex = errors.findIndex((error) => error.surgeryDate || error.patientCode);
+    if (invalidIndex >= 0) {
+      showToast({message: `Check copy ${invalidIndex + 1}. Nothing has been saved yet.`, isError: true});
+      return;
+    }
+    await dispatch(createCases(copies.map((copy) => ({...record, ...copy}))));
+    showToast({message: `${countLabel} saved`});
+    leaveScreen(navigation.goBack);
+  });
+
+  const footer = (
+    <Stack fill>
+      <Button label={`Save ${countLabel}`} isLoading={isSaving} onPress={saveCopies} />
+    </Stack>
+  );
+  return (
+    <Screen isModal title="Bulk duplicate" footer={footer}>
+      <RowGroup>
+        <CaseRow record={record} procedure={getProcedure(record.procedureId)} />
+      </RowGroup>
+      <Stepper label="Copies" value={copyCount} maximum={MAX_COPY_COUNT} onChange={setCopyCount} />
+      {copies.map((copy, index) => (
+        <CopyFields
+          key={copy.id}
+          title={`Copy ${index + 1}`}
+          copy={copy}
+          errors={errors[index]}
+          dateBounds={dateBounds}
+          onChange={(changed) => setRows(rows.map((row) => (row.id === changed.id ? changed : row)))}
+        />
+      ))}
+      {discardSheet}
+    </Screen>
+  );
+}
+
+export function BulkDuplicateScreen({navigation, route}) {
+  const record = useSelector((state) => selectCase(state, route.params.caseId));
+  return record ? <BulkDuplicateForm navigation={navigation} record={record} /> : <MissingCaseScreen />;
+}

@@ -1,0 +1,78 @@
+import {scaleBand, scaleLinear} from 'd3-scale';
+import {useRef, useState} from 'react';
+import {ScrollView} from 'react-native';
+import Svg, {G, Path, Text as SvgText} from 'react-native-svg';
+import {countBothRoles} from '../../domain/logSummary';
+import {formatMonth} from '../../domain/months';
+import {useTheme} from '../../theme/theme';
+import {FONTS} from '../../theme/tokens';
+
+const HEIGHT = 136;
+const BASELINE = HEIGHT - 22;
+const LABEL_HEIGHT = 18;
+const MIN_MONTH_WIDTH = 42;
+const MAX_MONTH_WIDTH = 84;
+
+/** Returns the outline of a bar from `top` to the baseline, with rounded top corners. */
+function buildBarPath(x, width, top, cornerRadius) {
+  const radius = Math.min(cornerRadius, BASELINE - top);
+  return `M${x} ${BASELINE}V${top + radius}q0 ${-radius} ${radius} ${-radius}h${width - 2 * radius}q${radius} 0 ${radius} ${radius}V${BASELINE}Z`;
+}
+
+const describeMonth = ({month, primary, assisting}) =>
+  `${formatMonth(month, 'MMMM YYYY')}: ${primary} primary, ${assisting} assisting`;
+
+/** Stacked bars of `months`. A long fellowship scrolls sideways, starting at the latest month. */
+export function MonthlyChart({months}) {
+  const {colors} = useTheme();
+  const scrollRef = useRef(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const width = Math.min(Math.max(viewportWidth, months.length * MIN_MONTH_WIDTH), months.length * MAX_MONTH_WIDTH);
+  const xScale = scaleBand(
+    months.map((row) => row.month),
+    [0, width],
+  )
+    .paddingInner(0.28)
+    .paddingOuter(0.14);
+  const yScale = scaleLinear([0, Math.max(...months.map(countBothRoles), 1)], [BASELINE, LABEL_HEIGHT]);
+  const labelProps = {fill: colors.textMuted, fontFamily: FONTS.regular, fontSize: 12, textAnchor: 'middle'};
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      accessible
+      role="img"
+      tabIndex={0}
+      aria-label={`Cases by month. ${months.map(describeMonth).join('. ')}`}
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+      onContentSizeChange={() => scrollRef.current?.scrollToEnd({animated: false})}>
+      <Svg width={width} height={HEIGHT}>
+        {months.map((row) => {
+          const x = xScale(row.month);
+          const barWidth = xScale.bandwidth();
+          const total = countBothRoles(row);
+          const assistingHeight = yScale(row.primary) - yScale(total);
+          const showsYear = months.length > 12 && row.month.endsWith('-01');
+          return (
+            <G key={row.month}>
+              {row.assisting > 0 && (
+                <Path d={buildBarPath(x, barWidth, yScale(total), 6)} fill={colors.chartSecondary} />
+              )}
+              <Path
+                d={buildBarPath(x, barWidth, yScale(row.primary), Math.max(6 - assistingHeight, 0))}
+                fill={colors.chartPrimary}
+              />
+              <SvgText {...labelProps} x={x + barWidth / 2} y={yScale(total) - 5}>
+                {String(total)}
+              </SvgText>
+              <SvgText {...labelProps} x={x + barWidth / 2} y={HEIGHT - 5}>
+                {formatMonth(row.month, showsYear ? 'MMM ’YY' : 'MMM')}
+              </SvgText>
+            </G>
+          );
+        })}
+      </Svg>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,42 @@
+import {StyleSheet} from 'react-native';
+import {Badge} from '../../components/Badge';
+import {Icon} from '../../components/Icon';
+import {Row, Stack} from '../../components/Layout';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Text} from '../../components/Text';
+import {formatNumber, joinDetails} from '../../domain/formatting';
+import {describeProjection} from '../../domain/requirements';
+
+/** One requirement's count, bar, pace mark and projection. */
+export function RequirementBar({progress, fellowship, hasChevron = false}) {
+  const {label, role, count, minimum, fraction, expectedCount, paceGap, isMet} = progress;
+  return (
+    <Stack gap="sm">
+      <Row spread wrap>
+        <Text weight="medium" style={styles.label}>
+          {label}
+        </Text>
+        <Row>
+          {paceGap > 0 && <Badge tone="warning" label={`${formatNumber(paceGap)} behind pace`} />}
+          {isMet && <Icon name="check-circle" size={18} color="success" />}
+          <Text color="textMuted">
+            <Text weight="semibold">{formatNumber(count)}</Text> / {formatNumber(minimum)}
+          </Text>
+        </Row>
+      </Row>
+      <ProgressBar
+        fraction={fraction}
+        markFraction={isMet ? 0 : expectedCount / minimum}
+        color={paceGap > 0 ? 'accent' : 'brand'}
+      />
+      <Row spread>
+        <Text variant="caption" color="textMuted" style={styles.label}>
+          {joinDetails(role === 'primary' && 'As primary', describeProjection(progress, fellowship))}
+        </Text>
+        {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({label: {flex: 1, minWidth: 96}});

@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {PillGroup} from '../../components/Pill';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {STARTER_TARGETS_NOTICE} from '../../domain/requirements';
+import {RADII, SPACING} from '../../theme/tokens';
+import {RequirementBar} from './RequirementBar';
+
+const BODY_OPTIONS = ['AUPO', 'ASRS'].map((body) => ({value: body, label: body}));
+
+export function StarterTargetsNotice({fellowship, ...props}) {
+  return (
+    !fellowship.requirementsConfirmed && (
+      <Text variant="caption" color="textMuted" {...props}>
+        {STARTER_TARGETS_NOTICE}
+      </Text>
+    )
+  );
+}
+
+export function RequirementsCard({requirements, fellowship, onOpenRequirement}) {
+  const [body, setBody] = useState('AUPO');
+  const Container = onOpenRequirement ? Touchable : View;
+  return (
+    <Card
+      title="Requirements"
+      action={<PillGroup label="Requirement set" options={BODY_OPTIONS} value={body} onChange={setBody} />}>
+      <View>
+        {requirements
+          .filter((progress) => progress.body === body)
+          .map((progress) => (
+            <Container
+              key={progress.key}
+              onPress={onOpenRequirement && (() => onOpenRequirement(progress))}
+              style={styles.requirement}>
+              <RequirementBar progress={progress} fellowship={fellowship} hasChevron={Boolean(onOpenRequirement)} />
+            </Container>
+          ))}
+      </View>
+      <Text variant="caption" color="textMuted">
+        The mark is where an even pace would be today. Pace uses the primary count.
+      </Text>
+      <StarterTargetsNotice fellowship={fellowship} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  requirement: {marginHorizontal: -SPACING.sm, padding: SPACING.sm, borderRadius: RADII.field},
+});

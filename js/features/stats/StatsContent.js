@@ -1,0 +1,49 @@
+import {CountTable} from '../../components/CountTable';
+import {Columns, Stack} from '../../components/Layout';
+import {formatNumber} from '../../domain/formatting';
+import {useIsWideLayout} from '../../theme/theme';
+import {MonthlyCard} from './MonthlyCard';
+import {RequirementsCard} from './RequirementsCard';
+
+function buildSplitRow(label, {total, caseCount, activityCount}) {
+  return {key: label, label: `${label} · ${formatNumber(total)}`, counts: [activityCount, caseCount]};
+}
+
+/**
+ * One fellow's statistics, for the fellow and for staff. `figures` is the result of computeFigures, and
+ * `fellowship` has `end` and `requirementsConfirmed`. Without `onOpenRequirement`, the bars are not buttons.
+ */
+export function StatsContent({figures, fellowship, onOpenRequirement}) {
+  const isWide = useIsWideLayout();
+  const requirementsCard = (
+    <RequirementsCard
+      requirements={figures.requirements}
+      fellowship={fellowship}
+      onOpenRequirement={onOpenRequirement}
+    />
+  );
+  const attendingRows = figures.attendings.map(({key, name, primary, assisting}) => ({
+    key,
+    label: name,
+    counts: [primary, assisting],
+  }));
+  return (
+    <Columns>
+      <Stack gap={isWide ? 'lg' : 'md'}>
+        <MonthlyCard figures={figures} />
+        {!isWide && requirementsCard}
+        {attendingRows.length > 0 && (
+          <CountTable title="By attending" columnLabels={['Primary', 'Assisting']} rows={attendingRows} />
+        )}
+      </Stack>
+      <Stack gap="lg">
+        {isWide && requirementsCard}
+        <CountTable
+          title="Injections and lasers"
+          columnLabels={['Activities', 'Cases']}
+          rows={[buildSplitRow('Injections', figures.injections), buildSplitRow('Lasers', figures.lasers)]}
+        />
+      </Stack>
+    </Columns>
+  );
+}
