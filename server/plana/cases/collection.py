@@ -8,8 +8,10 @@ from plana.attendings.models import NameVariation
 from plana.attendings.names import normalize_name
 from plana.cases.models import Case
 from plana.cases.schemas import CaseItem, CaseRecord
-from plana.database import db
+from plana.database import db, match_any_id
 from plana.errors import FieldError
+from plana.feedback.models import FeedbackRequest, WithdrawalReason
+from plana.feedback.routing import reroute_requests, withdraw_requests
 from plana.members.fellowships import Fellowship, check_record_date
 from plana.procedures.collection import check_procedure_id, load_procedure_ids
 from plana.programs.models import Location
@@ -33,18 +35,30 @@ class CaseCollection(Collection[CaseItem]):
         self.member_ids = {(variation.program_id, variation.variant): variation.member_id for variation in variations}
         self.normalized_names = {name: normalize_name(name) for name in {item.attending_name for item in items}}
         self.procedure_ids = load_procedure_ids(context.user_id)
+        # A new case cannot have a feedback request yet, so only these have side effects.
+        self.edited_case_ids: set[UUID] = set()
 
     def resolve_columns(self, item: CaseItem, stored: RowValues | None) -> RowValues:
         check_procedure_id(item.procedure_id, self.procedure_ids)
         fellowship = self.get_fellowship(item, stored)
         if is_date_changed(item, stored, "surgery_date"):
             check_record_date(item.surgery_date, fellowship, "surgeryDate")
+        if stored:
+            self.edited_case_ids.add(item.id)
         return {
             "program_id": fellowship.program_id,
             "logged_local_date": item.logged_local_date or item.logged_at.date(),
             **self.match_attending(item, stored, fellowship.program_id),
             **({column: stored[column] for column in IMMUTABLE_COLUMNS} if stored else {}),
         }
+
+    def handle_written_rows(self, rows: list[RowValues]) -> None:
+        if not self.edited_case_ids:
+            return
+        clock = self.context.clock
+        if deleted_ids := [row["id"] for row in rows if row["deleted_at"]]:
+            withdraw_requests(clock, match_any_id(FeedbackRequest.case_id, deleted_ids), WithdrawalReason.CASE_DELETED)
+        reroute_requests(clock, match_any_id(FeedbackRequest.case_id, self.edited_case_ids))
 
     def get_fellowship(self, item: CaseItem, stored: RowValues | None) -> Fellowship:
         """A case belongs to the program of its location, and never moves to another program."""

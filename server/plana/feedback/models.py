@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plana.auth.models import ClientType
+from plana.database import Base
 from plana.sync.models import SyncedEntity
 
 
@@ -14,6 +15,17 @@ class FeedbackStatus(StrEnum):
     UNROUTED = "unrouted"
     ANSWERED = "answered"
     WITHDRAWN = "withdrawn"
+
+
+OPEN_STATUSES = (FeedbackStatus.PENDING, FeedbackStatus.UNROUTED)
+
+
+class WithdrawalReason(StrEnum):
+    FELLOW = "fellow"
+    CASE_DELETED = "case_deleted"
+    FEEDBACK_OFF = "feedback_off"
+    # The case already has another open or answered request.
+    DUPLICATE = "duplicate"
 
 
 class ZwischLevel(StrEnum):
@@ -41,8 +53,19 @@ class FeedbackRequest(SyncedEntity):
     attending_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id", ondelete="SET NULL"))
     note: Mapped[str | None]
     status: Mapped[FeedbackStatus]
+    withdrawal_reason: Mapped[WithdrawalReason | None]
     created_at: Mapped[datetime]
     zwisch_level: Mapped[ZwischLevel | None]
     comment: Mapped[str | None]
     answered_at: Mapped[datetime | None]
     answered_via: Mapped[ClientType | None]
+
+
+class AnswerLink(Base):
+    """Lets the current recipient of one request answer it without signing in. Rerouting deletes the row."""
+
+    __tablename__ = "answer_links"
+
+    request_id: Mapped[UUID] = mapped_column(ForeignKey("feedback_requests.id", ondelete="CASCADE"), primary_key=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]

@@ -4,6 +4,7 @@ from typing import Any
 
 from plana.activities.collection import ActivityCollection
 from plana.cases.collection import CaseCollection
+from plana.feedback.collection import FeedbackRequestCollection
 from plana.procedures.collection import FavoriteCollection, ProcedureCollection
 from plana.sync.collection import Collection
 
@@ -12,5 +13,6 @@ COLLECTIONS: list[type[Collection[Any]]] = [
     ProcedureCollection,
     FavoriteCollection,
     CaseCollection,
+    FeedbackRequestCollection,
     ActivityCollection,
 ]

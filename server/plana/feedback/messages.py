@@ -1,0 +1,99 @@
+"""Notifications about feedback. They reach lock screens and mail, so they contain no note, level or comment."""
+
+from collections import Counter, defaultdict
+from collections.abc import Iterator, Sequence
+from uuid import UUID
+
+from sqlalchemy import RowMapping, select
+
+from plana.database import db, match_any_id
+from plana.feedback.links import create_link
+from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.feedback.queries import REQUESTS_QUERY
+from plana.mail.queue import MailLink
+from plana.members.models import MemberRole, Membership, MemberStatus
+from plana.notifications.models import NotificationType
+from plana.notifications.service import NotificationContent, notify_each_user, notify_users
+from plana.programs.models import Program
+
+# A recipient of more requests than this in one transaction gets one summary and no answer links.
+MAX_MESSAGES_PER_RECIPIENT = 10
+
+Message = tuple[UUID, NotificationContent]
+
+
+def list_member_user_ids(program_id: UUID, role: MemberRole) -> list[UUID]:
+    user_ids = db.session.scalars(
+        select(Membership.user_id).where(
+            Membership.program_id == program_id, Membership.role == role, Membership.status == MemberStatus.ACTIVE
+        )
+    )
+    return [user_id for user_id in user_ids if user_id]
+
+
+def load_requests(request_ids: list[UUID]) -> Sequence[RowMapping]:
+    return db.session.execute(REQUESTS_QUERY.where(match_any_id(FeedbackRequest.id, request_ids))).mappings().all()
+
+
+def describe_case(request: RowMapping) -> str:
+    surgery_date = request["surgery_date"]
+    return f"{request['procedure_name']} on {surgery_date:%B} {surgery_date.day}"
+
+
+def create_request_content(request: RowMapping) -> NotificationContent:
+    return NotificationContent(
+        title=f"{request['fellow_name']} asked for your feedback",
+        body=f"{describe_case(request)}. Choose a level and add a comment if you like.",
+        screen_path=f"inbox/{request['id']}",
+        subject_user_id=request["fellow_id"],
+        mail_button=MailLink("Give feedback", create_link(request["id"])),
+    )
+
+
+def create_recipient_messages(pending_requests: list[RowMapping]) -> Iterator[Message]:
+    requests_by_user_id = defaultdict(list)
+    for request in pending_requests:
+        requests_by_user_id[request["attending_user_id"]].append(request)
+    for user_id, requests in requests_by_user_id.items():
+        if len(requests) > MAX_MESSAGES_PER_RECIPIENT:
+            title = f"You have {len(requests)} new feedback requests"
+            yield user_id, NotificationContent(title, "They are waiting in your inbox.", "inbox")
+        else:
+            yield from ((user_id, create_request_content(request)) for request in requests)
+
+
+def build_director_messages(unrouted_requests: list[RowMapping]) -> Iterator[Message]:
+    for program_id, count in Counter(request["program_id"] for request in unrouted_requests).items():
+        subject = "A feedback request needs" if count == 1 else f"{count} feedback requests need"
+        content = NotificationContent(f"{subject} an attending", "Choose who should answer.", "attendings")
+        yield from ((user_id, content) for user_id in list_member_user_ids(program_id, MemberRole.DIRECTOR))
+
+
+def notify_routed_requests(request_ids: list[UUID]) -> None:
+    """Notify the recipient of each pending request, and the directors of each unrouted one."""
+    requests = load_requests(request_ids)
+    messages = [
+        *build_director_messages([request for request in requests if request["status"] == FeedbackStatus.UNROUTED]),
+        *create_recipient_messages([request for request in requests if request["status"] == FeedbackStatus.PENDING]),
+    ]
+    notify_each_user(messages, NotificationType.FEEDBACK_REQUEST)
+
+
+def notify_answer(request_id: UUID) -> None:
+    [request] = load_requests([request_id])
+    content = NotificationContent(
+        title=f"{request['attending_name']} sent you feedback",
+        body=f"{describe_case(request)}.",
+        screen_path=f"cases/{request['case_id']}",
+        subject_user_id=request["attending_user_id"],
+    )
+    notify_users([request["fellow_id"]], NotificationType.FEEDBACK_ANSWER, content)
+
+
+def notify_feedback_switch(program: Program) -> None:
+    if program.feedback_enabled:
+        title, body = "Case feedback is on", "You can ask your attending for feedback when you log a case."
+    else:
+        title, body = "Case feedback is off", "Your program has paused new requests. Your answers stay visible."
+    fellow_ids = list_member_user_ids(program.id, MemberRole.FELLOW)
+    notify_users(fellow_ids, NotificationType.PROGRAM_UPDATE, NotificationContent(title, body, "feedback"))

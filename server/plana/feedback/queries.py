@@ -1,0 +1,39 @@
+"""The query that all views of feedback requests share."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
+
+from plana.accounts.models import User
+from plana.cases.models import Case
+from plana.feedback.models import FeedbackRequest
+from plana.members.models import Membership
+from plana.procedures.models import Procedure
+
+recipient = aliased(Membership)
+
+# It has no diagnosis or patient code. A response schema selects which of the other columns a caller receives.
+REQUESTS_QUERY = (
+    select(
+        FeedbackRequest.id,
+        FeedbackRequest.case_id,
+        FeedbackRequest.program_id,
+        FeedbackRequest.fellow_id,
+        FeedbackRequest.status,
+        FeedbackRequest.note,
+        FeedbackRequest.created_at,
+        FeedbackRequest.zwisch_level,
+        FeedbackRequest.comment,
+        FeedbackRequest.answered_at,
+        User.display_name.label("fellow_name"),
+        Procedure.name.label("procedure_name"),
+        Case.role,
+        Case.surgery_date,
+        recipient.user_id.label("attending_user_id"),
+        recipient.faculty_name.label("attending_name"),
+    )
+    .join(Case, Case.id == FeedbackRequest.case_id)
+    .join(Procedure, Procedure.id == Case.procedure_id)
+    .join(User, User.id == FeedbackRequest.fellow_id)
+    .outerjoin(recipient, recipient.id == FeedbackRequest.attending_member_id)
+    .where(Case.deleted_at.is_(None))
+)

@@ -1,0 +1,53 @@
+"""Routing of open requests. The recipient is always the case's attending, if that member can answer."""
+
+from sqlalchemy import ColumnElement, and_, case, exists, select
+
+from plana.attendings.models import FacultyAdmission
+from plana.cases.models import Case
+from plana.feedback.links import delete_links
+from plana.feedback.messages import notify_routed_requests
+from plana.feedback.models import OPEN_STATUSES, FeedbackRequest, FeedbackStatus, WithdrawalReason
+from plana.members.models import FACULTY_ROLES, Membership, MemberStatus
+from plana.sync.clock import SyncClock
+
+IS_OPEN = FeedbackRequest.status.in_(OPEN_STATUSES)
+CAN_RECEIVE_REQUESTS = and_(
+    Membership.user_id.is_not(None),
+    Membership.status == MemberStatus.ACTIVE,
+    Membership.role.in_(FACULTY_ROLES),
+    ~exists().where(FacultyAdmission.member_id == Membership.id).correlate(Membership),
+)
+# The join condition from a case to the recipient of its open request.
+IS_CASE_RECIPIENT = and_(Membership.id == Case.attending_member_id, CAN_RECEIVE_REQUESTS)
+RECIPIENT_ID = (
+    select(Membership.id)
+    .join(Case, IS_CASE_RECIPIENT)
+    .where(Case.id == FeedbackRequest.case_id)
+    .correlate(FeedbackRequest)
+    .scalar_subquery()
+)
+
+
+def update_routing(clock: SyncClock, condition: ColumnElement[bool], values: dict[str, object]) -> None:
+    if request_ids := clock.update_rows(FeedbackRequest, IS_OPEN & condition, values):
+        delete_links(request_ids)
+        notify_routed_requests(request_ids)
+
+
+def reroute_requests(clock: SyncClock, condition: ColumnElement[bool]) -> None:
+    """Bring the open requests that match `condition` up to date with their cases."""
+    status = case((RECIPIENT_ID.is_(None), FeedbackStatus.UNROUTED.value), else_=FeedbackStatus.PENDING.value)
+    is_outdated = FeedbackRequest.attending_member_id.is_distinct_from(RECIPIENT_ID)
+    update_routing(clock, condition & is_outdated, {"attending_member_id": RECIPIENT_ID, "status": status})
+
+
+def unroute_requests(clock: SyncClock, recipient: Membership) -> None:
+    """Return the pending requests of `recipient` to the director."""
+    values: dict[str, object] = {"attending_member_id": None, "status": FeedbackStatus.UNROUTED}
+    update_routing(clock, FeedbackRequest.attending_member_id == recipient.id, values)
+
+
+def withdraw_requests(clock: SyncClock, condition: ColumnElement[bool], reason: WithdrawalReason) -> None:
+    """Withdraw the open requests that match `condition`."""
+    values = {"status": FeedbackStatus.WITHDRAWN, "withdrawal_reason": reason}
+    clock.update_rows(FeedbackRequest, IS_OPEN & condition, values)

@@ -1,0 +1,69 @@
+"""Helpers that request, route and answer feedback as users do."""
+
+from tests.factories import build_case, build_record
+
+LATER = "2026-07-15T18:00:00.000Z"
+LATEST = "2026-07-16T18:00:00.000Z"
+NOTE = "How was my flap initiation?"
+COMMENT = "Controlled peel. Start the flap sooner."
+ANSWER = {"zwischLevel": "passive_help", "comment": COMMENT}
+
+
+def get_member_id(actor):
+    return str(actor.membership.id)
+
+
+def build_request(case, **fields):
+    return build_record(**{"caseId": case["id"], "note": NOTE, "status": "pending"} | fields)
+
+
+def edit_record(record, **fields):
+    """Return a later version of the push item `record`."""
+    return record | {"updatedAt": LATER} | fields
+
+
+def request_feedback(fellow, **case_fields):
+    """Push a case with a request, and return both push items. The default attending is Luis Muñoz."""
+    case = build_case(fellow, **case_fields)
+    request = build_request(case)
+    assert [result["status"] for result in fellow.push(cases=[case], feedbackRequests=[request])] == [200, 200]
+    return case, request
+
+
+def withdraw_request(fellow, request):
+    """Return the record of the push result."""
+    return fellow.push(feedbackRequests=[edit_record(request, status="withdrawn")])[0]["record"]
+
+
+def pull_request(fellow, request):
+    return next(record for record in fellow.pull()["feedbackRequests"] if record["id"] == request["id"])
+
+
+def pull_attending_id(fellow, case):
+    return next(record["attendingMemberId"] for record in fellow.pull()["cases"] if record["id"] == case["id"])
+
+
+def pick_fields(record, *names):
+    return tuple(record[name] for name in names)
+
+
+def answer_request(attending, request, **fields):
+    return attending.client.post(f"/feedback/requests/{request['id']}/answer", json=ANSWER | fields)
+
+
+def decline_request(attending, request):
+    return attending.client.post(f"/feedback/requests/{request['id']}/decline")
+
+
+def route_request(director, request, member_id):
+    return director.client.post(f"/feedback/requests/{request['id']}/route", json={"memberId": member_id})
+
+
+def list_items(actor, path, **query):
+    response = actor.client.get(path, query_string=query)
+    assert response.status_code == 200, response.text
+    return response.json["items"]
+
+
+def list_ids(actor, path, **query):
+    return [item["id"] for item in list_items(actor, path, **query)]
