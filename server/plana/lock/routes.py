@@ -1,0 +1,26 @@
+from plana.auth.access import require_user
+from plana.auth.caller import get_caller
+from plana.auth.passwords import verify_password
+from plana.blueprint import create_blueprint
+from plana.errors import FieldError
+from plana.lock.schemas import LockPreferenceBody, UnlockBody
+from plana.rate_limits.credentials import limit_failures
+
+blueprint = create_blueprint("lock")
+
+
+@blueprint.post("/lock/password-check", responses={204: None})
+@require_user
+def check_unlock_password(body: UnlockBody) -> None:
+    """Check the caller's password without starting another session."""
+    user = get_caller().user
+    with limit_failures("password", user.email):
+        if not verify_password(user.password_hash, body.password):
+            raise FieldError("password", "Wrong password")
+
+
+@blueprint.put("/lock/preference", responses={204: None})
+@require_user
+def set_lock_preference(body: LockPreferenceBody) -> None:
+    """Record the caller's latest choice on any device. No device locks or unlocks because of it."""
+    get_caller().user.biometric_enabled = body.biometric_enabled
