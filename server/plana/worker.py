@@ -13,6 +13,8 @@ from flask.cli import with_appcontext
 
 from plana.database import db
 from plana.mail.delivery import send_due_mail
+from plana.notifications.listing import delete_expired_notifications
+from plana.notifications.weekly_summary import send_weekly_summaries
 
 POLL_INTERVAL_SECONDS = 1
 
@@ -27,6 +29,8 @@ class Task:
 
 TASKS = [
     Task(send_due_mail, interval_seconds=1),
+    Task(send_weekly_summaries, interval_seconds=60),
+    Task(delete_expired_notifications, interval_seconds=3600),
 ]
 
 

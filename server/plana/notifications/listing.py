@@ -1,8 +1,9 @@
 """The in-app notification list and its unread state."""
 
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, tuple_, update
+from sqlalchemy import ColumnElement, delete, func, select, tuple_, update
 
 from plana.database import db
 from plana.dates import get_now
@@ -11,6 +12,7 @@ from plana.notifications.models import Notification
 from plana.notifications.schemas import NotificationPage
 
 PAGE_SIZE = 50
+RETENTION_PERIOD = timedelta(days=90)
 
 
 def load_own_notification(user_id: UUID, notification_id: UUID) -> Notification:
@@ -47,3 +49,8 @@ def mark_read(user_id: UUID, notification_id: UUID) -> None:
 
 def mark_all_read(user_id: UUID) -> None:
     db.session.execute(update(Notification).where(match_unread(user_id)).values(read_at=get_now()))
+
+
+def delete_expired_notifications() -> None:
+    db.session.execute(delete(Notification).where(Notification.created_at < get_now() - RETENTION_PERIOD))
+    db.session.commit()

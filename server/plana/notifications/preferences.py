@@ -10,6 +10,7 @@ from plana.auth.caller import Caller
 from plana.database import db
 from plana.members.models import MemberStatus
 from plana.notifications.models import NotificationOffer, NotificationPreference, NotificationType
+from plana.notifications.reminders import list_reminders
 from plana.notifications.schemas import NotificationPreferences
 
 
@@ -29,16 +30,17 @@ def record_offer(user_id: UUID, program_id: UUID) -> None:
     )
 
 
-def is_offer_due(caller: Caller) -> bool:
-    if caller.membership is None or caller.membership.status != MemberStatus.ACTIVE:
-        return False
-    return db.session.get(NotificationOffer, (caller.user.id, caller.membership.program_id)) is None
-
-
 def load_preferences(caller: Caller) -> NotificationPreferences:
     enabled_types = db.session.scalars(
-        select(NotificationPreference.type).where(
-            NotificationPreference.user_id == caller.user.id, NotificationPreference.enabled
-        )
+        select(NotificationPreference.type)
+        .where(NotificationPreference.user_id == caller.user.id, NotificationPreference.enabled)
+        .order_by(NotificationPreference.type)
+    ).all()
+    membership = caller.membership
+    if membership is None or membership.status != MemberStatus.ACTIVE:
+        return NotificationPreferences(enabled_types=enabled_types, is_offer_due=False, reminders=[])
+    return NotificationPreferences(
+        enabled_types=enabled_types,
+        is_offer_due=db.session.get(NotificationOffer, (caller.user.id, membership.program_id)) is None,
+        reminders=list_reminders(membership) if NotificationType.REMINDER in enabled_types else [],
     )
-    return NotificationPreferences(enabled_types=sorted(enabled_types), is_offer_due=is_offer_due(caller))

@@ -3,7 +3,7 @@ from uuid import UUID
 from pydantic import Field, StrictBool
 
 from plana.notifications.models import DevicePlatform, NotificationType
-from plana.schemas import Schema, Timestamp
+from plana.schemas import CalendarDate, Schema, Timestamp
 
 
 class NotificationItem(Schema):
@@ -33,9 +33,15 @@ class UnreadNotificationCount(Schema):
     unread_count: int
 
 
+class Reminder(Schema):
+    date: CalendarDate
+    due_at: Timestamp
+
+
 class NotificationPreferences(Schema):
     enabled_types: list[NotificationType]
     is_offer_due: bool = Field(description="True until the member answers the offer of the program's defaults.")
+    reminders: list[Reminder] = Field(description="The enabled logging reminders of the next 28 days.")
 
 
 class NotificationPreferencePath(Schema):

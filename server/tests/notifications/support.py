@@ -1,11 +1,16 @@
 """Helpers that read and change notification state as a user does."""
 
+from datetime import datetime
+
+import time_machine
+from flask import current_app
 from sqlalchemy import select
 
 from plana.database import db
 from plana.mail.models import QueuedMail
 from plana.notifications.models import NotificationType
 from plana.notifications.service import NotificationContent, notify_users
+from plana.notifications.weekly_summary import send_weekly_summaries
 
 
 def enable_notifications(actor, *notification_types):
@@ -29,3 +34,14 @@ def build_content(title="Requirements changed", **fields):
 def send_program_update(actor, title="Requirements changed", **fields):
     notify_users([actor.user.id], NotificationType.PROGRAM_UPDATE, build_content(title, **fields))
     db.session.commit()
+
+
+def get_preferences(actor):
+    return actor.client.get("/notification-preferences").json
+
+
+def run_summary_task(instant):
+    """Run the task at the ISO 8601 `instant` in a new database session, as a restarted worker does."""
+    db.session.commit()
+    with time_machine.travel(datetime.fromisoformat(instant)), current_app.app_context():
+        send_weekly_summaries()

@@ -1,0 +1,23 @@
+"""The times of a fellow's logging reminders. The device schedules them, and omits the days that have a case."""
+
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
+
+from plana.dates import get_today
+from plana.members.models import Membership
+from plana.notifications.schedule import get_weekday, is_fellow_on
+from plana.notifications.schemas import Reminder
+
+# iOS keeps at most 64 scheduled notifications per app.
+SCHEDULED_DAY_COUNT = 28
+
+
+def list_reminders(membership: Membership) -> list[Reminder]:
+    program = membership.program
+    today = get_today(program.time_zone)
+    days = (today + timedelta(days=offset) for offset in range(SCHEDULED_DAY_COUNT))
+    return [
+        Reminder(date=day, due_at=datetime.combine(day, program.reminder_time, ZoneInfo(program.time_zone)))
+        for day in days
+        if get_weekday(day) in program.reminder_days and is_fellow_on(membership, day)
+    ]
