@@ -1,5 +1,7 @@
 """Creation of a program with its starter data."""
 
+from uuid import UUID
+
 from plana.database import db
 from plana.programs.models import Location, Program, Requirement, RequirementBody, RequirementRole
 
@@ -24,15 +26,19 @@ STARTER_REQUIREMENTS = [
 ]
 
 
+def build_starter_requirements(program_id: UUID) -> list[Requirement]:
+    return [
+        Requirement(
+            program_id=program_id, key=key, body=body, label=label, minimum=minimum, role=role, sort_index=index
+        )
+        for index, (key, body, label, minimum, role) in enumerate(STARTER_REQUIREMENTS)
+    ]
+
+
 def create_program(name: str, time_zone: str) -> Program:
     program = Program(name=name, time_zone=time_zone)
     db.session.add(program)
     db.session.flush()
     db.session.add(Location(program_id=program.id, name=DEFAULT_LOCATION_NAME))
-    db.session.add_all(
-        Requirement(
-            program_id=program.id, key=key, body=body, label=label, minimum=minimum, role=role, sort_index=index
-        )
-        for index, (key, body, label, minimum, role) in enumerate(STARTER_REQUIREMENTS)
-    )
+    db.session.add_all(build_starter_requirements(program.id))
     return program

@@ -1,0 +1,1 @@
+"""The app team's management of programs."""

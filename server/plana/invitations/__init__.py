@@ -1,0 +1,1 @@
+"""Invitations to a program, and their single-use codes."""

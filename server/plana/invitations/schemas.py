@@ -1,0 +1,40 @@
+from datetime import date
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from plana.mail.addresses import Email
+from plana.members.models import MemberRole
+from plana.members.schemas import RoleAssignment
+from plana.schemas import Schema, Text, Timestamp
+
+
+def normalize_code(code: str) -> str:
+    return "".join(code.split()).upper()
+
+
+InvitationCode = Annotated[Text, Field(max_length=32), AfterValidator(normalize_code)]
+
+
+class InvitationBody(RoleAssignment):
+    email: Email
+
+
+class InvitationPath(Schema):
+    invitation_id: UUID
+
+
+class OpenInvitation(Schema):
+    id: UUID
+    email: str
+    role: MemberRole
+    fellowship_start: date | None
+    fellowship_end: date | None
+    faculty_name: str | None
+    expires_at: Timestamp
+    is_expired: bool
+
+
+class OpenInvitationList(Schema):
+    items: list[OpenInvitation]

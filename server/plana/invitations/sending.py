@@ -1,0 +1,77 @@
+"""Creation and mailing of invitations. Callers hold the program lock."""
+
+from datetime import timedelta
+from secrets import choice
+from urllib.parse import urlencode
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from plana.accounts.models import User
+from plana.database import db
+from plana.dates import get_now
+from plana.errors import FieldError
+from plana.invitations.models import IS_OPEN_INVITATION, Invitation, hash_code
+from plana.invitations.schemas import InvitationBody
+from plana.mail.queue import MailContent, MailLink, queue_mail
+from plana.members.models import MemberRole, Membership, MemberStatus
+from plana.members.notifications import ROLE_PHRASES
+from plana.programs.models import Program
+from plana.rate_limits.service import RateLimit
+from plana.website.urls import build_website_url
+
+# Omits 0, 1, I and O, which are easy to misread.
+CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
+CODE_LENGTH = 8
+CODE_LIFETIME = timedelta(days=14)
+INVITATION_MAIL_LIMIT = RateLimit("invitation_mail", max_attempts=100, window=timedelta(hours=1))
+
+
+def build_invitation_mail(invitation: Invitation, code: str) -> MailContent:
+    # A fragment is not sent to the server, so the code stays out of access logs.
+    fragment = urlencode({"email": invitation.email, "code": code})
+    return MailContent(
+        subject=f"You’re invited to {invitation.program.name}",
+        paragraphs=[
+            f"{invitation.program.name} uses Plana for case logs and feedback, and has invited you to join as "
+            f"{ROLE_PHRASES[invitation.role]}.",
+            f"Use the button, or enter this code in the Plana app. It works once, only for {invitation.email}, "
+            f"and expires in {CODE_LIFETIME.days} days.",
+        ],
+        code=code,
+        button=MailLink("Accept invitation", build_website_url(f"invitation#{fragment}")),
+    )
+
+
+def send_new_code(invitation: Invitation) -> None:
+    """Replace the code of `invitation`, restart its lifetime and queue its mail."""
+    code = "".join(choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+    invitation.code_hash = hash_code(code)
+    invitation.expires_at = get_now() + CODE_LIFETIME
+    content = build_invitation_mail(invitation, code)
+    queue_mail(invitation.email, content, db.session.scalar(select(User.id).where(User.email == invitation.email)))
+
+
+def check_invitee(program_id: UUID, email: str) -> None:
+    is_member = exists().where(
+        Membership.program_id == program_id,
+        Membership.status == MemberStatus.ACTIVE,
+        Membership.user.has(User.email == email),
+    )
+    if db.session.scalar(select(is_member)):
+        raise FieldError("email", "This person is already in your program.")
+    is_invited = exists().where(Invitation.program_id == program_id, Invitation.email == email, IS_OPEN_INVITATION)
+    if db.session.scalar(select(is_invited)):
+        raise FieldError("email", "This address already has an invitation. Resend or revoke that one.")
+
+
+def create_invitation(
+    program: Program, body: InvitationBody, inviter: User, inviter_role: MemberRole | None
+) -> Invitation:
+    invitation = Invitation(
+        program=program, inviter_id=inviter.id, inviter_role=inviter_role, **body.model_dump(by_alias=False)
+    )
+    send_new_code(invitation)
+    db.session.add(invitation)
+    db.session.flush()
+    return invitation

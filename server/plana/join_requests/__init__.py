@@ -1,0 +1,1 @@
+"""Joining a program, and the staff's answers to join requests."""

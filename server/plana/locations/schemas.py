@@ -1,0 +1,26 @@
+from uuid import UUID
+
+from pydantic import StrictBool
+
+from plana.catalog.schemas import CatalogLocation
+from plana.programs.schemas import SingleLineName
+from plana.schemas import Schema
+
+
+class NewLocationBody(Schema):
+    name: SingleLineName
+
+
+class LocationChangeBody(Schema):
+    """A field that is omitted or null keeps its value."""
+
+    name: SingleLineName | None = None
+    archived: StrictBool | None = None
+
+
+class LocationPath(Schema):
+    location_id: UUID
+
+
+class LocationList(Schema):
+    items: list[CatalogLocation]

@@ -1,0 +1,15 @@
+"""The directors that a program can rely on."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, select
+
+from plana.database import db
+from plana.members.models import MemberRole, Membership, MemberStatus
+
+IS_CONTINUING_DIRECTOR = and_(Membership.role == MemberRole.DIRECTOR, Membership.status == MemberStatus.ACTIVE)
+
+
+def has_continuing_director(program_id: UUID, *conditions: ColumnElement[bool]) -> bool:
+    query = select(exists().where(Membership.program_id == program_id, IS_CONTINUING_DIRECTOR, *conditions))
+    return db.session.scalars(query).one()

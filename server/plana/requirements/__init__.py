@@ -1,0 +1,1 @@
+"""The editor of a program's requirement targets."""
