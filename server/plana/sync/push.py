@@ -1,5 +1,6 @@
 """POST /sync/push: validate each item, then write each collection with one statement."""
 
+from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
@@ -43,6 +44,15 @@ def push_collection(
             results[index] = build_refusal(get_raw_id(raw_item), error)
     collection = collection_class(context, list(items.values()))
     results.update(zip(items, write_items(collection), strict=True))
+    # A user cannot correct a record that they have deleted, so invalid content never blocks a deletion.
+    deletions = {
+        index: deletion
+        for index, result in results.items()
+        if result.status == HTTPStatus.UNPROCESSABLE_ENTITY and (deletion := parse_deletion(raw_items[index]))
+    }
+    if deletions:
+        results_by_id = delete_stored_records(collection_class, context, list(deletions.values()))
+        results.update({index: results_by_id[deletion.id] for index, deletion in deletions.items()})
     return [results[index] for index in range(len(raw_items))]
 
 
@@ -53,6 +63,27 @@ def parse_item(collection_class: type[Collection[Any]], raw_item: object) -> Syn
         return collection_class.item_schema.model_validate(raw_item)
     except ValidationError as error:
         raise convert_validation_error(error) from error
+
+
+def parse_deletion(raw_item: object) -> SyncItem | None:
+    """Return the id and timestamps of `raw_item` if it is a tombstone, whatever its other fields hold."""
+    try:
+        item = SyncItem.model_validate(raw_item)
+    except ValidationError:
+        return None
+    return item if item.deleted_at else None
+
+
+def delete_stored_records(
+    collection_class: type[Collection[Any]], context: PushContext, deletions: list[SyncItem]
+) -> dict[UUID, PushResult]:
+    """Apply each of `deletions` to the stored content. A record that was never stored has nothing left to delete."""
+    changes = {deletion.id: vars(deletion) for deletion in deletions}
+    records = collection_class.load_records(context.user_id, match_any_id(collection_class.model.id, changes))
+    tombstones = {record.id: record.model_copy(update=changes[record.id]) for record in records}
+    results = {record_id: PushResult(id=str(record_id), status=200) for record_id in changes}
+    results.update(zip(tombstones, write_items(collection_class(context, list(tombstones.values()))), strict=True))
+    return results
 
 
 def get_raw_id(raw_item: object) -> str | None:
@@ -74,11 +105,7 @@ def write_items(collection: Collection[Any]) -> list[PushResult]:
         try:
             row = merge_item(collection, item, stored)
         except ApiError as error:
-            # The deletion of a record that the server never accepted has nothing left to do.
-            is_discarded = item.deleted_at is not None and stored is None
-            results.append(
-                PushResult(id=str(item.id), status=200) if is_discarded else build_refusal(str(item.id), error)
-            )
+            results.append(build_refusal(str(item.id), error))
             continue
         if row is not stored:
             current_rows[item.id] = changed_rows[item.id] = row
