@@ -4,9 +4,11 @@ from plana.auth.permissions import Permission
 from plana.blueprint import create_blueprint
 from plana.sync.pull import pull_records
 from plana.sync.push import push_records
+from plana.sync.restore import finish_restore
 from plana.sync.schemas import PullPage, PullQuery, PushBody, PushResults
 
 blueprint = create_blueprint("sync")
+blueprint.cli.command("finish-restore")(finish_restore)
 
 
 @blueprint.post("/sync/push", responses={200: PushResults})

@@ -1,0 +1,21 @@
+"""The operator's last step in restoring a backup."""
+
+from uuid import uuid4
+
+import click
+from sqlalchemy import delete, update
+
+from plana.auth.models import AuthSession
+from plana.database import db
+from plana.mail.models import QueuedMail
+from plana.sync.models import DatabaseEpoch
+
+
+def finish_restore() -> None:
+    """Prepare a restored database for use. Run it before starting the API and the worker."""
+    db.session.execute(update(DatabaseEpoch).values(id=uuid4()))
+    # The backup can hold sessions that were revoked, and mail that was sent, after it was made.
+    db.session.execute(delete(AuthSession))
+    db.session.execute(delete(QueuedMail))
+    db.session.commit()
+    click.echo("All sessions are revoked. Each device uploads its records again at its next sign-in.")
