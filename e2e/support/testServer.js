@@ -31,7 +31,7 @@ async function startTestServer() {
   const environment = buildEnvironment({DATABASE_URL: databaseUrl, PUBLIC_URL: url, MAIL_PORT: String(smtpPort)});
   const templateNames = new Set();
   const stopApi = startPythonModule(
-    ['gunicorn', `--bind=127.0.0.1:${port}`, '--threads=4', '--log-level=warning', 'plana.app:create_app()'],
+    ['gunicorn', `--bind=127.0.0.1:${port}`, '--workers=1', '--log-level=warning'],
     environment,
   );
   await expect(async () => expect((await fetch(`${url}/health`)).status).toBe(204)).toPass({

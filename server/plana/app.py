@@ -2,17 +2,21 @@
 
 from importlib import import_module
 from pathlib import Path
+from traceback import format_tb
 from typing import Any
 
-from flask import Response
+from flask import Response, request
 from flask_migrate import Migrate
 from flask_openapi3 import Info, OpenAPI
+from werkzeug.middleware.proxy_fix import ProxyFix
 
+from plana.access_log import record_route
 from plana.auth.access import enforce_access_rule, jwt_manager
 from plana.blueprint import BEARER_SCHEME
 from plana.database import db
 from plana.errors import ErrorBody, build_validation_response, check_json_body, register_error_handlers
 from plana.mail.delivery import mail
+from plana.response_headers import add_response_headers
 from plana.schemas import Schema
 from plana.settings import Settings
 from plana.website.routes import serve_assets
@@ -35,6 +39,11 @@ class Application(OpenAPI):
         response = self.make_response(super().dispatch_request())
         db.session.commit()
         return response
+
+    def log_exception(self, exc_info: Any) -> None:
+        """Log the class and the traceback of an unhandled exception. Its message can quote a user's text."""
+        error_class, _, traceback = exc_info
+        self.logger.error("%s raised %s\n%s", request.endpoint, error_class.__name__, "".join(format_tb(traceback)))
 
 
 def register_resources(app: Application) -> None:
@@ -62,10 +71,15 @@ def create_app(settings: Settings | None = None) -> Application:
     jwt_manager.init_app(app)
     mail.init_app(app)
 
+    app.before_request(record_route)
     app.before_request(enforce_access_rule)
     app.before_request(check_json_body)
+    app.after_request(add_response_headers)
     register_error_handlers(app)
     register_resources(app)
     serve_assets(app, settings)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
     app.cli.add_command(run_worker)
     return app

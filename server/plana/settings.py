@@ -9,6 +9,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
 MAX_REQUEST_BYTES = 2 * 1024 * 1024
+DATABASE_CONNECT_TIMEOUT_SECONDS = 10
 
 
 class Settings(BaseSettings):
@@ -16,9 +17,11 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg2)?://")
     secret_key: str = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://[^/]+$")
+    # The number of proxies in front of the API that append to X-Forwarded-For. At 0 that header is ignored.
+    trusted_proxy_count: int = Field(0, ge=0)
     website_directory: Path = Path(__file__).parents[2] / "dist" / "web"
     mail_server: str = "localhost"
     mail_port: int = 25
@@ -33,8 +36,12 @@ class Settings(BaseSettings):
             "SECRET_KEY": self.secret_key,
             "MAX_CONTENT_LENGTH": MAX_REQUEST_BYTES,
             "SQLALCHEMY_DATABASE_URI": make_url(self.database_url).set(drivername="postgresql+psycopg2"),
-            # hide_parameters keeps diagnoses and patient codes out of logged SQL errors.
-            "SQLALCHEMY_ENGINE_OPTIONS": {"pool_pre_ping": True, "hide_parameters": True},
+            "SQLALCHEMY_ENGINE_OPTIONS": {
+                "pool_pre_ping": True,
+                # Keeps diagnoses and patient codes out of logged SQL errors.
+                "hide_parameters": True,
+                "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
+            },
             "JWT_TOKEN_LOCATION": ["headers", "cookies"],
             "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
             "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=90),

@@ -1,11 +1,14 @@
 """The built website, served under /app/."""
 
+from wsgiref.headers import Headers
+
 from flask import Flask, Response, redirect, send_from_directory
 from flask.typing import ResponseReturnValue
 from whitenoise import WhiteNoise
 
 from plana.auth.access import allow_anonymous
 from plana.blueprint import create_blueprint
+from plana.response_headers import SECURITY_HEADERS
 from plana.settings import Settings, get_settings
 
 blueprint = create_blueprint("website")
@@ -26,10 +29,19 @@ def get_page(screen_path: str) -> Response:
     return send_from_directory(get_settings().website_directory, file_name)
 
 
+def add_asset_headers(headers: Headers, _path: str, _url: str) -> None:
+    for name, value in SECURITY_HEADERS.items():
+        headers[name] = value
+
+
 def serve_assets(app: Flask, settings: Settings) -> None:
     """Serve the precompressed assets. Their file names contain a content hash, so they are cached indefinitely."""
     assets_directory = settings.website_directory / "assets"
     if assets_directory.is_dir():
         app.wsgi_app = WhiteNoise(  # type: ignore[method-assign]
-            app.wsgi_app, root=assets_directory, prefix="/app/assets/", immutable_file_test="."
+            app.wsgi_app,
+            root=assets_directory,
+            prefix="/app/assets/",
+            immutable_file_test=".",
+            add_headers_function=add_asset_headers,
         )

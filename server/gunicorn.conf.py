@@ -1,0 +1,18 @@
+"""gunicorn loads this file when it starts in this directory. Command-line options override it."""
+
+import os
+
+from plana.access_log import ACCESS_LOG_FORMAT
+
+wsgi_app = "plana.app:create_app()"
+# Invalid settings then stop the master process with one error, before any worker starts.
+preload_app = True
+
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+threads = 4
+# Longer than a proxy's usual 60-second idle timeout, so the proxy never reuses a connection that gunicorn is closing.
+keepalive = 75
+control_socket_disable = True
+
+accesslog = "-"
+access_log_format = ACCESS_LOG_FORMAT

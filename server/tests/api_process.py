@@ -1,0 +1,43 @@
+"""The API as real gunicorn processes with the production configuration, on a free loopback port."""
+
+import os
+import signal
+import socket
+import subprocess
+import sys
+from contextlib import contextmanager
+from pathlib import Path
+
+SERVER_DIRECTORY = Path(__file__).parents[1]
+
+
+@contextmanager
+def run_api(settings, worker_count=1, access_log_path=os.devnull):
+    """Yield the API's base URL. Leaving the block sends SIGKILL to its processes."""
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "SECRET_KEY": settings.secret_key,
+        "PUBLIC_URL": settings.public_url,
+        "TRUSTED_PROXY_COUNT": str(settings.trusted_proxy_count),
+    }
+    # gunicorn inherits the listening socket, so the first request waits until it is ready.
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        options = [
+            f"--bind=fd://{listener.fileno()}",
+            f"--workers={worker_count}",
+            f"--access-logfile={access_log_path}",
+            "--log-level=warning",
+        ]
+        process = subprocess.Popen(
+            [sys.executable, "-m", "gunicorn", *options],
+            cwd=SERVER_DIRECTORY,
+            env=environment,
+            pass_fds=[listener.fileno()],
+            process_group=0,
+        )
+        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+    try:
+        yield base_url
+    finally:
+        os.killpg(process.pid, signal.SIGKILL)
+        process.wait()

@@ -1,0 +1,51 @@
+import re
+
+import pytest
+import requests
+from flask import request
+from sqlalchemy import text
+
+from plana.app import create_app
+from plana.database import db
+from tests.api_process import run_api
+from tests.factories import build_case
+from tests.polling import wait_for_value
+
+
+def test_access_log_has_the_client_address_and_the_route_and_nothing_else_of_the_request(settings, tmp_path):
+    log_path = tmp_path / "access.log"
+    headers = {"Authorization": "Bearer secret", "Referer": "/app/secret", "X-Forwarded-For": "203.0.113.7"}
+    with run_api(settings.model_copy(update={"trusted_proxy_count": 1}), access_log_path=log_path) as base_url:
+        requests.get(f"{base_url}/app/answer/secret?search=secret", headers=headers)
+        # gunicorn writes the line after it has sent the response.
+        log_text = wait_for_value(log_path.read_text)
+    assert re.fullmatch(r"\[.+\] 203\.0\.113\.7 GET /app/<path:screen_path> 404 \d+B \d+ms\n", log_text)
+
+
+@pytest.mark.parametrize(("proxy_count", "expected_address"), [(0, "127.0.0.1"), (1, "203.0.113.7")])
+def test_client_cannot_choose_its_own_address(settings, proxy_count, expected_address):
+    app = create_app(settings.model_copy(update={"trusted_proxy_count": proxy_count}))
+    with app.test_client() as client:
+        client.get("/", headers={"X-Forwarded-For": "198.51.100.1, 203.0.113.7"})
+        assert request.remote_addr == expected_address
+
+
+def test_unhandled_exception_is_logged_without_its_message(fellow, monkeypatch, caplog):
+    def raise_error(_user_id, body):
+        raise ValueError(body.cases)
+
+    monkeypatch.setattr("plana.sync.routes.push_records", raise_error)
+    response = fellow.client.post("/sync/push", json={"cases": [build_case(fellow, diagnosis="Retinoblastoma")]})
+    assert (response.status_code, response.json["code"]) == (500, "internal_server_error")
+    assert "sync.push_changes raised ValueError" in caplog.text
+    assert "Retinoblastoma" not in caplog.text + response.text
+
+
+def test_database_error_is_logged_without_its_values(fellow, monkeypatch, caplog):
+    def execute_invalid_cast(_user_id, body):
+        db.session.execute(text("SELECT CAST(:diagnosis AS integer)"), body.cases[0])
+
+    monkeypatch.setattr("plana.sync.routes.push_records", execute_invalid_cast)
+    response = fellow.client.post("/sync/push", json={"cases": [build_case(fellow, diagnosis="Retinoblastoma")]})
+    assert "InvalidTextRepresentation in sync.push_changes" in caplog.text
+    assert "Retinoblastoma" not in caplog.text + response.text
