@@ -1,0 +1,37 @@
+"""Helpers of the sync tests."""
+
+from sqlalchemy import text
+
+from plana.database import db
+from tests.factories import build_record
+from tests.polling import wait_for_value
+
+# Relative to the updatedAt of a record from tests.factories.
+EARLIER = "2026-07-14T17:59:59.999Z"
+LATER = "2026-07-14T18:00:00.001Z"
+TOMBSTONE = {"updatedAt": LATER, "deletedAt": LATER}
+
+LOCK_WAITER_QUERY = text(
+    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+
+
+def build_procedure(**fields):
+    return build_record(**{"name": "Macular buckle", "category": "SB"} | fields)
+
+
+def list_values(records, field):
+    return [record.get(field) for record in records]
+
+
+def pull_all_pages(actor, since=None):
+    pages = [actor.pull(since)]
+    while pages[-1]["hasMore"]:
+        pages.append(actor.pull(pages[-1]["nextCursor"]))
+    return pages
+
+
+def wait_for_blocked_backend():
+    """Return the process id of a backend of the test database, once one is waiting for a lock."""
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        return wait_for_value(lambda: connection.scalar(LOCK_WAITER_QUERY))

@@ -1,0 +1,85 @@
+from functools import partial
+from threading import Event
+
+import pytest
+from sqlalchemy import event
+
+from plana.cases.models import Case
+from plana.database import db
+from plana.sync.clock import lock_program
+from tests.factories import build_activity, build_case
+from tests.support import run_concurrently
+from tests.sync.support import LATER, list_values, pull_all_pages, wait_for_blocked_backend
+
+WRITER_COUNT = 3
+BATCH_COUNT = 10
+
+
+def list_record_ids(pages):
+    return sorted(record["id"] for page in pages for record in page["cases"] + page["activities"])
+
+
+@pytest.mark.usefixtures("small_pages")
+def test_paged_pulls_during_concurrent_pushes_return_every_record_once(fellow):
+    batches = [
+        {"cases": [build_case(fellow)], "activities": [build_activity()]} for _ in range(WRITER_COUNT * BATCH_COUNT)
+    ]
+    finish_events = [Event() for _ in range(WRITER_COUNT)]
+
+    def push_batches(writer_index):
+        try:
+            for batch in batches[writer_index::WRITER_COUNT]:
+                fellow.push(**batch)
+        finally:
+            finish_events[writer_index].set()
+
+    def pull_until_finished():
+        pages = [fellow.pull()]
+        while not all(finish_event.is_set() for finish_event in finish_events):
+            pages.append(fellow.pull(pages[-1]["nextCursor"]))
+        return pages + pull_all_pages(fellow, pages[-1]["nextCursor"])
+
+    pages, *_ = run_concurrently(pull_until_finished, *(partial(push_batches, index) for index in range(WRITER_COUNT)))
+    assert list_record_ids(pages) == list_record_ids(batches)
+
+
+def test_latest_of_concurrent_versions_wins(fellow):
+    case = build_case(fellow)
+    versions = [case | {"diagnosis": f"Edit {day}", "updatedAt": f"2026-08-0{day}T00:00:00Z"} for day in (2, 4, 1, 3)]
+    run_concurrently(*(partial(fellow.push, cases=[version]) for version in versions))
+    assert list_values(fellow.pull()["cases"], "diagnosis") == ["Edit 4"]
+
+
+def test_cursor_does_not_pass_an_uncommitted_write(fellow, program):
+    fellow.push(cases=[build_case(fellow)])
+    lock_program(program.id).update_rows(Case, Case.program_id == program.id, {})
+    writer_session = db.session()
+
+    def pull_then_commit():
+        try:
+            wait_for_blocked_backend()
+            return fellow.pull()["nextCursor"]
+        finally:
+            writer_session.commit()
+
+    cursor, _ = run_concurrently(pull_then_commit, partial(fellow.push, activities=[build_activity()]))
+    page = fellow.pull(cursor)
+    assert (len(page["cases"]), len(page["activities"])) == (1, 1)
+
+
+def test_pull_reads_all_collections_from_one_snapshot(fellow):
+    case, activity = build_case(fellow), build_activity()
+    fellow.push(cases=[case], activities=[activity])
+    edits = [{"cases": [case | {"updatedAt": LATER}], "activities": [activity | {"updatedAt": LATER}]}]
+
+    def push_after_first_read(_connection, _cursor, statement, *_):
+        if edits and "FROM cases" in statement:
+            run_concurrently(partial(fellow.push, **edits.pop()))
+
+    event.listen(db.engine, "after_cursor_execute", push_after_first_read)
+    try:
+        page = fellow.pull()
+    finally:
+        event.remove(db.engine, "after_cursor_execute", push_after_first_read)
+    assert edits == []
+    assert list_values(page["cases"] + page["activities"], "updatedAt") == ["2026-07-14T18:00:00.000Z"] * 2
