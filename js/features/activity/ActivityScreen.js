@@ -17,6 +17,7 @@ import {formatRelativeDate} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectFellowship} from '../../sync/accountSelectors';
 import {selectActivities} from '../../sync/recordSelectors';
+import {selectIsLogLoading} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsWideLayout} from '../../theme/theme';
 import {RADII} from '../../theme/tokens';
@@ -52,6 +53,7 @@ export function ActivityScreen({navigation}) {
   const today = useSelector(selectToday);
   const fellowship = useSelector(selectFellowship);
   const summary = useSelector(selectLogSummary);
+  const isLoading = useSelector(selectIsLogLoading);
   const logActivities = useLogActivities();
   const [chosenDate, setChosenDate] = useState(null);
   const [lastType, setLastType] = useState(null);
@@ -102,7 +104,7 @@ export function ActivityScreen({navigation}) {
           <ActivityTile
             key={type}
             type={type}
-            count={countCasesAndActivities(summary, type).total}
+            count={isLoading ? null : countCasesAndActivities(summary, type).total}
             isHighlighted={type === lastType}
             onPress={() => logActivity(type)}
           />

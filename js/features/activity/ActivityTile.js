@@ -17,18 +17,19 @@ export const ACTIVITY_ICONS = {
   publication: 'file-document-outline',
 };
 
+/** `count` is null while the log is downloading. */
 export function ActivityTile({type, count, isHighlighted, onPress}) {
   const styles = useStyles();
   const color = isHighlighted ? 'primary' : 'text';
   return (
     <Card
-      label={`${ACTIVITY_LABELS[type]}: ${count}. Log one`}
+      label={`${ACTIVITY_LABELS[type]}: ${count ?? 'loading'}. Log one`}
       onPress={onPress}
       style={[styles.tile, isHighlighted && styles.highlighted]}>
       <Row spread wrap gap="xs">
         <Thumbnail icon={ACTIVITY_ICONS[type]} />
         <Text variant={count < 1000 ? 'title' : 'subtitle'} weight="bold" color={color}>
-          {formatNumber(count)}
+          {count === null ? '…' : formatNumber(count)}
         </Text>
       </Row>
       <Text weight="semibold" color={color}>

@@ -14,6 +14,7 @@ import {requestSync} from '../../sync/syncEngine';
 import {useIsWideLayout} from '../../theme/theme';
 import {EmptyLog} from '../cases/EmptyLog';
 import {LogButton} from '../cases/LogButton';
+import {LatestFeedbackCard} from '../feedback/LatestFeedbackCard';
 import {RecentCases} from '../recents/RecentCases';
 import {selectFigures} from '../stats/figureSelectors';
 import {MonthlyCard} from '../stats/MonthlyCard';
@@ -35,6 +36,7 @@ function DashboardContent() {
       </Stack>
       {hasCases ? (
         <Stack gap="xs">
+          <LatestFeedbackCard />
           <Section title="Recents" action={{label: 'See all', onPress: () => openScreen('Recents')}}>
             <RecentCases caseCount={isWide ? 6 : 3} />
           </Section>

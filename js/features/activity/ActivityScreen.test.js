@@ -1,0 +1,56 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildActivity} from '../../../testing/fixtures';
+import {chooseOption, fillField, openTab, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
+
+const advanceTime = (milliseconds) => runAndFlush(() => jest.advanceTimersByTime(milliseconds));
+const getTile = (name) => screen.getByRole('button', {name: `${name}. Log one`});
+
+test('acceptance check 11: Undo within 5 seconds leaves the count unchanged', async () => {
+  await renderApp({path: 'activity'});
+  await pressButton(/^Lasers/);
+  expect(getTile('Lasers: 1')).toBeOnTheScreen();
+  await advanceTime(4800);
+  await pressButton('Undo');
+  expect(getTile('Lasers: 0')).toBeOnTheScreen();
+});
+
+test('Undo disappears after 5 seconds', async () => {
+  await renderApp({path: 'activity'});
+  await pressButton(/^Lasers/);
+  await advanceTime(5000);
+  expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
+});
+
+test('each of three rapid taps logs an entry', async () => {
+  await renderApp({path: 'activity'});
+  const tile = getTile('Injections: 0');
+  await runAndFlush(() => [tile, tile, tile].forEach((element) => fireEvent.press(element)));
+  expect(getTile('Injections: 3')).toBeOnTheScreen();
+});
+
+test('Add several logs a 40-injection clinic', async () => {
+  const {syncStore} = await renderApp({path: 'activity'});
+  await pressButton('Add several');
+  await fillField('How many', '40');
+  await pressButton('Add 40 injections');
+  expect(syncStore.listRecords('activities')).toHaveLength(40);
+});
+
+test('a chosen date applies until the user leaves the screen', async () => {
+  const {syncStore} = await renderApp({path: 'activity'});
+  await pressButton('Date: Today');
+  await chooseOption('Yesterday');
+  await pressButton(/^Lasers/);
+  await openTab('Cases');
+  await openTab('Activity');
+  await pressButton(/^Lasers/);
+  expect(syncStore.listRecords('activities').map(({date}) => date)).toEqual(['2027-01-13', '2027-01-14']);
+});
+
+test('the history deletes part of a day', async () => {
+  await renderApp({path: 'activity/history', records: {activities: Array.from({length: 5}, () => buildActivity())}});
+  await pressButton(/^Delete from 5 injections/);
+  await fillField('How many to delete', '2');
+  await pressButton('Delete 2 injections');
+  expect(screen.getByText('3 injections')).toBeOnTheScreen();
+});

@@ -1,0 +1,56 @@
+import {screen} from '@testing-library/react-native';
+import {buildActivity, buildCase} from '../../../testing/fixtures';
+import {chooseOption, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
+
+const OLD_CASE = buildCase({
+  surgeryDate: '2026-12-01',
+  patientCode: 'A-17',
+  role: 'assisting',
+  locationId: 'Location B',
+});
+
+test('repeating a case takes 2 taps, and copies everything except the date and the patient code', async () => {
+  const {syncStore} = await renderApp({records: {cases: [OLD_CASE]}});
+  await pressButton('Repeat PPV for RD');
+  await pressButton('Save');
+  expect(syncStore.listRecords('cases')[1]).toMatchObject({
+    procedureId: 'PPV for RD',
+    diagnosis: 'Mac-off RRD',
+    role: 'assisting',
+    locationId: 'Location B',
+    attendingName: 'Ada Okafor',
+    surgeryDate: '2027-01-14',
+    patientCode: null,
+  });
+});
+
+test('acceptance check 7: a case logged two days late counts for the weekly streak only', async () => {
+  await renderApp({records: {cases: [OLD_CASE]}});
+  await pressButton('Repeat PPV for RD');
+  await pressButton(/^Date:/);
+  await chooseOption('Tue 12');
+  await pressButton('Save');
+  await pressButton('Done');
+  expect(screen.getByRole('button', {name: 'Daily streak: 0 days'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Weekly streak: 1 week'})).toBeOnTheScreen();
+});
+
+test('a pending case counts in the figures', async () => {
+  const {services} = await renderApp({records: {cases: [buildCase()]}});
+  await runAndFlush(() => services.connectivity.setOnline(false));
+  await pressButton('Repeat PPV for RD');
+  await pressButton('Save');
+  await pressButton('Done');
+  expect(screen.getByRole('button', {name: 'Primary PPV: 2'})).toBeOnTheScreen();
+});
+
+test('the change since last month shows the counts of both months', async () => {
+  await renderApp({records: {cases: [OLD_CASE]}});
+  expect(screen.getByText('0 this month · −1 vs 1 in Dec')).toBeOnTheScreen();
+});
+
+test('a tile opens Stats', async () => {
+  await renderApp({records: {activities: [buildActivity()]}});
+  await pressButton('Injections: 1');
+  expect(screen.getByRole('heading', {name: 'Stats'})).toBeOnTheScreen();
+});
