@@ -116,11 +116,14 @@ class LogGenerator:
             self.build_case(day, unlinked_name if index in unlinked_indexes else None) for index, day in enumerate(days)
         ]
 
+    def build_activity(self, day: date, activity_type: str) -> Row:
+        row = self.build_row(day)
+        return row | {"type": activity_type, "date": day, "created_at": row["updated_at"]}
+
     def build_activities(self, last_date: date) -> Iterator[Row]:
         for activity_type, count_per_week in ACTIVITIES_PER_WEEK.items():
             for day in self.sample_dates(last_date, count_per_week):
-                row = self.build_row(day)
-                yield row | {"type": activity_type, "date": day, "created_at": row["updated_at"]}
+                yield self.build_activity(day, activity_type)
 
     def build_request(self, case: Row) -> Row:
         return self.build_row(case["surgery_date"]) | {
