@@ -1,14 +1,32 @@
+import re
 from datetime import date, time
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, PlainSerializer, WithJsonSchema
+from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
+from pydantic_core import PydanticCustomError
 
+from plana.auth.models import ClientType
 from plana.auth.permissions import Permission
+from plana.auth.schemas import NewPassword, Password
+from plana.codes import Code
+from plana.errors import USER_MESSAGE_ERROR_TYPE
+from plana.mail.addresses import Email
 from plana.members.fellowships import Fellowship
 from plana.members.models import MemberRole, MemberStatus
-from plana.schemas import Schema
+from plana.schemas import Schema, Text
 
+# Control characters, and the direction overrides with which a name could reorder the text around it.
+CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
+
+
+def normalize_display_name(name: str) -> str:
+    if not any(character.isalpha() for character in name):
+        raise PydanticCustomError(USER_MESSAGE_ERROR_TYPE, "Enter your name.")
+    return " ".join(CONTROL_CHARACTER.sub(" ", name).split())
+
+
+DisplayName = Annotated[Text, Field(max_length=80), AfterValidator(normalize_display_name)]
 TimeOfDay = Annotated[
     time,
     PlainSerializer(lambda value: value.strftime("%H:%M"), when_used="json"),
@@ -52,3 +70,47 @@ class Account(Schema):
     program: OwnProgram | None
     fellowship: Fellowship | None = Field(description="The user's current or most recent time as a fellow.")
     permissions: list[Permission]
+
+
+class ProfileBody(Schema):
+    display_name: DisplayName
+
+
+class NewUser(Schema):
+    email: Email
+    display_name: DisplayName
+    password: NewPassword
+
+
+class RegistrationBody(NewUser):
+    code: Code = Field(description="A code from POST /auth/register/code, or an invitation code.")
+    client: ClientType = ClientType.APP
+
+
+class EmailBody(Schema):
+    email: Email
+
+
+class EmailCodeBody(EmailBody):
+    code: Code
+
+
+class PasswordResetBody(EmailCodeBody):
+    password: NewPassword
+    client: ClientType = ClientType.APP
+
+
+class PasswordChangeBody(Schema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class EmailChangeRequestBody(EmailBody):
+    password: Password
+
+
+class InvitationPreview(Schema):
+    program_name: str
+    role: MemberRole
+    faculty_name: str | None
+    has_account: bool

@@ -4,19 +4,26 @@ from flask_jwt_extended import get_jwt, unset_refresh_cookies
 from plana.auth.access import allow_anonymous, require_refresh_token
 from plana.auth.caller import build_session_error, get_caller
 from plana.auth.schemas import LoginBody, Tokens
-from plana.auth.service import authenticate_user, build_token_response, create_session, rotate_session
+from plana.auth.service import authenticate_user, build_token_response, rotate_session, start_session
 from plana.blueprint import create_blueprint
 from plana.database import db
+from plana.rate_limits.service import RateLimitError
 
 blueprint = create_blueprint("auth")
+
+
+@blueprint.app_errorhandler(RateLimitError)
+def handle_rate_limit(error: RateLimitError) -> Response:
+    response = error.build_response()
+    response.headers["Retry-After"] = str(error.retry_delay_seconds)
+    return response
 
 
 @blueprint.post("/auth/login", responses={200: Tokens})
 @allow_anonymous
 def log_in(body: LoginBody) -> Response:
     """Exchange an email address and a password for tokens."""
-    user = authenticate_user(body.email, body.password)
-    return build_token_response(user, create_session(user, body.client))
+    return start_session(authenticate_user(body.email, body.password), body.client)
 
 
 @blueprint.post("/auth/refresh", responses={200: Tokens})

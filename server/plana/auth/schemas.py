@@ -2,11 +2,25 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
+from pydantic_core import PydanticCustomError
 
 from plana.auth.models import ClientType
+from plana.errors import USER_MESSAGE_ERROR_TYPE
 from plana.schemas import Schema, Text
 
-Password = Annotated[str, Field(min_length=1, max_length=256)]
+MIN_PASSWORD_LENGTH = 10
+MAX_PASSWORD_LENGTH = 256
+
+
+def check_password_length(password: str) -> str:
+    if len(password) < MIN_PASSWORD_LENGTH:
+        context = {"length": MIN_PASSWORD_LENGTH}
+        raise PydanticCustomError(USER_MESSAGE_ERROR_TYPE, "Use at least {length} characters.", context)
+    return password
+
+
+Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
+NewPassword = Annotated[str, Field(max_length=MAX_PASSWORD_LENGTH), AfterValidator(check_password_length)]
 
 
 class LoginBody(Schema):

@@ -4,15 +4,15 @@ from datetime import timedelta
 
 from flask import Response, make_response
 from flask_jwt_extended import create_access_token, create_refresh_token, set_refresh_cookies
-from sqlalchemy import select
 
 from plana.accounts.models import User
+from plana.accounts.users import find_user, lock_user
 from plana.auth.models import AuthSession, ClientType
 from plana.auth.passwords import verify_password
 from plana.auth.schemas import Tokens
 from plana.database import db
 from plana.dates import get_now
-from plana.errors import ApiError
+from plana.errors import ApiError, FieldError
 from plana.rate_limits.credentials import limit_failures
 from plana.sync.epoch import get_database_epoch
 
@@ -20,13 +20,26 @@ from plana.sync.epoch import get_database_epoch
 ROTATION_GRACE_PERIOD = timedelta(hours=24)
 
 
-def authenticate_user(email: str, password: str) -> User:
+def check_credentials(email: str, password: str, refusal: ApiError) -> User:
+    """Return the user with a locked row, so that `password` stays current until the transaction ends."""
     with limit_failures("password", email):
-        user = db.session.scalar(select(User).where(User.email == email))
-        is_valid = verify_password(user.password_hash if user else None, password)
-        if user is None or not is_valid:
-            raise ApiError(401, "invalid_credentials", "Wrong email or password")
+        user = find_user(email)
+        password_hash = user.password_hash if user else None
+        if not verify_password(password_hash, password) or user is None:
+            raise refusal
+    # Without this check, a sign-in that overlaps a password change could create a session after the revocation.
+    if lock_user(user.id).password_hash != password_hash:
+        raise refusal
     return user
+
+
+def authenticate_user(email: str, password: str) -> User:
+    return check_credentials(email, password, ApiError(401, "invalid_credentials", "Wrong email or password"))
+
+
+def confirm_password(user: User, password: str, field: str = "password") -> None:
+    """Check the password of a signed-in user. This commits the transaction, as `check_rate_limit` does."""
+    check_credentials(user.email, password, FieldError(field, "That password isn’t right."))
 
 
 def create_session(user: User, client: ClientType) -> AuthSession:
@@ -70,3 +83,7 @@ def build_token_response(user: User, auth_session: AuthSession) -> Response:
     response = make_response(Tokens(access_token=access_token, refresh_token=None, user_id=user.id))
     set_refresh_cookies(response, refresh_token)
     return response
+
+
+def start_session(user: User, client: ClientType) -> Response:
+    return build_token_response(user, create_session(user, client))

@@ -1,4 +1,3 @@
-
 from tests.access.matrix import MEMBERS, USERS, Entry, Request, expect_status, send_json
 from tests.notifications.support import enable_notifications, list_notifications, send_program_update
 

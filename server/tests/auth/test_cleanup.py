@@ -1,0 +1,28 @@
+import pytest
+from sqlalchemy import func, select
+
+from plana.accounts.models import VerificationCode
+from plana.auth.cleanup import delete_expired_auth_rows
+from plana.auth.models import AuthSession
+from plana.database import db
+from plana.rate_limits.models import RateLimitCounter
+from tests.accounts.support import request_registration_code
+from tests.auth.support import advance_clock
+
+
+@pytest.mark.parametrize(
+    ("model", "age", "expected_count"),
+    [
+        (AuthSession, {"days": 90}, 1),
+        (AuthSession, {"days": 92}, 0),
+        (VerificationCode, {"minutes": 59}, 1),
+        (VerificationCode, {"minutes": 61}, 0),
+        (RateLimitCounter, {"minutes": 59}, 3),
+        (RateLimitCounter, {"minutes": 61}, 0),
+    ],
+)
+def test_only_expired_rows_are_deleted(client, fellow, model, age, expected_count):
+    request_registration_code(client)
+    with advance_clock(**age):
+        delete_expired_auth_rows()
+    assert db.session.scalar(select(func.count()).select_from(model)) == expected_count
