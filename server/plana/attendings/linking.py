@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, select
 
 from plana.attendings.models import NameVariation
 from plana.attendings.names import normalize_name
@@ -10,29 +10,16 @@ from plana.cases.models import Case
 from plana.database import db
 from plana.errors import ApiError, FieldError, NotFoundError
 from plana.feedback.models import FeedbackRequest
-from plana.feedback.routing import IS_OPEN, reroute_requests
+from plana.feedback.routing import reroute_requests
 from plana.members.models import Membership
 from plana.sync.clock import SyncClock, lock_program
+
+FOLLOWS_TYPED_NAME = and_(Case.deleted_at.is_(None), ~Case.has_attending_override)
 
 
 def build_name_condition(program_id: UUID, variant: str) -> ColumnElement[bool]:
     """Match the cases that move when `variant` is linked or unlinked."""
-    return and_(
-        Case.program_id == program_id,
-        Case.normalized_attending_name == variant,
-        Case.deleted_at.is_(None),
-        ~Case.has_attending_override,
-    )
-
-
-def count_moved_records(program_id: UUID, variant: str) -> tuple[int, int]:
-    """Return the numbers of cases and of open requests that move when `variant` is linked or unlinked."""
-    case_count, request_count = db.session.execute(
-        select(func.count(Case.id), func.count(FeedbackRequest.id))
-        .outerjoin(FeedbackRequest, and_(FeedbackRequest.case_id == Case.id, IS_OPEN))
-        .where(build_name_condition(program_id, variant))
-    ).one()
-    return case_count, request_count
+    return and_(Case.program_id == program_id, Case.normalized_attending_name == variant, FOLLOWS_TYPED_NAME)
 
 
 def find_variant_owner(program_id: UUID, variant: str) -> Membership | None:

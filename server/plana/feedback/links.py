@@ -10,10 +10,22 @@ from plana.database import db, match_any_id
 from plana.dates import get_now
 from plana.errors import ApiError
 from plana.feedback.models import AnswerLink, FeedbackRequest, FeedbackStatus
+from plana.feedback.queries import REQUESTS_QUERY
+from plana.feedback.schemas import LinkedRequest
 from plana.hashing import compute_keyed_hash
 from plana.website.urls import build_website_url
 
 LINK_LIFETIME = timedelta(days=14)
+
+
+class AlreadyAnsweredError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(409, "already_answered", "This request already has an answer.")
+
+
+class InactiveLinkError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(404, "link_inactive", "This link has expired, or its request was withdrawn or reassigned.")
 
 
 def create_link(request_id: UUID) -> str:
@@ -37,7 +49,14 @@ def load_linked_request(token: str) -> FeedbackRequest:
         .execution_options(populate_existing=True)
     )
     if request and request.status == FeedbackStatus.ANSWERED:
-        raise ApiError(409, "already_answered", "This request already has an answer.")
+        raise AlreadyAnsweredError()
     if request is None or request.status != FeedbackStatus.PENDING:
-        raise ApiError(404, "link_inactive", "This link has expired, or its request was withdrawn or reassigned.")
+        raise InactiveLinkError()
     return request
+
+
+def load_link_preview(token: str) -> LinkedRequest:
+    row = db.session.execute(REQUESTS_QUERY.where(FeedbackRequest.id == load_linked_request(token).id)).first()
+    if row is None:
+        raise InactiveLinkError()
+    return LinkedRequest.model_validate(row)

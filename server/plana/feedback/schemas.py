@@ -1,18 +1,23 @@
+from datetime import date
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StrictBool
 
 from plana.auth.models import ClientType
+from plana.cases.models import CaseRole
 from plana.deidentification import Deidentified
 from plana.feedback.models import FeedbackStatus, WithdrawalReason, ZwischLevel
-from plana.schemas import Text, Timestamp
+from plana.schemas import CalendarDate, Schema, Text, Timestamp
 from plana.sync.collection import SyncItem
+
+FeedbackText = Annotated[Text, Field(max_length=280), Deidentified]
 
 
 class FeedbackRequestItem(SyncItem):
     case_id: UUID
-    note: Annotated[Text, Field(max_length=280), Deidentified] | None = None
+    note: FeedbackText | None = None
     status: FeedbackStatus = Field(FeedbackStatus.PENDING, description="Only `withdrawn` has an effect in a push.")
     created_at: Timestamp | None = Field(None, description="Defaults to `updatedAt`.")
 
@@ -27,3 +32,126 @@ class FeedbackRequestRecord(FeedbackRequestItem):
     comment: str | None
     answered_at: Timestamp | None
     answered_via: ClientType | None
+
+
+class FeedbackRequestPath(Schema):
+    id: UUID
+
+
+class CaseCursorQuery(Schema):
+    cursor: UUID | None = Field(None, description="The `nextCursor` of the previous page.")
+
+
+class AnswerBody(Schema):
+    zwisch_level: ZwischLevel
+    comment: FeedbackText | None = None
+
+
+class AnswerLinkHeader(Schema):
+    token: str = Field(alias="X-Answer-Token", max_length=200, description="The fragment of the link's URL.")
+
+
+class RoutingBody(Schema):
+    member_id: UUID
+
+
+class FeedbackSwitchBody(Schema):
+    feedback_enabled: StrictBool
+
+
+class RequestHeading(Schema):
+    """Identifies a request without any note, level, comment, diagnosis or patient code."""
+
+    id: UUID
+    fellow_name: str
+    procedure_name: str
+    role: CaseRole
+    surgery_date: date
+
+
+class LinkedRequest(RequestHeading):
+    note: str | None
+
+
+class InboxRequest(LinkedRequest):
+    diagnosis: str
+    patient_code: str | None
+
+
+class InboxPage(Schema):
+    items: list[InboxRequest]
+    next_cursor: UUID | None
+    total_count: int
+
+
+class SentRequest(LinkedRequest):
+    """A pending or answered request. Its author may have lost access to the case, so it has no diagnosis."""
+
+    status: FeedbackStatus
+    attending_name: str | None = Field(description="Null after the deletion of the author's account.")
+    zwisch_level: ZwischLevel | None
+    comment: str | None
+
+
+class SentRequestPage(Schema):
+    items: list[SentRequest]
+    next_cursor: UUID | None
+
+
+class UnroutedReason(StrEnum):
+    NO_MATCH = "no_match"
+    RETURNED = "returned"
+    NO_ACCOUNT = "no_account"
+    # The attending has left the faculty, or waits for the director's confirmation.
+    INACTIVE = "inactive"
+
+
+class UnroutedRequest(RequestHeading):
+    typed_name: str
+    variant: str
+    reason: UnroutedReason
+
+
+class UnroutedRequestPage(Schema):
+    items: list[UnroutedRequest]
+    next_cursor: UUID | None
+    total_count: int
+
+
+class ReviewFilter(Schema):
+    fellow_id: UUID | None = None
+    attending_id: UUID | None = Field(None, description="A membership id.")
+    first_date: CalendarDate | None = Field(None, alias="from", description="The earliest surgery date.")
+    last_date: CalendarDate | None = Field(None, alias="to", description="The latest surgery date.")
+
+
+class ReviewPageQuery(ReviewFilter, CaseCursorQuery):
+    pass
+
+
+class ReviewedFellow(Schema):
+    id: UUID
+    name: str
+
+
+class ReviewedFellowList(Schema):
+    items: list[ReviewedFellow]
+
+
+class MonthlyLevelCount(Schema):
+    fellow_id: UUID
+    surgery_date: date = Field(description="The first day of the month.")
+    zwisch_level: ZwischLevel
+    count: int
+
+
+class ResponseCount(Schema):
+    attending_id: UUID | None
+    attending_name: str | None
+    answered_count: int
+    pending_count: int
+
+
+class ReviewSummary(Schema):
+    level_counts: list[MonthlyLevelCount]
+    response_counts: list[ResponseCount]

@@ -1,6 +1,10 @@
 """Helpers that request, route and answer feedback as users do."""
 
+import re
+from urllib.parse import urlsplit
+
 from tests.factories import build_case, build_record
+from tests.notifications.support import list_mail
 
 LATER = "2026-07-15T18:00:00.000Z"
 LATEST = "2026-07-16T18:00:00.000Z"
@@ -67,3 +71,13 @@ def list_items(actor, path, **query):
 
 def list_ids(actor, path, **query):
     return [item["id"] for item in list_items(actor, path, **query)]
+
+
+def read_link_url(attending):
+    """Return the answer link in the only mail to `attending`."""
+    [mail] = list_mail(attending)
+    return re.search(r"http\S+/answer/\S+", mail.text_body).group()
+
+
+def read_link_headers(attending):
+    return {"X-Answer-Token": urlsplit(read_link_url(attending)).fragment}

@@ -1,0 +1,46 @@
+"""The inbox, an attending's answers, and the unrouted requests of a program."""
+
+from uuid import UUID
+
+from sqlalchemy import case
+
+from plana.cases.models import Case
+from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, count_rows, load_page
+from plana.feedback.schemas import InboxPage, SentRequestPage, UnroutedReason, UnroutedRequestPage
+from plana.members.models import Membership
+
+UNROUTED_REASON = case(
+    (Membership.user_id.is_not(None), UnroutedReason.INACTIVE.value),
+    (Membership.id.is_not(None), UnroutedReason.NO_ACCOUNT.value),
+    (Case.has_attending_override, UnroutedReason.RETURNED.value),
+    else_=UnroutedReason.NO_MATCH.value,
+)
+
+
+def load_inbox(member_id: UUID, cursor: UUID | None) -> InboxPage:
+    query = REQUESTS_QUERY.add_columns(Case.diagnosis, Case.patient_code).where(
+        FeedbackRequest.attending_member_id == member_id, IS_PENDING
+    )
+    items, next_cursor = load_page(query, cursor)
+    return InboxPage(items=items, next_cursor=next_cursor, total_count=count_rows(query))
+
+
+def load_answers(member_id: UUID, cursor: UUID | None) -> SentRequestPage:
+    query = REQUESTS_QUERY.where(FeedbackRequest.attending_member_id == member_id, IS_ANSWERED)
+    items, next_cursor = load_page(query, cursor)
+    return SentRequestPage(items=items, next_cursor=next_cursor)
+
+
+def load_unrouted_requests(program_id: UUID, cursor: UUID | None) -> UnroutedRequestPage:
+    query = (
+        REQUESTS_QUERY.add_columns(
+            Case.attending_name.label("typed_name"),
+            Case.normalized_attending_name.label("variant"),
+            UNROUTED_REASON.label("reason"),
+        )
+        .outerjoin(Membership, Membership.id == Case.attending_member_id)
+        .where(FeedbackRequest.program_id == program_id, FeedbackRequest.status == FeedbackStatus.UNROUTED)
+    )
+    items, next_cursor = load_page(query, cursor)
+    return UnroutedRequestPage(items=items, next_cursor=next_cursor, total_count=count_rows(query))

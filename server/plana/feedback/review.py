@@ -1,0 +1,74 @@
+"""The director's review. It covers pending and answered requests, so a withdrawal never lowers a response rate."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Date, Select, cast, func
+
+from plana.accounts.models import User
+from plana.cases.models import Case
+from plana.database import db
+from plana.feedback.messages import notify_feedback_switch
+from plana.feedback.models import FeedbackRequest
+from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, load_page, recipient
+from plana.feedback.schemas import ReviewedFellowList, ReviewFilter, ReviewPageQuery, ReviewSummary, SentRequestPage
+from plana.programs.models import Program
+from plana.sync.clock import lock_program
+
+
+def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Select[*tuple[Any, ...]]:
+    query = REQUESTS_QUERY.where(FeedbackRequest.program_id == program_id, IS_ANSWERED | IS_PENDING)
+    if review_filter.fellow_id:
+        query = query.where(FeedbackRequest.fellow_id == review_filter.fellow_id)
+    if review_filter.attending_id:
+        query = query.where(FeedbackRequest.attending_member_id == review_filter.attending_id)
+    if review_filter.first_date:
+        query = query.where(Case.surgery_date >= review_filter.first_date)
+    if review_filter.last_date:
+        query = query.where(Case.surgery_date <= review_filter.last_date)
+    return query
+
+
+def load_review_page(program_id: UUID, page_query: ReviewPageQuery) -> SentRequestPage:
+    items, next_cursor = load_page(build_review_query(program_id, page_query), page_query.cursor)
+    return SentRequestPage(items=items, next_cursor=next_cursor)
+
+
+def load_reviewed_fellows(program_id: UUID) -> ReviewedFellowList:
+    query = build_review_query(program_id, ReviewFilter())
+    fellows = query.with_only_columns(User.id, User.display_name.label("name")).distinct().order_by("name")
+    return ReviewedFellowList(items=db.session.execute(fellows).all())
+
+
+def load_review_summary(program_id: UUID, review_filter: ReviewFilter) -> ReviewSummary:
+    query = build_review_query(program_id, review_filter)
+    month = cast(func.date_trunc("month", Case.surgery_date), Date).label("surgery_date")
+    level_columns = (FeedbackRequest.fellow_id, month, FeedbackRequest.zwisch_level)
+    level_counts = (
+        query.with_only_columns(*level_columns, func.count().label("count"))
+        .where(IS_ANSWERED)
+        .group_by(*level_columns)
+        .order_by(*level_columns)
+    )
+    response_counts = (
+        query.with_only_columns(
+            recipient.id.label("attending_id"),
+            recipient.faculty_name.label("attending_name"),
+            func.count().filter(IS_ANSWERED).label("answered_count"),
+            func.count().filter(IS_PENDING).label("pending_count"),
+        )
+        .group_by(recipient.id)
+        .order_by(recipient.faculty_name)
+    )
+    return ReviewSummary(
+        level_counts=db.session.execute(level_counts).mappings().all(),
+        response_counts=db.session.execute(response_counts).mappings().all(),
+    )
+
+
+def switch_feedback(program: Program, is_enabled: bool) -> None:
+    lock_program(program.id)
+    db.session.refresh(program)
+    if program.feedback_enabled != is_enabled:
+        program.feedback_enabled = is_enabled
+        notify_feedback_switch(program)
