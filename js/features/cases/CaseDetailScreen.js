@@ -61,6 +61,12 @@ export function CaseDetailScreen({navigation, route}) {
       {canLog && (
         <RowGroup>
           <ListRow icon="pencil-outline" title="Edit case" onPress={editCase} />
+          <ListRow icon="repeat" title="Repeat" onPress={() => navigation.navigate('LogCase', {repeat: caseId})} />
+          <ListRow
+            icon="content-copy"
+            title="Bulk duplicate"
+            onPress={() => navigation.navigate('BulkDuplicate', {caseId})}
+          />
           <ListRow
             icon="trash-can-outline"
             title="Delete case"
