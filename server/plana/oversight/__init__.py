@@ -1,0 +1,1 @@
+"""Read-only views of a program for its directors and coordinators."""

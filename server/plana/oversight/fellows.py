@@ -1,0 +1,59 @@
+"""The people who are or were fellows of a program."""
+
+from datetime import date
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, func, select
+
+from plana.accounts.models import User
+from plana.attendings.names import fold_text
+from plana.database import db
+from plana.errors import NotFoundError
+from plana.members.fellowships import Fellowship
+from plana.members.models import MemberRole, Membership, MemberStatus
+from plana.oversight.schemas import FellowProfile
+from plana.programs.models import Program
+
+FELLOWS_QUERY = (
+    select(
+        User.id,
+        User.display_name,
+        ((Membership.role == MemberRole.FELLOW) & (Membership.status == MemberStatus.ACTIVE)).label("is_active_fellow"),
+        func.coalesce(Membership.joined_at, Membership.requested_at).label("joined_at"),
+        Membership.fellowship_start,
+        Membership.fellowship_end,
+        func.least(Membership.fellowship_end, Membership.fellowship_exit_date).label("last_date"),
+    )
+    .join(Membership, Membership.user_id == User.id)
+    .where(Membership.fellowship_start.is_not(None))
+)
+
+
+def list_fellows(program: Program, today: date, *conditions: ColumnElement[bool]) -> list[FellowProfile]:
+    """Return the fellows and alumni of `program` who match `conditions`, sorted by name."""
+    fellows = [
+        FellowProfile(
+            id=row.id,
+            name=row.display_name,
+            is_current=row.is_active_fellow and today <= row.last_date,
+            joined_date=row.joined_at.astimezone(ZoneInfo(program.time_zone)).date(),
+            fellowship=Fellowship(
+                program_id=program.id,
+                program_name=program.name,
+                requirements_confirmed=program.requirements_confirmed,
+                start=row.fellowship_start,
+                end=row.fellowship_end,
+                last_date=row.last_date,
+            ),
+        )
+        for row in db.session.execute(FELLOWS_QUERY.where(Membership.program_id == program.id, *conditions))
+    ]
+    return sorted(fellows, key=lambda fellow: (fold_text(fellow.name), fellow.id))
+
+
+def load_fellow(program: Program, today: date, fellow_id: UUID) -> FellowProfile:
+    fellows = list_fellows(program, today, User.id == fellow_id)
+    if not fellows:
+        raise NotFoundError("This fellow isn’t in your program.")
+    return fellows[0]

@@ -1,0 +1,106 @@
+"""Lists of a program's cases and activities."""
+
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy.orm import Bundle
+
+from plana.accounts.models import User
+from plana.activities.models import Activity
+from plana.attendings.names import fold_text
+from plana.cases.models import Case
+from plana.database import db, match_any_id
+from plana.oversight.cursors import load_page
+from plana.oversight.schemas import (
+    ActivityGroupPage,
+    ActivityGroupQuery,
+    FellowCaseFilter,
+    FellowCaseSearch,
+    ProgramCase,
+    ProgramCaseList,
+    ProgramCasePage,
+)
+from plana.oversight.scope import ATTENDING_KEY, LogScope
+from plana.procedures.models import Procedure
+from plana.programs.models import Location
+
+LATEST_CASE_COUNT = 20
+
+CASE_SORT_COLUMNS = (Case.surgery_date, Case.logged_at, Case.id)
+CASES_QUERY = (
+    select(
+        *CASE_SORT_COLUMNS,
+        Case.fellow_id,
+        User.display_name.label("fellow_name"),
+        Bundle[Any]("procedure", Procedure.name, Procedure.category, Procedure.cpt_code),
+        Case.diagnosis,
+        Case.role,
+        Location.name.label("location_name"),
+        Case.attending_name,
+        Case.patient_code,
+    )
+    .join(User, User.id == Case.fellow_id)
+    .join(Procedure, Procedure.id == Case.procedure_id)
+    .join(Location, Location.id == Case.location_id)
+)
+SEARCHED_TEXT_QUERY = select(
+    Case.id, Procedure.name, Case.diagnosis, Case.attending_name, func.coalesce(Case.patient_code, "")
+).join(Procedure, Procedure.id == Case.procedure_id)
+
+
+def find_case_ids(condition: ColumnElement[bool], terms: list[str]) -> list[UUID]:
+    """Return the ids of the cases that match `condition` and contain all folded `terms`.
+
+    The text is compared here and not in SQL, because fold_text is the folding of the fellow's own search.
+    """
+    get_folded_text = cache(fold_text)
+    case_ids = []
+    for case_id, *texts in db.session.execute(SEARCHED_TEXT_QUERY.where(condition)):
+        folded_text = "\n".join(map(get_folded_text, texts))
+        if all(term in folded_text for term in terms):
+            case_ids.append(case_id)
+    return case_ids
+
+
+def build_filtered_query(scope: LogScope, case_filter: FellowCaseFilter) -> Select[*tuple[Any, ...]]:
+    conditions = [scope.match_cases()]
+    if case_filter.role:
+        conditions.append(Case.role == case_filter.role)
+    if case_filter.category:
+        conditions.append(Procedure.category == case_filter.category)
+    # A name without letters or digits has the empty key.
+    if case_filter.attending_key is not None:
+        conditions.append(ATTENDING_KEY.in_([case_filter.attending_key]))
+    if terms := fold_text(case_filter.query).split():
+        conditions.append(match_any_id(Case.id, find_case_ids(and_(*conditions), terms)))
+    return CASES_QUERY.where(*conditions)
+
+
+def search_cases(scope: LogScope, search: FellowCaseSearch) -> ProgramCasePage:
+    query = build_filtered_query(scope, search)
+    rows, next_cursor = load_page(query, CASE_SORT_COLUMNS, search.cursor)
+    total_count = db.session.scalar(select(func.count()).select_from(query.subquery()))
+    return ProgramCasePage(items=rows, next_cursor=next_cursor, total_count=total_count)
+
+
+def list_all_cases(scope: LogScope, case_filter: FellowCaseFilter) -> ProgramCaseList:
+    query = build_filtered_query(scope, case_filter).order_by(*(column.desc() for column in CASE_SORT_COLUMNS))
+    return ProgramCaseList(items=db.session.execute(query).all())
+
+
+def list_latest_cases(scope: LogScope) -> list[ProgramCase]:
+    rows, _ = load_page(CASES_QUERY.where(scope.match_cases()), CASE_SORT_COLUMNS, None, LATEST_CASE_COUNT)
+    return [ProgramCase.model_validate(row) for row in rows]
+
+
+def list_activity_groups(scope: LogScope, query: ActivityGroupQuery) -> ActivityGroupPage:
+    group_columns = (Activity.date, Activity.type)
+    groups = (
+        select(*group_columns, func.concat_ws("/", *group_columns).label("id"), func.count().label("count"))
+        .where(scope.match_activities())
+        .group_by(*group_columns)
+    )
+    rows, next_cursor = load_page(groups, group_columns, query.cursor)
+    return ActivityGroupPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)

@@ -1,0 +1,204 @@
+import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import BeforeValidator, Field, WithJsonSchema
+
+from plana.activities.models import ActivityType
+from plana.cases.models import CaseRole
+from plana.catalog.schemas import CatalogRequirement
+from plana.feedback.models import ZwischLevel
+from plana.members.fellowships import Fellowship
+from plana.oversight.cursors import split_cursor
+from plana.oversight.date_range import InclusiveDateRange
+from plana.procedures.models import ProcedureCategory
+from plana.schemas import CalendarDate, Schema, Text, Timestamp
+
+# Normalization can expand each of a name's 80 characters to 18.
+MAX_ATTENDING_KEY_LENGTH = 80 * 18
+
+CURSOR_PARSER = BeforeValidator(split_cursor)
+CURSOR_JSON_SCHEMA = WithJsonSchema({"type": "string", "description": "The `nextCursor` of the previous page."})
+
+RosterGroup = Literal["current", "alumni"]
+
+
+class FellowPath(Schema):
+    fellow_id: UUID
+
+
+class RosterQuery(Schema):
+    group: RosterGroup = "current"
+
+
+class FellowCaseFilter(InclusiveDateRange):
+    query: Annotated[Text, Field(max_length=80)] = ""
+    role: CaseRole | None = None
+    category: ProcedureCategory | None = None
+    attending_key: Annotated[Text, Field(max_length=MAX_ATTENDING_KEY_LENGTH)] | None = None
+
+
+class FellowCaseSearch(FellowCaseFilter):
+    cursor: Annotated[tuple[CalendarDate, Timestamp, UUID], CURSOR_PARSER, CURSOR_JSON_SCHEMA] | None = None
+
+
+class ActivityGroupQuery(Schema):
+    cursor: Annotated[tuple[CalendarDate, ActivityType], CURSOR_PARSER, CURSOR_JSON_SCHEMA] | None = None
+
+
+class RoleCounts(Schema):
+    primary: int
+    assisting: int
+
+
+class ProcedureCounts(RoleCounts):
+    procedure_id: UUID
+    name: str
+    category: ProcedureCategory
+    requirement_keys: list[str]
+
+
+class MonthCounts(RoleCounts):
+    month: str = Field(description="YYYY-MM.")
+
+
+class AttendingCounts(RoleCounts):
+    key: str = Field(description="The linked member's id, or else the normalized typed name.")
+    name: str
+
+
+class ActivityCount(Schema):
+    type: ActivityType
+    count: int
+
+
+class CaseCounts(Schema):
+    procedure_counts: list[ProcedureCounts]
+    attending_counts: list[AttendingCounts]
+
+
+class LogSummary(CaseCounts):
+    """The grouped counts that js/domain/logSummary.js computes from a fellow's own records."""
+
+    month_counts: list[MonthCounts]
+    activity_counts: list[ActivityCount]
+    surgery_dates: list[datetime.date] = Field(description="Distinct, latest first.")
+    timely_dates: list[datetime.date] = Field(description="Those with a non-imported case logged that day or the next.")
+    last_logged_date: datetime.date | None = Field(description="The latest `loggedLocalDate` of a non-imported case.")
+
+
+class FellowProfile(Schema):
+    id: UUID = Field(description="The user id, which is the `fellowId` of a case.")
+    name: str
+    is_current: bool = Field(description="False after graduation, removal or a change of role.")
+    joined_date: datetime.date = Field(description="In the program's time zone.")
+    fellowship: Fellowship
+
+
+class FellowLog(Schema):
+    fellow: FellowProfile
+    summary: LogSummary
+
+
+class FellowPeriod(Schema):
+    fellow: FellowProfile
+    period: CaseCounts = Field(description="The cases within the date range.")
+
+
+class ReportedLog(FellowPeriod):
+    summary: LogSummary = Field(description="Cumulative to the end of the date range.")
+
+
+class ProgramCaseProcedure(Schema):
+    name: str
+    category: ProcedureCategory
+    cpt_code: str | None
+
+
+class ProgramCase(Schema):
+    id: UUID
+    fellow_id: UUID
+    fellow_name: str
+    procedure: ProgramCaseProcedure
+    diagnosis: str
+    role: CaseRole
+    location_name: str
+    attending_name: str
+    surgery_date: datetime.date
+    patient_code: str | None
+
+
+class ProgramCaseList(Schema):
+    items: list[ProgramCase]
+
+
+class ProgramCasePage(ProgramCaseList):
+    next_cursor: str | None
+    total_count: int
+
+
+class ActivityGroup(ActivityCount):
+    id: str
+    date: datetime.date
+
+
+class ActivityGroupPage(Schema):
+    items: list[ActivityGroup]
+    next_cursor: str | None
+
+
+class StaffTasks(Schema):
+    """Work that waits for the caller. A count is 0 if the caller lacks the permission for that work."""
+
+    unrouted_request_count: int
+    unrouted_names: list[str] = Field(description="The typed attending names of those requests, most frequent first.")
+    faculty_admission_count: int
+    join_request_count: int
+    inbox_count: int
+
+
+class ReviewAnswer(Schema):
+    surgery_date: datetime.date
+    procedure_name: str
+    attending_name: str | None = Field(description="Null if the author's account was deleted.")
+    zwisch_level: ZwischLevel
+    comment: str | None
+
+
+class ProgramDate(Schema):
+    today: datetime.date = Field(description="The date in the program's time zone.")
+
+
+class ProgressContext(ProgramDate):
+    """What the app needs, besides a LogSummary, to compute progress and pace."""
+
+    requirements: list[CatalogRequirement]
+
+
+class Roster(ProgressContext):
+    logs: list[FellowLog]
+
+
+class TodayOverview(Roster):
+    latest_cases: list[ProgramCase]
+    tasks: StaffTasks
+
+
+class FellowOverview(ProgressContext):
+    log: FellowLog
+
+
+class ProgramInsights(ProgramDate):
+    logs: list[FellowPeriod]
+
+
+class CohortReport(ProgressContext):
+    program_name: str
+    logs: list[ReportedLog]
+
+
+class ReviewReport(ProgressContext):
+    log: ReportedLog
+    answers: list[ReviewAnswer] | None = Field(
+        description="Up to the end of the date range, latest first. Null for a caller who cannot review feedback."
+    )

@@ -1,0 +1,54 @@
+"""The counts behind the shortcuts on Today."""
+
+from sqlalchemy import ColumnElement, func, select
+
+from plana.attendings.models import FacultyAdmission
+from plana.auth.caller import Caller
+from plana.auth.permissions import Permission
+from plana.cases.models import Case
+from plana.database import db
+from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.members.models import Membership, MemberStatus
+from plana.oversight.schemas import StaffTasks
+
+UNROUTED_NAMES_QUERY = (
+    select(func.min(Case.attending_name), func.count())
+    .join(FeedbackRequest, FeedbackRequest.case_id == Case.id)
+    .where(FeedbackRequest.status == FeedbackStatus.UNROUTED)
+    .group_by(Case.normalized_attending_name)
+    .order_by(func.count().desc(), Case.normalized_attending_name)
+)
+
+
+def count_unrouted_requests(caller: Caller) -> dict[str, int]:
+    """Return the number of unrouted requests for each typed attending name."""
+    if Permission.LINK_ATTENDINGS not in caller.permissions:
+        return {}
+    return dict(db.session.execute(UNROUTED_NAMES_QUERY.where(FeedbackRequest.program_id == caller.program.id)).all())
+
+
+def count_tasks(caller: Caller, permission: Permission, *conditions: ColumnElement[bool]) -> int:
+    if permission not in caller.permissions:
+        return 0
+    return db.session.scalars(select(func.count()).where(*conditions)).one()
+
+
+def load_tasks(caller: Caller) -> StaffTasks:
+    unrouted_counts = count_unrouted_requests(caller)
+    is_in_program = Membership.program_id == caller.program.id
+    return StaffTasks(
+        unrouted_request_count=sum(unrouted_counts.values()),
+        unrouted_names=list(unrouted_counts),
+        faculty_admission_count=count_tasks(
+            caller, Permission.LINK_ATTENDINGS, is_in_program, FacultyAdmission.member_id == Membership.id
+        ),
+        join_request_count=count_tasks(
+            caller, Permission.MANAGE_PROGRAM, is_in_program, Membership.status == MemberStatus.PENDING
+        ),
+        inbox_count=count_tasks(
+            caller,
+            Permission.ANSWER_FEEDBACK,
+            FeedbackRequest.attending_member_id == caller.active_membership.id,
+            FeedbackRequest.status == FeedbackStatus.PENDING,
+        ),
+    )
