@@ -8,6 +8,7 @@ from random import Random
 
 from sqlalchemy import select
 
+from dev.seed.admissions import seed_admissions
 from dev.seed.logs import LogGenerator
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import LOCATION_NAMES, PEOPLE, TIME_ZONE, Person
@@ -97,6 +98,7 @@ def seed_database() -> None:
     for name in LOCATION_NAMES:
         create_demo_program(name, get_today(TIME_ZONE))
     db.session.add_all(build_user(account) for account in ACCOUNTS if account["program"] is None)
+    seed_admissions(get_today(TIME_ZONE))
     seed_notifications()
     db.session.commit()
 

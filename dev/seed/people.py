@@ -37,4 +37,5 @@ PEOPLE = {
     "ruth.stein": Person("Ruth Stein"),
     "victor.amari": Person("Victor Amari"),
     "admin": Person("Alex Morgan"),
+    "priya.shah": Person("Priya Shah"),
 }
