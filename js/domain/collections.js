@@ -59,3 +59,8 @@ export function memoizeByArgument(computeResult) {
     return results.get(argument);
   };
 }
+
+/** Returns `items` without `item` if they include it, and otherwise with it appended. */
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -1,0 +1,17 @@
+const FELLOWSHIP_YEAR_COUNT = 2;
+
+function buildClass(startYear) {
+  const endYear = startYear + FELLOWSHIP_YEAR_COUNT;
+  return {label: `${startYear}–${String(endYear).slice(2)}`, start: `${startYear}-07-01`, end: `${endYear}-06-30`};
+}
+
+/** Returns the usual dates, July 1 to June 30 two years later, of each class as of `today`. */
+export function getFellowshipClasses(today) {
+  const year = Number(today.slice(0, 4));
+  const academicYear = today < `${year}-07-01` ? year - 1 : year;
+  return {
+    secondYear: buildClass(academicYear - 1),
+    firstYear: buildClass(academicYear),
+    incoming: buildClass(academicYear + 1),
+  };
+}

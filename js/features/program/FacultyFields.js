@@ -1,0 +1,51 @@
+import {useController} from 'react-hook-form';
+import {useApiQuery} from '../../api/hooks';
+import {Banner} from '../../components/Banner';
+import {Field} from '../../components/Field';
+import {FormField} from '../../components/FormField';
+import {PillGroup} from '../../components/Pill';
+import {usePermission} from '../../session/usePermission';
+
+const NO_CLAIM_OPTION = {value: null, label: 'Someone new'};
+
+export function FacultyFields({form: {control, setValue}}) {
+  const canLinkAttendings = usePermission('link_attendings');
+  const attendings = useApiQuery('/program/claimable-attendings').currentData?.items ?? [];
+  const claim = useController({control, name: 'claimedMemberId'});
+
+  function claimAttending(memberId) {
+    claim.field.onChange(memberId);
+    if (memberId) {
+      setValue('facultyName', attendings.find(({id}) => id === memberId).name, {shouldValidate: true});
+    }
+  }
+
+  return (
+    <>
+      {attendings.length > 0 && (
+        <Field label="Already listed on Attendings?" hint="Choose them so that their cases carry over.">
+          <PillGroup
+            label="Already listed on Attendings?"
+            options={[NO_CLAIM_OPTION, ...attendings.map(({id, name}) => ({value: id, label: name}))]}
+            value={claim.field.value}
+            onChange={claimAttending}
+          />
+        </Field>
+      )}
+      <FormField
+        control={control}
+        name="facultyName"
+        label="Full name"
+        hint="Cases and feedback requests with this name go to them."
+        maxLength={80}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        rules={{validate: (name) => name.trim() !== '' || 'Enter their full name.'}}
+      />
+      {!canLinkAttendings && (
+        <Banner message="The program director confirms this name on Attendings before anything goes to them." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {Button} from '../../components/Button';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {FormField} from '../../components/FormField';
+import {FormSheet} from '../../components/FormSheet';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {useProgramMutation} from './useProgramMutation';
+
+/** Renames or archives `location`, or creates it if it has no id. */
+export function LocationSheet({location, onDismiss}) {
+  const createLocation = useProgramMutation('POST', '/program/locations');
+  const updateLocation = useProgramMutation('PATCH', '/program/locations/{locationId}');
+  const [isArchiveOpen, setIsArchiveOpen] = useState(false);
+  const isNew = location.id === undefined;
+  const path = {locationId: location.id};
+  const form = useSubmitForm({
+    defaultValues: {name: location.name},
+    async onSubmit(body) {
+      await (isNew ? createLocation({body}, 'Location added') : updateLocation({path, body}, 'Location saved'));
+      onDismiss();
+    },
+  });
+
+  if (isArchiveOpen) {
+    return (
+      <ConfirmSheet
+        title={`Archive ${location.name}?`}
+        message="It leaves the fellows’ list. Cases already logged there keep it, and you can restore it at any time."
+        confirmLabel="Archive location"
+        onConfirm={() => updateLocation({path, body: {archived: true}}, `${location.name} archived`)}
+        onDismiss={onDismiss}
+      />
+    );
+  }
+  return (
+    <FormSheet
+      title={isNew ? 'New location' : 'Edit location'}
+      submitLabel={isNew ? 'Add location' : 'Save'}
+      form={form}
+      onDismiss={onDismiss}>
+      <FormField
+        control={form.control}
+        name="name"
+        label="Name"
+        hint={isNew ? 'A hospital, surgery center or clinic.' : 'A new name also shows on past cases.'}
+        maxLength={80}
+        autoFocus={isNew}
+        autoCapitalize="words"
+        enterKeyHint="done"
+        rules={{validate: (name) => name.trim() !== '' || 'Enter a name.'}}
+        onSubmitEditing={form.submitForm}
+      />
+      {!isNew && (
+        <Button
+          isCompact
+          label="Archive"
+          icon="archive-outline"
+          variant="subtle"
+          onPress={() => setIsArchiveOpen(true)}
+        />
+      )}
+    </FormSheet>
+  );
+}

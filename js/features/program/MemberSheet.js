@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {FormSheet} from '../../components/FormSheet';
+import {Text} from '../../components/Text';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {usePermission} from '../../session/usePermission';
+import {buildAssignmentValues, isFacultyRole} from './roleAssignment';
+import {RoleFields} from './RoleFields';
+import {useProgramMutation} from './useProgramMutation';
+
+const REMOVAL_EFFECTS = {
+  fellow: 'They can’t log new cases, but can still read and export their own log.',
+  attending: 'They lose access to the program. Their answers stay, and open requests go back to the director.',
+  director: 'They lose access to the program. Their answers stay, and their invitations to staff and faculty end.',
+  coordinator: 'They lose access to the program, and their invitations to staff and faculty end.',
+};
+
+export function MemberSheet({member, onDismiss}) {
+  const canLinkAttendings = usePermission('link_attendings');
+  const updateMember = useProgramMutation('PUT', '/program/members/{memberId}');
+  const removeMember = useProgramMutation('DELETE', '/program/members/{memberId}');
+  const [isRemovalOpen, setIsRemovalOpen] = useState(false);
+  const path = {memberId: member.id};
+  const form = useSubmitForm({
+    defaultValues: buildAssignmentValues(member),
+    async onSubmit(body) {
+      await updateMember({path, body}, `${member.displayName} updated`);
+      onDismiss();
+    },
+  });
+  const isLeavingFellowship = form.watch('role') !== 'fellow' && member.role === 'fellow';
+
+  if (isRemovalOpen) {
+    return (
+      <ConfirmSheet
+        title={`Remove ${member.displayName}?`}
+        message={REMOVAL_EFFECTS[member.role]}
+        confirmLabel="Remove member"
+        isDestructive
+        onConfirm={() => removeMember({path}, `${member.displayName} removed`)}
+        onDismiss={onDismiss}
+      />
+    );
+  }
+  return (
+    <FormSheet title={member.displayName} submitLabel="Save" form={form} onDismiss={onDismiss}>
+      <Text selectable color="textMuted">
+        {member.email}
+      </Text>
+      <RoleFields form={form} isFacultyNameEditable={canLinkAttendings || !isFacultyRole(member.role)} />
+      {isLeavingFellowship && <Banner tone="warning" message={REMOVAL_EFFECTS.fellow} />}
+      <Button
+        isCompact
+        label="Remove from program"
+        icon="account-remove-outline"
+        variant="destructive"
+        onPress={() => setIsRemovalOpen(true)}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,57 @@
+import {IconButton} from '../../components/Button';
+import {Field, FieldBox} from '../../components/Field';
+import {FormSheet} from '../../components/FormSheet';
+import {Row, Stack} from '../../components/Layout';
+import {Pill, PillGroup} from '../../components/Pill';
+import {Text} from '../../components/Text';
+import {toggleItem} from '../../domain/collections';
+import {addMinutes, formatTimeOfDay, SHORT_WEEKDAY_NAMES, WEEKDAY_NAMES} from '../../domain/weeklySchedule';
+import {useSettingsForm} from './useSettingsForm';
+
+const STEP_MINUTES = 15;
+const TIME_OPTIONS = ['07:00', '12:00', '16:00', '18:00', '20:00', '22:00'].map((value) => ({
+  value,
+  label: formatTimeOfDay(value),
+}));
+
+function TimeField({value, onChange}) {
+  return (
+    <Field label="Time">
+      <FieldBox>
+        <IconButton label="Earlier" icon="minus" onPress={() => onChange(addMinutes(value, -STEP_MINUTES))} />
+        <Stack fill>
+          <Text variant="subtitle" weight="bold" align="center" aria-live="polite">
+            {formatTimeOfDay(value)}
+          </Text>
+        </Stack>
+        <IconButton label="Later" icon="plus" onPress={() => onChange(addMinutes(value, STEP_MINUTES))} />
+      </FieldBox>
+      <PillGroup label="Common times" options={TIME_OPTIONS} value={value} onChange={onChange} />
+    </Field>
+  );
+}
+
+export function ReminderSheet({program, onDismiss}) {
+  const form = useSettingsForm({reminderDays: program.reminderDays, reminderTime: program.reminderTime}, onDismiss);
+  const {reminderDays, reminderTime} = form.watch();
+  return (
+    <FormSheet title="Logging reminders" submitLabel="Save" form={form} onDismiss={onDismiss}>
+      <Text color="textMuted">Fellows who turn reminders on get one on these days, unless they’ve logged a case.</Text>
+      <Field label="Days" hint={reminderDays.length === 0 && 'With no days chosen, reminders are off.'}>
+        <Row wrap>
+          {WEEKDAY_NAMES.map((name, weekday) => (
+            <Pill
+              key={name}
+              role="checkbox"
+              label={SHORT_WEEKDAY_NAMES[weekday]}
+              accessibilityLabel={name}
+              isSelected={reminderDays.includes(weekday)}
+              onPress={() => form.setValue('reminderDays', toggleItem(reminderDays, weekday))}
+            />
+          ))}
+        </Row>
+      </Field>
+      <TimeField value={reminderTime} onChange={(time) => form.setValue('reminderTime', time)} />
+    </FormSheet>
+  );
+}

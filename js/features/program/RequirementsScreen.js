@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import {shallowEqual} from 'react-redux';
+import {useApiQuery} from '../../api/hooks';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Stack} from '../../components/Layout';
+import {QueryContent} from '../../components/QueryContent';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useAsyncAction} from '../../components/useAsyncAction';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {formatCount} from '../../domain/formatting';
+import {STARTER_TARGETS_NOTICE} from '../../domain/requirements';
+import {usePermission} from '../../session/usePermission';
+import {RequirementGroups} from './RequirementGroups';
+import {RequirementSheet} from './RequirementSheet';
+import {useProgramMutation} from './useProgramMutation';
+
+function SaveBar({requirements, editCount, isConfirmed, onSaved}) {
+  const replaceTargets = useProgramMutation('PUT', '/program/requirements');
+  const items = requirements
+    .filter(({isTracked}) => isTracked)
+    .map(({key, body, minimum, role}) => ({key, body, minimum, role}));
+  const [saveTargets, isSaving] = useAsyncAction(async () => {
+    await replaceTargets({body: {items}}, isConfirmed ? 'Targets saved' : 'Targets confirmed');
+    onSaved();
+  });
+  const summary = editCount > 0 ? formatCount(editCount, 'change') : formatCount(items.length, 'target');
+  return (
+    <>
+      <Stack fill>
+        <Text color="textMuted">{items.length > 0 ? summary : 'Track at least one.'}</Text>
+      </Stack>
+      <Button
+        label={isConfirmed ? 'Save targets' : 'Confirm targets'}
+        isDisabled={items.length === 0}
+        isLoading={isSaving}
+        onPress={saveTargets}
+      />
+    </>
+  );
+}
+
+export function RequirementsScreen({navigation}) {
+  const query = useApiQuery('/program/requirements');
+  const canEdit = usePermission('edit_requirements');
+  const [editsByKey, setEditsByKey] = useState({});
+  const [openRequirement, setOpenRequirement] = useState(null);
+  const {items: savedRequirements = [], isConfirmed} = query.currentData ?? {};
+  const requirements = savedRequirements.map((saved) => editsByKey[saved.key] ?? saved);
+  const editedKeys = requirements
+    .filter((requirement, index) => !shallowEqual(requirement, savedRequirements[index]))
+    .map(({key}) => key);
+  const {discardSheet, leaveScreen} = useDiscardGuard(editedKeys.length > 0, 'The targets will stay as they were.');
+
+  function applyEdit(requirement) {
+    setEditsByKey({...editsByKey, [requirement.key]: requirement});
+    setOpenRequirement(null);
+  }
+
+  const footer = canEdit && (isConfirmed === false || editedKeys.length > 0) && (
+    <SaveBar
+      requirements={requirements}
+      editCount={editedKeys.length}
+      isConfirmed={isConfirmed}
+      onSaved={() => leaveScreen(navigation.goBack)}
+    />
+  );
+  return (
+    <Screen title="Requirements" width="full" footer={footer} onRefresh={query.refetch}>
+      <QueryContent query={query}>
+        {() => (
+          <>
+            {!isConfirmed && <Banner tone="warning" message={STARTER_TARGETS_NOTICE} />}
+            <Text color="textMuted">
+              The minimums for the whole fellowship, set by the program director. Plana’s starter targets aren’t
+              official ASRS or AUPO figures.
+            </Text>
+            <RequirementGroups
+              requirements={requirements}
+              editedKeys={editedKeys}
+              onEdit={canEdit ? setOpenRequirement : undefined}
+            />
+          </>
+        )}
+      </QueryContent>
+      {openRequirement && (
+        <RequirementSheet
+          requirement={openRequirement}
+          onApply={applyEdit}
+          onDismiss={() => setOpenRequirement(null)}
+        />
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}
