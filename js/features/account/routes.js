@@ -1,1 +1,5 @@
-export const accountRoutes = [];
+import {ProfileScreen} from './ProfileScreen';
+
+export const accountRoutes = [
+  {name: 'Profile', path: 'profile', title: 'Profile', component: ProfileScreen, access: 'signedIn'},
+];

@@ -1,12 +1,10 @@
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {BrandScreen} from '../../components/BrandScreen';
 import {Button} from '../../components/Button';
-import {FormField} from '../../components/FormField';
-import {EmailField, PasswordField} from '../../components/TextField';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {signIn} from '../../session/sessionActions';
+import {useOpenScreen} from '../../components/useOpenScreen';
 import {selectSessionEndReason} from '../../state/sessionSlice';
+import {SignInForm} from './SignInForm';
 
 function SessionEndNotice() {
   const reason = useSelector(selectSessionEndReason);
@@ -26,37 +24,13 @@ function SessionEndNotice() {
 }
 
 export function SignInScreen() {
-  const dispatch = useDispatch();
-  const {control, setFocus, submitForm, submitError, isSubmitting} = useSubmitForm({
-    defaultValues: {email: '', password: ''},
-    onSubmit: (credentials) => dispatch(signIn(credentials)),
-  });
-  const canRetry = submitError?.status === 0 || submitError?.status >= 500;
-
+  const openScreen = useOpenScreen();
   return (
     <BrandScreen>
       <SessionEndNotice />
-      <FormField
-        as={EmailField}
-        control={control}
-        name="email"
-        rules={{required: 'Enter your email.'}}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <FormField
-        as={PasswordField}
-        control={control}
-        name="password"
-        rules={{required: 'Enter your password.'}}
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-      />
-      {submitError && (
-        <Banner tone="error" message={submitError.message} action={canRetry && {label: 'Retry', onPress: submitForm}} />
-      )}
-      <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
+      <SignInForm>
+        <Button label="Create an account" variant="outlined" onPress={() => openScreen('CreateAccount')} />
+      </SignInForm>
     </BrandScreen>
   );
 }

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {useApiMutation} from '../../api/hooks';
+import {FormSheet} from '../../components/FormSheet';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/Toast';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {AccountEmailField, buildNextKeyProps, CurrentPasswordField} from './AccountFields';
+import {ResendableCodeField} from './ResendableCodeField';
+import {useAccountMutation} from './useAccountMutation';
+
+function NewEmailSheet({onSubmit, onDismiss}) {
+  const form = useSubmitForm({defaultValues: {email: '', password: ''}, onSubmit});
+  return (
+    <FormSheet title="Change email" form={form} submitLabel="Send code" onDismiss={onDismiss}>
+      <Text color="textMuted">We’ll send a code to the new address to check that it’s yours.</Text>
+      <AccountEmailField
+        control={form.control}
+        label="New email"
+        {...buildNextKeyProps(() => form.setFocus('password'))}
+      />
+      <CurrentPasswordField control={form.control} enterKeyHint="send" onSubmitEditing={form.submitForm} />
+    </FormSheet>
+  );
+}
+
+function EmailCodeSheet({email, onResend, onDismiss}) {
+  const showToast = useToast();
+  const changeEmail = useAccountMutation('PUT', '/me/email');
+  const form = useSubmitForm({
+    defaultValues: {code: ''},
+    async onSubmit({code}) {
+      await changeEmail({email, code});
+      onDismiss();
+      showToast({message: 'Email changed'});
+    },
+  });
+  return (
+    <FormSheet title="Check your email" form={form} submitLabel="Confirm email" onDismiss={onDismiss}>
+      <Text color="textMuted">We sent an email to {email}. Your address changes when you enter its code.</Text>
+      <ResendableCodeField
+        control={form.control}
+        enterKeyHint="go"
+        onResend={onResend}
+        onSubmitEditing={form.submitForm}
+      />
+    </FormSheet>
+  );
+}
+
+export function EmailSheet({onDismiss}) {
+  const [requestCode] = useApiMutation('POST', '/me/email/code');
+  const [sentRequest, setSentRequest] = useState(null);
+
+  async function sendCode(body) {
+    await requestCode({body});
+    setSentRequest(body);
+  }
+
+  return sentRequest ? (
+    <EmailCodeSheet email={sentRequest.email.trim()} onResend={() => sendCode(sentRequest)} onDismiss={onDismiss} />
+  ) : (
+    <NewEmailSheet onSubmit={sendCode} onDismiss={onDismiss} />
+  );
+}

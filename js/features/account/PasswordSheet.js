@@ -1,0 +1,36 @@
+import {useApiMutation} from '../../api/hooks';
+import {FormSheet} from '../../components/FormSheet';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/Toast';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {buildNextKeyProps, CurrentPasswordField, NewPasswordField} from './AccountFields';
+
+export function PasswordSheet({onDismiss}) {
+  const showToast = useToast();
+  const [changePassword] = useApiMutation('PUT', '/me/password');
+  const form = useSubmitForm({
+    defaultValues: {currentPassword: '', newPassword: ''},
+    async onSubmit(body) {
+      await changePassword({body});
+      onDismiss();
+      showToast({message: 'Password changed'});
+    },
+  });
+  return (
+    <FormSheet title="Change password" form={form} submitLabel="Save password" onDismiss={onDismiss}>
+      <Text color="textMuted">You’ll stay signed in here, and be signed out on your other devices.</Text>
+      <CurrentPasswordField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        {...buildNextKeyProps(() => form.setFocus('newPassword'))}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        onSubmitEditing={form.submitForm}
+      />
+    </FormSheet>
+  );
+}

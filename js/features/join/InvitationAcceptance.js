@@ -1,0 +1,84 @@
+// The three ways to accept an `invitation`, which is an InvitationPreview with the link's `email` and `code`.
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {Banner} from '../../components/Banner';
+import {BrandScreen} from '../../components/BrandScreen';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {SignOutSheet} from '../more/SignOutSheet';
+import {NewAccountFields} from '../signIn/NewAccountFields';
+import {registerAccount} from '../signIn/signInActions';
+import {SignInForm} from '../signIn/SignInForm';
+import {StepHeading, StepScreen} from '../signIn/StepScreen';
+import {HomeRedirect} from './HomeRedirect';
+import {ROLE_PHRASES} from './rolePhrases';
+import {useInvitationRedemption} from './useInvitationRedemption';
+
+export function InvitedRegistration({invitation: {email, code, programName, role, facultyName}}) {
+  const dispatch = useDispatch();
+  const form = useSubmitForm({
+    defaultValues: {displayName: facultyName ?? '', password: ''},
+    onSubmit: (values) => dispatch(registerAccount({email, code, ...values})),
+  });
+  return (
+    <StepScreen
+      title="Invitation"
+      icon="email-open-outline"
+      heading={`Join ${programName}`}
+      message={`You’re invited as ${ROLE_PHRASES[role]}. Create your account to accept. You’ll sign in with ${email}.`}
+      form={form}
+      submitLabel="Create account and join">
+      <NewAccountFields form={form} />
+    </StepScreen>
+  );
+}
+
+export function InvitedSignIn({invitation: {email, programName, role}}) {
+  return (
+    <BrandScreen>
+      <StepHeading
+        heading={`Join ${programName}`}
+        message={`You’re invited as ${ROLE_PHRASES[role]}. Sign in to accept.`}
+      />
+      <SignInForm email={email} />
+    </BrandScreen>
+  );
+}
+
+function OtherAccountNotice({invitedEmail, userEmail}) {
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  return (
+    <EmptyState
+      icon="account-switch-outline"
+      tone="warning"
+      title="This invitation is for another email"
+      message={`It was sent to ${invitedEmail}, and you’re signed in as ${userEmail}. Sign out and open the link again, or ask the program to invite this address.`}>
+      <Button label="Sign out" variant="outlined" onPress={() => setIsSignOutOpen(true)} />
+      {isSignOutOpen && <SignOutSheet onDismiss={() => setIsSignOutOpen(false)} />}
+    </EmptyState>
+  );
+}
+
+export function SignedInAcceptance({invitation: {email, code, programName, role}, user}) {
+  const [hasJoined, setHasJoined] = useState(false);
+  const {redeemCode, leaveSheet} = useInvitationRedemption(() => setHasJoined(true));
+  const {submitForm, submitError, isSubmitting} = useSubmitForm({defaultValues: {}, onSubmit: () => redeemCode(code)});
+
+  if (hasJoined) {
+    return <HomeRedirect />;
+  }
+  if (user.email !== email) {
+    return <OtherAccountNotice invitedEmail={email} userEmail={user.email} />;
+  }
+  return (
+    <EmptyState
+      icon="email-open-outline"
+      title={`Join ${programName}`}
+      message={`You’re invited as ${ROLE_PHRASES[role]}.`}>
+      {submitError && <Banner tone="error" message={submitError.message} />}
+      <Button label="Accept invitation" isLoading={isSubmitting} onPress={submitForm} />
+      {leaveSheet}
+    </EmptyState>
+  );
+}

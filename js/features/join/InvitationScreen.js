@@ -1,0 +1,77 @@
+import {useSelector} from 'react-redux';
+import {BrandScreen} from '../../components/BrandScreen';
+import {Button} from '../../components/Button';
+import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {Skeleton, SkeletonCard} from '../../components/Skeleton';
+import {selectAccount} from '../../sync/accountSelectors';
+import {useIsWideLayout} from '../../theme/theme';
+import {HomeRedirect} from './HomeRedirect';
+import {InvitedRegistration, InvitedSignIn, SignedInAcceptance} from './InvitationAcceptance';
+import {useLinkedInvitation} from './useLinkedInvitation';
+
+const REFUSALS = {
+  invitation_used: {
+    icon: 'check-circle-outline',
+    tone: 'brand',
+    title: 'Invitation already accepted',
+    message: 'Each invitation works once. Use the account that accepted it.',
+  },
+  invitation_expired: {
+    icon: 'clock-alert-outline',
+    title: 'This invitation has expired',
+    message: 'Ask your program’s director or coordinator to resend it.',
+  },
+  invitation_revoked: {
+    icon: 'email-remove-outline',
+    title: 'This invitation was withdrawn',
+    message: 'Ask your program’s director or coordinator for a new one.',
+  },
+};
+const INVALID_LINK = {
+  icon: 'link-variant-off',
+  title: 'This link doesn’t work',
+  message: 'Use the link or the code in your newest invitation email.',
+};
+
+function InvitationError({error, account, onRetry, onClose}) {
+  if (error.status !== 422) {
+    return <ErrorState error={error} onRetry={onRetry} />;
+  }
+  if (error.code === 'invitation_used' && account?.membership?.status === 'active') {
+    return <HomeRedirect />;
+  }
+  return (
+    <EmptyState tone="warning" {...(REFUSALS[error.code] ?? INVALID_LINK)}>
+      <Button label={account ? 'Continue to Plana' : 'Go to sign in'} variant="outlined" onPress={onClose} />
+    </EmptyState>
+  );
+}
+
+/** The target of the invitation mail's link, for a new user, a signed-out user and a signed-in user. */
+export function InvitationScreen({navigation}) {
+  const account = useSelector(selectAccount);
+  const {invitation, error, loadInvitation} = useLinkedInvitation();
+  const Frame = useIsWideLayout() && !account ? BrandScreen : Screen;
+
+  if (invitation && !account) {
+    return invitation.hasAccount ? (
+      <InvitedSignIn invitation={invitation} />
+    ) : (
+      <InvitedRegistration invitation={invitation} />
+    );
+  }
+  return (
+    <Frame title="Invitation">
+      {invitation && <SignedInAcceptance invitation={invitation} user={account.user} />}
+      {error && (
+        <InvitationError error={error} account={account} onRetry={loadInvitation} onClose={navigation.popToTop} />
+      )}
+      {!invitation && !error && (
+        <Skeleton>
+          <SkeletonCard />
+        </Skeleton>
+      )}
+    </Frame>
+  );
+}

@@ -1,0 +1,34 @@
+import {useController} from 'react-hook-form';
+import {Field} from '../../components/Field';
+import {FormSheet} from '../../components/FormSheet';
+import {PillGroup} from '../../components/Pill';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {listOptions, MEMBER_ROLE_LABELS} from '../../domain/labels';
+import {useAccountMutation} from '../account/useAccountMutation';
+import {MessageCard} from './MessageCard';
+
+const ROLE_OPTIONS = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => value !== 'director');
+
+export function JoinRequestSheet({program, onDismiss}) {
+  const sendRequest = useAccountMutation('POST', '/join');
+  const form = useSubmitForm({
+    defaultValues: {role: 'fellow'},
+    async onSubmit({role}) {
+      await sendRequest({programId: program.id, role});
+      onDismiss();
+    },
+  });
+  const {field} = useController({control: form.control, name: 'role'});
+  return (
+    <FormSheet title="Ask to join" form={form} submitLabel="Send request" onDismiss={onDismiss}>
+      <MessageCard
+        icon="hospital-building"
+        title={program.name}
+        message="Its director and coordinators will see your name and email."
+      />
+      <Field label="Your role">
+        <PillGroup label="Your role" options={ROLE_OPTIONS} value={field.value} onChange={field.onChange} />
+      </Field>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {RowGroup} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {Thumbnail} from '../../components/Thumbnail';
+import {useOpenScreen} from '../../components/useOpenScreen';
+import {usePermission} from '../../session/usePermission';
+import {selectAccount} from '../../sync/accountSelectors';
+import {requestSync} from '../../sync/syncEngine';
+import {HomeRedirect} from './HomeRedirect';
+import {InvitationCodeCard, JoinRequestCard} from './JoinOptions';
+import {MessageCard} from './MessageCard';
+import {PendingRequest} from './PendingRequest';
+
+function OwnLogLinks() {
+  const openScreen = useOpenScreen();
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Thumbnail icon="notebook-outline" />}
+        title="Your case log"
+        subtitle="Still yours to read and export"
+        onPress={() => openScreen('Cases')}
+      />
+      <ListRow
+        leading={<Thumbnail icon="chart-box-outline" />}
+        title="Your stats"
+        subtitle="Totals and requirement progress"
+        onPress={() => openScreen('Stats')}
+      />
+    </RowGroup>
+  );
+}
+
+function NonMemberContent({account: {user, membership, program}}) {
+  const hasOwnLog = usePermission('sync_own_log');
+  return (
+    <>
+      {membership?.status === 'declined' && (
+        <MessageCard
+          icon="account-cancel-outline"
+          tone="warning"
+          title="Your request wasn’t approved"
+          message={`If that’s a mistake, check with ${program.name} and ask again.`}
+        />
+      )}
+      {membership?.status === 'removed' && (
+        <MessageCard
+          icon="account-arrow-right-outline"
+          tone="warning"
+          title="Your membership has ended"
+          message={`You’re no longer in ${program.name}. If that’s a mistake, ask them to invite you again.`}
+        />
+      )}
+      {hasOwnLog && <OwnLogLinks />}
+      <InvitationCodeCard email={user.email} />
+      <JoinRequestCard />
+    </>
+  );
+}
+
+export function JoinScreen() {
+  const dispatch = useDispatch();
+  const account = useSelector(selectAccount);
+  const isAdmin = usePermission('administer_app');
+  const status = account.membership?.status;
+
+  if (status === 'active' || isAdmin) {
+    return <HomeRedirect />;
+  }
+  return (
+    <Screen title="Join a program" eyebrow={account.user.displayName} onRefresh={() => dispatch(requestSync())}>
+      {status === 'pending' ? <PendingRequest account={account} /> : <NonMemberContent account={account} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useApiMutation} from '../../api/hooks';
+import {useLinkFragment} from '../../components/useLinkFragment';
+
+/** Returns the `invitation` that the opened link names, or an `error`. Both are undefined while it loads. */
+export function useLinkedInvitation() {
+  const fragment = useLinkFragment();
+  const [requestPreview] = useApiMutation('POST', '/auth/invitation', {isAnonymous: true});
+  const [result, setResult] = useState({});
+
+  const loadInvitation = useCallback(async () => {
+    setResult({});
+    const parameters = new URLSearchParams(fragment);
+    const body = {email: parameters.get('email'), code: parameters.get('code')};
+    try {
+      setResult({invitation: {...body, ...(await requestPreview({body}))}});
+    } catch (error) {
+      setResult({error});
+    }
+  }, [fragment, requestPreview]);
+
+  useEffect(() => {
+    if (fragment !== undefined) {
+      loadInvitation();
+    }
+  }, [fragment, loadInvitation]);
+
+  return {...result, loadInvitation};
+}

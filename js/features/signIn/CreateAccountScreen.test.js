@@ -1,0 +1,82 @@
+import {screen} from '@testing-library/react-native';
+import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
+import {listRequestBodies, setSignInRoute} from '../../../testing/accountRoutes';
+import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+
+async function enterEmail(email = 'maya@example.org') {
+  const {server} = await renderApp({isSignedIn: false, routes: {'POST /auth/register/code': () => undefined}});
+  setSignInRoute(server, 'POST /auth/register');
+  await pressButton('Create an account');
+  await fillField('Email', email);
+  return server;
+}
+
+async function submitDetails(password = 'a long password') {
+  await fillField(/^(Invitation c|C)ode$/, 'ABCD2345');
+  await fillField('Full name', 'Maya Raman');
+  await fillField('Password', password);
+  await pressButton('Create account');
+}
+
+test('creating an account signs in', async () => {
+  await enterEmail();
+  await pressButton('Send code');
+  await submitDetails();
+  expect(await screen.findByRole('tab', {name: 'More'})).toBeOnTheScreen();
+});
+
+test('an invitation code needs no verification mail', async () => {
+  const server = await enterEmail(' maya@example.org ');
+  await pressButton('I have an invitation code');
+  await submitDetails();
+  expect(listRequestBodies(server, 'POST /auth/register/code')).toEqual([]);
+  expect(listRequestBodies(server, 'POST /auth/register')).toEqual([
+    {
+      email: 'maya@example.org',
+      code: 'ABCD2345',
+      displayName: 'Maya Raman',
+      password: 'a long password',
+      client: 'app',
+    },
+  ]);
+});
+
+test('a malformed address is refused in the form', async () => {
+  await enterEmail('maya');
+  await pressButton('Send code');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a valid email address.');
+});
+
+test('a short password is refused in the form', async () => {
+  await enterEmail();
+  await pressButton('Send code');
+  await submitDetails('123456789');
+  expect(screen.getByRole('alert')).toHaveTextContent('Use at least 10 characters.');
+});
+
+test('a refused code shows the reason and keeps the typed name', async () => {
+  const server = await enterEmail();
+  server.setRoute('POST /auth/register', () => buildErrorResponse(422, {field: 'code', message: 'Wrong code.'}));
+  await pressButton('Send code');
+  await submitDetails();
+  expect(screen.getByRole('alert')).toHaveTextContent('Wrong code.');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Maya Raman');
+});
+
+test('"Send a new code" requests another code for the same address', async () => {
+  const server = await enterEmail();
+  await pressButton('Send code');
+  await pressButton('Send a new code');
+  expect(listRequestBodies(server, 'POST /auth/register/code')).toEqual([
+    {email: 'maya@example.org'},
+    {email: 'maya@example.org'},
+  ]);
+});
+
+test('a rate limit keeps the user on the email step', async () => {
+  const server = await enterEmail();
+  server.setRoute('POST /auth/register/code', () => buildErrorResponse(429, {message: 'Too many attempts.'}));
+  await pressButton('Send code');
+  expect(screen.getByRole('alert')).toHaveTextContent('Too many attempts.');
+  expect(screen.queryByText('Check your email')).toBeNull();
+});

@@ -1,0 +1,10 @@
+import {buildNextKeyProps, NameField, NewPasswordField} from '../account/AccountFields';
+
+export function NewAccountFields({form}) {
+  return (
+    <>
+      <NameField control={form.control} {...buildNextKeyProps(() => form.setFocus('password'))} />
+      <NewPasswordField control={form.control} onSubmitEditing={form.submitForm} />
+    </>
+  );
+}

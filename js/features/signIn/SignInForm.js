@@ -1,0 +1,38 @@
+import {useDispatch} from 'react-redux';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Stack} from '../../components/Layout';
+import {useOpenScreen} from '../../components/useOpenScreen';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {signIn} from '../../session/sessionActions';
+import {AccountEmailField, buildNextKeyProps, CurrentPasswordField} from '../account/AccountFields';
+
+/** `children` are further buttons below Sign in. */
+export function SignInForm({email = '', children}) {
+  const dispatch = useDispatch();
+  const openScreen = useOpenScreen();
+  const {control, getValues, setFocus, submitForm, submitError, isSubmitting} = useSubmitForm({
+    defaultValues: {email, password: ''},
+    onSubmit: (credentials) => dispatch(signIn(credentials)),
+  });
+  const canRetry = submitError?.status === 0 || submitError?.status >= 500;
+
+  return (
+    <>
+      <AccountEmailField control={control} {...buildNextKeyProps(() => setFocus('password'))} />
+      <CurrentPasswordField
+        control={control}
+        action={{label: 'Forgot password?', onPress: () => openScreen('ResetPassword', {email: getValues('email')})}}
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      {submitError && (
+        <Banner tone="error" message={submitError.message} action={canRetry && {label: 'Retry', onPress: submitForm}} />
+      )}
+      <Stack>
+        <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
+        {children}
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import {Banner} from '../../components/Banner';
+import {BrandScreen} from '../../components/BrandScreen';
+import {Button} from '../../components/Button';
+import {Stack} from '../../components/Layout';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {Thumbnail} from '../../components/Thumbnail';
+import {useIsWideLayout} from '../../theme/theme';
+import {SPACING} from '../../theme/tokens';
+
+export function StepHeading({icon, heading, message}) {
+  return (
+    <Stack gap="sm" style={styles.heading}>
+      {icon && <Thumbnail icon={icon} />}
+      <Text variant="subtitle" role="heading" aria-level={2}>
+        {heading}
+      </Text>
+      <Text color="textMuted">{message}</Text>
+    </Stack>
+  );
+}
+
+/**
+ * One step of a signed-out flow, for the fields (`children`) of a useSubmitForm `form`.
+ * A phone omits the brand, which leaves room for the keyboard. Other props go to StepHeading.
+ */
+export function StepScreen({title, form, submitLabel, children, ...headingProps}) {
+  const navigation = useNavigation();
+  const isWide = useIsWideLayout();
+  const fields = (
+    <Stack gap="lg">
+      <StepHeading {...headingProps} />
+      {children}
+    </Stack>
+  );
+  const submitControls = (
+    <Stack fill={!isWide}>
+      {form.submitError && <Banner tone="error" message={form.submitError.message} />}
+      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
+    </Stack>
+  );
+
+  if (isWide) {
+    return (
+      <BrandScreen>
+        {fields}
+        {submitControls}
+        <Button label="Back to sign in" icon="chevron-left" variant="text" onPress={navigation.popToTop} />
+      </BrandScreen>
+    );
+  }
+  return (
+    <Screen title={title} footer={submitControls}>
+      {fields}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({heading: {paddingVertical: SPACING.sm}});

@@ -1,0 +1,19 @@
+import {FAKE_PASSWORD} from '../dev/standIns/fakeServer';
+import {buildAccount} from './fixtures';
+
+export function listRequestBodies(server, route) {
+  return server.listRequests(route).map((request) => request.body);
+}
+
+/** Makes `route` of the stand-in `server` issue tokens for the default user. */
+export function setSignInRoute(server, route) {
+  const body = JSON.stringify({email: buildAccount().user.email, password: FAKE_PASSWORD});
+  server.setRoute(route, () => server.fetch(new Request('https://plana.test/auth/login', {method: 'POST', body})));
+}
+
+/** Returns a route handler after which GET /me returns `account`. */
+export function buildAccountChangeHandler(account) {
+  return ({user}) => {
+    user.account = account;
+  };
+}
