@@ -1,1 +1,12 @@
-export const adminProgramRoutes = [];
+import {AdminProgramsScreen} from './AdminProgramsScreen';
+
+export const adminProgramRoutes = [
+  {
+    name: 'AdminPrograms',
+    path: 'admin/programs',
+    title: 'Programs',
+    component: AdminProgramsScreen,
+    access: 'administer_app',
+    isWebsiteOnly: true,
+  },
+];

@@ -1,0 +1,67 @@
+import {screen} from '@testing-library/react-native';
+import {listRequestBodies} from '../../../testing/accountRoutes';
+import {buildAccount} from '../../../testing/fixtures';
+import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+
+const ADMIN = {...buildAccount(), membership: null, program: null, fellowship: null, permissions: ['administer_app']};
+const LAKESIDE = {
+  id: 'lakeside',
+  name: 'Lakeside',
+  timeZone: 'America/Chicago',
+  memberCount: 12,
+  directors: [{name: 'Ada Okafor', email: 'ada@example.org'}],
+  needsDirector: false,
+  invitation: null,
+};
+const SUMMIT = {...LAKESIDE, id: 'summit', name: 'Summit', directors: [], needsDirector: true};
+
+function renderPrograms(items, clientType = 'web') {
+  return renderApp({account: ADMIN, services: {clientType}, routes: {'GET /admin/programs': () => ({items})}});
+}
+
+async function fillDirector() {
+  await fillField('Director’s full name', 'Ruth Stein');
+  await fillField('Director’s email', 'ruth@example.org');
+}
+
+test('the phone app has no Programs tab', async () => {
+  await renderPrograms([LAKESIDE], 'app');
+  expect(screen.getByRole('tab', {name: 'More'})).toBeOnTheScreen();
+  expect(screen.queryByRole('tab', {name: 'Programs'})).toBeNull();
+});
+
+test('a new program is sent with its director', async () => {
+  const {server} = await renderPrograms([]);
+  await pressButton('Create the first program');
+  await fillField('Program name', 'Summit');
+  await fillDirector();
+  await pressButton('Create and invite');
+  expect(listRequestBodies(server, 'POST /admin/programs')).toMatchObject([
+    {name: 'Summit', directorName: 'Ruth Stein', directorEmail: 'ruth@example.org'},
+  ]);
+});
+
+test('a successor is invited to the one program that has no director', async () => {
+  const {server} = await renderPrograms([LAKESIDE, SUMMIT]);
+  await pressButton(/Invite a successor/);
+  await fillDirector();
+  await pressButton('Send invitation');
+  expect(listRequestBodies(server, 'POST /admin/programs/summit/director-invitation')).toEqual([
+    {directorName: 'Ruth Stein', directorEmail: 'ruth@example.org'},
+  ]);
+});
+
+test('an invitation is revoked after confirmation', async () => {
+  const invitation = {email: 'ruth@example.org', facultyName: 'Ruth Stein', expiresAt: '2027-01-20T12:00:00.000Z'};
+  const {server} = await renderPrograms([{...SUMMIT, invitation}]);
+  await pressButton('Revoke the invitation to Summit');
+  await pressButton('Revoke invitation');
+  expect(server.listRequests('DELETE /admin/programs/summit/director-invitation')).toHaveLength(1);
+});
+
+test('search finds a program by its director', async () => {
+  await renderPrograms([LAKESIDE, SUMMIT]);
+  await fillField('Search programs', 'okafor');
+  expect(screen.getByText('Lakeside')).toBeOnTheScreen();
+  expect(screen.queryByText('Summit')).toBeNull();
+});

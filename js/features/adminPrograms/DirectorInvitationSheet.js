@@ -1,0 +1,30 @@
+import {useApiMutation} from '../../api/hooks';
+import {Banner} from '../../components/Banner';
+import {FormSheet} from '../../components/FormSheet';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/Toast';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {DirectorFields} from './DirectorFields';
+
+export function DirectorInvitationSheet({program: {id, name, invitation, memberCount}, onDismiss}) {
+  const showToast = useToast();
+  const [inviteDirector] = useApiMutation('POST', '/admin/programs/{programId}/director-invitation');
+  const form = useSubmitForm({
+    defaultValues: {directorName: invitation?.facultyName ?? '', directorEmail: invitation?.email ?? ''},
+    async onSubmit(body) {
+      await inviteDirector({params: {path: {programId: id}}, body});
+      onDismiss();
+      showToast({message: 'Invitation sent'});
+    },
+  });
+  return (
+    <FormSheet title="Invite a director" form={form} submitLabel="Send invitation" onDismiss={onDismiss}>
+      <Text color="textMuted">
+        The director of {name} sees all its cases and feedback.
+        {invitation && ' This replaces the earlier invitation.'}
+      </Text>
+      <DirectorFields form={form} />
+      {memberCount > 0 && <Banner message="The program’s members get an email that says who was invited." />}
+    </FormSheet>
+  );
+}
