@@ -54,3 +54,8 @@ test('a tile opens Stats', async () => {
   await pressButton('Injections: 1');
   expect(screen.getByRole('heading', {name: 'Stats'})).toBeOnTheScreen();
 });
+
+test('a case from an earlier program does not count toward the current fellowship', async () => {
+  await renderApp({records: {cases: [buildCase(), buildCase({programId: 'earlier'})]}});
+  expect(screen.getByRole('button', {name: 'Primary PPV: 1'})).toBeOnTheScreen();
+});

@@ -10,11 +10,11 @@ import {mergeSorted} from '../../domain/collections';
 import {isCaseCounted} from '../../domain/requirements';
 import {selectToday} from '../../state/deviceSlice';
 import {selectFellowship} from '../../sync/accountSelectors';
-import {selectActivities, selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
+import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {SPACING} from '../../theme/tokens';
 import {ActivityGroupRow} from '../activity/ActivityGroupRow';
 import {OwnCaseRow} from '../cases/OwnCaseRow';
-import {selectFigures} from './figureSelectors';
+import {selectFellowshipActivities, selectFellowshipCases, selectFigures} from './figureSelectors';
 import {RequirementBar} from './RequirementBar';
 import {StarterTargetsNotice} from './RequirementsCard';
 
@@ -26,8 +26,8 @@ const renderRow = (item) => (item.surgeryDate ? <OwnCaseRow record={item} /> : <
 function CountedRecords({progress}) {
   const today = useSelector(selectToday);
   const fellowship = useSelector(selectFellowship);
-  const cases = useSelector(selectCases);
-  const activities = useSelector(selectActivities);
+  const cases = useSelector(selectFellowshipCases);
+  const activities = useSelector(selectFellowshipActivities);
   const getProcedure = useSelector(selectProcedureLookup);
   const items = useMemo(() => {
     const countedCases = cases.filter((record) => isCaseCounted(progress, record, getProcedure(record.procedureId)));

@@ -6,19 +6,30 @@ import {selectToday} from '../../state/deviceSlice';
 import {selectAttendingsById, selectFellowship, selectRequirements} from '../../sync/accountSelectors';
 import {selectActivities, selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
 
+const selectProgramId = (state) => selectFellowship(state)?.programId;
+
+/** Records from an earlier program stay in the log, but the current program's director cannot count them. */
+const createFellowshipSelector = (selectRecords) =>
+  createSelector([selectRecords, selectProgramId], (records, programId) =>
+    records.filter((record) => record.programId === programId),
+  );
+
+export const selectFellowshipCases = createFellowshipSelector(selectCases);
+export const selectFellowshipActivities = createFellowshipSelector(selectActivities);
+
 export const selectCaseSummary = createSelector(
-  [selectCases, selectProcedureLookup, selectAttendingsById],
+  [selectFellowshipCases, selectProcedureLookup, selectAttendingsById],
   summarizeCases,
 );
 
-const selectActivityCounts = createSelector([selectActivities], countActivities);
+const selectActivityCounts = createSelector([selectFellowshipActivities], countActivities);
 
 export const selectLogSummary = createSelector(
   [selectCaseSummary, selectActivityCounts],
   (caseSummary, activityCounts) => ({...caseSummary, activityCounts}),
 );
 
-const selectOwnRequirements = (state) => selectRequirements(state, selectFellowship(state)?.programId);
+const selectOwnRequirements = (state) => selectRequirements(state, selectProgramId(state));
 
 export const selectFigures = createSelector(
   [selectLogSummary, selectOwnRequirements, selectFellowship, selectToday],
