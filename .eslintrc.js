@@ -45,7 +45,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'index.web.js', 'js/**/*.js'],
+      files: ['./index.js', './index.web.js', 'js/**/*.js'],
       excludedFiles: TEST_FILES,
       rules: {
         'import/no-restricted-paths': [

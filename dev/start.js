@@ -18,7 +18,7 @@ const processes = [
   {name: 'worker', command: '.venv/bin/python -m flask worker', ...serverOptions},
   {
     name: 'mail',
-    command: `.venv/bin/python -m aiosmtpd --nosetuid --listen 127.0.0.1:${environment.MAIL_PORT}`,
+    command: `.venv/bin/python -m aiosmtpd --nosetuid --listen 127.0.0.1:${environment.MAIL_PORT} --class dev.mail_inbox.TextPrinter`,
     ...serverOptions,
   },
   {name: 'metro', command: 'react-native start --no-interactive'},
