@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {Screen} from '../../components/Screen';
 import {Skeleton, SkeletonRows} from '../../components/Skeleton';
@@ -23,19 +23,14 @@ export function CasesScreen() {
   const isLoading = useSelector(selectIsLogLoading);
   const canLog = usePermission('log_cases');
   const [filter, setFilter] = useState(EMPTY_CASE_FILTER);
-  // The search box shows a keystroke before the list has been filtered.
-  const deferredFilter = useDeferredValue(filter);
-  const results = useMemo(
-    () => filterCases(cases, deferredFilter, getProcedure),
-    [cases, deferredFilter, getProcedure],
-  );
+  const results = useMemo(() => filterCases(cases, filter, getProcedure), [cases, filter, getProcedure]);
   const hasCases = cases.length > 0;
 
   return (
     <Screen
       title="Cases"
       width="list"
-      actions={<CaseLogMenu filteredCases={isFilterActive(deferredFilter) ? results : null} />}
+      actions={<CaseLogMenu filteredCases={isFilterActive(filter) ? results : null} />}
       isScrollable={!hasCases}
       floatingAction={canLog && (hasCases || isLoading) && <LogButton />}>
       <SyncBanner />
@@ -49,7 +44,7 @@ export function CasesScreen() {
             resultCount={results.length}
             onChange={setFilter}
           />
-          <OwnCaseList cases={results} filter={deferredFilter} />
+          <OwnCaseList cases={results} filter={filter} />
         </>
       )}
       {!hasCases && isLoading && (
