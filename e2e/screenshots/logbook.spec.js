@@ -95,6 +95,6 @@ test('activities', async ({openApp}) => {
   await captureScreen(page, 'activity-delete');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
-  await pressButton(page, /^Lasers/);
+  await pressButton(page, /Lasers. Log one/);
   await captureScreen(page, 'activity-undo');
 });

@@ -1,7 +1,12 @@
+/** Matches an accessible name that is `name`, or that is a row's title `name` followed by its subtitle. */
+function matchName(name) {
+  return name instanceof RegExp ? name : new RegExp(`^${name.replace(/[$()*+./?[\\\]^{|}]/g, '\\$&')}(, |$)`);
+}
+
 // Inactive screens stay in the DOM, so controls are located by role, which skips hidden elements.
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
+const getButton = (page, name) => page.getByRole('button', {name: matchName(name)});
 const pressButton = (page, name) => getButton(page, name).click();
-const chooseOption = (page, name) => page.getByRole('radio', {name, exact: true}).click();
+const chooseOption = (page, name) => page.getByRole('radio', {name: matchName(name)}).click();
 const openTab = (page, name) => page.getByRole('tab', {name, exact: true}).click();
 const fillField = (page, name, text) => page.getByRole('textbox', {name, exact: true}).fill(text);
 

@@ -12,6 +12,7 @@ import {Touchable} from './Touchable';
  */
 export function ListRow({
   title,
+  label,
   subtitle,
   subtitleLineCount,
   icon,
@@ -38,10 +39,16 @@ export function ListRow({
       {trailing === undefined && onPress && !action ? <Icon name="chevron-right" color="textMuted" /> : trailing}
     </>
   );
+  // A label replaces the row's text for assistive technology, so it must include the subtitle.
+  const fullLabel = label && subtitle ? `${label}, ${subtitle}` : label;
   const Container = onPress ? Touchable : View;
   return (
     <Row gap="none">
-      <Container {...props} onPress={onPress} style={[styles.row, styles.fill, action && styles.rowBeforeAction]}>
+      <Container
+        {...props}
+        label={fullLabel}
+        onPress={onPress}
+        style={[styles.row, styles.fill, action && styles.rowBeforeAction]}>
         {content}
       </Container>
       {action && <Row style={styles.action}>{action}</Row>}

@@ -6,7 +6,7 @@ import {Text} from './Text';
 /** One formatted figure and its label, for a cell of a Grid. */
 export function StatTile({label, value, onPress}) {
   return (
-    <Card label={`${label}: ${value}`} onPress={onPress} style={styles.tile}>
+    <Card label={`${value} ${label}`} onPress={onPress} style={styles.tile}>
       <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={value.length > 4 && styles.longValue}>
         {value}
       </Text>

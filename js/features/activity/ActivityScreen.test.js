@@ -7,25 +7,25 @@ const getTile = (name) => screen.getByRole('button', {name: `${name}. Log one`})
 
 test('acceptance check 11: Undo within 5 seconds leaves the count unchanged', async () => {
   await renderApp({path: 'activity'});
-  await pressButton(/^Lasers/);
-  expect(getTile('Lasers: 1')).toBeOnTheScreen();
+  await pressButton(/Lasers. Log one/);
+  expect(getTile('1 Lasers')).toBeOnTheScreen();
   await advanceTime(4800);
   await pressButton('Undo');
-  expect(getTile('Lasers: 0')).toBeOnTheScreen();
+  expect(getTile('0 Lasers')).toBeOnTheScreen();
 });
 
 test('Undo disappears after 5 seconds', async () => {
   await renderApp({path: 'activity'});
-  await pressButton(/^Lasers/);
+  await pressButton(/Lasers. Log one/);
   await advanceTime(5000);
   expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
 });
 
 test('each of three rapid taps logs an entry', async () => {
   await renderApp({path: 'activity'});
-  const tile = getTile('Injections: 0');
+  const tile = getTile('0 Injections');
   await runAndFlush(() => [tile, tile, tile].forEach((element) => fireEvent.press(element)));
-  expect(getTile('Injections: 3')).toBeOnTheScreen();
+  expect(getTile('3 Injections')).toBeOnTheScreen();
 });
 
 test('Add several logs a 40-injection clinic', async () => {
@@ -40,10 +40,10 @@ test('a chosen date applies until the user leaves the screen', async () => {
   const {syncStore} = await renderApp({path: 'activity'});
   await pressButton('Date: Today');
   await chooseOption('Yesterday');
-  await pressButton(/^Lasers/);
+  await pressButton(/Lasers. Log one/);
   await openTab('Cases');
   await openTab('Activity');
-  await pressButton(/^Lasers/);
+  await pressButton(/Lasers. Log one/);
   expect(syncStore.listRecords('activities').map(({date}) => date)).toEqual(['2027-01-13', '2027-01-14']);
 });
 

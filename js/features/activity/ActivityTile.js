@@ -21,15 +21,16 @@ export const ACTIVITY_ICONS = {
 export function ActivityTile({type, count, isHighlighted, onPress}) {
   const styles = useStyles();
   const color = isHighlighted ? 'primary' : 'text';
+  const countText = count === null ? '…' : formatNumber(count);
   return (
     <Card
-      label={`${ACTIVITY_LABELS[type]}: ${count ?? 'loading'}. Log one`}
+      label={`${countText} ${ACTIVITY_LABELS[type]}. Log one`}
       onPress={onPress}
       style={[styles.tile, isHighlighted && styles.highlighted]}>
       <Row spread wrap gap="xs">
         <Thumbnail icon={ACTIVITY_ICONS[type]} />
         <Text variant={count < 1000 ? 'title' : 'subtitle'} weight="bold" color={color}>
-          {count === null ? '…' : formatNumber(count)}
+          {countText}
         </Text>
       </Row>
       <Text weight="semibold" color={color}>

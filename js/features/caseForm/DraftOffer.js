@@ -31,7 +31,6 @@ export function DraftOffer({onResume}) {
     <RowGroup>
       <ListRow
         leading={<Thumbnail icon="file-edit-outline" tone="warning" />}
-        label="Resume draft"
         title={olderDrafts.length > 0 ? `Resume draft (1 of ${olderDrafts.length + 1})` : 'Resume draft'}
         subtitle={joinDetails(
           procedureId && getProcedure(procedureId).name,

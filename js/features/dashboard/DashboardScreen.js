@@ -54,6 +54,7 @@ export function DashboardScreen() {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const {user} = useSelector(selectAccount);
+  const hasCases = useSelector(selectFigures).cases.total > 0;
   const isLoading = useSelector(selectIsLogLoading);
   return (
     <Screen
@@ -61,7 +62,7 @@ export function DashboardScreen() {
       eyebrow={parseDate(today).format('dddd, MMMM D')}
       title={`Hello, ${getGivenName(user.displayName)}`}
       actions={<SyncStatusButton />}
-      floatingAction={<LogButton />}
+      floatingAction={(hasCases || isLoading) && <LogButton />}
       onRefresh={() => dispatch(requestSync())}>
       <SyncBanner />
       {isLoading ? (

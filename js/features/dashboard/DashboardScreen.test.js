@@ -31,8 +31,8 @@ test('acceptance check 7: a case logged two days late counts for the weekly stre
   await chooseOption('Tue 12');
   await pressButton('Save');
   await pressButton('Done');
-  expect(screen.getByRole('button', {name: 'Daily streak: 0 days'})).toBeOnTheScreen();
-  expect(screen.getByRole('button', {name: 'Weekly streak: 1 week'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: '0 days Daily streak'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: '1 week Weekly streak'})).toBeOnTheScreen();
 });
 
 test('a pending case counts in the figures', async () => {
@@ -41,7 +41,7 @@ test('a pending case counts in the figures', async () => {
   await pressButton('Repeat PPV for RD');
   await pressButton('Save');
   await pressButton('Done');
-  expect(screen.getByRole('button', {name: 'Primary PPV: 2'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: '2 Primary PPV'})).toBeOnTheScreen();
 });
 
 test('the change since last month shows the counts of both months', async () => {
@@ -51,11 +51,11 @@ test('the change since last month shows the counts of both months', async () => 
 
 test('a tile opens Stats', async () => {
   await renderApp({records: {activities: [buildActivity()]}});
-  await pressButton('Injections: 1');
+  await pressButton('1 Injections');
   expect(screen.getByRole('heading', {name: 'Stats'})).toBeOnTheScreen();
 });
 
 test('a case from an earlier program does not count toward the current fellowship', async () => {
   await renderApp({records: {cases: [buildCase(), buildCase({programId: 'earlier'})]}});
-  expect(screen.getByRole('button', {name: 'Primary PPV: 1'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: '1 Primary PPV'})).toBeOnTheScreen();
 });

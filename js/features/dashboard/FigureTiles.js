@@ -10,7 +10,7 @@ import {TotalCard} from './TotalCard';
 
 function StreakTile({label, value, icon, tone, onPress}) {
   return (
-    <Card label={`${label}: ${value}`} onPress={onPress} style={styles.streakTile}>
+    <Card label={`${value} ${label}`} onPress={onPress} style={styles.streakTile}>
       <Thumbnail icon={icon} tone={tone} />
       <Stack fill gap="none">
         <Text weight="semibold">{value}</Text>

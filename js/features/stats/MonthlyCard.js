@@ -10,7 +10,7 @@ export function MonthlyCard({figures: {monthlyAverages, months}}) {
     <Card>
       <Row spread wrap>
         <Text variant="caption" color="textMuted">
-          <Text variant="title">{formatNumber(monthlyAverages.total)}</Text>{' '}
+          <Text variant="title">{formatNumber(monthlyAverages.total)} </Text>
           {monthlyAverages.total === 1 ? 'case' : 'cases'} a month
         </Text>
         <Stack gap="none">

@@ -37,6 +37,13 @@ export function MonthlyChart({months}) {
   const yScale = scaleLinear([0, Math.max(...months.map(countBothRoles), 1)], [BASELINE, LABEL_HEIGHT]);
   const labelProps = {fill: colors.textMuted, fontFamily: FONTS.regular, fontSize: 12, textAnchor: 'middle'};
 
+  const showLatestMonth = () => scrollRef.current?.scrollToEnd({animated: false});
+
+  function handleLayout(event) {
+    setViewportWidth(event.nativeEvent.layout.width);
+    showLatestMonth();
+  }
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -45,8 +52,8 @@ export function MonthlyChart({months}) {
       role="img"
       tabIndex={0}
       aria-label={`Cases by month. ${months.map(describeMonth).join('. ')}`}
-      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({animated: false})}>
+      onLayout={handleLayout}
+      onContentSizeChange={showLatestMonth}>
       <Svg width={width} height={HEIGHT}>
         {months.map((row) => {
           const x = xScale(row.month);
