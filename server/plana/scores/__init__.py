@@ -1,0 +1,1 @@
+"""Break room scores and leaderboards."""
