@@ -1,6 +1,7 @@
 import {combineSlices, configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {createApiClient} from './api/apiClient';
 import {queryCache} from './api/queryCache';
+import {createScoreUploadListener} from './features/breakRoom/scores/scoreActions';
 import {endSession} from './session/sessionActions';
 import {deviceSlice, selectIsOnline} from './state/deviceSlice';
 import {sessionClosed, sessionSlice} from './state/sessionSlice';
@@ -46,6 +47,7 @@ export function createStore(services) {
       getDefaultMiddleware({thunk: {extraArgument}, immutableCheck: false, serializableCheck: false}).concat(
         queryCache.middleware,
         createMutationListener(),
+        createScoreUploadListener(),
       ),
   });
   return store;

@@ -1,0 +1,97 @@
+// Plays the Break room games in real time with touch events, from the positions of the sprites on the page.
+const {getButton} = require('./actions');
+const {expect} = require('./fixtures');
+
+const GAME_TITLES = {laser_tear: 'Laser the Tear', floater_flap: 'Floater Flap', bubble_tamponade: 'Bubble Tamponade'};
+
+const LASER_TAP_INTERVAL_MS = 330;
+const FLAP_INTERVAL_MS = 140;
+const POLL_INTERVAL_MS = 20;
+// Distances are in CSS pixels at the phone viewport.
+const STRAND_CLEARANCE = 22;
+const FLAP_DEPTH = 8;
+const BUOYANCY_CORRECTION = 25;
+const DRAG_SMOOTHING = 0.25;
+
+/** Returns the centers of the sprites by test id, or null unless a round is running. */
+function readSprites(page) {
+  return page.evaluate(() => {
+    const surface = document.querySelector('[role=application][tabindex="0"]');
+    const sprites = {};
+    for (const element of surface?.querySelectorAll('[data-testid]') ?? []) {
+      const {x, y, width, height} = element.getBoundingClientRect();
+      (sprites[element.dataset.testid] ??= []).push({x: x + width / 2, y: y + height / 2});
+    }
+    return surface && sprites;
+  });
+}
+
+function createLaserPlayer(page) {
+  return async ({'laser-guide': [guide]}) => {
+    await page.touchscreen.tap(guide.x, guide.y);
+    await page.waitForTimeout(LASER_TAP_INTERVAL_MS);
+  };
+}
+
+function createFloaterPlayer(page) {
+  return async ({floater: [floater], 'upper-strand': upperStrands, 'lower-strand': lowerStrands}) => {
+    const index = upperStrands.findIndex((strand) => strand.x > floater.x - STRAND_CLEARANCE);
+    if (floater.y > (upperStrands[index].y + lowerStrands[index].y) / 2 + FLAP_DEPTH) {
+      await page.touchscreen.tap(floater.x, floater.y);
+      await page.waitForTimeout(FLAP_INTERVAL_MS);
+    }
+  };
+}
+
+function createBubblePlayer(_page, drag) {
+  return async ({bubble: [bubble], 'retinal-break': [target] = [bubble]}) => {
+    const {x, y} = drag.point ?? bubble;
+    const smoothing = drag.point ? DRAG_SMOOTHING : 0;
+    await drag.moveTo({x: x + (target.x - x) * smoothing, y: y + (target.y + BUOYANCY_CORRECTION - y) * smoothing});
+  };
+}
+
+/** Playwright's touchscreen can only tap, so a drag uses the DevTools protocol. */
+async function createTouchDrag(page) {
+  const session = await page.context().newCDPSession(page);
+  const drag = {
+    point: null,
+    async moveTo(point) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: drag.point ? 'touchMove' : 'touchStart',
+        touchPoints: [point],
+      });
+      drag.point = point;
+    },
+    async release() {
+      if (drag.point) {
+        await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+      }
+    },
+  };
+  return drag;
+}
+
+const PLAYER_FACTORIES = {
+  laser_tear: createLaserPlayer,
+  floater_flap: createFloaterPlayer,
+  bubble_tamponade: createBubblePlayer,
+};
+
+const waitUntilRunning = (page) => expect(page.getByRole('application')).toHaveAttribute('tabindex', '0');
+
+/** Plays a round whose countdown has started, and returns the score on the result screen. The page needs `hasTouch`. */
+async function playToEnd(page, gameId) {
+  const drag = await createTouchDrag(page);
+  const playStep = PLAYER_FACTORIES[gameId](page, drag);
+  await waitUntilRunning(page);
+  for (let sprites = await readSprites(page); sprites; sprites = await readSprites(page)) {
+    await playStep(sprites);
+    await page.waitForTimeout(POLL_INTERVAL_MS);
+  }
+  await drag.release();
+  await expect(getButton(page, 'Play again')).toBeVisible();
+  return page.getByRole('heading', {name: /^Score:/}).textContent();
+}
+
+module.exports = {GAME_TITLES, playToEnd, waitUntilRunning};

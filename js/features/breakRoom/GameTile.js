@@ -1,0 +1,48 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {Badge} from '../../components/Badge';
+import {Card} from '../../components/Card';
+import {GradientBackground} from '../../components/GradientBackground';
+import {Icon} from '../../components/Icon';
+import {Row, Stack} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {formatNumber} from '../../domain/formatting';
+import {useIsWideLayout} from '../../theme/theme';
+import {SPACING} from '../../theme/tokens';
+import {GamePreview} from './scenes/EyeField';
+import {selectBestScore} from './scores/scoreSelectors';
+
+export function GameTile({game, onPress}) {
+  const isWide = useIsWideLayout();
+  const {width} = useWindowDimensions();
+  const bestScore = useSelector((state) => selectBestScore(state, game.id));
+  const bestLabel = bestScore > 0 ? `Best ${formatNumber(bestScore)}` : 'No score yet';
+  const previewSize = Math.round(isWide ? Math.min(width * 0.18, 260) : Math.min(width * 0.3, 140));
+  return (
+    <Card onPress={onPress} style={[styles.tile, !isWide && styles.row]}>
+      <View style={[styles.illustration, isWide && styles.wideIllustration]}>
+        <GradientBackground />
+        <GamePreview game={game} size={previewSize} />
+      </View>
+      <Stack gap="xs" fill={!isWide} style={styles.details}>
+        <Text variant="heading">{game.title}</Text>
+        <Text variant="caption" color="textMuted" style={styles.instruction}>
+          {game.instruction}
+        </Text>
+        <Row spread wrap gap="xs">
+          <Badge label={bestLabel} tone={bestScore > 0 ? 'warning' : 'neutral'} />
+          <Icon name="play-circle" size={36} />
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden'},
+  row: {flexDirection: 'row'},
+  illustration: {alignItems: 'center', justifyContent: 'center', padding: SPACING.md},
+  wideIllustration: {paddingVertical: SPACING.xxl},
+  details: {flexGrow: 1, minHeight: 144, padding: SPACING.lg, paddingBottom: SPACING.md},
+  instruction: {flexGrow: 1},
+});

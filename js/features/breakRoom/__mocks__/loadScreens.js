@@ -1,0 +1,3 @@
+/* eslint-env jest */
+// Jest runs CommonJS, in which import() is unavailable.
+export const loadScreens = jest.fn(async () => require('../screens'));

@@ -1,0 +1,56 @@
+import {lazy, Suspense, useState} from 'react';
+import {ErrorState} from '../../components/EmptyState';
+import {Columns} from '../../components/Layout';
+import {Screen} from '../../components/Screen';
+import {Skeleton, SkeletonCard} from '../../components/Skeleton';
+import {loadScreens} from './loadScreens';
+
+const LOAD_ERROR = {
+  message: 'The games didn’t download. Check your connection. If Retry doesn’t help, reload the page.',
+};
+
+function LoadingScreen() {
+  return (
+    <Screen title="Break room" width="full">
+      <Skeleton>
+        <Columns>
+          <SkeletonCard height={84} />
+          <SkeletonCard height={84} />
+          <SkeletonCard height={84} />
+        </Columns>
+      </Skeleton>
+    </Screen>
+  );
+}
+
+function LoadFailureScreen({onRetry}) {
+  return (
+    <Screen title="Break room" width="full">
+      <ErrorState error={LOAD_ERROR} onRetry={onRetry} />
+    </Screen>
+  );
+}
+
+/** Returns a component that loads the export `screenName` of screens.js when it first renders. */
+export function createLazyScreen(screenName) {
+  let lazyComponent = lazy(loadComponent);
+
+  async function loadComponent() {
+    try {
+      return {default: (await loadScreens())[screenName]};
+    } catch {
+      // A lazy component keeps its first result, so the next attempt needs a new one.
+      lazyComponent = lazy(loadComponent);
+      return {default: LoadFailureScreen};
+    }
+  }
+
+  return function LazyScreen(props) {
+    const [Component, setComponent] = useState(lazyComponent);
+    return (
+      <Suspense fallback={<LoadingScreen />}>
+        <Component {...props} onRetry={() => setComponent(lazyComponent)} />
+      </Suspense>
+    );
+  };
+}

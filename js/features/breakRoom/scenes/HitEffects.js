@@ -1,0 +1,118 @@
+import {useMemo} from 'react';
+import {Circle, Path, Text as SvgText} from 'react-native-svg';
+import {COLLISION_PENALTY_SECONDS} from '../../../domain/games/floaterFlap';
+import {EFFECT_TICKS} from '../../../domain/games/gameState';
+import {clamp, FIELD_RADIUS, getPolarPoint, ORIGIN} from '../../../domain/games/geometry';
+import {useIsMotionReduced} from '../../../theme/theme';
+import {FONTS} from '../../../theme/tokens';
+import {formatPolylines, Glow} from './shapes';
+import {createArtwork, Sprite} from './Sprite';
+
+const BURST_SIZE = 100;
+const BURST_TICKS = EFFECT_TICKS / 2;
+const LABEL_OFFSET = 22;
+const LABEL_RISE = 20;
+const MIN_LABEL_Y = -FIELD_RADIUS + LABEL_RISE;
+const CHARACTER_WIDTH_RATIO = 0.72;
+
+function createBurst(color) {
+  const rayPath = formatPolylines(12, (index) =>
+    [41, 48].map((distance) => getPolarPoint(ORIGIN, index * 30, distance)),
+  );
+  return createArtwork(
+    BURST_SIZE,
+    BURST_SIZE,
+    <>
+      <Glow radius={36} color={color} opacity={0.7} />
+      <Circle r={35} fill="none" stroke={color} strokeWidth={3} />
+      <Path d={rayPath} stroke={color} strokeWidth={3} strokeLinecap="round" />
+    </>,
+  );
+}
+
+const FISH_EGGS = createArtwork(
+  BURST_SIZE,
+  BURST_SIZE,
+  [7, 4, 6, 3, 8, 5, 4, 6].map((radius, index) => {
+    const {x, y} = getPolarPoint(ORIGIN, index * 45, 46 - radius);
+    return <Circle key={index} cx={x} cy={y} r={radius} fill="#fff" fillOpacity={0.25} stroke="#fff" />;
+  }),
+);
+
+const SUCCESS = {burst: createBurst('#8ff0e6'), burstScale: 1.3, color: '#c9fff8', fontSize: 19};
+const MINOR_SUCCESS = {burst: createBurst('#9dff8a'), burstScale: 0.45, color: '#ffffff', fontSize: 13};
+const BONUS = {burst: createBurst('#ffd45e'), burstScale: 0.55, color: '#ffe49a', fontSize: 14};
+const WARNING = {...BONUS, burstScale: 0.35};
+const PENALTY = {burst: createBurst('#ff3b30'), burstScale: 0.9, color: '#ffd2cc', fontSize: 17};
+
+/** The appearance of each event type that the rules record. */
+const EFFECT_STYLES = {
+  spot: MINOR_SUCCESS,
+  crowded: {...WARNING, text: 'Too close'},
+  wide: {...WARNING, text: 'Too far apart'},
+  offRing: {...WARNING, text: 'Off the ring'},
+  vessel: {...PENALTY, text: 'Vessel!'},
+  disc: {...PENALTY, text: 'Disc!'},
+  macula: {...PENALTY, text: 'Macula!'},
+  sealed: {...SUCCESS, text: 'Sealed'},
+  detached: {...PENALTY, burstScale: 1.4, text: 'Detached'},
+  cleared: {...SUCCESS, burstScale: 0.6},
+  asteroid: BONUS,
+  collision: {...PENALTY, text: `Snag! −${COLLISION_PENALTY_SECONDS} s`},
+  steadySeal: {...SUCCESS, text: 'Steady'},
+  saccade: {...WARNING, burstScale: 2, fontSize: 19, text: 'Saccade!'},
+  fishEggs: {...PENALTY, burst: FISH_EGGS, burstScale: 1.7, text: 'Fish eggs!'},
+};
+
+function createLabel(type, points) {
+  const {text, color, fontSize} = EFFECT_STYLES[type];
+  const signedPoints = points !== 0 && `${points > 0 ? '+' : '−'}${Math.abs(points)}`;
+  const label = [text, signedPoints].filter(Boolean).join(' ');
+  const textProps = {y: fontSize / 3, fontSize, fontFamily: FONTS.bold, textAnchor: 'middle'};
+  return createArtwork(
+    (label.length + 1) * fontSize * CHARACTER_WIDTH_RATIO,
+    2 * fontSize,
+    <>
+      <SvgText {...textProps} stroke="#2a0704" strokeOpacity={0.85} strokeWidth={4} strokeLinejoin="round">
+        {label}
+      </SvgText>
+      <SvgText {...textProps} fill={color}>
+        {label}
+      </SvgText>
+    </>,
+  );
+}
+
+function HitEffect({effect: {type, points, x, y}, ageTicks, isMotionReduced}) {
+  const {burst, burstScale} = EFFECT_STYLES[type];
+  const label = useMemo(() => createLabel(type, points), [type, points]);
+  const ageFraction = ageTicks / EFFECT_TICKS;
+  const motionFraction = isMotionReduced ? 1 : 1 - (1 - ageFraction) ** 5;
+  const maxLabelX = FIELD_RADIUS - label.width / 2;
+  return (
+    <>
+      {ageTicks < BURST_TICKS && (
+        <Sprite
+          artwork={burst}
+          x={x}
+          y={y}
+          scale={burstScale * (0.3 + 0.7 * motionFraction)}
+          opacity={1 - ageTicks / BURST_TICKS}
+        />
+      )}
+      <Sprite
+        artwork={label}
+        x={clamp(x, -maxLabelX, maxLabelX)}
+        y={Math.max(MIN_LABEL_Y, y - LABEL_OFFSET) - LABEL_RISE * motionFraction}
+        opacity={1 - ageFraction ** 4}
+      />
+    </>
+  );
+}
+
+export function HitEffects({effects, tick}) {
+  const isMotionReduced = useIsMotionReduced();
+  return effects.map((effect) => (
+    <HitEffect key={effect.id} effect={effect} ageTicks={tick - effect.tick} isMotionReduced={isMotionReduced} />
+  ));
+}

@@ -1,0 +1,3 @@
+export {BreakRoomScreen} from './BreakRoomScreen';
+export {GameScreen} from './play/GameScreen';
+export {HighScoresScreen} from './scores/HighScoresScreen';
