@@ -1,6 +1,6 @@
 """The base class and field types of all request and response schemas."""
 
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from typing import Annotated
 
 from pydantic import (
@@ -17,6 +17,8 @@ from pydantic.alias_generators import to_camel
 
 NO_NUL_PATTERN = r"^[^\x00]*$"
 SUPPORTED_YEARS = range(1970, 3000)
+# The largest offset in use. PostgreSQL raises an error from 16 hours.
+MAX_UTC_OFFSET_HOURS = 14
 
 
 class Schema(BaseModel):
@@ -44,6 +46,15 @@ def check_year(value: date) -> date:
     return value
 
 
+def check_timestamp(value: datetime) -> datetime:
+    """Check the offset of `value`, and its year both as given and in UTC, in which it is returned."""
+    if abs(value.utcoffset() or timedelta()) > timedelta(hours=MAX_UTC_OFFSET_HOURS):
+        raise ValueError(f"UTC offset must be at most {MAX_UTC_OFFSET_HOURS} hours")
+    check_year(value)
+    check_year(value.astimezone(UTC))
+    return value
+
+
 def format_timestamp(value: datetime, timespec: str = "milliseconds") -> str:
     """Format `value` like JavaScript's toISOString, so that the app can order timestamps as strings."""
     return value.astimezone(UTC).isoformat(timespec=timespec).replace("+00:00", "Z")
@@ -55,7 +66,7 @@ CalendarDate = Annotated[date, BeforeValidator(reject_number), AfterValidator(ch
 Timestamp = Annotated[
     AwareDatetime,
     BeforeValidator(reject_number),
-    AfterValidator(check_year),
+    AfterValidator(check_timestamp),
     PlainSerializer(lambda value: format_timestamp(value), when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
