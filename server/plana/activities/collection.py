@@ -18,6 +18,8 @@ class ActivityCollection(Collection[ActivityItem]):
         fellowship = next(matching, fellowships[0])
         if is_date_changed(item, stored, "date"):
             check_record_date(item.date, fellowship, "date")
-        if stored:
-            return {"program_id": stored["program_id"], "created_at": stored["created_at"]}
-        return {"program_id": fellowship.program_id}
+        return {
+            # Only a new date can move an activity to another program; a change to the fellowship's dates cannot.
+            "program_id": stored["program_id"] if stored and stored["date"] == item.date else fellowship.program_id,
+            "created_at": stored["created_at"] if stored else item.created_at,
+        }
