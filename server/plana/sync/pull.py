@@ -1,12 +1,18 @@
 """GET /sync/pull: one page of the caller's records, in `synced_at` order across all collections."""
 
 from datetime import UTC, datetime
+from functools import cache
+from itertools import chain
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, literal, select, union_all
+from pydantic.alias_generators import to_camel
+from sqlalchemy import ColumnElement, DateTime, Select, bindparam, func, literal, select, union_all
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from plana.database import db
 from plana.schemas import format_timestamp
+from plana.sync.collection import Collection
 from plana.sync.epoch import get_database_epoch
 from plana.sync.registry import COLLECTIONS
 from plana.sync.schemas import PullPage
@@ -32,25 +38,43 @@ PAGE_BOUNDS_QUERY = select(
 ).group_by(page_changes.c.collection_name)
 
 
-def pull_records(user_id: UUID, program_id: UUID | None, since: datetime | None) -> PullPage:
-    """`program_id` is the program of the caller's current membership, which is part of the sync epoch."""
+def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Format a timestamp column like plana.schemas.format_timestamp. Other types need no conversion."""
+    if isinstance(column.type, DateTime):
+        return func.to_char(func.timezone("UTC", column), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    return column
+
+
+@cache
+def build_records_query(collection: type[Collection[Any]]) -> Select[Any]:
+    """Select a page's records as one JSON array, which is several times faster than a schema instance per row."""
+    columns = collection.model.__table__.c
+    fields = [(to_camel(name), format_column(columns[name])) for name in collection.record_schema.model_fields]
+    record = func.json_build_object(*chain.from_iterable(fields))
+    return select(func.json_agg(aggregate_order_by(record, columns.synced_at))).where(
+        columns[collection.model.owner_column] == bindparam("user_id"),
+        columns.synced_at > bindparam("since"),
+        columns.synced_at <= bindparam("page_end"),
+    )
+
+
+def pull_records(user_id: UUID, program_id: UUID | None, since: datetime | None) -> dict[str, Any]:
+    """Return a PullPage as JSON data. `program_id`, the caller's current program, is part of the sync epoch."""
     # Authentication has opened a READ COMMITTED transaction, and all collections must come from one snapshot.
     db.session.commit()
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     cursor = since or INITIAL_CURSOR
-    bounds = db.session.execute(PAGE_BOUNDS_QUERY, {"user_id": user_id, "since": cursor, "page_size": PAGE_SIZE}).all()
-    next_cursor = max((row.page_end for row in bounds), default=cursor)
+    parameters = {"user_id": user_id, "since": cursor}
+    bounds = db.session.execute(PAGE_BOUNDS_QUERY, parameters | {"page_size": PAGE_SIZE}).all()
+    page_end = max((row.page_end for row in bounds), default=cursor)
     changed_names = {row.collection_name for row in bounds}
-    records = {
-        collection.name: collection.load_records(
-            user_id, collection.model.synced_at > cursor, collection.model.synced_at <= next_cursor
-        )
-        for collection in COLLECTIONS
-        if collection.name in changed_names
-    }
-    return PullPage(
-        **records,
-        next_cursor=format_timestamp(next_cursor, "microseconds"),
-        has_more=any(row.log_end > next_cursor for row in bounds),
+    page = PullPage(
+        next_cursor=format_timestamp(page_end, "microseconds"),
+        has_more=any(row.log_end > page_end for row in bounds),
         sync_epoch=f"{get_database_epoch()}:{program_id}",
-    )
+    ).model_dump()
+    for collection in COLLECTIONS:
+        if collection.name in changed_names:
+            records_query = build_records_query(collection)
+            page[to_camel(collection.name)] = db.session.scalar(records_query, parameters | {"page_end": page_end})
+    return page

@@ -1,3 +1,5 @@
+from typing import Any
+
 from plana.auth.access import require_permission
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
@@ -20,7 +22,7 @@ def push_changes(body: PushBody) -> PushResults:
 
 @blueprint.get("/sync/pull", responses={200: PullPage})
 @require_permission(Permission.SYNC_OWN_LOG)
-def pull_changes(query: PullQuery) -> PullPage:
+def pull_changes(query: PullQuery) -> dict[str, Any]:
     """Download the caller's records that changed after a cursor, tombstones included."""
     caller = get_caller()
     return pull_records(caller.user.id, caller.membership.program_id if caller.membership else None, query.since)
