@@ -1,6 +1,7 @@
 // How features change synced records. Each thunk resolves after the storage write, and rejects if that fails.
 import {selectUserId} from '../state/sessionSlice';
 import {listEntries} from './collections';
+import {selectFeedbackRequests} from './recordSelectors';
 import {updateStoredRecords} from './recordStorage';
 import {requestSync} from './syncEngine';
 import {createVersion, PENDING} from './versions';
@@ -21,10 +22,19 @@ const updateAndSync = (entries, mergeRecord) => async (dispatch, getState) => {
 export const saveRecords = (changesByCollection) =>
   updateAndSync(listEntries(changesByCollection), (stored, {record}) => createVersion(stored, record, Date.now()));
 
-export function deleteRecords(collection, ids) {
+/** Also deletes the unsynced feedback requests of deleted cases, which could wait for their case forever. */
+export const deleteRecords = (collection, ids) => (dispatch, getState) => {
   const deletedAt = new Date().toISOString();
-  return saveRecords({[collection]: ids.map((id) => ({id, deletedAt}))});
-}
+  const orphanedRequests = selectFeedbackRequests(getState()).filter(
+    (request) => request.syncState !== 'synced' && ids.includes(request.caseId),
+  );
+  return dispatch(
+    saveRecords({
+      feedbackRequests: orphanedRequests.map(({id}) => ({id, deletedAt})),
+      [collection]: ids.map((id) => ({id, deletedAt})),
+    }),
+  );
+};
 
 /** Queues refused records for another upload. */
 export const retryEntries = (entries) =>

@@ -16,6 +16,7 @@ from plana.sync.schemas import PushBody, PushResult
 from plana.sync.upsert import upsert_rows
 
 MAX_PUSH_ITEMS = 500
+CONTENT_REFUSAL_STATUSES = {HTTPStatus.UNPROCESSABLE_ENTITY, HTTPStatus.FAILED_DEPENDENCY}
 
 
 def push_records(user_id: UUID, body: PushBody) -> list[PushResult]:
@@ -48,7 +49,7 @@ def push_collection(
     deletions = {
         index: deletion
         for index, result in results.items()
-        if result.status == HTTPStatus.UNPROCESSABLE_ENTITY and (deletion := parse_deletion(raw_items[index]))
+        if result.status in CONTENT_REFUSAL_STATUSES and (deletion := parse_deletion(raw_items[index]))
     }
     if deletions:
         results_by_id = delete_stored_records(collection_class, context, list(deletions.values()))

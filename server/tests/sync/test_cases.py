@@ -3,7 +3,7 @@ from sqlalchemy import update
 
 from plana.database import db
 from plana.programs.models import Location
-from tests.factories import build_case, create_member, create_test_program
+from tests.factories import build_case, build_record, create_member, create_test_program
 from tests.sync.support import LATER, TOMBSTONE, list_values
 
 
@@ -105,6 +105,11 @@ def test_deletion_of_a_refused_case_is_acknowledged_and_not_stored(fellow, refus
     case = build_case(fellow) | refused_change | TOMBSTONE
     assert fellow.push(cases=[case]) == [{"id": case["id"], "status": 200}]
     assert fellow.pull()["cases"] == []
+
+
+def test_deletion_of_the_feedback_request_of_a_refused_case_is_acknowledged(fellow):
+    request = build_record(caseId=build_case(fellow)["id"], **TOMBSTONE)
+    assert fellow.push(feedbackRequests=[request]) == [{"id": request["id"], "status": 200}]
 
 
 def test_invalid_tombstone_does_not_delete_the_case_of_another_fellow(fellow, program):
