@@ -50,6 +50,8 @@ def settings(tmp_path_factory):
 def migrated_app(settings):
     app = create_app(settings)
     app.test_client_class = IsolatedClient
+    # The production log omits the message of an unhandled exception, which a failing test needs to show.
+    app.config["PROPAGATE_EXCEPTIONS"] = True
     with app.app_context():
         upgrade()
     return app

@@ -30,10 +30,11 @@ def test_client_cannot_choose_its_own_address(settings, proxy_count, expected_ad
         assert request.remote_addr == expected_address
 
 
-def test_unhandled_exception_is_logged_without_its_message(fellow, monkeypatch, caplog):
+def test_unhandled_exception_is_logged_without_its_message(app, fellow, monkeypatch, caplog):
     def raise_error(_user_id, body):
         raise ValueError(body.cases)
 
+    monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
     monkeypatch.setattr("plana.sync.routes.push_records", raise_error)
     response = fellow.client.post("/sync/push", json={"cases": [build_case(fellow, diagnosis="Retinoblastoma")]})
     assert (response.status_code, response.json["code"]) == (500, "internal_server_error")
