@@ -4,8 +4,8 @@ import {invalidateQueries} from '../api/queryCache';
 import {getToday} from '../domain/dates';
 import {connectivityChanged, dateChanged, selectIsOnline, selectToday} from '../state/deviceSlice';
 import {selectUserId} from '../state/sessionSlice';
-import {applyStoredChange} from '../storage/userValues';
 import {closeSession, restoreSession} from './sessionActions';
+import {reloadUserData} from './userData';
 
 const DATE_CHECK_INTERVAL_MS = 10_000;
 
@@ -34,7 +34,7 @@ const handleConnectivity = (isOnline) => (dispatch, getState) => {
 
 const handleInstanceMessage = (message) => (dispatch, getState) => {
   if (message.type === 'storageChanged') {
-    dispatch(applyStoredChange(message.userId, message.action));
+    dispatch(reloadUserData(message.userId, message.keys));
   } else if (message.type === 'sessionStarted') {
     dispatch(closeSession(null));
     dispatch(restoreSession());

@@ -25,7 +25,7 @@ export const userValuesSlice = createSlice({
 });
 
 export const {selectUserValues, selectUserValue} = userValuesSlice.selectors;
-const {userValueStored} = userValuesSlice.actions;
+export const {userValueStored} = userValuesSlice.actions;
 
 /** Dispatches `action`, which reports a completed write, unless another user has signed in since the write began. */
 export const applyStoredChange = (userId, action) => (dispatch, getState) => {
@@ -34,12 +34,15 @@ export const applyStoredChange = (userId, action) => (dispatch, getState) => {
   }
 };
 
-/** Applies a stored change in this instance of the app and in all others. */
+/**
+ * Applies a stored change in this instance of the app, and tells all others to read `keys` again. The message holds
+ * no values, because it can arrive after its recipient has written later ones.
+ */
 export const publishStoredChange =
-  (userId, action) =>
+  (userId, keys, action) =>
   (dispatch, _getState, {services}) => {
     dispatch(applyStoredChange(userId, action));
-    services.instanceChannel.publish({type: 'storageChanged', userId, action});
+    services.instanceChannel.publish({type: 'storageChanged', userId, keys});
   };
 
 /** Stores `value` under `key`, or removes `key` if `value` is null. Rejects if the write fails. */
@@ -54,6 +57,6 @@ export const saveUserValue =
       }
       const userStorage = createUserStorage(services.storage, userId);
       await (value === null ? userStorage.removeKeys([key]) : userStorage.writeEntries([[key, value]]));
-      dispatch(publishStoredChange(userId, userValueStored({key, value})));
+      dispatch(publishStoredChange(userId, [key], userValueStored({key, value})));
     });
   };

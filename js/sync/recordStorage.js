@@ -10,14 +10,16 @@ export const isRecordKey = (key) => key.startsWith('records/');
 export const getRecordKey = ({collection, record}) => `records/${collection}/${record.id}`;
 
 /**
- * Reads the records among `keys`.
+ * Reads the records among `keys`, and omits those that have been removed.
  *
  * @returns {Promise<import('./collections').Entry[]>}
  */
 export async function readEntries(userStorage, keys) {
   const recordKeys = keys.filter(isRecordKey);
   const records = await userStorage.readValues(recordKeys);
-  return records.map((record, index) => ({collection: recordKeys[index].split('/')[1], record}));
+  return records
+    .map((record, index) => ({collection: recordKeys[index].split('/')[1], record}))
+    .filter(({record}) => record !== null);
 }
 
 /**
@@ -35,7 +37,9 @@ export const updateStoredRecords =
         .filter((entry, index) => entry.record !== storedRecords[index]);
       if (changedEntries.length > 0) {
         await userStorage.writeEntries(changedEntries.map((entry) => [getRecordKey(entry), entry.record]));
-        dispatch(publishStoredChange(userId, recordsStored(groupEntries(changedEntries))));
+        dispatch(
+          publishStoredChange(userId, changedEntries.map(getRecordKey), recordsStored(groupEntries(changedEntries))),
+        );
       }
     });
 
