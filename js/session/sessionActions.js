@@ -8,9 +8,9 @@ import {
 } from '../storage/deviceStorage';
 import {createUserStorage} from '../storage/userStorage';
 import {STORAGE_LOCK} from '../storage/userValues';
-import {markAllRecordsPending} from '../sync/recordStorage';
 import {requestSync, SYNC_LOCK} from '../sync/syncEngine';
 import {ACCOUNT_KEY, CATALOG_KEY} from '../sync/valueKeys';
+import {claimRetainedData, RESTORE_CODES, retainUserData} from './retainedData';
 import {loadUserData, removeAllData, removeSyncedData} from './userData';
 
 /** Loads the data of `userId` into the store. Resolves to false if an interrupted sign-out has removed the account. */
@@ -41,8 +41,8 @@ const clearDevice =
   (userId, reason) =>
   (dispatch, _getState, {services}) =>
     services.instanceChannel.runExclusive(SYNC_LOCK, async () => {
-      if (reason === 'server_restored') {
-        await dispatch(markAllRecordsPending(userId));
+      if (RESTORE_CODES.includes(reason)) {
+        await dispatch(retainUserData(userId));
       }
       const removeData = reason === 'account_deleted' ? removeAllData : removeSyncedData;
       await services.instanceChannel.runExclusive(STORAGE_LOCK, () => removeData(services.storage, userId));
@@ -86,6 +86,7 @@ export const startSession =
       apiClient.sendAnonymousRequest('GET', '/catalog', {headers}),
     ]);
     await services.instanceChannel.runExclusive(SYNC_LOCK, async () => {
+      await claimRetainedData(services.storage, account.user);
       await services.tokenStorage.saveTokens(tokens);
       await createUserStorage(services.storage, tokens.userId).writeEntries([
         [ACCOUNT_KEY, account],
@@ -120,6 +121,6 @@ export const signOut =
   () =>
   async (dispatch, _getState, {apiClient}) => {
     const refusalCode = await apiClient.revokeTokens();
-    const changesCleanup = refusalCode === 'server_restored' || refusalCode === 'account_deleted';
+    const changesCleanup = RESTORE_CODES.includes(refusalCode) || refusalCode === 'account_deleted';
     await dispatch(endSession(changesCleanup ? refusalCode : 'signed_out'));
   };

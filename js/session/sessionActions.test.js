@@ -126,13 +126,46 @@ test('a deleted account leaves no data on the device', async () => {
   expect(await listUserKeys(device)).toEqual([]);
 });
 
-test('a sign-out that a restored backup forces keeps the synced cases for upload', async () => {
-  const {device, server, syncStore} = await startWithPendingCase();
-  syncStore.restoreEmptyBackup();
-  refuseSession(server, 'server_restored');
-  await reconnectDevice(device);
-  await device.signIn();
-  expect(listIds(syncStore.listRecords('cases'))).toEqual(['pending', 'synced']);
+describe('after the server has restored a backup', () => {
+  async function restoreBackup(refusalCode = 'server_restored') {
+    const context = await startWithPendingCase();
+    context.syncStore.restoreEmptyBackup();
+    refuseSession(context.server, refusalCode);
+    await reconnectDevice(context.device);
+    return context;
+  }
+
+  test.each(['server_restored', 'invalid_token'])(
+    'a sign-out for %s keeps the synced cases for upload',
+    async (code) => {
+      const {device, syncStore} = await restoreBackup(code);
+      await device.signIn();
+      expect(listIds(syncStore.listRecords('cases'))).toEqual(['pending', 'synced']);
+    },
+  );
+
+  test('an account that is registered again with the same address uploads the cases', async () => {
+    const {device, serverUser, syncStore} = await restoreBackup();
+    serverUser.account.user.id = 'new-id';
+    await device.signIn();
+    expect(listIds(syncStore.listRecords('cases'))).toEqual(['pending', 'synced']);
+    expect((await listUserKeys(device)).filter((key) => key.startsWith('users/maya/'))).toEqual([]);
+  });
+
+  test('an account with another address does not get the cases', async () => {
+    const {device, server} = await restoreBackup();
+    server.addUser(buildAccount('fellow', {user: {id: 'hana', email: 'hana@example.org'}}));
+    await device.signIn('hana@example.org');
+    expect(device.select(selectCases)).toEqual([]);
+  });
+
+  test('the cases are not pushed until the fellow is admitted again', async () => {
+    const {device, serverUser, syncStore} = await restoreBackup();
+    serverUser.account.permissions = [];
+    await device.signIn();
+    expect(syncStore.listRecords('cases')).toEqual([]);
+    expect(device.select(selectCases)).toMatchObject([{syncState: 'pending'}, {syncState: 'pending'}]);
+  });
 });
 
 test('storage from a later release is not opened', async () => {

@@ -2,6 +2,7 @@ import {getErrorMessage} from '../api/ApiError';
 import {selectUserId} from '../state/sessionSlice';
 import {loadSignedInUserId} from '../storage/deviceStorage';
 import {saveUserValue} from '../storage/userValues';
+import {selectAccount} from './accountSelectors';
 import {pullRecords, pushRecords} from './replication';
 import {syncFailed, syncSucceeded} from './syncSlice';
 import {ACCOUNT_KEY, CATALOG_KEY} from './valueKeys';
@@ -9,15 +10,20 @@ import {ACCOUNT_KEY, CATALOG_KEY} from './valueKeys';
 /** Held for a whole sync, and while a session opens or closes. */
 export const SYNC_LOCK = 'sync';
 
+// After a restore, a fellow can hold records while they wait to be admitted again.
+const canSyncLog = (state) => selectAccount(state)?.permissions.includes('sync_own_log');
+
 const exchangeData =
   (userId) =>
-  async (dispatch, _getState, {apiClient}) => {
+  async (dispatch, getState, {apiClient}) => {
     // The push is first, so that a brief signal is spent on the user's unsynced work.
-    await dispatch(pushRecords(userId));
+    if (canSyncLog(getState())) {
+      await dispatch(pushRecords(userId));
+    }
     const account = await apiClient.sendRequest('GET', '/me');
     await dispatch(saveUserValue(CATALOG_KEY, await apiClient.sendRequest('GET', '/catalog')));
     await dispatch(saveUserValue(ACCOUNT_KEY, account));
-    if (account.permissions.includes('sync_own_log')) {
+    if (canSyncLog(getState())) {
       await dispatch(pullRecords(userId));
     }
   };
