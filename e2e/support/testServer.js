@@ -1,7 +1,7 @@
 const {spawn} = require('node:child_process');
 const {randomUUID} = require('node:crypto');
 const {once} = require('node:events');
-const {expect} = require('@playwright/test');
+const timers = require('node:timers/promises');
 const getPort = require('get-port');
 const {
   buildEnvironment,
@@ -10,6 +10,9 @@ const {
   runPythonModule,
   SERVER_DIRECTORY,
 } = require('../../dev/serverEnvironment');
+
+const STARTUP_TIMEOUT_MS = 120_000;
+const STARTUP_POLL_INTERVAL_MS = 100;
 
 /** Starts `python -m <moduleArguments>`, and returns a function that stops it. */
 function startPythonModule(moduleArguments, environment) {
@@ -22,6 +25,29 @@ function startPythonModule(moduleArguments, environment) {
   };
 }
 
+async function isHealthy(url) {
+  try {
+    return (await fetch(`${url}/health`)).ok;
+  } catch {
+    return false;
+  }
+}
+
+/** Starts gunicorn at `environment.PUBLIC_URL`, waits until it answers, and returns a function that stops it. */
+async function startApi(environment) {
+  const {host, origin} = new URL(environment.PUBLIC_URL);
+  const stopApi = startPythonModule(['gunicorn', `--bind=${host}`, '--workers=1', '--log-level=warning'], environment);
+  const timeout = AbortSignal.timeout(STARTUP_TIMEOUT_MS);
+  while (!(await isHealthy(origin))) {
+    if (timeout.aborted) {
+      await stopApi();
+      throw new Error(`The API at ${origin} did not answer within ${STARTUP_TIMEOUT_MS} ms`);
+    }
+    await timers.setTimeout(STARTUP_POLL_INTERVAL_MS);
+  }
+  return stopApi;
+}
+
 /** Starts the real API and the built website on a free port. Call `resetDatabase` before the first request. */
 async function startTestServer() {
   const [port, smtpPort] = [await getPort({host: '127.0.0.1'}), await getPort({host: '127.0.0.1'})];
@@ -30,18 +56,12 @@ async function startTestServer() {
   const databaseUrl = runPythonModule(['dev.database', 'create', databaseName]);
   const environment = buildEnvironment({DATABASE_URL: databaseUrl, PUBLIC_URL: url, MAIL_PORT: String(smtpPort)});
   const templateNames = new Set();
-  const stopApi = startPythonModule(
-    ['gunicorn', `--bind=127.0.0.1:${port}`, '--workers=1', '--log-level=warning'],
-    environment,
-  );
-  await expect(async () => expect((await fetch(`${url}/health`)).status).toBe(204)).toPass({
-    timeout: 120_000,
-    intervals: [100],
-  });
+  let stopApi = await startApi(environment);
 
   return {
     url,
     smtpPort,
+    databaseName,
     environment,
 
     /** Replaces the database with a copy of a template, which is much faster than migrating and seeding again. */
@@ -52,6 +72,13 @@ async function startTestServer() {
         prepareDatabase({databaseName: templateName, hasDemoData});
       }
       runPythonModule(['dev.database', 'copy', templateName, databaseName]);
+    },
+
+    /** Stops the API, calls `action`, and starts the API again on the same port. */
+    async runWithApiStopped(action) {
+      await stopApi();
+      action();
+      stopApi = await startApi(environment);
     },
 
     async stop() {
