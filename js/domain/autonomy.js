@@ -15,9 +15,11 @@ export const getLevelScore = (level) => ZWISCH_LEVELS.indexOf(level) + 1;
 
 export const getNearestLevel = (score) => ZWISCH_LEVELS[Math.round(score) - 1];
 
+export const countAnswers = (answers) => answers.reduce((sum, {count = 1}) => sum + count, 0);
+
 /** Returns the number of `answers` and their mean score. `answers` must not be empty. */
-function summarizeAnswers(answers) {
-  const answerCount = answers.reduce((sum, {count = 1}) => sum + count, 0);
+export function summarizeAnswers(answers) {
+  const answerCount = countAnswers(answers);
   const totalScore = answers.reduce((sum, {zwischLevel, count = 1}) => sum + count * getLevelScore(zwischLevel), 0);
   return {answerCount, meanScore: totalScore / answerCount};
 }
@@ -32,3 +34,15 @@ export function computeAutonomyTrend(answers) {
   const answersByMonth = groupItems(answers, (answer) => answer.surgeryDate.slice(0, 7));
   return [...answersByMonth.keys()].sort().map((month) => ({month, ...summarizeAnswers(answersByMonth.get(month))}));
 }
+
+/** Returns the number of `answers` at each level, in ascending order of autonomy. */
+export function countByLevel(answers) {
+  return ZWISCH_LEVELS.map((level) => ({
+    level,
+    count: countAnswers(answers.filter((answer) => answer.zwischLevel === level)),
+  }));
+}
+
+/** Returns the answered share as a percentage, rounded down so that 100 means that nothing is waiting. */
+export const computeResponsePercent = ({answeredCount, pendingCount}) =>
+  Math.floor((100 * answeredCount) / (answeredCount + pendingCount));

@@ -1,4 +1,4 @@
-import {computeAutonomyTrend, getNearestLevel} from './autonomy';
+import {computeAutonomyTrend, computeResponsePercent, countByLevel, getNearestLevel} from './autonomy';
 
 test('the trend has the mean score of each month with an answer, oldest first', () => {
   const answers = [
@@ -27,4 +27,17 @@ test.each([
   [4, 'supervision_only'],
 ])('the level nearest to a score of %d is %s', (score, expectedLevel) => {
   expect(getNearestLevel(score)).toBe(expectedLevel);
+});
+
+test('the distribution has every level, even one without answers', () => {
+  const answers = [
+    {zwischLevel: 'passive_help', count: 2},
+    {zwischLevel: 'passive_help'},
+    {zwischLevel: 'show_and_tell'},
+  ];
+  expect(countByLevel(answers).map(({count}) => count)).toEqual([1, 0, 3, 0]);
+});
+
+test('a response rate is below 100 while any request is waiting', () => {
+  expect(computeResponsePercent({answeredCount: 999, pendingCount: 1})).toBe(99);
 });

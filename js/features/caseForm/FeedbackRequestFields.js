@@ -1,9 +1,13 @@
+import {useSelector} from 'react-redux';
 import {RowGroup} from '../../components/Card';
 import {SwitchRow} from '../../components/SwitchRow';
-import {TextField} from '../../components/TextField';
-import {MAX_LENGTHS} from '../../domain/caseValidation';
+import {matchAttending} from '../../domain/attendingNames';
+import {selectAttendings, selectFellowship} from '../../sync/accountSelectors';
+import {NoteField} from '../feedback/NoteField';
 
 export function FeedbackRequestFields({values, errors, inputRefs, setField}) {
+  const {programId} = useSelector(selectFellowship);
+  const attendings = useSelector((state) => selectAttendings(state, programId));
   return (
     <>
       <RowGroup>
@@ -15,14 +19,11 @@ export function FeedbackRequestFields({values, errors, inputRefs, setField}) {
         />
       </RowGroup>
       {values.isFeedbackRequested && (
-        <TextField
+        <NoteField
           ref={inputRefs.note}
-          multiline
-          label="Note (optional)"
-          placeholder="What would you like feedback on?"
+          isAttendingLinked={!values.attendingName || Boolean(matchAttending(values.attendingName, attendings))}
           value={values.note}
           error={errors.note}
-          maxLength={MAX_LENGTHS.note}
           onChangeText={(text) => setField('note', text)}
         />
       )}

@@ -10,9 +10,10 @@ import {useToast} from '../../components/Toast';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
-import {deleteRecords} from '../../sync/recordActions';
 import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
+import {CaseFeedbackCard} from '../feedback/CaseFeedbackCard';
+import {deleteCaseWithRequests} from '../feedback/feedbackActions';
 import {CaseSummary} from './CaseSummary';
 import {CaseSyncState} from './CaseSyncState';
 import {MissingCaseScreen} from './MissingCaseScreen';
@@ -35,7 +36,7 @@ export function CaseDetailScreen({navigation, route}) {
   const editCase = () => navigation.navigate('EditCase', {caseId});
 
   async function deleteCase() {
-    await dispatch(deleteRecords('cases', [caseId]));
+    await dispatch(deleteCaseWithRequests(caseId));
     navigation.goBack();
     showToast({message: 'Case deleted'});
   }
@@ -58,6 +59,7 @@ export function CaseDetailScreen({navigation, route}) {
         today={today}>
         <CaseSyncState record={record} onEdit={editCase} />
       </CaseSummary>
+      <CaseFeedbackCard record={record} />
       {canLog && (
         <RowGroup>
           <ListRow icon="pencil-outline" title="Edit case" onPress={editCase} />

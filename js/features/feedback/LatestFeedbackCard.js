@@ -33,7 +33,7 @@ function describeOpenRequests(requestCount) {
   return {
     leading: <Thumbnail icon="clock-outline" tone="warning" />,
     title: 'Waiting for feedback',
-    subtitle: formatCount(requestCount, 'pending request'),
+    subtitle: formatCount(requestCount, 'open request'),
   };
 }
 

@@ -7,6 +7,9 @@ import {selectCases, selectFeedbackRequests, selectProcedureLookup} from '../../
 export const isAnswered = (request) => request.status === 'answered';
 export const isOpen = (request) => request.status === 'pending' || request.status === 'unrouted';
 
+/** Only the server sets `fellowId`. */
+export const isAcceptedByServer = (request) => request.fellowId !== undefined;
+
 export const selectCanRequestFeedback = (state) =>
   Boolean(selectProgram(state)?.feedbackEnabled && selectAccount(state).permissions.includes('log_cases'));
 
@@ -19,7 +22,7 @@ function getAttendingName(request, record, attendingsById) {
 }
 
 /** One request for each undeleted case that has any, in case order: the answered, the open or else the latest one. */
-export const selectCaseFeedback = createSelector(
+const selectCaseFeedback = createSelector(
   [selectCases, selectFeedbackRequests, selectProcedureLookup, selectAttendingsById],
   (cases, requests, getProcedure, attendingsById) => {
     const requestsByCaseId = groupItems(requests, (request) => request.caseId);
@@ -40,7 +43,11 @@ export const selectCaseFeedback = createSelector(
   },
 );
 
-export const selectAnswers = createSelector([selectCaseFeedback], (requests) => requests.filter(isAnswered));
+export const selectActiveRequests = createSelector([selectCaseFeedback], (requests) =>
+  requests.filter((request) => request.status !== 'withdrawn'),
+);
+
+const selectAnswers = createSelector([selectCaseFeedback], (requests) => requests.filter(isAnswered));
 
 export const selectOpenRequests = createSelector([selectCaseFeedback], (requests) => requests.filter(isOpen));
 

@@ -44,7 +44,7 @@ def test_directors_admission_attaches_past_requests(program, fellow):
 
 
 def test_editing_ones_profile_name_links_nothing(fellow, attending):
-    attending.user.display_name = "Pat Lee"
+    assert attending.client.patch("/me", json={"displayName": "Pat Lee"}).status_code == 200
     request_feedback(fellow, attendingName="Pat Lee")
     assert list_ids(attending, "/supervised-cases") == []
 

@@ -1,0 +1,31 @@
+import {useController} from 'react-hook-form';
+import {RowGroup} from '../../components/Card';
+import {Field} from '../../components/Field';
+import {OptionRow} from '../../components/OptionSheet';
+import {Avatar} from '../../components/Thumbnail';
+import {removeDuplicates} from '../../domain/collections';
+import {joinDetails} from '../../domain/formatting';
+
+export const FACULTY_STATUS_LABELS = {no_account: 'No account', inactive: 'Inactive'};
+
+/** The required `memberId` field of a form. The members of `suggestedIds` come first. */
+export function FacultyPicker({control, label, faculty, suggestedIds}) {
+  const {field, fieldState} = useController({control, name: 'memberId', rules: {required: 'Choose an attending.'}});
+  const suggested = suggestedIds.flatMap((id) => faculty.filter((member) => member.id === id));
+  return (
+    <Field label={label} error={fieldState.error?.message} role="radiogroup" aria-label={label}>
+      <RowGroup>
+        {removeDuplicates([...suggested, ...faculty], (member) => member.id).map((member) => (
+          <OptionRow
+            key={member.id}
+            leading={<Avatar name={member.name} />}
+            title={member.name}
+            subtitle={joinDetails(suggested.includes(member) && 'Suggested', FACULTY_STATUS_LABELS[member.status])}
+            isSelected={member.id === field.value}
+            onPress={() => field.onChange(member.id)}
+          />
+        ))}
+      </RowGroup>
+    </Field>
+  );
+}

@@ -1,0 +1,51 @@
+import {screen} from '@testing-library/react-native';
+import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
+import {buildPage} from '../../../testing/feedbackFixtures';
+import {buildAccount, buildCase} from '../../../testing/fixtures';
+import {chooseOption, pressButton, renderApp} from '../../../testing/renderApp';
+
+const CASE = buildCase({
+  id: 'case-1',
+  fellowName: 'Maya Raman',
+  procedureName: 'PPV for RD',
+  procedureCategory: 'PPV',
+  locationName: 'Lakeside Main OR',
+  requestId: null,
+});
+const FELLOWS = [
+  {id: 'hana', name: 'Hana Cho', caseCount: 5, primaryCount: 2},
+  {id: 'maya', name: 'Maya Raman', caseCount: 1, primaryCount: 1},
+];
+
+const renderCases = (getCase = () => CASE) =>
+  renderApp({
+    path: 'supervised',
+    account: buildAccount('attending'),
+    routes: {
+      'GET /supervised-cases': () => buildPage([CASE]),
+      'GET /supervised-cases/case-1': getCase,
+      'GET /supervised-fellows': () => ({items: FELLOWS}),
+    },
+  });
+
+test('a supervised case opens read-only', async () => {
+  await renderCases();
+  await pressButton(/PPV for RD/);
+  expect(await screen.findByText('Lakeside Main OR')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Edit|Delete/})).toBeNull();
+});
+
+test('a case that was unlinked shows the reason and none of its fields', async () => {
+  await renderCases(() => buildErrorResponse(404, {message: 'No longer linked to you.'}));
+  await pressButton(/PPV for RD/);
+  expect(await screen.findByText('No longer linked to you.')).toBeOnTheScreen();
+  expect(screen.queryByText('Mac-off RRD')).toBeNull();
+});
+
+test('the fellow filter narrows the list and the totals', async () => {
+  const {server} = await renderCases();
+  await pressButton('Fellow filter: All');
+  await chooseOption('Hana Cho');
+  expect(server.listRequests('GET /supervised-cases').at(-1).query).toEqual({fellowId: 'hana'});
+  expect(screen.getByText('5 cases · 2 primary')).toBeOnTheScreen();
+});

@@ -1,0 +1,90 @@
+import {StyleSheet} from 'react-native';
+import {useApiMutation} from '../../api/hooks';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {QueryContent} from '../../components/QueryContent';
+import {Screen} from '../../components/Screen';
+import {Skeleton} from '../../components/Skeleton';
+import {Text} from '../../components/Text';
+import {useToast} from '../../components/Toast';
+import {SPACING} from '../../theme/tokens';
+import {AnswerForm} from './AnswerForm';
+import {AnswerSkeleton} from './AnswerSkeleton';
+import {useInboxQueue} from './useInboxQueue';
+
+const FINISHED_STATE = {
+  icon: 'check-all',
+  tone: 'success',
+  title: 'You’re all caught up',
+  message: 'Thank you. No other request is waiting.',
+};
+const CLOSED_STATE = {
+  icon: 'inbox-outline',
+  title: 'This request is closed',
+  message: 'It was answered, withdrawn or sent to someone else.',
+};
+
+function AnswerQueue({firstRequestId, onDone}) {
+  const showToast = useToast();
+  const {query, request, position, totalCount, isLoading, openNextRequest} = useInboxQueue(firstRequestId);
+  const [postAnswer] = useApiMutation('POST', '/feedback/requests/{id}/answer');
+  const [postDecline] = useApiMutation('POST', '/feedback/requests/{id}/decline');
+
+  if (!request) {
+    const renderOutcome = () =>
+      isLoading ? (
+        <Skeleton>
+          <AnswerSkeleton />
+        </Skeleton>
+      ) : (
+        <EmptyState {...(position === 1 ? CLOSED_STATE : FINISHED_STATE)}>
+          <Button label="Done" onPress={onDone} />
+        </EmptyState>
+      );
+    return (
+      <Screen title="Feedback">
+        <QueryContent query={query} skeleton={<AnswerSkeleton />}>
+          {renderOutcome}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  const params = {path: {id: request.id}};
+
+  async function sendAnswer(body) {
+    await postAnswer({params, body});
+    showToast({message: `Sent to ${request.fellowName}`});
+    openNextRequest();
+  }
+
+  async function declineRequest() {
+    await postDecline({params});
+    showToast({message: 'Returned to the program director'});
+    openNextRequest();
+  }
+
+  const progress = totalCount > 1 && (
+    <Text variant="caption" weight="semibold" color="primary" style={styles.progress}>
+      {position} of {totalCount}
+    </Text>
+  );
+  return (
+    <AnswerForm
+      key={request.id}
+      request={request}
+      actions={progress}
+      onSend={sendAnswer}
+      onDecline={declineRequest}
+      onSkip={openNextRequest}
+    />
+  );
+}
+
+/** Answers the request `requestId`, and then each other request of the inbox. */
+export function AnswerRequestScreen({navigation, route}) {
+  const {requestId} = route.params;
+  return <AnswerQueue key={requestId} firstRequestId={requestId} onDone={navigation.goBack} />;
+}
+
+const styles = StyleSheet.create({progress: {paddingRight: SPACING.sm}});

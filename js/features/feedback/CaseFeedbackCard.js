@@ -1,0 +1,120 @@
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card, RowGroup} from '../../components/Card';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {ListRow} from '../../components/ListRow';
+import {Text} from '../../components/Text';
+import {useAsyncAction} from '../../components/useAsyncAction';
+import {toCalendarDate} from '../../domain/dates';
+import {formatRelativeDate, joinDetails} from '../../domain/formatting';
+import {selectToday} from '../../state/deviceSlice';
+import {retryEntries} from '../../sync/recordActions';
+import {withdrawRequest} from './feedbackActions';
+import {AnsweredBadge, DELETED_AUTHOR_NAME, FeedbackContent, WaitingBadge} from './FeedbackContent';
+import {
+  isAcceptedByServer,
+  isAnswered,
+  isOpen,
+  selectCanRequestFeedback,
+  selectFeedbackOfCase,
+} from './feedbackSelectors';
+import {RequestFeedbackSheet} from './RequestFeedbackSheet';
+
+function AnswerCard({request}) {
+  const today = useSelector(selectToday);
+  const answerDate = formatRelativeDate(toCalendarDate(request.answeredAt), today);
+  return (
+    <Card title="Feedback" action={<AnsweredBadge />}>
+      <FeedbackContent request={request} />
+      <Text variant="caption" color="textMuted">
+        {joinDetails(request.attendingName ?? DELETED_AUTHOR_NAME, answerDate)}
+      </Text>
+    </Card>
+  );
+}
+
+function describeProgress(request) {
+  if (!isAcceptedByServer(request)) {
+    return `Saved on this device. It goes to ${request.attendingName} once the case syncs.`;
+  }
+  return request.status === 'unrouted'
+    ? 'Your program director will pass this on to the right attending.'
+    : `Sent to ${request.attendingName}.`;
+}
+
+function OpenRequestCard({request}) {
+  const dispatch = useDispatch();
+  const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
+  const [retryUpload] = useAsyncAction(() =>
+    dispatch(retryEntries([{collection: 'feedbackRequests', record: request}])),
+  );
+  return (
+    <Card title="Feedback" action={<WaitingBadge />}>
+      {request.syncError ? (
+        <Banner
+          tone="error"
+          message={`Couldn’t send. ${request.syncError.message}`}
+          action={{label: 'Send again', onPress: retryUpload}}
+        />
+      ) : (
+        <Text>{describeProgress(request)}</Text>
+      )}
+      <FeedbackContent request={request} />
+      <Button isCompact label="Withdraw request" variant="subtle" onPress={() => setIsWithdrawalOpen(true)} />
+      {isWithdrawalOpen && (
+        <ConfirmSheet
+          title="Withdraw this request?"
+          message="It will leave your attending’s inbox. You can ask again later."
+          confirmLabel="Withdraw"
+          isDestructive
+          onConfirm={() => dispatch(withdrawRequest(request))}
+          onDismiss={() => setIsWithdrawalOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function RequestOffer({record}) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="message-text-outline"
+          label="Request feedback"
+          title="Request feedback"
+          subtitle={`Ask ${record.attendingName} about this case`}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
+      {isSheetOpen && <RequestFeedbackSheet record={record} onDismiss={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+/** The answer to the fellow's own case `record`, its open request, or the offer to make one. */
+export function CaseFeedbackCard({record}) {
+  const request = useSelector((state) => selectFeedbackOfCase(state, record.id));
+  // The server would route by its own version of a refused case, which can name another attending.
+  const canRequest = useSelector(selectCanRequestFeedback) && record.syncState !== 'error';
+  if (request && isAnswered(request)) {
+    return <AnswerCard request={request} />;
+  }
+  if (request && isOpen(request)) {
+    return <OpenRequestCard request={request} />;
+  }
+  return (
+    <>
+      {request?.withdrawalReason === 'feedback_off' && (
+        <Banner
+          tone="warning"
+          message="Your feedback request wasn’t sent, because your program had turned feedback off."
+        />
+      )}
+      {canRequest && <RequestOffer record={record} />}
+    </>
+  );
+}

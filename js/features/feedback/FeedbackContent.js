@@ -1,0 +1,39 @@
+import {Badge} from '../../components/Badge';
+import {Row, Stack} from '../../components/Layout';
+import {LevelBars} from '../../components/LevelBars';
+import {Text} from '../../components/Text';
+import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
+
+/** Replaces the name of an author who deleted their account. */
+export const DELETED_AUTHOR_NAME = 'Former attending';
+
+export function WaitingBadge() {
+  return <Badge label="Waiting" tone="warning" icon="clock-outline" />;
+}
+
+export function AnsweredBadge() {
+  return <Badge label="Answered" tone="success" icon="check" />;
+}
+
+/** The fellow's note, then the level and the comment. Each part is optional. */
+export function FeedbackContent({request: {note, zwischLevel, comment}}) {
+  if (!note && !zwischLevel) {
+    return null;
+  }
+  return (
+    <Stack gap="xs">
+      {Boolean(note) && <Text color="textMuted">“{note}”</Text>}
+      {zwischLevel && (
+        <Row>
+          <Row aria-hidden>
+            <LevelBars level={zwischLevel} barWidth={5} />
+          </Row>
+          <Text weight="semibold" color="primary">
+            {ZWISCH_LEVEL_LABELS[zwischLevel]}
+          </Text>
+        </Row>
+      )}
+      {Boolean(comment) && <Text>{comment}</Text>}
+    </Stack>
+  );
+}

@@ -1,0 +1,58 @@
+import {screen} from '@testing-library/react-native';
+import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
+import {buildPage} from '../../../testing/feedbackFixtures';
+import {buildAccount} from '../../../testing/fixtures';
+import {chooseOption, pressButton, pressRole, renderApp} from '../../../testing/renderApp';
+
+const SUMMARY = {
+  levelCounts: [
+    {fellowId: 'maya', surgeryDate: '2026-12-01', zwischLevel: 'active_help', count: 1},
+    {fellowId: 'maya', surgeryDate: '2027-01-01', zwischLevel: 'passive_help', count: 3},
+  ],
+  responseCounts: [{attendingId: 'munoz', attendingName: 'Luis Muñoz', answeredCount: 4, pendingCount: 2}],
+};
+
+const renderReview = (routes) =>
+  renderApp({
+    path: 'feedback-review',
+    account: buildAccount('director'),
+    routes: {
+      'GET /feedback/review': () => buildPage([]),
+      'GET /feedback/review/summary': () => SUMMARY,
+      'GET /feedback/review/fellows': () => ({items: [{id: 'maya', name: 'Maya Raman'}]}),
+      ...routes,
+    },
+  });
+
+test.each([
+  ['the share of a level', '75% · 3 answers'],
+  ['a fellow’s average level', 'Passive help · 4 answers'],
+  ['an attending’s response rate', '66% · 4 of 6'],
+])('the review shows %s', async (_description, expectedText) => {
+  await renderReview();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Fellow', 'Maya Raman', {fellowId: 'maya'}],
+  ['Attending', 'Luis Muñoz', {attendingId: 'munoz'}],
+  ['Dates', 'Last month', {from: '2026-12-01', to: '2026-12-31'}],
+])('the %s filter applies to the figures and to the list', async (label, option, expectedQuery) => {
+  const {server} = await renderReview();
+  await pressButton(`${label} filter: All`);
+  await chooseOption(option);
+  expect(server.listRequests('GET /feedback/review/summary').at(-1).query).toEqual(expectedQuery);
+  expect(server.listRequests('GET /feedback/review').at(-1).query).toEqual(expectedQuery);
+});
+
+test('a program without feedback still has the switch', async () => {
+  await renderReview({'GET /feedback/review/summary': () => ({levelCounts: [], responseCounts: []})});
+  expect(screen.getByRole('switch', {name: 'Feedback requests'})).toBeChecked();
+});
+
+test('a switch that fails to save stays on and shows the error', async () => {
+  await renderReview({'PUT /feedback/switch': () => buildErrorResponse(503, {message: 'Plana is unavailable.'})});
+  await pressRole('switch', 'Feedback requests');
+  expect(screen.getByText('Plana is unavailable.')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', {name: 'Feedback requests'})).toBeChecked();
+});

@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {useApiPages} from '../../api/hooks';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {PillGroup} from '../../components/Pill';
+import {useOpenScreen} from '../../components/useOpenScreen';
+import {formatNumber, joinDetails} from '../../domain/formatting';
+import {selectProgram} from '../../sync/accountSelectors';
+import {FeedbackRow} from './FeedbackRow';
+import {FilteredListScreen} from './FilteredListScreen';
+import {SurgeryDayList} from './SurgeryDayList';
+
+const POLLING_INTERVAL_MS = 60_000;
+
+function PendingRow({request}) {
+  const openScreen = useOpenScreen();
+  return (
+    <FeedbackRow
+      request={request}
+      personName={request.fellowName}
+      detail={request.diagnosis}
+      onPress={() => openScreen('AnswerRequest', {requestId: request.id})}
+    />
+  );
+}
+
+const STATUS_VIEWS = {
+  pending: {
+    renderRow: (request) => <PendingRow request={request} />,
+    emptyState: {
+      icon: 'check-all',
+      title: 'Nothing is waiting',
+      message: 'When a fellow asks for your feedback, the request appears here.',
+    },
+  },
+  answered: {
+    renderRow: (request) => <FeedbackRow request={request} personName={request.fellowName} />,
+    emptyState: {
+      icon: 'message-text-outline',
+      title: 'No answers yet',
+      message: 'The feedback that you send is kept here.',
+    },
+  },
+};
+
+export function InboxScreen() {
+  const openScreen = useOpenScreen();
+  const programName = useSelector(selectProgram)?.name;
+  const [status, setStatus] = useState('pending');
+  const pendingQuery = useApiPages('/feedback/inbox', undefined, {pollingInterval: POLLING_INTERVAL_MS});
+  const answeredQuery = useApiPages('/feedback/answers', undefined, {skip: status !== 'answered'});
+  const query = status === 'pending' ? pendingQuery : answeredQuery;
+  const pendingCount = pendingQuery.currentData?.pages[0].totalCount;
+  const statusOptions = [
+    {value: 'pending', label: joinDetails('Waiting', pendingCount > 0 && formatNumber(pendingCount))},
+    {value: 'answered', label: 'Answered'},
+  ];
+  const {renderRow, emptyState} = STATUS_VIEWS[status];
+
+  return (
+    <FilteredListScreen
+      title="Inbox"
+      eyebrow={programName}
+      query={query}
+      filters={<PillGroup label="Requests" options={statusOptions} value={status} onChange={setStatus} />}
+      isEmpty={query.items.length === 0}
+      emptyState={
+        <EmptyState {...emptyState}>
+          <Button label="See your cases" variant="outlined" onPress={() => openScreen('SupervisedCases')} />
+        </EmptyState>
+      }>
+      {() => (
+        <SurgeryDayList
+          key={status}
+          items={query.items}
+          renderRow={renderRow}
+          onRefresh={query.refetch}
+          onEndReached={query.loadNextPage}
+        />
+      )}
+    </FilteredListScreen>
+  );
+}

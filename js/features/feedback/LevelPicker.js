@@ -1,0 +1,67 @@
+import {Icon} from '../../components/Icon';
+import {Row, Stack} from '../../components/Layout';
+import {LevelBars} from '../../components/LevelBars';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {ZWISCH_LEVELS} from '../../domain/autonomy';
+import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
+import {createStyleHook} from '../../theme/theme';
+import {RADII, SPACING} from '../../theme/tokens';
+
+const LEVEL_DESCRIPTIONS = {
+  show_and_tell: 'You operated and explained',
+  active_help: 'You directed each step',
+  passive_help: 'The fellow led and you assisted',
+  supervision_only: 'You watched and advised when asked',
+};
+
+function LevelTile({level, isSelected, onPress}) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      label={ZWISCH_LEVEL_LABELS[level]}
+      accessibilityHint={LEVEL_DESCRIPTIONS[level]}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selected]}>
+      <Row aria-hidden>
+        <LevelBars level={level} />
+      </Row>
+      <Stack fill gap="none">
+        <Text weight="semibold" color={isSelected ? 'primary' : 'text'}>
+          {ZWISCH_LEVEL_LABELS[level]}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {LEVEL_DESCRIPTIONS[level]}
+        </Text>
+      </Stack>
+      {isSelected && <Icon name="check-circle" />}
+    </Touchable>
+  );
+}
+
+export function LevelPicker({value, onChange}) {
+  return (
+    <Stack gap="sm" role="radiogroup" aria-label="Autonomy level">
+      {ZWISCH_LEVELS.map((level) => (
+        <LevelTile key={level} level={level} isSelected={level === value} onPress={() => onChange(level)} />
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 9,
+    borderRadius: RADII.tile,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: {borderColor: colors.brand, backgroundColor: colors.selectedBackground},
+}));

@@ -1,0 +1,108 @@
+import {Card} from '../../components/Card';
+import {Grid, Row, Stack} from '../../components/Layout';
+import {ProgressBar} from '../../components/ProgressBar';
+import {StatTile} from '../../components/StatTile';
+import {Text} from '../../components/Text';
+import {
+  computeResponsePercent,
+  countAnswers,
+  countByLevel,
+  getNearestLevel,
+  summarizeAnswers,
+  ZWISCH_LEVELS,
+} from '../../domain/autonomy';
+import {groupItems} from '../../domain/collections';
+import {formatCount, formatNumber} from '../../domain/formatting';
+import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
+import {AutonomyChart} from './AutonomyChart';
+import {DELETED_AUTHOR_NAME} from './FeedbackContent';
+
+function BarRow({label, value, detail, fraction}) {
+  return (
+    <Stack gap="sm">
+      <Row wrap spread gap="xs">
+        <Text>{label}</Text>
+        <Text variant="caption" color="textMuted">
+          <Text weight="semibold">{value}</Text> · {detail}
+        </Text>
+      </Row>
+      <ProgressBar fraction={fraction} />
+    </Stack>
+  );
+}
+
+function LevelDistribution({levelCounts}) {
+  const answerCount = countAnswers(levelCounts);
+  return (
+    <Card title="Levels">
+      {countByLevel(levelCounts).map(({level, count}) => (
+        <BarRow
+          key={level}
+          label={ZWISCH_LEVEL_LABELS[level]}
+          value={`${Math.round((100 * count) / answerCount)}%`}
+          detail={formatCount(count, 'answer')}
+          fraction={count / answerCount}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function FellowLevels({levelCounts, fellows}) {
+  const countsByFellowId = groupItems(levelCounts, (levelCount) => levelCount.fellowId);
+  const rows = fellows
+    .filter(({id}) => countsByFellowId.has(id))
+    .map((fellow) => ({...fellow, ...summarizeAnswers(countsByFellowId.get(fellow.id))}));
+  return (
+    <Card title="Average level by fellow">
+      {rows.map(({id, name, meanScore, answerCount}) => (
+        <BarRow
+          key={id}
+          label={name}
+          value={ZWISCH_LEVEL_LABELS[getNearestLevel(meanScore)]}
+          detail={formatCount(answerCount, 'answer')}
+          fraction={meanScore / ZWISCH_LEVELS.length}
+        />
+      ))}
+    </Card>
+  );
+}
+
+function ResponseRates({responseCounts}) {
+  return (
+    <Card title="Response rate by attending">
+      {responseCounts.map((counts) => (
+        <BarRow
+          key={counts.attendingId}
+          label={counts.attendingName ?? DELETED_AUTHOR_NAME}
+          value={`${computeResponsePercent(counts)}%`}
+          detail={`${formatNumber(counts.answeredCount)} of ${formatNumber(counts.answeredCount + counts.pendingCount)}`}
+          fraction={computeResponsePercent(counts) / 100}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** The figures of a GET /feedback/review/summary response that counts at least one request. */
+export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows}) {
+  const answeredCount = countAnswers(levelCounts);
+  const pendingCount = responseCounts.reduce((sum, counts) => sum + counts.pendingCount, 0);
+  return (
+    <>
+      <Grid columnCount={3}>
+        <StatTile label="Answered" value={formatNumber(answeredCount)} />
+        <StatTile label="Waiting" value={formatNumber(pendingCount)} />
+        <StatTile label="Response rate" value={`${computeResponsePercent({answeredCount, pendingCount})}%`} />
+      </Grid>
+      {answeredCount > 0 && (
+        <>
+          <LevelDistribution levelCounts={levelCounts} />
+          <AutonomyChart answers={levelCounts} />
+          <FellowLevels levelCounts={levelCounts} fellows={fellows} />
+        </>
+      )}
+      <ResponseRates responseCounts={responseCounts} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import {buildRecord} from './fixtures';
+
+/** Returns a fellow's synced request that waits for Ada Okafor. */
+export function buildRequest(caseId, fields) {
+  return buildRecord({
+    caseId,
+    fellowId: 'maya',
+    attendingMemberId: 'okafor',
+    status: 'pending',
+    note: null,
+    createdAt: '2027-01-12T18:00:00.000Z',
+    ...fields,
+  });
+}
+
+export function buildAnswer(caseId, fields) {
+  return buildRequest(caseId, {
+    status: 'answered',
+    zwischLevel: 'passive_help',
+    comment: 'Controlled peel.',
+    answeredAt: '2027-01-13T12:00:00.000Z',
+    ...fields,
+  });
+}
+
+/** Returns a request as the API lists it for faculty. */
+export function buildListedRequest(id, fields) {
+  return {
+    id,
+    fellowName: 'Maya Raman',
+    procedureName: 'PPV + ERM peel',
+    role: 'primary',
+    surgeryDate: '2027-01-13',
+    ...fields,
+  };
+}
+
+export const buildPage = (items) => ({items, nextCursor: null, totalCount: items.length});
