@@ -1,4 +1,6 @@
+import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {Mutex} from 'async-mutex';
+import {Platform} from 'react-native';
 import RNFS from 'react-native-fs';
 import {generatePDF} from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
@@ -27,6 +29,35 @@ async function openShareSheet(path, mimeType) {
   await Share.open({url: `file://${path}`, type: mimeType, failOnCancel: false});
 }
 
+/** The picker returns percent-encoded URIs, and react-native-fs does not decode them. */
+const convertUriToPath = (uri) => decodeURIComponent(uri.replace('file://', ''));
+
+async function pickDocument() {
+  try {
+    // There is no type filter, because Android providers report many MIME types for a CSV file.
+    const [pickedDocument] = await pick({mode: 'import'});
+    return pickedDocument;
+  } catch (error) {
+    if (error.code === errorCodes.OPERATION_CANCELED) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Returns the path of a copy of `uri`, which is alone in a new cache directory. */
+async function copyToCache(uri) {
+  const [copy] = await keepLocalCopy({files: [{uri, fileName: 'import'}], destination: 'cachesDirectory'});
+  if (copy.status === 'success') {
+    return convertUriToPath(copy.localUri);
+  }
+  // On iOS, `uri` is a temporary copy that keepLocalCopy failed to move. On Android, it is the user's original.
+  if (Platform.OS === 'ios') {
+    await removePath(convertUriToPath(uri));
+  }
+  throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+}
+
 /** The receiving app may read a file after the share sheet closes, so exports stay until clearExports runs. */
 export const files = {
   async shareFile({fileName, mimeType, content, encoding = 'utf8'}) {
@@ -45,4 +76,21 @@ export const files = {
   },
 
   clearExports: () => removePath(EXPORT_DIRECTORY),
+
+  async pickFile() {
+    const pickedDocument = await pickDocument();
+    if (!pickedDocument) {
+      return null;
+    }
+    const path = await copyToCache(pickedDocument.uri);
+    const removeCopy = () => removePath(path.slice(0, path.lastIndexOf('/')));
+    try {
+      // An Android provider can omit the name and the size of a document.
+      const {size} = await RNFS.stat(path);
+      return {name: pickedDocument.name ?? 'Spreadsheet', byteCount: size, readText: () => RNFS.readFile(path, 'utf8'), removeCopy};
+    } catch (error) {
+      await removeCopy();
+      throw error;
+    }
+  },
 };

@@ -6,6 +6,20 @@ function removePrintFrame() {
 
 const decodeBase64 = (text) => Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
 
+/** Resolves to the chosen File, or to null if the user cancels. */
+async function openFileDialog() {
+  const input = Object.assign(document.createElement('input'), {type: 'file', hidden: true});
+  // Safari can drop the events of an input that is not in the document.
+  document.body.append(input);
+  await new Promise((resolve) => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    input.click();
+  });
+  input.remove();
+  return input.files[0] ?? null;
+}
+
 export const files = {
   async shareFile({fileName, mimeType, content, encoding = 'utf8'}) {
     const link = document.createElement('a');
@@ -35,4 +49,17 @@ export const files = {
   },
 
   clearExports: async () => removePrintFrame(),
+
+  async pickFile() {
+    const file = await openFileDialog();
+    return (
+      file && {
+        name: file.name,
+        byteCount: file.size,
+        readText: async () => new TextDecoder('utf-8', {fatal: true}).decode(await file.arrayBuffer()),
+        // A browser reads the original file.
+        removeCopy: async () => {},
+      }
+    );
+  },
 };

@@ -1,0 +1,26 @@
+import {splitIntoChunks} from '../collections';
+
+const CHUNK_SIZE = 500;
+
+/** Like `items.map(mapItem)`, and awaits `onProgress(fraction)` between chunks, which lets the caller render. */
+export async function mapInChunks(items, mapItem, onProgress) {
+  const results = [];
+  for (const chunk of splitIntoChunks(items, CHUNK_SIZE)) {
+    if (results.length > 0) {
+      await onProgress?.(results.length / items.length);
+    }
+    results.push(...chunk.map((item) => mapItem(item)));
+  }
+  return results;
+}
+
+/** Caches `computeValue` by its one argument. */
+export function memoizeByArgument(computeValue) {
+  const values = new Map();
+  return (argument) => {
+    if (!values.has(argument)) {
+      values.set(argument, computeValue(argument));
+    }
+    return values.get(argument);
+  };
+}
