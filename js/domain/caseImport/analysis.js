@@ -11,7 +11,7 @@ import {listLocationCandidates, listRoleCandidates} from './valueMatching';
 /**
  * A value of a case field. A procedure has a `category`, and `isNew` if the import creates it.
  *
- * @typedef {{value: string, label: string, category?: string, isNew?: boolean}} Option
+ * @typedef {{value: string, label: string, description?: string, category?: string, isNew?: boolean}} Option
  */
 
 /**
@@ -87,7 +87,9 @@ export async function analyzeTable(table, mapping, {procedures, locations}, onPr
     const dateCell = getDateCell(cells.date);
     // No choice can repair such a row, which is often a note or a total, so its values raise no questions.
     const isMalformed = hasExtraCells || (mapping.date !== null && !hasDate(dateCell));
-    const groups = isMalformed ? [] : listGroupedTexts(cells, mapping).map(([field, text]) => getGroup(field, text, cells));
+    const groups = isMalformed
+      ? []
+      : listGroupedTexts(cells, mapping).map(([field, text]) => getGroup(field, text, cells));
     for (const group of groups) {
       group.rowCount += 1;
     }

@@ -4,7 +4,16 @@ import {foldText} from '../text';
 export const COLUMNS = {
   date: {
     label: 'Date',
-    headers: ['Procedure date', 'Surgery date', 'Date of surgery', 'Date of procedure', 'Case date', 'Date of service', 'DOS', 'Date'],
+    headers: [
+      'Procedure date',
+      'Surgery date',
+      'Date of surgery',
+      'Date of procedure',
+      'Case date',
+      'Date of service',
+      'DOS',
+      'Date',
+    ],
   },
   procedure: {
     label: 'Procedure',
@@ -17,7 +26,16 @@ export const COLUMNS = {
   location: {label: 'Location', headers: ['Location', 'Site', 'Hospital', 'Facility', 'Institution']},
   attending: {
     label: 'Attending',
-    headers: ['Attending LName', 'Attending last name', 'Attending', 'Attending name', 'Attending surgeon', 'Supervisor', 'Faculty', 'Staff'],
+    headers: [
+      'Attending LName',
+      'Attending last name',
+      'Attending',
+      'Attending name',
+      'Attending surgeon',
+      'Supervisor',
+      'Faculty',
+      'Staff',
+    ],
   },
   attendingFirstName: {label: 'Attending first name', headers: ['Attending FName', 'Attending first name']},
   // "MRN", "Patient" and "Patient ID" are omitted because they identify the patient.
@@ -36,7 +54,9 @@ const PARENTHESIZED_SUFFIX = /\([^()]*\)\s*$/;
 const FORMULA_ESCAPE = /^'(?=[=+\-@\t\n'])/;
 
 function normalizeHeader(header) {
-  return foldText(header).replace(PARENTHESIZED_SUFFIX, '').replace(/[^a-z0-9]/g, '');
+  return foldText(header)
+    .replace(PARENTHESIZED_SUFFIX, '')
+    .replace(/[^a-z0-9]/g, '');
 }
 
 const RECOGNIZED_HEADERS = Object.entries(COLUMNS).map(([column, {headers}]) => [column, headers.map(normalizeHeader)]);
@@ -63,7 +83,10 @@ export function isPlanaExport(headers) {
 /** Returns `cell` as one trimmed line, without its formula escape. */
 export function cleanCell(cell = '') {
   const lines = cell.trim().replace(FORMULA_ESCAPE, '').split('\n');
-  return lines.map((line) => line.trim()).filter(Boolean).join(' ');
+  return lines
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Returns the text of each column of `mapping`. No later step can read an unmapped cell. */

@@ -10,7 +10,8 @@ import {addDays, toCalendarDate} from '../dates';
 
 const MAX_DATE_LENGTH = 64;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+/;
-const TIME_SUFFIX = /(?:t|,? (?:at )?)\d{1,2}(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[ap]\.?m\.?)?| ?[ap]m)(?: ?(?:z|utc|gmt|[a-z]{2,3}t))?(?: ?[+-]\d\d(?::?\d\d)?)?$/;
+const TIME_SUFFIX =
+  /(?:t|,? (?:at )?)\d{1,2}(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[ap]\.?m\.?)?| ?[ap]m)(?: ?(?:z|utc|gmt|[a-z]{2,3}t))?(?: ?[+-]\d\d(?::?\d\d)?)?$/;
 const YEAR_FIRST = /^(\d{4})[-/. ]+(\d{1,2}|[a-z]+)[-/. ]+(\d{1,2})\.?$/;
 const COMPACT = /^(20\d\d)(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d{1,2}) ?([-/. ]) ?(\d{1,2}) ?\2 ?(\d{4}|\d\d)$/;
@@ -22,7 +23,9 @@ const SERIAL_EPOCH = '1899-12-30';
 const MONTH_NAMES = moment.months().map((name) => name.toLowerCase());
 
 function parseMonthIndex(month) {
-  return /\d/.test(month) ? Number(month) - 1 : MONTH_NAMES.findIndex((name) => month.length >= 3 && name.startsWith(month));
+  return /\d/.test(month)
+    ? Number(month) - 1
+    : MONTH_NAMES.findIndex((name) => month.length >= 3 && name.startsWith(month));
 }
 
 function buildDate(year, month, day) {

@@ -22,7 +22,14 @@ export function findDuplicateRows(rows, {cases, getProcedure, attendings}) {
   const getAttendingKey = memoizeByArgument((name) => matchAttending(name, attendings)?.id ?? normalizeName(name));
   // Procedures compare by name, because a removed custom procedure would be created again with another id.
   const getCaseKey = ({surgeryDate, role, locationId, diagnosis, attendingName}, procedureName) =>
-    [surgeryDate, role, locationId, getCachedTextKey(procedureName), getCachedTextKey(diagnosis), getAttendingKey(attendingName)].join('\n');
+    [
+      surgeryDate,
+      role,
+      locationId,
+      getCachedTextKey(procedureName),
+      getCachedTextKey(diagnosis),
+      getAttendingKey(attendingName),
+    ].join('\n');
 
   const codeCountsByKey = new Map();
   for (const record of cases) {

@@ -11,7 +11,10 @@ const PLUS_OR_MINUS = /\+\/?-|±/g;
 /** "PPV/SB", "SB + PPV" and "25g PPV with SB OD" have the same key. "PPV +/- SB" has another. */
 function getAliasKey(text) {
   const words = listWords(text.replace(CPT_NUMBER, '').replace(PLUS_OR_MINUS, ' optional '));
-  return words.filter((word) => !IGNORED_WORD.test(word)).sort().join(' ');
+  return words
+    .filter((word) => !IGNORED_WORD.test(word))
+    .sort()
+    .join(' ');
 }
 
 function parseCategory(text) {
@@ -21,7 +24,12 @@ function parseCategory(text) {
 /** Identifies a custom procedure that has no id yet. */
 export const getNewProcedureKey = ({name, category}) => `${category}/${getTextKey(name)}`;
 
-export const toProcedureOption = ({id, name, category}) => ({value: id, label: name, category});
+export const toProcedureOption = ({id, name, cptCode, category}) => ({
+  value: id,
+  label: name,
+  description: cptCode,
+  category,
+});
 
 /** Returns the option for a custom procedure that is created when the import is confirmed. */
 export function toNewProcedureOption({name, category}) {
@@ -44,7 +52,10 @@ export function createProcedureMatcher(procedures, {isExport}) {
   const aliases = procedures.flatMap((procedure) =>
     [procedure.name, ...(procedure.abbreviations ?? [])].map((alias) => ({key: getAliasKey(alias), procedure})),
   );
-  const aliasesByKey = groupItems(aliases.filter(({key}) => key), ({key}) => key);
+  const aliasesByKey = groupItems(
+    aliases.filter(({key}) => key),
+    ({key}) => key,
+  );
 
   function findByName(name, category) {
     const matches = proceduresByName.get(getTextKey(name)) ?? [];

@@ -30,7 +30,9 @@ function getMalformedRowErrors({cells, hasExtraCells}) {
   if (hasExtraCells) {
     return {row: EXTRA_CELLS_MESSAGE};
   }
-  return {surgeryDate: cells.date ? `${quoteCell(cells.date)} isn’t a date. Write it like 2026-07-14.` : 'Date is required.'};
+  return {
+    surgeryDate: cells.date ? `${quoteCell(cells.date)} isn’t a date. Write it like 2026-07-14.` : 'Date is required.',
+  };
 }
 
 /** The form shows `message` under its field. A row lists all its messages together, so each names its field. */

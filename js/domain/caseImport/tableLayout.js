@@ -38,7 +38,10 @@ export function detectLayout(text) {
     rows: Papa.parse(text.slice(0, SAMPLE_LENGTH), {delimiter, newline: '\n', preview: SAMPLE_ROW_COUNT}).data,
   }));
   const candidates = samples.flatMap(({delimiter, rows}) =>
-    rows.map((cells, index) => ({layout: {delimiter, headerRowNumber: index + 1}, score: countRecognizedHeaders(cells)})),
+    rows.map((cells, index) => ({
+      layout: {delimiter, headerRowNumber: index + 1},
+      score: countRecognizedHeaders(cells),
+    })),
   );
   const best = findMaximum(candidates, ({score}) => score);
   return best?.score >= MIN_RECOGNIZED_HEADER_COUNT ? best.layout : inferLayoutFromShape(samples);

@@ -4,7 +4,17 @@ import {listWords} from './textKeys';
 // Initials are omitted: "S" can mean surgeon or secondary, and "A" assistant or attending.
 const ROLE_NAMES = {
   primary: ['primary', 'surgeon', 'primary surgeon'],
-  assisting: ['assisting', 'assist', 'assistant', 'assisted', 'asst', 'first assist', 'first assistant', '1st assist', 'assistant surgeon'],
+  assisting: [
+    'assisting',
+    'assist',
+    'assistant',
+    'assisted',
+    'asst',
+    'first assist',
+    'first assistant',
+    '1st assist',
+    'assistant surgeon',
+  ],
 };
 
 const getPhrase = (text) => listWords(text).join(' ');
@@ -20,6 +30,7 @@ export function toLocationOption({id, name, archived}) {
 export function listLocationCandidates(text, locations) {
   const phrase = getPhrase(text);
   const exactMatches = locations.filter(({name}) => name === text);
-  const matches = exactMatches.length > 0 ? exactMatches : locations.filter(({name}) => phrase && getPhrase(name) === phrase);
+  const matches =
+    exactMatches.length > 0 ? exactMatches : locations.filter(({name}) => phrase && getPhrase(name) === phrase);
   return matches.map(toLocationOption);
 }

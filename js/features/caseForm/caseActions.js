@@ -25,9 +25,10 @@ function predictAttendingId(attendingName, attendings) {
 /**
  * Saves new cases from validated form values, all or none, with a feedback request for each that asks for one.
  * Each value has its own `id`, so repeating the call cannot duplicate a case.
+ * `procedures` are new custom procedures that the cases use, and are saved in the same write.
  */
 export const createCases =
-  (valuesList, {importBatchId = null} = {}) =>
+  (valuesList, {importBatchId = null, procedures = []} = {}) =>
   (dispatch, getState) => {
     const {programId} = selectFellowship(getState());
     const attendings = selectAttendings(getState(), programId);
@@ -48,7 +49,7 @@ export const createCases =
         status: 'pending',
         createdAt: loggedAt,
       }));
-    return dispatch(saveRecords({cases, feedbackRequests}));
+    return dispatch(saveRecords({procedures, cases, feedbackRequests}));
   };
 
 export const updateCase = (record, values) => (dispatch, getState) => {

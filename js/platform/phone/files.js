@@ -87,7 +87,12 @@ export const files = {
     try {
       // An Android provider can omit the name and the size of a document.
       const {size} = await RNFS.stat(path);
-      return {name: pickedDocument.name ?? 'Spreadsheet', byteCount: size, readText: () => RNFS.readFile(path, 'utf8'), removeCopy};
+      return {
+        name: pickedDocument.name ?? 'Spreadsheet',
+        byteCount: size,
+        readText: () => RNFS.readFile(path, 'utf8'),
+        removeCopy,
+      };
     } catch (error) {
       await removeCopy();
       throw error;

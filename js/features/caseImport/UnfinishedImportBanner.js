@@ -1,0 +1,27 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {Banner} from '../../components/Banner';
+import {useAsyncAction} from '../../components/useAsyncAction';
+import {formatCount, formatNumber} from '../../domain/formatting';
+import {dismissUnfinishedImport} from './importActions';
+import {selectImportedCaseCount, selectUnfinishedImport} from './importSelectors';
+
+/** Reports an import that saved only some of its cases, such as when the app was terminated during it. */
+export function UnfinishedImportBanner() {
+  const dispatch = useDispatch();
+  const unfinishedImport = useSelector(selectUnfinishedImport);
+  const savedCount = useSelector((state) =>
+    unfinishedImport ? selectImportedCaseCount(state, unfinishedImport.importBatchId) : 0,
+  );
+  const [dismissBanner] = useAsyncAction(() => dispatch(dismissUnfinishedImport()));
+  if (savedCount === 0 || savedCount >= unfinishedImport.caseCount) {
+    return null;
+  }
+  const countText = `${formatNumber(savedCount)} of ${formatCount(unfinishedImport.caseCount, 'case')}`;
+  return (
+    <Banner
+      tone="warning"
+      message={`Your last import has saved only ${countText}. Import the same file again to add the rest.`}
+      action={{label: 'Dismiss', onPress: dismissBanner}}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import {Badge} from '../../components/Badge';
+import {ListRow} from '../../components/ListRow';
+import {CategoryThumbnail, Thumbnail} from '../../components/Thumbnail';
+import {resolveGroup} from '../../domain/caseImport/analysis';
+import {quoteCell} from '../../domain/caseImport/rowValidation';
+import {REQUIRED_FIELD_LABELS} from '../../domain/caseValidation';
+import {formatCount, joinDetails} from '../../domain/formatting';
+
+const FIELD_ICONS = {
+  procedureId: 'eye-outline',
+  diagnosis: 'clipboard-text-outline',
+  role: 'account-outline',
+  locationId: 'hospital-building',
+  attendingName: 'doctor',
+  surgeryDate: 'calendar-outline',
+};
+
+/** "Role “Observer”", or "Missing role" for blank cells. */
+export function describeGroup({field, text}) {
+  const label = REQUIRED_FIELD_LABELS[field];
+  return text ? `${label} ${quoteCell(text)}` : `Missing ${label.toLowerCase()}`;
+}
+
+/** A distinct value of the file, and what it becomes in the log. */
+export function ValueGroupRow({group, choices, onPress}) {
+  const option = resolveGroup(group, choices);
+  const description = describeGroup(group);
+  const rowCountText = formatCount(group.rowCount, 'row');
+  if (!option) {
+    const status = group.key in choices ? {label: 'Skipped', tone: 'neutral'} : {label: 'Choose', tone: 'warning'};
+    return (
+      <ListRow
+        label={`${description}: ${status.label}`}
+        leading={<Thumbnail icon={FIELD_ICONS[group.field]} tone={status.tone} />}
+        title={description}
+        subtitle={joinDetails(
+          rowCountText,
+          group.candidates.length > 1 && `${group.candidates.length} possible matches`,
+        )}
+        trailing={<Badge {...status} />}
+        onPress={onPress}
+      />
+    );
+  }
+  return (
+    <ListRow
+      label={`${description}: ${option.label}`}
+      leading={
+        option.category ? (
+          <CategoryThumbnail category={option.category} />
+        ) : (
+          <Thumbnail icon={FIELD_ICONS[group.field]} />
+        )
+      }
+      title={option.label}
+      subtitle={joinDetails(rowCountText, group.text ? `from ${quoteCell(group.text)}` : description)}
+      trailing={option.isNew ? <Badge label="New" /> : undefined}
+      onPress={onPress}
+    />
+  );
+}
