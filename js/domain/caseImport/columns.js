@@ -1,3 +1,4 @@
+import {FORMULA_PREFIX} from '../caseCsv';
 import {foldText} from '../text';
 
 /** The columns that an import reads. `headers` are the recognized names, most specific first. */
@@ -50,8 +51,6 @@ export const COLUMNS = {
 
 const EXPORTED_COLUMNS = Object.keys(COLUMNS).filter((column) => column !== 'attendingFirstName');
 const PARENTHESIZED_SUFFIX = /\([^()]*\)\s*$/;
-// The export adds this apostrophe so that spreadsheets do not evaluate the cell as a formula.
-const FORMULA_ESCAPE = /^'(?=[=+\-@\t\n'])/;
 
 function normalizeHeader(header) {
   return foldText(header)
@@ -80,9 +79,11 @@ export function isPlanaExport(headers) {
   );
 }
 
-/** Returns `cell` as one trimmed line, without its formula escape. */
+/** Returns `cell` as one trimmed line, without the apostrophe that the export adds before a formula prefix. */
 export function cleanCell(cell = '') {
-  const lines = cell.trim().replace(FORMULA_ESCAPE, '').split('\n');
+  const text = cell.trim();
+  const isEscaped = text.startsWith("'") && FORMULA_PREFIX.test(text.slice(1));
+  const lines = (isEscaped ? text.slice(1) : text).split('\n');
   return lines
     .map((line) => line.trim())
     .filter(Boolean)

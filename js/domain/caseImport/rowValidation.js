@@ -11,8 +11,8 @@ import {resolveDate} from './dateCells';
 
 const TEXT_FIELD_LABELS = {diagnosis: 'Diagnosis', attendingName: 'Attending', patientCode: 'Patient code'};
 const EXTRA_CELLS_MESSAGE = 'This row has more cells than the others. Put quotes around text that has a comma.';
-// The replacement character, and UTF-8 that an earlier program decoded as Windows-1252 ("MuÃ±oz").
-const ENCODING_DAMAGE = /\ufffd|[ÂÃ][\u0080-\u00bf]|â€/;
+// A control character, the replacement character, or UTF-8 that another program decoded as Windows-1252 ("MuÃ±oz").
+const ENCODING_DAMAGE = /(?!\t)\p{Cc}|\ufffd|[ÂÃ][\u0080-\u00bf]|â€/u;
 // A spreadsheet turns an unescaped "+PVD" into "#NAME?", and a long record number into "1.23457E+11".
 const SPREADSHEET_DAMAGE = /^(?:#(?:NAME\?|REF!|VALUE!|ERROR!|DIV\/0!|N\/A)|\d[.,]\d+E\+\d+)$/;
 const MAX_QUOTED_LENGTH = 60;

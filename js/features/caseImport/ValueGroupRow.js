@@ -12,7 +12,7 @@ const FIELD_ICONS = {
   role: 'account-outline',
   locationId: 'hospital-building',
   attendingName: 'doctor',
-  surgeryDate: 'calendar-outline',
+  surgeryDate: 'calendar-blank-outline',
 };
 
 /** "Role “Observer”", or "Missing role" for blank cells. */
