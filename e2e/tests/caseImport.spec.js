@@ -1,10 +1,16 @@
 const fs = require('node:fs/promises');
-const {getButton, getText, pressButton} = require('../support/actions');
+const {getButton, openTab, pressButton} = require('../support/actions');
 const {expect, test} = require('../support/fixtures');
 const {buildSpreadsheet, chooseFile, listFellowshipDates} = require('../support/spreadsheets');
 
+async function waitForSync(page) {
+  await openTab(page, 'Dashboard');
+  await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
+}
+
 async function exportLog(page) {
-  await expect(getText(page, 'Synced')).toBeVisible();
+  await waitForSync(page);
+  await openTab(page, 'Cases');
   await pressButton(page, 'Export and import');
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, /^Export CSV/)]);
   return fs.readFile(await download.path(), 'utf8');
@@ -21,7 +27,7 @@ test('an export that is imported into an empty log exports the same from another
   await chooseFile(page, exportedText);
   await pressButton(page, /^Import \d+ cases?$/);
   await pressButton(page, 'View cases');
-  await expect(getText(page, 'Synced')).toBeVisible();
+  await waitForSync(page);
 
   const reexportedText = await exportLog(await openApp({user: 'noor', path: 'cases'}));
   expect(listSortedLines(reexportedText)).toEqual(listSortedLines(exportedText));

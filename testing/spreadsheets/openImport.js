@@ -1,12 +1,15 @@
-import {screen, waitFor} from '@testing-library/react-native';
-import {pressButton, renderApp, runAndFlush} from '../renderApp';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {renderApp, runAndFlush} from '../renderApp';
 import {buildPickedFile} from '.';
 
 const PROGRESS_LABEL = /^(Reading rows|Checking rows|Saving cases)$/;
 
 /** Presses a button of the import, and waits until its progress bar is gone. */
 export async function pressAndWait(name) {
-  await pressButton(name);
+  // pressButton would await the handler, which cannot finish until waitFor advances the timers.
+  await runAndFlush(() => {
+    fireEvent.press(screen.getByRole('button', {name}));
+  });
   await waitFor(() => expect(screen.queryAllByRole('progressbar', {name: PROGRESS_LABEL}).length).toBe(0));
   await runAndFlush();
 }

@@ -50,6 +50,16 @@ function parseRows(text, {delimiter, headerRowNumber}) {
   return {headerCells, rows};
 }
 
+/** Names each column up to the last one in use. A spreadsheet can save thousands of empty columns after it. */
+function listHeaders(headerCells, rows) {
+  const findLastFilledIndex = (cells) => cells.findLastIndex((cell) => cell.trim());
+  const lastIndex = rows.reduce(
+    (maxIndex, {cells}) => Math.max(maxIndex, findLastFilledIndex(cells)),
+    findLastFilledIndex(headerCells),
+  );
+  return Array.from({length: lastIndex + 1}, (_, index) => cleanCell(headerCells[index]) || `Column ${index + 1}`);
+}
+
 /** @returns {Table} */
 export function parseTable(fileText) {
   // UTF-16 without a byte order mark and some binary formats are valid UTF-8, but contain NUL.
@@ -68,7 +78,7 @@ export function parseTable(fileText) {
   const hasExtraCells = (cells) =>
     cells.length > Math.max(columnCount, usualCellCount) || countFilledCells(cells.slice(columnCount)) > 0;
   return {
-    headers: Array.from({length: columnCount}, (_, index) => cleanCell(headerCells[index]) || `Column ${index + 1}`),
+    headers: listHeaders(headerCells, rows).slice(0, columnCount),
     headerRowNumber: layout.headerRowNumber,
     rows: rows.map((row) => ({...row, hasExtraCells: hasExtraCells(row.cells)})),
   };

@@ -18,6 +18,10 @@ test('a file without a header keeps its first row', () => {
   });
 });
 
+test('omits the empty columns after the last one in use', () => {
+  expect(parseTable('Date,Procedure,,,\n2026-07-14,PPV,VH,,').headers).toEqual(['Date', 'Procedure', 'Column 3']);
+});
+
 test('finds unrecognized headers below a title', () => {
   expect(parseTable('OP-Katalog\nDatum;Eingriff;Befund\n14.07.2026;PPV;VH').headers).toEqual([
     'Datum',
