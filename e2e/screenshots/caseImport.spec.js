@@ -36,7 +36,7 @@ test('import steps', async ({openApp}) => {
   await pressButton(page, 'Next: Match values');
   await captureScreen(page, 'import-values');
   await chooseOption(page, /^Jul 1/);
-  await pressButton(page, 'Procedure “67108”: Choose');
+  await pressButton(page, /^Procedure “67108”/);
   await captureScreen(page, 'import-procedure');
   await chooseOption(page, 'PPV for RD');
   await pressButton(page, /^Procedure “Autologous/);
@@ -46,10 +46,10 @@ test('import steps', async ({openApp}) => {
   await chooseOption(page, 'PPV');
   await captureScreen(page, 'import-custom-procedure');
   await pressButton(page, 'Use this procedure');
-  await pressButton(page, 'Missing diagnosis: Choose');
+  await pressButton(page, /^Missing diagnosis/);
   await captureScreen(page, 'import-diagnosis');
   await pressButton(page, 'Use for 1 row');
-  await pressButton(page, 'Location “Main campus”: Choose');
+  await pressButton(page, /^Location “Main campus”/);
   await captureScreen(page, 'import-location');
   await chooseOption(page, 'Skip 1 row');
   await captureScreen(page, 'import-values-chosen');

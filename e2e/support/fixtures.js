@@ -85,4 +85,4 @@ const test = baseTest.extend({
   },
 });
 
-module.exports = {expect, getAccount, PHONE_VIEWPORT, signIn, test, TIME_ZONE, WIDE_VIEWPORT};
+module.exports = {expect, getAccount, PHONE_VIEWPORT, signIn, test, WIDE_VIEWPORT};

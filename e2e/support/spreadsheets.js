@@ -1,8 +1,8 @@
 const moment = require('moment');
 const Papa = require('papaparse');
 const {pressButton} = require('./actions');
-const {TIME_ZONE} = require('./fixtures');
 
+const DEMO_TIME_ZONE = 'America/Chicago';
 const PROCEDURES = [
   {Procedure: 'PPV/SB', Dx: 'Mac-off RRD'},
   {Procedure: '67042', Dx: 'Macular hole'},
@@ -14,7 +14,7 @@ const ATTENDING_NAMES = ['Ada Okafor', 'Luis Muñoz', 'Claire O’Neil'];
 
 /** Returns each date of a first-year demo fellow's training, from July 1 to today. */
 function listFellowshipDates() {
-  const today = moment.utc(new Date().toLocaleDateString('en-CA', {timeZone: TIME_ZONE}));
+  const today = moment.utc(new Date().toLocaleDateString('en-CA', {timeZone: DEMO_TIME_ZONE}));
   const start = today.clone().subtract(6, 'months').startOf('year').add(6, 'months');
   return Array.from({length: today.diff(start, 'days') + 1}, (_, index) =>
     start.clone().add(index, 'days').format('YYYY-MM-DD'),

@@ -40,7 +40,10 @@ function ColumnRow({table, mapping, column, isRequired, onPress}) {
   const header = table.headers[mapping[column]];
   const detail = header ? describeSample(table, mapping[column]) : isRequired && describeMissingColumn(column, mapping);
   return (
-    <ValueRow label={COLUMNS[column].label} value={header} placeholder={NO_COLUMN.label} onPress={onPress}>
+    <ValueRow
+      label={COLUMNS[column].label}
+      value={[header ?? NO_COLUMN.label, detail].filter(Boolean).join(', ')}
+      onPress={onPress}>
       <Stack fill gap="none">
         <Text
           weight={header ? 'semibold' : 'regular'}

@@ -41,7 +41,7 @@ describe('choosing a file', () => {
 describe('columns and values', () => {
   test('the user maps an unrecognized column', async () => {
     await openImport(buildCsv([{}]).replace('Diagnosis', 'Reason'));
-    await pressButton('Diagnosis: No column');
+    await pressButton(/^Diagnosis: No column/);
     await chooseOption('Reason');
     await continueToReview();
     expect(screen.getByText(/Jan 12, 2027 · Mac-off RRD · Primary/)).toBeOnTheScreen();
@@ -50,7 +50,7 @@ describe('columns and values', () => {
   test('one choice resolves a shared CPT number for all its rows', async () => {
     await openImport(buildCsv([{Procedure: '67108'}, {Procedure: '67108'}]));
     await pressAndWait('Next: Match values');
-    await pressButton('Procedure “67108”: Choose');
+    await pressButton('Procedure “67108”');
     await chooseOption('PPV + SB');
     await pressAndWait('Next: Review');
     expect(screen.getAllByText('PPV + SB')).toHaveLength(2);
@@ -59,7 +59,7 @@ describe('columns and values', () => {
   test('the user gives one value for each missing column', async () => {
     const {listUploaded} = await openImport('Procedure,Case ID\nPPV,A1');
     await pressAndWait('Next: Match values');
-    await pressButton('Missing diagnosis: Choose');
+    await pressButton('Missing diagnosis');
     await fillField('Diagnosis', 'VH');
     await pressButton('Use for 1 row');
     for (const [field, option] of Object.entries({
@@ -68,7 +68,7 @@ describe('columns and values', () => {
       attending: 'Ada Okafor',
       date: 'Yesterday',
     })) {
-      await pressButton(`Missing ${field}: Choose`);
+      await pressButton(`Missing ${field}`);
       await chooseOption(option);
     }
     await pressAndWait('Next: Review');
@@ -96,16 +96,16 @@ describe('columns and values', () => {
   test('Back returns to the previous step with its choices', async () => {
     await openImport(buildCsv([{Role: 'P'}]));
     await pressAndWait('Next: Match values');
-    await pressButton('Role “P”: Choose');
+    await pressButton('Role “P”');
     await chooseOption('Primary');
     await pressAndWait('Next: Review');
     await pressButton('Back');
-    expect(screen.getByRole('button', {name: 'Role “P”: Primary'})).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Primary'})).toHaveTextContent(/from “P”/);
   });
 
   test('leaving asks before it discards choices', async () => {
     await openImport(buildCsv([{}]));
-    await pressButton('Patient code: Patient code');
+    await pressButton(/^Patient code:/);
     await chooseOption('No column');
     await pressButton('Back');
     await pressButton('Discard');
@@ -134,7 +134,7 @@ describe('review', () => {
     const {services} = await openImport(buildCsv([{Procedure: 'Retinal graft'}]));
     const writeEntries = jest.spyOn(services.storage, 'setMany');
     await pressAndWait('Next: Match values');
-    await pressButton('Procedure “Retinal graft”: Choose');
+    await pressButton('Procedure “Retinal graft”');
     await pressButton('Add as custom');
     await chooseOption('Other');
     await pressButton('Use this procedure');

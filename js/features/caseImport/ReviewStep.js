@@ -33,7 +33,7 @@ const LIST_HINTS = {
 
 const getRowKey = ({rowNumber}) => String(rowNumber);
 
-function ReviewNotices({preview, onDropPatientCodes}) {
+function ReviewNotices({preview, listName, onDropPatientCodes}) {
   const invalidCodeCount = preview.problems.filter(({errors}) => errors.patientCode).length;
   const newProcedureCount = listNewProcedures(preview.ready).length;
   return (
@@ -46,7 +46,7 @@ function ReviewNotices({preview, onDropPatientCodes}) {
           action={{label: 'Drop codes', onPress: onDropPatientCodes}}
         />
       )}
-      {newProcedureCount > 0 && (
+      {listName === 'ready' && newProcedureCount > 0 && (
         <Banner message={`This adds ${formatCount(newProcedureCount, 'custom procedure')} to your list.`} />
       )}
     </>
@@ -74,7 +74,7 @@ export function ReviewStep({fileName, wizard: {preview, dropPatientCodes, confir
     <Stack style={styles.header}>
       <StepHeading stepNumber={3} title="Review the cases" message={`Nothing from ${fileName} is saved yet.`} />
       <PreviewFilter preview={preview} listName={listName} onChange={setChosenListName} />
-      <ReviewNotices preview={preview} onDropPatientCodes={dropCodes} />
+      <ReviewNotices preview={preview} listName={listName} onDropPatientCodes={dropCodes} />
       {rows.length > 0 && listName in LIST_HINTS && (
         <Text variant="caption" color="textMuted">
           {LIST_HINTS[listName]}

@@ -30,7 +30,6 @@ export function ValueGroupRow({group, choices, onPress}) {
     const status = group.key in choices ? {label: 'Skipped', tone: 'neutral'} : {label: 'Choose', tone: 'warning'};
     return (
       <ListRow
-        label={`${description}: ${status.label}`}
         leading={<Thumbnail icon={FIELD_ICONS[group.field]} tone={status.tone} />}
         title={description}
         subtitle={joinDetails(
@@ -42,9 +41,9 @@ export function ValueGroupRow({group, choices, onPress}) {
       />
     );
   }
+  const sourceText = group.text ? `from ${quoteCell(group.text)}` : description;
   return (
     <ListRow
-      label={`${description}: ${option.label}`}
       leading={
         option.category ? (
           <CategoryThumbnail category={option.category} />
@@ -53,7 +52,7 @@ export function ValueGroupRow({group, choices, onPress}) {
         )
       }
       title={option.label}
-      subtitle={joinDetails(rowCountText, group.text ? `from ${quoteCell(group.text)}` : description)}
+      subtitle={joinDetails(rowCountText, group.text !== option.label && sourceText)}
       trailing={option.isNew ? <Badge label="New" /> : undefined}
       onPress={onPress}
     />

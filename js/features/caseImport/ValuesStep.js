@@ -65,7 +65,7 @@ export function ValuesStep({wizard: {analysis, choices, dateOrder, setChoice, se
         title="Match the values"
         message={
           unansweredCount > 0
-            ? `${formatCount(unansweredCount, 'value')} to match. Each choice applies to all its rows.`
+            ? `${formatCount(unansweredCount, 'value')} to match, once for all rows.`
             : 'Nothing is left to match. Select a value to change it.'
         }
       />

@@ -37,6 +37,7 @@ export const importCases = (preview, importBatchId, onProgress) => async (dispat
   const userId = selectUserId(getState());
   const rows = listUnsavedRows(preview, getImportContext(getState()));
   const caseCount = selectImportedCaseCount(getState(), importBatchId) + rows.length;
+  await onProgress(0);
   await dispatch(saveUserValue(UNFINISHED_IMPORT_KEY, {importBatchId, caseCount}));
   for (const [chunkIndex, chunk] of splitIntoChunks(rows, CASES_PER_WRITE).entries()) {
     await onProgress((chunkIndex * CASES_PER_WRITE) / rows.length);
