@@ -37,14 +37,19 @@ export function Grid({columnCount, gap = 'sm', children}) {
 export function Columns({children}) {
   const isWide = useIsWideLayout();
   return (
-    <Grid columnCount={isWide ? Children.toArray(children).length : 1} gap={isWide ? 'lg' : 'md'}>
-      {children}
-    </Grid>
+    <Stack gap={isWide ? 'lg' : 'md'} style={isWide && styles.columns}>
+      {Children.toArray(children).map((column) => (
+        <View key={column.key} style={isWide && styles.fill}>
+          {column}
+        </View>
+      ))}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
+  columns: {flexDirection: 'row'},
   fill: {flex: 1, minWidth: 0},
   wrap: {flexWrap: 'wrap'},
   spread: {justifyContent: 'space-between'},
