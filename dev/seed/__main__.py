@@ -9,9 +9,11 @@ from random import Random
 from sqlalchemy import select
 
 from dev.seed.admissions import seed_admissions
+from dev.seed.announcements import seed_announcements
 from dev.seed.logs import LogGenerator
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import LOCATION_NAMES, PEOPLE, TIME_ZONE, Person
+from dev.seed.scores import seed_scores
 from plana.accounts.models import User
 from plana.activities.models import Activity
 from plana.app import create_app
@@ -100,6 +102,8 @@ def seed_database() -> None:
     db.session.add_all(build_user(account) for account in ACCOUNTS if account["program"] is None)
     seed_admissions(get_today(TIME_ZONE))
     seed_notifications()
+    seed_scores()
+    seed_announcements()
     db.session.commit()
 
 

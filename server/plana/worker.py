@@ -15,6 +15,7 @@ from plana.database import db
 from plana.mail.delivery import send_due_mail
 from plana.notifications.listing import delete_expired_notifications
 from plana.notifications.weekly_summary import send_weekly_summaries
+from plana.privacy.processing import delete_expired_data_copies, process_privacy_requests
 
 POLL_INTERVAL_SECONDS = 1
 
@@ -29,6 +30,8 @@ class Task:
 
 TASKS = [
     Task(send_due_mail, interval_seconds=1),
+    Task(process_privacy_requests, interval_seconds=5),
+    Task(delete_expired_data_copies, interval_seconds=3600),
     Task(send_weekly_summaries, interval_seconds=60),
     Task(delete_expired_notifications, interval_seconds=3600),
 ]

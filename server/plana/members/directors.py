@@ -6,8 +6,13 @@ from sqlalchemy import ColumnElement, and_, exists, select
 
 from plana.database import db
 from plana.members.models import MemberRole, Membership, MemberStatus
+from plana.privacy.models import IS_OPEN_DELETION, PrivacyRequest
 
-IS_CONTINUING_DIRECTOR = and_(Membership.role == MemberRole.DIRECTOR, Membership.status == MemberStatus.ACTIVE)
+IS_CONTINUING_DIRECTOR = and_(
+    Membership.role == MemberRole.DIRECTOR,
+    Membership.status == MemberStatus.ACTIVE,
+    ~exists().where(PrivacyRequest.user_id == Membership.user_id, IS_OPEN_DELETION),
+)
 
 
 def has_continuing_director(program_id: UUID, *conditions: ColumnElement[bool]) -> bool:

@@ -8,6 +8,7 @@ from sqlalchemy import delete, update
 from plana.auth.models import AuthSession
 from plana.database import db
 from plana.mail.models import QueuedMail
+from plana.privacy.service import restart_cancellation_periods
 from plana.sync.models import DatabaseEpoch
 
 
@@ -17,5 +18,6 @@ def finish_restore() -> None:
     # The backup can hold sessions that were revoked, and mail that was sent, after it was made.
     db.session.execute(delete(AuthSession))
     db.session.execute(delete(QueuedMail))
+    restart_cancellation_periods()
     db.session.commit()
     click.echo("All sessions are revoked. Each device uploads its records again at its next sign-in.")

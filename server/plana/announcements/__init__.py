@@ -1,0 +1,1 @@
+"""Announcements and release notes from the app team."""

@@ -1,0 +1,54 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StrictBool
+
+from plana.announcements.models import AnnouncementKind
+from plana.pagination import TimestampCursor
+from plana.schemas import Schema, Text, Timestamp
+
+
+class AnnouncementPath(Schema):
+    announcement_id: UUID
+
+
+class AnnouncementBody(Schema):
+    kind: AnnouncementKind
+    title: Annotated[Text, Field(min_length=1, max_length=120)]
+    body: Annotated[Text, Field(min_length=1, max_length=4000, description="Plain text.")]
+    is_published: StrictBool
+
+
+class AdminAnnouncementQuery(Schema):
+    cursor: TimestampCursor | None = None
+
+
+class AnnouncementQuery(AdminAnnouncementQuery):
+    kind: AnnouncementKind
+
+
+class AnnouncementDetails(Schema):
+    id: UUID
+    kind: AnnouncementKind
+    title: str
+    body: str
+    published_at: Timestamp | None
+
+
+class AdminAnnouncementPage(Schema):
+    items: list[AnnouncementDetails]
+    next_cursor: str | None
+
+
+class PublishedAnnouncement(AnnouncementDetails):
+    is_unread: bool
+
+
+class AnnouncementPage(Schema):
+    items: list[PublishedAnnouncement]
+    next_cursor: str | None
+
+
+class UnreadAnnouncementCounts(Schema):
+    announcement: int = 0
+    whats_new: int = 0

@@ -1,0 +1,1 @@
+"""Requests for a data copy or for account deletion."""

@@ -1,0 +1,41 @@
+"""The ZIP file of a data copy."""
+
+import csv
+from collections.abc import Iterable
+from io import BytesIO, StringIO
+from typing import Any
+from zipfile import ZIP_DEFLATED, ZipFile
+
+from pydantic_core import to_json, to_jsonable_python
+
+from plana.accounts.models import User
+from plana.database import db
+from plana.privacy.user_data import build_user_queries
+
+# The same prefixes as in js/domain/caseCsv.js.
+FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "'")
+
+
+def escape_formula(value: object) -> object:
+    return f"'{value}" if isinstance(value, str) and value.startswith(FORMULA_PREFIXES) else value
+
+
+def build_csv(column_names: Iterable[str], rows: list[dict[str, Any]]) -> bytes:
+    output = StringIO()
+    csv.writer(output).writerows([column_names, *(map(escape_formula, row.values()) for row in rows)])
+    return output.getvalue().encode("utf-8-sig")
+
+
+def build_archive(user: User) -> bytes:
+    """Return a ZIP file with all data sets in data.json, and each non-empty one also as a CSV file."""
+    data_sets = {
+        name: to_jsonable_python([dict(row) for row in db.session.execute(query).mappings()])
+        for name, query in build_user_queries(user).items()
+    }
+    output = BytesIO()
+    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("data.json", to_json(data_sets, indent=2))
+        for name, rows in data_sets.items():
+            if rows:
+                archive.writestr(f"{name}.csv", build_csv(rows[0], rows))
+    return output.getvalue()

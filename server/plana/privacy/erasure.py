@@ -1,0 +1,37 @@
+"""Erasure of an account."""
+
+from uuid import UUID
+
+from flask import current_app
+from sqlalchemy import delete, select, update
+
+from plana.accounts.models import User
+from plana.accounts.users import lock_user
+from plana.attendings.service import detach_faculty
+from plana.database import db
+from plana.dates import get_now
+from plana.invitations.models import Invitation
+from plana.invitations.revocation import revoke_invitations
+from plana.mail.models import QueuedMail
+from plana.members.models import Membership
+from plana.privacy.models import IS_OPEN_PRIVACY_REQUEST, PrivacyRequest, PrivacyRequestStatus
+
+
+def erase_user(user_id: UUID) -> None:
+    """Delete the user. Foreign keys cascade to their data; this handles the rest."""
+    user = lock_user(user_id)
+    for membership in db.session.scalars(
+        select(Membership).filter_by(user_id=user_id).order_by(Membership.program_id)
+    ).all():
+        detach_faculty(membership)
+        revoke_invitations(membership.program_id, Invitation.inviter_id == user_id)
+    db.session.execute(delete(Invitation).where(Invitation.email == user.email))
+    db.session.execute(delete(QueuedMail).where(QueuedMail.recipient == user.email))
+    db.session.execute(
+        update(PrivacyRequest)
+        .where(PrivacyRequest.user_id == user_id, IS_OPEN_PRIVACY_REQUEST)
+        .values(status=PrivacyRequestStatus.DONE, completed_at=get_now())
+    )
+    db.session.execute(delete(User).where(User.id == user_id))
+    # After restoring an older backup, the operator repeats each erasure that this line records.
+    current_app.logger.warning("Erased user %s", user_id)

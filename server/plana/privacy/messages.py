@@ -1,0 +1,33 @@
+"""The mail that acknowledges a privacy request. It is sent regardless of notification preferences."""
+
+from datetime import UTC, datetime
+
+from plana.mail.queue import MailContent, MailLink
+from plana.privacy.models import DataCopy, PrivacyRequest
+from plana.website.urls import build_website_url
+
+SCREEN_PATH = "privacy"
+
+
+def format_deadline(timestamp: datetime) -> str:
+    deadline = timestamp.astimezone(UTC)
+    return f"{deadline:%B} {deadline.day}, {deadline:%Y at %H:%M} UTC"
+
+
+def build_deletion_mail(request: PrivacyRequest) -> MailContent:
+    return MailContent(
+        subject="We received your request to delete your account",
+        paragraphs=[
+            f"Your Plana account and your log will be erased by {format_deadline(request.due_at)}.",
+            f"Until {format_deadline(request.process_after)}, you can still download your data or cancel the request.",
+        ],
+        button=MailLink("Review the request", build_website_url(SCREEN_PATH)),
+    )
+
+
+def build_data_copy_mail(data_copy: DataCopy) -> MailContent:
+    return MailContent(
+        subject="Your data copy is ready",
+        paragraphs=[f"Sign in to download it before {format_deadline(data_copy.expires_at)}."],
+        button=MailLink("Download your data", build_website_url(SCREEN_PATH)),
+    )

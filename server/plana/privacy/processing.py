@@ -1,0 +1,65 @@
+"""The worker tasks that fulfil privacy requests."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from plana.accounts.models import User
+from plana.database import db
+from plana.dates import get_now
+from plana.mail.queue import queue_mail
+from plana.privacy.archive import build_archive
+from plana.privacy.erasure import erase_user
+from plana.privacy.messages import build_data_copy_mail
+from plana.privacy.models import (
+    IS_OPEN_PRIVACY_REQUEST,
+    DataCopy,
+    PrivacyRequest,
+    PrivacyRequestKind,
+    PrivacyRequestStatus,
+)
+
+RETRY_DELAY = timedelta(minutes=10)
+DATA_COPY_LIFETIME = timedelta(days=7)
+
+
+def claim_due_request() -> PrivacyRequest | None:
+    """The claim is committed, so a request that fails is retried later and does not block the others."""
+    request = db.session.scalar(
+        select(PrivacyRequest)
+        .where(IS_OPEN_PRIVACY_REQUEST, PrivacyRequest.process_after <= get_now())
+        .order_by(PrivacyRequest.process_after)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if request:
+        request.status = PrivacyRequestStatus.PROCESSING
+        request.process_after = get_now() + RETRY_DELAY
+        db.session.commit()
+    return request
+
+
+def create_data_copy(user_id: UUID) -> None:
+    user = db.session.get_one(User, user_id)
+    now = get_now()
+    data_copy = DataCopy(
+        user_id=user_id, archive=build_archive(user), created_at=now, expires_at=now + DATA_COPY_LIFETIME
+    )
+    db.session.merge(data_copy)
+    queue_mail(user.email, build_data_copy_mail(data_copy), user_id)
+
+
+def process_privacy_requests() -> None:
+    while request := claim_due_request():
+        fulfil_request = create_data_copy if request.kind == PrivacyRequestKind.EXPORT else erase_user
+        if request.user_id:
+            fulfil_request(request.user_id)
+        request.status = PrivacyRequestStatus.DONE
+        request.completed_at = get_now()
+        db.session.commit()
+
+
+def delete_expired_data_copies() -> None:
+    db.session.execute(delete(DataCopy).where(DataCopy.expires_at <= get_now()))
+    db.session.commit()

@@ -1,0 +1,102 @@
+"""The queries behind a data copy. They return no credential and nothing of another user's log."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, select
+
+from plana.accounts.models import User
+from plana.activities.models import Activity
+from plana.announcements.models import AnnouncementRead
+from plana.attendings.models import FacultyAdmission, NameVariation
+from plana.auth.models import AuthSession
+from plana.cases.models import Case
+from plana.database import Base
+from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.invitations.models import Invitation
+from plana.members.models import Membership
+from plana.notifications.models import Device, Notification, NotificationOffer, NotificationPreference
+from plana.privacy.models import PrivacyRequest
+from plana.procedures.models import Favorite, Procedure
+from plana.programs.models import Location, Program
+from plana.scores.models import GameScore, LeaderboardConsent
+
+Query = Select[*tuple[Any, ...]]
+
+# Credentials, and references to other people.
+OMITTED_COLUMNS = {
+    "password_hash",
+    "auth_subject",
+    "code_hash",
+    "attending_member_id",
+    "claimed_member_id",
+    "inviter_id",
+    "subject_user_id",
+}
+# The models whose rows belong to the user in `user_id`, and need no join to be understood.
+PLAIN_MODELS: list[type[Base]] = [
+    AnnouncementRead,
+    AuthSession,
+    Device,
+    GameScore,
+    LeaderboardConsent,
+    Notification,
+    NotificationOffer,
+    NotificationPreference,
+    PrivacyRequest,
+]
+
+
+def select_columns(model: type[Base]) -> Query:
+    return select(*(column for column in model.__table__.columns if column.name not in OMITTED_COLUMNS))
+
+
+def build_log_queries(user_id: UUID) -> dict[str, Query]:
+    procedure_name = Procedure.name.label("procedure_name")
+    return {
+        "cases": select_columns(Case)
+        .join(Procedure, Procedure.id == Case.procedure_id)
+        .join(Location, Location.id == Case.location_id)
+        .add_columns(procedure_name, Location.name.label("location_name"))
+        .where(Case.fellow_id == user_id)
+        .order_by(Case.surgery_date, Case.logged_at),
+        "activities": select_columns(Activity).where(Activity.fellow_id == user_id).order_by(Activity.date),
+        "feedback_requests": select_columns(FeedbackRequest).where(FeedbackRequest.fellow_id == user_id),
+        "procedures": select_columns(Procedure).where(Procedure.owner_id == user_id),
+        "favorites": select_columns(Favorite)
+        .join(Procedure)
+        .add_columns(procedure_name)
+        .where(Favorite.user_id == user_id),
+    }
+
+
+def build_membership_queries(user: User) -> dict[str, Query]:
+    member_ids = select(Membership.id).where(Membership.user_id == user.id)
+    return {
+        "memberships": select_columns(Membership)
+        .join(Program)
+        .add_columns(Program.name.label("program_name"))
+        .where(Membership.user_id == user.id),
+        "invitations": select_columns(Invitation).where(
+            (Invitation.invitee_id == user.id) | (Invitation.invitee_id.is_(None) & (Invitation.email == user.email))
+        ),
+        "name_variations": select_columns(NameVariation).where(NameVariation.member_id.in_(member_ids)),
+        "faculty_admissions": select_columns(FacultyAdmission).where(FacultyAdmission.member_id.in_(member_ids)),
+        # Only the answer is the attending's. The case and the note are the fellow's.
+        "feedback_answers": select(
+            FeedbackRequest.answered_at,
+            FeedbackRequest.answered_via,
+            FeedbackRequest.zwisch_level,
+            FeedbackRequest.comment,
+        ).where(FeedbackRequest.attending_member_id.in_(member_ids), FeedbackRequest.status == FeedbackStatus.ANSWERED),
+    }
+
+
+def build_user_queries(user: User) -> dict[str, Query]:
+    """Return a query for each data set of the copy, by the data set's name."""
+    return {
+        "users": select_columns(User).where(User.id == user.id),
+        **build_membership_queries(user),
+        **build_log_queries(user.id),
+        **{model.__tablename__: select_columns(model).filter_by(user_id=user.id) for model in PLAIN_MODELS},
+    }
