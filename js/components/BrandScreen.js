@@ -1,9 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import {KeyboardAvoidingView, ScrollView, StatusBar, View} from 'react-native';
+import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Circle} from 'react-native-svg';
 import {createStyleHook, useIsWideLayout, useTheme} from '../theme/theme';
 import {SPACING} from '../theme/tokens';
+import {FormScrollView} from './FormScrollView';
 import {GradientBackground} from './GradientBackground';
 import {Stack} from './Layout';
 import {Logo} from './Logo';
@@ -33,9 +34,9 @@ export function BrandScreen({children}) {
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <ScrollView
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
         <Stack gap="xs" style={[styles.brand, isWide && styles.wideBrand, {paddingTop: insets.top + SPACING.xl}]}>
           <GradientBackground />
@@ -56,7 +57,7 @@ export function BrandScreen({children}) {
             A training logbook. Not a medical device and not for clinical decisions.
           </Text>
         </View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

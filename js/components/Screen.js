@@ -1,8 +1,9 @@
 import {useState} from 'react';
-import {KeyboardAvoidingView, RefreshControl, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, RefreshControl, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, useIsWideLayout, useTheme} from '../theme/theme';
 import {CONTENT_WIDTHS, SPACING} from '../theme/tokens';
+import {FormScrollView} from './FormScrollView';
 import {Row} from './Layout';
 import {ScreenHeader} from './ScreenHeader';
 
@@ -72,19 +73,19 @@ export function Screen({
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={[styles.screen, safeAreaStyle]}>
       <View style={columnStyle}>
         <ScreenHeader title={title} eyebrow={eyebrow} actions={actions} isModal={isModal} />
       </View>
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
+
           refreshControl={refreshControl}
           contentContainerStyle={[columnStyle, styles.content, {paddingBottom}]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[columnStyle, styles.content, styles.fixedContent]}>{children}</View>
       )}

@@ -1,10 +1,11 @@
 import {useEffect, useState} from 'react';
-import {Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../state/services';
 import {createStyleHook, useIsMotionReduced, useIsWideLayout} from '../theme/theme';
 import {SPACING} from '../theme/tokens';
 import {IconButton} from './Button';
+import {FormScrollView} from './FormScrollView';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
 
@@ -52,9 +53,9 @@ export function Sheet({title, header, footer, isTall = false, onDismiss, childre
             <IconButton label="Close" icon="close" color="textMuted" onPress={onDismiss} />
           </Row>
           {header && <Stack style={styles.header}>{header}</Stack>}
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FormScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer && (
             <Stack gap="sm" style={styles.footer}>
               {footer}

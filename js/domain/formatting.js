@@ -1,4 +1,4 @@
-import {countDaysBetween, parseDate} from './dates';
+import {countDaysBetween, parseDate, toCalendarDate} from './dates';
 
 const numberFormat = new Intl.NumberFormat('en-US', {maximumFractionDigits: 1});
 const RELATIVE_DAY_NAMES = ['Today', 'Yesterday'];
@@ -43,4 +43,9 @@ export function formatDateWithDayName(date, today) {
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Formats the device's calendar date at `instant`, like formatDate. */
+export function formatLocalDate(instant) {
+  return formatDate(toCalendarDate(instant));
 }

@@ -1,1 +1,29 @@
-export const announcementRoutes = [];
+import {AdminAnnouncementsScreen} from './AdminAnnouncementsScreen';
+import {AnnouncementEditorScreen} from './AnnouncementEditorScreen';
+import {AnnouncementsScreen} from './AnnouncementsScreen';
+
+const ADMIN_ACCESS = {access: 'administer_app', isWebsiteOnly: true};
+
+export const announcementRoutes = [
+  {
+    name: 'Announcements',
+    path: 'announcements',
+    title: 'From the Plana team',
+    component: AnnouncementsScreen,
+    access: 'signedIn',
+  },
+  {
+    name: 'AdminAnnouncements',
+    path: 'admin/announcements',
+    title: 'Posts',
+    component: AdminAnnouncementsScreen,
+    ...ADMIN_ACCESS,
+  },
+  {
+    name: 'AnnouncementEditor',
+    path: 'admin/announcements/editor',
+    title: 'Edit post',
+    component: AnnouncementEditorScreen,
+    ...ADMIN_ACCESS,
+  },
+];

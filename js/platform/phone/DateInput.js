@@ -1,10 +1,11 @@
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import {useState} from 'react';
-import {Platform} from 'react-native';
+import {Keyboard, Platform} from 'react-native';
 import {Button} from '../../components/Button';
 import {SelectBox} from '../../components/SelectBox';
 import {Sheet} from '../../components/Sheet';
+import {useToast} from '../../components/Toast';
 import {clampDate, getToday, toCalendarDate} from '../../domain/dates';
 import {formatDate} from '../../domain/formatting';
 import {useTheme} from '../../theme/theme';
@@ -14,6 +15,7 @@ const toLocalNoon = (date) => moment(date).hour(12).toDate();
 
 export function DateInput({label, value, minimumDate, maximumDate, hasError, onChange}) {
   const theme = useTheme();
+  const showToast = useToast();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const initialDate = clampDate(value ?? getToday(), minimumDate, maximumDate);
 
@@ -31,8 +33,12 @@ export function DateInput({label, value, minimumDate, maximumDate, hasError, onC
   };
 
   function openPicker() {
+    Keyboard.dismiss();
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open(pickerProps);
+      DateTimePickerAndroid.open({
+        ...pickerProps,
+        onError: () => showToast({message: 'Couldn’t open the calendar. Try again.', isError: true}),
+      });
     } else {
       setIsCalendarOpen(true);
     }

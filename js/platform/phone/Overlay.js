@@ -1,5 +1,5 @@
 import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
-import {useContext, useEffect} from 'react';
+import {useContext, useEffect, useLayoutEffect} from 'react';
 import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 
@@ -12,7 +12,10 @@ export function Overlay({onDismiss, children}) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
 
-  useEffect(() => Keyboard.dismiss, []);
+  // A KeyboardAvoidingView that mounts under an open keyboard does not move, so the sheet would be covered.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -9,11 +9,14 @@ export const tokenStorage = {
   },
 
   async saveTokens(tokens) {
-    await Keychain.setGenericPassword(tokens.userId, JSON.stringify(tokens), {
+    const result = await Keychain.setGenericPassword(tokens.userId, JSON.stringify(tokens), {
       service,
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
+    if (result === false) {
+      throw new Error(`The keychain did not store the entry ${service}`);
+    }
   },
 
   async clearTokens() {

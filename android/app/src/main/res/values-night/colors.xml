@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#5ED4D4</color>
+</resources>

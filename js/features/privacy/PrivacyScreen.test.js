@@ -1,0 +1,69 @@
+import {screen} from '@testing-library/react-native';
+import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
+import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+
+const REQUEST = {status: 'received', dueAt: '2027-02-13T12:00:00', processAfter: '2027-01-21T12:00:00'};
+const DATA_COPY = {createdAt: '2027-01-14T12:00:00', expiresAt: '2027-01-21T12:00:00'};
+
+function renderPrivacy(initialOverview) {
+  const overview = {exportRequest: null, deletionRequest: null, dataCopy: null, ...initialOverview};
+  const routes = {
+    'GET /privacy': () => overview,
+    'GET /privacy/export': () => ({fileName: 'copy.zip', content: 'UEs='}),
+    'POST /privacy/export': () => (overview.exportRequest = REQUEST),
+    'POST /privacy/deletion': () => (overview.deletionRequest = REQUEST),
+    'DELETE /privacy/deletion': () => (overview.deletionRequest = undefined),
+  };
+  return renderApp({path: 'privacy', routes});
+}
+
+async function confirmDeletion() {
+  await pressButton('Request account deletion');
+  await fillField('Password', 'a password');
+  await pressButton('Delete my account');
+}
+
+test('a requested copy shows its due date', async () => {
+  await renderPrivacy();
+  await pressButton('Request a data copy');
+  expect(await screen.findByText(/is due by Feb 13, 2027/)).toBeOnTheScreen();
+});
+
+test('Download shares the ZIP file', async () => {
+  const {services} = await renderPrivacy({dataCopy: DATA_COPY});
+  await pressButton('Download');
+  expect(services.files.shareFile).toHaveBeenCalledWith({
+    fileName: 'copy.zip',
+    content: 'UEs=',
+    mimeType: 'application/zip',
+    encoding: 'base64',
+  });
+});
+
+test('deletion offers a copy first', async () => {
+  const {server} = await renderPrivacy();
+  await pressButton('Request account deletion');
+  await pressButton('Get a copy first');
+  expect(server.listRequests('POST /privacy/export')).toHaveLength(1);
+});
+
+test('a confirmed deletion is acknowledged with its due date', async () => {
+  await renderPrivacy({dataCopy: DATA_COPY});
+  await confirmDeletion();
+  expect(await screen.findByText(/will be deleted by Feb 13, 2027/)).toBeOnTheScreen();
+});
+
+test('a wrong password is shown under its field', async () => {
+  const {server} = await renderPrivacy({dataCopy: DATA_COPY});
+  server.setRoute('POST /privacy/deletion', () =>
+    buildErrorResponse(422, {field: 'password', message: 'Wrong password.'}),
+  );
+  await confirmDeletion();
+  expect(screen.getByRole('alert')).toHaveTextContent('Wrong password.');
+});
+
+test('a deletion can be cancelled', async () => {
+  await renderPrivacy({deletionRequest: REQUEST});
+  await pressButton('Cancel deletion');
+  expect(await screen.findByRole('button', {name: 'Request account deletion'})).toBeOnTheScreen();
+});

@@ -1,0 +1,20 @@
+import NetInfo from '@react-native-community/netinfo';
+import {createConnectivity} from './connectivity';
+
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+
+test('reachability is checked against the Plana server', () => {
+  createConnectivity('https://plana.test');
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://plana.test/health');
+});
+
+test.each([
+  [true, true],
+  [false, false],
+  [null, true],
+])('isConnected %s is reported as isOnline %s', (isConnected, expected) => {
+  const listener = jest.fn();
+  createConnectivity('https://plana.test').subscribe(listener);
+  NetInfo.addEventListener.mock.lastCall[0]({isConnected});
+  expect(listener).toHaveBeenCalledWith(expected);
+});
