@@ -1,7 +1,10 @@
+import {createFakeBiometrics} from '../dev/standIns/fakeBiometrics';
 import {createFakeConnectivity} from '../dev/standIns/fakeConnectivity';
+import {createFakeNotifier} from '../dev/standIns/fakeNotifier';
 import {createFakeServer, FAKE_PASSWORD} from '../dev/standIns/fakeServer';
 import {createMemoryStorage, createMemoryTokenStorage} from '../dev/standIns/memoryStorage';
 import {createInstanceChannel} from '../js/platform/phone/instanceChannel';
+import {createPushService} from '../js/platform/pushService';
 import {startLifecycle} from '../js/session/lifecycle';
 import {signIn} from '../js/session/sessionActions';
 import {createStore} from '../js/store';
@@ -21,6 +24,9 @@ export function createTestServices(server) {
     instanceChannel: createInstanceChannel(),
     connectivity: createFakeConnectivity(),
     files: {shareFile: jest.fn(), sharePdf: jest.fn(), clearExports: jest.fn(), pickFile: jest.fn()},
+    // Without a sensor, the offer of the lock interrupts no test.
+    biometrics: createFakeBiometrics(null),
+    createPushService: (apiClient) => createPushService(createFakeNotifier(), apiClient),
   };
 }
 

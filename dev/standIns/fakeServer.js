@@ -38,6 +38,8 @@ export function createFakeServer(catalog) {
     'GET /catalog': requireUser(() => server.catalog),
     'POST /sync/push': requireUser(({user, body}) => user.syncStore.pushRecords(body)),
     'GET /sync/pull': requireUser(({user, query}) => user.syncStore.pullRecords(query.since)),
+    'GET /notification-preferences': () => ({enabledTypes: [], isOfferDue: false, reminders: []}),
+    'GET /notifications/unread-count': () => ({unreadCount: 0}),
   };
 
   const server = {

@@ -12,6 +12,8 @@ import {createContext, useContext} from 'react';
  * @property {InstanceChannel} instanceChannel
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
  * @property {Files} files
+ * @property {Biometrics} biometrics
+ * @property {(apiClient: object) => PushService} createPushService
  * @property {import('react').ComponentType} DateInput The platform's date control. Screens use DateField.
  * @property {import('react').ComponentType} Overlay The platform's modal layer. Screens use Sheet.
  */
@@ -40,7 +42,35 @@ import {createContext, useContext} from 'react';
  * @property {(file: {fileName, mimeType, content: string, encoding?: 'utf8' | 'base64'}) => Promise<void>} shareFile
  * @property {(document: {baseName: string, html: string}) => Promise<void>} sharePdf
  * @property {() => Promise<void>} clearExports
- * @property {() => Promise<?{name: string, byteCount: number, readText: () => Promise<string>}>} pickFile
+ * @property {() => Promise<?{name, byteCount, readText: () => Promise<string>, removeCopy: () => Promise<void>}>} pickFile
+ *   `readText` rejects if the file is not UTF-8. The caller must call `removeCopy`, whether or not it reads the file.
+ */
+
+/**
+ * @typedef {object} Biometrics
+ * @property {() => Promise<'FaceID' | 'TouchID' | 'Biometrics' | null>} getMethod Null if none is enrolled.
+ * @property {(promptMessage: string) => Promise<'succeeded' | 'cancelled' | 'failed'>} authenticate
+ */
+
+/** @typedef {'undetermined' | 'granted' | 'denied' | 'unsupported'} PushPermission */
+
+/**
+ * `notificationId` is set if the message is also in the in-app list.
+ *
+ * @typedef {{id: string, title: string, body: string, screenPath: string, notificationId?: string}} PushMessage
+ */
+
+/**
+ * @typedef {object} PushService
+ * @property {() => Promise<PushPermission>} register Asks for permission once, and registers the device.
+ * @property {(listener: (message: PushMessage) => void) => () => void} onMessage
+ * @property {(type: string, isEnabled: boolean) => Promise<object>} setEnabled Resolves to the new preferences.
+ * @property {() => Promise<PushPermission>} getPermission
+ * @property {?() => Promise<void>} openSettings Null if the platform does not let the app open its settings.
+ * @property {(message: PushMessage) => Promise<void>} displayMessage
+ * @property {(listener: (message: PushMessage) => void) => () => void} onPress Includes a press that started the app.
+ * @property {(messages: Array<PushMessage & {dueAt: string}>) => Promise<void>} scheduleReminders Replaces all.
+ * @property {() => Promise<void>} clearMessages Removes the displayed and the scheduled messages.
  */
 
 export const ServicesContext = createContext(null);

@@ -1,8 +1,11 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {createPushService} from '../pushService';
+import {biometrics} from './biometrics';
 import {createConnectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {files} from './files';
 import {createInstanceChannel} from './instanceChannel';
+import {createNotifier} from './notifier';
 import {Overlay} from './Overlay';
 import {tokenStorage} from './tokenStorage';
 
@@ -11,6 +14,7 @@ export function createPhoneServices(serverUrl) {
   if (!serverUrl) {
     throw new Error('serverUrl is empty: set PLANA_SERVER_URL when building the app');
   }
+  const notifier = createNotifier();
   return {
     clientType: 'app',
     serverUrl,
@@ -20,6 +24,8 @@ export function createPhoneServices(serverUrl) {
     instanceChannel: createInstanceChannel(),
     connectivity: createConnectivity(serverUrl),
     files,
+    biometrics,
+    createPushService: (apiClient) => createPushService(notifier, apiClient),
     DateInput,
     Overlay,
   };

@@ -1,10 +1,15 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {createPushService} from '../pushService';
 import {connectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {files} from './files';
 import {createInstanceChannel} from './instanceChannel';
+import {createNotifier} from './notifier';
 import {Overlay} from './Overlay';
 import {tokenStorage} from './tokenStorage';
+
+// The website has no biometric lock.
+const biometrics = {getMethod: async () => null, authenticate: async () => 'failed'};
 
 /** @returns {import('../../state/services').Services} */
 export function createWebServices() {
@@ -17,6 +22,8 @@ export function createWebServices() {
     instanceChannel: createInstanceChannel(),
     connectivity,
     files,
+    biometrics,
+    createPushService: (apiClient) => createPushService(createNotifier(), apiClient),
     DateInput,
     Overlay,
   };
