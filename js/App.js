@@ -6,11 +6,26 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {Provider as StoreProvider} from 'react-redux';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {ToastProvider} from './components/Toast';
+import {useLock} from './features/lock/LockContext';
+import {LockGate} from './features/lock/LockGate';
+import {PushProvider} from './features/notifications/PushProvider';
 import {RootNavigator} from './navigation/RootNavigator';
 import {startLifecycle} from './session/lifecycle';
 import {ServicesContext} from './state/services';
 import {createStore} from './store';
 import {DARK_THEME, LIGHT_THEME} from './theme/theme';
+
+/** Everything that the lock hides: screens, sheets and toasts. */
+function AppContent() {
+  const {isLocked} = useLock();
+  return (
+    <ToastProvider isMuted={isLocked}>
+      <PushProvider>
+        <RootNavigator />
+      </PushProvider>
+    </ToastProvider>
+  );
+}
 
 /** @param {{services: import('./state/services').Services}} props */
 export function App({services}) {
@@ -26,9 +41,9 @@ export function App({services}) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <PaperProvider theme={theme}>
               <ErrorBoundary>
-                <ToastProvider>
-                  <RootNavigator />
-                </ToastProvider>
+                <LockGate>
+                  <AppContent />
+                </LockGate>
               </ErrorBoundary>
             </PaperProvider>
           </SafeAreaProvider>

@@ -15,16 +15,22 @@ export function useToast() {
   return useContext(ToastContext);
 }
 
-export function ToastProvider({children}) {
+/** While `isMuted`, a toast is not announced to screen readers. */
+export function ToastProvider({isMuted = false, children}) {
   const [toast, setToast] = useState(null);
   const dismissToast = useCallback(() => setToast((current) => (current === toast ? null : current)), [toast]);
+
+  useEffect(() => {
+    if (toast && !isMuted) {
+      AccessibilityInfo.announceForAccessibility(toast.message);
+    }
+  }, [toast, isMuted]);
 
   // Snackbar's own timer does not restart when its content changes.
   useEffect(() => {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, dismissToast]);

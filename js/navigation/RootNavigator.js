@@ -12,6 +12,7 @@ import {useServices} from '../state/services';
 import {selectSessionEndReason, selectSessionStatus} from '../state/sessionSlice';
 import {selectAccount} from '../sync/accountSelectors';
 import {useTheme} from '../theme/theme';
+import {AccountPrompts} from './AccountPrompts';
 import {buildScreenMap} from './screenMap';
 import {StackNavigator} from './StackNavigator';
 
@@ -51,6 +52,7 @@ function AccountNavigator() {
         theme={theme}>
         <Portal.Host>
           <StackNavigator screenMap={screenMap} />
+          {account && <AccountPrompts />}
         </Portal.Host>
       </NavigationContainer>
     </MenuContext>

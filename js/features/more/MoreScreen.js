@@ -1,30 +1,107 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import packageManifest from '../../../package.json';
 import {RowGroup} from '../../components/Card';
+import {Columns, Stack} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
+import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
-import {Avatar} from '../../components/Thumbnail';
-import {joinDetails} from '../../domain/formatting';
-import {getAccountRoleLabel} from '../../domain/labels';
+import {Text} from '../../components/Text';
+import {MenuContext} from '../../components/useOpenScreen';
+import {DISCLAIMER} from '../../domain/labels';
 import {selectAccount} from '../../sync/accountSelectors';
+import {SPACING} from '../../theme/tokens';
+import {LockSwitchRow, useHasLockSwitch} from '../lock/LockSwitchRow';
+import {PermissionBanner} from '../notifications/PermissionBanner';
+import {useUnreadCount} from '../notifications/useUnreadCount';
+import {LinkRow} from './LinkRow';
+import {listRoleLinks} from './links';
+import {ProfileCard} from './ProfileCard';
 import {SignOutSheet} from './SignOutSheet';
 
-export function MoreScreen() {
-  const account = useSelector(selectAccount);
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+function RoleRows() {
+  const {permissions} = useSelector(selectAccount);
+  const links = listRoleLinks(permissions, useContext(MenuContext).tabNames);
   return (
-    <Screen title="More">
+    links.length > 0 && (
       <RowGroup>
-        <ListRow
-          leading={<Avatar name={account.user.displayName} />}
-          title={account.user.displayName}
-          subtitle={joinDetails(getAccountRoleLabel(account), account.user.email)}
-        />
+        {links.map((link) => (
+          <LinkRow key={link.screenName} {...link} />
+        ))}
       </RowGroup>
+    )
+  );
+}
+
+function NewsRows() {
+  const unreadCount = useUnreadCount();
+  return (
+    <RowGroup>
+      <LinkRow title="Notifications" icon="bell-outline" screenName="Notifications" unreadCount={unreadCount} />
+      <LinkRow title="Announcements" icon="bullhorn-outline" screenName="Announcements" />
+      <LinkRow title="What’s New" icon="creation-outline" screenName="Announcements" params={{kind: 'whats_new'}} />
+    </RowGroup>
+  );
+}
+
+function SettingRows() {
+  const hasLockSwitch = useHasLockSwitch();
+  return (
+    <RowGroup>
+      <LinkRow title="Notification settings" icon="bell-cog-outline" screenName="NotificationSettings" />
+      {hasLockSwitch && <LockSwitchRow />}
+      <LinkRow title="Privacy and data" icon="shield-account-outline" screenName="Privacy" />
+    </RowGroup>
+  );
+}
+
+function SignOutRow() {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
       <RowGroup>
-        <ListRow icon="logout" title="Sign out" color="error" trailing={null} onPress={() => setIsSignOutOpen(true)} />
+        <ListRow icon="logout" title="Sign out" color="error" trailing={null} onPress={() => setIsSheetOpen(true)} />
       </RowGroup>
-      {isSignOutOpen && <SignOutSheet onDismiss={() => setIsSignOutOpen(false)} />}
+      {isSheetOpen && <SignOutSheet onDismiss={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function AppFooter() {
+  return (
+    <Stack gap="sm" style={styles.footer}>
+      <Logo size={36} color="brand" />
+      <Text variant="caption" weight="semibold" color="textMuted">
+        Version {packageManifest.version}
+      </Text>
+      <Text variant="caption" color="textMuted" align="center">
+        {DISCLAIMER}
+      </Text>
+    </Stack>
+  );
+}
+
+export function MoreScreen() {
+  return (
+    <Screen title="More" width="list">
+      <ProfileCard />
+      <PermissionBanner />
+      <Columns>
+        <Stack>
+          <RoleRows />
+          <NewsRows />
+        </Stack>
+        <Stack>
+          <SettingRows />
+          <SignOutRow />
+          <AppFooter />
+        </Stack>
+      </Columns>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {alignItems: 'center', paddingHorizontal: SPACING.xl, paddingTop: SPACING.md},
+});

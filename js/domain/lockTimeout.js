@@ -1,0 +1,15 @@
+export const LOCK_TIMEOUT_MS = 60_000;
+// Network time corrections move the wall clock by less than this.
+const CLOCK_TOLERANCE_MS = 2000;
+
+/**
+ * Returns whether the app must lock after an absence. Both arguments are `{wallMs, monotonicMs}`.
+ *
+ * Neither clock is enough alone: anyone can set the wall clock back, and the monotonic clock stops while the device
+ * sleeps. A wall clock that advanced less than the monotonic one was set back, which locks the app.
+ */
+export function hasLockTimedOut(departure, arrival) {
+  const wallElapsedMs = arrival.wallMs - departure.wallMs;
+  const monotonicElapsedMs = arrival.monotonicMs - departure.monotonicMs;
+  return wallElapsedMs >= LOCK_TIMEOUT_MS || wallElapsedMs < monotonicElapsedMs - CLOCK_TOLERANCE_MS;
+}

@@ -1,0 +1,110 @@
+import {useEffect, useRef, useState} from 'react';
+import {BackHandler, Keyboard, KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Stack} from '../../components/Layout';
+import {Logo} from '../../components/Logo';
+import {Text} from '../../components/Text';
+import {useServices} from '../../state/services';
+import {selectAccount} from '../../sync/accountSelectors';
+import {createStyleHook} from '../../theme/theme';
+import {RADII, SPACING} from '../../theme/tokens';
+import {SignOutSheet} from '../more/SignOutSheet';
+import {describeMethod} from './biometricMethods';
+import {useLock} from './LockContext';
+import {UnlockPasswordForm} from './UnlockPasswordForm';
+
+/** Prompts once, when the app is first active. Closing a prompt reactivates the app, which must not open another. */
+function useUnlockPrompt(isAppActive, onUnlock) {
+  const {biometrics} = useServices();
+  const [outcome, setOutcome] = useState(null);
+  const isPromptingRef = useRef(false);
+
+  async function showPrompt() {
+    if (isPromptingRef.current) {
+      return;
+    }
+    isPromptingRef.current = true;
+    const result = await biometrics.authenticate('Unlock Plana');
+    isPromptingRef.current = false;
+    setOutcome(result);
+    if (result === 'succeeded') {
+      onUnlock();
+    }
+  }
+
+  useEffect(() => {
+    if (isAppActive && outcome === null) {
+      showPrompt();
+    }
+  });
+
+  return {outcome, showPrompt};
+}
+
+/** Keeps the keyboard and Android's Back button from changing the hidden screens. */
+function useInputBlock() {
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+}
+
+export function LockScreen({isAppActive, onUnlock}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const account = useSelector(selectAccount);
+  const {name, icon} = describeMethod(useLock().method);
+  const {outcome, showPrompt} = useUnlockPrompt(isAppActive, onUnlock);
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const hasFallback = outcome !== null;
+  useInputBlock();
+
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, {paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg}]}>
+        <Stack gap="sm" style={styles.brand}>
+          <Logo size={80} />
+          <Text variant="title" color="onGradient" role="heading" aria-level={1} align="center">
+            Plana is locked
+          </Text>
+          <Text color="onGradientMuted" align="center">
+            {account.user.displayName}
+          </Text>
+        </Stack>
+        <View style={styles.panel}>
+          {outcome === 'failed' && <Banner tone="warning" message={`Couldn’t use ${name}. Enter your password.`} />}
+          {hasFallback && <UnlockPasswordForm onUnlock={onUnlock} />}
+          <Button
+            label={`Use ${name}`}
+            icon={icon}
+            variant={hasFallback ? 'outlined' : 'filled'}
+            onPress={showPrompt}
+          />
+          {hasFallback && <Button label="Sign out" variant="text" onPress={() => setIsSignOutOpen(true)} />}
+        </View>
+      </ScrollView>
+      {isSignOutOpen && <SignOutSheet onDismiss={() => setIsSignOutOpen(false)} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  screen: {flex: 1},
+  content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.lg},
+  brand: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.xl},
+  panel: {
+    gap: SPACING.md,
+    width: '100%',
+    maxWidth: 420,
+    padding: SPACING.lg,
+    borderRadius: RADII.card + SPACING.sm,
+    backgroundColor: colors.surface,
+  },
+}));

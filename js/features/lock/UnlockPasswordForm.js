@@ -1,0 +1,36 @@
+import {useApiMutation} from '../../api/hooks';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {FormField} from '../../components/FormField';
+import {PasswordField} from '../../components/TextField';
+import {useSubmitForm} from '../../components/useSubmitForm';
+
+const CONNECTION_MESSAGE = 'Checking your password needs a connection. The button below works without one.';
+
+export function UnlockPasswordForm({onUnlock}) {
+  const [checkPassword] = useApiMutation('POST', '/lock/password-check');
+  const {control, submitForm, submitError, isSubmitting} = useSubmitForm({
+    defaultValues: {password: ''},
+    async onSubmit(body) {
+      await checkPassword({body});
+      onUnlock();
+    },
+  });
+  return (
+    <>
+      <FormField
+        as={PasswordField}
+        control={control}
+        name="password"
+        rules={{required: 'Enter your password.'}}
+        maxLength={256}
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      <Button label="Unlock" isLoading={isSubmitting} onPress={submitForm} />
+      {submitError && (
+        <Banner tone="error" message={submitError.status === 0 ? CONNECTION_MESSAGE : submitError.message} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {RowGroup} from '../../components/Card';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {listReceivableTypes} from '../../domain/notificationTypes';
+import {selectAccount} from '../../sync/accountSelectors';
+import {NotificationTypeRow} from './NotificationTypeRow';
+import {answerOffer, selectPreferences} from './preferences';
+
+function OfferForm({program, offeredTypes, onDecline}) {
+  const dispatch = useDispatch();
+  const suggestedTypes = offeredTypes.filter((type) => program.notificationDefaults.includes(type));
+  const [acceptedTypes, setAcceptedTypes] = useState(suggestedTypes);
+  const {submitForm, submitError, isSubmitting} = useSubmitForm({
+    defaultValues: {},
+    onSubmit: () => dispatch(answerOffer(acceptedTypes)),
+  });
+
+  function setAccepted(type, isAccepted) {
+    setAcceptedTypes(isAccepted ? [...acceptedTypes, type] : acceptedTypes.filter((other) => other !== type));
+  }
+
+  const footer = (
+    <>
+      {submitError && <Banner tone="error" message={submitError.message} />}
+      <Button label="Turn on" isDisabled={acceptedTypes.length === 0} isLoading={isSubmitting} onPress={submitForm} />
+      <Button label="Not now" variant="text" onPress={onDecline} />
+    </>
+  );
+  return (
+    <Sheet title="Stay in the loop" footer={footer} onDismiss={onDecline}>
+      <Text color="textMuted">
+        {suggestedTypes.length > 0 ? `${program.name} suggests these.` : 'Choose what you’d like to hear about.'} You
+        can change them any time in More.
+      </Text>
+      <RowGroup>
+        {offeredTypes.map((type) => (
+          <NotificationTypeRow
+            key={type}
+            type={type}
+            value={acceptedTypes.includes(type)}
+            onChange={(isAccepted) => setAccepted(type, isAccepted)}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+/** Offers the program's defaults to a new member, and otherwise renders nothing. */
+export function NotificationOfferSheet() {
+  const dispatch = useDispatch();
+  const account = useSelector(selectAccount);
+  const preferences = useSelector(selectPreferences);
+  const [isDismissed, setIsDismissed] = useState(false);
+
+  function declineOffer() {
+    setIsDismissed(true);
+    // If the server is unreachable, the offer returns at the next start.
+    dispatch(answerOffer([])).catch(() => {});
+  }
+
+  if (isDismissed || !preferences?.isOfferDue || account.membership?.status !== 'active') {
+    return null;
+  }
+  const offeredTypes = listReceivableTypes(account).filter((type) => !preferences.enabledTypes.includes(type));
+  return (
+    offeredTypes.length > 0 && (
+      <OfferForm program={account.program} offeredTypes={offeredTypes} onDecline={declineOffer} />
+    )
+  );
+}

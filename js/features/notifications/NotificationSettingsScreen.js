@@ -1,0 +1,103 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {getErrorMessage} from '../../api/ApiError';
+import {Banner} from '../../components/Banner';
+import {RowGroup} from '../../components/Card';
+import {ErrorState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Skeleton, SkeletonRows} from '../../components/Skeleton';
+import {useAsyncAction} from '../../components/useAsyncAction';
+import {listReceivableTypes, NOTIFICATION_TYPES} from '../../domain/notificationTypes';
+import {selectIsOnline} from '../../state/deviceSlice';
+import {selectAccount} from '../../sync/accountSelectors';
+import {NotificationTypeRow} from './NotificationTypeRow';
+import {PermissionBanner} from './PermissionBanner';
+import {refreshPreferences, selectPreferences, setTypeEnabled} from './preferences';
+import {usePush} from './PushContext';
+
+/** Shows the requested value while the server saves it, and returns to `isEnabled` if that fails. */
+function PreferenceRow({type, isEnabled, isDisabled}) {
+  const dispatch = useDispatch();
+  const {pushService} = usePush();
+  const [requestedValue, setRequestedValue] = useState(isEnabled);
+  const [savePreference, isSaving] = useAsyncAction((value) => {
+    setRequestedValue(value);
+    return dispatch(setTypeEnabled(pushService, type, value));
+  });
+  return (
+    <NotificationTypeRow
+      type={type}
+      value={isSaving ? requestedValue : isEnabled}
+      isDisabled={isDisabled}
+      aria-busy={isSaving}
+      onChange={savePreference}
+    />
+  );
+}
+
+function PreferenceList({enabledTypes, isOnline}) {
+  const receivableTypes = listReceivableTypes(useSelector(selectAccount));
+  // A type that was enabled in an earlier role stays listed until the user disables it.
+  const types = Object.keys(NOTIFICATION_TYPES).filter((type) => [...receivableTypes, ...enabledTypes].includes(type));
+  return (
+    <>
+      {!isOnline && (
+        <Banner tone="warning" icon="cloud-off-outline" message="You’re offline. Connect to change these." />
+      )}
+      <PermissionBanner />
+      <RowGroup>
+        {types.map((type) => (
+          <PreferenceRow key={type} type={type} isEnabled={enabledTypes.includes(type)} isDisabled={!isOnline} />
+        ))}
+      </RowGroup>
+      <Section title="Good to know">
+        <RowGroup>
+          <ListRow
+            icon="email-outline"
+            title="They come by email too"
+            subtitle="Feedback and program updates show here while Plana is open, and always go to your email."
+          />
+          <ListRow
+            icon="shield-check-outline"
+            title="No case details"
+            subtitle="Patient codes and diagnoses never appear in a notification or an email."
+          />
+        </RowGroup>
+      </Section>
+    </>
+  );
+}
+
+export function NotificationSettingsScreen() {
+  const dispatch = useDispatch();
+  const isOnline = useSelector(selectIsOnline);
+  const preferences = useSelector(selectPreferences);
+  const [loadError, setLoadError] = useState(null);
+
+  const loadPreferences = useCallback(async () => {
+    setLoadError(null);
+    try {
+      await dispatch(refreshPreferences());
+    } catch (error) {
+      setLoadError({code: error.code, message: getErrorMessage(error)});
+    }
+  }, [dispatch]);
+
+  useEffect(() => {
+    loadPreferences();
+  }, [loadPreferences]);
+
+  return (
+    <Screen title="Notification settings" onRefresh={loadPreferences}>
+      {preferences && <PreferenceList enabledTypes={preferences.enabledTypes} isOnline={isOnline} />}
+      {!preferences && loadError && <ErrorState error={loadError} onRetry={loadPreferences} />}
+      {!preferences && !loadError && (
+        <Skeleton>
+          <SkeletonRows rowCount={4} />
+        </Skeleton>
+      )}
+    </Screen>
+  );
+}
