@@ -37,7 +37,7 @@ def build_notification(request: FeedbackRequest, attending: Membership) -> Notif
         user_id=attending.user_id,
         subject_user_id=request.fellow_id,
         type=NotificationType.FEEDBACK_REQUEST,
-        title=f"{db.session.get(User, request.fellow_id).display_name} asked for feedback",
+        title=f"{db.session.get(User, request.fellow_id).display_name} asked for your feedback",
         body="Choose a level and add a short comment.",
         screen_path="inbox",
         created_at=request.created_at,

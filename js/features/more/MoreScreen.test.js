@@ -4,6 +4,7 @@ import {chooseOption, fillField, launchApp, pressButton, renderApp, runAndFlush}
 
 const ROLE_ROW_TITLES = [
   'Inbox',
+  'Supervised cases',
   'Feedback review',
   'Reports',
   'Program',
@@ -26,7 +27,11 @@ test.each([
   ['a fellow', buildAccount('fellow'), ['Case feedback', 'Sync', 'Break room']],
   ['an attending', buildAccount('attending'), ['Break room']],
   ['a coordinator', buildAccount('coordinator'), ['Reports', 'Program', 'Break room']],
-  ['a director', buildAccount('director'), ['Inbox', 'Feedback review', 'Reports', 'Program', 'Break room']],
+  [
+    'a director',
+    buildAccount('director'),
+    ['Inbox', 'Supervised cases', 'Feedback review', 'Reports', 'Program', 'Break room'],
+  ],
   ['a former fellow', FORMER_FELLOW, ['Your fellowship log', 'Your fellowship stats', 'Case feedback', 'Sync']],
   ['a pending member', PENDING_MEMBER, []],
 ])('%s sees only the rows of their permissions', async (_description, account, expected) => {

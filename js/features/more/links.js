@@ -1,17 +1,13 @@
 // The rows of More that open another screen.
 
-// A fellow who can still log has these two screens as tabs.
-const FORMER_FELLOW_LINKS = [
-  {title: 'Your fellowship log', icon: 'notebook-outline', screenName: 'Cases', permission: 'sync_own_log'},
-  {title: 'Your fellowship stats', icon: 'chart-box-outline', screenName: 'Stats', permission: 'sync_own_log'},
-];
-
 const ROLE_LINKS = [
   {title: 'Inbox', icon: 'inbox-outline', screenName: 'Inbox', permission: 'answer_feedback'},
+  {title: 'Supervised cases', icon: 'notebook-outline', screenName: 'SupervisedCases', permission: 'answer_feedback'},
   {title: 'Feedback review', icon: 'message-star-outline', screenName: 'FeedbackReview', permission: 'review_feedback'},
   {title: 'Reports', icon: 'file-chart-outline', screenName: 'Reports', permission: 'view_program'},
   {title: 'Program', icon: 'cog-outline', screenName: 'Program', permission: 'manage_program'},
-  ...FORMER_FELLOW_LINKS,
+  {title: 'Your fellowship log', icon: 'notebook-outline', screenName: 'Cases', permission: 'sync_own_log'},
+  {title: 'Your fellowship stats', icon: 'chart-box-outline', screenName: 'Stats', permission: 'sync_own_log'},
   {title: 'Case feedback', icon: 'message-text-outline', screenName: 'CaseFeedback', permission: 'sync_own_log'},
   {title: 'Sync', icon: 'cloud-sync-outline', screenName: 'SyncStatus', permission: 'sync_own_log'},
   {title: 'Break room', icon: 'gamepad-variant-outline', screenName: 'BreakRoom', permission: 'play_games'},

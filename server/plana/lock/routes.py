@@ -1,10 +1,8 @@
 from plana.auth.access import require_user
 from plana.auth.caller import get_caller
-from plana.auth.passwords import verify_password
+from plana.auth.service import confirm_password
 from plana.blueprint import create_blueprint
-from plana.errors import FieldError
 from plana.lock.schemas import LockPreferenceBody, UnlockBody
-from plana.rate_limits.credentials import limit_failures
 
 blueprint = create_blueprint("lock")
 
@@ -13,10 +11,7 @@ blueprint = create_blueprint("lock")
 @require_user
 def check_unlock_password(body: UnlockBody) -> None:
     """Check the caller's password without starting another session."""
-    user = get_caller().user
-    with limit_failures("password", user.email):
-        if not verify_password(user.password_hash, body.password):
-            raise FieldError("password", "Wrong password")
+    confirm_password(get_caller().user, body.password)
 
 
 @blueprint.put("/lock/preference", responses={204: None})
