@@ -19,7 +19,7 @@ export const GAMES = [
     tips: {
       controls: 'Tap the teal marker to work your way around the tear.',
       combo: 'Even spacing builds your combo.',
-      penalty: 'The macula, disc and vessels cost points.',
+      penalty: 'Macula, disc and vessel hits cost you.',
       keyboard: 'Left and right arrows aim. Space fires.',
     },
     rules: laserTear,

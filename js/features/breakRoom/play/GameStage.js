@@ -12,7 +12,7 @@ import {useGameLoop} from './useGameLoop';
 
 const INSTRUCTION_HEIGHT = 56;
 // Most of the spare height is below the eye, where a thumb covers nothing.
-const SPARE_HEIGHT_FRACTION_ABOVE = 0.25;
+const SPARE_HEIGHT_FRACTION_ABOVE = 0.15;
 
 function getFieldLayout({width, height}) {
   const availableHeight = Math.max(0, height - INSTRUCTION_HEIGHT);

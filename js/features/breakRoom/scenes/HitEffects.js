@@ -40,14 +40,14 @@ const FISH_EGGS = createArtwork(
 );
 
 const SUCCESS = {burst: createBurst('#8ff0e6'), burstScale: 1.3, color: '#c9fff8', fontSize: 19};
-const MINOR_SUCCESS = {burst: createBurst('#9dff8a'), burstScale: 0.45, color: '#ffffff', fontSize: 13};
 const BONUS = {burst: createBurst('#ffd45e'), burstScale: 0.55, color: '#ffe49a', fontSize: 14};
 const WARNING = {...BONUS, burstScale: 0.35};
 const PENALTY = {burst: createBurst('#ff3b30'), burstScale: 0.9, color: '#ffd2cc', fontSize: 17};
 
 /** The appearance of each event type that the rules record. */
 const EFFECT_STYLES = {
-  spot: MINOR_SUCCESS,
+  // A rising label would cover the guide to the next spot.
+  spot: {burst: createBurst('#9dff8a'), burstScale: 0.45, color: '#ffffff', fontSize: 11, isLabelFixed: true},
   crowded: {...WARNING, text: 'Too close'},
   wide: {...WARNING, text: 'Too far apart'},
   offRing: {...WARNING, text: 'Off the ring'},
@@ -84,10 +84,11 @@ function createLabel(type, points) {
 }
 
 function HitEffect({effect: {type, points, x, y}, ageTicks, isMotionReduced}) {
-  const {burst, burstScale} = EFFECT_STYLES[type];
+  const {burst, burstScale, isLabelFixed} = EFFECT_STYLES[type];
   const label = useMemo(() => createLabel(type, points), [type, points]);
   const ageFraction = ageTicks / EFFECT_TICKS;
   const motionFraction = isMotionReduced ? 1 : 1 - (1 - ageFraction) ** 5;
+  const labelY = isLabelFixed ? y : Math.max(MIN_LABEL_Y, y - LABEL_OFFSET) - LABEL_RISE * motionFraction;
   const maxLabelX = FIELD_RADIUS - label.width / 2;
   return (
     <>
@@ -103,7 +104,7 @@ function HitEffect({effect: {type, points, x, y}, ageTicks, isMotionReduced}) {
       <Sprite
         artwork={label}
         x={clamp(x, -maxLabelX, maxLabelX)}
-        y={Math.max(MIN_LABEL_Y, y - LABEL_OFFSET) - LABEL_RISE * motionFraction}
+        y={labelY}
         opacity={1 - ageFraction ** 4}
       />
     </>
