@@ -4,14 +4,12 @@ const {expect} = require('./fixtures');
 
 const GAME_TITLES = {laser_tear: 'Laser the Tear', floater_flap: 'Floater Flap', bubble_tamponade: 'Bubble Tamponade'};
 
-const LASER_TAP_INTERVAL_MS = 330;
-const FLAP_INTERVAL_MS = 140;
-const POLL_INTERVAL_MS = 20;
+const LASER_TAP_INTERVAL_MS = 280;
+const POLL_INTERVAL_MS = 40;
 // Distances are in CSS pixels at the phone viewport.
-const STRAND_CLEARANCE = 22;
-const FLAP_DEPTH = 8;
+const FLAP_OPTIONS = {intervalMs: 150, strandClearance: 22, flapDepth: 10};
 const BUOYANCY_CORRECTION = 25;
-const DRAG_SMOOTHING = 0.25;
+const DRAG_SMOOTHING = 0.3;
 
 /** Returns the centers of the sprites by test id, or null unless a round is running. */
 function readSprites(page) {
@@ -33,14 +31,29 @@ function createLaserPlayer(page) {
   };
 }
 
-function createFloaterPlayer(page) {
-  return async ({floater: [floater], 'upper-strand': upperStrands, 'lower-strand': lowerStrands}) => {
-    const index = upperStrands.findIndex((strand) => strand.x > floater.x - STRAND_CLEARANCE);
-    if (floater.y > (upperStrands[index].y + lowerStrands[index].y) / 2 + FLAP_DEPTH) {
-      await page.touchscreen.tap(floater.x, floater.y);
-      await page.waitForTimeout(FLAP_INTERVAL_MS);
+/** Runs in the page until the round ends, because a round trip to Playwright is too slow to time a flap. */
+async function flapThroughGaps({intervalMs, strandClearance, flapDepth}) {
+  const surface = document.querySelector('[role=application]');
+  const listCenters = (testId) =>
+    [...surface.querySelectorAll(`[data-testid=${testId}]`)]
+      .map((element) => element.getBoundingClientRect())
+      .map(({x, y, width, height}) => ({x: x + width / 2, y: y + height / 2}));
+  let nextFlapTime = 0;
+  while (surface.tabIndex === 0) {
+    const time = await new Promise(requestAnimationFrame);
+    const [floater] = listCenters('floater');
+    const getNextY = (testId) => listCenters(testId).find((strand) => strand.x > floater.x - strandClearance).y;
+    if (time >= nextFlapTime && floater.y > (getNextY('upper-strand') + getNextY('lower-strand')) / 2 + flapDepth) {
+      const changedTouches = [new Touch({identifier: 0, target: surface, clientX: floater.x, clientY: floater.y})];
+      surface.dispatchEvent(new TouchEvent('touchstart', {bubbles: true, changedTouches, touches: changedTouches}));
+      surface.dispatchEvent(new TouchEvent('touchend', {bubbles: true, changedTouches}));
+      nextFlapTime = time + intervalMs;
     }
-  };
+  }
+}
+
+function createFloaterPlayer(page) {
+  return () => page.evaluate(flapThroughGaps, FLAP_OPTIONS);
 }
 
 function createBubblePlayer(_page, drag) {

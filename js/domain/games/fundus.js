@@ -7,6 +7,7 @@ export const MACULA = {x: 20, y: 2, radius: 26};
 const SEGMENT_LENGTH = 6;
 const TIP_WIDTH = 0.7;
 const TORTUOSITY = 1.3;
+const SEARCH_RADIUS = 24;
 
 // `curve` is the two control points and the end of a cubic Bézier curve that starts at the disc.
 // A branch is [fraction of the trunk, turn in degrees, length].
@@ -60,16 +61,19 @@ export const VESSELS = TRUNKS.flatMap(({type, width, curve, branches}) => {
   return [trunk, ...branches.map((branch) => createBranch(trunk, branch, 0.8))];
 });
 
-/** Returns the distance from `point` to the nearest vessel wall, which is negative inside a vessel. */
+const VESSEL_SEGMENTS = VESSELS.flatMap(({points}) =>
+  points.slice(1).map((end, index) => ({start: points[index], end})),
+);
+
+/**
+ * Returns the distance from `point` to the nearest vessel wall. It is negative inside a vessel, and Infinity if no
+ * vessel is within SEARCH_RADIUS.
+ */
 export function getVesselClearance(point) {
-  let clearance = Infinity;
-  for (const {points} of VESSELS) {
-    for (let index = 1; index < points.length; index++) {
-      const distance = getDistanceToSegment(point, points[index - 1], points[index]);
-      clearance = Math.min(clearance, distance - points[index].width / 2);
-    }
-  }
-  return clearance;
+  const nearSegments = VESSEL_SEGMENTS.filter(
+    ({end}) => (end.x - point.x) ** 2 + (end.y - point.y) ** 2 < SEARCH_RADIUS ** 2,
+  );
+  return Math.min(...nearSegments.map(({start, end}) => getDistanceToSegment(point, start, end) - end.width / 2));
 }
 
 /** Returns 'macula', 'disc' or 'vessel' if that structure is within `margin` of `point`, and otherwise null. */

@@ -101,12 +101,7 @@ function HitEffect({effect: {type, points, x, y}, ageTicks, isMotionReduced}) {
           opacity={1 - ageTicks / BURST_TICKS}
         />
       )}
-      <Sprite
-        artwork={label}
-        x={clamp(x, -maxLabelX, maxLabelX)}
-        y={labelY}
-        opacity={1 - ageFraction ** 4}
-      />
+      <Sprite artwork={label} x={clamp(x, -maxLabelX, maxLabelX)} y={labelY} opacity={1 - ageFraction ** 4} />
     </>
   );
 }

@@ -64,27 +64,27 @@ export const STRAND = createArtwork(
     <Path
       d={formatPolyline([...listStrandPoints(() => -1).reverse(), ...listStrandPoints(() => 1)])}
       fill="#e8f6f4"
-      fillOpacity={0.2}
+      fillOpacity={0.28}
       stroke="#f2fffd"
       strokeOpacity={0.5}
       strokeWidth={0.9}
     />
     <Path d={formatFibers(1)} fill="none" stroke="#d9f3f0" strokeOpacity={0.16} strokeWidth={3} />
-    <Path d={formatFibers(0)} fill="none" stroke="#fff" strokeOpacity={0.55} strokeWidth={0.7} />
+    <Path d={formatFibers(0)} fill="none" stroke="#fff" strokeOpacity={0.7} strokeWidth={0.7} />
   </G>,
 );
 
 const WEISS_RING_PATH = 'M-9 -2C-9 -8 -3 -10 2 -9C8 -8 10 -3 9 2C8 8 2 10 -3 8.5C-7 7 -9 3 -9 -2Z';
 
-/** A Weiss ring with a trailing wisp. */
+/** A Weiss ring with wisps of collagen. */
 export const FLOATER = createArtwork(
-  64,
+  52,
   52,
   <>
     <Glow radius={25} color="#bff5f0" opacity={0.5} />
     <G fill="none" strokeLinecap="round">
       <Path
-        d="M-9 0C-15 -6 -19 6 -24 1S-28 -3 -30 -2M-8 5C-13 5 -15 11 -21 9"
+        d="M-7 -6Q-13 -8 -13 -15M3 -9Q3 -14 8 -16M9 3Q14 2 17 7M-6 7Q-11 9 -16 7M2 9Q4 13 2 16"
         stroke="#f4fffd"
         strokeOpacity={0.7}
         strokeWidth={1.4}
