@@ -11,7 +11,7 @@ const renderMenu = (ownScores) => renderApp({path: 'break-room', routes: createS
 
 // A lazy screen stays loaded, so each test gets a new one.
 beforeEach(() => {
-  jest.replaceProperty(breakRoomRoutes[0], 'component', createLazyScreen('BreakRoomScreen'));
+  breakRoomRoutes[0].component = createLazyScreen('BreakRoomScreen');
 });
 
 test('a skeleton shows while the games load', async () => {
