@@ -1,4 +1,4 @@
-import moment from 'moment';
+import {formatWeeklySchedule, WEEKDAY_NAMES} from './weeklySchedule';
 
 export const NOTIFICATION_TYPES = {
   reminder: {
@@ -28,8 +28,6 @@ export const NOTIFICATION_TYPES = {
   },
 };
 
-const WORKWEEK = [1, 2, 3, 4, 5];
-
 /** Returns the types that `account` can receive, in display order. */
 export function listReceivableTypes({membership, permissions}) {
   const isReceivable = {
@@ -42,27 +40,16 @@ export function listReceivableTypes({membership, permissions}) {
   return Object.keys(NOTIFICATION_TYPES).filter((type) => isReceivable[type]);
 }
 
-/** `weekdays` are numbered from 0 (Sunday). */
-function formatWeekdays(weekdays) {
-  const names = moment.weekdaysShort().filter((_name, weekday) => weekdays.includes(weekday));
-  if (names.length === 7) {
-    return 'Every day';
-  }
-  const isWorkweek = names.length === WORKWEEK.length && WORKWEEK.every((weekday) => weekdays.includes(weekday));
-  return isWorkweek ? 'Weekdays' : names.join(', ');
-}
-
 function describeReminders({reminderDays, reminderTime}) {
   if (reminderDays.length === 0) {
     return 'Your program has none scheduled';
   }
-  const time = moment.utc(reminderTime, 'HH:mm').format('LT');
-  return `${formatWeekdays(reminderDays)} at ${time} program time, unless the day has a case`;
+  return `${formatWeeklySchedule(reminderDays, reminderTime)} program time, unless the day has a case`;
 }
 
 function describeWeeklySummary({weeklySummaryEnabled, weeklySummaryDay}) {
   return weeklySummaryEnabled
-    ? `The week in a few numbers, by email every ${moment.weekdays(weeklySummaryDay)}`
+    ? `The week in a few numbers, by email every ${WEEKDAY_NAMES[weeklySummaryDay]}`
     : 'Your program isn’t sending these right now';
 }
 

@@ -12,6 +12,7 @@ import {MenuContext} from '../../components/useOpenScreen';
 import {DISCLAIMER} from '../../domain/labels';
 import {selectAccount} from '../../sync/accountSelectors';
 import {SPACING} from '../../theme/tokens';
+import {useUnreadAnnouncements} from '../announcements/useUnreadAnnouncements';
 import {LockSwitchRow, useHasLockSwitch} from '../lock/LockSwitchRow';
 import {PermissionBanner} from '../notifications/PermissionBanner';
 import {useUnreadCount} from '../notifications/useUnreadCount';
@@ -36,11 +37,18 @@ function RoleRows() {
 
 function NewsRows() {
   const unreadCount = useUnreadCount();
+  const {announcement, whatsNew} = useUnreadAnnouncements();
   return (
     <RowGroup>
       <LinkRow title="Notifications" icon="bell-outline" screenName="Notifications" unreadCount={unreadCount} />
-      <LinkRow title="Announcements" icon="bullhorn-outline" screenName="Announcements" />
-      <LinkRow title="What’s New" icon="creation-outline" screenName="Announcements" params={{kind: 'whats_new'}} />
+      <LinkRow title="Announcements" icon="bullhorn-outline" screenName="Announcements" unreadCount={announcement} />
+      <LinkRow
+        title="What’s New"
+        icon="creation-outline"
+        screenName="Announcements"
+        params={{kind: 'whats_new'}}
+        unreadCount={whatsNew}
+      />
     </RowGroup>
   );
 }

@@ -23,7 +23,7 @@ export function ProfileCard() {
     account.membership?.status === 'active' && account.program.name,
   );
   return (
-    <Touchable label={`Profile: ${displayName}, ${role}`} onPress={() => openScreen('Profile')} style={styles.card}>
+    <Touchable accessibilityHint="Opens your profile" onPress={() => openScreen('Profile')} style={styles.card}>
       <GradientBackground />
       <View aria-hidden style={[styles.avatar, {backgroundColor: colors.onGradientMuted}]}>
         <Text variant="subtitle" weight="bold" color="gradientEnd" allowFontScaling={false}>

@@ -20,8 +20,8 @@ test('accepting enables the defaults that apply to the role', async () => {
 
 test('the user can change the suggestion before accepting', async () => {
   const {store} = await renderOffer('fellow');
-  await pressRole('switch', 'Feedback answers');
-  await pressRole('switch', 'Logging reminders');
+  await pressRole('switch', /^Feedback answers/);
+  await pressRole('switch', /^Logging reminders/);
   await pressButton('Turn on');
   expect(store.enabledTypes).toEqual(['reminder']);
 });

@@ -24,30 +24,30 @@ test('a user who enabled nothing is not asked for permission', async () => {
 
 test('a switch enables only its own type', async () => {
   const {store} = await renderSettings();
-  await pressRole('switch', 'Feedback answers');
+  await pressRole('switch', /^Feedback answers/);
   expect(store.enabledTypes).toEqual(['feedback_answer']);
-  expect(screen.getByRole('switch', {name: 'Feedback answers'})).toBeChecked();
+  expect(screen.getByRole('switch', {name: /^Feedback answers/})).toBeChecked();
 });
 
 test('the first enabled type asks for permission and registers the device', async () => {
   const {notifier, server} = await renderSettings();
-  await pressRole('switch', 'Feedback answers');
-  await pressRole('switch', 'Program updates');
+  await pressRole('switch', /^Feedback answers/);
+  await pressRole('switch', /^Program updates/);
   expect(notifier.promptCount).toBe(1);
   expect(server.listRequests('POST /devices')).toHaveLength(1);
 });
 
 test('a switch returns to off when the server fails', async () => {
   await renderSettings({routes: {'PUT /notification-preferences/reminder': respondUnavailable}});
-  await pressRole('switch', 'Logging reminders');
-  expect(screen.getByRole('switch', {name: 'Logging reminders'})).not.toBeChecked();
+  await pressRole('switch', /^Logging reminders/);
+  expect(screen.getByRole('switch', {name: /^Logging reminders/})).not.toBeChecked();
   expect(screen.getByRole('alert')).toHaveTextContent('Plana is unavailable.');
 });
 
 test('offline, the switches keep their values and are disabled', async () => {
   const {services} = await renderSettings({stored: {enabledTypes: ['reminder']}});
   await runAndFlush(() => services.connectivity.setOnline(false));
-  expect(screen.getByRole('switch', {name: 'Logging reminders', checked: true})).toBeDisabled();
+  expect(screen.getByRole('switch', {name: /^Logging reminders/, checked: true})).toBeDisabled();
 });
 
 test('Retry loads the preferences after a failure', async () => {
@@ -55,7 +55,7 @@ test('Retry loads the preferences after a failure', async () => {
   const {server, store} = await renderSettings({routes: {[route]: respondUnavailable}});
   server.setRoute(route, store.routes[route]);
   await pressButton('Retry');
-  expect(screen.getByRole('switch', {name: 'Logging reminders'})).toBeOnTheScreen();
+  expect(screen.getByRole('switch', {name: /^Logging reminders/})).toBeOnTheScreen();
 });
 
 test('a type from an earlier role can still be turned off', async () => {
@@ -63,13 +63,13 @@ test('a type from an earlier role can still be turned off', async () => {
     account: buildAccount('attending'),
     stored: {enabledTypes: ['feedback_answer']},
   });
-  await pressRole('switch', 'Feedback answers');
+  await pressRole('switch', /^Feedback answers/);
   expect(store.enabledTypes).toEqual([]);
 });
 
 test('refusing the permission prompt shows the banner', async () => {
   await renderSettings({device: {promptAnswer: 'denied'}});
-  await pressRole('switch', 'Logging reminders');
+  await pressRole('switch', /^Logging reminders/);
   expect(screen.getByText(BLOCKED_TEXT)).toBeOnTheScreen();
 });
 

@@ -7,7 +7,7 @@ const renderList = (...notifications) => renderWithNotifications({path: 'notific
 test('an unread notification is labelled as unread', async () => {
   await renderList(buildNotification(), buildNotification({id: 'read', readAt: '2027-01-14T16:00:00.000Z'}));
   expect(screen.getByRole('button', {name: /^Unread: /})).toHaveAccessibleName(
-    'Unread: Requirements changed. See the new targets. 9:30 AM',
+    'Unread: Requirements changed, 9:30 AM · See the new targets.',
   );
 });
 
@@ -41,5 +41,5 @@ test('"Mark all as read" clears every unread mark', async () => {
 test('an empty list leads to the settings', async () => {
   await renderList();
   await pressButton('Choose notifications');
-  expect(screen.getByRole('switch', {name: 'Program updates'})).toBeOnTheScreen();
+  expect(screen.getByRole('switch', {name: /^Program updates/})).toBeOnTheScreen();
 });

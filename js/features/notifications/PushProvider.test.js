@@ -91,7 +91,7 @@ test('the scripted service of the dev entry points fires a message of the enable
   const {notifier, services} = await renderWithNotifications();
   screen.unmount();
   await launchApp(addScriptedPush(services), 'notifications/settings');
-  await pressRole('switch', 'Feedback answers');
+  await pressRole('switch', /^Feedback answers/);
   await advanceTime(SCRIPT_DELAY_MS);
   expect(listTitles(notifier)).toEqual(['Ada Okafor sent you feedback']);
 });

@@ -51,7 +51,7 @@ test('pressing a reminder opens Log case', async () => {
 
 test('turning reminders off cancels them', async () => {
   const {notifier} = await renderWithReminders({path: 'notifications/settings'});
-  await pressRole('switch', 'Logging reminders');
+  await pressRole('switch', /^Logging reminders/);
   expect(notifier.scheduledMessages).toEqual([]);
 });
 

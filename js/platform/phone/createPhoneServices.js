@@ -11,9 +11,6 @@ import {tokenStorage} from './tokenStorage';
 
 /** @returns {import('../../state/services').Services} */
 export function createPhoneServices(serverUrl) {
-  if (!serverUrl) {
-    throw new Error('serverUrl is empty: set PLANA_SERVER_URL when building the app');
-  }
   const notifier = createNotifier();
   return {
     clientType: 'app',
