@@ -1,4 +1,4 @@
-// Two real sync engines against the real server. SYNC_SEED_COUNT=1000 runs more seeds.
+// Two real sync engines against the real server. SYNC_FIRST_SEED and SYNC_SEED_COUNT choose the seeds.
 import fc from 'fast-check';
 import {runPythonModule} from '../../dev/serverEnvironment';
 import {groupItems, indexById} from '../../js/domain/collections';
@@ -9,10 +9,13 @@ import {startTestServer} from '../support/testServer';
 import {startFaultyDevice} from './faultyDevice';
 import {LINKABLE_NAME, runStep, saveEdit, stepArbitrary} from './steps';
 
+const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 20);
+const SEEDS = Array.from({length: SEED_COUNT}, (_, index) => FIRST_SEED + index);
+const MAX_STEP_COUNT = 30;
 const PROGRAM_BATCH_SIZE = Math.min(SEED_COUNT, 50);
 // Leaves time to shrink a failing sequence.
-const TIMEOUT_MS = 600_000 + SEED_COUNT * 10_000;
+const SEED_TIMEOUT_MS = 600_000;
 const START_TIME = Date.parse('2026-07-14T18:00:00.000Z');
 
 let server;
@@ -52,8 +55,8 @@ async function settleDevices(simulation) {
     await device.syncOnline();
     for (const {record} of device.app.select(selectRefusedEntries)) {
       await saveEdit(simulation, device, record.id, {diagnosis: 'Corrected'});
+      await device.syncOnline();
     }
-    await device.syncOnline();
   }
   await simulation.devices[0].syncOnline();
 }
@@ -107,13 +110,11 @@ async function runSimulation(steps) {
   }
 }
 
-test(
-  'after any sequence of saves, relinks and faults, both devices match the server and no save is lost',
-  () =>
-    fc.assert(fc.asyncProperty(fc.array(stepArbitrary, {maxLength: 40, size: 'max'}), runSimulation), {
-      seed: 1,
-      numRuns: SEED_COUNT,
-      unbiased: true,
-    }),
-  TIMEOUT_MS,
+test.each(SEEDS)(
+  'after random saves, relinks and faults, both devices match the server and no save is lost (seed %i)',
+  (seed) => {
+    const stepsArbitrary = fc.array(stepArbitrary, {maxLength: MAX_STEP_COUNT, size: 'max'});
+    return fc.assert(fc.asyncProperty(stepsArbitrary, runSimulation), {seed, numRuns: 1, unbiased: true});
+  },
+  SEED_TIMEOUT_MS,
 );

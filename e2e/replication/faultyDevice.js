@@ -44,18 +44,17 @@ export async function startFaultyDevice(serverUrl, tokens) {
     const body = (await request.text()) || undefined;
     const path = new URL(url).pathname;
     const requestKey = `${url} ${body}`;
-    const previousResponse = responsesByRequest.get(requestKey)?.clone();
+    const previousResponse = responsesByRequest.get(requestKey);
 
     async function send() {
       const response = await fetch(url, {method, headers, body});
-      responsesByRequest.set(requestKey, new Response(await response.text(), {status: response.status}));
-      return responsesByRequest.get(requestKey).clone();
+      responsesByRequest.set(requestKey, {text: await response.text(), status: response.status});
+      return responsesByRequest.get(requestKey);
     }
 
-    if (CONSTANT_PATHS.includes(path)) {
-      return previousResponse ?? send();
-    }
-    return handleRequest({path, send, previousResponse, device});
+    const handler = CONSTANT_PATHS.includes(path) ? FAULTS.repeatResponse : handleRequest;
+    const {text, status} = await handler({path, send, previousResponse, device});
+    return new Response(text, {status});
   }
 
   const services = {...createTestServices({fetch: sendFaultyRequest}), serverUrl};
