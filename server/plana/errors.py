@@ -89,9 +89,11 @@ def handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
 
 
 def handle_database_error(error: DBAPIError) -> Response:
-    # The driver's message can quote row values, so only the error class and the statement are logged.
-    current_app.logger.error("%s in %s: %s", type(error.orig).__name__, request.endpoint, error.statement)
-    if isinstance(error, OperationalError) or error.connection_invalidated:
+    is_unavailable = isinstance(error, OperationalError) or error.connection_invalidated
+    # The driver's message for any other error can quote row values, so the statement is logged instead.
+    detail = str(error.orig).partition("\n")[0] if is_unavailable else error.statement
+    current_app.logger.error("%s in %s: %s", type(error.orig).__name__, request.endpoint, detail)
+    if is_unavailable:
         return ApiError(503, "database_unavailable", "Plana is unavailable. Try again shortly.").build_response()
     return ApiError(500, "internal_server_error", "Something went wrong on our side.").build_response()
 
