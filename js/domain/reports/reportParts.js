@@ -60,6 +60,11 @@ export const renderBar = (fraction) =>
 export const renderSignatures = (labels) =>
   html`<div class="signatures">${labels.map((label) => html`<div class="note">${label}</div>`)}</div>`;
 
+export const renderRequirementName = ({label, body, role}) =>
+  html`${label} <span class="detail qualifier">${role === 'primary' ? `${body}, primary` : body}</span>`;
+
+export const listNumericColumns = (...labels) => labels.map((label) => ({label, isNumeric: true}));
+
 /** `columns` are `{label, isNumeric?}`. A cell is text, a number or markup. */
 export function renderTable({columns, rows, totalRow, emptyMessage}) {
   if (rows.length === 0) {
@@ -95,7 +100,7 @@ export function renderTable({columns, rows, totalRow, emptyMessage}) {
 export function renderRoleTable(nameLabel, rows, emptyMessage) {
   const listCells = (row) => [row.name, row.primary, row.assisting, countBothRoles(row)];
   return renderTable({
-    columns: [{label: nameLabel}, ...['Primary', 'Assisting', 'Total'].map((label) => ({label, isNumeric: true}))],
+    columns: [{label: nameLabel}, ...listNumericColumns('Primary', 'Assisting', 'Total')],
     rows: rows.map(listCells),
     totalRow: listCells({name: 'Total', ...sumRoleCounts(rows)}),
     emptyMessage,

@@ -5,6 +5,11 @@ export const REPORT_STYLE = html`<style>
   @page {
     size: letter;
     margin: 0.6in;
+    @bottom-right {
+      content: counter(page) ' / ' counter(pages);
+      color: #546b6c;
+      font: 8pt sans-serif;
+    }
   }
   * {
     box-sizing: border-box;
@@ -15,7 +20,7 @@ export const REPORT_STYLE = html`<style>
     margin: 0;
     color: #102a2b;
     font:
-      10pt/1.4 Inter,
+      10pt/1.35 Inter,
       -apple-system,
       Roboto,
       Helvetica,
@@ -51,6 +56,7 @@ export const REPORT_STYLE = html`<style>
     margin: 0;
   }
   dt,
+  .detail,
   .note,
   footer {
     color: #546b6c;
@@ -88,7 +94,7 @@ export const REPORT_STYLE = html`<style>
   }
   th,
   td {
-    padding: 3.5pt 6pt;
+    padding: 2pt 6pt;
     border-bottom: 0.5pt solid #dde6e6;
     text-align: left;
   }
@@ -102,13 +108,66 @@ export const REPORT_STYLE = html`<style>
     text-align: right;
     font-variant-numeric: tabular-nums;
   }
-  td.numeric {
+  th.numeric {
+    width: 74pt;
+  }
+  td.numeric,
+  .qualifier {
     white-space: nowrap;
   }
   .total td {
     border-bottom: 0;
     background: #f3f7f7;
     font-weight: 700;
+  }
+  .matrix {
+    font-size: 9pt;
+  }
+  .matrix th.numeric {
+    width: 54pt;
+    padding-left: 0;
+    font-size: 8pt;
+    vertical-align: bottom;
+    overflow-wrap: anywhere;
+  }
+  .matrix td.numeric {
+    padding-left: 0;
+  }
+  .qualifier {
+    font-size: 7pt;
+  }
+  .met {
+    color: #17703f;
+    font-weight: 600;
+  }
+  .behind {
+    color: #8a5200;
+    font-weight: 600;
+  }
+  .chart {
+    width: 100%;
+    fill: #546b6c;
+    font-size: 11px;
+  }
+  .chart line {
+    stroke: #dde6e6;
+  }
+  .chart polyline {
+    fill: none;
+    stroke: #1db3b3;
+    stroke-width: 2.5;
+  }
+  .chart circle {
+    fill: #0b7575;
+  }
+  blockquote {
+    margin: 0 0 7pt;
+    padding-left: 8pt;
+    border-left: 2pt solid #1db3b3;
+    break-inside: avoid;
+  }
+  blockquote p {
+    margin: 0;
   }
   .track {
     width: 100%;

@@ -1,0 +1,106 @@
+import {splitIntoChunks} from '../collections';
+import {formatDate, formatNumber} from '../formatting';
+import {computeInsights, formatPrimaryShare, formatShare, listInsightTotals} from '../insights';
+import {countBothRoles} from '../logSummary';
+import {buildRosterEntries} from '../roster';
+import {html} from './html';
+import {
+  listNumericColumns,
+  renderBar,
+  renderDocument,
+  renderFigures,
+  renderNote,
+  renderRequirementName,
+  renderRoleTable,
+  renderSection,
+  renderStarterNotice,
+  renderTable,
+} from './reportParts';
+import {formatPeriod, getProgressDate} from './reportPeriod';
+
+const MAX_FELLOWS_PER_TABLE = 6;
+const NO_CASES_MESSAGE = 'No cases were logged for this period.';
+
+function renderFellowTotals({fellows, cases}) {
+  const listCells = (row) => [row.name, row.primary, row.assisting, countBothRoles(row), formatPrimaryShare(row)];
+  return renderTable({
+    columns: [{label: 'Fellow'}, ...listNumericColumns('Primary', 'Assisting', 'Total', 'Primary share')],
+    rows: fellows.map(listCells),
+    totalRow: listCells({name: 'Total', ...cases}),
+    emptyMessage: 'No fellow was in training during this period.',
+  });
+}
+
+function renderCaseMix({categories, cases}) {
+  const total = countBothRoles(cases);
+  return renderTable({
+    columns: [{label: 'Category'}, {label: ''}, ...listNumericColumns('Share', 'Cases', 'Primary share')],
+    rows: categories.map((row) => {
+      const count = countBothRoles(row);
+      return [row.name, renderBar(count / total), formatShare(count, total), count, formatPrimaryShare(row)];
+    }),
+    emptyMessage: NO_CASES_MESSAGE,
+  });
+}
+
+function renderProgressCell({count, isMet, paceGap}) {
+  return [
+    paceGap > 0 && html`<span class="behind">(−${formatNumber(paceGap)})</span> `,
+    isMet && html`<span class="met">✓</span> `,
+    formatNumber(count),
+  ];
+}
+
+function renderProgressTable(entries, requirements) {
+  const table = renderTable({
+    columns: [{label: 'Requirement'}, ...listNumericColumns('Minimum', ...entries.map((entry) => entry.name))],
+    rows: requirements.map((requirement, index) => [
+      renderRequirementName(requirement),
+      requirement.minimum,
+      ...entries.map(({figures}) => renderProgressCell(figures.requirements[index])),
+    ]),
+    totalRow: ['Overall', '', ...entries.map(({figures}) => `${figures.requirementPercent}%`)],
+    emptyMessage: 'The program has no requirements.',
+  });
+  return html`<div class="matrix">${table}</div>`;
+}
+
+/** Each section holds as many fellows as fit across a page, and repeats the key, so that it can be read alone. */
+function renderProgressSections({logs, requirements}, progressDate) {
+  const entries = buildRosterEntries({logs, requirements, today: progressDate});
+  return splitIntoChunks(entries, MAX_FELLOWS_PER_TABLE).map((tableEntries, index) =>
+    renderSection(index === 0 ? 'Requirement progress' : 'Requirement progress, continued', [
+      renderProgressTable(tableEntries, requirements),
+      renderNote(
+        `Counts are cumulative to ${formatDate(progressDate)}. ✓ means met. ` +
+          'A number in parentheses is how far the primary count is behind pace.',
+      ),
+      renderStarterNotice(tableEntries[0].fellowship.requirementsConfirmed),
+    ]),
+  );
+}
+
+/**
+ * Returns the HTML of a program's report for `range`. It has no diagnosis, patient code or feedback.
+ *
+ * @param {import('../../api/types').Schemas['CohortReport']} report
+ */
+export function buildCohortReport(report, range) {
+  const {programName, logs, today} = report;
+  const insights = computeInsights(logs);
+  return renderDocument({
+    kind: 'Cohort report',
+    title: programName,
+    details: [
+      ['Period', formatPeriod(range, today)],
+      ['Prepared', formatDate(today)],
+    ],
+    sections: [
+      renderFigures(listInsightTotals(insights)),
+      renderSection('Cases by fellow', renderFellowTotals(insights), {canBreak: true}),
+      renderSection('Case mix', renderCaseMix(insights)),
+      renderProgressSections(report, getProgressDate(range, today)),
+      renderSection('Cases by attending', renderRoleTable('Attending', insights.attendings, NO_CASES_MESSAGE)),
+    ],
+  });
+}

@@ -1,0 +1,127 @@
+import {computeAutonomyTrend, getNearestLevel} from '../autonomy';
+import {isInRange} from '../dateRanges';
+import {computeFigures} from '../figures';
+import {formatCount, formatDate, formatNumber, joinDetails} from '../formatting';
+import {computeInsights} from '../insights';
+import {ZWISCH_LEVEL_LABELS} from '../labels';
+import {countBothRoles} from '../logSummary';
+import {formatMonth} from '../months';
+import {describeProjection} from '../requirements';
+import {renderAutonomyChart} from './autonomyChart';
+import {html} from './html';
+import {
+  listNumericColumns,
+  renderBar,
+  renderDocument,
+  renderFigures,
+  renderNote,
+  renderRequirementName,
+  renderRoleTable,
+  renderSection,
+  renderSignatures,
+  renderStarterNotice,
+  renderTable,
+} from './reportParts';
+import {formatPeriod, getProgressDate} from './reportPeriod';
+
+const NO_CASES_MESSAGE = 'No cases were logged for this period.';
+
+function renderGaps(figures, progressDate) {
+  const table = renderTable({
+    columns: [{label: 'Requirement'}, ...listNumericColumns('As primary', 'Even pace', 'Behind by')],
+    rows: figures.behindPace.map(({label, primaryCount, expectedCount, paceGap}) => [
+      label,
+      primaryCount,
+      Math.ceil(expectedCount),
+      html`<span class="behind">${formatNumber(paceGap)}</span>`,
+    ]),
+    emptyMessage: 'On pace for every requirement.',
+  });
+  return [table, renderNote(`Pace uses the primary count, as of ${formatDate(progressDate)}.`)];
+}
+
+function renderProgress(figures, fellowship) {
+  const table = renderTable({
+    columns: [{label: 'Requirement'}, {label: 'Progress'}, ...listNumericColumns('Count'), {label: 'Completion'}],
+    rows: figures.requirements.map((progress) => [
+      renderRequirementName(progress),
+      renderBar(progress.fraction),
+      `${formatNumber(progress.count)} / ${formatNumber(progress.minimum)}`,
+      html`<span class="${progress.isMet ? 'met' : 'detail'}">${describeProjection(progress, fellowship)}</span>`,
+    ]),
+    emptyMessage: 'The program has no requirements.',
+  });
+  return [
+    table,
+    renderNote('Counts are cumulative. A projection continues the average daily rate so far.'),
+    renderStarterNotice(fellowship.requirementsConfirmed),
+  ];
+}
+
+const describeTrendPoint = ({month, meanScore}) =>
+  `${ZWISCH_LEVEL_LABELS[getNearestLevel(meanScore)]} in ${formatMonth(month, 'MMMM YYYY')}`;
+
+function renderAutonomy(answers) {
+  const trend = computeAutonomyTrend(answers);
+  if (trend.length === 0) {
+    return renderNote('No feedback has been given yet.');
+  }
+  const endPoints = trend.length === 1 ? trend : [trend[0], trend.at(-1)];
+  const source = `Average Zwisch level by month, from ${formatCount(answers.length, 'answer')}`;
+  return [renderAutonomyChart(trend), renderNote(`${source}: ${endPoints.map(describeTrendPoint).join(', and ')}.`)];
+}
+
+function renderComment({comment, zwischLevel, attendingName, procedureName, surgeryDate}) {
+  const author = attendingName ?? 'Former attending';
+  return html`<blockquote>
+    <p>${comment}</p>
+    <span class="detail">
+      ${joinDetails(author, ZWISCH_LEVEL_LABELS[zwischLevel], procedureName, formatDate(surgeryDate))}
+    </span>
+  </blockquote>`;
+}
+
+function renderComments(answers, range) {
+  const commented = answers.filter((answer) => answer.comment && isInRange(answer.surgeryDate, range));
+  return commented.length > 0 ? commented.map(renderComment) : renderNote('No comments for this period.');
+}
+
+/**
+ * Returns the HTML of one fellow's review for `range`. It has no diagnosis or patient code, and it has feedback
+ * only if the server sent `answers`.
+ *
+ * @param {import('../../api/types').Schemas['ReviewReport']} report
+ */
+export function buildReviewReport({log, requirements, answers, today}, range) {
+  const {name, fellowship} = log.fellow;
+  const progressDate = getProgressDate(range, today);
+  const figures = computeFigures(log.summary, requirements, fellowship, progressDate);
+  const {cases, categories, attendings} = computeInsights([log]);
+  return renderDocument({
+    kind: 'Fellow review',
+    title: name,
+    details: [
+      ['Program', fellowship.programName],
+      ['Fellowship', formatPeriod({from: fellowship.start, to: fellowship.lastDate})],
+      ['Period', formatPeriod(range, today)],
+      ['Prepared', formatDate(today)],
+    ],
+    sections: [
+      renderFigures([
+        ['Total cases', figures.cases.total],
+        ['This period', countBothRoles(cases)],
+        ['Primary PPV', figures.primaryPpvCount],
+        ['Primary SB', figures.primarySbCount],
+        ['Injections', figures.injections.total],
+        ['Requirements', `${figures.requirementPercent}%`],
+      ]),
+      renderSection('Gaps', renderGaps(figures, progressDate)),
+      renderSection('Requirement progress', renderProgress(figures, fellowship)),
+      renderSection('Case mix this period', renderRoleTable('Category', categories, NO_CASES_MESSAGE)),
+      renderSection('Attendings this period', renderRoleTable('Attending', attendings, NO_CASES_MESSAGE)),
+      answers && renderSection('Autonomy trend', renderAutonomy(answers)),
+      answers && renderSection('Comments this period', renderComments(answers, range), {canBreak: true}),
+      renderSignatures(['Fellow’s signature and date', 'Program director’s signature and date']),
+    ],
+  });
+}
