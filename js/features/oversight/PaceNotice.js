@@ -1,0 +1,14 @@
+import {Stack} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {StarterTargetsNotice} from '../stats/RequirementsCard';
+
+export function PaceNotice({fellowship}) {
+  return (
+    <Stack gap="none">
+      <Text variant="caption" color="textMuted">
+        Pace uses the primary count
+      </Text>
+      <StarterTargetsNotice fellowship={fellowship} />
+    </Stack>
+  );
+}

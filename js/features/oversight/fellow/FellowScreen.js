@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import {useApiQuery} from '../../../api/hooks';
+import {Button, IconButton} from '../../../components/Button';
+import {PillGroup} from '../../../components/Pill';
+import {QueryContent} from '../../../components/QueryContent';
+import {Screen} from '../../../components/Screen';
+import {EMPTY_CASE_FILTER, isFilterActive} from '../../../domain/caseFilter';
+import {listOptions} from '../../../domain/labels';
+import {getSemiannualRange} from '../../../domain/reports/reportPeriod';
+import {describeStanding} from '../../../domain/roster';
+import {useIsWideLayout} from '../../../theme/theme';
+import {shareFellowCases, shareReviewReport, useStaffExport} from '../staffExports';
+import {FellowActivities} from './FellowActivities';
+import {FellowCases} from './FellowCases';
+import {FellowStats} from './FellowStats';
+
+const SECTION_OPTIONS = listOptions({cases: 'Cases', stats: 'Stats', activities: 'Activities'});
+
+function ExportCsvButton({overview: {log, today}, filter}) {
+  const [runExport, isExporting] = useStaffExport();
+  const buttonProps = {
+    label: isFilterActive(filter) ? 'Export results as CSV' : 'Export CSV',
+    icon: 'export-variant',
+    onPress: () => runExport(shareFellowCases(log.fellow, filter, today)),
+  };
+  return useIsWideLayout() ? (
+    <Button isCompact variant="outlined" isLoading={isExporting} {...buttonProps} />
+  ) : (
+    <IconButton isDisabled={isExporting} {...buttonProps} />
+  );
+}
+
+function ReviewReportButton({overview: {log, today}, isCompact}) {
+  const [runExport, isExporting] = useStaffExport();
+  return (
+    <Button
+      label="Review report"
+      icon="file-account-outline"
+      isCompact={isCompact}
+      isLoading={isExporting}
+      onPress={() => runExport(shareReviewReport(log.fellow, getSemiannualRange(log.fellow.fellowship, today)))}
+    />
+  );
+}
+
+/** The params `attendingKey`, `from` and `to` set the initial filter of the case log. */
+export function FellowScreen({navigation, route: {params}}) {
+  const {fellowId, attendingKey = null, from = null, to = null} = params;
+  const section = SECTION_OPTIONS.find((option) => option.value === params.section)?.value ?? 'cases';
+  const isWide = useIsWideLayout();
+  const [filter, setFilter] = useState({...EMPTY_CASE_FILTER, attendingKey, from, to});
+  const query = useApiQuery('/oversight/fellows/{fellowId}', {path: {fellowId}});
+  const overview = query.currentData;
+  const actions = overview && (
+    <>
+      {section === 'cases' && <ExportCsvButton overview={overview} filter={filter} />}
+      {isWide && <ReviewReportButton isCompact overview={overview} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title={overview?.log.fellow.name ?? 'Fellow'}
+      eyebrow={overview && describeStanding(overview.log.fellow, overview.today)}
+      width="full"
+      actions={actions}
+      isScrollable={!overview || section === 'stats'}
+      floatingAction={overview && !isWide && <ReviewReportButton overview={overview} />}
+      onRefresh={query.refetch}>
+      <QueryContent query={query}>
+        {({log, today}) => (
+          <>
+            <PillGroup
+              label="Section"
+              options={SECTION_OPTIONS}
+              value={section}
+              onChange={(value) => navigation.setParams({section: value})}
+            />
+            {section === 'cases' && <FellowCases log={log} today={today} filter={filter} onChangeFilter={setFilter} />}
+            {section === 'stats' && <FellowStats overview={overview} />}
+            {section === 'activities' && <FellowActivities log={log} today={today} onRefreshTotals={query.refetch} />}
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

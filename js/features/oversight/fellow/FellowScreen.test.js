@@ -1,0 +1,91 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildErrorResponse} from '../../../../dev/standIns/fakeServer';
+import {buildAccount} from '../../../../testing/fixtures';
+import {buildFellowLog, buildProgramCase, buildStaffRoutes} from '../../../../testing/oversightFixtures';
+import {chooseOption, fillField, pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
+
+const SEARCH_ROUTE = 'POST /oversight/fellows/maya/cases/search';
+const EXPORT_ROUTE = 'POST /oversight/fellows/maya/cases/export';
+const REVIEW_ROUTE = 'GET /oversight/fellows/maya/review-report';
+
+async function renderFellow(routes, log = buildFellowLog('Maya Raman')) {
+  const account = buildAccount('director');
+  const app = await renderApp({path: 'fellows/maya', account, routes: {...buildStaffRoutes([log]), ...routes}});
+  await runAndFlush();
+  return app;
+}
+
+test('a case is read-only', async () => {
+  await renderFellow();
+  await pressButton(/PPV for RD/);
+  expect(screen.getByText('Location A')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Edit|Delete/})).toBeNull();
+});
+
+test('typing a word sends one search, in the body and not in the URL', async () => {
+  const {server} = await renderFellow();
+  await fillField('Search cases', 'K-');
+  await fillField('Search cases', 'K-41');
+  await screen.findByText('1 result');
+  expect(server.listRequests(SEARCH_ROUTE).map(({query, body}) => [query, body.query])).toEqual([
+    [{}, ''],
+    [{}, 'K-41'],
+  ]);
+});
+
+test('the end of the list loads the next page', async () => {
+  const firstPage = {items: [buildProgramCase()], nextCursor: 'second', totalCount: 2};
+  const secondPage = {items: [buildProgramCase({id: 'case-2', diagnosis: 'ERM'})], nextCursor: null, totalCount: 2};
+  await renderFellow({[SEARCH_ROUTE]: ({body}) => (body.cursor === 'second' ? secondPage : firstPage)});
+  await runAndFlush(() => fireEvent(screen.getByText(/^Mac-off RRD/), 'endReached'));
+  expect(screen.getByText('ERM · Primary · Okafor')).toBeOnTheScreen();
+});
+
+test('Export CSV shares the fellow’s cases', async () => {
+  const {services} = await renderFellow();
+  await pressButton('Export CSV');
+  const [{content}] = services.files.shareFile.mock.lastCall;
+  expect(content.split('\r\n')[1]).toBe(
+    '2027-01-14,PPV for RD,PPV,67108,Mac-off RRD,Primary,Location A,Ada Okafor,K-41',
+  );
+});
+
+test('an export follows the filter', async () => {
+  const {server} = await renderFellow();
+  await pressButton('Role filter: All');
+  await chooseOption('Primary');
+  await pressButton('Export results as CSV');
+  expect(server.listRequests(EXPORT_ROUTE)[0].body.role).toBe('primary');
+});
+
+test('one tap requests the review of the last six months', async () => {
+  const {server} = await renderFellow();
+  await pressButton('Review report');
+  expect(server.listRequests(REVIEW_ROUTE)[0].query).toEqual({from: '2026-07-15'});
+});
+
+test('a file name keeps only the letters and digits of the fellow’s name', async () => {
+  const {services} = await renderFellow({}, buildFellowLog('Maya ../Ramán/'));
+  await pressButton('Review report');
+  expect(services.files.sharePdf.mock.lastCall[0].baseName).toBe('plana-review-maya-raman-2027-01-14');
+});
+
+test('a PDF that cannot be created shows an error', async () => {
+  const {services} = await renderFellow();
+  services.files.sharePdf.mockRejectedValue(new Error('ENOSPC'));
+  await pressButton('Review report');
+  expect(screen.getByText('Couldn’t create the file. Try again.')).toBeOnTheScreen();
+});
+
+test('Activities lists the count of each type on each day', async () => {
+  const items = [{id: '2027-01-12/injection', date: '2027-01-12', type: 'injection', count: 40}];
+  await renderFellow({'GET /oversight/fellows/maya/activities': () => ({items, nextCursor: null})});
+  await chooseOption('Activities');
+  expect(screen.getByText('40 injections')).toBeOnTheScreen();
+});
+
+test('a fellow of another program shows the server’s refusal', async () => {
+  const message = 'This fellow isn’t in your program.';
+  await renderFellow({'GET /oversight/fellows/maya': () => buildErrorResponse(404, {message})});
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});

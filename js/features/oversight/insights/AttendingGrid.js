@@ -1,0 +1,154 @@
+import {scaleQuantize} from 'd3-scale';
+import {Fragment} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Stack} from '../../../components/Layout';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {formatCount, formatNumber} from '../../../domain/formatting';
+import {shortenNames} from '../../../domain/insights';
+import {countBothRoles} from '../../../domain/logSummary';
+import {useIsWideLayout, useTheme} from '../../../theme/theme';
+import {SPACING} from '../../../theme/tokens';
+
+// Sizes at the default text size. Columns scroll separately, so their rows align only at fixed heights.
+const ROW_HEIGHT = 52;
+const HEADER_HEIGHT = 36;
+const MIN_COLUMN_WIDTH = 68;
+// The header repeats after this many rows, so that one is always within a phone's screen.
+const ROWS_PER_HEADER = 8;
+
+const EMPTY_SHADE = {background: 'background', foreground: 'textMuted'};
+const SHADES = [
+  {background: 'selectedBackground', foreground: 'text'},
+  {background: 'chartSecondary', foreground: 'text'},
+  {background: 'brand', foreground: 'onAccent'},
+  {background: 'primary', foreground: 'onPrimary'},
+];
+
+/** One column of the grid: `header`, then `renderCell(fellow, rowIndex)` for each of `fellows`. */
+function GridColumn({header, fellows, renderCell, style}) {
+  const {fontScale} = useWindowDimensions();
+  return (
+    <Stack gap="xs" style={style}>
+      {fellows.map((fellow, rowIndex) => (
+        <Fragment key={fellow.key}>
+          {rowIndex % ROWS_PER_HEADER === 0 && (
+            <View style={[styles.header, {height: HEADER_HEIGHT * fontScale}]}>
+              <Text variant="small" color="textMuted" align="center" numberOfLines={2}>
+                {header}
+              </Text>
+            </View>
+          )}
+          <View style={[styles.row, {height: ROW_HEIGHT * Math.max(fontScale, 1)}]}>
+            {renderCell(fellow, rowIndex)}
+          </View>
+        </Fragment>
+      ))}
+    </Stack>
+  );
+}
+
+function CountCell({pairName, count, shade, onPress}) {
+  const {colors} = useTheme();
+  const {background, foreground} = count > 0 ? shade : EMPTY_SHADE;
+  return (
+    <Touchable
+      label={`${pairName}: ${formatCount(count, 'case')}`}
+      isDisabled={count === 0}
+      onPress={onPress}
+      style={[styles.cell, {backgroundColor: colors[background]}]}>
+      <Text weight="semibold" color={foreground}>
+        {formatNumber(count)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const renderFullName = (fellow) => (
+  <Text weight="semibold" numberOfLines={2}>
+    {fellow.name}
+  </Text>
+);
+
+const renderTotal = (fellow) => (
+  <Text weight="semibold" align="center">
+    {formatNumber(countBothRoles(fellow))}
+  </Text>
+);
+
+/** On a phone, one narrow column holds both the fellow's surname and total. */
+function CompactFellowColumn({fellows}) {
+  const shortNames = shortenNames(fellows.map((fellow) => fellow.name));
+  const renderCell = (fellow, rowIndex) => (
+    <>
+      <Text variant="caption" weight="semibold" numberOfLines={1}>
+        {shortNames[rowIndex]}
+      </Text>
+      <Text variant="small" weight="regular" color="textMuted" numberOfLines={1}>
+        {formatCount(countBothRoles(fellow), 'case')}
+      </Text>
+    </>
+  );
+  return <GridColumn fellows={fellows} renderCell={renderCell} style={styles.compactNames} />;
+}
+
+/** A heat map of cases. The fellows stay in place while the attendings scroll sideways. */
+export function AttendingGrid({insights: {fellows, attendings}, onOpenCell}) {
+  const isWide = useIsWideLayout();
+  const {fontScale} = useWindowDimensions();
+  const headers = shortenNames(attendings.map((attending) => attending.name));
+  const getShade = scaleQuantize([0, Math.max(...fellows.flatMap((fellow) => fellow.attendingCaseCounts))], SHADES);
+
+  function renderAttendingColumn(attending, columnIndex) {
+    const renderCell = (fellow) => (
+      <CountCell
+        pairName={`${fellow.name} with ${attending.name}`}
+        count={fellow.attendingCaseCounts[columnIndex]}
+        shade={getShade(fellow.attendingCaseCounts[columnIndex])}
+        onPress={() => onOpenCell({fellowId: fellow.key, attendingKey: attending.key})}
+      />
+    );
+    return (
+      <GridColumn
+        key={attending.key}
+        header={headers[columnIndex]}
+        fellows={fellows}
+        renderCell={renderCell}
+        style={[styles.attendingColumn, {width: MIN_COLUMN_WIDTH * fontScale}]}
+      />
+    );
+  }
+
+  return (
+    <Card title="Cases by attending" style={styles.card}>
+      <View style={styles.grid}>
+        {isWide ? (
+          <GridColumn fellows={fellows} renderCell={renderFullName} style={styles.names} />
+        ) : (
+          <CompactFellowColumn fellows={fellows} />
+        )}
+        <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.attendingColumns}>
+          {attendings.map(renderAttendingColumn)}
+        </ScrollView>
+        {isWide && <GridColumn header="Total" fellows={fellows} renderCell={renderTotal} style={styles.totals} />}
+      </View>
+      <Text variant="caption" color="textMuted">
+        {formatCount(attendings.length, 'attending')}, busiest first. A count opens its cases.
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 0},
+  grid: {flexDirection: 'row', gap: SPACING.xs},
+  names: {width: '20%'},
+  compactNames: {width: '27%'},
+  totals: {width: '9%'},
+  attendingColumns: {flexGrow: 1, gap: SPACING.xs, paddingBottom: SPACING.md},
+  attendingColumn: {flexGrow: 1},
+  header: {justifyContent: 'flex-end', paddingBottom: 2},
+  row: {justifyContent: 'center'},
+  cell: {flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 10},
+});

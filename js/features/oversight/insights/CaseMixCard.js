@@ -1,0 +1,46 @@
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Row} from '../../../components/Layout';
+import {LegendItem} from '../../../components/LegendItem';
+import {formatNumber} from '../../../domain/formatting';
+import {formatShare} from '../../../domain/insights';
+import {countBothRoles} from '../../../domain/logSummary';
+import {useTheme} from '../../../theme/theme';
+import {SPACING} from '../../../theme/tokens';
+
+const CATEGORY_COLORS = {
+  PPV: 'chartPrimary',
+  SB: 'brand',
+  injection: 'chartSecondary',
+  laser: 'accent',
+  other: 'chartNeutral',
+};
+
+export function CaseMixCard({insights: {categories, cases}}) {
+  const {colors} = useTheme();
+  const segments = categories.map((row) => ({...row, count: countBothRoles(row), color: CATEGORY_COLORS[row.key]}));
+  return (
+    <Card title="Case mix">
+      <Row aria-hidden style={styles.bar}>
+        {segments.map(({key, count, color}) => (
+          <View key={key} style={[styles.segment, {flex: count, backgroundColor: colors[color]}]} />
+        ))}
+      </Row>
+      <Row wrap style={styles.legend}>
+        {segments.map(({key, name, count, color}) => (
+          <LegendItem
+            key={key}
+            color={color}
+            label={`${name} ${formatShare(count, countBothRoles(cases))} (${formatNumber(count)})`}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {gap: 3},
+  segment: {minWidth: 4, height: 32, borderRadius: 8},
+  legend: {columnGap: SPACING.lg},
+});

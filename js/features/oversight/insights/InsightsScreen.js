@@ -1,0 +1,102 @@
+import {useMemo, useState} from 'react';
+import {Button} from '../../../components/Button';
+import {EmptyState} from '../../../components/EmptyState';
+import {Columns, Grid, Row, Stack} from '../../../components/Layout';
+import {PillGroup} from '../../../components/Pill';
+import {QueryContent} from '../../../components/QueryContent';
+import {Screen} from '../../../components/Screen';
+import {SkeletonCard} from '../../../components/Skeleton';
+import {StatTile} from '../../../components/StatTile';
+import {useOpenScreen} from '../../../components/useOpenScreen';
+import {ALL_DATES, isSameRange} from '../../../domain/dateRanges';
+import {computeInsights, listInsightTotals} from '../../../domain/insights';
+import {listOptions} from '../../../domain/labels';
+import {countBothRoles} from '../../../domain/logSummary';
+import {useIsWideLayout} from '../../../theme/theme';
+import {PeriodPill} from '../PeriodPill';
+import {ReportsButton} from '../reports/ReportsButton';
+import {useInsightsQuery} from '../useInsightsQuery';
+import {AttendingGrid} from './AttendingGrid';
+import {CaseMixCard} from './CaseMixCard';
+import {RoleBarsCard} from './RoleBarsCard';
+
+const VIEW_OPTIONS = listOptions({program: 'Program', grid: 'Fellow × attending'});
+const TOP_PROCEDURE_COUNT = 8;
+
+function InsightsSkeleton() {
+  return (
+    <>
+      <SkeletonCard height={32} />
+      <SkeletonCard height={240} />
+    </>
+  );
+}
+
+function NoCasesInRange({range, onChangeRange}) {
+  const isAllDates = isSameRange(range, ALL_DATES);
+  return (
+    <EmptyState
+      icon="chart-box-outline"
+      title={isAllDates ? 'No cases yet' : 'No cases in this period'}
+      message="Case mix and cases by attending appear as your fellows log.">
+      {!isAllDates && <Button label="Show all dates" variant="outlined" onPress={() => onChangeRange(ALL_DATES)} />}
+    </EmptyState>
+  );
+}
+
+function InsightsContent({logs, view, range, onChangeRange}) {
+  const openScreen = useOpenScreen();
+  const isWide = useIsWideLayout();
+  const insights = useMemo(() => computeInsights(logs), [logs]);
+  const gap = isWide ? 'lg' : 'md';
+
+  function openCell(cell) {
+    // A null param would be written to the URL as "null".
+    const closedEnds = Object.entries(range).filter(([, date]) => date);
+    openScreen('Fellow', {...cell, ...Object.fromEntries(closedEnds)});
+  }
+
+  if (countBothRoles(insights.cases) === 0) {
+    return <NoCasesInRange range={range} onChangeRange={onChangeRange} />;
+  }
+  return (
+    <Stack gap={gap}>
+      <Grid columnCount={isWide ? 4 : 2} gap={isWide ? 'lg' : 'sm'}>
+        {listInsightTotals(insights).map(([label, value]) => (
+          <StatTile key={label} label={label} value={value} />
+        ))}
+      </Grid>
+      {view === 'grid' && <AttendingGrid insights={insights} onOpenCell={openCell} />}
+      <CaseMixCard insights={insights} />
+      {view === 'program' && (
+        <Columns>
+          <RoleBarsCard title="Cases by attending" rows={insights.attendings} />
+          <Stack gap={gap}>
+            <RoleBarsCard title="Cases by fellow" rows={insights.fellows} />
+            <RoleBarsCard title="Top procedures" rows={insights.procedures.slice(0, TOP_PROCEDURE_COUNT)} />
+          </Stack>
+        </Columns>
+      )}
+    </Stack>
+  );
+}
+
+export function InsightsScreen() {
+  const isWide = useIsWideLayout();
+  const [view, setView] = useState('program');
+  const {query, today, range, setRange} = useInsightsQuery('This academic year');
+  const controls = (
+    <Row wrap>
+      <PillGroup label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      {range && <PeriodPill range={range} today={today} onChange={setRange} />}
+    </Row>
+  );
+  return (
+    <Screen title="Insights" width="full" actions={isWide ? controls : <ReportsButton />} onRefresh={query.refetch}>
+      {!isWide && controls}
+      <QueryContent query={query} skeleton={<InsightsSkeleton />}>
+        {({logs}) => <InsightsContent logs={logs} view={view} range={range} onChangeRange={setRange} />}
+      </QueryContent>
+    </Screen>
+  );
+}

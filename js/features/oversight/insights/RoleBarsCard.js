@@ -1,0 +1,70 @@
+import {scaleLinear} from 'd3-scale';
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {Row, Stack} from '../../../components/Layout';
+import {LegendItem} from '../../../components/LegendItem';
+import {Text} from '../../../components/Text';
+import {formatCount, formatNumber} from '../../../domain/formatting';
+import {formatPrimaryShare} from '../../../domain/insights';
+import {countBothRoles} from '../../../domain/logSummary';
+import {createStyleHook} from '../../../theme/theme';
+import {RADII, SPACING} from '../../../theme/tokens';
+
+function RoleBar({row, getWidthPercent}) {
+  const styles = useStyles();
+  const {name, primary, assisting} = row;
+  const total = countBothRoles(row);
+  return (
+    <Stack
+      accessible
+      role="img"
+      aria-label={`${name}: ${formatCount(total, 'case')}, ${primary} primary, ${assisting} assisting`}
+      gap="sm">
+      <Row>
+        <Text weight="medium" style={styles.name}>
+          {name}
+        </Text>
+        {total > 0 && (
+          <Text variant="caption" color="textMuted">
+            {formatPrimaryShare(row)} primary
+          </Text>
+        )}
+        <Text weight="semibold">{formatNumber(total)}</Text>
+      </Row>
+      <View style={styles.track}>
+        <View style={[styles.bar, {width: `${getWidthPercent(total)}%`}]}>
+          <View style={[styles.primary, {flex: primary}]} />
+          <View style={[styles.assisting, {flex: assisting}]} />
+        </View>
+      </View>
+    </Stack>
+  );
+}
+
+/** One bar for each of `rows`, split into primary and assisting. At least one row has a case. */
+export function RoleBarsCard({title, rows}) {
+  const styles = useStyles();
+  const getWidthPercent = scaleLinear([0, Math.max(...rows.map(countBothRoles))], [0, 100]);
+  const legend = (
+    <Row>
+      <LegendItem color="chartPrimary" label="Primary" />
+      <LegendItem color="chartSecondary" label="Assisting" />
+    </Row>
+  );
+  return (
+    <Card title={title} action={legend} style={styles.card}>
+      {rows.map((row) => (
+        <RoleBar key={row.key} row={row} getWidthPercent={getWidthPercent} />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({colors}) => ({
+  card: {gap: SPACING.lg},
+  name: {flex: 1},
+  track: {borderRadius: RADII.pill, backgroundColor: colors.background},
+  bar: {flexDirection: 'row', height: 10, overflow: 'hidden', borderRadius: RADII.pill},
+  primary: {backgroundColor: colors.chartPrimary},
+  assisting: {backgroundColor: colors.chartSecondary},
+}));

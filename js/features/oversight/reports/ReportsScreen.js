@@ -1,0 +1,106 @@
+import {StyleSheet} from 'react-native';
+import {Button} from '../../../components/Button';
+import {RowGroup} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {Columns, Row, Stack} from '../../../components/Layout';
+import {ListRow, ValueRow} from '../../../components/ListRow';
+import {QueryContent} from '../../../components/QueryContent';
+import {Screen} from '../../../components/Screen';
+import {Avatar, Thumbnail} from '../../../components/Thumbnail';
+import {formatCount, joinDetails} from '../../../domain/formatting';
+import {computeInsights, listInsightTotals} from '../../../domain/insights';
+import {countBothRoles, sumRoleCounts} from '../../../domain/logSummary';
+import {describeStanding} from '../../../domain/roster';
+import {usePermission} from '../../../session/usePermission';
+import {SPACING} from '../../../theme/tokens';
+import {PeriodPill} from '../PeriodPill';
+import {shareCohortReport, shareReviewReport, useStaffExport} from '../staffExports';
+import {useInsightsQuery} from '../useInsightsQuery';
+
+function CohortReportCard({logs, range}) {
+  const [runExport, isExporting] = useStaffExport();
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Thumbnail icon="file-chart-outline" />}
+        title="Cohort report"
+        subtitle="Totals, each fellow’s requirement progress, case mix and attendings"
+      />
+      {listInsightTotals(computeInsights(logs)).map(([label, value]) => (
+        <ValueRow key={label} label={label} value={value} />
+      ))}
+      <Stack style={styles.footer}>
+        <Button
+          label="Create cohort PDF"
+          icon="export-variant"
+          isLoading={isExporting}
+          onPress={() => runExport(shareCohortReport(range))}
+        />
+      </Stack>
+    </RowGroup>
+  );
+}
+
+function ReviewRow({log: {fellow, period}, range, today}) {
+  const [runExport, isExporting] = useStaffExport();
+  const caseCount = countBothRoles(sumRoleCounts(period.procedureCounts));
+  return (
+    <ListRow
+      leading={<Avatar name={fellow.name} />}
+      title={fellow.name}
+      subtitle={joinDetails(describeStanding(fellow, today), formatCount(caseCount, 'case'))}
+      action={
+        <Button
+          isCompact
+          label="PDF"
+          accessibilityLabel={`Review PDF for ${fellow.name}`}
+          icon="export-variant"
+          variant="subtle"
+          isLoading={isExporting}
+          onPress={() => runExport(shareReviewReport(fellow, range))}
+        />
+      }
+    />
+  );
+}
+
+function ReviewReportsCard({logs, range, today}) {
+  const description = usePermission('review_feedback')
+    ? 'Progress, gaps, projected completion, autonomy trend and comments'
+    : 'Progress, gaps and projected completion. Only a director’s copy has feedback.';
+  return (
+    <RowGroup>
+      <ListRow leading={<Thumbnail icon="file-account-outline" />} title="Fellow reviews" subtitle={description} />
+      {logs.map((log) => (
+        <ReviewRow key={log.fellow.id} log={log} range={range} today={today} />
+      ))}
+      {logs.length === 0 && (
+        <EmptyState
+          isCompact
+          icon="account-group-outline"
+          title="No fellows in this period"
+          message="Choose dates when a fellow was in training."
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+export function ReportsScreen() {
+  const {query, today, range, setRange} = useInsightsQuery('Last 6 months');
+  return (
+    <Screen title="Reports" width="full" onRefresh={query.refetch}>
+      <Row>{range && <PeriodPill range={range} today={today} onChange={setRange} />}</Row>
+      <QueryContent query={query}>
+        {({logs}) => (
+          <Columns>
+            <CohortReportCard logs={logs} range={range} />
+            <ReviewReportsCard logs={logs} range={range} today={today} />
+          </Columns>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({footer: {padding: SPACING.lg}});

@@ -1,0 +1,71 @@
+import {useMemo, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {useApiQuery} from '../../../api/hooks';
+import {EmptyState} from '../../../components/EmptyState';
+import {Row} from '../../../components/Layout';
+import {PillGroup} from '../../../components/Pill';
+import {QueryContent} from '../../../components/QueryContent';
+import {Screen} from '../../../components/Screen';
+import {useOpenScreen} from '../../../components/useOpenScreen';
+import {listOptions} from '../../../domain/labels';
+import {buildRosterEntries, sortRosterEntries} from '../../../domain/roster';
+import {NoFellows} from '../NoFellows';
+import {PaceNotice} from '../PaceNotice';
+import {ReportsButton} from '../reports/ReportsButton';
+import {RosterCard} from './RosterCard';
+import {RosterTable} from './RosterTable';
+import {SORT_OPTIONS} from './sortOptions';
+import {SortPill} from './SortPill';
+
+const GROUP_OPTIONS = listOptions({current: 'Current', alumni: 'Alumni'});
+// The window width at which the table's six columns fit beside the side menu, at the default text size.
+const TABLE_MIN_WINDOW_WIDTH = 1080;
+
+function NoAlumni() {
+  return (
+    <EmptyState icon="school-outline" title="No alumni yet" message="Fellows move here when their fellowship ends." />
+  );
+}
+
+function RosterContent({roster, isTable, sort, onSort}) {
+  const openScreen = useOpenScreen();
+  const unsortedEntries = useMemo(() => buildRosterEntries(roster), [roster]);
+  const entries = sortRosterEntries(unsortedEntries, sort);
+  const openFellow = (entry) => openScreen('Fellow', {fellowId: entry.id});
+  return (
+    <>
+      {isTable ? (
+        <RosterTable entries={entries} today={roster.today} sort={sort} onSort={onSort} onOpen={openFellow} />
+      ) : (
+        entries.map((entry) => <RosterCard key={entry.id} entry={entry} today={roster.today} onOpen={openFellow} />)
+      )}
+      <PaceNotice fellowship={entries[0].fellowship} />
+    </>
+  );
+}
+
+export function FellowsScreen() {
+  const {width, fontScale} = useWindowDimensions();
+  const isTable = width >= TABLE_MIN_WINDOW_WIDTH * fontScale;
+  const [group, setGroup] = useState('current');
+  const [sort, setSort] = useState(SORT_OPTIONS[0]);
+  const query = useApiQuery('/oversight/fellows', {query: {group}});
+  const EmptyRoster = group === 'current' ? NoFellows : NoAlumni;
+  return (
+    <Screen title="Fellows" width="full" actions={<ReportsButton />} onRefresh={query.refetch}>
+      <Row spread wrap>
+        <PillGroup label="Fellows to show" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
+        {!isTable && <SortPill sort={sort} onChange={setSort} />}
+      </Row>
+      <QueryContent query={query}>
+        {(roster) =>
+          roster.logs.length > 0 ? (
+            <RosterContent roster={roster} isTable={isTable} sort={sort} onSort={setSort} />
+          ) : (
+            <EmptyRoster />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

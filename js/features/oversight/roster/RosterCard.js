@@ -1,0 +1,28 @@
+import {Divider} from 'react-native-paper';
+import {Card} from '../../../components/Card';
+import {Row} from '../../../components/Layout';
+import {ProgressRing} from '../../../components/ProgressRing';
+import {formatCount, joinDetails} from '../../../domain/formatting';
+import {describeStanding} from '../../../domain/roster';
+import {FellowIdentity, PaceStatus, Streak} from './RosterCells';
+
+export function RosterCard({entry, today, onOpen}) {
+  const {cases, requirementPercent, behindPace, dailyStreak, weeklyStreak} = entry.figures;
+  return (
+    <Card onPress={() => onOpen(entry)}>
+      <Row>
+        <FellowIdentity
+          name={entry.name}
+          subtitle={joinDetails(describeStanding(entry, today), formatCount(cases.total, 'case'))}
+        />
+        <ProgressRing label="Requirements" percent={requirementPercent} size={52} />
+      </Row>
+      <PaceStatus behindPace={behindPace} />
+      <Divider />
+      <Row wrap gap="lg">
+        <Streak unit="day" count={dailyStreak} text={`${dailyStreak}-day streak`} />
+        <Streak unit="week" count={weeklyStreak} text={`${weeklyStreak}-week streak`} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import {StyleSheet} from 'react-native';
+import {Card, RowGroup} from '../../../components/Card';
+import {GradientBackground} from '../../../components/GradientBackground';
+import {Icon} from '../../../components/Icon';
+import {Stack} from '../../../components/Layout';
+import {ListRow} from '../../../components/ListRow';
+import {Text} from '../../../components/Text';
+import {useOpenScreen} from '../../../components/useOpenScreen';
+import {formatCount} from '../../../domain/formatting';
+import {usePermission} from '../../../session/usePermission';
+
+const MAX_QUOTED_NAME_COUNT = 2;
+
+/** “Dr Okafer” and “JL” match no one. */
+function describeUnroutedNames(names) {
+  const quotedNames = names.map((name) => `“${name}”`);
+  const subjects = names.length > MAX_QUOTED_NAME_COUNT ? [quotedNames[0], `${names.length - 1} others`] : quotedNames;
+  return `${subjects.join(' and ')} ${names.length === 1 ? 'matches' : 'match'} no one`;
+}
+
+function UnroutedRequestsCard({requestCount, names, onPress}) {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <GradientBackground />
+      <Icon name="call-split" size={26} color="onGradient" />
+      <Stack fill gap="none">
+        <Text weight="semibold" color="onGradient">
+          {formatCount(requestCount, 'request needs', 'requests need')} an attending
+        </Text>
+        <Text variant="caption" color="onGradientMuted">
+          {describeUnroutedNames(names)}
+        </Text>
+      </Stack>
+      <Icon name="chevron-right" color="onGradient" />
+    </Card>
+  );
+}
+
+/** Links to the work that waits for the user. A director's inbox is listed even when it is empty. */
+export function TaskShortcuts({tasks}) {
+  const {unroutedRequestCount, unroutedNames, facultyAdmissionCount, joinRequestCount, inboxCount} = tasks;
+  const openScreen = useOpenScreen();
+  const hasInbox = usePermission('answer_feedback');
+  const shortcuts = [
+    joinRequestCount > 0 && {
+      screenName: 'JoinRequests',
+      icon: 'account-plus-outline',
+      title: `${formatCount(joinRequestCount, 'person wants', 'people want')} to join`,
+    },
+    facultyAdmissionCount > 0 && {
+      screenName: 'Attendings',
+      icon: 'account-check-outline',
+      title: `${formatCount(facultyAdmissionCount, 'new attending')} to confirm`,
+    },
+    hasInbox && {
+      screenName: 'Inbox',
+      icon: 'inbox-outline',
+      title: inboxCount > 0 ? `${formatCount(inboxCount, 'request')} in your inbox` : 'Your inbox is clear',
+    },
+  ].filter(Boolean);
+
+  return (
+    <>
+      {unroutedRequestCount > 0 && (
+        <UnroutedRequestsCard
+          requestCount={unroutedRequestCount}
+          names={unroutedNames}
+          onPress={() => openScreen('Attendings')}
+        />
+      )}
+      {shortcuts.length > 0 && (
+        <RowGroup>
+          {shortcuts.map(({screenName, icon, title}) => (
+            <ListRow key={screenName} icon={icon} title={title} onPress={() => openScreen(screenName)} />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({card: {flexDirection: 'row', alignItems: 'center', overflow: 'hidden'}});

@@ -1,0 +1,59 @@
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {useApiQuery} from '../../../api/hooks';
+import {Card} from '../../../components/Card';
+import {Columns, Stack} from '../../../components/Layout';
+import {QueryContent} from '../../../components/QueryContent';
+import {Screen} from '../../../components/Screen';
+import {SkeletonCard, SkeletonRows} from '../../../components/Skeleton';
+import {buildRosterEntries} from '../../../domain/roster';
+import {selectProgram} from '../../../sync/accountSelectors';
+import {SetupChecklist} from '../../program/SetupChecklist';
+import {NoFellows} from '../NoFellows';
+import {AttentionLists} from './AttentionLists';
+import {LatestCases} from './LatestCases';
+import {TaskShortcuts} from './TaskShortcuts';
+
+function TodaySkeleton() {
+  return (
+    <Columns>
+      <Stack>
+        <SkeletonCard height={12} />
+        <SkeletonRows rowCount={3} />
+      </Stack>
+      <SkeletonRows />
+    </Columns>
+  );
+}
+
+function TodayContent({overview}) {
+  const entries = useMemo(() => buildRosterEntries(overview), [overview]);
+  return (
+    <Columns>
+      <Stack>
+        <SetupChecklist />
+        <TaskShortcuts tasks={overview.tasks} />
+        {entries.length > 0 ? (
+          <AttentionLists entries={entries} today={overview.today} />
+        ) : (
+          <Card>
+            <NoFellows isCompact />
+          </Card>
+        )}
+      </Stack>
+      <LatestCases cases={overview.latestCases} today={overview.today} />
+    </Columns>
+  );
+}
+
+export function TodayScreen() {
+  const program = useSelector(selectProgram);
+  const query = useApiQuery('/oversight/today');
+  return (
+    <Screen title="Today" eyebrow={program?.name} width="full" onRefresh={query.refetch}>
+      <QueryContent query={query} skeleton={<TodaySkeleton />}>
+        {(overview) => <TodayContent overview={overview} />}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import {screen} from '@testing-library/react-native';
+import {buildAccount} from '../../../../testing/fixtures';
+import {buildFellowLog, buildProgramCase, buildStaffRoutes} from '../../../../testing/oversightFixtures';
+import {pressButton, renderApp} from '../../../../testing/renderApp';
+
+const onTrackLog = buildFellowLog('Maya Raman');
+const behindLog = buildFellowLog('Maya Raman', {procedures: {PPV: [30], 'Scleral buckle': [4, 9]}});
+
+function renderToday(logs, {role = 'director', ...overview} = {}) {
+  return renderApp({path: 'today', account: buildAccount(role), routes: buildStaffRoutes(logs, overview)});
+}
+
+test('a fellow behind pace is shown with the requirement and the gap', async () => {
+  await renderToday([behindLog]);
+  expect(screen.getByRole('button', {name: /Maya Raman/})).toHaveTextContent(/Scleral buckle · 4 of 20\s*2 behind/);
+});
+
+test('a fellow behind pace opens at their Stats', async () => {
+  await renderToday([behindLog]);
+  await pressButton(/Maya Raman/);
+  expect(screen.getByText('2 behind pace')).toBeOnTheScreen();
+});
+
+test('the days without logging are counted to the program’s date, not the device’s', async () => {
+  jest.setSystemTime(new Date('2027-01-15T12:00:00'));
+  await renderToday([buildFellowLog('Hana Cho', {lastLoggedDate: '2026-12-28'})]);
+  expect(screen.getByText('17 days')).toBeOnTheScreen();
+});
+
+test('Today says so when everyone is on track', async () => {
+  await renderToday([onTrackLog]);
+  expect(screen.getByText('Everyone is on track')).toBeOnTheScreen();
+});
+
+test('a program without fellows is asked to invite them', async () => {
+  await renderToday([]);
+  expect(screen.getByText('No current fellows')).toBeOnTheScreen();
+});
+
+test('a latest case opens with all its fields', async () => {
+  await renderToday([onTrackLog], {latestCases: [buildProgramCase()]});
+  await pressButton(/Raman with Okafor · Today/);
+  expect(screen.getByText('K-41')).toBeOnTheScreen();
+});
+
+test.each([
+  [['JL'], '“JL” matches no one'],
+  [['Dr Okafer', 'JL'], '“Dr Okafer” and “JL” match no one'],
+  [['Dr Okafer', 'JL', 'Lou'], '“Dr Okafer” and 2 others match no one'],
+])('the unrouted names %j are described', async (unroutedNames, expected) => {
+  await renderToday([onTrackLog], {tasks: {unroutedRequestCount: 3, unroutedNames}});
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test.each([
+  [/2 requests need an attending/, 'Attendings'],
+  [/1 new attending to confirm/, 'Attendings'],
+  [/1 person wants to join/, 'Join requests'],
+  [/3 requests in your inbox/, 'Inbox'],
+])('the shortcut %s opens %s', async (name, expectedTitle) => {
+  const counts = {unroutedRequestCount: 2, facultyAdmissionCount: 1, joinRequestCount: 1, inboxCount: 3};
+  await renderToday([onTrackLog], {tasks: {...counts, unroutedNames: ['JL']}});
+  await pressButton(name);
+  expect(screen.getByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
+});
+
+test('a coordinator has no inbox shortcut', async () => {
+  await renderToday([onTrackLog], {role: 'coordinator'});
+  expect(screen.queryByText(/inbox/)).toBeNull();
+});
+
+test('nothing that Today shows is written to the device', async () => {
+  const {services} = await renderToday([buildFellowLog('Hana Cho')], {latestCases: [buildProgramCase()]});
+  const storedValues = await services.storage.getMany(await services.storage.getAllKeys());
+  expect(JSON.stringify(storedValues)).not.toMatch(/Hana Cho|K-41/);
+});
