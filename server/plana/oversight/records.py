@@ -4,7 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import Bundle
 
 from plana.accounts.models import User
@@ -64,29 +64,30 @@ def find_case_ids(condition: ColumnElement[bool], terms: list[str]) -> list[UUID
     return case_ids
 
 
-def build_filtered_query(scope: LogScope, case_filter: FellowCaseFilter) -> Select[*tuple[Any, ...]]:
+def match_filter(scope: LogScope, case_filter: FellowCaseFilter) -> ColumnElement[bool]:
     conditions = [scope.match_cases()]
     if case_filter.role:
         conditions.append(Case.role == case_filter.role)
     if case_filter.category:
-        conditions.append(Procedure.category == case_filter.category)
+        conditions.append(Case.procedure_id.in_(select(Procedure.id).filter_by(category=case_filter.category)))
     # A name without letters or digits has the empty key.
     if case_filter.attending_key is not None:
         conditions.append(ATTENDING_KEY.in_([case_filter.attending_key]))
     if terms := fold_text(case_filter.query).split():
         conditions.append(match_any_id(Case.id, find_case_ids(and_(*conditions), terms)))
-    return CASES_QUERY.where(*conditions)
+    return and_(*conditions)
 
 
 def search_cases(scope: LogScope, search: FellowCaseSearch) -> ProgramCasePage:
-    query = build_filtered_query(scope, search)
-    rows, next_cursor = load_page(query, CASE_SORT_COLUMNS, search.cursor)
-    total_count = db.session.scalar(select(func.count()).select_from(query.subquery()))
+    condition = match_filter(scope, search)
+    rows, next_cursor = load_page(CASES_QUERY.where(condition), CASE_SORT_COLUMNS, search.cursor)
+    total_count = db.session.scalar(select(func.count()).select_from(Case).where(condition))
     return ProgramCasePage(items=rows, next_cursor=next_cursor, total_count=total_count)
 
 
 def list_all_cases(scope: LogScope, case_filter: FellowCaseFilter) -> ProgramCaseList:
-    query = build_filtered_query(scope, case_filter).order_by(*(column.desc() for column in CASE_SORT_COLUMNS))
+    latest_first = [column.desc() for column in CASE_SORT_COLUMNS]
+    query = CASES_QUERY.where(match_filter(scope, case_filter)).order_by(*latest_first)
     return ProgramCaseList(items=db.session.execute(query).all())
 
 

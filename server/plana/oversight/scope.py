@@ -7,7 +7,6 @@ from sqlalchemy import ColumnElement, Text, and_, cast, func
 
 from plana.activities.models import Activity
 from plana.cases.models import Case
-from plana.database import match_any_id
 from plana.oversight.date_range import InclusiveDateRange
 
 # All spellings that are linked to one member have the same key.
@@ -31,6 +30,6 @@ class LogScope:
     def match_owners(self, model: type[Case | Activity]) -> ColumnElement[bool]:
         return and_(
             model.program_id == self.program_id,
-            match_any_id(model.fellow_id, self.fellow_ids),
+            model.fellow_id.in_(self.fellow_ids),
             model.deleted_at.is_(None),
         )

@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy import ColumnElement, Index, Select, func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from plana.activities.models import Activity
@@ -15,6 +15,25 @@ from plana.members.models import Membership
 from plana.oversight.schemas import CaseCounts, LogSummary
 from plana.oversight.scope import ATTENDING_KEY, LogScope
 from plana.procedures.models import Procedure
+
+# All programs' cases share the table's pages. This index holds every case column that the queries below read, so
+# their cost depends only on the size of one program.
+CASE_COUNTS_INDEX = Index(
+    "ix_cases_counts",
+    Case.program_id,
+    Case.fellow_id,
+    Case.surgery_date,
+    postgresql_include=[
+        "procedure_id",
+        "role",
+        "attending_member_id",
+        "normalized_attending_name",
+        "attending_name",
+        "logged_local_date",
+        "import_batch_id",
+    ],
+    postgresql_where=Case.deleted_at.is_(None),
+)
 
 ROLE_COUNTS = [func.count().filter(Case.role == role).label(role.value) for role in CaseRole]
 IS_NOT_IMPORTED = Case.import_batch_id.is_(None)

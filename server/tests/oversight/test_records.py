@@ -69,6 +69,12 @@ def test_the_key_of_a_linked_attending_is_the_member_id(varied_log, director, fe
     assert list_diagnoses(director, fellow, {"attendingKey": str(attending.membership.id)}) == ["ERM"]
 
 
+def test_the_longest_normalized_name_is_a_valid_key(director, fellow):
+    log_cases(fellow, {"diagnosis": "ERM", "attendingName": "\ufdfa" * 80})
+    [attending] = get_view(director, "insights")["logs"][0]["period"]["attendingCounts"]
+    assert list_diagnoses(director, fellow, {"attendingKey": attending["key"]}) == ["ERM"]
+
+
 def test_both_ends_of_the_date_filter_are_inclusive(director, fellow):
     log_cases_on(fellow, "2026-07-31", "2026-08-01", "2026-08-31", "2026-09-01")
     page = send_search(director, fellow, {"from": "2026-08-01", "to": "2026-08-31"}).json
