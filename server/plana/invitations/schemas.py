@@ -1,20 +1,10 @@
 from datetime import date
-from typing import Annotated
 from uuid import UUID
-
-from pydantic import AfterValidator, Field
 
 from plana.mail.addresses import Email
 from plana.members.models import MemberRole
 from plana.members.schemas import RoleAssignment
-from plana.schemas import Schema, Text, Timestamp
-
-
-def normalize_code(code: str) -> str:
-    return "".join(code.split()).upper()
-
-
-InvitationCode = Annotated[Text, Field(max_length=32), AfterValidator(normalize_code)]
+from plana.schemas import Schema, Timestamp
 
 
 class InvitationBody(RoleAssignment):

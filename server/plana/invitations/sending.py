@@ -1,13 +1,13 @@
 """Creation and mailing of invitations. Callers hold the program lock."""
 
 from datetime import timedelta
-from secrets import choice
 from urllib.parse import urlencode
 from uuid import UUID
 
 from sqlalchemy import exists, select
 
 from plana.accounts.models import User
+from plana.codes import generate_code
 from plana.database import db
 from plana.dates import get_now
 from plana.errors import FieldError
@@ -20,9 +20,6 @@ from plana.programs.models import Program
 from plana.rate_limits.service import RateLimit
 from plana.website.urls import build_website_url
 
-# Omits 0, 1, I and O, which are easy to misread.
-CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
-CODE_LENGTH = 8
 CODE_LIFETIME = timedelta(days=14)
 INVITATION_MAIL_LIMIT = RateLimit("invitation_mail", max_attempts=100, window=timedelta(hours=1))
 
@@ -45,7 +42,7 @@ def build_invitation_mail(invitation: Invitation, code: str) -> MailContent:
 
 def send_new_code(invitation: Invitation) -> None:
     """Replace the code of `invitation`, restart its lifetime and queue its mail."""
-    code = "".join(choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+    code = generate_code()
     invitation.code_hash = hash_code(code)
     invitation.expires_at = get_now() + CODE_LIFETIME
     content = build_invitation_mail(invitation, code)

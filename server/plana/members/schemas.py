@@ -55,6 +55,7 @@ class ProgramMember(Schema):
     fellowship_start: date | None
     fellowship_end: date | None
     is_graduate: bool
+    needs_confirmation: bool = Field(description="Faculty whom a coordinator admitted, until a director confirms them.")
     requested_at: Timestamp
 
 

@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, false, func, select
+from sqlalchemy import ColumnElement, exists, false, func, select
 
 from plana.accounts.models import User
+from plana.attendings.models import FacultyAdmission
 from plana.auth.caller import Caller
 from plana.auth.permissions import Permission
 from plana.database import db
@@ -31,6 +32,7 @@ def load_members(program: Program, *conditions: ColumnElement[bool]) -> ProgramM
             User.display_name,
             User.email,
             func.coalesce(is_graduate, false()).label("is_graduate"),
+            exists().where(FacultyAdmission.member_id == Membership.id).label("needs_confirmation"),
         )
         .join(User, User.id == Membership.user_id)
         .where(Membership.program_id == program.id, *conditions)

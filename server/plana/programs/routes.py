@@ -58,7 +58,7 @@ def list_time_zones() -> TimeZoneList:
     """List the time zones with their current UTC offsets."""
     return TimeZoneList(
         items=[
-            TimeZoneOption(name=name, utc_offset_minutes=get_utc_offset_minutes(name))
-            for name in load_city_time_zones()
+            TimeZoneOption(name=zone.key, utc_offset_minutes=get_utc_offset_minutes(zone))
+            for zone in load_city_time_zones()
         ]
     )

@@ -20,10 +20,11 @@ def load_time_zone_names() -> frozenset[str]:
 
 
 @cache
-def load_city_time_zones() -> tuple[str, ...]:
-    """Return the zone names without aliases. They are the third column of zone.tab."""
+def load_city_time_zones() -> tuple[ZoneInfo, ...]:
+    """Return the zones without aliases. Their names are the third column of zone.tab."""
     lines = (TZDATA_DIRECTORY / "zoneinfo" / "zone.tab").read_text(encoding="utf-8").splitlines()
-    return tuple(sorted(line.split("\t")[2] for line in lines if not line.startswith("#")))
+    names = sorted(line.split("\t")[2] for line in lines if not line.startswith("#"))
+    return tuple(ZoneInfo(name) for name in names)
 
 
 def check_time_zone(name: str) -> str:
@@ -32,6 +33,6 @@ def check_time_zone(name: str) -> str:
     return name
 
 
-def get_utc_offset_minutes(name: str) -> int:
-    offset = get_now().astimezone(ZoneInfo(name)).utcoffset() or timedelta()
+def get_utc_offset_minutes(zone: ZoneInfo) -> int:
+    offset = get_now().astimezone(zone).utcoffset() or timedelta()
     return offset // timedelta(minutes=1)

@@ -58,6 +58,12 @@ def test_admission_by_a_coordinator_links_nothing(coordinator, fellow, newcomer,
     assert get_linked_member_id(fellow) is None
 
 
+def test_member_list_marks_faculty_whom_a_coordinator_admitted(coordinator, attending, newcomer):
+    admit_by_invitation(coordinator, newcomer)
+    members = coordinator.client.get("/program/members").json["items"]
+    assert [member["displayName"] for member in members if member["needsConfirmation"]] == ["Sam Doe"]
+
+
 def test_resend_by_the_director_does_not_confirm_a_coordinators_invitation(director, coordinator, fellow, newcomer):
     director.client.post(f"/program/invitations/{post_invitation(coordinator, 'attending').json['id']}/resend")
     assert redeem_code(newcomer, read_code()).status_code == 200

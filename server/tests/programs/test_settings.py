@@ -1,3 +1,5 @@
+from zoneinfo import ZoneInfo
+
 import pytest
 import time_machine
 
@@ -64,7 +66,7 @@ def test_every_listed_time_zone_is_accepted(director):
 @pytest.mark.parametrize(("date", "expected_offset"), [("2027-01-15", -360), ("2027-07-15", -300)])
 def test_utc_offset_follows_daylight_saving(date, expected_offset):
     with time_machine.travel(date):
-        assert get_utc_offset_minutes("America/Chicago") == expected_offset
+        assert get_utc_offset_minutes(ZoneInfo("America/Chicago")) == expected_offset
 
 
 @pytest.mark.usefixtures("program")
