@@ -6,7 +6,7 @@ async function captureSheet(page, buttonName, fileName) {
   await pressButton(page, buttonName);
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureScreen(page, fileName);
-  await page.keyboard.press('Escape');
+  await pressButton(page, 'Close');
 }
 
 test('program hub and settings', async ({openApp}) => {

@@ -37,7 +37,7 @@ function InvitationRow({invitation}) {
   const actions = [
     {
       label: 'Resend',
-      description: 'Sends a new code. The old one stops working.',
+      description: `Sends a new code to ${invitation.email}. The old one stops working.`,
       icon: 'email-sync-outline',
       onPress: resendInvitation,
     },
@@ -57,7 +57,7 @@ function InvitationRow({invitation}) {
         subtitle={describeInvitation(invitation)}
         onPress={canManageRole(invitation.role) ? () => setOpenSheet('menu') : undefined}
       />
-      {openSheet === 'menu' && <MenuSheet title={invitation.email} actions={actions} onDismiss={closeSheet} />}
+      {openSheet === 'menu' && <MenuSheet title="Invitation" actions={actions} onDismiss={closeSheet} />}
       {openSheet === 'revoke' && (
         <ConfirmSheet
           title="Revoke this invitation?"

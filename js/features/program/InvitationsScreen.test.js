@@ -63,6 +63,13 @@ test('a refused address stays in the form with the reason', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.org');
 });
 
+test('closing the form asks first, and Keep editing restores the typed address', async () => {
+  await startInvitation();
+  await pressButton('Close');
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.org');
+});
+
 test('an expired invitation shows its expiry date', async () => {
   await renderInvitation();
   expect(screen.getByText(/Expired Jan 10, 2027/)).toBeOnTheScreen();

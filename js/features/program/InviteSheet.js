@@ -1,7 +1,8 @@
-import {FormField} from '../../components/FormField';
+import {useState} from 'react';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormSheet} from '../../components/FormSheet';
-import {EmailField} from '../../components/TextField';
 import {useSubmitForm} from '../../components/useSubmitForm';
+import {AccountEmailField} from '../account/AccountFields';
 import {buildAssignmentValues} from './roleAssignment';
 import {RoleFields} from './RoleFields';
 import {useProgramMutation} from './useProgramMutation';
@@ -9,6 +10,7 @@ import {useProgramMutation} from './useProgramMutation';
 /** The form is prefilled from `attending`, the `{id, name}` of an attending without an account, or from `person`. */
 export function InviteSheet({attending, person = {}, onDismiss}) {
   const sendInvitation = useProgramMutation('POST', '/program/invitations');
+  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const invitee = attending ? {role: 'attending', facultyName: attending.name, claimedMemberId: attending.id} : person;
   const form = useSubmitForm({
     defaultValues: {email: person.email ?? '', ...buildAssignmentValues(invitee)},
@@ -17,16 +19,33 @@ export function InviteSheet({attending, person = {}, onDismiss}) {
       onDismiss();
     },
   });
+  const {dirtyFields} = form.formState;
+  const hasTypedText = dirtyFields.email || dirtyFields.facultyName;
+
+  if (isDiscardOpen) {
+    return (
+      <ConfirmSheet
+        title="Discard this invitation?"
+        message="It hasn’t been sent."
+        confirmLabel="Discard invitation"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={onDismiss}
+        onDismiss={() => setIsDiscardOpen(false)}
+      />
+    );
+  }
   return (
-    <FormSheet title="Invite to the program" submitLabel="Send invitation" form={form} onDismiss={onDismiss}>
-      <FormField
-        as={EmailField}
+    <FormSheet
+      title="Invite to the program"
+      submitLabel="Send invitation"
+      form={form}
+      onDismiss={hasTypedText ? () => setIsDiscardOpen(true) : onDismiss}>
+      <AccountEmailField
         control={form.control}
         name="email"
         hint="They get a code that works only for this address."
         autoComplete="off"
-        maxLength={254}
-        rules={{required: 'Enter their email.'}}
       />
       <RoleFields form={form} />
     </FormSheet>

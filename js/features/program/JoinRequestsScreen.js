@@ -53,9 +53,7 @@ function DeclineSheet({request, onDismiss}) {
   );
 }
 
-function RequestCard({request}) {
-  const [decision, setDecision] = useState(null);
-  const closeSheet = () => setDecision(null);
+function RequestCard({request, onApprove, onDecline}) {
   return (
     <Card>
       <Row gap="md">
@@ -79,22 +77,20 @@ function RequestCard({request}) {
           label="Decline"
           accessibilityLabel={`Decline ${request.displayName}`}
           variant="subtle"
-          onPress={() => setDecision('decline')}
+          onPress={() => onDecline(request)}
         />
         <Button
           isCompact
           label="Approve"
           accessibilityLabel={`Approve ${request.displayName}`}
-          onPress={() => setDecision('approve')}
+          onPress={() => onApprove(request)}
         />
       </Grid>
-      {decision === 'approve' && <ApprovalSheet request={request} onDismiss={closeSheet} />}
-      {decision === 'decline' && <DeclineSheet request={request} onDismiss={closeSheet} />}
     </Card>
   );
 }
 
-function RequestList({requests, onInvite}) {
+function RequestList({requests, onInvite, ...cardProps}) {
   const columnCount = useIsWideLayout() ? 2 : 1;
   if (requests.length === 0) {
     return (
@@ -111,7 +107,7 @@ function RequestList({requests, onInvite}) {
       <Text color="textMuted">Anyone can ask to join, so check the email address before you approve.</Text>
       <Grid columnCount={columnCount} gap="md">
         {requests.map((request) => (
-          <RequestCard key={request.id} request={request} />
+          <RequestCard key={request.id} request={request} {...cardProps} />
         ))}
       </Grid>
     </>
@@ -121,11 +117,22 @@ function RequestList({requests, onInvite}) {
 export function JoinRequestsScreen() {
   const query = useApiQuery('/program/join-requests');
   const [isInviteOpen, setIsInviteOpen] = useState(false);
+  const [requestToApprove, setRequestToApprove] = useState(null);
+  const [requestToDecline, setRequestToDecline] = useState(null);
   return (
     <Screen title="Join requests" width="full" onRefresh={query.refetch}>
       <QueryContent query={query} skeleton={<SkeletonCard />}>
-        {({items}) => <RequestList requests={items} onInvite={() => setIsInviteOpen(true)} />}
+        {({items}) => (
+          <RequestList
+            requests={items}
+            onApprove={setRequestToApprove}
+            onDecline={setRequestToDecline}
+            onInvite={() => setIsInviteOpen(true)}
+          />
+        )}
       </QueryContent>
+      {requestToApprove && <ApprovalSheet request={requestToApprove} onDismiss={() => setRequestToApprove(null)} />}
+      {requestToDecline && <DeclineSheet request={requestToDecline} onDismiss={() => setRequestToDecline(null)} />}
       {isInviteOpen && <InviteSheet onDismiss={() => setIsInviteOpen(false)} />}
     </Screen>
   );

@@ -31,28 +31,39 @@ const WIDE_COLUMNS = [
 
 const getSearchText = (member) => `${member.displayName} ${member.email} ${MEMBER_ROLE_LABELS[member.role]}`;
 
+function describeMember(member) {
+  if (member.status !== 'active') {
+    return member.email;
+  }
+  if (member.role === 'fellow') {
+    return formatFellowshipDates(member);
+  }
+  return joinDetails(MEMBER_ROLE_LABELS[member.role], member.needsConfirmation && 'Director to confirm');
+}
+
 function MemberRow({member, onEdit, onInvite}) {
   const isSelf = member.id === useSelector(selectAccount).membership.id;
   const canManageRole = useRoleAccess();
-  const isEditable = !isSelf && canManageRole(member.role);
   const isActive = member.status === 'active';
-  const inviteButton = isEditable && !isActive && (
+  const isEditable = isActive && !isSelf && canManageRole(member.role);
+  // A former member's role is not prefilled, because their own join request can overwrite it.
+  const inviteButton = !isActive && (
     <Button
       isCompact
       label="Invite"
       accessibilityLabel={`Invite ${member.displayName} again`}
       variant="subtle"
-      onPress={() => onInvite(member)}
+      onPress={() => onInvite({...member, role: undefined})}
     />
   );
   return (
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      subtitle={isActive && member.role === 'fellow' ? formatFellowshipDates(member) : MEMBER_ROLE_LABELS[member.role]}
+      subtitle={describeMember(member)}
       trailing={isSelf ? <Badge label="You" /> : undefined}
       action={inviteButton}
-      onPress={isEditable && isActive ? () => onEdit(member) : undefined}
+      onPress={isEditable ? () => onEdit(member) : undefined}
     />
   );
 }

@@ -92,7 +92,8 @@ function TrainingSection({program}) {
 export function ProgramScreen() {
   const dispatch = useDispatch();
   const query = useApiQuery('/program/settings');
-  const [isInviteOpen, setIsInviteOpen] = useState(false);
+  const [sheet, setSheet] = useState(null);
+  const openSheet = (Component) => setSheet({Component});
 
   // The banner and the sections have queries of their own.
   function refreshScreen() {
@@ -101,7 +102,7 @@ export function ProgramScreen() {
   }
 
   const inviteButton = (
-    <HeaderAction label="Invite" icon="account-plus-outline" onPress={() => setIsInviteOpen(true)} />
+    <HeaderAction label="Invite" icon="account-plus-outline" onPress={() => openSheet(InviteSheet)} />
   );
   return (
     <Screen title="Program" width="full" actions={inviteButton} onRefresh={refreshScreen}>
@@ -115,12 +116,12 @@ export function ProgramScreen() {
                 <PeopleSection />
                 <TrainingSection program={program} />
               </Stack>
-              <SettingsSections program={program} />
+              <SettingsSections program={program} onOpenSheet={openSheet} />
             </Columns>
           </>
         )}
       </QueryContent>
-      {isInviteOpen && <InviteSheet onDismiss={() => setIsInviteOpen(false)} />}
+      {sheet && <sheet.Component program={query.currentData} onDismiss={() => setSheet(null)} />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import {FellowshipDateFields} from './FellowshipDateFields';
 import {isFacultyRole, useRoleAccess} from './roleAssignment';
 
 const ROLE_DESCRIPTIONS = {
-  fellow: 'Logs cases and asks for feedback. Sees only their own log.',
+  fellow: 'Logs cases and sees only their own log.',
   attending: 'Answers feedback requests and sees the cases they supervised.',
   director: 'Sees all cases and feedback, and can change or remove any member, including you.',
   coordinator: 'Sees all cases and manages the program. Never sees feedback.',

@@ -1,23 +1,17 @@
-import {useState} from 'react';
 import {RowGroup} from '../../components/Card';
 import {Stack} from '../../components/Layout';
 import {Section} from '../../components/Section';
-import {useAsyncAction} from '../../components/useAsyncAction';
 import {formatTimeZone} from '../../domain/timeZones';
 import {formatWeeklySchedule, WEEKDAY_NAMES} from '../../domain/weeklySchedule';
 import {HubRow} from './HubRow';
+import {NotificationDefaultsSheet} from './NotificationDefaultsSheet';
 import {ProgramNameSheet} from './ProgramNameSheet';
+import {ProgramTimeZoneSheet} from './ProgramTimeZoneSheet';
 import {ReminderSheet} from './ReminderSheet';
-import {TimeZoneSheet} from './TimeZoneSheet';
-import {useProgramMutation} from './useProgramMutation';
 import {WeeklySummarySheet} from './WeeklySummarySheet';
 
-/** The settings of `program`. Each row opens a sheet. */
-export function SettingsSections({program}) {
-  const updateSettings = useProgramMutation('PATCH', '/program/settings');
-  const [saveTimeZone] = useAsyncAction((timeZone) => updateSettings({body: {timeZone}}, 'Time zone saved'));
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+/** The settings of `program`. A row passes `onOpenSheet` a component that takes `{program, onDismiss}`. */
+export function SettingsSections({program, onOpenSheet}) {
   return (
     <Stack>
       <Section title="Notifications">
@@ -26,13 +20,19 @@ export function SettingsSections({program}) {
             icon="alarm"
             title="Logging reminders"
             subtitle={formatWeeklySchedule(program.reminderDays, program.reminderTime)}
-            onPress={() => setOpenSheet('reminders')}
+            onPress={() => onOpenSheet(ReminderSheet)}
           />
           <HubRow
             icon="calendar-week-outline"
             title="Weekly summary"
             subtitle={program.weeklySummaryEnabled ? `Every ${WEEKDAY_NAMES[program.weeklySummaryDay]}` : 'Off'}
-            onPress={() => setOpenSheet('summary')}
+            onPress={() => onOpenSheet(WeeklySummarySheet)}
+          />
+          <HubRow
+            icon="bell-outline"
+            title="Notification defaults"
+            subtitle={`${program.notificationDefaults.length || 'None'} suggested to new members`}
+            onPress={() => onOpenSheet(NotificationDefaultsSheet)}
           />
         </RowGroup>
       </Section>
@@ -42,22 +42,16 @@ export function SettingsSections({program}) {
             icon="rename-outline"
             title="Program name"
             subtitle={program.name}
-            onPress={() => setOpenSheet('name')}
+            onPress={() => onOpenSheet(ProgramNameSheet)}
           />
           <HubRow
             icon="earth"
             title="Time zone"
             subtitle={formatTimeZone(program.timeZone)}
-            onPress={() => setOpenSheet('timeZone')}
+            onPress={() => onOpenSheet(ProgramTimeZoneSheet)}
           />
         </RowGroup>
       </Section>
-      {openSheet === 'reminders' && <ReminderSheet program={program} onDismiss={closeSheet} />}
-      {openSheet === 'summary' && <WeeklySummarySheet program={program} onDismiss={closeSheet} />}
-      {openSheet === 'name' && <ProgramNameSheet program={program} onDismiss={closeSheet} />}
-      {openSheet === 'timeZone' && (
-        <TimeZoneSheet value={program.timeZone} onSelect={saveTimeZone} onDismiss={closeSheet} />
-      )}
     </Stack>
   );
 }

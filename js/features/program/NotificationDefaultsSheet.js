@@ -1,0 +1,28 @@
+import {RowGroup} from '../../components/Card';
+import {FormSheet} from '../../components/FormSheet';
+import {SwitchRow} from '../../components/SwitchRow';
+import {Text} from '../../components/Text';
+import {toggleItem} from '../../domain/collections';
+import {NOTIFICATION_TYPES} from '../../domain/notificationTypes';
+import {useSettingsForm} from './useSettingsForm';
+
+export function NotificationDefaultsSheet({program, onDismiss}) {
+  const form = useSettingsForm({notificationDefaults: program.notificationDefaults}, onDismiss);
+  const suggestedTypes = form.watch('notificationDefaults');
+  return (
+    <FormSheet title="Notification defaults" submitLabel="Save" form={form} onDismiss={onDismiss}>
+      <Text color="textMuted">These are suggested to each new member. Nothing turns on until they agree.</Text>
+      <RowGroup>
+        {Object.entries(NOTIFICATION_TYPES).map(([type, {label, icon}]) => (
+          <SwitchRow
+            key={type}
+            icon={icon}
+            title={label}
+            value={suggestedTypes.includes(type)}
+            onChange={() => form.setValue('notificationDefaults', toggleItem(suggestedTypes, type))}
+          />
+        ))}
+      </RowGroup>
+    </FormSheet>
+  );
+}
