@@ -1,3 +1,4 @@
+import {CATEGORY_REQUIREMENT_KEYS} from '../../js/domain/procedures';
 import {COLLECTION_NAMES, groupEntries, listEntries} from '../../js/sync/collections';
 
 const EMPTY_PAGE = Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, []]));
@@ -5,8 +6,16 @@ const EMPTY_PAGE = Object.fromEntries(COLLECTION_NAMES.map((collection) => [coll
 /** Cursors differ only in their microseconds, so a client that parses them with Date stalls. */
 const formatCursor = (sequence) => `2027-01-01T00:00:00.${String(sequence).padStart(6, '0')}Z`;
 
+/** Returns the fields that the server adds to a new record. */
+function getServerFields(collection, record, programId) {
+  if (collection === 'procedures') {
+    return {custom: true, requirementKeys: CATEGORY_REQUIREMENT_KEYS[record.category]};
+  }
+  return collection === 'cases' || collection === 'activities' ? {programId} : {};
+}
+
 /** The server's side of the sync protocol, in memory, for one user. */
-export function createFakeSyncStore() {
+export function createFakeSyncStore(programId) {
   const rows = new Map();
   let sequence = 0;
 
@@ -41,7 +50,9 @@ export function createFakeSyncStore() {
         }
         const refusal = syncStore.validateRecord(record);
         if (!refusal) {
-          syncStore.writeRecords({[collection]: [record]});
+          syncStore.writeRecords({
+            [collection]: [{...record, ...getServerFields(collection, record, stored?.programId ?? programId)}],
+          });
         }
         return {id: record.id, status: 200, ...refusal};
       });

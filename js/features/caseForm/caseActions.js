@@ -1,8 +1,8 @@
-import {v4 as createUuid} from 'uuid';
 import {matchAttending, normalizeName} from '../../domain/attendingNames';
 import {toCalendarDate} from '../../domain/dates';
 import {selectAttendings, selectFellowship} from '../../sync/accountSelectors';
 import {saveRecords} from '../../sync/recordActions';
+import {buildFeedbackRequest} from '../feedback/feedbackActions';
 
 function pickCaseFields(values) {
   return {
@@ -42,13 +42,7 @@ export const createCases =
     }));
     const feedbackRequests = valuesList
       .filter((values) => values.isFeedbackRequested)
-      .map((values) => ({
-        id: createUuid(),
-        caseId: values.id,
-        note: values.note.trim() || null,
-        status: 'pending',
-        createdAt: loggedAt,
-      }));
+      .map((values) => buildFeedbackRequest(values.id, values.note, loggedAt));
     return dispatch(saveRecords({procedures, cases, feedbackRequests}));
   };
 

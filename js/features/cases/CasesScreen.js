@@ -7,6 +7,7 @@ import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
 import {selectIsLogLoading} from '../../sync/statusSelectors';
+import {UnfinishedImportBanner} from '../caseImport/UnfinishedImportBanner';
 import {selectCaseSummary} from '../stats/figureSelectors';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {CaseFilterBar} from './CaseFilterBar';
@@ -34,6 +35,7 @@ export function CasesScreen() {
       isScrollable={!hasCases}
       floatingAction={canLog && (hasCases || isLoading) && <LogButton />}>
       <SyncBanner />
+      <UnfinishedImportBanner />
       {hasCases && (
         <>
           <CaseFilterBar

@@ -12,6 +12,7 @@ import {selectAccount, selectFellowship} from '../../sync/accountSelectors';
 import {selectIsLogLoading} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsWideLayout} from '../../theme/theme';
+import {UnfinishedImportBanner} from '../caseImport/UnfinishedImportBanner';
 import {EmptyLog} from '../cases/EmptyLog';
 import {LogButton} from '../cases/LogButton';
 import {LatestFeedbackCard} from '../feedback/LatestFeedbackCard';
@@ -65,6 +66,7 @@ export function DashboardScreen() {
       floatingAction={(hasCases || isLoading) && <LogButton />}
       onRefresh={() => dispatch(requestSync())}>
       <SyncBanner />
+      <UnfinishedImportBanner />
       {isLoading ? (
         <Skeleton>
           <SkeletonCard height={72} />
