@@ -45,6 +45,12 @@ test('a former fellow opens their own log', async () => {
   expect(await screen.findByText(/Mac-off RRD/)).toBeOnTheScreen();
 });
 
+test('only a row with unread posts has a mark', async () => {
+  await renderApp({path: 'more', routes: {'GET /announcements/unread': () => ({announcement: 0, whatsNew: 2})}});
+  expect(await screen.findByRole('button', {name: 'What’s New, 2 new'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Announcements'})).toHaveAccessibleName('Announcements');
+});
+
 test('the disclaimer is shown', async () => {
   await renderApp({path: 'more'});
   expect(

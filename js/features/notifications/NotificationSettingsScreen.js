@@ -61,7 +61,7 @@ function PreferenceList({enabledTypes, isOnline}) {
           />
           <ListRow
             icon="shield-check-outline"
-            title="No case details"
+            title="No patient details"
             subtitle="Patient codes and diagnoses never appear in a notification or an email."
           />
         </RowGroup>
