@@ -11,6 +11,7 @@ import click
 from flask import current_app
 from flask.cli import with_appcontext
 
+from plana.auth.cleanup import delete_expired_auth_rows
 from plana.database import db
 from plana.mail.delivery import send_due_mail
 from plana.notifications.listing import delete_expired_notifications
@@ -34,6 +35,7 @@ TASKS = [
     Task(delete_expired_data_copies, interval_seconds=3600),
     Task(send_weekly_summaries, interval_seconds=60),
     Task(delete_expired_notifications, interval_seconds=3600),
+    Task(delete_expired_auth_rows, interval_seconds=3600),
 ]
 
 
