@@ -1,6 +1,7 @@
 const {fillField, getButton, getText, pressButton} = require('../support/actions');
 const {captureQueryStates} = require('../support/captureQueryStates');
 const {captureScreen} = require('../support/captureScreen');
+const {requestFeedbackAsNoor} = require('../support/feedback');
 const {expect, test} = require('../support/fixtures');
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
@@ -46,8 +47,9 @@ test('attendings', async ({openApp}) => {
 });
 
 test('supervised cases', async ({openApp}) => {
+  await requestFeedbackAsNoor(openApp, {attendingName: 'Dr. Luis Muñoz'});
   const page = await openApp({user: 'luis', path: 'supervised'});
-  const waitingCase = getButton(page, /Waiting$/).first();
+  const waitingCase = getButton(page, /Haddad/);
   await expect(waitingCase).toBeVisible();
   await captureScreen(page, 'supervised');
   await waitingCase.click();

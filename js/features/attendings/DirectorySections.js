@@ -6,6 +6,7 @@ import {RowGroup} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Avatar, Thumbnail} from '../../components/Thumbnail';
+import {normalizeName} from '../../domain/attendingNames';
 import {formatCount, formatRelativeDate, joinDetails} from '../../domain/formatting';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
@@ -102,6 +103,16 @@ export function UnlinkedNamesSection({directory: {unlinkedNames, faculty}, openS
   );
 }
 
+function describeMember(member) {
+  const otherSpellings = member.variations
+    .filter(({variant}) => variant !== normalizeName(member.name))
+    .map(({name}) => `“${name}”`);
+  return joinDetails(
+    formatCount(member.caseCount, 'case'),
+    otherSpellings.length > 0 && `Also ${otherSpellings.join(', ')}`,
+  );
+}
+
 export function FacultySection({faculty, openSheet}) {
   return (
     <Section title="Faculty">
@@ -111,10 +122,7 @@ export function FacultySection({faculty, openSheet}) {
             key={member.id}
             leading={<Avatar name={member.name} />}
             title={member.name}
-            subtitle={joinDetails(
-              formatCount(member.caseCount, 'case'),
-              member.variations.map(({name}) => `“${name}”`).join(', '),
-            )}
+            subtitle={describeMember(member)}
             subtitleLineCount={2}
             trailing={
               member.status === 'active' ? undefined : (

@@ -12,8 +12,8 @@ import {useTheme} from '../../theme/theme';
 import {FONTS} from '../../theme/tokens';
 
 const LEVEL_HEIGHT = 38;
-const LEVEL_LABEL_WIDTH = 76;
-const MONTH_LABEL_WIDTH = 46;
+const LEVEL_LABEL_WIDTH = 84;
+const MONTH_LABEL_WIDTH = 50;
 const MONTH_LABEL_HEIGHT = 12;
 const HEIGHT = ZWISCH_LEVELS.length * LEVEL_HEIGHT + MONTH_LABEL_HEIGHT;
 

@@ -15,11 +15,13 @@ import {selectProgram} from '../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {selectIsLogLoading} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
+import {useIsWideLayout} from '../../theme/theme';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {AutonomyChart} from './AutonomyChart';
 import {DELETED_AUTHOR_NAME, WaitingBadge} from './FeedbackContent';
 import {FeedbackRow} from './FeedbackRow';
 import {isAnswered, isOpen, selectActiveRequests, selectCanRequestFeedback} from './feedbackSelectors';
+import {LevelDistribution} from './LevelDistribution';
 import {SummarizedList} from './SummarizedList';
 
 const STATUS_OPTIONS = [
@@ -42,6 +44,23 @@ function OwnFeedbackRow({request}) {
 
 const renderRow = (request) => <OwnFeedbackRow request={request} />;
 
+function AutonomySummary({answers}) {
+  const isWide = useIsWideLayout();
+  if (answers.length === 0) {
+    return (
+      <Card title="Autonomy over time">
+        <Text color="textMuted">Your chart starts with the first answer.</Text>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <AutonomyChart answers={answers} />
+      {isWide && <LevelDistribution answers={answers} />}
+    </>
+  );
+}
+
 function FeedbackHistory({requests, onRefresh}) {
   const getProcedure = useSelector(selectProcedureLookup);
   const [procedureId, setProcedureId] = useState(null);
@@ -52,11 +71,6 @@ function FeedbackHistory({requests, onRefresh}) {
   }));
   const procedureRequests = requests.filter((request) => !procedureId || request.procedureId === procedureId);
   const answers = procedureRequests.filter(isAnswered);
-  const chartPlaceholder = (
-    <Card title="Autonomy over time">
-      <Text color="textMuted">Your chart starts with the first answer.</Text>
-    </Card>
-  );
   return (
     <>
       <PillScroller>
@@ -64,7 +78,7 @@ function FeedbackHistory({requests, onRefresh}) {
         <FilterPill label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
       </PillScroller>
       <SummarizedList
-        summary={answers.length > 0 ? <AutonomyChart answers={answers} /> : chartPlaceholder}
+        summary={<AutonomySummary answers={answers} />}
         items={status ? procedureRequests.filter(STATUS_PREDICATES[status]) : procedureRequests}
         renderRow={renderRow}
         ListEmptyComponent={

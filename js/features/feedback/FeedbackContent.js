@@ -21,7 +21,7 @@ export function FeedbackContent({request: {note, zwischLevel, comment}}) {
     return null;
   }
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       {Boolean(note) && <Text color="textMuted">“{note}”</Text>}
       {zwischLevel && (
         <Row>

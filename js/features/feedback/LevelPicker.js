@@ -20,8 +20,7 @@ function LevelTile({level, isSelected, onPress}) {
   return (
     <Touchable
       role="radio"
-      label={ZWISCH_LEVEL_LABELS[level]}
-      accessibilityHint={LEVEL_DESCRIPTIONS[level]}
+      label={`${ZWISCH_LEVEL_LABELS[level]}, ${LEVEL_DESCRIPTIONS[level]}`}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.tile, isSelected && styles.selected]}>

@@ -1,12 +1,9 @@
 import {Card} from '../../components/Card';
-import {Grid, Row, Stack} from '../../components/Layout';
-import {ProgressBar} from '../../components/ProgressBar';
+import {Grid} from '../../components/Layout';
 import {StatTile} from '../../components/StatTile';
-import {Text} from '../../components/Text';
 import {
   computeResponsePercent,
   countAnswers,
-  countByLevel,
   getNearestLevel,
   summarizeAnswers,
   ZWISCH_LEVELS,
@@ -15,38 +12,9 @@ import {groupItems} from '../../domain/collections';
 import {formatCount, formatNumber} from '../../domain/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
 import {AutonomyChart} from './AutonomyChart';
+import {BarRow} from './BarRow';
 import {DELETED_AUTHOR_NAME} from './FeedbackContent';
-
-function BarRow({label, value, detail, fraction}) {
-  return (
-    <Stack gap="sm">
-      <Row wrap spread gap="xs">
-        <Text>{label}</Text>
-        <Text variant="caption" color="textMuted">
-          <Text weight="semibold">{value}</Text> · {detail}
-        </Text>
-      </Row>
-      <ProgressBar fraction={fraction} />
-    </Stack>
-  );
-}
-
-function LevelDistribution({levelCounts}) {
-  const answerCount = countAnswers(levelCounts);
-  return (
-    <Card title="Levels">
-      {countByLevel(levelCounts).map(({level, count}) => (
-        <BarRow
-          key={level}
-          label={ZWISCH_LEVEL_LABELS[level]}
-          value={`${Math.round((100 * count) / answerCount)}%`}
-          detail={formatCount(count, 'answer')}
-          fraction={count / answerCount}
-        />
-      ))}
-    </Card>
-  );
-}
+import {LevelDistribution} from './LevelDistribution';
 
 function FellowLevels({levelCounts, fellows}) {
   const countsByFellowId = groupItems(levelCounts, (levelCount) => levelCount.fellowId);
@@ -97,7 +65,7 @@ export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows})
       </Grid>
       {answeredCount > 0 && (
         <>
-          <LevelDistribution levelCounts={levelCounts} />
+          <LevelDistribution answers={levelCounts} />
           <AutonomyChart answers={levelCounts} />
           <FellowLevels levelCounts={levelCounts} fellows={fellows} />
         </>
