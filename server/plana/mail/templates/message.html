@@ -6,7 +6,7 @@
     <title>{{ content.subject }}</title>
   </head>
   <body style="margin: 0; padding: 24px 12px; background: #f3f7f7; color: #102a2b; font: 15px/22px Inter, Helvetica, Arial, sans-serif">
-    <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px">
+    <table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px; table-layout: fixed; overflow-wrap: break-word">
       <tr>
         <td style="padding: 20px 24px; border-radius: 20px 20px 0 0; background: #0b7575; color: #ffffff; font-size: 22px; font-weight: 700">
           Plana<span style="color: #ffa500">.</span>
