@@ -165,3 +165,10 @@ def test_concurrent_workers_send_each_message_once(smtp_server):
         queue_message(recipient)
     run_concurrently(send_due_mail, send_due_mail, send_due_mail)
     assert sorted(smtp_server.list_recipients()) == recipients
+
+
+def test_message_is_not_sent_unencrypted_when_tls_is_required(smtp_server, settings, monkeypatch):
+    monkeypatch.setattr(settings, "mail_use_tls", True)
+    queue_message()
+    send_due_mail()
+    assert smtp_server.messages == []
