@@ -1,0 +1,93 @@
+const {runPythonModule} = require('../../dev/serverEnvironment');
+const {createAccount, fillProgramForm, NEW_PASSWORD} = require('../support/accounts');
+const {fillCaseForm, fillField, getButton, getText, pressButton} = require('../support/actions');
+const {createApiSession} = require('../support/api');
+const {getAccount, signIn, WIDE_VIEWPORT} = require('../support/fixtures');
+const {expect, test} = require('../support/mail');
+const {declineNotificationOffer} = require('../support/notifications');
+
+const DIRECTOR = {name: 'Irene Walsh', email: 'irene.walsh@example.org'};
+const FELLOW = {name: 'Sam Okoye', email: 'sam+retina@example.org'};
+
+test.describe('on an empty database', () => {
+  test.use({hasDemoData: false});
+
+  test('an invited fellow syncs the first case of a new program', async ({inbox, openApp, server}) => {
+    test.slow();
+    await test.step('the admin creates a program', async () => {
+      const email = 'admin@example.org';
+      const options = ['--email', email, '--name', 'Alex Kim', '--password', NEW_PASSWORD];
+      runPythonModule(['flask', 'accounts', 'create-admin', ...options], server.environment);
+      const page = await openApp({viewport: WIDE_VIEWPORT});
+      await signIn(page, {email, password: NEW_PASSWORD});
+      await pressButton(page, 'New program');
+      await fillProgramForm(page, 'Summit Retina Fellowship', DIRECTOR);
+      await pressButton(page, 'Create and invite');
+    });
+
+    await test.step('the director follows the mailed link and invites a fellow', async () => {
+      const {links} = await inbox.waitForMessage(DIRECTOR.email);
+      const page = await openApp({path: links[0], viewport: WIDE_VIEWPORT});
+      await fillField(page, 'Password', NEW_PASSWORD);
+      await pressButton(page, 'Create account and join');
+      await declineNotificationOffer(page);
+      await pressButton(page, 'Program');
+      await pressButton(page, 'Invite');
+      await fillField(page, 'Email', FELLOW.email);
+      await pressButton(page, 'Send invitation');
+    });
+
+    const phone = await openApp();
+    await test.step('the fellow types the mailed code', async () => {
+      await pressButton(phone, 'Create an account');
+      await fillField(phone, 'Email', FELLOW.email);
+      await pressButton(phone, 'I have an invitation code');
+      await fillField(phone, 'Invitation code', (await inbox.waitForMessage(FELLOW.email)).code);
+      await fillField(phone, 'Full name', FELLOW.name);
+      await fillField(phone, 'Password', NEW_PASSWORD);
+      await pressButton(phone, 'Create account');
+      await declineNotificationOffer(phone);
+    });
+
+    await phone.goto('log');
+    await fillCaseForm(phone, {attendingName: DIRECTOR.name});
+    await pressButton(phone, 'Save');
+    await expect(getText(phone, 'Synced')).toBeVisible();
+  });
+});
+
+test('an invitation link leads an existing user through sign-in into the program', async ({inbox, openApp, server}) => {
+  const firstDevice = await openApp();
+  await createAccount(firstDevice, inbox, FELLOW);
+  await expect(getButton(firstDevice, 'Find your program')).toBeVisible();
+  const sendRequest = await createApiSession(server, 'ada');
+  await sendRequest('POST', '/program/invitations', {email: FELLOW.email, role: 'coordinator'});
+
+  const {code, links} = await inbox.waitForMessage(FELLOW.email, /invited/);
+  const page = await openApp();
+  const loggedValues = [];
+  page.on('request', (request) => loggedValues.push(request.url(), request.headers().referer));
+  await page.goto(links[0]);
+  await fillField(page, 'Password', NEW_PASSWORD);
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Accept invitation');
+
+  await expect(page).toHaveURL(`${server.url}/app/today`);
+  expect(loggedValues.join()).not.toContain(code);
+});
+
+test('a password reset signs in here and signs out the other device', async ({inbox, openApp}) => {
+  const {email} = getAccount('noor');
+  const otherDevice = await openApp({user: 'noor'});
+  const page = await openApp();
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Forgot password?');
+  await pressButton(page, 'Send code');
+  await fillField(page, 'Code', (await inbox.waitForMessage(email, /^Reset/)).code);
+  await fillField(page, 'New password', NEW_PASSWORD);
+  await pressButton(page, 'Save password');
+  await expect(page.getByRole('tab', {name: 'Dashboard'})).toBeVisible();
+
+  await otherDevice.reload();
+  await expect(getButton(otherDevice, 'Sign in')).toBeVisible();
+});
