@@ -3,7 +3,7 @@ import {createUserStorage} from '../storage/userStorage';
 import {publishStoredChange, STORAGE_LOCK} from '../storage/userValues';
 import {groupEntries} from './collections';
 import {recordsStored} from './recordsSlice';
-import {PENDING} from './versions';
+import {requeueVersion} from './versions';
 
 export const isRecordKey = (key) => key.startsWith('records/');
 
@@ -49,5 +49,5 @@ export const markAllRecordsPending =
   async (dispatch, _getState, {services}) => {
     const userStorage = createUserStorage(services.storage, userId);
     const entries = await readEntries(userStorage, await userStorage.listKeys());
-    await dispatch(updateStoredRecords(userId, entries, (stored) => ({...stored, ...PENDING})));
+    await dispatch(updateStoredRecords(userId, entries, requeueVersion));
   };

@@ -163,3 +163,12 @@ test('a new sync epoch uploads the synced cases again', async () => {
   await device.sync();
   expect(syncStore.listRecords('cases')).toMatchObject([{id: 'case-1'}]);
 });
+
+test('an outdated synced case that is uploaded again is not reported as a replaced edit', async () => {
+  const {device, syncStore} = await startSignedInDevice({records: {cases: [buildCase({id: 'case-1'})]}});
+  syncStore.writeRecords({cases: [{id: 'case-1', diagnosis: 'Remote', updatedAt: '2027-02-01T00:00:00.000Z'}]});
+  syncStore.epoch = 'another program';
+  await device.sync();
+  expect(device.select(selectCases)).toMatchObject([{diagnosis: 'Remote'}]);
+  expect(device.select(selectReplacedEdits)).toEqual([]);
+});

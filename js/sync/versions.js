@@ -13,6 +13,13 @@ export function createVersion(stored, changes, now) {
   return {deletedAt: null, ...stored, ...changes, updatedAt, ...PENDING};
 }
 
+/** Queues `stored` for another upload. `acceptedUpdatedAt` records that this version is not an unsynced edit. */
+export function requeueVersion(stored) {
+  return {...stored, ...PENDING, ...(stored.syncState === 'synced' && {acceptedUpdatedAt: stored.updatedAt})};
+}
+
+const wasAccepted = (stored) => stored.syncState === 'synced' || stored.acceptedUpdatedAt === stored.updatedAt;
+
 /** Returns the server's record if it is at least as recent as `stored`, and otherwise `stored`. */
 export function mergeServerRecord(stored, serverRecord) {
   return !stored || serverRecord.updatedAt >= stored.updatedAt ? {...serverRecord, ...SYNCED} : stored;
@@ -37,7 +44,7 @@ export function mergePushResult(stored, pushed, result) {
 
 /** Returns whether `merged` discards a change in `stored` that the server never accepted. */
 export function isUnsyncedEditReplaced(collection, stored, merged) {
-  if (!stored || stored.syncState === 'synced' || (stored.deletedAt && merged.deletedAt)) {
+  if (!stored || wasAccepted(stored) || (stored.deletedAt && merged.deletedAt)) {
     return false;
   }
   const fields = [...COLLECTIONS[collection].editableFields, 'deletedAt'];
