@@ -1,7 +1,6 @@
 """GET /sync/pull: one page of the caller's records, in `synced_at` order across all collections."""
 
 from datetime import UTC, datetime
-from functools import cache
 from itertools import chain
 from typing import Any
 from uuid import UUID
@@ -45,7 +44,6 @@ def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
     return column
 
 
-@cache
 def build_records_query(collection: type[Collection[Any]]) -> Select[Any]:
     """Select a page's records as one JSON array, which is several times faster than a schema instance per row."""
     columns = collection.model.__table__.c
@@ -58,6 +56,9 @@ def build_records_query(collection: type[Collection[Any]]) -> Select[Any]:
     )
 
 
+RECORDS_QUERIES = {collection.name: build_records_query(collection) for collection in COLLECTIONS}
+
+
 def pull_records(user_id: UUID, program_id: UUID | None, since: datetime | None) -> dict[str, Any]:
     """Return a PullPage as JSON data. `program_id`, the caller's current program, is part of the sync epoch."""
     # Authentication has opened a READ COMMITTED transaction, and all collections must come from one snapshot.
@@ -67,14 +68,12 @@ def pull_records(user_id: UUID, program_id: UUID | None, since: datetime | None)
     parameters = {"user_id": user_id, "since": cursor}
     bounds = db.session.execute(PAGE_BOUNDS_QUERY, parameters | {"page_size": PAGE_SIZE}).all()
     page_end = max((row.page_end for row in bounds), default=cursor)
-    changed_names = {row.collection_name for row in bounds}
     page = PullPage(
         next_cursor=format_timestamp(page_end, "microseconds"),
         has_more=any(row.log_end > page_end for row in bounds),
         sync_epoch=f"{get_database_epoch()}:{program_id}",
     ).model_dump()
-    for collection in COLLECTIONS:
-        if collection.name in changed_names:
-            records_query = build_records_query(collection)
-            page[to_camel(collection.name)] = db.session.scalar(records_query, parameters | {"page_end": page_end})
+    for row in bounds:
+        records_query = RECORDS_QUERIES[row.collection_name]
+        page[to_camel(row.collection_name)] = db.session.scalar(records_query, parameters | {"page_end": page_end})
     return page
