@@ -120,18 +120,17 @@ export const REPORT_STYLE = html`<style>
     background: #f3f7f7;
     font-weight: 700;
   }
-  .matrix {
-    font-size: 9pt;
+  .matrix th,
+  .matrix td {
+    padding: 1.25pt 4pt;
+    font-size: 8.5pt;
+    vertical-align: bottom;
   }
   .matrix th.numeric {
-    width: 54pt;
-    padding-left: 0;
+    width: 50pt;
+    max-width: 76pt;
     font-size: 8pt;
-    vertical-align: bottom;
-    overflow-wrap: anywhere;
-  }
-  .matrix td.numeric {
-    padding-left: 0;
+    overflow-wrap: break-word;
   }
   .qualifier {
     font-size: 7pt;
