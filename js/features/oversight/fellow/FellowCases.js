@@ -4,8 +4,8 @@ import {EmptyState} from '../../../components/EmptyState';
 import {useDebouncedValue} from '../../../components/useDebouncedValue';
 import {isFilterActive} from '../../../domain/caseFilter';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
-import {CaseRow} from '../../cases/CaseRow';
 import {CaseSheet} from '../CaseSheet';
+import {FellowCaseRow} from './FellowCaseRow';
 import {PagedDayList} from './PagedDayList';
 
 const getSurgeryDate = (record) => record.surgeryDate;
@@ -23,10 +23,7 @@ export function FellowCases({log: {fellow, summary}, today, filter, onChangeFilt
     {path: {fellowId: fellow.id}},
     {body: sentFilter},
   );
-  const renderRow = useCallback(
-    (record) => <CaseRow record={record} procedure={record.procedure} onPress={() => setOpenCase(record)} />,
-    [],
-  );
+  const renderRow = useCallback((record) => <FellowCaseRow record={record} onPress={() => setOpenCase(record)} />, []);
   return (
     <>
       <CaseFilterBar

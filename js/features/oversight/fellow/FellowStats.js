@@ -1,6 +1,11 @@
+import {Card} from '../../../components/Card';
+import {Columns} from '../../../components/Layout';
 import {computeFigures} from '../../../domain/figures';
 import {FigureTiles} from '../../dashboard/FigureTiles';
+import {RequirementBar} from '../../stats/RequirementBar';
 import {StatsContent} from '../../stats/StatsContent';
+
+const LARGEST_GAP_COUNT = 3;
 
 /** The figures of the fellow's own Dashboard and Stats. */
 export function FellowStats({overview: {log, requirements, today}}) {
@@ -8,7 +13,16 @@ export function FellowStats({overview: {log, requirements, today}}) {
   const figures = computeFigures(log.summary, requirements, fellowship, today);
   return (
     <>
-      <FigureTiles figures={figures} fellowship={fellowship} />
+      <Columns>
+        <FigureTiles figures={figures} fellowship={fellowship} />
+        {figures.behindPace.length > 0 && (
+          <Card title="Largest gaps">
+            {figures.behindPace.slice(0, LARGEST_GAP_COUNT).map((progress) => (
+              <RequirementBar key={progress.key} progress={progress} fellowship={fellowship} />
+            ))}
+          </Card>
+        )}
+      </Columns>
       <StatsContent figures={figures} fellowship={fellowship} />
     </>
   );

@@ -6,7 +6,6 @@ import {formatNumber} from '../../../domain/formatting';
 import {formatShare} from '../../../domain/insights';
 import {countBothRoles} from '../../../domain/logSummary';
 import {useTheme} from '../../../theme/theme';
-import {SPACING} from '../../../theme/tokens';
 
 const CATEGORY_COLORS = {
   PPV: 'chartPrimary',
@@ -21,12 +20,12 @@ export function CaseMixCard({insights: {categories, cases}}) {
   const segments = categories.map((row) => ({...row, count: countBothRoles(row), color: CATEGORY_COLORS[row.key]}));
   return (
     <Card title="Case mix">
-      <Row aria-hidden style={styles.bar}>
+      <Row aria-hidden gap="xs">
         {segments.map(({key, count, color}) => (
           <View key={key} style={[styles.segment, {flex: count, backgroundColor: colors[color]}]} />
         ))}
       </Row>
-      <Row wrap style={styles.legend}>
+      <Row wrap gap="md">
         {segments.map(({key, name, count, color}) => (
           <LegendItem
             key={key}
@@ -40,7 +39,5 @@ export function CaseMixCard({insights: {categories, cases}}) {
 }
 
 const styles = StyleSheet.create({
-  bar: {gap: 3},
   segment: {minWidth: 4, height: 32, borderRadius: 8},
-  legend: {columnGap: SPACING.lg},
 });

@@ -50,10 +50,10 @@ function InsightsContent({logs, view, range, onChangeRange}) {
   const insights = useMemo(() => computeInsights(logs), [logs]);
   const gap = isWide ? 'lg' : 'md';
 
-  function openCell(cell) {
+  function openCases(params) {
     // A null param would be written to the URL as "null".
     const closedEnds = Object.entries(range).filter(([, date]) => date);
-    openScreen('Fellow', {...cell, ...Object.fromEntries(closedEnds)});
+    openScreen('Fellow', {...params, ...Object.fromEntries(closedEnds)});
   }
 
   if (countBothRoles(insights.cases) === 0) {
@@ -66,13 +66,17 @@ function InsightsContent({logs, view, range, onChangeRange}) {
           <StatTile key={label} label={label} value={value} />
         ))}
       </Grid>
-      {view === 'grid' && <AttendingGrid insights={insights} onOpenCell={openCell} />}
+      {view === 'grid' && <AttendingGrid insights={insights} onOpenCell={openCases} />}
       <CaseMixCard insights={insights} />
       {view === 'program' && (
         <Columns>
           <RoleBarsCard title="Cases by attending" rows={insights.attendings} />
           <Stack gap={gap}>
-            <RoleBarsCard title="Cases by fellow" rows={insights.fellows} />
+            <RoleBarsCard
+              title="Cases by fellow"
+              rows={insights.fellows}
+              onOpenRow={(fellow) => openCases({fellowId: fellow.key})}
+            />
             <RoleBarsCard title="Top procedures" rows={insights.procedures.slice(0, TOP_PROCEDURE_COUNT)} />
           </Stack>
         </Columns>

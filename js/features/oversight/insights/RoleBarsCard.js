@@ -4,6 +4,7 @@ import {Card} from '../../../components/Card';
 import {Row, Stack} from '../../../components/Layout';
 import {LegendItem} from '../../../components/LegendItem';
 import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
 import {formatCount, formatNumber} from '../../../domain/formatting';
 import {formatPrimaryShare} from '../../../domain/insights';
 import {countBothRoles} from '../../../domain/logSummary';
@@ -42,9 +43,10 @@ function RoleBar({row, getWidthPercent}) {
 }
 
 /** One bar for each of `rows`, split into primary and assisting. At least one row has a case. */
-export function RoleBarsCard({title, rows}) {
+export function RoleBarsCard({title, rows, onOpenRow}) {
   const styles = useStyles();
   const getWidthPercent = scaleLinear([0, Math.max(...rows.map(countBothRoles))], [0, 100]);
+  const Container = onOpenRow ? Touchable : View;
   const legend = (
     <Row>
       <LegendItem color="chartPrimary" label="Primary" />
@@ -54,14 +56,17 @@ export function RoleBarsCard({title, rows}) {
   return (
     <Card title={title} action={legend} style={styles.card}>
       {rows.map((row) => (
-        <RoleBar key={row.key} row={row} getWidthPercent={getWidthPercent} />
+        <Container key={row.key} onPress={onOpenRow && (() => onOpenRow(row))} style={styles.row}>
+          <RoleBar row={row} getWidthPercent={getWidthPercent} />
+        </Container>
       ))}
     </Card>
   );
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  card: {gap: SPACING.lg},
+  card: {gap: SPACING.xs},
+  row: {marginHorizontal: -SPACING.sm, padding: SPACING.sm, borderRadius: RADII.field},
   name: {flex: 1},
   track: {borderRadius: RADII.pill, backgroundColor: colors.background},
   bar: {flexDirection: 'row', height: 10, overflow: 'hidden', borderRadius: RADII.pill},

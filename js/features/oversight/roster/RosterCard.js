@@ -7,7 +7,7 @@ import {describeStanding} from '../../../domain/roster';
 import {FellowIdentity, PaceStatus, Streak} from './RosterCells';
 
 export function RosterCard({entry, today, onOpen}) {
-  const {cases, requirementPercent, behindPace, dailyStreak, weeklyStreak} = entry.figures;
+  const {cases, requirementPercent, dailyStreak, weeklyStreak} = entry.figures;
   return (
     <Card onPress={() => onOpen(entry)}>
       <Row>
@@ -17,12 +17,16 @@ export function RosterCard({entry, today, onOpen}) {
         />
         <ProgressRing label="Requirements" percent={requirementPercent} size={52} />
       </Row>
-      <PaceStatus behindPace={behindPace} />
-      <Divider />
-      <Row wrap gap="lg">
-        <Streak unit="day" count={dailyStreak} text={`${dailyStreak}-day streak`} />
-        <Streak unit="week" count={weeklyStreak} text={`${weeklyStreak}-week streak`} />
-      </Row>
+      <PaceStatus figures={entry.figures} />
+      {entry.isCurrent && (
+        <>
+          <Divider />
+          <Row wrap gap="lg">
+            <Streak unit="day" count={dailyStreak} text={`${dailyStreak}-day streak`} />
+            <Streak unit="week" count={weeklyStreak} text={`${weeklyStreak}-week streak`} />
+          </Row>
+        </>
+      )}
     </Card>
   );
 }

@@ -25,11 +25,11 @@ function describeGaps([largestGap, ...otherGaps]) {
   return otherGaps.length > 0 ? `${largestGap.label} and ${otherGaps.length} more` : largestGap.label;
 }
 
-export function PaceStatus({behindPace}) {
+export function PaceStatus({figures: {behindPace, requirementPercent}}) {
   if (behindPace.length === 0) {
     return (
       <Row>
-        <Badge tone="success" icon="check" label="On pace" />
+        <Badge tone="success" icon="check" label={requirementPercent === 100 ? 'All met' : 'On pace'} />
       </Row>
     );
   }

@@ -28,7 +28,7 @@ function SortHeader({option, sort, onSort}) {
 }
 
 function RosterRow({entry, today, onOpen}) {
-  const {cases, requirementPercent, behindPace, dailyStreak, weeklyStreak} = entry.figures;
+  const {cases, requirementPercent, dailyStreak, weeklyStreak} = entry.figures;
   return (
     <Touchable onPress={() => onOpen(entry)} style={[styles.row, styles.entryRow]}>
       <Row style={columnStyles.name}>
@@ -46,7 +46,7 @@ function RosterRow({entry, today, onOpen}) {
         </Text>
       </Row>
       <View style={columnStyles.paceGap}>
-        <PaceStatus behindPace={behindPace} />
+        <PaceStatus figures={entry.figures} />
       </View>
       <View style={columnStyles.dailyStreak}>
         <Streak unit="day" count={dailyStreak} />

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Badge} from '../../../components/Badge';
 import {Button} from '../../../components/Button';
 import {RowGroup} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
@@ -7,11 +6,9 @@ import {Section} from '../../../components/Section';
 import {useOpenScreen} from '../../../components/useOpenScreen';
 import {getSurname} from '../../../domain/attendingNames';
 import {formatRelativeDate, joinDetails} from '../../../domain/formatting';
-import {CASE_ROLE_LABELS} from '../../../domain/labels';
 import {CaseRow} from '../../cases/CaseRow';
 import {CaseSheet} from '../CaseSheet';
-
-const ROLE_TONES = {primary: 'brand', assisting: 'neutral'};
+import {RoleBadge} from '../RoleBadge';
 
 /** "Raman with Okafor · Today". */
 function describeCase({fellowName, attendingName, surgeryDate}, today) {
@@ -38,7 +35,7 @@ export function LatestCases({cases, today}) {
             procedure={record.procedure}
             subtitle={describeCase(record, today)}
             subtitleLineCount={2}
-            trailing={<Badge tone={ROLE_TONES[record.role]} label={CASE_ROLE_LABELS[record.role]} />}
+            trailing={<RoleBadge role={record.role} />}
             onPress={() => setOpenCase(record)}
           />
         ))}

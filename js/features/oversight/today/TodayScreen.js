@@ -31,11 +31,10 @@ function TodayContent({overview}) {
   return (
     <Columns>
       <Stack>
-        <SetupChecklist />
         <TaskShortcuts tasks={overview.tasks} />
-        {entries.length > 0 ? (
-          <AttentionLists entries={entries} today={overview.today} />
-        ) : (
+        {entries.length > 0 && <AttentionLists entries={entries} today={overview.today} />}
+        <SetupChecklist />
+        {entries.length === 0 && (
           <Card>
             <NoFellows isCompact />
           </Card>

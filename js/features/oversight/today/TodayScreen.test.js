@@ -18,7 +18,7 @@ test('a fellow behind pace is shown with the requirement and the gap', async () 
 test('a fellow behind pace opens at their Stats', async () => {
   await renderToday([behindLog]);
   await pressButton(/Maya Raman/);
-  expect(screen.getByText('2 behind pace')).toBeOnTheScreen();
+  expect(screen.getByText('Largest gaps')).toBeOnTheScreen();
 });
 
 test('the days without logging are counted to the program’s date, not the device’s', async () => {
