@@ -1,0 +1,80 @@
+// A log with every kind of record on which two views could disagree, written through the real API.
+const {randomUUID} = require('node:crypto');
+const moment = require('moment');
+const {createCohort} = require('./cohort');
+const {expect} = require('./fixtures');
+
+const CUSTOM_PROCEDURE = {name: 'Sponge buckle', category: 'SB'};
+const LINKED_MISSPELLING = 'Dr Castilo';
+const UNLINKED_MISSPELLING = 'Nováck';
+
+const CASES = [
+  {procedureName: 'PPV + SB', attendingName: 'Irene Castillo', daysAgo: 0, diagnosis: 'Mac-off RRD, 20% SF6'},
+  {procedureName: 'PPV', attendingName: LINKED_MISSPELLING, daysAgo: 1, patientCode: 'K_41'},
+  {procedureName: 'PPV', attendingName: 'Mateo Novak', daysAgo: 7, patientCode: 'KR41', role: 'assisting'},
+  {procedureName: CUSTOM_PROCEDURE.name, attendingName: 'Dr. Mateo Novak', daysAgo: 40},
+  {procedureName: 'Intravitreal injection', attendingName: UNLINKED_MISSPELLING, daysAgo: 100},
+  {procedureName: 'PPV', attendingName: 'Irene Castillo', daysAgo: 100},
+  // Each of these would extend a streak.
+  {procedureName: 'Scleral buckle', attendingName: 'Irene Castillo', daysAgo: 2, isDeleted: true},
+  {procedureName: 'PPV', attendingName: 'Mateo Novak', daysAgo: 14, isDeleted: true},
+];
+
+const ACTIVITIES = [
+  {type: 'injection'},
+  {type: 'injection'},
+  {type: 'injection'},
+  {type: 'injection', isDeleted: true},
+  {type: 'publication'},
+];
+
+function buildRecord({isDeleted, ...fields}) {
+  const updatedAt = new Date().toISOString();
+  return {id: randomUUID(), updatedAt, deletedAt: isDeleted ? updatedAt : null, ...fields};
+}
+
+function buildPushBody(catalog, today) {
+  const now = new Date().toISOString();
+  const customProcedure = buildRecord(CUSTOM_PROCEDURE);
+
+  function buildCase({procedureName, daysAgo, ...fields}) {
+    const surgeryDate = moment(today).subtract(daysAgo, 'days').format('YYYY-MM-DD');
+    return buildRecord({
+      procedureId: [...catalog.procedures, customProcedure].find(({name}) => name === procedureName).id,
+      locationId: catalog.locations[0].id,
+      diagnosis: 'Vitreous hemorrhage',
+      role: 'primary',
+      surgeryDate,
+      loggedAt: now,
+      loggedLocalDate: surgeryDate,
+      ...fields,
+    });
+  }
+
+  return {
+    procedures: [customProcedure],
+    cases: CASES.map(buildCase),
+    activities: ACTIVITIES.map((fields) => buildRecord({date: today, createdAt: now, ...fields})),
+  };
+}
+
+/** Returns the sign-ins of Priya Shah, a fellow on day 184 of 730, and of her director, Irene Castillo. */
+async function createMixedLog(server) {
+  async function sendRequest({accessToken}, method, path, body) {
+    const headers = {Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json'};
+    const response = await fetch(server.url + path, {method, headers, body: JSON.stringify(body)});
+    expect(response.ok, `${method} ${path}`).toBe(true);
+    return response;
+  }
+
+  const {director, fellows} = createCohort(server, {fellowCount: 1, attendingCount: 2, recordCount: 0, dayCount: 184});
+  const [fellow] = fellows;
+  const catalog = await (await sendRequest(fellow, 'GET', '/catalog')).json();
+  const {today} = await (await sendRequest(director, 'GET', '/oversight/date')).json();
+  const memberId = catalog.attendings.find(({name}) => name === 'Irene Castillo').id;
+  await sendRequest(fellow, 'POST', '/sync/push', buildPushBody(catalog, today));
+  await sendRequest(director, 'POST', `/attendings/${memberId}/variations`, {name: LINKED_MISSPELLING});
+  return {fellow, director};
+}
+
+module.exports = {createMixedLog};
