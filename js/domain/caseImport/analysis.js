@@ -1,9 +1,10 @@
 // The first pass over a table: it finds the distinct values, so that the user resolves each one once.
 import {REQUIRED_FIELD_LABELS} from '../caseValidation';
+import {memoizeByArgument} from '../collections';
 import {joinDetails} from '../formatting';
 import {isPlanaExport, readMappedCells} from './columns';
 import {hasDate, inferDateOrder, parseDateCell} from './dateCells';
-import {mapInChunks, memoizeByArgument} from './iteration';
+import {mapInChunks} from './iteration';
 import {createProcedureMatcher} from './procedureMatching';
 import {getTextKey} from './textKeys';
 import {listLocationCandidates, listRoleCandidates} from './valueMatching';

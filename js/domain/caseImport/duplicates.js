@@ -1,5 +1,5 @@
 import {matchAttending, normalizeName} from '../attendingNames';
-import {memoizeByArgument} from './iteration';
+import {memoizeByArgument} from '../collections';
 import {getTextKey} from './textKeys';
 
 /** Removes one occurrence of `code` from the Map `codeCounts`, and returns whether it had one. */

@@ -13,14 +13,3 @@ export async function mapInChunks(items, mapItem, onProgress) {
   }
   return results;
 }
-
-/** Caches `computeValue` by its one argument. */
-export function memoizeByArgument(computeValue) {
-  const values = new Map();
-  return (argument) => {
-    if (!values.has(argument)) {
-      values.set(argument, computeValue(argument));
-    }
-    return values.get(argument);
-  };
-}

@@ -6,6 +6,7 @@ import {selectUserId} from '../../state/sessionSlice';
 import {saveUserValue} from '../../storage/userValues';
 import {saveRecords} from '../../sync/recordActions';
 import {selectCases, selectCustomProcedures} from '../../sync/recordSelectors';
+import {SYNC_LOCK} from '../../sync/syncEngine';
 import {createCases} from '../caseForm/caseActions';
 import {buildCustomProcedure} from '../procedures/procedureActions';
 import {getImportContext, selectImportedCaseCount, UNFINISHED_IMPORT_KEY} from './importSelectors';
@@ -32,22 +33,33 @@ function saveRows(rows, importBatchId) {
 
 export const dismissUnfinishedImport = () => saveUserValue(UNFINISHED_IMPORT_KEY, null);
 
-/** Saves the ready rows of `preview`. After a rejection, a call with the same `importBatchId` saves the rest. */
-export const importCases = (preview, importBatchId, onProgress) => async (dispatch, getState) => {
-  const userId = selectUserId(getState());
+const saveUnsavedRows = (preview, importBatchId, onProgress) => async (dispatch, getState) => {
   const rows = listUnsavedRows(preview, getImportContext(getState()));
   const caseCount = selectImportedCaseCount(getState(), importBatchId) + rows.length;
-  await onProgress(0);
   await dispatch(saveUserValue(UNFINISHED_IMPORT_KEY, {importBatchId, caseCount}));
-  for (const [chunkIndex, chunk] of splitIntoChunks(rows, CASES_PER_WRITE).entries()) {
-    await onProgress((chunkIndex * CASES_PER_WRITE) / rows.length);
-    if (selectUserId(getState()) !== userId) {
-      throw new Error(`Cannot finish import ${importBatchId}: user ${userId} is no longer signed in`);
-    }
+  let savedCount = 0;
+  for (const chunk of splitIntoChunks(rows, CASES_PER_WRITE)) {
     await dispatch(saveRows(chunk, importBatchId));
+    savedCount += chunk.length;
+    await onProgress(savedCount / rows.length);
   }
   await dispatch(dismissUnfinishedImport());
 };
+
+/** Saves the ready rows of `preview`. After a rejection, a call with the same `importBatchId` saves the rest. */
+export const importCases =
+  (preview, importBatchId, onProgress) =>
+  async (dispatch, getState, {services}) => {
+    const userId = selectUserId(getState());
+    await onProgress(0);
+    // Without the lock, a sync would follow each write, and its own writes would delay the next one.
+    await services.instanceChannel.runExclusive(SYNC_LOCK, async () => {
+      if (selectUserId(getState()) !== userId) {
+        throw new Error(`Cannot start import ${importBatchId}: user ${userId} is no longer signed in`);
+      }
+      await dispatch(saveUnsavedRows(preview, importBatchId, onProgress));
+    });
+  };
 
 /** Deletes, all or none, the cases of an import and the custom procedures that it created and no other case uses. */
 export const undoImport = (importBatchId) => (dispatch, getState) => {

@@ -8,6 +8,7 @@ import {buildCaseCsv} from '../../domain/caseCsv';
 const CUSTOM_PROCEDURE = {name: 'Retinal graft', category: 'PPV'};
 const EXPORTED_CASE = {...buildCase({diagnosis: '+PVD'}), procedure: CUSTOM_PROCEDURE, locationName: 'Closed clinic'};
 const EXPORT_TEXT = buildCaseCsv([EXPORTED_CASE, EXPORTED_CASE]);
+const TWO_WRITE_TEXT = buildCsv([...Array(500).fill({}), {Diagnosis: 'Last row'}]);
 
 async function importExport(records) {
   const app = await openImport(EXPORT_TEXT, {records});
@@ -22,7 +23,7 @@ async function restartApp(services) {
 
 /** Imports 501 cases, of which the last is in a second write that fails. */
 async function failSecondWrite() {
-  const app = await openImport(buildCsv([...Array(500).fill({}), {Diagnosis: 'Last row'}]));
+  const app = await openImport(TWO_WRITE_TEXT);
   await continueToReview();
   const {storage} = app.services;
   const {setMany} = storage;
@@ -47,6 +48,19 @@ describe('saving', () => {
     await chooseFile(services, EXPORT_TEXT);
     expect(screen.getByRole('radio', {name: 'In your log: 2'})).toBeChecked();
     expect(screen.queryByRole('button', {name: /^Import \d/})).toBeNull();
+  });
+
+  test('the upload starts after the last write', async () => {
+    const {services, syncStore} = await openImport(TWO_WRITE_TEXT);
+    await continueToReview();
+    const {mock} = jest.spyOn(services.storage, 'setMany');
+    let writesBeforeUpload;
+    syncStore.validateRecord = () => {
+      writesBeforeUpload ??= JSON.stringify(mock.calls);
+      return null;
+    };
+    await pressAndWait('Import 501 cases');
+    expect(writesBeforeUpload).toContain('Last row');
   });
 
   test('an offline import uploads on reconnection', async () => {
