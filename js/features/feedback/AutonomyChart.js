@@ -40,7 +40,7 @@ function TrendPlot({trend, width}) {
   const xScale = scaleLinear([firstIndex, lastIndex], [LEVEL_LABEL_WIDTH + 12, width - MONTH_LABEL_WIDTH / 2]);
   const points = trend.map((point) => ({...point, x: xScale(getMonthIndex(point)), y: getScoreY(point.meanScore)}));
   const linePath = `M${points.map(({x, y}) => `${x} ${y}`).join('L')}`;
-  const monthPattern = lastIndex - firstIndex < 12 ? 'MMM' : 'MMM ’YY';
+  const isWithinYear = lastIndex - firstIndex < 12;
   return (
     <Svg width={width} height={HEIGHT}>
       {ZWISCH_LEVELS.map((level) => {
@@ -54,7 +54,7 @@ function TrendPlot({trend, width}) {
           key={month}
           cx={x}
           cy={y}
-          r={4.5}
+          r={isWithinYear ? 4.5 : 3.5}
           fill={colors.chartPrimary}
           stroke={colors.surface}
           strokeWidth={1.5}
@@ -69,7 +69,7 @@ function TrendPlot({trend, width}) {
           fontFamily={FONTS.regular}
           fontSize={11}
           textAnchor="middle">
-          {formatMonth(month, monthPattern)}
+          {formatMonth(month, isWithinYear ? 'MMM' : 'MMM ’YY')}
         </SvgText>
       ))}
     </Svg>
