@@ -37,7 +37,12 @@ export function GameRound({game, initialPhase, onRestart}) {
       isModal
       isScrollable={false}
       actions={<IconButton label="Pause" icon="pause" isDisabled={!isPausable(phase)} onPress={pauseGame} />}>
-      <GameStage game={game} isRunning={phase === 'playing'} onGameOver={endGame} message={messages[phase]}>
+      <GameStage
+        game={game}
+        isRunning={phase === 'playing'}
+        isIntroOpen={phase === 'intro'}
+        onGameOver={endGame}
+        message={messages[phase]}>
         {phase === 'intro' && <IntroOverlay tips={game.tips} onStart={startCountdown} />}
         {phase === 'paused' && <PauseOverlay onResume={startCountdown} onRestart={onRestart} />}
       </GameStage>
