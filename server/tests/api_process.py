@@ -19,6 +19,7 @@ def run_api(settings, worker_count=1, access_log_path=os.devnull):
         "SECRET_KEY": settings.secret_key,
         "PUBLIC_URL": settings.public_url,
         "TRUSTED_PROXY_COUNT": str(settings.trusted_proxy_count),
+        "WEBSITE_DIRECTORY": str(settings.website_directory),
     }
     # gunicorn inherits the listening socket, so the first request waits until it is ready.
     with socket.create_server(("127.0.0.1", 0)) as listener:
