@@ -115,7 +115,7 @@ export function AttendingGrid({insights: {fellows, attendings}, onOpenCell}) {
         header={headers[columnIndex]}
         fellows={fellows}
         renderCell={renderCell}
-        style={[styles.attendingColumn, {width: MIN_COLUMN_WIDTH * fontScale}]}
+        style={[styles.attendingColumn, {minWidth: MIN_COLUMN_WIDTH * fontScale}]}
       />
     );
   }
@@ -148,7 +148,7 @@ const styles = StyleSheet.create({
   totals: {width: '9%'},
   attendingColumns: {flexGrow: 1, gap: SPACING.xs, paddingBottom: SPACING.md},
   attendingColumn: {flexGrow: 1},
-  header: {justifyContent: 'flex-end', paddingBottom: 2},
+  header: {alignSelf: 'center', maxWidth: 120, justifyContent: 'flex-end', paddingBottom: 2},
   row: {justifyContent: 'center'},
   cell: {flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 10},
 });
