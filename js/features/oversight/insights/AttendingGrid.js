@@ -15,6 +15,8 @@ import {SPACING} from '../../../theme/tokens';
 const ROW_HEIGHT = 52;
 const HEADER_HEIGHT = 36;
 const MIN_COLUMN_WIDTH = 68;
+const MAX_COLUMN_WIDTH = 120;
+const HEADER_CHARACTER_WIDTH = 7.5;
 // The header repeats after this many rows, so that one is always within a phone's screen.
 const ROWS_PER_HEADER = 8;
 
@@ -25,6 +27,10 @@ const SHADES = [
   {background: 'brand', foreground: 'onAccent'},
   {background: 'primary', foreground: 'onPrimary'},
 ];
+
+/** Columns are equally wide, except where a long `header` would break in the middle of a name. */
+const getColumnWidth = (header) =>
+  Math.min(Math.max(header.length * HEADER_CHARACTER_WIDTH, MIN_COLUMN_WIDTH), MAX_COLUMN_WIDTH);
 
 /** One column of the grid: `header`, then `renderCell(fellow, rowIndex)` for each of `fellows`. */
 function GridColumn({header, fellows, renderCell, style}) {
@@ -115,7 +121,7 @@ export function AttendingGrid({insights: {fellows, attendings}, onOpenCell}) {
         header={headers[columnIndex]}
         fellows={fellows}
         renderCell={renderCell}
-        style={[styles.attendingColumn, {minWidth: MIN_COLUMN_WIDTH * fontScale}]}
+        style={[styles.attendingColumn, {width: getColumnWidth(headers[columnIndex]) * fontScale}]}
       />
     );
   }
@@ -148,7 +154,7 @@ const styles = StyleSheet.create({
   totals: {width: '9%'},
   attendingColumns: {flexGrow: 1, gap: SPACING.xs, paddingBottom: SPACING.md},
   attendingColumn: {flexGrow: 1},
-  header: {alignSelf: 'center', maxWidth: 120, justifyContent: 'flex-end', paddingBottom: 2},
+  header: {justifyContent: 'flex-end', paddingBottom: 2},
   row: {justifyContent: 'center'},
   cell: {flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 10},
 });
