@@ -46,11 +46,13 @@ function useUnlockPrompt(isAppActive, onUnlock) {
 
 /** Keeps the keyboard and Android's Back button from changing the hidden screens. */
 function useInputBlock() {
+  // The development website also renders this screen, and has no BackHandler.
+  const hasBackHandler = useServices().clientType === 'app';
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+    const subscription = hasBackHandler ? BackHandler.addEventListener('hardwareBackPress', () => true) : null;
+    return () => subscription?.remove();
+  }, [hasBackHandler]);
 }
 
 export function LockScreen({isAppActive, onUnlock}) {
