@@ -11,7 +11,7 @@ from zoneinfo import ZoneInfo
 from dev.seed.people import TIME_ZONE
 from plana.attendings.names import normalize_name
 from plana.dates import get_now
-from plana.members.models import Membership
+from plana.members.models import MemberRole, Membership
 from plana.procedures.models import Procedure
 from plana.programs.models import Location
 
@@ -58,6 +58,10 @@ FEEDBACK_PROBABILITY = 0.15
 OPEN_REQUEST_COUNT = 3
 
 
+def build_attending_columns(name: str, member_id: UUID | None) -> Row:
+    return {"attending_name": name, "normalized_attending_name": normalize_name(name), "attending_member_id": member_id}
+
+
 @dataclass
 class LogGenerator:
     random: Random
@@ -90,16 +94,13 @@ class LogGenerator:
         [procedure] = self.random.choices(self.procedures, weights)
         [attending] = self.random.choices(self.faculty, range(len(self.faculty) + 1, 1, -1))
         [location] = self.random.choices(self.locations, [6, 2, 1][: len(self.locations)])
-        attending_name = unlinked_name or attending.faculty_name
         row = self.build_row(day)
         return row | {
             "procedure_id": procedure.id,
             "diagnosis": self.random.choice(procedure.diagnoses),
             "role": "primary" if self.random.random() < min(0.35 + self.get_experience(day), 0.92) else "assisting",
             "location_id": location.id,
-            "attending_name": attending_name,
-            "normalized_attending_name": normalize_name(attending_name),
-            "attending_member_id": None if unlinked_name else attending.id,
+            **build_attending_columns(unlinked_name or attending.faculty_name, None if unlinked_name else attending.id),
             "has_attending_override": False,
             "surgery_date": day,
             "patient_code": self.random.choice([None, f"{self.random.choice('ABKR')}-{self.random.randrange(10, 99)}"]),
@@ -112,8 +113,14 @@ class LogGenerator:
         # Counting back from an open request, so that each fellow has one request to route.
         unlinked_indexes = range(len(days) - OPEN_REQUEST_COUNT, 0, -90)
         unlinked_name = self.random.choice(UNLINKED_NAMES)
-        return [
+        cases = [
             self.build_case(day, unlinked_name if index in unlinked_indexes else None) for index, day in enumerate(days)
+        ]
+        # The first attending of dev/accounts.json always has a request to answer.
+        attending = next(member for member in self.faculty if member.role == MemberRole.ATTENDING)
+        return [
+            *cases[:-1],
+            *(case | build_attending_columns(attending.faculty_name, attending.id) for case in cases[-1:]),
         ]
 
     def build_activity(self, day: date, activity_type: str) -> Row:
