@@ -12,7 +12,7 @@ import {selectFigures} from '../stats/figureSelectors';
 export const EXPORT_FAILURE_MESSAGE = 'Couldn’t create the file. Try again.';
 
 /** Shares `rows`, in the shape that buildCaseCsv takes, as a CSV file. */
-export const shareCaseCsv =
+const shareCaseCsv =
   (rows) =>
   (_dispatch, getState, {services}) =>
     services.files.shareFile({

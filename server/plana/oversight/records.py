@@ -12,7 +12,6 @@ from plana.activities.models import Activity
 from plana.attendings.names import fold_text
 from plana.cases.models import Case
 from plana.database import db, match_any_id
-from plana.oversight.cursors import load_page
 from plana.oversight.schemas import (
     ActivityGroupPage,
     ActivityGroupQuery,
@@ -23,6 +22,7 @@ from plana.oversight.schemas import (
     ProgramCasePage,
 )
 from plana.oversight.scope import ATTENDING_KEY, LogScope
+from plana.pagination import load_page
 from plana.procedures.models import Procedure
 from plana.programs.models import Location
 

@@ -2,23 +2,21 @@ import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field, WithJsonSchema
+from pydantic import Field
 
 from plana.activities.models import ActivityType
 from plana.cases.models import CaseRole
 from plana.catalog.schemas import CatalogRequirement
 from plana.feedback.models import ZwischLevel
 from plana.members.fellowships import Fellowship
-from plana.oversight.cursors import split_cursor
 from plana.oversight.date_range import InclusiveDateRange
+from plana.pagination import CURSOR_JSON_SCHEMA, CURSOR_PARSER
 from plana.procedures.models import ProcedureCategory
 from plana.schemas import CalendarDate, Schema, Text, Timestamp
 
 # Normalization can expand each of a name's 80 characters to 18.
 MAX_ATTENDING_KEY_LENGTH = 80 * 18
 
-CURSOR_PARSER = BeforeValidator(split_cursor)
-CURSOR_JSON_SCHEMA = WithJsonSchema({"type": "string", "description": "The `nextCursor` of the previous page."})
 
 RosterGroup = Literal["current", "alumni"]
 
