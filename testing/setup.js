@@ -1,5 +1,5 @@
 import {configure} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {Dimensions, NativeModules} from 'react-native';
 import {NOW} from './fixtures';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -7,6 +7,14 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 // The stack navigator reads the deprecated InteractionManager when it is imported.
 const writeWarning = console.warn;
 console.warn = (...parts) => String(parts[0]).startsWith('InteractionManager has been') || writeWarning(...parts);
+
+// On Android, the date picker looks up its native modules when it is imported.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+  RNCTimePicker: {},
+});
 
 configure({asyncUtilTimeout: 2000});
 Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});

@@ -1,5 +1,5 @@
 const {setTimeout} = require('node:timers/promises');
-const {chooseOption, fillField, getButton, getText, openTab, pressButton} = require('../support/actions');
+const {chooseOption, fillField, getButton, openTab, pressButton} = require('../support/actions');
 const {capturePdf} = require('../support/capturePdf');
 const {captureScreen} = require('../support/captureScreen');
 const {expect, getAccount, signIn, test} = require('../support/fixtures');
