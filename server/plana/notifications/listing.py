@@ -3,15 +3,15 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, tuple_, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 
 from plana.database import db
 from plana.dates import get_now
 from plana.errors import NotFoundError
 from plana.notifications.models import Notification
 from plana.notifications.schemas import NotificationPage
+from plana.pagination import TimestampCursor, load_page
 
-PAGE_SIZE = 50
 RETENTION_PERIOD = timedelta(days=90)
 
 
@@ -22,16 +22,10 @@ def load_own_notification(user_id: UUID, notification_id: UUID) -> Notification:
     return notification
 
 
-def load_page(user_id: UUID, cursor: UUID | None) -> NotificationPage:
-    """Return the notifications that are older than the one whose id is `cursor`, latest first."""
-    query = select(Notification).where(Notification.user_id == user_id)
-    if cursor:
-        previous = load_own_notification(user_id, cursor)
-        query = query.where(tuple_(Notification.created_at, Notification.id) < (previous.created_at, previous.id))
-    query = query.order_by(Notification.created_at.desc(), Notification.id.desc())
-    rows = db.session.scalars(query.limit(PAGE_SIZE + 1)).all()
-    items = rows[:PAGE_SIZE]
-    return NotificationPage(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)
+def load_notifications(user_id: UUID, cursor: TimestampCursor | None) -> NotificationPage:
+    query = select(Notification.__table__).where(Notification.user_id == user_id)
+    rows, next_cursor = load_page(query, [Notification.created_at, Notification.id], cursor)
+    return NotificationPage(items=rows, next_cursor=next_cursor)
 
 
 def match_unread(user_id: UUID) -> ColumnElement[bool]:

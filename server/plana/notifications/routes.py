@@ -2,7 +2,7 @@ from plana.auth.access import require_user
 from plana.auth.caller import get_caller
 from plana.blueprint import create_blueprint
 from plana.notifications.devices import claim_undelivered, save_device
-from plana.notifications.listing import count_unread, load_page, mark_all_read, mark_read
+from plana.notifications.listing import count_unread, load_notifications, mark_all_read, mark_read
 from plana.notifications.preferences import load_preferences, record_offer, save_preferences
 from plana.notifications.schemas import (
     DeviceBody,
@@ -24,7 +24,7 @@ blueprint = create_blueprint("notifications")
 @require_user
 def list_notifications(query: NotificationPageQuery) -> NotificationPage:
     """List the caller's notifications, latest first."""
-    return load_page(get_caller().user.id, query.cursor)
+    return load_notifications(get_caller().user.id, query.cursor)
 
 
 @blueprint.get("/notifications/unread-count", responses={200: UnreadNotificationCount})

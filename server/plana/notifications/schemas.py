@@ -3,6 +3,7 @@ from uuid import UUID
 from pydantic import Field, StrictBool
 
 from plana.notifications.models import DevicePlatform, NotificationType
+from plana.pagination import TimestampCursor
 from plana.schemas import CalendarDate, Schema, Timestamp
 
 
@@ -17,12 +18,12 @@ class NotificationItem(Schema):
 
 
 class NotificationPageQuery(Schema):
-    cursor: UUID | None = None
+    cursor: TimestampCursor | None = None
 
 
 class NotificationPage(Schema):
     items: list[NotificationItem]
-    next_cursor: UUID | None
+    next_cursor: str | None
 
 
 class NotificationPath(Schema):
