@@ -30,7 +30,7 @@ export function Field({label, annotation, action, hint, error, children, ...prop
   return (
     <View {...props}>
       {Boolean(label) && (
-        <Row spread style={action ? styles.labelWithAction : styles.label}>
+        <Row spread wrap style={action ? styles.labelWithAction : styles.label}>
           <Text variant="caption" weight="semibold" color="textMuted" style={styles.shrink}>
             {label}
           </Text>

@@ -1,5 +1,5 @@
 import {Children} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {splitIntoChunks} from '../domain/collections';
 import {useIsWideLayout} from '../theme/theme';
 import {SPACING} from '../theme/tokens';
@@ -15,8 +15,13 @@ export function Row({gap = 'sm', fill, wrap, spread, style, ...props}) {
   return <View {...props} style={[styles.row, {gap: SPACING[gap]}, modifiers, style]} />;
 }
 
-/** Rows of `columnCount` cells of equal width. A child with `flexGrow: 1` fills the height of its row. */
-export function Grid({columnCount, gap = 'sm', children}) {
+/**
+ * Rows of `columnCount` cells of equal width, or of fewer cells if the system's text is enlarged.
+ * A child with `flexGrow: 1` fills the height of its row.
+ */
+export function Grid({columnCount: maxColumnCount, gap = 'sm', children}) {
+  const {fontScale} = useWindowDimensions();
+  const columnCount = Math.max(Math.round(maxColumnCount / Math.max(fontScale, 1)), 1);
   const rows = splitIntoChunks(Children.toArray(children), columnCount);
   return (
     <Stack gap={gap}>

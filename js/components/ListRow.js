@@ -61,7 +61,9 @@ export function ValueRow({icon, label, value, placeholder, error, onPress, child
   const content = (
     <>
       {icon && <Icon name={icon} />}
-      <Text color="textMuted">{label}</Text>
+      <Text color="textMuted" style={styles.valueLabel}>
+        {label}
+      </Text>
       {children ?? (
         <Text
           weight={value ? 'semibold' : 'regular'}
@@ -99,6 +101,7 @@ const styles = StyleSheet.create({
   },
   rowBeforeAction: {paddingRight: SPACING.sm},
   fill: {flex: 1, minWidth: 0},
+  valueLabel: {maxWidth: '45%'},
   subtitle: {marginTop: 2},
   action: {paddingRight: SPACING.md},
   chevron: {marginHorizontal: -SPACING.xs},

@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import {Field} from '../../components/Field';
-import {Row} from '../../components/Layout';
+import {Grid} from '../../components/Layout';
 import {Pill} from '../../components/Pill';
 import {CASE_ROLE_LABELS, listOptions} from '../../domain/labels';
 import {useTheme} from '../../theme/theme';
@@ -28,21 +28,21 @@ export function RoleField({values, setField, isActive, isCarriedOver, scrollRef}
       annotation={(isHighlighted && 'Choose one') || (isCarriedOver && 'From your last case')}
       hint={!isCarriedOver && ROLE_DEFINITION}
       onLayout={(event) => (offsetRef.current = event.nativeEvent.layout.y)}>
-      <Row role="radiogroup" aria-label="Role">
-        {listOptions(CASE_ROLE_LABELS).map(({value, label}, index) => (
-          <Pill
-            key={value}
-            ref={index === 0 ? firstPillRef : undefined}
-            label={label}
-            icon={value === values.role ? 'check' : undefined}
-            isSelected={value === values.role}
-            onPress={() => setField('role', value)}
-            style={[styles.pill, isHighlighted && {borderColor: colors.brand}]}
-          />
-        ))}
-      </Row>
+      <View role="radiogroup" aria-label="Role">
+        <Grid columnCount={2}>
+          {listOptions(CASE_ROLE_LABELS).map(({value, label}, index) => (
+            <Pill
+              key={value}
+              ref={index === 0 ? firstPillRef : undefined}
+              label={label}
+              icon={value === values.role ? 'check' : undefined}
+              isSelected={value === values.role}
+              onPress={() => setField('role', value)}
+              style={isHighlighted && {borderColor: colors.brand}}
+            />
+          ))}
+        </Grid>
+      </View>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({pill: {flex: 1}});
