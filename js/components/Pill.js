@@ -54,16 +54,15 @@ export function PillGroup({label, options, value, onChange}) {
 /** One line of pills that scrolls to the edges of a phone's screen, and wraps in the wide layout. */
 export function PillScroller({children}) {
   const styles = useStyles();
-  if (useIsWideLayout()) {
-    return <Row wrap>{children}</Row>;
-  }
+  // Both layouts use one element type, so a pill keeps its open sheet when the window is resized.
+  const isWide = useIsWideLayout();
   return (
     <ScrollView
-      horizontal
+      horizontal={!isWide}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}>
+      contentContainerStyle={[styles.scrollerContent, isWide && styles.wrappedContent]}>
       {children}
     </ScrollView>
   );
@@ -87,5 +86,6 @@ const useStyles = createStyleHook(({colors}) => ({
   selected: {borderColor: colors.brand, backgroundColor: colors.selectedBackground},
   label: {flexShrink: 1, fontSize: 14},
   scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg},
+  wrappedContent: {flexDirection: 'row', flexWrap: 'wrap'},
   scrollerContent: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
 }));
