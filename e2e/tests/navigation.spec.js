@@ -1,5 +1,5 @@
 const {getButton, openTab, pressButton} = require('../support/actions');
-const {expect, test} = require('../support/fixtures');
+const {expect, test, WIDE_VIEWPORT} = require('../support/fixtures');
 
 test('a screen keeps its title after a reload', async ({openApp}) => {
   const page = await openApp({user: 'maya', path: 'cases'});
@@ -24,4 +24,9 @@ test('a reload after sign-out stays signed out', async ({openApp}) => {
   await expect(page).toHaveURL('sign-in');
   await page.reload();
   await expect(getButton(page, 'Sign in')).toBeVisible();
+});
+
+test('the side menu marks the section of a screen that was opened by its URL', async ({openApp}) => {
+  const page = await openApp({user: 'ada', path: 'program/members', viewport: WIDE_VIEWPORT});
+  await expect(getButton(page.getByRole('navigation'), 'Program')).toHaveAttribute('aria-current', 'page');
 });

@@ -15,18 +15,20 @@ import {selectAccount} from '../sync/accountSelectors';
 import {createStyleHook} from '../theme/theme';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
 
-/** Returns the name of the topmost open screen that is in the menu. */
-function getCurrentItemName(items, stackState) {
-  const [tabsRoute, ...stackRoutes] = stackState.routes;
-  const menuRoute = stackRoutes.findLast((route) => items.some((item) => item.name === route.name));
-  return menuRoute?.name ?? getFocusedRouteNameFromRoute(tabsRoute) ?? items[0].name;
+/** Returns the name of the item that the topmost open screen belongs to, judged by its path, or else the open tab's. */
+function getCurrentItemName(items, stackRoutes, stackState) {
+  const [tabsRoute, ...openRoutes] = stackState.routes;
+  const openItems = openRoutes
+    .map(({name}) => stackRoutes.find((route) => route.name === name)?.path)
+    .map((path) => items.find((item) => `${path}/`.startsWith(`${item.route.path}/`)));
+  return openItems.findLast(Boolean)?.name ?? getFocusedRouteNameFromRoute(tabsRoute) ?? items[0].name;
 }
 
-export function SideMenu({items, stackState, navigation}) {
+export function SideMenu({items, stackRoutes, stackState, navigation}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const account = useSelector(selectAccount);
-  const currentName = getCurrentItemName(items, stackState);
+  const currentName = getCurrentItemName(items, stackRoutes, stackState);
 
   function openItem({name, isSideMenuOnly}) {
     if (isSideMenuOnly) {

@@ -21,11 +21,13 @@ export function StackNavigator({screenMap: {menuItems, tabs, stackRoutes}}) {
   const renderLayout = useCallback(
     ({state, navigation, children}) => (
       <View style={styles.layout}>
-        {hasSideMenu && <SideMenu items={menuItems} stackState={state} navigation={navigation} />}
+        {hasSideMenu && (
+          <SideMenu items={menuItems} stackRoutes={stackRoutes} stackState={state} navigation={navigation} />
+        )}
         <View style={styles.fill}>{children}</View>
       </View>
     ),
-    [hasSideMenu, menuItems],
+    [hasSideMenu, menuItems, stackRoutes],
   );
 
   return (
