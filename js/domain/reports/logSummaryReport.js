@@ -71,8 +71,11 @@ export function buildLogSummaryReport({fellowName, fellowship, figures, today}) 
       ]),
       renderSection('Procedures by role', procedures, {canBreak: true}),
       renderSection('Requirement progress', renderRequirements(figures, fellowship)),
-      renderSection('Activities', renderActivities(figures)),
-      renderSignatures(['Fellow’s signature and date', 'Program director’s signature and date']),
+      // Inside the last section, the signature lines cannot end up on a page without content.
+      renderSection('Activities', [
+        renderActivities(figures),
+        renderSignatures(['Fellow’s signature and date', 'Program director’s signature and date']),
+      ]),
     ],
   });
 }
