@@ -12,9 +12,8 @@ from plana.cases.models import Case
 from plana.database import db
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.members.models import Membership
+from plana.pagination import PAGE_SIZE
 from plana.procedures.models import Procedure
-
-PAGE_SIZE = 50
 
 IS_ANSWERED = FeedbackRequest.status == FeedbackStatus.ANSWERED
 IS_PENDING = FeedbackRequest.status == FeedbackStatus.PENDING
