@@ -17,7 +17,7 @@ import {EmptyLog} from '../cases/EmptyLog';
 import {LogButton} from '../cases/LogButton';
 import {LatestFeedbackCard} from '../feedback/LatestFeedbackCard';
 import {RecentCases} from '../recents/RecentCases';
-import {selectFigures} from '../stats/figureSelectors';
+import {selectFellowshipCases, selectFigures} from '../stats/figureSelectors';
 import {MonthlyCard} from '../stats/MonthlyCard';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {SyncStatusButton} from '../syncStatus/SyncStatusButton';
@@ -55,7 +55,7 @@ export function DashboardScreen() {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
   const {user} = useSelector(selectAccount);
-  const hasCases = useSelector(selectFigures).cases.total > 0;
+  const hasCases = useSelector((state) => selectFellowshipCases(state).length > 0);
   const isLoading = useSelector(selectIsLogLoading);
   return (
     <Screen
