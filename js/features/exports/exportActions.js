@@ -11,26 +11,22 @@ import {selectFigures} from '../stats/figureSelectors';
 
 export const EXPORT_FAILURE_MESSAGE = 'Couldn’t create the file. Try again.';
 
-/** Shares `rows`, in the shape that buildCaseCsv takes, as a CSV file. */
-const shareCaseCsv =
-  (rows) =>
-  (_dispatch, getState, {services}) =>
-    services.files.shareFile({
+export const shareOwnCases =
+  (cases) =>
+  (_dispatch, getState, {services}) => {
+    const getProcedure = selectProcedureLookup(getState());
+    const locationsById = selectLocationsById(getState());
+    const rows = cases.map((record) => ({
+      ...record,
+      procedure: getProcedure(record.procedureId),
+      locationName: locationsById.get(record.locationId)?.name,
+    }));
+    return services.files.shareFile({
       fileName: `plana-cases-${selectToday(getState())}.csv`,
       mimeType: 'text/csv',
       content: buildCaseCsv(rows),
     });
-
-export const shareOwnCases = (cases) => (dispatch, getState) => {
-  const getProcedure = selectProcedureLookup(getState());
-  const locationsById = selectLocationsById(getState());
-  const rows = cases.map((record) => ({
-    ...record,
-    procedure: getProcedure(record.procedureId),
-    locationName: locationsById.get(record.locationId)?.name,
-  }));
-  return dispatch(shareCaseCsv(rows));
-};
+  };
 
 export const shareLogSummary =
   () =>
