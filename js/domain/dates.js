@@ -1,5 +1,6 @@
 // A calendar date is a 'YYYY-MM-DD' string. Such strings compare correctly with < and >.
 import moment from 'moment';
+import {memoizeByArgument} from './collections';
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
@@ -25,6 +26,9 @@ export function parseDate(date) {
 export function addDays(date, dayCount) {
   return toCalendarDate(parseDate(date).add(dayCount, 'days'));
 }
+
+/** It is cached, because every change to a log reads it for each surgery date. */
+export const getNextDate = memoizeByArgument((date) => addDays(date, 1));
 
 export function countDaysBetween(firstDate, lastDate) {
   return parseDate(lastDate).diff(parseDate(firstDate), 'days');

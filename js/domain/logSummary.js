@@ -1,7 +1,7 @@
 // Reduces a log to grouped counts. The server returns the same shape for staff, so both compute the same figures.
 import {normalizeName} from './attendingNames';
-import {memoizeByArgument} from './collections';
-import {addDays} from './dates';
+import {groupItems, memoizeByArgument} from './collections';
+import {getNextDate} from './dates';
 
 /** @typedef {{primary: number, assisting: number}} RoleCounts */
 
@@ -37,58 +37,60 @@ export function createAttendingKeyGetter() {
   return (record) => record.attendingMemberId ?? getNormalizedName(record.attendingName);
 }
 
-/** Returns `[key, RoleCounts]` pairs. */
-function countRoles(cases, getKey) {
-  const counts = new Map();
-  for (const record of cases) {
-    const key = getKey(record);
-    if (!counts.has(key)) {
-      counts.set(key, {primary: 0, assisting: 0});
-    }
-    counts.get(key)[record.role] += 1;
-  }
-  return Array.from(counts);
+/** Counts `record` in the RoleCounts that `countsByKey` holds for `key`. */
+function incrementRoleCount(countsByKey, key, record) {
+  const counts = countsByKey.get(key) ?? countsByKey.set(key, {primary: 0, assisting: 0}).get(key);
+  counts[record.role] += 1;
 }
 
-/** A linked attending has the confirmed name. An unlinked one has the spelling that sorts first. */
-function countAttendings(cases, attendingsById) {
-  const getAttendingKey = createAttendingKeyGetter();
-  const spellings = new Map();
-  for (const record of cases) {
-    const key = getAttendingKey(record);
-    if (!attendingsById.has(key) && (!spellings.has(key) || record.attendingName < spellings.get(key))) {
-      spellings.set(key, record.attendingName);
-    }
-  }
-  return countRoles(cases, getAttendingKey).map(([key, counts]) => ({
-    key,
-    name: attendingsById.get(key)?.name ?? spellings.get(key),
-    ...counts,
-  }));
+const isTimely = ({surgeryDate, loggedLocalDate, importBatchId}) =>
+  !importBatchId && (loggedLocalDate === surgeryDate || loggedLocalDate === getNextDate(surgeryDate));
+
+function sumByMonth(countsByDate) {
+  const months = groupItems(countsByDate, ([date]) => date.slice(0, 7));
+  return Array.from(months, ([month, days]) => ({month, ...sumRoleCounts(days.map(([, counts]) => counts))}));
 }
 
-function listSurgeryDates(cases) {
-  return Array.from(new Set(cases.map((record) => record.surgeryDate)));
-}
-
-/** Returns every field of a LogSummary except `activityCounts`. `cases` are undeleted, latest surgery date first. */
+/**
+ * Returns every field of a LogSummary except `activityCounts`. `cases` are undeleted, latest surgery date first.
+ * It reads them in one pass, because it runs on every save.
+ */
 export function summarizeCases(cases, getProcedure, attendingsById) {
-  const getNextDate = memoizeByArgument((date) => addDays(date, 1));
-  const getMonth = memoizeByArgument((date) => date.slice(0, 7));
-  const isTimely = ({surgeryDate, loggedLocalDate, importBatchId}) =>
-    !importBatchId && (loggedLocalDate === surgeryDate || loggedLocalDate === getNextDate(surgeryDate));
+  const getAttendingKey = createAttendingKeyGetter();
+  const countsByProcedure = new Map();
+  const countsByDate = new Map();
+  const countsByAttending = new Map();
+  const spellings = new Map();
+  const timelyDates = [];
+
+  for (const record of cases) {
+    const attendingKey = getAttendingKey(record);
+    incrementRoleCount(countsByProcedure, record.procedureId, record);
+    incrementRoleCount(countsByDate, record.surgeryDate, record);
+    incrementRoleCount(countsByAttending, attendingKey, record);
+    const spelling = spellings.get(attendingKey);
+    if (spelling === undefined || record.attendingName < spelling) {
+      spellings.set(attendingKey, record.attendingName);
+    }
+    if (timelyDates.at(-1) !== record.surgeryDate && isTimely(record)) {
+      timelyDates.push(record.surgeryDate);
+    }
+  }
+
   return {
-    procedureCounts: countRoles(cases, (record) => record.procedureId).map(([procedureId, counts]) => {
+    procedureCounts: Array.from(countsByProcedure, ([procedureId, counts]) => {
       const {name, category, requirementKeys} = getProcedure(procedureId);
       return {procedureId, name, category, requirementKeys, ...counts};
     }),
-    monthCounts: countRoles(cases, (record) => getMonth(record.surgeryDate)).map(([month, counts]) => ({
-      month,
+    monthCounts: sumByMonth(countsByDate),
+    // A linked attending has the confirmed name. An unlinked one has the spelling that sorts first.
+    attendingCounts: Array.from(countsByAttending, ([key, counts]) => ({
+      key,
+      name: attendingsById.get(key)?.name ?? spellings.get(key),
       ...counts,
     })),
-    attendingCounts: countAttendings(cases, attendingsById),
-    surgeryDates: listSurgeryDates(cases),
-    timelyDates: listSurgeryDates(cases.filter(isTimely)),
+    surgeryDates: Array.from(countsByDate.keys()),
+    timelyDates,
   };
 }
 

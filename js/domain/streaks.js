@@ -1,5 +1,5 @@
 // Each `dates` parameter holds distinct calendar dates, latest first.
-import {addDays, parseDate, toCalendarDate} from './dates';
+import {addDays, getNextDate, parseDate, toCalendarDate} from './dates';
 
 // Yesterday's case can still be logged today, so a streak that ended the day before yesterday can still be extended.
 const DAILY_STREAK_GRACE_DAYS = 2;
@@ -12,7 +12,7 @@ export function countDailyStreak(dates, today) {
     return 0;
   }
   let dayCount = 1;
-  while (dates[dayCount] === addDays(dates[0], -dayCount)) {
+  while (dayCount < dates.length && getNextDate(dates[dayCount]) === dates[dayCount - 1]) {
     dayCount += 1;
   }
   return dayCount;

@@ -4,11 +4,13 @@ import {shallowEqual, useSelector} from 'react-redux';
 import {selectCases} from '../../sync/recordSelectors';
 import {selectPreferences} from './preferences';
 
+/** `cases` are latest first, so the search ends at the first case that is not after `date`. */
+const hasCaseOnDate = (cases, date) => cases.find((record) => record.surgeryDate <= date)?.surgeryDate === date;
+
 /** The reminders of the days that have no case. It is undefined until the preferences are known. */
-const selectOpenReminders = createSelector([selectPreferences, selectCases], (preferences, cases) => {
-  const surgeryDates = new Set(cases.map((record) => record.surgeryDate));
-  return preferences?.reminders.filter((reminder) => !surgeryDates.has(reminder.date));
-});
+const selectOpenReminders = createSelector([selectPreferences, selectCases], (preferences, cases) =>
+  preferences?.reminders.filter((reminder) => !hasCaseOnDate(cases, reminder.date)),
+);
 
 function buildReminderMessage({date, dueAt}) {
   return {
