@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Animated} from 'react-native';
 import {pressButton, runAndFlush} from './renderApp';
 
 /** Returns stand-ins for the /scores routes, and `ownScores`, which holds what they have stored. */
@@ -34,10 +35,11 @@ export async function startRound() {
   await finishCountdown();
 }
 
-/** Returns the position of a sprite relative to its parent. */
+/** Returns the position of a sprite relative to its parent, from the values that the native driver receives. */
 export function getSpritePosition(testId) {
-  const {width, height, transform} = screen.getByTestId(testId, {includeHiddenElements: true}).props.style.at(-1);
-  return {x: transform[0].translateX + width / 2, y: transform[1].translateY + height / 2};
+  const view = screen.UNSAFE_getAllByType(Animated.View).find(({props}) => props.testID === testId);
+  const [{translateX}, {translateY}] = view.props.style.at(-1).transform;
+  return {x: translateX.toJSON(), y: translateY.toJSON()};
 }
 
 export const sendSurfaceEvent = (eventName, nativeEvent) =>

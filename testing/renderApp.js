@@ -2,6 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {App} from '../js/App';
 import {DateInput} from '../js/platform/phone/DateInput';
+import {MovingView} from '../js/platform/phone/MovingView';
 import {Overlay} from '../js/platform/phone/Overlay';
 import {createTestServer, createTestServices, flushPromises, startDevice} from './device';
 
@@ -23,7 +24,7 @@ export async function runAndFlush(action = () => {}) {
 export async function renderApp({path, isSignedIn = true, routes = {}, services: overrides, ...serverData} = {}) {
   const backend = createTestServer(serverData);
   Object.entries(routes).forEach(([route, handler]) => backend.server.setRoute(route, handler));
-  const services = {...createTestServices(backend.server), DateInput, Overlay, ...overrides};
+  const services = {...createTestServices(backend.server), DateInput, MovingView, Overlay, ...overrides};
   if (isSignedIn) {
     const device = await startDevice(services);
     await device.signIn(backend.serverUser.account.user.email);

@@ -16,7 +16,8 @@ function readSprites(page) {
   return page.evaluate(() => {
     const surface = document.querySelector('[role=application][tabindex="0"]');
     const sprites = {};
-    for (const element of surface?.querySelectorAll('[data-testid]') ?? []) {
+    const elements = [...(surface?.querySelectorAll('[data-testid]') ?? [])];
+    for (const element of elements.filter(({style}) => style.opacity !== '0')) {
       const {x, y, width, height} = element.getBoundingClientRect();
       (sprites[element.dataset.testid] ??= []).push({x: x + width / 2, y: y + height / 2});
     }
@@ -36,6 +37,7 @@ async function flapThroughGaps({intervalMs, strandClearance, flapDepth}) {
   const surface = document.querySelector('[role=application]');
   const listCenters = (testId) =>
     [...surface.querySelectorAll(`[data-testid=${testId}]`)]
+      .filter(({style}) => style.opacity !== '0')
       .map((element) => element.getBoundingClientRect())
       .map(({x, y, width, height}) => ({x: x + width / 2, y: y + height / 2}));
   let nextFlapTime = 0;

@@ -15,8 +15,12 @@ import {createContext, useContext} from 'react';
  * @property {Biometrics} biometrics
  * @property {(apiClient: object) => PushService} createPushService
  * @property {import('react').ComponentType} DateInput The platform's date control. Screens use DateField.
+ * @property {import('react').ComponentType} MovingView A View that starts at the constant Pose `initialPose`. The
+ *   `setPose(pose)` method of its ref moves it without a render. Games use MovingSprite.
  * @property {import('react').ComponentType} Overlay The platform's modal layer. Screens use Sheet.
  */
+
+/** @typedef {{x: number, y: number, rotation: number, scale: number, opacity: number}} Pose In points and degrees. */
 
 /**
  * @typedef {object} TokenStorage

@@ -25,7 +25,7 @@ const MAX_BREAK_Y = {start: -50, end: 290};
 
 const BREAK_RADIUS = 8;
 const BREAK_SITES = Array.from({length: 12}, (_, clockHour) => getPolarPoint(ORIGIN, clockHour * 30 - 90, 120));
-const MAX_BREAK_COUNT = 3;
+export const MAX_BREAK_COUNT = 3;
 // The bubble never covers two breaks at once, which bounds the score.
 const MIN_BREAK_DISTANCE = 2 * BUBBLE_RADIUS.start;
 

@@ -31,6 +31,9 @@ const MAX_FALL_VELOCITY = 320;
 const STRAND_RADIUS = 11;
 const GAP_SPACING = 185;
 const FIRST_GAP_X = 120;
+const MIN_ITEM_X = -FIELD_RADIUS - 3 * STRAND_RADIUS;
+/** The most gaps, and the most asteroid bodies, that a state holds. */
+export const MAX_ITEM_COUNT = Math.ceil((FIRST_GAP_X + GAP_SPACING - MIN_ITEM_X) / GAP_SPACING);
 const MAX_GAP_Y = 62;
 const SWAY_RADIANS_PER_SECOND = 1.8;
 const ASTEROID_PICKUP_DISTANCE = 22;
@@ -76,7 +79,7 @@ function scrollField(state) {
   const swayAmplitude = interpolate(SWAY_AMPLITUDE, getProgress(state));
   const swayPhase = state.tick * TICK_SECONDS * SWAY_RADIANS_PER_SECOND;
   const scrollItems = (items) =>
-    items.map((item) => ({...item, x: item.x - distance})).filter((item) => item.x > -FIELD_RADIUS - 3 * STRAND_RADIUS);
+    items.map((item) => ({...item, x: item.x - distance})).filter((item) => item.x > MIN_ITEM_X);
   const swayGap = (gap) => ({...gap, y: gap.centerY + swayAmplitude * Math.sin(swayPhase + gap.id)});
   return {...state, gaps: scrollItems(state.gaps).map(swayGap), asteroids: scrollItems(state.asteroids)};
 }

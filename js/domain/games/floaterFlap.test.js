@@ -1,5 +1,5 @@
-import {runTicks} from '../../../testing/gamePlayers';
-import {floaterFlap} from './floaterFlap';
+import {createPlayer, playToEnd, runTicks} from '../../../testing/gamePlayers';
+import {floaterFlap, MAX_ITEM_COUNT} from './floaterFlap';
 
 const INITIAL_STATE = floaterFlap.createState(1);
 const TAP = {tapPoint: {x: 0, y: 0}};
@@ -70,4 +70,14 @@ test.each([
 ])('a gap that appears after %i seconds is %i units high', (seconds, expected) => {
   const {gaps} = runTicks(floaterFlap, {...INITIAL_STATE, tick: seconds * 60}, 1);
   expect(gaps.at(-1).height).toBeCloseTo(expected, 0);
+});
+
+test.each(['gaps', 'asteroids'])('the number of %s in a round peaks at MAX_ITEM_COUNT', (collection) => {
+  const getInput = createPlayer('floater_flap', 'skilled', 1);
+  const itemCounts = [];
+  playToEnd(floaterFlap, 1, (state) => {
+    itemCounts.push(state[collection].length);
+    return getInput(state);
+  });
+  expect(Math.max(...itemCounts)).toBe(MAX_ITEM_COUNT);
 });

@@ -36,9 +36,16 @@ export function createGameLoop(rules, seed) {
   let input = IDLE_INPUT;
   let playTimeMs = 0;
   const inputQueue = [];
+  const frameListeners = new Set();
 
   return {
     getState: () => state,
+
+    /** Calls `listener` after each frame. Returns a function that unsubscribes it. */
+    subscribe(listener) {
+      frameListeners.add(listener);
+      return () => frameListeners.delete(listener);
+    },
 
     /** `changes` is a partial GameInput that occurred `delayMs` after the latest frame. */
     queueInput(changes, delayMs) {
@@ -55,6 +62,7 @@ export function createGameLoop(rules, seed) {
         state = rules.updateState(state, input);
         input = {...input, ...CLEARED_PRESSES};
       }
+      frameListeners.forEach((listener) => listener());
       return state;
     },
   };

@@ -5,6 +5,7 @@ import {createConnectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {files} from './files';
 import {createInstanceChannel} from './instanceChannel';
+import {MovingView} from './MovingView';
 import {createNotifier} from './notifier';
 import {Overlay} from './Overlay';
 import {tokenStorage} from './tokenStorage';
@@ -24,6 +25,7 @@ export function createPhoneServices(serverUrl) {
     biometrics,
     createPushService: (apiClient) => createPushService(notifier, apiClient),
     DateInput,
+    MovingView,
     Overlay,
   };
 }

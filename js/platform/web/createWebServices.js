@@ -4,6 +4,7 @@ import {connectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {files} from './files';
 import {createInstanceChannel} from './instanceChannel';
+import {MovingView} from './MovingView';
 import {createNotifier} from './notifier';
 import {Overlay} from './Overlay';
 import {tokenStorage} from './tokenStorage';
@@ -25,6 +26,7 @@ export function createWebServices() {
     biometrics,
     createPushService: (apiClient) => createPushService(createNotifier(), apiClient),
     DateInput,
+    MovingView,
     Overlay,
   };
 }

@@ -12,6 +12,7 @@ import {
 } from '../../../../testing/breakRoom';
 import {pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
 import {laserTear} from '../../../domain/games/laserTear';
+import {MovingView} from '../../../platform/phone/MovingView';
 
 jest.mock('../loadScreens');
 
@@ -58,6 +59,17 @@ test('Space lifts the floater', async () => {
   await sendSurfaceEvent('keyDown', {key: ' '});
   await advanceTime(320);
   expect(getSpritePosition('floater').y).toBeLessThan(-35);
+});
+
+test('a frame moves the sprites without rendering them', async () => {
+  const renderMovingView = jest.fn(MovingView);
+  const {routes} = createScoreRoutes();
+  await renderApp({path: 'break-room/play/floater_flap', routes, services: {MovingView: renderMovingView}});
+  await startRound();
+  renderMovingView.mockClear();
+  await advanceTime(1000);
+  expect(getSpritePosition('lower-strand').x).toBeLessThan(30);
+  expect(renderMovingView).not.toHaveBeenCalled();
 });
 
 test('a key that is held at a pause is released on Resume', async () => {

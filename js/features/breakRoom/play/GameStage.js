@@ -2,9 +2,9 @@ import {useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from '../../../components/Text';
-import {getRemainingSeconds} from '../../../domain/games/gameState';
 import {RADII, SPACING} from '../../../theme/tokens';
 import {EyeField} from '../scenes/EyeField';
+import {GameLoopContext} from '../scenes/GameLoopContext';
 import {HitEffects} from '../scenes/HitEffects';
 import {createKeyHandlers, createTouchHandlers} from './inputHandlers';
 import {StatusPanel} from './StatusPanel';
@@ -24,12 +24,12 @@ function getFieldLayout({width, height}) {
   };
 }
 
-/** The part of a round that renders on every frame. `message` is centered on the eye, and `children` cover the stage. */
+/** The score and the eye of one round. `message` is centered on the eye, and `children` cover the stage. */
 export function GameStage({game, isRunning, isIntroOpen, onGameOver, message, children}) {
   const insets = useSafeAreaInsets();
   const surfaceRef = useRef(null);
   const [field, setField] = useState({size: 0, left: 0, top: 0});
-  const {state, sendInput} = useGameLoop(game.rules, isRunning, onGameOver);
+  const {loop, sendInput} = useGameLoop(game.rules, isRunning, onGameOver);
   const inputHandlers = useMemo(
     () => ({...createTouchHandlers(field, sendInput), ...createKeyHandlers(sendInput)}),
     [field, sendInput],
@@ -42,8 +42,8 @@ export function GameStage({game, isRunning, isIntroOpen, onGameOver, message, ch
   }, [isRunning]);
 
   return (
-    <>
-      <StatusPanel score={state.score} combo={state.combo} remainingSeconds={getRemainingSeconds(state)} />
+    <GameLoopContext value={loop}>
+      <StatusPanel />
       <View style={[styles.stage, {marginBottom: insets.bottom}]}>
         <View
           {...inputHandlers}
@@ -55,8 +55,8 @@ export function GameStage({game, isRunning, isIntroOpen, onGameOver, message, ch
           onLayout={({nativeEvent}) => setField(getFieldLayout(nativeEvent.layout))}
           style={[styles.surface, {paddingTop: field.top}]}>
           <View>
-            <EyeField size={field.size} overlay={<HitEffects effects={state.effects} tick={state.tick} />}>
-              <game.Scene state={state} />
+            <EyeField size={field.size} overlay={<HitEffects />}>
+              <game.Scene />
             </EyeField>
             {message}
           </View>
@@ -66,7 +66,7 @@ export function GameStage({game, isRunning, isIntroOpen, onGameOver, message, ch
         </View>
         {children}
       </View>
-    </>
+    </GameLoopContext>
   );
 }
 

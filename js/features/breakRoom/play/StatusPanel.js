@@ -1,43 +1,61 @@
-import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {formatNumber} from '../../../domain/formatting';
+import {getRemainingSeconds} from '../../../domain/games/gameState';
 import {RADII, SPACING} from '../../../theme/tokens';
+import {useGameSelector} from '../scenes/GameLoopContext';
 
 const LOW_TIME_SECONDS = 10;
 
 const formatDuration = (seconds) => `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
-const StatusTile = memo(({label, value, color}) => (
-  <Card style={styles.tile}>
+function StatusValue({label, selectValue, formatValue, getColor}) {
+  const value = useGameSelector(selectValue);
+  return (
     <Text
       testID={label}
       variant="title"
-      color={color}
+      color={getColor?.(value)}
       numberOfLines={1}
       maxFontSizeMultiplier={1.1}
       style={styles.value}>
-      {value}
+      {formatValue(value)}
     </Text>
-    <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
-      {label}
-    </Text>
-  </Card>
-));
+  );
+}
 
-export const StatusPanel = memo(({score, combo, remainingSeconds}) => (
-  <Row>
-    <StatusTile label="Score" value={formatNumber(score)} />
-    <StatusTile label="Combo" value={`×${combo}`} color={combo > 1 ? 'primary' : 'text'} />
-    <StatusTile
-      label="Time"
-      value={formatDuration(remainingSeconds)}
-      color={remainingSeconds <= LOW_TIME_SECONDS ? 'warning' : 'text'}
-    />
-  </Row>
-));
+function StatusTile(props) {
+  return (
+    <Card style={styles.tile}>
+      <StatusValue {...props} />
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
+        {props.label}
+      </Text>
+    </Card>
+  );
+}
+
+export function StatusPanel() {
+  return (
+    <Row>
+      <StatusTile label="Score" selectValue={(state) => state.score} formatValue={formatNumber} />
+      <StatusTile
+        label="Combo"
+        selectValue={(state) => state.combo}
+        formatValue={(combo) => `×${combo}`}
+        getColor={(combo) => (combo > 1 ? 'primary' : 'text')}
+      />
+      <StatusTile
+        label="Time"
+        selectValue={getRemainingSeconds}
+        formatValue={formatDuration}
+        getColor={(seconds) => (seconds <= LOW_TIME_SECONDS ? 'warning' : 'text')}
+      />
+    </Row>
+  );
+}
 
 const styles = StyleSheet.create({
   tile: {

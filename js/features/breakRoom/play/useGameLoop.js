@@ -6,7 +6,6 @@ import {isGameOver} from '../../../domain/games/gameState';
 /** Advances one round of `rules` on each animation frame while `isRunning`. `sendInput` takes a partial GameInput. */
 export function useGameLoop(rules, isRunning, onGameOver) {
   const [loop] = useState(() => createGameLoop(rules, Date.now()));
-  const [state, setState] = useState(loop.getState);
   const frameTimeRef = useRef(null);
   const handleGameOver = useEffectEvent(onGameOver);
 
@@ -17,11 +16,10 @@ export function useGameLoop(rules, isRunning, onGameOver) {
     let frameId = requestAnimationFrame(runFrame);
 
     function runFrame(frameTime) {
-      const nextState = loop.advanceFrame(frameTime - (frameTimeRef.current ?? frameTime));
+      const state = loop.advanceFrame(frameTime - (frameTimeRef.current ?? frameTime));
       frameTimeRef.current = frameTime;
-      setState(nextState);
-      if (isGameOver(nextState)) {
-        handleGameOver(nextState);
+      if (isGameOver(state)) {
+        handleGameOver(state);
       } else {
         frameId = requestAnimationFrame(runFrame);
       }
@@ -44,5 +42,5 @@ export function useGameLoop(rules, isRunning, onGameOver) {
     [loop],
   );
 
-  return {state, sendInput};
+  return {loop, sendInput};
 }

@@ -1,16 +1,12 @@
-import {memo} from 'react';
 import {Circle, Ellipse, Path} from 'react-native-svg';
-import {SEAL_TICKS} from '../../../domain/games/bubbleTamponade';
-import {DARK_COLORS} from '../../../theme/tokens';
+import {MAX_BREAK_COUNT, SEAL_TICKS} from '../../../domain/games/bubbleTamponade';
 import {FUNDUS} from './fundusArtwork';
-import {RetinalTear} from './RetinalTear';
+import {MovingRetinalTear, RetinalTear} from './RetinalTear';
+import {createSealArc, createSealRing, SealProgress} from './SealRing';
 import {Glow, GradientCircle} from './shapes';
-import {createArtwork, Sprite} from './Sprite';
+import {createArtwork, MovingSprite, Sprite} from './Sprite';
 
 const BUBBLE_ARTWORK_RADIUS = 54;
-const SEAL_RING_RADIUS = 22;
-const SEAL_RING_SIZE = 2 * SEAL_RING_RADIUS + 8;
-const SEAL_RING_LENGTH = 2 * Math.PI * SEAL_RING_RADIUS;
 const URGENT_SPREAD_FRACTION = 0.65;
 
 // prettier-ignore
@@ -35,61 +31,50 @@ const BUBBLE = createArtwork(
   </>,
 );
 
-const createSealRing = (strokeProps) =>
-  createArtwork(
-    SEAL_RING_SIZE,
-    SEAL_RING_SIZE,
-    <Circle r={SEAL_RING_RADIUS} fill="none" strokeLinecap="round" {...strokeProps} />,
-  );
-
 const SEAL_TRACK = createSealRing({stroke: '#fff', strokeOpacity: 0.7, strokeWidth: 1.2, strokeDasharray: '2 4.9'});
 const URGENT_RING = createSealRing({stroke: '#b3130c', strokeWidth: 3, strokeDasharray: '7 6.8'});
 
-const SealProgress = memo(({fraction}) => {
-  const strokeDasharray = `${fraction * SEAL_RING_LENGTH} ${SEAL_RING_LENGTH}`;
-  return (
-    <Sprite artwork={createSealRing({stroke: DARK_COLORS.primary, strokeWidth: 4.5, strokeDasharray})} rotation={-90} />
-  );
-});
+const getSpreadFraction = ({leakTicks, maxLeakTicks}) => leakTicks / maxLeakTicks;
+const getUrgentRingPose = (item) => ({opacity: getSpreadFraction(item) > URGENT_SPREAD_FRACTION ? 1 : 0});
+const getBubblePose = ({x, y, radius}) => ({x, y, scale: radius / BUBBLE_ARTWORK_RADIUS});
 
-function RetinalBreak({site, spreadFraction, sealFraction}) {
+function RetinalBreak({index}) {
+  const selectBreak = ({breaks}) => breaks[index];
+  const selectTear = ({breaks}) =>
+    breaks[index] && {site: breaks[index], spreadFraction: getSpreadFraction(breaks[index])};
+  const selectSealFraction = ({breaks}) => breaks[index] && breaks[index].coveredTicks / SEAL_TICKS;
   return (
-    <Sprite testID="retinal-break" artwork={SEAL_TRACK} x={site.x} y={site.y}>
-      <RetinalTear site={site} spreadFraction={spreadFraction} />
-      {spreadFraction > URGENT_SPREAD_FRACTION && <Sprite artwork={URGENT_RING} />}
-      {sealFraction > 0 && <SealProgress fraction={sealFraction} />}
-    </Sprite>
+    <MovingSprite testID="retinal-break" artwork={SEAL_TRACK} selectItem={selectBreak}>
+      <MovingRetinalTear selectTear={selectTear} />
+      <MovingSprite artwork={URGENT_RING} selectItem={selectBreak} getPose={getUrgentRingPose} />
+      <SealProgress selectFraction={selectSealFraction} />
+    </MovingSprite>
   );
 }
 
-export function BubbleScene({state: {bubble, breaks}}) {
+export function BubbleScene() {
   return (
     <>
       <Sprite artwork={FUNDUS} />
-      {breaks.map((item) => (
-        <RetinalBreak
-          key={item.openTick}
-          site={item}
-          spreadFraction={item.leakTicks / item.maxLeakTicks}
-          sealFraction={item.coveredTicks / SEAL_TICKS}
-        />
+      {Array.from({length: MAX_BREAK_COUNT}, (_, index) => (
+        <RetinalBreak key={index} index={index} />
       ))}
-      <Sprite
-        testID="bubble"
-        artwork={BUBBLE}
-        x={bubble.x}
-        y={bubble.y}
-        scale={bubble.radius / BUBBLE_ARTWORK_RADIUS}
-      />
+      <MovingSprite testID="bubble" artwork={BUBBLE} selectItem={(state) => state.bubble} getPose={getBubblePose} />
     </>
   );
 }
+
+const PREVIEW_SITE = {x: 16, y: -24};
+const PREVIEW_ARC = createSealArc(0.7);
 
 export function BubblePreview() {
   return (
     <>
       <Sprite artwork={FUNDUS} x={4} y={66} />
-      <RetinalBreak site={{x: 16, y: -24}} spreadFraction={0} sealFraction={0.7} />
+      <Sprite artwork={SEAL_TRACK} {...PREVIEW_SITE}>
+        <RetinalTear site={PREVIEW_SITE} spreadFraction={0} />
+        <Sprite artwork={PREVIEW_ARC} />
+      </Sprite>
       <Sprite artwork={BUBBLE} x={10} y={-22} />
       <Sprite artwork={BUBBLE} x={-54} y={-40} scale={0.2} />
       <Sprite artwork={BUBBLE} x={-56} y={-19} scale={0.13} />

@@ -1,51 +1,72 @@
-import {isImmune} from '../../../domain/games/floaterFlap';
+import {isImmune, MAX_ITEM_COUNT} from '../../../domain/games/floaterFlap';
 import {ASTEROID, CELL_PATTERN_WIDTH, CELLS, FLOATER, STRAND, STRAND_LENGTH, VITREOUS} from './floaterArtwork';
-import {Sprite} from './Sprite';
+import {MovingSprite, Sprite} from './Sprite';
 
 const CELL_UNITS_PER_TICK = 0.6;
 const TILT_DEGREES_PER_VELOCITY = 0.11;
 const IMMUNE_OPACITY = 0.55;
 
-function StrandPair({gap: {x, y, height, isTouched}}) {
-  const offset = (height + STRAND_LENGTH) / 2;
-  const opacity = isTouched ? IMMUNE_OPACITY : 1;
-  return (
-    <>
-      <Sprite testID="upper-strand" artwork={STRAND} x={x} y={y - offset} rotation={180} opacity={opacity} />
-      <Sprite testID="lower-strand" artwork={STRAND} x={x} y={y + offset} opacity={opacity} />
-    </>
-  );
-}
+/** `direction` is -1 for the strand above the gap and 1 for the strand below it. */
+const getStrandPose = ({x, y, height, isTouched}, direction) => ({
+  x,
+  y: y + (direction * (height + STRAND_LENGTH)) / 2,
+  rotation: direction < 0 ? 180 : 0,
+  opacity: isTouched ? IMMUNE_OPACITY : 1,
+});
 
-export function FloaterScene({state}) {
-  const {floater, gaps, asteroids, tick} = state;
+const selectCellsPose = ({tick}) => ({x: CELL_PATTERN_WIDTH / 2 - ((tick * CELL_UNITS_PER_TICK) % CELL_PATTERN_WIDTH)});
+
+const getFloaterPose = ({x, y, velocity}, state) => ({
+  x,
+  y,
+  rotation: velocity * TILT_DEGREES_PER_VELOCITY,
+  opacity: isImmune(state) ? IMMUNE_OPACITY : 1,
+});
+
+function StrandPair({index}) {
+  const selectGap = (state) => state.gaps[index];
   return (
     <>
-      <Sprite artwork={VITREOUS} />
-      <Sprite artwork={CELLS} x={CELL_PATTERN_WIDTH / 2 - ((tick * CELL_UNITS_PER_TICK) % CELL_PATTERN_WIDTH)} />
-      {gaps.map((gap) => (
-        <StrandPair key={gap.id} gap={gap} />
-      ))}
-      {asteroids.map(({id, x, y}) => (
-        <Sprite key={id} artwork={ASTEROID} x={x} y={y} />
-      ))}
-      <Sprite
-        testID="floater"
-        artwork={FLOATER}
-        x={floater.x}
-        y={floater.y}
-        rotation={floater.velocity * TILT_DEGREES_PER_VELOCITY}
-        opacity={isImmune(state) ? IMMUNE_OPACITY : 1}
+      <MovingSprite
+        testID="upper-strand"
+        artwork={STRAND}
+        selectItem={selectGap}
+        getPose={(gap) => getStrandPose(gap, -1)}
+      />
+      <MovingSprite
+        testID="lower-strand"
+        artwork={STRAND}
+        selectItem={selectGap}
+        getPose={(gap) => getStrandPose(gap, 1)}
       />
     </>
   );
 }
 
+export function FloaterScene() {
+  return (
+    <>
+      <Sprite artwork={VITREOUS} />
+      <MovingSprite artwork={CELLS} selectItem={selectCellsPose} />
+      {Array.from({length: MAX_ITEM_COUNT}, (_, index) => (
+        <StrandPair key={index} index={index} />
+      ))}
+      {Array.from({length: MAX_ITEM_COUNT}, (_, index) => (
+        <MovingSprite key={index} artwork={ASTEROID} selectItem={(state) => state.asteroids[index]} />
+      ))}
+      <MovingSprite testID="floater" artwork={FLOATER} selectItem={(state) => state.floater} getPose={getFloaterPose} />
+    </>
+  );
+}
+
+const PREVIEW_GAP = {x: 38, y: 0, height: 72};
+
 export function FloaterPreview() {
   return (
     <>
       <Sprite artwork={VITREOUS} x={-10} y={52} />
-      <StrandPair gap={{x: 38, y: 0, height: 72}} />
+      <Sprite artwork={STRAND} {...getStrandPose(PREVIEW_GAP, -1)} />
+      <Sprite artwork={STRAND} {...getStrandPose(PREVIEW_GAP, 1)} />
       <Sprite artwork={ASTEROID} x={38} />
       <Sprite artwork={FLOATER} x={-26} y={-10} rotation={-14} scale={1.5} />
     </>

@@ -1,15 +1,18 @@
-import {useMemo} from 'react';
+import {memo, useState} from 'react';
 import {Circle, Path, Text as SvgText} from 'react-native-svg';
 import {COLLISION_PENALTY_SECONDS} from '../../../domain/games/floaterFlap';
 import {EFFECT_TICKS} from '../../../domain/games/gameState';
 import {clamp, FIELD_RADIUS, getPolarPoint, ORIGIN} from '../../../domain/games/geometry';
 import {useIsMotionReduced} from '../../../theme/theme';
 import {FONTS} from '../../../theme/tokens';
+import {useGameSelector} from './GameLoopContext';
 import {formatPolylines, Glow} from './shapes';
-import {createArtwork, Sprite} from './Sprite';
+import {createArtwork, MovingSprite} from './Sprite';
 
+// A further effect replaces the oldest one.
+const SLOT_COUNT = 5;
 const BURST_SIZE = 100;
-const BURST_TICKS = EFFECT_TICKS / 2;
+const BURST_DURATION_FRACTION = 0.5;
 const LABEL_OFFSET = 22;
 const LABEL_RISE = 20;
 const MIN_LABEL_Y = -FIELD_RADIUS + LABEL_RISE;
@@ -83,32 +86,54 @@ function createLabel(type, points) {
   );
 }
 
-function HitEffect({effect: {type, points, x, y}, ageTicks, isMotionReduced}) {
+const findEffect = (state, slotIndex) => state.effects.findLast((effect) => effect.id % SLOT_COUNT === slotIndex);
+
+const HitEffect = memo(({slotIndex, type, points}) => {
+  const isMotionReduced = useIsMotionReduced();
   const {burst, burstScale, isLabelFixed} = EFFECT_STYLES[type];
-  const label = useMemo(() => createLabel(type, points), [type, points]);
-  const ageFraction = ageTicks / EFFECT_TICKS;
-  const motionFraction = isMotionReduced ? 1 : 1 - (1 - ageFraction) ** 5;
-  const labelY = isLabelFixed ? y : Math.max(MIN_LABEL_Y, y - LABEL_OFFSET) - LABEL_RISE * motionFraction;
+  const label = createLabel(type, points);
   const maxLabelX = FIELD_RADIUS - label.width / 2;
+
+  function selectProgress(state) {
+    const effect = findEffect(state, slotIndex);
+    if (!effect) {
+      return null;
+    }
+    const ageFraction = (state.tick - effect.tick) / EFFECT_TICKS;
+    return {x: effect.x, y: effect.y, ageFraction, motionFraction: isMotionReduced ? 1 : 1 - (1 - ageFraction) ** 5};
+  }
+
+  const getBurstPose = ({x, y, ageFraction, motionFraction}) => ({
+    x,
+    y,
+    scale: burstScale * (0.3 + 0.7 * motionFraction),
+    opacity: Math.max(1 - ageFraction / BURST_DURATION_FRACTION, 0),
+  });
+
+  const getLabelPose = ({x, y, ageFraction, motionFraction}) => ({
+    x: clamp(x, -maxLabelX, maxLabelX),
+    y: isLabelFixed ? y : Math.max(MIN_LABEL_Y, y - LABEL_OFFSET) - LABEL_RISE * motionFraction,
+    opacity: 1 - ageFraction ** 4,
+  });
+
   return (
     <>
-      {ageTicks < BURST_TICKS && (
-        <Sprite
-          artwork={burst}
-          x={x}
-          y={y}
-          scale={burstScale * (0.3 + 0.7 * motionFraction)}
-          opacity={1 - ageTicks / BURST_TICKS}
-        />
-      )}
-      <Sprite artwork={label} x={clamp(x, -maxLabelX, maxLabelX)} y={labelY} opacity={1 - ageFraction ** 4} />
+      <MovingSprite artwork={burst} selectItem={selectProgress} getPose={getBurstPose} />
+      <MovingSprite artwork={label} selectItem={selectProgress} getPose={getLabelPose} />
     </>
   );
+});
+
+/** Keeps the sprites of its latest effect mounted, because the next effect often has the same drawing. */
+function EffectSlot({slotIndex}) {
+  const activeEffect = useGameSelector((state) => findEffect(state, slotIndex));
+  const [effect, setEffect] = useState(null);
+  if (activeEffect && activeEffect !== effect) {
+    setEffect(activeEffect);
+  }
+  return effect && <HitEffect slotIndex={slotIndex} type={effect.type} points={effect.points} />;
 }
 
-export function HitEffects({effects, tick}) {
-  const isMotionReduced = useIsMotionReduced();
-  return effects.map((effect) => (
-    <HitEffect key={effect.id} effect={effect} ageTicks={tick - effect.tick} isMotionReduced={isMotionReduced} />
-  ));
+export function HitEffects() {
+  return Array.from({length: SLOT_COUNT}, (_, slotIndex) => <EffectSlot key={slotIndex} slotIndex={slotIndex} />);
 }

@@ -1,19 +1,21 @@
-import {memo} from 'react';
+import {memo, useId} from 'react';
 import {Circle} from 'react-native-svg';
 import {EFFECT_TICKS} from '../../../domain/games/gameState';
-import {getRingPoint, RING_RADIUS} from '../../../domain/games/laserRing';
+import {getRingPoint, RING_HALF_WIDTH, RING_RADIUS} from '../../../domain/games/laserRing';
 import {getEyeOffset, getSpreadFraction} from '../../../domain/games/laserTear';
 import {DARK_COLORS} from '../../../theme/tokens';
 import {FUNDUS} from './fundusArtwork';
-import {RetinalTear} from './RetinalTear';
-import {Glow, GradientCircle} from './shapes';
-import {createArtwork, Sprite} from './Sprite';
+import {useGameSelector} from './GameLoopContext';
+import {MovingRetinalTear, RetinalTear} from './RetinalTear';
+import {Glow, GradientDefinition} from './shapes';
+import {createArtwork, MovingSprite, Sprite} from './Sprite';
 
 // prettier-ignore
 const SPOT_GRADIENT = [[0, '#fffdf2'], [0.55, '#fdefcf'], [0.75, '#f6d3a0'], [0.82, '#8f3a1a', 0.45], [1, '#8f3a1a', 0]];
 const RING_SIZE = 2 * RING_RADIUS + 4;
+const SPOT_RADIUS = 10;
+const SPOTS_SIZE = 2 * (RING_RADIUS + RING_HALF_WIDTH + SPOT_RADIUS);
 
-const SPOT = createArtwork(20, 20, <GradientCircle radius={10} stops={SPOT_GRADIENT} />);
 const RING = createArtwork(
   RING_SIZE,
   RING_SIZE,
@@ -52,35 +54,62 @@ const AIMING_BEAM = createArtwork(
   </>,
 );
 
-const Spots = memo(({tear}) =>
-  tear.spots.map((spot, index) => <Sprite key={index} artwork={SPOT} x={spot.x - tear.x} y={spot.y - tear.y} />),
-);
+const Spot = memo(({x, y, gradientId}) => <Circle cx={x} cy={y} r={SPOT_RADIUS} fill={`url(#${gradientId})`} />);
 
-function RingedTear({tear, spreadFraction, opacity}) {
+/** All spots share one drawing and one gradient, so that a shot adds only a circle. */
+function Spots({tear}) {
+  const gradientId = useId();
+  const content = (
+    <>
+      <GradientDefinition id={gradientId} stops={SPOT_GRADIENT} />
+      {tear?.spots.map((spot, index) => (
+        <Spot key={index} x={spot.x - tear.x} y={spot.y - tear.y} gradientId={gradientId} />
+      ))}
+    </>
+  );
+  return <Sprite artwork={createArtwork(SPOTS_SIZE, SPOTS_SIZE, content)} />;
+}
+
+function CurrentSpots({selectTear}) {
+  return <Spots tear={useGameSelector((state) => selectTear(state)?.site)} />;
+}
+
+const selectOpenTear = ({tear, tick}) => ({site: tear, spreadFraction: getSpreadFraction(tear, tick), opacity: 1});
+
+/** It fades out, while the fluid recedes from a sealed tear or spreads past the ring of a detached one. */
+function selectClosedTear({closedTear: tear, tick}) {
+  if (!tear) {
+    return null;
+  }
+  const ageFraction = Math.min((tick - tear.closeTick) / EFFECT_TICKS, 1);
+  const spreadFraction = getSpreadFraction(tear, tear.closeTick) * (tear.isSealed ? 1 - ageFraction : 1 + ageFraction);
+  return {site: tear, spreadFraction, opacity: 1 - ageFraction ** 2};
+}
+
+const getRingPose = ({site, opacity}) => ({x: site.x, y: site.y, opacity});
+
+/** Tears alternate between `slotIndex` 0 and 1, so a tear keeps its sprites when it closes. */
+function RingedTear({slotIndex}) {
+  const selectTear = (state) =>
+    (state.sealedCount + state.detachedCount) % 2 === slotIndex ? selectOpenTear(state) : selectClosedTear(state);
   return (
-    <Sprite artwork={RING} x={tear.x} y={tear.y} opacity={opacity}>
-      <RetinalTear site={tear} spreadFraction={spreadFraction} />
-      <Spots tear={tear} />
-    </Sprite>
+    <MovingSprite artwork={RING} selectItem={selectTear} getPose={getRingPose}>
+      <MovingRetinalTear selectTear={selectTear} />
+      <CurrentSpots selectTear={selectTear} />
+    </MovingSprite>
   );
 }
 
-/** Fades out, while the fluid recedes from a sealed tear or spreads past the ring of a detached one. */
-function ClosedTear({tear, tick}) {
-  const ageFraction = (tick - tear.closeTick) / EFFECT_TICKS;
-  const spreadFraction = getSpreadFraction(tear, tear.closeTick) * (tear.isSealed ? 1 - ageFraction : 1 + ageFraction);
-  return ageFraction < 1 && <RingedTear tear={tear} spreadFraction={spreadFraction} opacity={1 - ageFraction ** 2} />;
-}
+const selectBeamPoint = ({tear, beamAngle}) => beamAngle !== null && getRingPoint(tear, beamAngle);
 
-export function LaserScene({state}) {
-  const {tear, closedTear, beamAngle, tick} = state;
+export function LaserScene() {
   return (
-    <Sprite artwork={FUNDUS} {...getEyeOffset(state)}>
-      {closedTear && <ClosedTear tear={closedTear} tick={tick} />}
-      <RingedTear tear={tear} spreadFraction={getSpreadFraction(tear, tick)} />
-      <Sprite testID="laser-guide" artwork={GUIDE} {...tear.guidePoint} />
-      {beamAngle !== null && <Sprite artwork={AIMING_BEAM} {...getRingPoint(tear, beamAngle)} />}
-    </Sprite>
+    <MovingSprite artwork={FUNDUS} selectItem={getEyeOffset}>
+      <RingedTear slotIndex={0} />
+      <RingedTear slotIndex={1} />
+      <MovingSprite testID="laser-guide" artwork={GUIDE} selectItem={(state) => state.tear.guidePoint} />
+      <MovingSprite artwork={AIMING_BEAM} selectItem={selectBeamPoint} />
+    </MovingSprite>
   );
 }
 
@@ -93,7 +122,10 @@ const PREVIEW_TEAR = {
 export function LaserPreview() {
   return (
     <Sprite artwork={FUNDUS} x={-20} y={48}>
-      <RingedTear tear={PREVIEW_TEAR} spreadFraction={0.3} />
+      <Sprite artwork={RING} {...PREVIEW_SITE}>
+        <RetinalTear site={PREVIEW_SITE} spreadFraction={0.3} />
+        <Spots tear={PREVIEW_TEAR} />
+      </Sprite>
       <Sprite artwork={GUIDE} {...getRingPoint(PREVIEW_SITE, 312)} />
     </Sprite>
   );

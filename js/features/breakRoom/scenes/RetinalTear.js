@@ -1,7 +1,7 @@
 import {Path} from 'react-native-svg';
 import {getAngle, getPolarPoint, interpolate, ORIGIN} from '../../../domain/games/geometry';
 import {formatPolyline, formatPolylines, GradientCircle} from './shapes';
-import {createArtwork, Sprite} from './Sprite';
+import {createArtwork, MovingSprite, Sprite} from './Sprite';
 
 const FLUID_RADIUS = 44;
 const FLUID_SCALE = {start: 0.4, end: 1};
@@ -53,15 +53,28 @@ const HORSESHOE = createArtwork(
   </>,
 );
 
+const getFluidPose = ({spreadFraction}) => ({scale: interpolate(FLUID_SCALE, spreadFraction)});
+const getHorseshoePose = ({site}) => ({rotation: getAngle(site, ORIGIN) - 90});
+
 /**
  * A horseshoe tear in its subretinal fluid, at the center of the parent sprite. `spreadFraction` is from 0 to 1.
  * `site` is its position in the eye, from which the apex points to the posterior pole.
  */
-export function RetinalTear({site, spreadFraction}) {
+export function RetinalTear(tear) {
   return (
     <>
-      <Sprite artwork={SUBRETINAL_FLUID} scale={interpolate(FLUID_SCALE, spreadFraction)} />
-      <Sprite artwork={HORSESHOE} rotation={getAngle(site, ORIGIN) - 90} />
+      <Sprite artwork={SUBRETINAL_FLUID} {...getFluidPose(tear)} />
+      <Sprite artwork={HORSESHOE} {...getHorseshoePose(tear)} />
+    </>
+  );
+}
+
+/** A RetinalTear whose props in each frame are `selectTear(state)`, or hidden if that is falsy. */
+export function MovingRetinalTear({selectTear}) {
+  return (
+    <>
+      <MovingSprite artwork={SUBRETINAL_FLUID} selectItem={selectTear} getPose={getFluidPose} />
+      <MovingSprite artwork={HORSESHOE} selectItem={selectTear} getPose={getHorseshoePose} />
     </>
   );
 }

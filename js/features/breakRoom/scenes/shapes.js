@@ -1,18 +1,22 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {Circle, Defs, RadialGradient, Stop} from 'react-native-svg';
 
-/** A circle with a radial gradient. Each of `stops` is `[offset, color, opacity = 1]`. */
+/** Defines the fill `url(#id)`. Each of `stops` is `[offset, color, opacity = 1]`. */
+export const GradientDefinition = memo(({id, stops}) => (
+  <Defs>
+    <RadialGradient id={id}>
+      {stops.map(([offset, color, opacity = 1]) => (
+        <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
+      ))}
+    </RadialGradient>
+  </Defs>
+));
+
 export function GradientCircle({x = 0, y = 0, radius, stops}) {
   const gradientId = useId();
   return (
     <>
-      <Defs>
-        <RadialGradient id={gradientId}>
-          {stops.map(([offset, color, opacity = 1]) => (
-            <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
-          ))}
-        </RadialGradient>
-      </Defs>
+      <GradientDefinition id={gradientId} stops={stops} />
       <Circle cx={x} cy={y} r={radius} fill={`url(#${gradientId})`} />
     </>
   );
