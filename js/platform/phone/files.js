@@ -7,7 +7,8 @@ import Share from 'react-native-share';
 
 // Android shares files only from the cache and Download directories.
 const EXPORT_DIRECTORY = `${RNFS.CachesDirectoryPath}/exports`;
-const US_LETTER_POINTS = {width: 612, height: 792};
+// US Letter in points. iOS ignores a document's @page margin and uses `padding`; Android does the opposite.
+const PAGE_OPTIONS = {width: 612, height: 792, padding: 43};
 
 // The library converts one document at a time.
 const pdfMutex = new Mutex();
@@ -68,7 +69,7 @@ export const files = {
 
   async sharePdf({baseName, html}) {
     const {filePath} = await pdfMutex.runExclusive(() =>
-      generatePDF({html, fileName: baseName, ...US_LETTER_POINTS, bgColor: '#FFFFFF', shouldPrintBackgrounds: true}),
+      generatePDF({html, fileName: baseName, ...PAGE_OPTIONS, bgColor: '#FFFFFF', shouldPrintBackgrounds: true}),
     );
     const path = await createExportPath(`${baseName}.pdf`);
     await RNFS.moveFile(filePath, path);

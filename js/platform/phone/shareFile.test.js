@@ -37,6 +37,12 @@ test('a failed write rejects', async () => {
   await expect(files.shareFile(CSV_FILE)).rejects.toThrow('ENOSPC');
 });
 
+test('a PDF is US Letter with 0.6-inch margins', async () => {
+  generatePDF.mockResolvedValueOnce({filePath: '/tmp/summary.pdf'});
+  await files.sharePdf(DOCUMENT);
+  expect(generatePDF.mock.lastCall[0]).toMatchObject({width: 612, height: 792, padding: 43});
+});
+
 test('a PDF can be shared after an earlier conversion failed', async () => {
   generatePDF.mockRejectedValueOnce(new Error('Timed out')).mockResolvedValueOnce({filePath: '/tmp/summary.pdf'});
   await expect(files.sharePdf(DOCUMENT)).rejects.toThrow('Timed out');
