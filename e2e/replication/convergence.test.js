@@ -36,17 +36,10 @@ function takeUnusedProgram() {
   return unusedPrograms.pop();
 }
 
-async function callApi(accessToken, method, path, body) {
-  const headers = {Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json'};
-  const response = await fetch(server.url + path, {method, headers, body: JSON.stringify(body)});
-  expect(response.status).toBeLessThan(300);
-  return response.status === 204 ? null : response.json();
-}
-
 async function startSimulation() {
   const program = takeUnusedProgram();
   const devices = await Promise.all(program.deviceTokens.map((tokens) => startFaultyDevice(server.url, tokens)));
-  return {program, devices, callApi, savedVersions: [], linkedMemberId: null};
+  return {program, devices, server, savedVersions: [], linkedMemberId: null};
 }
 
 /** Ends all faults: the fellow corrects each refused case, and each device receives the other's last upload. */
@@ -100,7 +93,7 @@ async function runSimulation(steps) {
       await runStep(simulation, step);
     }
     await settleDevices(simulation);
-    const page = await callApi(simulation.program.fellowToken, 'GET', '/sync/pull');
+    const page = await server.sendRequest(simulation.program.fellowToken, 'GET', '/sync/pull');
     expectReplicasToMatch(simulation, page);
     expectNoLostSave(simulation, page);
     expectCasesToFollowLink(simulation, page);

@@ -63,11 +63,11 @@ async function deleteCase(simulation, device, {caseIndex}) {
 async function toggleLink(simulation) {
   const {directorToken, directorMemberId} = simulation.program;
   if (simulation.linkedMemberId) {
-    const {faculty} = await simulation.callApi(directorToken, 'GET', '/attendings');
+    const {faculty} = await simulation.server.sendRequest(directorToken, 'GET', '/attendings');
     const variation = faculty[0].variations.find(({variant}) => variant === LINKABLE_NAME);
-    await simulation.callApi(directorToken, 'DELETE', `/name-variations/${variation.id}`);
+    await simulation.server.sendRequest(directorToken, 'DELETE', `/name-variations/${variation.id}`);
   } else {
-    await simulation.callApi(directorToken, 'POST', `/attendings/${directorMemberId}/variations`, {
+    await simulation.server.sendRequest(directorToken, 'POST', `/attendings/${directorMemberId}/variations`, {
       name: LINKABLE_NAME,
     });
   }

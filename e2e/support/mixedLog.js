@@ -2,7 +2,6 @@
 const {randomUUID} = require('node:crypto');
 const moment = require('moment');
 const {createCohort} = require('./cohort');
-const {expect} = require('./fixtures');
 
 const CUSTOM_PROCEDURE = {name: 'Sponge buckle', category: 'SB'};
 const LINKED_MISSPELLING = 'Dr Castilo';
@@ -60,20 +59,15 @@ function buildPushBody(catalog, today) {
 
 /** Returns the sign-ins of Priya Shah, a fellow on day 184 of 730, and of her director, Irene Castillo. */
 async function createMixedLog(server) {
-  async function sendRequest({accessToken}, method, path, body) {
-    const headers = {Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json'};
-    const response = await fetch(server.url + path, {method, headers, body: JSON.stringify(body)});
-    expect(response.ok, `${method} ${path}`).toBe(true);
-    return response;
-  }
-
   const {director, fellows} = createCohort(server, {fellowCount: 1, attendingCount: 2, recordCount: 0, dayCount: 184});
   const [fellow] = fellows;
-  const catalog = await (await sendRequest(fellow, 'GET', '/catalog')).json();
-  const {today} = await (await sendRequest(director, 'GET', '/oversight/date')).json();
+  const catalog = await server.sendRequest(fellow.accessToken, 'GET', '/catalog');
+  const {today} = await server.sendRequest(director.accessToken, 'GET', '/oversight/date');
   const memberId = catalog.attendings.find(({name}) => name === 'Irene Castillo').id;
-  await sendRequest(fellow, 'POST', '/sync/push', buildPushBody(catalog, today));
-  await sendRequest(director, 'POST', `/attendings/${memberId}/variations`, {name: LINKED_MISSPELLING});
+  await server.sendRequest(fellow.accessToken, 'POST', '/sync/push', buildPushBody(catalog, today));
+  await server.sendRequest(director.accessToken, 'POST', `/attendings/${memberId}/variations`, {
+    name: LINKED_MISSPELLING,
+  });
   return {fellow, director};
 }
 

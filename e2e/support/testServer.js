@@ -64,6 +64,20 @@ async function startTestServer() {
     databaseName,
     environment,
 
+    /** Sends a request of a test's setup, and returns the response body. `accessToken` may be null. */
+    async sendRequest(accessToken, method, path, body) {
+      const headers = {
+        'Content-Type': 'application/json',
+        ...(accessToken && {Authorization: `Bearer ${accessToken}`}),
+      };
+      const response = await fetch(url + path, {method, headers, body: JSON.stringify(body)});
+      const text = await response.text();
+      if (!response.ok) {
+        throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
+      }
+      return JSON.parse(text || 'null');
+    },
+
     /** Replaces the database with a copy of a template, which is much faster than migrating and seeding again. */
     resetDatabase({hasDemoData}) {
       const templateName = `${databaseName}_${hasDemoData ? 'demo' : 'empty'}`;
