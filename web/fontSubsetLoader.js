@@ -36,7 +36,7 @@ module.exports = function loadFontSubset(font) {
   const codePoints = isIconFont ? listIconCodePoints() : listTextCodePoints();
   return subsetFont(font, String.fromCodePoint(...codePoints), {
     targetFormat: 'woff2',
-    keepFeatures: ['kern'],
+    keepFeatures: ['kern', 'tnum'],
     noHinting: true,
   });
 };

@@ -25,6 +25,10 @@
       #root {
         display: flex;
       }
+      /* An inactive screen stays mounted. This excludes it from layout and painting. */
+      [inert] main {
+        content-visibility: hidden;
+      }
       :focus-visible {
         outline: 2px solid #1db3b3;
         outline-offset: -2px;

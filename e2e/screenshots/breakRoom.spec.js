@@ -5,6 +5,13 @@ const {GAME_TITLES, playToEnd, waitUntilRunning} = require('../support/gamePlay'
 
 const CHUNK_URL = '**/assets/breakRoom.*';
 const LEADERBOARD_URL = '**/scores/leaderboard?*';
+const COUNTDOWN_STEP_MS = 700;
+
+/** Runs in the page. Later timeouts of `droppedDelayMs` never fire, which holds a timed state for its capture. */
+function dropTimeouts(droppedDelayMs) {
+  const {setTimeout} = window;
+  window.setTimeout = (callback, delayMs) => (delayMs === droppedDelayMs ? 0 : setTimeout(callback, delayMs));
+}
 
 for (const [gameId, title] of Object.entries(GAME_TITLES)) {
   test(title, async ({openApp}) => {
@@ -24,10 +31,13 @@ for (const [gameId, title] of Object.entries(GAME_TITLES)) {
     await round;
     await captureScreen(page, `${name}-result`);
     await pressButton(page, 'Play again');
-    await captureScreen(page, `${name}-countdown`);
     await waitUntilRunning(page);
     await pressButton(page, 'Pause');
     await captureScreen(page, `${name}-paused`);
+    await page.evaluate(dropTimeouts, COUNTDOWN_STEP_MS);
+    await pressButton(page, 'Resume');
+    await captureScreen(page, `${name}-countdown`);
+    await expect(page.getByRole('alert')).toHaveText('3');
   });
 }
 

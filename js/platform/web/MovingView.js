@@ -13,5 +13,5 @@ export function MovingView({ref, initialPose, style, ...props}) {
   return <View {...props} ref={elementRef} style={[styles.layer, style]} />;
 }
 
-// With `willChange`, the browser moves the element without painting it again.
-const styles = StyleSheet.create({layer: {willChange: 'transform, opacity'}});
+// With both properties, the browser moves, rotates and scales the element without painting it again.
+const styles = StyleSheet.create({layer: {willChange: 'transform, opacity', contain: 'strict'}});

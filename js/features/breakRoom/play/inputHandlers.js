@@ -29,7 +29,11 @@ export function createTouchHandlers(field, sendInput) {
       sendInput({tapPoint: getFieldOffset({x: nativeEvent.locationX, y: nativeEvent.locationY}, center)});
     },
     onResponderMove: updateDrag,
-    onResponderRelease: endDrag,
+    onResponderRelease(event) {
+      // A browser would follow the touch with emulated mouse events.
+      event.preventDefault();
+      endDrag();
+    },
     onResponderTerminate: endDrag,
   };
 }

@@ -1,7 +1,7 @@
 import {memo, useId} from 'react';
 import {Circle} from 'react-native-svg';
 import {EFFECT_TICKS} from '../../../domain/games/gameState';
-import {getRingPoint, RING_HALF_WIDTH, RING_RADIUS} from '../../../domain/games/laserRing';
+import {getRingPoint, RING_RADIUS} from '../../../domain/games/laserRing';
 import {getEyeOffset, getSpreadFraction} from '../../../domain/games/laserTear';
 import {DARK_COLORS} from '../../../theme/tokens';
 import {FUNDUS} from './fundusArtwork';
@@ -12,13 +12,13 @@ import {createArtwork, MovingSprite, Sprite} from './Sprite';
 
 // prettier-ignore
 const SPOT_GRADIENT = [[0, '#fffdf2'], [0.55, '#fdefcf'], [0.75, '#f6d3a0'], [0.82, '#8f3a1a', 0.45], [1, '#8f3a1a', 0]];
-const RING_SIZE = 2 * RING_RADIUS + 4;
 const SPOT_RADIUS = 10;
-const SPOTS_SIZE = 2 * (RING_RADIUS + RING_HALF_WIDTH + SPOT_RADIUS);
+// It holds the outermost spots, and the fluid of a detached tear.
+const TEAR_SIZE = 144;
 
 const RING = createArtwork(
-  RING_SIZE,
-  RING_SIZE,
+  TEAR_SIZE,
+  TEAR_SIZE,
   <Circle
     r={RING_RADIUS}
     fill="none"
@@ -67,7 +67,7 @@ function Spots({tear}) {
       ))}
     </>
   );
-  return <Sprite artwork={createArtwork(SPOTS_SIZE, SPOTS_SIZE, content)} />;
+  return <Sprite artwork={createArtwork(TEAR_SIZE, TEAR_SIZE, content)} />;
 }
 
 function CurrentSpots({selectTear}) {

@@ -3,7 +3,7 @@ import {getAngle, getPolarPoint, interpolate, ORIGIN} from '../../../domain/game
 import {formatPolyline, formatPolylines, GradientCircle} from './shapes';
 import {createArtwork, MovingSprite, Sprite} from './Sprite';
 
-const FLUID_RADIUS = 44;
+export const FLUID_RADIUS = 44;
 const FLUID_SCALE = {start: 0.4, end: 1};
 
 // prettier-ignore

@@ -3,10 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {Circle} from 'react-native-svg';
 import {clamp} from '../../../domain/games/geometry';
 import {DARK_COLORS} from '../../../theme/tokens';
+import {FLUID_RADIUS} from './RetinalTear';
 import {createArtwork, FieldScaleContext, MovingSprite} from './Sprite';
 
 const RING_RADIUS = 22;
-const RING_SIZE = 2 * RING_RADIUS + 8;
+// A ring is the parent sprite of its tear.
+const RING_SIZE = 2 * FLUID_RADIUS;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 export const createSealRing = (strokeProps) =>

@@ -25,16 +25,28 @@ function getFrameStyle(artwork, fieldScale) {
   return [styles.centered, {width, height, marginLeft: -width / 2, marginTop: -height / 2}];
 }
 
-/** @returns {import('../../../state/services').Pose} */
+const roundToStep = (value, stepsPerUnit) => Math.round(value * stepsPerUnit) / stepsPerUnit;
+
+/**
+ * Rounds each value to a step too small to see, so that a slowly changing sprite is not updated on every frame.
+ *
+ * @returns {import('../../../state/services').Pose}
+ */
 function convertPose({x = 0, y = 0, rotation = 0, scale = 1, opacity = 1}, fieldScale) {
-  return {x: x * fieldScale, y: y * fieldScale, rotation, scale, opacity};
+  return {
+    x: roundToStep(x * fieldScale, 4),
+    y: roundToStep(y * fieldScale, 4),
+    rotation: Math.round(rotation),
+    scale: roundToStep(scale, 200),
+    opacity: roundToStep(opacity, 25),
+  };
 }
 
 /** Draws `artwork`, then `children`. `x` and `y` are field units from the center of the parent sprite or the field. */
 export const Sprite = memo(({artwork, children, ...pose}) => {
   const fieldScale = useContext(FieldScaleContext);
   const {x, y, rotation, scale, opacity} = convertPose(pose, fieldScale);
-  const transform = [{translateX: x}, {translateY: y}, {rotate: `${rotation.toFixed(1)}deg`}, {scale}];
+  const transform = [{translateX: x}, {translateY: y}, {rotate: `${rotation}deg`}, {scale}];
   return (
     <View style={[getFrameStyle(artwork, fieldScale), {opacity, transform}]}>
       <Artwork artwork={artwork} />
@@ -46,6 +58,7 @@ export const Sprite = memo(({artwork, children, ...pose}) => {
 /**
  * A Sprite that follows `selectItem(state)`. Its pose is `getPose(item, state)`, and it is hidden without an item.
  * It moves without a render, because rendering a scene on every frame exceeds the frame time of a slow phone.
+ * `children` must stay within the size of `artwork`.
  */
 export function MovingSprite({artwork, selectItem, getPose = (item) => item, testID, children}) {
   const {MovingView} = useServices();
