@@ -31,7 +31,9 @@ export function createTouchHandlers(field, sendInput) {
     onResponderMove: updateDrag,
     onResponderRelease(event) {
       // A browser would follow the touch with emulated mouse events.
-      event.preventDefault();
+      if (event.cancelable) {
+        event.preventDefault();
+      }
       endDrag();
     },
     onResponderTerminate: endDrag,
