@@ -4,6 +4,7 @@ import {createFakeNotifier} from '../dev/standIns/fakeNotifier';
 import {createFakeServer, FAKE_PASSWORD} from '../dev/standIns/fakeServer';
 import {createMemoryStorage, createMemoryTokenStorage} from '../dev/standIns/memoryStorage';
 import {createInstanceChannel} from '../js/platform/phone/instanceChannel';
+import {createStorage} from '../js/platform/phone/storage';
 import {createPushService} from '../js/platform/pushService';
 import {startLifecycle} from '../js/session/lifecycle';
 import {signIn} from '../js/session/sessionActions';
@@ -19,7 +20,7 @@ export function createTestServices(server) {
     clientType: 'app',
     serverUrl: 'https://plana.test',
     fetch: server.fetch,
-    storage: createMemoryStorage(),
+    storage: createStorage(createMemoryStorage()),
     tokenStorage: createMemoryTokenStorage(),
     instanceChannel: createInstanceChannel(),
     connectivity: createFakeConnectivity(),

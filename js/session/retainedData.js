@@ -26,10 +26,8 @@ export async function claimRetainedData(storage, user) {
   const previousUserId = await storage.getItem(getOwnerKey(user.email));
   if (previousUserId !== null && previousUserId !== user.id) {
     const previousStorage = createUserStorage(storage, previousUserId);
-    const keys = await previousStorage.listKeys();
-    const values = await previousStorage.readValues(keys);
-    await createUserStorage(storage, user.id).writeEntries(keys.map((key, index) => [key, values[index]]));
-    await previousStorage.removeKeys(keys);
+    await createUserStorage(storage, user.id).writeEntries(await previousStorage.readAllEntries());
+    await previousStorage.removeAllKeys();
   }
   await storage.removeItem(getOwnerKey(user.email));
 }

@@ -28,8 +28,7 @@ function refuseSession(server, code) {
 }
 
 const listIds = (records) => records.map((record) => record.id).sort();
-const listUserKeys = async (device) =>
-  (await device.services.storage.getAllKeys()).filter((key) => key.startsWith('users/'));
+const listUserKeys = async (device) => (await device.services.storage.listEntries('users/')).map(([key]) => key);
 
 test('a signed-in app opens with its cases while offline', async () => {
   const {device} = await startWithPendingCase();

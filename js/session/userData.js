@@ -3,20 +3,17 @@ import {createUserStorage} from '../storage/userStorage';
 import {applyStoredChange, STORAGE_LOCK, userValueStored} from '../storage/userValues';
 import {groupEntries} from '../sync/collections';
 import {recordsStored} from '../sync/recordsSlice';
-import {getRecordKey, isRecordKey, readEntries} from '../sync/recordStorage';
+import {getRecordKey, isRecordKey, listRecordEntries} from '../sync/recordStorage';
 
-async function readUserData(userStorage, keys) {
-  const valueKeys = keys.filter((key) => !isRecordKey(key));
-  const values = await userStorage.readValues(valueKeys);
+function splitUserData(storageEntries) {
   return {
-    values: Object.fromEntries(valueKeys.map((key, index) => [key, values[index]])),
-    records: groupEntries(await readEntries(userStorage, keys)),
+    values: Object.fromEntries(storageEntries.filter(([key]) => !isRecordKey(key))),
+    records: groupEntries(listRecordEntries(storageEntries)),
   };
 }
 
 export async function loadUserData(storage, userId) {
-  const userStorage = createUserStorage(storage, userId);
-  return readUserData(userStorage, await userStorage.listKeys());
+  return splitUserData(await createUserStorage(storage, userId).readAllEntries());
 }
 
 /** Copies `keys`, which another instance of the app has written, into the Redux store. */
@@ -24,7 +21,8 @@ export const reloadUserData =
   (userId, keys) =>
   (dispatch, _getState, {services}) =>
     services.instanceChannel.runExclusive(STORAGE_LOCK, async () => {
-      const {values, records} = await readUserData(createUserStorage(services.storage, userId), keys);
+      const storedValues = await createUserStorage(services.storage, userId).readValues(keys);
+      const {values, records} = splitUserData(keys.map((key, index) => [key, storedValues[index]]));
       if (keys.some(isRecordKey)) {
         dispatch(applyStoredChange(userId, recordsStored(records)));
       }
@@ -36,14 +34,13 @@ export const reloadUserData =
 /** Removes what the server also has. Unsynced records and `local/` values stay for the user's next sign-in. */
 export async function removeSyncedData(storage, userId) {
   const userStorage = createUserStorage(storage, userId);
-  const keys = await userStorage.listKeys();
+  const storageEntries = await userStorage.readAllEntries();
   // The cache holds the pull cursor. It goes first, because a cursor without its records would hide them for good.
-  await userStorage.removeKeys(keys.filter((key) => key.startsWith('cache/')));
-  const entries = await readEntries(userStorage, keys);
+  await userStorage.removeKeys(storageEntries.map(([key]) => key).filter((key) => key.startsWith('cache/')));
+  const entries = listRecordEntries(storageEntries);
   await userStorage.removeKeys(entries.filter(({record}) => record.syncState === 'synced').map(getRecordKey));
 }
 
-export async function removeAllData(storage, userId) {
-  const userStorage = createUserStorage(storage, userId);
-  await userStorage.removeKeys(await userStorage.listKeys());
+export function removeAllData(storage, userId) {
+  return createUserStorage(storage, userId).removeAllKeys();
 }

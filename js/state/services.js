@@ -7,7 +7,7 @@ import {createContext, useContext} from 'react';
  * @property {'app' | 'web'} clientType
  * @property {string} serverUrl The API's origin, without a trailing slash.
  * @property {(request: Request) => Promise<Response>} fetch
- * @property {import('@react-native-async-storage/async-storage').AsyncStorage} storage
+ * @property {KeyValueStorage} storage
  * @property {TokenStorage} tokenStorage
  * @property {InstanceChannel} instanceChannel
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
@@ -21,6 +21,19 @@ import {createContext, useContext} from 'react';
  */
 
 /** @typedef {{x: number, y: number, rotation: number, scale: number, opacity: number}} Pose In points and degrees. */
+
+/**
+ * Persistent strings. A missing key has the value null.
+ *
+ * @typedef {object} KeyValueStorage
+ * @property {(key: string) => Promise<?string>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(key: string) => Promise<void>} removeItem
+ * @property {(keys: string[]) => Promise<Array<?string>>} getMany
+ * @property {(valuesByKey: Record<string, string>) => Promise<void>} setMany Writes all values or none.
+ * @property {(keys: string[]) => Promise<void>} removeMany
+ * @property {(prefix: string) => Promise<Array<[string, string]>>} listEntries The keys with `prefix`, and their values.
+ */
 
 /**
  * @typedef {object} TokenStorage

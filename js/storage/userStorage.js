@@ -1,8 +1,3 @@
-import {splitIntoChunks} from '../domain/collections';
-
-// SQLite on older Android binds at most 999 parameters per statement.
-const KEYS_PER_CALL = 900;
-
 /**
  * JSON storage under one user's id. The first segment of a key decides what sign-out does with it:
  *
@@ -15,19 +10,15 @@ export function createUserStorage(storage, userId) {
   const addPrefix = (key) => prefix + key;
 
   return {
-    async listKeys() {
-      const keys = await storage.getAllKeys();
-      return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    /** Returns every `[key, value]` entry. */
+    async readAllEntries() {
+      const entries = await storage.listEntries(prefix);
+      return entries.map(([key, text]) => [key.slice(prefix.length), JSON.parse(text)]);
     },
 
     /** Returns the value of each key, in order, with null for a missing key. */
     async readValues(keys) {
-      const values = [];
-      for (const chunk of splitIntoChunks(keys.map(addPrefix), KEYS_PER_CALL)) {
-        const entries = await storage.getMany(chunk);
-        values.push(...chunk.map((key) => JSON.parse(entries[key] ?? null)));
-      }
-      return values;
+      return (await storage.getMany(keys.map(addPrefix))).map((text) => JSON.parse(text));
     },
 
     /** Writes all `[key, value]` entries or none. */
@@ -37,10 +28,10 @@ export function createUserStorage(storage, userId) {
       );
     },
 
-    async removeKeys(keys) {
-      for (const chunk of splitIntoChunks(keys.map(addPrefix), KEYS_PER_CALL)) {
-        await storage.removeMany(chunk);
-      }
+    removeKeys: (keys) => storage.removeMany(keys.map(addPrefix)),
+
+    async removeAllKeys() {
+      await storage.removeMany((await storage.listEntries(prefix)).map(([key]) => key));
     },
   };
 }

@@ -10,16 +10,14 @@ export const isRecordKey = (key) => key.startsWith('records/');
 export const getRecordKey = ({collection, record}) => `records/${collection}/${record.id}`;
 
 /**
- * Reads the records among `keys`, and omits those that have been removed.
+ * Returns the records among the `[key, value]` pairs of `storageEntries`, and omits those that have been removed.
  *
- * @returns {Promise<import('./collections').Entry[]>}
+ * @returns {import('./collections').Entry[]}
  */
-export async function readEntries(userStorage, keys) {
-  const recordKeys = keys.filter(isRecordKey);
-  const records = await userStorage.readValues(recordKeys);
-  return records
-    .map((record, index) => ({collection: recordKeys[index].split('/')[1], record}))
-    .filter(({record}) => record !== null);
+export function listRecordEntries(storageEntries) {
+  return storageEntries
+    .filter(([key, value]) => isRecordKey(key) && value !== null)
+    .map(([key, record]) => ({collection: key.split('/')[1], record}));
 }
 
 /**
@@ -47,7 +45,6 @@ export const updateStoredRecords =
 export const markAllRecordsPending =
   (userId) =>
   async (dispatch, _getState, {services}) => {
-    const userStorage = createUserStorage(services.storage, userId);
-    const entries = await readEntries(userStorage, await userStorage.listKeys());
+    const entries = listRecordEntries(await createUserStorage(services.storage, userId).readAllEntries());
     await dispatch(updateStoredRecords(userId, entries, requeueVersion));
   };

@@ -140,7 +140,7 @@ describe('drafts', () => {
   test('text that fails de-identification is not stored', async () => {
     const {services} = await renderApp({path: 'log'});
     await fillField('Diagnosis', 'RRD 03/04/1960');
-    const storedValues = await services.storage.getMany(await services.storage.getAllKeys());
+    const storedValues = await services.storage.listEntries('');
     expect(JSON.stringify(storedValues)).not.toContain('1960');
   });
 });

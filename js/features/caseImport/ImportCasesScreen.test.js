@@ -147,7 +147,7 @@ describe('review', () => {
     const {services, server} = await openImport(readSample('fellowLog.csv'));
     await continueToReview();
     await pressAndWait('Import 4 cases');
-    const storedValues = await services.storage.getMany(await services.storage.getAllKeys());
+    const storedValues = await services.storage.listEntries('');
     for (const data of [storedValues, server.listRequests('POST /sync/push')]) {
       expect(JSON.stringify(data)).toContain('Macular hole');
       expect(JSON.stringify(data)).not.toContain('Jane Roe');

@@ -8,6 +8,7 @@ import {createInstanceChannel} from './instanceChannel';
 import {MovingView} from './MovingView';
 import {createNotifier} from './notifier';
 import {Overlay} from './Overlay';
+import {createStorage} from './storage';
 import {tokenStorage} from './tokenStorage';
 
 /** @returns {import('../../state/services').Services} */
@@ -17,7 +18,7 @@ export function createPhoneServices(serverUrl) {
     clientType: 'app',
     serverUrl,
     fetch: (request) => fetch(request),
-    storage: createAsyncStorage('plana'),
+    storage: createStorage(createAsyncStorage('plana')),
     tokenStorage,
     instanceChannel: createInstanceChannel(),
     connectivity: createConnectivity(serverUrl),

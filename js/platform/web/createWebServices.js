@@ -1,4 +1,3 @@
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {createPushService} from '../pushService';
 import {connectivity} from './connectivity';
 import {DateInput} from './DateInput';
@@ -7,6 +6,7 @@ import {createInstanceChannel} from './instanceChannel';
 import {MovingView} from './MovingView';
 import {createNotifier} from './notifier';
 import {Overlay} from './Overlay';
+import {storage} from './storage';
 import {tokenStorage} from './tokenStorage';
 
 // The website has no biometric lock.
@@ -18,7 +18,7 @@ export function createWebServices() {
     clientType: 'web',
     serverUrl: window.location.origin,
     fetch: (request) => fetch(request),
-    storage: createAsyncStorage('plana'),
+    storage,
     tokenStorage,
     instanceChannel: createInstanceChannel(),
     connectivity,

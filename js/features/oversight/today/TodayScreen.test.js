@@ -71,6 +71,6 @@ test('a coordinator has no inbox shortcut', async () => {
 
 test('nothing that Today shows is written to the device', async () => {
   const {services} = await renderToday([buildFellowLog('Hana Cho')], {latestCases: [buildProgramCase()]});
-  const storedValues = await services.storage.getMany(await services.storage.getAllKeys());
+  const storedValues = await services.storage.listEntries('');
   expect(JSON.stringify(storedValues)).not.toMatch(/Hana Cho|K-41/);
 });

@@ -1,0 +1,30 @@
+import {createStore, delMany, get, getMany, promisifyRequest, setMany} from 'idb-keyval';
+
+const runTransaction = createStore('plana', 'entries');
+
+/** The library rejects with null when a request fails before its transaction aborts. */
+function throwWriteError(cause) {
+  throw new Error('The IndexedDB write transaction failed', {cause});
+}
+
+/**
+ * AsyncStorage's browser version sends one request per key, which takes seconds for a large log.
+ *
+ * @type {import('../../state/services').KeyValueStorage}
+ */
+export const storage = {
+  getItem: async (key) => (await get(key, runTransaction)) ?? null,
+  setItem: (key, value) => storage.setMany({[key]: value}),
+  removeItem: (key) => storage.removeMany([key]),
+  getMany: async (keys) => (await getMany(keys, runTransaction)).map((value) => value ?? null),
+  setMany: (valuesByKey) => setMany(Object.entries(valuesByKey), runTransaction).catch(throwWriteError),
+  removeMany: (keys) => delMany(keys, runTransaction).catch(throwWriteError),
+
+  async listEntries(prefix) {
+    const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+    const [keys, values] = await runTransaction('readonly', (store) =>
+      Promise.all([promisifyRequest(store.getAllKeys(range)), promisifyRequest(store.getAll(range))]),
+    );
+    return keys.map((key, index) => [key, values[index]]);
+  },
+};
