@@ -1,6 +1,7 @@
 """Delivery of queued mail over SMTP."""
 
 from datetime import timedelta
+from email.header import Header
 from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from flask import current_app
@@ -9,6 +10,7 @@ from sqlalchemy import select
 
 from plana.database import db
 from plana.dates import get_now
+from plana.mail.addresses import encode_email
 from plana.mail.models import QueuedMail
 from plana.mail.smtp import SmtpConnection
 
@@ -16,6 +18,7 @@ FIRST_RETRY_DELAY_SECONDS = 5
 MAX_RETRY_DELAY_SECONDS = 15 * 60
 MAX_QUEUE_AGE = timedelta(days=5)
 MAX_MESSAGES_PER_RUN = 100
+MAX_ENCODED_LINE_LENGTH = 76
 
 mail = Mail()
 
@@ -30,9 +33,21 @@ def claim_due_mail() -> QueuedMail | None:
     )
 
 
+def encode_subject(subject: str) -> str:
+    """Return `subject` as RFC 2047 encoded words, in lines that need no further folding.
+
+    Flask-Mail leaves an ASCII subject unencoded. Folding would then decode any encoded word that a user typed, and a
+    line break inside it would start another header.
+    """
+    return Header(subject, "utf-8", header_name="Subject").encode(maxlinelen=MAX_ENCODED_LINE_LENGTH, linesep="\r\n")
+
+
 def send_message(queued: QueuedMail) -> None:
+    message = Message(
+        encode_subject(queued.subject), [encode_email(queued.recipient)], body=queued.text_body, html=queued.html_body
+    )
     with SmtpConnection(mail) as connection:
-        connection.send(Message(queued.subject, [queued.recipient], body=queued.text_body, html=queued.html_body))
+        connection.send(message)
 
 
 def is_permanent_refusal(error: Exception) -> bool:

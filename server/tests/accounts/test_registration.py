@@ -82,6 +82,7 @@ def test_concurrent_registrations_create_one_account(app, code):
         ("email", "sam@example", "Enter a valid email address."),
         ("email", "sam@example.org\nBcc: other@example.org", "Enter a valid email address."),
         ("email", "müller@example.org", "Enter a valid email address."),
+        ("email", "=?utf-8?q?other=40example.com?=@example.org", "Enter a valid email address."),
     ],
 )
 def test_invalid_field_is_named_in_the_refusal(client, field, value, expected_message):

@@ -10,12 +10,8 @@ from plana.dates import get_now
 from plana.mail.delivery import claim_due_mail, send_due_mail
 from plana.mail.models import QueuedMail
 from plana.mail.queue import MailContent, queue_mail
+from tests.mail.support import queue_message
 from tests.support import run_concurrently
-
-
-def queue_message(recipient="maya@example.org", subject="Welcome", paragraph="Hello."):
-    queue_mail(recipient, MailContent(subject, [paragraph]))
-    db.session.commit()
 
 
 def list_queued_mail():
@@ -46,38 +42,6 @@ def test_message_of_a_rolled_back_transaction_is_not_sent(smtp_server):
     db.session.rollback()
     send_due_mail()
     assert smtp_server.messages == []
-
-
-def test_html_part_escapes_markup(smtp_server):
-    queue_message(paragraph="<b>Lakeside</b>")
-    send_due_mail()
-    assert "&lt;b&gt;Lakeside&lt;/b&gt;" in smtp_server.messages[0]["html"]
-
-
-@pytest.mark.parametrize("paragraph", ["O’Neil & Muñoz <retina>", "网膜" * 500], ids=["punctuation", "long line"])
-def test_text_part_arrives_unchanged(smtp_server, paragraph):
-    queue_message(paragraph=paragraph)
-    send_due_mail()
-    assert paragraph in smtp_server.messages[0]["text"].splitlines()
-
-
-@pytest.mark.parametrize(
-    "subject",
-    [
-        "You’re invited to the Hôpital Maisonneuve-Rosemont Vitreoretinal Surgery Fellowship on Plana",
-        "Join the Lakeside University Department of Ophthalmology Vitreoretinal Surgery Fellowship on Plana",
-    ],
-)
-def test_long_subject_arrives_unchanged(smtp_server, subject):
-    queue_message(subject=subject)
-    send_due_mail()
-    assert smtp_server.messages[0]["subject"] == subject
-
-
-def test_line_break_in_a_subject_adds_no_header(smtp_server):
-    queue_message(subject="Welcome\r\nBcc: other@example.org")
-    send_due_mail()
-    assert smtp_server.messages[0]["subject"] == "Welcome Bcc: other@example.org"
 
 
 def test_invitation_made_while_smtp_is_down_arrives_after_it_returns(director, stopped_smtp_server):
