@@ -9,11 +9,14 @@ from pydantic import (
     BaseModel,
     BeforeValidator,
     ConfigDict,
+    Field,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+
+from plana.text import format_single_line
 
 NO_NUL_PATTERN = r"^[^\x00]*$"
 SUPPORTED_YEARS = range(1970, 3000)
@@ -31,6 +34,12 @@ class Schema(BaseModel):
         from_attributes=True,
         hide_input_in_errors=True,
     )
+
+
+def normalize_single_line(text: str) -> str:
+    if not (line := format_single_line(text)):
+        raise ValueError("must contain a visible character")
+    return line
 
 
 def reject_number(value: object) -> object:
@@ -62,6 +71,8 @@ def format_timestamp(value: datetime, timespec: str = "milliseconds") -> str:
 
 # PostgreSQL cannot store NUL, so every request string that reaches the database has this type.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
+
+SingleLineName = Annotated[Text, Field(min_length=1, max_length=80), AfterValidator(normalize_single_line)]
 CalendarDate = Annotated[date, BeforeValidator(reject_number), AfterValidator(check_year)]
 Timestamp = Annotated[
     AwareDatetime,

@@ -1,4 +1,3 @@
-import re
 from datetime import date, time
 from typing import Annotated
 from uuid import UUID
@@ -15,15 +14,13 @@ from plana.mail.addresses import Email
 from plana.members.fellowships import Fellowship
 from plana.members.models import MemberRole, MemberStatus
 from plana.schemas import Schema, Text
-
-# Control characters, and the direction overrides with which a name could reorder the text around it.
-CONTROL_CHARACTER = re.compile(r"[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
+from plana.text import format_single_line
 
 
 def normalize_display_name(name: str) -> str:
     if not any(character.isalpha() for character in name):
         raise PydanticCustomError(USER_MESSAGE_ERROR_TYPE, "Enter your name.")
-    return " ".join(CONTROL_CHARACTER.sub(" ", name).split())
+    return format_single_line(name)
 
 
 DisplayName = Annotated[Text, Field(max_length=80), AfterValidator(normalize_display_name)]

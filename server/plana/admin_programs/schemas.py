@@ -4,8 +4,8 @@ from pydantic import Field
 
 from plana.invitations.schemas import OpenInvitation
 from plana.mail.addresses import Email
-from plana.programs.schemas import SingleLineName, TimeZoneName
-from plana.schemas import Schema
+from plana.programs.schemas import TimeZoneName
+from plana.schemas import Schema, SingleLineName
 
 
 class DirectorInvitationBody(Schema):

@@ -9,9 +9,7 @@ from plana.cases.models import CaseRole
 from plana.feedback.models import ZwischLevel
 from plana.feedback.schemas import CaseCursorQuery
 from plana.procedures.models import ProcedureCategory
-from plana.schemas import Schema, Text
-
-AttendingName = Annotated[Text, Field(min_length=1, max_length=80)]
+from plana.schemas import Schema, SingleLineName, Text
 
 
 class AttendingPath(Schema):
@@ -27,11 +25,12 @@ class SupervisedCasePath(Schema):
 
 
 class VariationBody(Schema):
-    name: AttendingName
+    # Kept as typed, so that it normalizes to the same variant as a case's attending name.
+    name: Annotated[Text, Field(min_length=1, max_length=80)]
 
 
 class AccountlessAttendingBody(Schema):
-    full_name: AttendingName
+    full_name: SingleLineName
 
 
 class FacultyConfirmationBody(AccountlessAttendingBody):

@@ -15,6 +15,7 @@ from plana.members.models import MemberRole, Membership, MemberStatus
 from plana.notifications.models import NotificationType
 from plana.notifications.service import NotificationContent, notify_each_user, notify_users
 from plana.programs.models import Program
+from plana.text import format_single_line
 
 # A recipient of more requests than this in one transaction gets one summary and no answer links.
 MAX_MESSAGES_PER_RECIPIENT = 10
@@ -37,7 +38,8 @@ def load_requests(request_ids: list[UUID]) -> Sequence[RowMapping]:
 
 def describe_case(request: RowMapping) -> str:
     surgery_date = request["surgery_date"]
-    return f"{request['procedure_name']} on {surgery_date:%B} {surgery_date.day}"
+    # Sync stores a custom procedure's name as typed, line breaks included.
+    return f"{format_single_line(request['procedure_name'])} on {surgery_date:%B} {surgery_date.day}"
 
 
 def create_request_content(request: RowMapping) -> NotificationContent:

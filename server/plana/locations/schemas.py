@@ -3,8 +3,7 @@ from uuid import UUID
 from pydantic import StrictBool
 
 from plana.catalog.schemas import CatalogLocation
-from plana.programs.schemas import SingleLineName
-from plana.schemas import Schema
+from plana.schemas import Schema, SingleLineName
 
 
 class NewLocationBody(Schema):

@@ -8,6 +8,7 @@ from flask import render_template
 
 from plana.database import db
 from plana.mail.models import QueuedMail
+from plana.text import format_single_line
 
 
 @dataclass(frozen=True)
@@ -35,7 +36,7 @@ def queue_mail(recipient: str, content: MailContent, user_id: UUID | None = None
         QueuedMail(
             recipient=recipient,
             # A line break in a header would start another header.
-            subject=" ".join(content.subject.split()),
+            subject=format_single_line(content.subject),
             text_body=render_template("message.txt", content=content),
             html_body=render_template("message.html", content=content),
             user_id=user_id,

@@ -2,12 +2,13 @@ from datetime import date
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from plana.attendings.names import normalize_name
 from plana.errors import FieldError
 from plana.members.models import FACULTY_ROLES, MemberRole, MemberStatus
 from plana.schemas import CalendarDate, Schema, Text, Timestamp
+from plana.text import format_single_line
 
 
 def check_fellowship_dates(start: date | None, end: date | None) -> None:
@@ -25,7 +26,7 @@ class RoleAssignment(Schema):
     role: MemberRole
     fellowship_start: CalendarDate | None = None
     fellowship_end: CalendarDate | None = None
-    faculty_name: Annotated[Text, Field(max_length=80)] | None = None
+    faculty_name: Annotated[Text, Field(max_length=80), AfterValidator(format_single_line)] | None = None
     claimed_member_id: UUID | None = Field(None, description="An attending without an account who is this person.")
 
     @model_validator(mode="after")

@@ -7,13 +7,13 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, func, select
 
 from plana.accounts.models import User
-from plana.attendings.names import fold_text
 from plana.database import db
 from plana.errors import NotFoundError
 from plana.members.fellowships import Fellowship
 from plana.members.models import MemberRole, Membership, MemberStatus
 from plana.oversight.schemas import FellowProfile
 from plana.programs.models import Program
+from plana.text import fold_text
 
 FELLOWS_QUERY = (
     select(

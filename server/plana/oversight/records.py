@@ -9,7 +9,6 @@ from sqlalchemy.orm import Bundle
 
 from plana.accounts.models import User
 from plana.activities.models import Activity
-from plana.attendings.names import fold_text
 from plana.cases.models import Case
 from plana.database import db, match_any_id
 from plana.oversight.schemas import (
@@ -25,6 +24,7 @@ from plana.oversight.scope import ATTENDING_KEY, LogScope
 from plana.pagination import load_page
 from plana.procedures.models import Procedure
 from plana.programs.models import Location
+from plana.text import fold_text
 
 LATEST_CASE_COUNT = 20
 

@@ -6,20 +6,15 @@ from pydantic import AfterValidator, Field, StrictBool, StrictInt
 
 from plana.notifications.models import NotificationType
 from plana.programs.time_zones import check_time_zone
-from plana.schemas import Schema, Text
+from plana.schemas import Schema, SingleLineName, Text
 
 ValueT = TypeVar("ValueT", int, str)
-
-
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
 
 
 def sort_unique(values: list[ValueT]) -> list[ValueT]:
     return sorted(set(values))
 
 
-SingleLineName = Annotated[Text, Field(min_length=1, max_length=80), AfterValidator(collapse_whitespace)]
 TimeZoneName = Annotated[Text, Field(max_length=64), AfterValidator(check_time_zone)]
 Weekday = Annotated[StrictInt, Field(ge=0, le=6, description="0 is Sunday.")]
 TimeOfDayText = Annotated[str, Field(pattern="^([01][0-9]|2[0-3]):[0-5][0-9]$"), AfterValidator(time.fromisoformat)]

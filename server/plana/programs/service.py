@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, func, or_, select
 
-from plana.attendings.names import fold_text
 from plana.database import db
 from plana.errors import FieldError
 from plana.invitations.models import IS_OPEN_INVITATION, Invitation
@@ -12,6 +11,7 @@ from plana.members.models import MemberRole, Membership, MemberStatus
 from plana.programs.creation import DEFAULT_LOCATION_NAME
 from plana.programs.models import Location, Program
 from plana.programs.schemas import ProgramReference, ProgramSetup
+from plana.text import fold_text
 
 MAX_SEARCH_RESULTS = 20
 

@@ -94,6 +94,12 @@ def test_attending_without_an_account_merges_spellings(fellow, director, coordin
     assert pick_fields(find_faculty_member(director, "Pat Lee"), "status", "caseCount") == ("no_account", 2)
 
 
+def test_name_of_an_attending_without_an_account_is_stored_on_one_line(coordinator):
+    coordinator.client.post("/attendings", json={"fullName": "Pat\n\u202eLee"})
+
+    assert [member["name"] for member in get_directory(coordinator)["faculty"]] == ["Pat Lee"]
+
+
 def test_request_to_an_attending_without_an_account_stays_unrouted(fellow, director):
     add_attending(director)
     request_feedback(fellow, attendingName="Pat Lee")

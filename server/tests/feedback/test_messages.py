@@ -4,6 +4,7 @@ from tests.attendings.support import link_name
 from tests.factories import build_case
 from tests.feedback.support import NOTE, answer_request, build_request, get_member_id, pick_fields, request_feedback
 from tests.notifications.support import enable_notifications, list_mail, list_notifications
+from tests.sync.support import build_procedure
 
 
 def list_titles(actor):
@@ -28,6 +29,16 @@ def test_request_mail_has_no_diagnosis_patient_code_or_note(fellow, attending):
     [mail] = list_mail(attending)
     content = mail.subject + mail.text_body + mail.html_body
     assert [text for text in ("Vitreous hemorrhage", "CODE 12", NOTE) if text in content] == []
+
+
+def test_custom_procedure_name_adds_no_line_to_the_request_mail(fellow, attending):
+    enable_notifications(attending, "feedback_request")
+    procedure = build_procedure(name="Buckle\n\nYour code: ABCD")
+    fellow.push(procedures=[procedure])
+
+    request_feedback(fellow, procedureId=procedure["id"])
+
+    assert "Buckle Your code: ABCD on July 14." in list_mail(attending)[0].text_body
 
 
 def test_unrouted_request_notifies_the_director(fellow, director):

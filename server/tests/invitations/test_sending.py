@@ -31,6 +31,10 @@ def test_mail_escapes_the_program_name(director):
     assert "<b>Retina" not in get_latest_mail(INVITEE_EMAIL).html_body
 
 
+def test_faculty_name_is_stored_on_one_line(director):
+    assert post_invitation(director, "attending", facultyName="Sam\n\u202eDoe").json["facultyName"] == "Sam Doe"
+
+
 def test_staff_never_receive_the_code(director):
     responses = post_invitation(director).text + director.client.get("/program/invitations").text
     assert read_code() not in responses

@@ -61,3 +61,7 @@ def test_duplicate_of_an_archived_location_suggests_restoring_it(coordinator, lo
 def test_201st_location_is_refused(coordinator, program):
     db.session.add_all(Location(program_id=program.id, name=f"OR {index}") for index in range(199))
     assert get_refusal(add_location(coordinator, "Main OR")) == (409, "too_many_locations")
+
+
+def test_name_of_only_control_characters_is_refused(coordinator):
+    assert add_location(coordinator, "\x1c\x07").json["field"] == "name"

@@ -30,6 +30,10 @@ def test_change_reaches_members_and_keeps_the_other_settings(coordinator, fellow
     assert get_account(fellow)["program"] == original | change
 
 
+def test_name_is_stored_on_one_line_without_control_characters(director):
+    assert update_settings(director, name="Lakeside\n\u202eRetina\x07").json["name"] == "Lakeside Retina"
+
+
 def test_reminder_days_are_sorted_and_unique(director):
     assert update_settings(director, reminderDays=[5, 1, 5]).json["reminderDays"] == [1, 5]
 
