@@ -98,3 +98,8 @@ def director(program):
 @pytest.fixture
 def coordinator(program):
     return factories.create_member(program, "coordinator", "Grace Whitfield")
+
+
+@pytest.fixture
+def admin(app):
+    return factories.create_user("Alex Kim", is_admin=True)

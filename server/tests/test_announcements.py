@@ -1,13 +1,6 @@
-import pytest
-
 from tests.factories import create_user
 
 POST = {"kind": "whats_new", "title": "Import", "body": "Bring your log.", "isPublished": True}
-
-
-@pytest.fixture
-def admin(app):
-    return create_user("Alex Kim", is_admin=True)
 
 
 def create_post(admin, **fields):

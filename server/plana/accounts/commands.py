@@ -2,12 +2,10 @@
 
 import click
 from flask.cli import with_appcontext
-from pydantic import ValidationError
 
 from plana.accounts.schemas import NewUser
 from plana.accounts.users import create_account
-from plana.database import db
-from plana.errors import ApiError, convert_validation_error
+from plana.commands import run_command_transaction
 
 
 @click.command("create-admin")
@@ -17,11 +15,6 @@ from plana.errors import ApiError, convert_validation_error
 @with_appcontext
 def create_admin(email: str, name: str, password: str) -> None:
     """Create an app team account, which creates programs and publishes announcements."""
-    try:
+    with run_command_transaction():
         admin = create_account(NewUser(email=email, display_name=name, password=password), is_admin=True)
-    except ValidationError as error:
-        raise click.ClickException(convert_validation_error(error).message) from error
-    except ApiError as error:
-        raise click.ClickException(error.message) from error
-    db.session.commit()
     click.echo(f"Created the admin {admin.email}.")

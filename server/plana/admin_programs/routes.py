@@ -1,5 +1,6 @@
+from plana.admin_programs.director_invitations import invite_director, revoke_director_invitation
 from plana.admin_programs.schemas import AdminProgramList, DirectorInvitationBody, NewProgramBody, ProgramPath
-from plana.admin_programs.service import get_program, invite_director, load_programs, revoke_director_invitation
+from plana.admin_programs.service import get_program, load_programs
 from plana.auth.access import require_permission
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
@@ -24,7 +25,7 @@ def add_program(body: NewProgramBody) -> ProgramReference:
     """Create a program with its starter data, and invite its director."""
     check_program_name(body.name)
     program = create_program(body.name, body.time_zone)
-    invite_director(get_caller().user, program, body)
+    invite_director(program, body, get_caller().user)
     return ProgramReference.model_validate(program)
 
 
@@ -32,7 +33,7 @@ def add_program(body: NewProgramBody) -> ProgramReference:
 @require_permission(Permission.ADMINISTER_APP)
 def replace_director_invitation(path: ProgramPath, body: DirectorInvitationBody) -> None:
     """Invite a director to a program that needs one. This resends, corrects an address or names a successor."""
-    invite_director(get_caller().user, get_program(path.program_id), body)
+    invite_director(get_program(path.program_id), body, get_caller().user)
 
 
 @blueprint.delete("/admin/programs/<programId>/director-invitation", responses={204: None})

@@ -41,7 +41,7 @@ class Invitation(Entity):
     faculty_name: Mapped[str | None]
     claimed_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id", ondelete="SET NULL"))
     inviter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
-    # NULL if the app team's admin is the inviter.
+    # NULL if the app team's admin or the operator is the inviter.
     inviter_role: Mapped[MemberRole | None]
     # The user who redeemed the code.
     invitee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
@@ -57,3 +57,4 @@ class Invitation(Entity):
 
 
 IS_OPEN_INVITATION = Invitation.used_at.is_(None) & Invitation.revoked_at.is_(None)
+IS_ADMIN_INVITATION = Invitation.inviter_role.is_(None)

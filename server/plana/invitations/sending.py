@@ -49,13 +49,17 @@ def send_new_code(invitation: Invitation) -> None:
     queue_mail(invitation.email, content, db.session.scalar(select(User.id).where(User.email == invitation.email)))
 
 
-def check_invitee(program_id: UUID, email: str) -> None:
+def has_active_member(program_id: UUID, email: str) -> bool:
     is_member = exists().where(
         Membership.program_id == program_id,
         Membership.status == MemberStatus.ACTIVE,
         Membership.user.has(User.email == email),
     )
-    if db.session.scalar(select(is_member)):
+    return db.session.scalars(select(is_member)).one()
+
+
+def check_invitee(program_id: UUID, email: str) -> None:
+    if has_active_member(program_id, email):
         raise FieldError("email", "This person is already in your program.")
     is_invited = exists().where(Invitation.program_id == program_id, Invitation.email == email, IS_OPEN_INVITATION)
     if db.session.scalar(select(is_invited)):
@@ -63,10 +67,13 @@ def check_invitee(program_id: UUID, email: str) -> None:
 
 
 def create_invitation(
-    program: Program, body: InvitationBody, inviter: User, inviter_role: MemberRole | None
+    program: Program, body: InvitationBody, inviter: User | None, inviter_role: MemberRole | None
 ) -> Invitation:
     invitation = Invitation(
-        program=program, inviter_id=inviter.id, inviter_role=inviter_role, **body.model_dump(by_alias=False)
+        program=program,
+        inviter_id=inviter.id if inviter else None,
+        inviter_role=inviter_role,
+        **body.model_dump(by_alias=False),
     )
     send_new_code(invitation)
     db.session.add(invitation)

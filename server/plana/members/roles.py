@@ -24,12 +24,16 @@ def end_role(member: Membership, next_role: MemberRole | None) -> None:
         )
 
 
+def revoke_received_invitations(member: Membership) -> None:
+    """A leftover code would let `member` back in after a removal."""
+    email = select(User.email).where(User.id == member.user_id).scalar_subquery()
+    revoke_invitations(member.program_id, Invitation.email == email)
+
+
 def activate_member(member: Membership) -> None:
     member.status = MemberStatus.ACTIVE
     member.joined_at = get_now()
-    # A leftover code would let them back in after a removal.
-    email = select(User.email).where(User.id == member.user_id).scalar_subquery()
-    revoke_invitations(member.program_id, Invitation.email == email)
+    revoke_received_invitations(member)
 
 
 def assign_role(member: Membership, assignment: RoleAssignment | Invitation, is_confirmed: bool) -> None:
@@ -51,3 +55,4 @@ def assign_role(member: Membership, assignment: RoleAssignment | Invitation, is_
 def remove_member(member: Membership) -> None:
     end_role(member, next_role=None)
     member.status = MemberStatus.REMOVED
+    revoke_received_invitations(member)

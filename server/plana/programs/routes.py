@@ -4,6 +4,7 @@ from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
 from plana.blueprint import create_blueprint
 from plana.members.authorization import lock_caller_program
+from plana.programs.commands import run_invite_director
 from plana.programs.schemas import (
     ProgramSearchQuery,
     ProgramSearchResults,
@@ -16,6 +17,7 @@ from plana.programs.service import check_program_name, find_programs, load_setup
 from plana.programs.time_zones import get_utc_offset_minutes, load_city_time_zones
 
 blueprint = create_blueprint("programs")
+blueprint.cli.add_command(run_invite_director)
 
 
 @blueprint.get("/programs", responses={200: ProgramSearchResults})
