@@ -13,6 +13,7 @@ from sqlalchemy import (
     DateTime,
     Enum,
     MetaData,
+    Select,
     SmallInteger,
     SQLColumnExpression,
     Text,
@@ -22,6 +23,9 @@ from sqlalchemy import (
     literal,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
+
+# A SELECT statement with any columns.
+Query = Select[*tuple[Any, ...]]
 
 
 def get_enum_values(enum_class: type[StrEnum]) -> list[str]:

@@ -5,10 +5,10 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import BeforeValidator, WithJsonSchema
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import Row, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from plana.database import db
+from plana.database import Query, db
 from plana.schemas import Timestamp
 
 PAGE_SIZE = 50
@@ -26,7 +26,7 @@ TimestampCursor = Annotated[tuple[Timestamp, UUID], CURSOR_PARSER, CURSOR_JSON_S
 
 
 def load_page(
-    query: Select[*tuple[Any, ...]],
+    query: Query,
     sort_columns: Sequence[InstrumentedAttribute[Any]],
     cursor: tuple[object, ...] | None,
     page_size: int = PAGE_SIZE,
@@ -34,8 +34,14 @@ def load_page(
     """Return the rows after `cursor` in descending order of `sort_columns`, and the cursor of the next page."""
     if cursor:
         query = query.where(tuple_(*sort_columns) < cursor)
-    rows = db.session.execute(query.order_by(*(column.desc() for column in sort_columns)).limit(page_size + 1)).all()
+    sort_key = [column.label(None) for column in sort_columns]
+    query = query.add_columns(*sort_key).order_by(*(column.desc() for column in sort_columns))
+    rows = db.session.execute(query.limit(page_size + 1)).all()
     if len(rows) <= page_size:
         return rows, None
-    last_row = rows[page_size - 1]
-    return rows[:page_size], SEPARATOR.join(str(getattr(last_row, column.key)) for column in sort_columns)
+    last_key = rows[page_size - 1][-len(sort_key) :]
+    return rows[:page_size], SEPARATOR.join(map(str, last_key))
+
+
+def count_rows(query: Query) -> int:
+    return db.session.scalars(select(func.count()).select_from(query.subquery())).one()

@@ -6,8 +6,8 @@ from uuid import UUID
 from pydantic import Field
 
 from plana.cases.models import CaseRole
+from plana.cases.ordering import CaseCursorQuery
 from plana.feedback.models import ZwischLevel
-from plana.feedback.schemas import CaseCursorQuery
 from plana.procedures.models import ProcedureCategory
 from plana.schemas import Schema, SingleLineName, Text
 
@@ -102,7 +102,7 @@ class SupervisedCase(Schema):
 
 class SupervisedCasePage(Schema):
     items: list[SupervisedCase]
-    next_cursor: UUID | None
+    next_cursor: str | None
 
 
 class SupervisedFellow(Schema):

@@ -1,22 +1,22 @@
 """The cases that are attached to a faculty member."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, select
+from sqlalchemy import and_, func, select
 
 from plana.accounts.models import User
 from plana.attendings.schemas import SupervisedCase, SupervisedCasePage, SupervisedCaseQuery, SupervisedFellowList
 from plana.cases.models import Case, CaseRole
-from plana.database import db
+from plana.cases.ordering import CASE_SORT_COLUMNS
+from plana.database import Query, db
 from plana.errors import NotFoundError
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
-from plana.feedback.queries import load_page
+from plana.pagination import load_page
 from plana.procedures.models import Procedure
 from plana.programs.models import Location
 
 
-def build_cases_query(member_id: UUID) -> Select[*tuple[Any, ...]]:
+def build_cases_query(member_id: UUID) -> Query:
     is_sent_to_member = and_(
         FeedbackRequest.case_id == Case.id,
         FeedbackRequest.attending_member_id == member_id,
@@ -25,7 +25,6 @@ def build_cases_query(member_id: UUID) -> Select[*tuple[Any, ...]]:
     return (
         select(
             Case.id,
-            Case.id.label("case_id"),
             Case.diagnosis,
             Case.role,
             Case.attending_name,
@@ -53,7 +52,7 @@ def load_supervised_cases(member_id: UUID, case_query: SupervisedCaseQuery) -> S
     query = build_cases_query(member_id)
     if case_query.fellow_id:
         query = query.where(Case.fellow_id == case_query.fellow_id)
-    items, next_cursor = load_page(query, case_query.cursor)
+    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, case_query.cursor)
     return SupervisedCasePage(items=items, next_cursor=next_cursor)
 
 

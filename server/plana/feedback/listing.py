@@ -5,10 +5,12 @@ from uuid import UUID
 from sqlalchemy import case
 
 from plana.cases.models import Case
+from plana.cases.ordering import CASE_SORT_COLUMNS, CaseCursor
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
-from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, count_rows, load_page
+from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY
 from plana.feedback.schemas import InboxPage, SentRequestPage, UnroutedReason, UnroutedRequestPage
 from plana.members.models import Membership
+from plana.pagination import count_rows, load_page
 
 UNROUTED_REASON = case(
     (Membership.user_id.is_not(None), UnroutedReason.INACTIVE.value),
@@ -18,21 +20,21 @@ UNROUTED_REASON = case(
 )
 
 
-def load_inbox(member_id: UUID, cursor: UUID | None) -> InboxPage:
+def load_inbox(member_id: UUID, cursor: CaseCursor | None) -> InboxPage:
     query = REQUESTS_QUERY.add_columns(Case.diagnosis, Case.patient_code).where(
         FeedbackRequest.attending_member_id == member_id, IS_PENDING
     )
-    items, next_cursor = load_page(query, cursor)
+    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
     return InboxPage(items=items, next_cursor=next_cursor, total_count=count_rows(query))
 
 
-def load_answers(member_id: UUID, cursor: UUID | None) -> SentRequestPage:
+def load_answers(member_id: UUID, cursor: CaseCursor | None) -> SentRequestPage:
     query = REQUESTS_QUERY.where(FeedbackRequest.attending_member_id == member_id, IS_ANSWERED)
-    items, next_cursor = load_page(query, cursor)
+    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
     return SentRequestPage(items=items, next_cursor=next_cursor)
 
 
-def load_unrouted_requests(program_id: UUID, cursor: UUID | None) -> UnroutedRequestPage:
+def load_unrouted_requests(program_id: UUID, cursor: CaseCursor | None) -> UnroutedRequestPage:
     query = (
         REQUESTS_QUERY.add_columns(
             Case.attending_name.label("typed_name"),
@@ -42,5 +44,5 @@ def load_unrouted_requests(program_id: UUID, cursor: UUID | None) -> UnroutedReq
         .outerjoin(Membership, Membership.id == Case.attending_member_id)
         .where(FeedbackRequest.program_id == program_id, FeedbackRequest.status == FeedbackStatus.UNROUTED)
     )
-    items, next_cursor = load_page(query, cursor)
+    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
     return UnroutedRequestPage(items=items, next_cursor=next_cursor, total_count=count_rows(query))

@@ -1,22 +1,23 @@
 """The director's review. It covers pending and answered requests, so a withdrawal never lowers a response rate."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Select, cast, func
+from sqlalchemy import Date, cast, func
 
 from plana.accounts.models import User
 from plana.cases.models import Case
-from plana.database import db
+from plana.cases.ordering import CASE_SORT_COLUMNS
+from plana.database import Query, db
 from plana.feedback.messages import notify_feedback_switch
 from plana.feedback.models import FeedbackRequest
-from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, load_page, recipient
+from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, recipient
 from plana.feedback.schemas import ReviewedFellowList, ReviewFilter, ReviewPageQuery, ReviewSummary, SentRequestPage
+from plana.pagination import load_page
 from plana.programs.models import Program
 from plana.sync.clock import lock_program
 
 
-def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Select[*tuple[Any, ...]]:
+def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Query:
     query = REQUESTS_QUERY.where(FeedbackRequest.program_id == program_id, IS_ANSWERED | IS_PENDING)
     if review_filter.fellow_id:
         query = query.where(FeedbackRequest.fellow_id == review_filter.fellow_id)
@@ -30,7 +31,7 @@ def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Select[
 
 
 def load_review_page(program_id: UUID, page_query: ReviewPageQuery) -> SentRequestPage:
-    items, next_cursor = load_page(build_review_query(program_id, page_query), page_query.cursor)
+    items, next_cursor = load_page(build_review_query(program_id, page_query), CASE_SORT_COLUMNS, page_query.cursor)
     return SentRequestPage(items=items, next_cursor=next_cursor)
 
 

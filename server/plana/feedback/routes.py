@@ -3,6 +3,7 @@ from plana.auth.caller import get_caller
 from plana.auth.models import ClientType
 from plana.auth.permissions import Permission
 from plana.blueprint import create_blueprint
+from plana.cases.ordering import CaseCursorQuery
 from plana.feedback.answers import (
     lock_linked_request,
     lock_received_request,
@@ -16,7 +17,6 @@ from plana.feedback.review import load_review_page, load_review_summary, load_re
 from plana.feedback.schemas import (
     AnswerBody,
     AnswerLinkHeader,
-    CaseCursorQuery,
     FeedbackRequestPath,
     FeedbackSwitchBody,
     InboxPage,

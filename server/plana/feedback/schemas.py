@@ -7,6 +7,7 @@ from pydantic import Field, StrictBool
 
 from plana.auth.models import ClientType
 from plana.cases.models import CaseRole
+from plana.cases.ordering import CaseCursorQuery
 from plana.deidentification import Deidentified
 from plana.feedback.models import FeedbackStatus, WithdrawalReason, ZwischLevel
 from plana.schemas import CalendarDate, Schema, Text, Timestamp
@@ -36,10 +37,6 @@ class FeedbackRequestRecord(FeedbackRequestItem):
 
 class FeedbackRequestPath(Schema):
     id: UUID
-
-
-class CaseCursorQuery(Schema):
-    cursor: UUID | None = Field(None, description="The `nextCursor` of the previous page.")
 
 
 class AnswerBody(Schema):
@@ -80,7 +77,7 @@ class InboxRequest(LinkedRequest):
 
 class InboxPage(Schema):
     items: list[InboxRequest]
-    next_cursor: UUID | None
+    next_cursor: str | None
     total_count: int
 
 
@@ -95,7 +92,7 @@ class SentRequest(LinkedRequest):
 
 class SentRequestPage(Schema):
     items: list[SentRequest]
-    next_cursor: UUID | None
+    next_cursor: str | None
 
 
 class UnroutedReason(StrEnum):
@@ -114,7 +111,7 @@ class UnroutedRequest(RequestHeading):
 
 class UnroutedRequestPage(Schema):
     items: list[UnroutedRequest]
-    next_cursor: UUID | None
+    next_cursor: str | None
     total_count: int
 
 

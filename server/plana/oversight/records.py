@@ -10,6 +10,7 @@ from sqlalchemy.orm import Bundle
 from plana.accounts.models import User
 from plana.activities.models import Activity
 from plana.cases.models import Case
+from plana.cases.ordering import CASE_SORT_COLUMNS
 from plana.database import db, match_any_id
 from plana.oversight.schemas import (
     ActivityGroupPage,
@@ -28,10 +29,10 @@ from plana.text import fold_text
 
 LATEST_CASE_COUNT = 20
 
-CASE_SORT_COLUMNS = (Case.surgery_date, Case.logged_at, Case.id)
 CASES_QUERY = (
     select(
-        *CASE_SORT_COLUMNS,
+        Case.id,
+        Case.surgery_date,
         Case.fellow_id,
         User.display_name.label("fellow_name"),
         Bundle[Any]("procedure", Procedure.name, Procedure.category, Procedure.cpt_code),

@@ -6,13 +6,14 @@ from pydantic import Field
 
 from plana.activities.models import ActivityType
 from plana.cases.models import CaseRole
+from plana.cases.ordering import CaseCursor
 from plana.catalog.schemas import CatalogRequirement
 from plana.feedback.models import ZwischLevel
 from plana.members.fellowships import Fellowship
 from plana.oversight.date_range import InclusiveDateRange
 from plana.pagination import CURSOR_JSON_SCHEMA, CURSOR_PARSER
 from plana.procedures.models import ProcedureCategory
-from plana.schemas import CalendarDate, Schema, Text, Timestamp
+from plana.schemas import CalendarDate, Schema, Text
 
 # Normalization can expand each of a name's 80 characters to 18.
 MAX_ATTENDING_KEY_LENGTH = 80 * 18
@@ -37,7 +38,7 @@ class FellowCaseFilter(InclusiveDateRange):
 
 
 class FellowCaseSearch(FellowCaseFilter):
-    cursor: Annotated[tuple[CalendarDate, Timestamp, UUID], CURSOR_PARSER, CURSOR_JSON_SCHEMA] | None = None
+    cursor: CaseCursor | None = None
 
 
 class ActivityGroupQuery(Schema):

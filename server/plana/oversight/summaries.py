@@ -5,12 +5,12 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Index, Select, func, select, true
+from sqlalchemy import ColumnElement, Index, func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from plana.activities.models import Activity
 from plana.cases.models import Case, CaseRole
-from plana.database import db
+from plana.database import Query, db
 from plana.members.models import Membership
 from plana.oversight.schemas import CaseCounts, LogSummary
 from plana.oversight.scope import ATTENDING_KEY, LogScope
@@ -78,7 +78,7 @@ ACTIVITY_COUNTS_QUERY = select(Activity.fellow_id, Activity.type, func.count().l
 )
 
 
-def load_rows_by_fellow(query: Select[*tuple[Any, ...]]) -> defaultdict[UUID, list[dict[str, Any]]]:
+def load_rows_by_fellow(query: Query) -> defaultdict[UUID, list[dict[str, Any]]]:
     rows_by_fellow = defaultdict(list)
     for row in db.session.execute(query):
         rows_by_fellow[row.fellow_id].append(row._asdict())

@@ -1,9 +1,8 @@
 """The queries behind a data copy. They return no credential and nothing of another user's log."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 
 from plana.accounts.models import User
 from plana.activities.models import Activity
@@ -11,7 +10,7 @@ from plana.announcements.models import AnnouncementRead
 from plana.attendings.models import FacultyAdmission, NameVariation
 from plana.auth.models import AuthSession
 from plana.cases.models import Case
-from plana.database import Base
+from plana.database import Base, Query
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.invitations.models import Invitation
 from plana.members.models import Membership
@@ -20,8 +19,6 @@ from plana.privacy.models import PrivacyRequest
 from plana.procedures.models import Favorite, Procedure
 from plana.programs.models import Location, Program
 from plana.scores.models import GameScore, LeaderboardConsent
-
-Query = Select[*tuple[Any, ...]]
 
 # Credentials, and references to other people.
 OMITTED_COLUMNS = {
