@@ -18,15 +18,13 @@ from plana.sync.clock import lock_program
 
 
 def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Query:
-    query = REQUESTS_QUERY.where(FeedbackRequest.program_id == program_id, IS_ANSWERED | IS_PENDING)
+    query = REQUESTS_QUERY.where(
+        FeedbackRequest.program_id == program_id, IS_ANSWERED | IS_PENDING, review_filter.match_dates(Case.surgery_date)
+    )
     if review_filter.fellow_id:
         query = query.where(FeedbackRequest.fellow_id == review_filter.fellow_id)
     if review_filter.attending_id:
         query = query.where(FeedbackRequest.attending_member_id == review_filter.attending_id)
-    if review_filter.first_date:
-        query = query.where(Case.surgery_date >= review_filter.first_date)
-    if review_filter.last_date:
-        query = query.where(Case.surgery_date <= review_filter.last_date)
     return query
 
 

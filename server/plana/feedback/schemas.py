@@ -8,9 +8,10 @@ from pydantic import Field, StrictBool
 from plana.auth.models import ClientType
 from plana.cases.models import CaseRole
 from plana.cases.ordering import CaseCursorQuery
+from plana.date_range import InclusiveDateRange
 from plana.deidentification import Deidentified
 from plana.feedback.models import FeedbackStatus, WithdrawalReason, ZwischLevel
-from plana.schemas import CalendarDate, Schema, Text, Timestamp
+from plana.schemas import Schema, Text, Timestamp
 from plana.sync.collection import SyncItem
 
 FeedbackText = Annotated[Text, Field(max_length=280), Deidentified]
@@ -115,11 +116,9 @@ class UnroutedRequestPage(Schema):
     total_count: int
 
 
-class ReviewFilter(Schema):
+class ReviewFilter(InclusiveDateRange):
     fellow_id: UUID | None = None
     attending_id: UUID | None = Field(None, description="A membership id.")
-    first_date: CalendarDate | None = Field(None, alias="from", description="The earliest surgery date.")
-    last_date: CalendarDate | None = Field(None, alias="to", description="The latest surgery date.")
 
 
 class ReviewPageQuery(ReviewFilter, CaseCursorQuery):

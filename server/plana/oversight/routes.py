@@ -3,8 +3,8 @@ from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
 from plana.blueprint import create_blueprint
 from plana.database import db
+from plana.date_range import ALL_DATES, InclusiveDateRange
 from plana.oversight import records
-from plana.oversight.date_range import ALL_DATES, InclusiveDateRange
 from plana.oversight.schemas import (
     ActivityGroupPage,
     ActivityGroupQuery,

@@ -8,9 +8,9 @@ from plana.activities.models import ActivityType
 from plana.cases.models import CaseRole
 from plana.cases.ordering import CaseCursor
 from plana.catalog.schemas import CatalogRequirement
+from plana.date_range import InclusiveDateRange
 from plana.feedback.models import ZwischLevel
 from plana.members.fellowships import Fellowship
-from plana.oversight.date_range import InclusiveDateRange
 from plana.pagination import CURSOR_JSON_SCHEMA, CURSOR_PARSER
 from plana.procedures.models import ProcedureCategory
 from plana.schemas import CalendarDate, Schema, Text

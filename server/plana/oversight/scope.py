@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Text, and_, cast, func
 
 from plana.activities.models import Activity
 from plana.cases.models import Case
-from plana.oversight.date_range import InclusiveDateRange
+from plana.date_range import InclusiveDateRange
 
 # All spellings that are linked to one member have the same key.
 ATTENDING_KEY = func.coalesce(cast(Case.attending_member_id, Text), Case.normalized_attending_name)

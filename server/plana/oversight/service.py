@@ -7,10 +7,10 @@ from sqlalchemy import select
 
 from plana.cases.models import Case
 from plana.database import db
+from plana.date_range import ALL_DATES, InclusiveDateRange
 from plana.dates import get_today
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.feedback.queries import REQUESTS_QUERY
-from plana.oversight.date_range import ALL_DATES, InclusiveDateRange
 from plana.oversight.fellows import list_fellows, load_fellow
 from plana.oversight.schemas import FellowLog, FellowPeriod, FellowProfile, ReportedLog, ReviewAnswer, RosterGroup
 from plana.oversight.scope import LogScope

@@ -56,6 +56,13 @@ def test_date_filter_includes_both_ends(director, other_fellow):
     assert list_dates(director, **{"from": "2026-07-31", "to": "2026-08-01"}) == ["2026-08-01", "2026-07-31"]
 
 
+@pytest.mark.parametrize("path", ["/feedback/review", "/feedback/review/summary"])
+def test_reversed_date_filter_is_a_field_error(director, path):
+    response = director.client.get(f"{path}?from=2026-08-02&to=2026-08-01")
+
+    assert (response.status_code, response.json["field"]) == (422, "to")
+
+
 def test_summary_counts_levels_by_fellow_and_month(fellow, director, other_fellow):
     assert get_summary(director)["levelCounts"] == [
         {"fellowId": str(fellow.user.id), "surgeryDate": "2026-07-01", "zwischLevel": "passive_help", "count": 2}
