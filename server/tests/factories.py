@@ -85,6 +85,10 @@ def create_member(program, role, name, **columns):
     return actor
 
 
+def create_graduate(program, name="Elena Petrova"):
+    return create_member(program, "fellow", name, fellowship_start=date(2024, 7, 1), fellowship_end=date(2026, 6, 30))
+
+
 def get_procedure_id(name):
     return str(db.session.scalars(select(Procedure.id).where(Procedure.name == name)).one())
 

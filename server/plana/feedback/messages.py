@@ -4,32 +4,23 @@ from collections import Counter, defaultdict
 from collections.abc import Iterator, Sequence
 from uuid import UUID
 
-from sqlalchemy import RowMapping, select
+from sqlalchemy import RowMapping
 
 from plana.database import db, match_any_id
 from plana.feedback.links import create_link
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.feedback.queries import REQUESTS_QUERY
 from plana.mail.queue import MailLink
-from plana.members.models import MemberRole, Membership, MemberStatus
+from plana.members.models import MemberRole, Membership
+from plana.members.notifications import list_active_user_ids
 from plana.notifications.models import NotificationType
 from plana.notifications.service import NotificationContent, notify_each_user, notify_users
-from plana.programs.models import Program
 from plana.text import format_single_line
 
 # A recipient of more requests than this in one transaction gets one summary and no answer links.
 MAX_MESSAGES_PER_RECIPIENT = 10
 
 Message = tuple[UUID, NotificationContent]
-
-
-def list_member_user_ids(program_id: UUID, role: MemberRole) -> list[UUID]:
-    user_ids = db.session.scalars(
-        select(Membership.user_id).where(
-            Membership.program_id == program_id, Membership.role == role, Membership.status == MemberStatus.ACTIVE
-        )
-    )
-    return [user_id for user_id in user_ids if user_id]
 
 
 def load_requests(request_ids: list[UUID]) -> Sequence[RowMapping]:
@@ -68,7 +59,8 @@ def build_director_messages(unrouted_requests: list[RowMapping]) -> Iterator[Mes
     for program_id, count in Counter(request["program_id"] for request in unrouted_requests).items():
         subject = "A feedback request needs" if count == 1 else f"{count} feedback requests need"
         content = NotificationContent(f"{subject} an attending", "Choose who should answer.", "attendings")
-        yield from ((user_id, content) for user_id in list_member_user_ids(program_id, MemberRole.DIRECTOR))
+        director_ids = list_active_user_ids(program_id, Membership.role == MemberRole.DIRECTOR)
+        yield from ((user_id, content) for user_id in director_ids)
 
 
 def notify_routed_requests(request_ids: list[UUID]) -> None:
@@ -90,12 +82,3 @@ def notify_answer(request_id: UUID) -> None:
         subject_user_id=request["attending_user_id"],
     )
     notify_users([request["fellow_id"]], NotificationType.FEEDBACK_ANSWER, content)
-
-
-def notify_feedback_switch(program: Program) -> None:
-    if program.feedback_enabled:
-        title, body = "Case feedback is on", "You can ask your attending for feedback when you log a case."
-    else:
-        title, body = "Case feedback is off", "Your program has paused new requests. Your answers stay visible."
-    fellow_ids = list_member_user_ids(program.id, MemberRole.FELLOW)
-    notify_users(fellow_ids, NotificationType.PROGRAM_UPDATE, NotificationContent(title, body, "feedback"))

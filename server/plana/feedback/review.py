@@ -8,13 +8,10 @@ from plana.accounts.models import User
 from plana.cases.models import Case
 from plana.cases.ordering import CASE_SORT_COLUMNS
 from plana.database import Query, db
-from plana.feedback.messages import notify_feedback_switch
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, recipient
 from plana.feedback.schemas import ReviewedFellowList, ReviewFilter, ReviewPageQuery, ReviewSummary, SentRequestPage
 from plana.pagination import load_page
-from plana.programs.models import Program
-from plana.sync.clock import lock_program
 
 
 def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Query:
@@ -63,11 +60,3 @@ def load_review_summary(program_id: UUID, review_filter: ReviewFilter) -> Review
         level_counts=db.session.execute(level_counts).mappings().all(),
         response_counts=db.session.execute(response_counts).mappings().all(),
     )
-
-
-def switch_feedback(program: Program, is_enabled: bool) -> None:
-    lock_program(program.id)
-    db.session.refresh(program)
-    if program.feedback_enabled != is_enabled:
-        program.feedback_enabled = is_enabled
-        notify_feedback_switch(program)

@@ -13,7 +13,7 @@ from plana.feedback.answers import (
 )
 from plana.feedback.links import load_link_preview
 from plana.feedback.listing import load_answers, load_inbox, load_unrouted_requests
-from plana.feedback.review import load_review_page, load_review_summary, load_reviewed_fellows, switch_feedback
+from plana.feedback.review import load_review_page, load_review_summary, load_reviewed_fellows
 from plana.feedback.schemas import (
     AnswerBody,
     AnswerLinkHeader,
@@ -29,6 +29,7 @@ from plana.feedback.schemas import (
     SentRequestPage,
     UnroutedRequestPage,
 )
+from plana.feedback.switch import switch_feedback
 
 blueprint = create_blueprint("feedback")
 

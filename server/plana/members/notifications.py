@@ -1,5 +1,6 @@
 """Program-update notifications."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -30,14 +31,22 @@ IS_STAFF = Membership.role.in_(
 )
 
 
-def notify_members(program_id: UUID, condition: ColumnElement[bool], content: NotificationContent) -> None:
-    """Notify the active members of `program_id` who match `condition` and have enabled program updates."""
-    user_ids = db.session.scalars(
+def list_active_user_ids(program_id: UUID, condition: ColumnElement[bool]) -> Sequence[UUID]:
+    """Return the user ids of the active members of `program_id` who match `condition`."""
+    return db.session.scalars(
         select(User.id)
         .join(Membership)
         .where(Membership.program_id == program_id, Membership.status == MemberStatus.ACTIVE, condition)
-    )
-    notify_users(user_ids, NotificationType.PROGRAM_UPDATE, content)
+    ).all()
+
+
+def notify_members(program_id: UUID, condition: ColumnElement[bool], content: NotificationContent) -> None:
+    notify_users(list_active_user_ids(program_id, condition), NotificationType.PROGRAM_UPDATE, content)
+
+
+def notify_current_fellows(program: Program, content: NotificationContent) -> None:
+    is_fellow = (Membership.role == MemberRole.FELLOW) & (Membership.fellowship_end >= get_today(program.time_zone))
+    notify_members(program.id, is_fellow, content)
 
 
 def notify_join_request(membership: Membership, user: User) -> None:
@@ -56,7 +65,6 @@ def notify_requirements_change(program: Program, editor: User) -> None:
     """Notify the current fellows, and the staff other than `editor`."""
     title = "Requirements updated"
     body = f"{program.name} has updated its requirement targets."
-    is_fellow = (Membership.role == MemberRole.FELLOW) & (Membership.fellowship_end >= get_today(program.time_zone))
-    notify_members(program.id, is_fellow, NotificationContent(title, body, "stats"))
+    notify_current_fellows(program, NotificationContent(title, body, "stats"))
     is_other_staff = IS_STAFF & (Membership.user_id != editor.id)
     notify_members(program.id, is_other_staff, NotificationContent(title, body, "program/requirements"))

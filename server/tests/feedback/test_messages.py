@@ -1,7 +1,7 @@
 """Notifications about feedback."""
 
 from tests.attendings.support import link_name
-from tests.factories import build_case
+from tests.factories import build_case, create_graduate
 from tests.feedback.support import NOTE, answer_request, build_request, get_member_id, pick_fields, request_feedback
 from tests.notifications.support import enable_notifications, list_mail, list_notifications
 from tests.sync.support import build_procedure
@@ -69,3 +69,12 @@ def test_switch_notifies_fellows_only_when_it_changes(fellow, director):
     for _ in range(2):
         director.client.put("/feedback/switch", json={"feedbackEnabled": False})
     assert list_titles(fellow) == ["Case feedback is off"]
+
+
+def test_switch_does_not_notify_a_graduate(program, director):
+    graduate = create_graduate(program)
+    enable_notifications(graduate, "program_update")
+
+    director.client.put("/feedback/switch", json={"feedbackEnabled": False})
+
+    assert list_titles(graduate) == []

@@ -1,4 +1,4 @@
-"""The director's review and the feedback switch."""
+"""The director's review."""
 
 import pytest
 
@@ -10,7 +10,6 @@ from tests.feedback.support import (
     get_member_id,
     list_items,
     pick_fields,
-    pull_request,
     request_feedback,
     withdraw_request,
 )
@@ -38,10 +37,6 @@ def list_response_counts(director, **query):
 
 def list_dates(director, **query):
     return [request["surgeryDate"] for request in list_items(director, "/feedback/review", **query)]
-
-
-def switch_feedback_off(director):
-    assert director.client.put("/feedback/switch", json={"feedbackEnabled": False}).status_code == 204
 
 
 def test_review_is_filtered_by_fellow(director, other_fellow):
@@ -97,27 +92,3 @@ def test_answer_on_a_deleted_case_leaves_the_review(fellow, attending, director)
 def test_director_of_another_program_reviews_nothing(other_fellow):
     other_director = create_member(create_test_program("Harborview"), "director", "Ruth Stein")
     assert list_dates(other_director, fellowId=other_fellow.user.id) == []
-
-
-def test_switch_reaches_the_fellows_account(fellow, director):
-    switch_feedback_off(director)
-    assert fellow.client.get("/me").json["program"]["feedbackEnabled"] is False
-
-
-def test_open_request_can_be_answered_with_feedback_off(fellow, attending, director):
-    _, request = request_feedback(fellow)
-    switch_feedback_off(director)
-    answer_request(attending, request)
-    assert pull_request(fellow, request)["zwischLevel"] == "passive_help"
-
-
-def test_request_made_offline_is_withdrawn_with_a_reason_when_feedback_is_off(fellow, attending, director):
-    switch_feedback_off(director)
-    _, request = request_feedback(fellow)
-    assert pick_fields(pull_request(fellow, request), "status", "withdrawalReason") == ("withdrawn", "feedback_off")
-
-
-def test_case_of_a_request_still_syncs_when_feedback_is_off(fellow, director):
-    switch_feedback_off(director)
-    case, _ = request_feedback(fellow)
-    assert [record["id"] for record in fellow.pull()["cases"]] == [case["id"]]

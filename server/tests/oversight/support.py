@@ -1,12 +1,11 @@
 """Requests and test data that the tests of staff views share."""
 
-from datetime import date
 from uuid import UUID
 
 from plana.database import db
 from plana.dates import get_now
 from plana.feedback.models import FeedbackRequest
-from tests.factories import build_activity, build_case, build_record, create_member
+from tests.factories import build_activity, build_case, build_record
 
 DELETED_AT = "2026-07-15T00:00:00.000Z"
 
@@ -40,10 +39,6 @@ def create_answer(fellow, **case_fields):
     request.status, request.answered_at = "answered", get_now()
     request.zwisch_level, request.comment = "passive_help", "Controlled peel."
     return request
-
-
-def create_graduate(program, name="Elena Petrova"):
-    return create_member(program, "fellow", name, fellowship_start=date(2024, 7, 1), fellowship_end=date(2026, 6, 30))
 
 
 def get_view(actor, path, query=None):

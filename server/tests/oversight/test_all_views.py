@@ -4,8 +4,8 @@ import re
 
 from plana.database import db
 from plana.members.models import Membership
-from tests.factories import create_member, create_test_program
-from tests.oversight.support import create_answer, create_graduate, log_activities, log_cases, read_all_views
+from tests.factories import create_graduate, create_member, create_test_program
+from tests.oversight.support import create_answer, log_activities, log_cases, read_all_views
 from tests.support import record_statements
 
 FEEDBACK_TEXT = re.compile("How was my flap|passive_help|Controlled peel")

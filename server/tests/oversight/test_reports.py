@@ -5,11 +5,10 @@ import pytest
 from plana.cases.models import Case
 from plana.database import db
 from plana.dates import get_now
-from tests.factories import create_member
+from tests.factories import create_graduate, create_member
 from tests.oversight.support import (
     count_cases,
     create_answer,
-    create_graduate,
     get_view,
     list_fellow_names,
     log_activities,

@@ -5,10 +5,9 @@ import pytest
 
 from plana.attendings.models import NameVariation
 from plana.database import db
-from tests.factories import build_record, create_member, get_procedure_id
+from tests.factories import build_record, create_graduate, create_member, get_procedure_id
 from tests.oversight.support import (
     DELETED_AT,
-    create_graduate,
     get_view,
     list_fellow_names,
     log_activities,

@@ -2,8 +2,8 @@ import pytest
 
 from plana.attendings.models import FacultyAdmission
 from plana.database import db
-from tests.factories import create_member, create_test_program
-from tests.oversight.support import DELETED_AT, create_graduate, get_view, log_cases, log_cases_on, request_feedback
+from tests.factories import create_graduate, create_member, create_test_program
+from tests.oversight.support import DELETED_AT, get_view, log_cases, log_cases_on, request_feedback
 
 NO_TASKS = {
     "unroutedRequestCount": 0,
