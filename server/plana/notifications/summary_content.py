@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, time
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, exists, func, select
 
 from plana.activities.models import Activity
 from plana.cases.models import Case, CaseRole
@@ -38,8 +38,9 @@ class ProgramWeek:
         return (Activity.program_id == self.program.id) & Activity.deleted_at.is_(None) & is_in_week
 
     def match_requests(self, status: FeedbackStatus) -> ColumnElement[bool]:
-        is_in_program = FeedbackRequest.program_id == self.program.id
-        return is_in_program & FeedbackRequest.deleted_at.is_(None) & (FeedbackRequest.status == status)
+        """An answer outlives its deleted case, but no screen lists it."""
+        has_case = exists().where(Case.id == FeedbackRequest.case_id, Case.deleted_at.is_(None))
+        return (FeedbackRequest.program_id == self.program.id) & (FeedbackRequest.status == status) & has_case
 
     def match_answers(self) -> ColumnElement[bool]:
         time_zone = ZoneInfo(self.program.time_zone)

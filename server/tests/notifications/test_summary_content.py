@@ -82,6 +82,16 @@ def test_an_attending_receives_the_counts_of_their_cases_and_requests(attending)
     }
 
 
+@pytest.mark.parametrize(
+    ("role", "label"), [("fellow", "Feedback answers"), ("attending", "Feedback requests you answered")]
+)
+def test_an_answer_on_a_deleted_case_is_not_counted(request, fellow, role, label):
+    tombstone = {"updatedAt": SEND_INSTANT, "deletedAt": SEND_INSTANT}
+    fellow.push(cases=[case | tombstone for case in fellow.pull()["cases"]])
+
+    assert read_figures(receive_summary(request.getfixturevalue(role)))[label] == 0
+
+
 def test_a_coordinator_receives_the_counts_of_the_program(coordinator):
     assert read_figures(receive_summary(coordinator)) == {
         "Cases in the program": 3,
