@@ -22,8 +22,16 @@ class InclusiveDateRange(Schema):
             raise PydanticCustomError(USER_MESSAGE_ERROR_TYPE, "The end date can’t be before the start date.")
         return to_date
 
+    @property
+    def first_date(self) -> date:
+        return self.from_date or date.min
+
+    @property
+    def last_date(self) -> date:
+        return self.to_date or date.max
+
     def match_dates(self, column: SQLColumnExpression[date]) -> ColumnElement[bool]:
-        return column.between(self.from_date or date.min, self.to_date or date.max)
+        return column.between(self.first_date, self.last_date)
 
     def remove_start(self) -> "InclusiveDateRange":
         """Return the range of everything up to `to_date`, over which progress accumulates."""

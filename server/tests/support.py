@@ -26,14 +26,14 @@ def run_concurrently(*functions):
 
 @contextmanager
 def record_statements():
-    """Yield a list that receives each SQL statement executed inside the block."""
+    """Yield a list that receives each SQL statement executed inside the block, with its parameters bound."""
     statements = []
 
-    def append_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
+    def append_statement(_connection, cursor, *_):
+        statements.append(cursor.query)
 
-    event.listen(db.engine, "before_cursor_execute", append_statement)
+    event.listen(db.engine, "after_cursor_execute", append_statement)
     try:
         yield statements
     finally:
-        event.remove(db.engine, "before_cursor_execute", append_statement)
+        event.remove(db.engine, "after_cursor_execute", append_statement)

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plana.sync.models import SyncedEntity
@@ -19,6 +19,24 @@ class Case(SyncedEntity):
         Index(None, "fellow_id", "synced_at"),
         Index(None, "program_id", "surgery_date"),
         Index(None, "attending_member_id", "surgery_date"),
+        # All programs' cases share the table's pages. This index holds every column that the staff views' counts
+        # read, so their cost depends only on the size of one program.
+        Index(
+            "ix_cases_counts",
+            "program_id",
+            "fellow_id",
+            "surgery_date",
+            postgresql_include=[
+                "procedure_id",
+                "role",
+                "attending_member_id",
+                "normalized_attending_name",
+                "attending_name",
+                "logged_local_date",
+                "import_batch_id",
+            ],
+            postgresql_where=text("deleted_at IS NULL"),
+        ),
     )
     owner_column = "fellow_id"
 

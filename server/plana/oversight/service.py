@@ -40,7 +40,8 @@ class ProgramReader:
         return db.session.scalars(query).all()
 
     def load_logs(self, fellows: list[FellowProfile]) -> list[FellowLog]:
-        summaries = load_log_summaries(self.build_scope(fellows))
+        scope = self.build_scope(fellows)
+        summaries = load_log_summaries(scope, load_case_counts(scope))
         return [FellowLog(fellow=fellow, summary=summaries[fellow.id]) for fellow in fellows]
 
     def load_periods(self, fellows: list[FellowProfile], date_range: InclusiveDateRange) -> list[FellowPeriod]:
@@ -54,10 +55,13 @@ class ProgramReader:
 
     def has_trained(self, fellow: FellowProfile, date_range: InclusiveDateRange) -> bool:
         start, last_date = fellow.fellowship.start, fellow.fellowship.last_date
-        return max(start, date_range.from_date or start) <= min(last_date, date_range.to_date or last_date, self.today)
+        return max(start, date_range.first_date) <= min(last_date, date_range.last_date, self.today)
 
     def add_progress(self, periods: list[FellowPeriod], date_range: InclusiveDateRange) -> list[ReportedLog]:
-        summaries = load_log_summaries(self.build_scope([log.fellow for log in periods], date_range.remove_start()))
+        scope = self.build_scope([log.fellow for log in periods], date_range.remove_start())
+        # The counts of a range without a start are already cumulative.
+        period_counts = {log.fellow.id: log.period for log in periods}
+        summaries = load_log_summaries(scope, load_case_counts(scope) if date_range.from_date else period_counts)
         return [ReportedLog(fellow=log.fellow, period=log.period, summary=summaries[log.fellow.id]) for log in periods]
 
     def list_answers(self, fellow: FellowProfile, date_range: InclusiveDateRange) -> list[ReviewAnswer]:

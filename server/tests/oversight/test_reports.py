@@ -58,6 +58,13 @@ def test_progress_is_cumulative_to_the_end_of_the_range(director, fellow, path):
     assert (count_cases(summary), summary["activityCounts"]) == (2, [{"type": "injection", "count": 2}])
 
 
+@pytest.mark.parametrize("path", REPORT_PATHS)
+def test_progress_of_a_range_without_a_start_ends_with_the_range(director, fellow, path):
+    log_cases_on(fellow, "2026-07-31", "2026-08-31", "2026-09-01")
+
+    assert count_cases(get_log(director, fellow, path, {"to": "2026-08-31"})["summary"]) == 2
+
+
 @pytest.mark.parametrize(
     ("date_range", "expected_names"),
     [
