@@ -65,6 +65,19 @@ class Entity(Base):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+def load_dicts(query: Query) -> list[dict[str, Any]]:
+    """Return the rows of `query` as dicts, which a Schema validates several times faster than Row objects."""
+    result = db.session.execute(query)
+    column_names = [str(name) for name in result.keys()]  # noqa: SIM118
+    return [dict(zip(column_names, row, strict=True)) for row in result]
+
+
+def start_snapshot() -> None:
+    """End the transaction that authentication has opened, and read the rest of the request from one snapshot."""
+    db.session.commit()
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 def match_any_id(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, with one array parameter, which is faster for hundreds of ids."""
     array_literal = "{" + ",".join(row_id.hex for row_id in ids) + "}"

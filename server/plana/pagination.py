@@ -5,10 +5,10 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import BeforeValidator, WithJsonSchema
-from sqlalchemy import Row, func, select, tuple_
+from sqlalchemy import func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from plana.database import Query, db
+from plana.database import Query, db, load_dicts
 from plana.schemas import Timestamp
 
 PAGE_SIZE = 50
@@ -30,17 +30,17 @@ def load_page(
     sort_columns: Sequence[InstrumentedAttribute[Any]],
     cursor: tuple[object, ...] | None,
     page_size: int = PAGE_SIZE,
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
+) -> tuple[list[dict[str, Any]], str | None]:
     """Return the rows after `cursor` in descending order of `sort_columns`, and the cursor of the next page."""
     if cursor:
         query = query.where(tuple_(*sort_columns) < cursor)
-    sort_key = [column.label(None) for column in sort_columns]
+    sort_key = [column.label(f"sort_{column.key}") for column in sort_columns]
     query = query.add_columns(*sort_key).order_by(*(column.desc() for column in sort_columns))
-    rows = db.session.execute(query.limit(page_size + 1)).all()
+    rows = load_dicts(query.limit(page_size + 1))
     if len(rows) <= page_size:
         return rows, None
-    last_key = rows[page_size - 1][-len(sort_key) :]
-    return rows[:page_size], SEPARATOR.join(map(str, last_key))
+    last_row = rows[page_size - 1]
+    return rows[:page_size], SEPARATOR.join(str(last_row[label.name]) for label in sort_key)
 
 
 def count_rows(query: Query) -> int:

@@ -7,7 +7,7 @@ from sqlalchemy import Date, cast, func
 from plana.accounts.models import User
 from plana.cases.models import Case
 from plana.cases.ordering import CASE_SORT_COLUMNS
-from plana.database import Query, db
+from plana.database import Query, load_dicts
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, recipient
 from plana.feedback.schemas import ReviewedFellowList, ReviewFilter, ReviewPageQuery, ReviewSummary, SentRequestPage
@@ -33,7 +33,7 @@ def load_review_page(program_id: UUID, page_query: ReviewPageQuery) -> SentReque
 def load_reviewed_fellows(program_id: UUID) -> ReviewedFellowList:
     query = build_review_query(program_id, ReviewFilter())
     fellows = query.with_only_columns(User.id, User.display_name.label("name")).distinct().order_by("name")
-    return ReviewedFellowList(items=db.session.execute(fellows).all())
+    return ReviewedFellowList(items=load_dicts(fellows))
 
 
 def load_review_summary(program_id: UUID, review_filter: ReviewFilter) -> ReviewSummary:
@@ -57,6 +57,6 @@ def load_review_summary(program_id: UUID, review_filter: ReviewFilter) -> Review
         .order_by(recipient.faculty_name)
     )
     return ReviewSummary(
-        level_counts=db.session.execute(level_counts).mappings().all(),
-        response_counts=db.session.execute(response_counts).mappings().all(),
+        level_counts=load_dicts(level_counts),
+        response_counts=load_dicts(response_counts),
     )

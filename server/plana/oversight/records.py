@@ -11,7 +11,7 @@ from plana.accounts.models import User
 from plana.activities.models import Activity
 from plana.cases.models import Case
 from plana.cases.ordering import CASE_SORT_COLUMNS
-from plana.database import db, match_any_id
+from plana.database import db, load_dicts, match_any_id
 from plana.oversight.schemas import (
     ActivityGroupPage,
     ActivityGroupQuery,
@@ -90,7 +90,7 @@ def search_cases(scope: LogScope, search: FellowCaseSearch) -> ProgramCasePage:
 def list_all_cases(scope: LogScope, case_filter: FellowCaseFilter) -> ProgramCaseList:
     latest_first = [column.desc() for column in CASE_SORT_COLUMNS]
     query = CASES_QUERY.where(match_filter(scope, case_filter)).order_by(*latest_first)
-    return ProgramCaseList(items=db.session.execute(query).all())
+    return ProgramCaseList(items=load_dicts(query))
 
 
 def list_latest_cases(scope: LogScope) -> list[ProgramCase]:
@@ -106,4 +106,4 @@ def list_activity_groups(scope: LogScope, query: ActivityGroupQuery) -> Activity
         .group_by(*group_columns)
     )
     rows, next_cursor = load_page(groups, group_columns, query.cursor)
-    return ActivityGroupPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
+    return ActivityGroupPage(items=rows, next_cursor=next_cursor)

@@ -2,7 +2,7 @@ from plana.auth.access import require_permission
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
 from plana.blueprint import create_blueprint
-from plana.database import db
+from plana.database import start_snapshot
 from plana.date_range import ALL_DATES, InclusiveDateRange
 from plana.oversight import records
 from plana.oversight.schemas import (
@@ -33,8 +33,7 @@ require_staff = require_permission(Permission.VIEW_PROGRAM)
 
 def open_reader() -> ProgramReader:
     """Read the caller's program from one snapshot, so that a concurrent sync cannot make two counts disagree."""
-    db.session.commit()
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    start_snapshot()
     return ProgramReader(get_caller().program)
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from plana.cases.models import Case
-from plana.database import db
+from plana.database import db, load_dicts
 from plana.date_range import ALL_DATES, InclusiveDateRange
 from plana.dates import get_today
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
@@ -70,4 +70,4 @@ class ProgramReader:
             FeedbackRequest.fellow_id == fellow.id,
             FeedbackRequest.status == FeedbackStatus.ANSWERED,
         ).order_by(Case.surgery_date.desc(), FeedbackRequest.answered_at.desc())
-        return [ReviewAnswer.model_validate(row) for row in db.session.execute(query)]
+        return [ReviewAnswer.model_validate(row) for row in load_dicts(query)]

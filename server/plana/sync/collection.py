@@ -1,13 +1,13 @@
 """The interface between the sync protocol and each synced resource."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
-from plana.database import db
+from plana.database import load_dicts
 from plana.members.fellowships import Fellowship
 from plana.schemas import Schema, Timestamp
 from plana.sync.clock import SyncClock
@@ -64,10 +64,8 @@ class Collection(Generic[ItemT]):
         return cls.model.__table__.c[cls.model.owner_column] == user_id
 
     @classmethod
-    def load_rows(cls, *conditions: ColumnElement[bool]) -> list[RowValues]:
-        result = db.session.execute(select(cls.model.__table__).where(*conditions).order_by(cls.model.synced_at))
-        column_names = [str(name) for name in result.keys()]  # noqa: SIM118
-        return [dict(zip(column_names, row, strict=True)) for row in result]
+    def load_rows(cls, *conditions: ColumnElement[bool]) -> Sequence[RowValues]:
+        return load_dicts(select(cls.model.__table__).where(*conditions).order_by(cls.model.synced_at))
 
     @classmethod
     def load_records(cls, user_id: UUID, *conditions: ColumnElement[bool]) -> list[SyncItem]:

@@ -9,7 +9,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, DateTime, Select, bindparam, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from plana.database import db
+from plana.database import db, start_snapshot
 from plana.schemas import format_timestamp
 from plana.sync.collection import Collection
 from plana.sync.epoch import get_database_epoch
@@ -61,9 +61,7 @@ RECORDS_QUERIES = {collection.name: build_records_query(collection) for collecti
 
 def pull_records(user_id: UUID, program_id: UUID | None, since: datetime | None) -> dict[str, Any]:
     """Return a PullPage as JSON data. `program_id`, the caller's current program, is part of the sync epoch."""
-    # Authentication has opened a READ COMMITTED transaction, and all collections must come from one snapshot.
-    db.session.commit()
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    start_snapshot()
     cursor = since or INITIAL_CURSOR
     parameters = {"user_id": user_id, "since": cursor}
     bounds = db.session.execute(PAGE_BOUNDS_QUERY, parameters | {"page_size": PAGE_SIZE}).all()
