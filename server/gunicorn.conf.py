@@ -1,5 +1,6 @@
 """gunicorn loads this file when it starts in this directory. Command-line options override it."""
 
+import gc
 import os
 
 from plana.access_log import ACCESS_LOG_FORMAT
@@ -16,3 +17,8 @@ control_socket_disable = True
 
 accesslog = "-"
 access_log_format = ACCESS_LOG_FORMAT
+
+
+def pre_fork(_server: object, _worker: object) -> None:
+    """Exclude the preloaded application from garbage collection. A large response would otherwise rescan all of it."""
+    gc.freeze()
