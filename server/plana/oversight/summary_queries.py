@@ -6,12 +6,13 @@ They group by stored columns first, and then join and format only the groups.
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, case, cast, func, select, true
+from sqlalchemy import ColumnElement, Date, DateTime, SQLColumnExpression, bindparam, case, cast, func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from plana.activities.models import Activity
 from plana.cases.models import Case, CaseRole
 from plana.database import Query
+from plana.dates import EARLIEST_TIME_ZONE, get_today
 from plana.members.models import Membership
 from plana.oversight.scope import IS_ACTIVITY_IN_SCOPE, IS_CASE_IN_SCOPE, build_attending_key
 from plana.procedures.models import Procedure
@@ -69,12 +70,15 @@ def aggregate_surgery_dates(condition: ColumnElement[bool]) -> ColumnElement[lis
 
 
 def build_dates_query() -> Query:
+    # A future date comes from a wrong device clock, and would keep the fellow off "Stopped logging" until then.
+    max_valid_date = bindparam("max_valid_date", callable_=lambda: get_today(EARLIEST_TIME_ZONE), type_=Date)
+    logged_date = case((Case.logged_local_date <= max_valid_date, Case.logged_local_date), else_=Case.surgery_date)
     return (
         select(
             Case.fellow_id,
             aggregate_surgery_dates(true()).label("surgery_dates"),
             aggregate_surgery_dates(IS_TIMELY).label("timely_dates"),
-            func.max(Case.logged_local_date).filter(IS_NOT_IMPORTED).label("last_logged_date"),
+            func.max(logged_date).filter(IS_NOT_IMPORTED).label("last_logged_date"),
         )
         .where(IS_CASE_IN_SCOPE)
         .group_by(Case.fellow_id)

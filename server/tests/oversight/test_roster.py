@@ -121,3 +121,10 @@ def test_an_import_does_not_move_the_last_logged_date(director, fellow):
         fellow, {"loggedLocalDate": "2026-08-01"}, {"loggedLocalDate": "2026-12-01", "importBatchId": str(uuid4())}
     )
     assert get_summary(director, fellow)["lastLoggedDate"] == "2026-08-01"
+
+
+@pytest.mark.parametrize(("logged_date", "expected"), [("2027-01-15", "2027-01-15"), ("2027-01-16", "2026-07-14")])
+def test_a_logged_date_in_the_future_counts_as_the_surgery_date(director, fellow, logged_date, expected):
+    log_cases(fellow, {"surgeryDate": "2026-07-14", "loggedLocalDate": logged_date})
+
+    assert get_summary(director, fellow)["lastLoggedDate"] == expected
