@@ -69,6 +69,8 @@ def check_json_body() -> None:
     """Name the cause of an unreadable body, which flask-openapi3 would report as missing fields."""
     if not request.get_data():
         return
+    # Werkzeug truncates a chunked body at the size limit, and raises 413 only on the next read.
+    request.stream.read(1)
     try:
         body = request.get_json()
     except (BadRequest, RecursionError) as error:

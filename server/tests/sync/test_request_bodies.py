@@ -1,5 +1,7 @@
 import pytest
+import requests
 
+from tests.api_process import run_api
 from tests.factories import build_activity, build_case
 from tests.sync.support import list_values
 
@@ -54,6 +56,15 @@ def test_body_of_2_mb_is_accepted(fellow):
 def test_body_over_2_mb_is_refused(fellow):
     expected_error = {"code": "request_too_large", "message": "The request body exceeds 2097152 bytes"}
     assert send_body(fellow, "{}".ljust(2_097_153)) == (413, expected_error)
+
+
+def test_oversized_body_without_a_content_length_is_refused(settings, fellow):
+    headers = {"Authorization": f"Bearer {fellow.access_token}", "Content-Type": "application/json"}
+
+    with run_api(settings) as base_url:
+        response = requests.post(f"{base_url}/sync/push", data=iter([b"{}".ljust(2_097_153)]), headers=headers)
+
+    assert response.status_code == 413
 
 
 def test_more_than_500_items_across_collections_are_refused(fellow):
