@@ -101,7 +101,7 @@ def handle_database_error(error: DBAPIError) -> Response:
 
 
 def register_error_handlers(app: Flask) -> None:
-    app.register_error_handler(ApiError, ApiError.build_response)
+    app.register_error_handler(ApiError, lambda error: error.build_response())
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
     app.register_error_handler(DBAPIError, handle_database_error)

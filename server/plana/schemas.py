@@ -19,6 +19,7 @@ from pydantic.alias_generators import to_camel
 from plana.text import format_single_line
 
 NO_NUL_PATTERN = r"^[^\x00]*$"
+TIME_OF_DAY_PATTERN = "^([01][0-9]|2[0-3]):[0-5][0-9]$"
 SUPPORTED_YEARS = range(1970, 3000)
 # The largest offset in use. PostgreSQL raises an error from 16 hours.
 MAX_UTC_OFFSET_HOURS = 14

@@ -13,7 +13,7 @@ from plana.commands import run_command_transaction
 @click.option("--name", prompt=True, help="The profile name.")
 @click.password_option(help="Prompted for when omitted, which keeps it out of the shell history.")
 @with_appcontext
-def create_admin(email: str, name: str, password: str) -> None:
+def run_create_admin(email: str, name: str, password: str) -> None:
     """Create an app team account, which creates programs and publishes announcements."""
     with run_command_transaction():
         admin = create_account(NewUser(email=email, display_name=name, password=password), is_admin=True)

@@ -1,6 +1,6 @@
 from flask import Response
 
-from plana.accounts.commands import create_admin
+from plana.accounts.commands import run_create_admin
 from plana.accounts.email_change import complete_email_change, send_email_change_code
 from plana.accounts.password_change import complete_password_reset, replace_password, send_password_reset_code
 from plana.accounts.registration import load_invitation_preview, register_user, send_registration_code
@@ -24,7 +24,7 @@ from plana.blueprint import create_blueprint
 from plana.members.fellowships import list_fellowships
 
 blueprint = create_blueprint("accounts")
-blueprint.cli.add_command(create_admin)
+blueprint.cli.add_command(run_create_admin)
 
 
 @blueprint.get("/me", responses={200: Account})

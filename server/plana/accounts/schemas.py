@@ -13,7 +13,7 @@ from plana.errors import USER_MESSAGE_ERROR_TYPE
 from plana.mail.addresses import Email
 from plana.members.fellowships import Fellowship
 from plana.members.models import MemberRole, MemberStatus
-from plana.schemas import Schema, Text
+from plana.schemas import TIME_OF_DAY_PATTERN, Schema, Text
 from plana.text import format_single_line
 
 
@@ -27,7 +27,7 @@ DisplayName = Annotated[Text, Field(max_length=80), AfterValidator(normalize_dis
 TimeOfDay = Annotated[
     time,
     PlainSerializer(lambda value: value.strftime("%H:%M"), when_used="json"),
-    WithJsonSchema({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"}),
+    WithJsonSchema({"type": "string", "pattern": TIME_OF_DAY_PATTERN}),
 ]
 
 

@@ -33,7 +33,7 @@ def limit_code_requests(purpose: VerificationPurpose, email: str) -> None:
 
 
 def create_code(purpose: VerificationPurpose, email: str, user_id: UUID | None = None) -> str:
-    """Earlier codes stay valid, so a stranger's request cannot invalidate the code that the owner is typing."""
+    """Earlier codes stay valid, so another client's request cannot invalidate the code that the owner is typing."""
     code = generate_code()
     code_hash = compute_keyed_hash(purpose, email, code)
     db.session.add(VerificationCode(code_hash=code_hash, user_id=user_id, expires_at=get_now() + CODE_LIFETIME))

@@ -7,7 +7,7 @@ from plana.auth.permissions import Permission
 from plana.blueprint import create_blueprint
 from plana.programs.creation import create_program
 from plana.programs.schemas import ProgramReference
-from plana.programs.service import check_program_name
+from plana.programs.search import check_program_name
 
 blueprint = create_blueprint("admin_programs")
 

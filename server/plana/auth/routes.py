@@ -7,16 +7,8 @@ from plana.auth.schemas import LoginBody, Tokens
 from plana.auth.service import authenticate_user, build_token_response, rotate_session, start_session
 from plana.blueprint import create_blueprint
 from plana.database import db
-from plana.rate_limits.service import RateLimitError
 
 blueprint = create_blueprint("auth")
-
-
-@blueprint.app_errorhandler(RateLimitError)
-def handle_rate_limit(error: RateLimitError) -> Response:
-    response = error.build_response()
-    response.headers["Retry-After"] = str(error.retry_delay_seconds)
-    return response
 
 
 @blueprint.post("/auth/login", responses={200: Tokens})

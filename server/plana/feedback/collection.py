@@ -1,5 +1,6 @@
 """Sync rules of feedback requests. A case has at most one request that is open or answered."""
 
+from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import RowMapping, select
@@ -14,8 +15,6 @@ from plana.feedback.schemas import FeedbackRequestItem, FeedbackRequestRecord
 from plana.members.models import Membership
 from plana.programs.models import Program
 from plana.sync.collection import Collection, PushContext, RowValues
-
-FAILED_DEPENDENCY = 424
 
 
 def is_withdrawal(item: FeedbackRequestItem) -> bool:
@@ -75,7 +74,9 @@ class FeedbackRequestCollection(Collection[FeedbackRequestItem]):
         case = self.cases.get(item.case_id)
         if case is None:
             # The device keeps the request pending, so it uploads with the corrected case.
-            raise ApiError(FAILED_DEPENDENCY, "case_missing", "This request’s case hasn’t synced yet.", "caseId")
+            raise ApiError(
+                HTTPStatus.FAILED_DEPENDENCY, "case_missing", "This request’s case hasn’t synced yet.", "caseId"
+            )
         withdrawal_reason = self.get_withdrawal_reason(item, case)
         if withdrawal_reason:
             status, recipient_id = FeedbackStatus.WITHDRAWN, None

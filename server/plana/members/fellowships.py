@@ -12,6 +12,8 @@ from plana.members.models import Membership
 from plana.programs.models import Program
 from plana.schemas import Schema
 
+LAST_FELLOWSHIP_DATE = func.least(Membership.fellowship_end, Membership.fellowship_exit_date)
+
 
 class Fellowship(Schema):
     program_id: UUID
@@ -32,7 +34,7 @@ def list_fellowships(user_id: UUID) -> list[Fellowship]:
             Program.requirements_confirmed,
             Membership.fellowship_start.label("start"),
             Membership.fellowship_end.label("end"),
-            func.least(Membership.fellowship_end, Membership.fellowship_exit_date).label("last_date"),
+            LAST_FELLOWSHIP_DATE.label("last_date"),
         )
         .join(Program)
         .where(Membership.user_id == user_id, Membership.fellowship_start.is_not(None))

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, func, select
 from plana.accounts.models import User
 from plana.database import db
 from plana.errors import NotFoundError
-from plana.members.fellowships import Fellowship
+from plana.members.fellowships import LAST_FELLOWSHIP_DATE, Fellowship
 from plana.members.models import MemberRole, Membership, MemberStatus
 from plana.oversight.schemas import FellowProfile
 from plana.programs.models import Program
@@ -23,7 +23,7 @@ FELLOWS_QUERY = (
         func.coalesce(Membership.joined_at, Membership.requested_at).label("joined_at"),
         Membership.fellowship_start,
         Membership.fellowship_end,
-        func.least(Membership.fellowship_end, Membership.fellowship_exit_date).label("last_date"),
+        LAST_FELLOWSHIP_DATE.label("last_date"),
     )
     .join(Membership, Membership.user_id == User.id)
     .where(Membership.fellowship_start.is_not(None))

@@ -9,8 +9,8 @@ from plana.cases.models import Case
 from plana.database import db, load_dicts
 from plana.date_range import ALL_DATES, InclusiveDateRange
 from plana.dates import get_today
-from plana.feedback.models import FeedbackRequest, FeedbackStatus
-from plana.feedback.queries import REQUESTS_QUERY
+from plana.feedback.models import FeedbackRequest
+from plana.feedback.queries import IS_ANSWERED, REQUESTS_QUERY
 from plana.oversight.fellows import list_fellows, load_fellow
 from plana.oversight.schemas import FellowLog, FellowPeriod, FellowProfile, ReportedLog, ReviewAnswer, RosterGroup
 from plana.oversight.scope import LogScope
@@ -68,6 +68,6 @@ class ProgramReader:
         query = REQUESTS_QUERY.where(
             self.build_scope([fellow], date_range).match_cases(),
             FeedbackRequest.fellow_id == fellow.id,
-            FeedbackRequest.status == FeedbackStatus.ANSWERED,
+            IS_ANSWERED,
         ).order_by(Case.surgery_date.desc(), FeedbackRequest.answered_at.desc())
         return [ReviewAnswer.model_validate(row) for row in load_dicts(query)]

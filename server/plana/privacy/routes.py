@@ -1,16 +1,12 @@
 from base64 import b64encode
-from uuid import UUID
-
-import click
 
 from plana.auth.access import require_permission, require_user
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
 from plana.auth.service import confirm_password
 from plana.blueprint import create_blueprint
-from plana.database import db
 from plana.errors import NotFoundError
-from plana.privacy.erasure import erase_user
+from plana.privacy.commands import run_erase_user
 from plana.privacy.models import PrivacyRequestKind
 from plana.privacy.schemas import (
     AdminPrivacyPage,
@@ -23,6 +19,7 @@ from plana.privacy.schemas import (
 from plana.privacy.service import cancel_deletion, find_data_copy, find_open_request, list_requests, submit_request
 
 blueprint = create_blueprint("privacy")
+blueprint.cli.add_command(run_erase_user)
 
 
 @blueprint.get("/privacy", responses={200: PrivacyOverview})
@@ -77,14 +74,3 @@ def cancel_account_deletion() -> None:
 def list_privacy_requests(query: AdminPrivacyQuery) -> AdminPrivacyPage:
     """List the open or the finished requests of all users, latest first."""
     return list_requests(query)
-
-
-@blueprint.cli.command("erase-user")
-@click.argument("user_id", type=click.UUID)
-def run_erase_user(user_id: UUID) -> None:
-    """Erase USER_ID now, to repeat an erasure that a restored backup has undone."""
-    try:
-        erase_user(user_id)
-    except NotFoundError as error:
-        raise click.ClickException(f"No user has the id {user_id}") from error
-    db.session.commit()

@@ -11,7 +11,8 @@ from plana.attendings.models import FacultyAdmission, NameVariation
 from plana.auth.models import AuthSession
 from plana.cases.models import Case
 from plana.database import Base, Query
-from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.feedback.models import FeedbackRequest
+from plana.feedback.queries import IS_ANSWERED
 from plana.invitations.models import Invitation
 from plana.members.models import Membership
 from plana.notifications.models import Device, Notification, NotificationOffer, NotificationPreference
@@ -31,7 +32,7 @@ OMITTED_COLUMNS = {
     "subject_user_id",
 }
 # The models whose rows belong to the user in `user_id`, and need no join to be understood.
-PLAIN_MODELS: list[type[Base]] = [
+USER_OWNED_MODELS: list[type[Base]] = [
     AnnouncementRead,
     AuthSession,
     Device,
@@ -85,7 +86,7 @@ def build_membership_queries(user: User) -> dict[str, Query]:
             FeedbackRequest.answered_via,
             FeedbackRequest.zwisch_level,
             FeedbackRequest.comment,
-        ).where(FeedbackRequest.attending_member_id.in_(member_ids), FeedbackRequest.status == FeedbackStatus.ANSWERED),
+        ).where(FeedbackRequest.attending_member_id.in_(member_ids), IS_ANSWERED),
     }
 
 
@@ -95,5 +96,5 @@ def build_user_queries(user: User) -> dict[str, Query]:
         "users": select_columns(User).where(User.id == user.id),
         **build_membership_queries(user),
         **build_log_queries(user.id),
-        **{model.__tablename__: select_columns(model).filter_by(user_id=user.id) for model in PLAIN_MODELS},
+        **{model.__tablename__: select_columns(model).filter_by(user_id=user.id) for model in USER_OWNED_MODELS},
     }

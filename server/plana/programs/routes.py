@@ -13,7 +13,8 @@ from plana.programs.schemas import (
     TimeZoneList,
     TimeZoneOption,
 )
-from plana.programs.service import check_program_name, find_programs, load_setup
+from plana.programs.search import check_program_name, find_programs
+from plana.programs.setup import load_setup
 from plana.programs.time_zones import get_utc_offset_minutes, load_city_time_zones
 
 blueprint = create_blueprint("programs")

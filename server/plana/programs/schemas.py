@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field, StrictBool, StrictInt
 
 from plana.notifications.models import NotificationType
 from plana.programs.time_zones import check_time_zone
-from plana.schemas import Schema, SingleLineName, Text
+from plana.schemas import TIME_OF_DAY_PATTERN, Schema, SingleLineName, Text
 
 ValueT = TypeVar("ValueT", int, str)
 
@@ -17,7 +17,7 @@ def sort_unique(values: list[ValueT]) -> list[ValueT]:
 
 TimeZoneName = Annotated[Text, Field(max_length=64), AfterValidator(check_time_zone)]
 Weekday = Annotated[StrictInt, Field(ge=0, le=6, description="0 is Sunday.")]
-TimeOfDayText = Annotated[str, Field(pattern="^([01][0-9]|2[0-3]):[0-5][0-9]$"), AfterValidator(time.fromisoformat)]
+TimeOfDayText = Annotated[str, Field(pattern=TIME_OF_DAY_PATTERN), AfterValidator(time.fromisoformat)]
 
 
 class ProgramSearchQuery(Schema):

@@ -6,7 +6,7 @@ from ipaddress import IPv6Address, IPv6Network
 from math import ceil
 from uuid import UUID
 
-from flask import request
+from flask import Response, request
 from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -33,6 +33,11 @@ class RateLimitError(ApiError):
         minutes = ceil(self.retry_delay_seconds / 60)
         duration = "a minute" if minutes == 1 else f"{minutes} minutes"
         super().__init__(429, "rate_limited", f"Too many attempts. Try again in {duration}.")
+
+    def build_response(self) -> Response:
+        response = super().build_response()
+        response.headers["Retry-After"] = str(self.retry_delay_seconds)
+        return response
 
 
 def get_client_address() -> str:

@@ -79,6 +79,9 @@ class SyncClock:
 
 
 def lock_program(program_id: UUID) -> SyncClock:
-    """Take the program lock. Call it once per transaction, before reading anything that decides a synced write."""
+    """Take the program lock, before reading anything that decides a synced write.
+
+    A transaction can call this again, and must then write only with the latest clock.
+    """
     rows = db.session.execute(LOCK_QUERY, {"program_id": program_id}).all()
     return SyncClock([row_id for row_id, _ in rows], max(timestamp for _, timestamp in rows))

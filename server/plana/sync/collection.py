@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import BindParameter, ColumnElement, select
 
 from plana.database import load_dicts
 from plana.members.fellowships import Fellowship
@@ -60,7 +60,7 @@ class Collection(Generic[ItemT]):
         """Apply the side effects of the accepted `rows`, in the same transaction."""
 
     @classmethod
-    def build_owner_condition(cls, user_id: UUID) -> ColumnElement[bool]:
+    def build_owner_condition(cls, user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
         return cls.model.__table__.c[cls.model.owner_column] == user_id
 
     @classmethod

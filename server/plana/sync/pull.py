@@ -22,7 +22,7 @@ INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
 changes = union_all(
     *(
         select(literal(collection.name).label("collection_name"), collection.model.synced_at).where(
-            collection.model.__table__.c[collection.model.owner_column] == bindparam("user_id"),
+            collection.build_owner_condition(bindparam("user_id")),
             collection.model.synced_at > bindparam("since"),
         )
         for collection in COLLECTIONS
@@ -50,7 +50,7 @@ def build_records_query(collection: type[Collection[Any]]) -> Select[Any]:
     fields = [(to_camel(name), format_column(columns[name])) for name in collection.record_schema.model_fields]
     record = func.json_build_object(*chain.from_iterable(fields))
     return select(func.json_agg(aggregate_order_by(record, columns.synced_at))).where(
-        columns[collection.model.owner_column] == bindparam("user_id"),
+        collection.build_owner_condition(bindparam("user_id")),
         columns.synced_at > bindparam("since"),
         columns.synced_at <= bindparam("page_end"),
     )
