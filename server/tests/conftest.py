@@ -103,3 +103,13 @@ def coordinator(program):
 @pytest.fixture
 def admin(app):
     return factories.create_user("Alex Kim", is_admin=True)
+
+
+@pytest.fixture
+def other_program(app):
+    return factories.create_test_program("Harborview")
+
+
+@pytest.fixture
+def other_director(other_program):
+    return factories.create_member(other_program, "director", "Ruth Stein")

@@ -4,7 +4,8 @@ from plana.attendings.models import NameVariation
 from plana.database import db
 from plana.programs.models import Location
 from tests.factories import create_member, create_test_program
-from tests.sync.support import build_procedure, list_values
+from tests.responses import list_values
+from tests.sync.support import build_procedure
 
 
 def get_catalog(actor):

@@ -17,7 +17,8 @@ from sqlalchemy import delete
 from plana.database import db
 from plana.rate_limits.models import RateLimitCounter
 from tests.access.matrix import Request, Scenario
-from tests.access.test_matrix import ENTRIES
+from tests.access.routes import ENTRIES
+from tests.auth.support import build_authorization
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "10"))
 CHECKS = [
@@ -63,7 +64,7 @@ def test_generated_request_gets_neither_a_5xx_nor_a_response_outside_the_schema(
     scenario = Scenario()
     actor = None if caller_name == "anonymous" else getattr(scenario, caller_name)
     valid = Request(**convert_to_json_types(vars(entry.build_request(scenario, actor))))
-    headers = ({"Authorization": f"Bearer {actor.access_token}"} if actor else {}) | (valid.headers or {})
+    headers = (build_authorization(actor.access_token) if actor else {}) | (valid.headers or {})
     method, path = entry.route.split()
     operation = api_schema[path][method]
 

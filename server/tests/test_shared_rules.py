@@ -1,16 +1,10 @@
 """The rules that the app also implements, tested against the same vector files."""
 
-import json
-from pathlib import Path
-
 import pytest
 
 from plana.attendings.names import normalize_name
 from plana.deidentification import contains_identifier
-
-
-def load_vectors(name):
-    return json.loads((Path(__file__).parents[2] / "vectors" / f"{name}.json").read_text(encoding="utf-8"))
+from tests.vectors import load_vectors
 
 
 @pytest.mark.parametrize("text", load_vectors("deidentification")["accepted"])

@@ -1,36 +1,9 @@
 """Every API route, called by every kind of user."""
 
-from importlib import import_module
-from pkgutil import iter_modules
-
 import pytest
 
-from tests.access import entries
 from tests.access.matrix import CALLERS, Scenario
-
-ENTRIES = [
-    entry
-    for module in iter_modules(entries.__path__, f"{entries.__name__}.")
-    for entry in import_module(module.name).ENTRIES
-]
-
-
-def get_route(entry):
-    return entry.route
-
-
-def call_route(entry, scenario, caller_name, anonymous_client):
-    actor = None if caller_name == "anonymous" else getattr(scenario, caller_name)
-    request = entry.build_request(scenario, actor)
-    method, path = entry.route.split()
-    authorization = {"Authorization": f"Bearer {actor.access_token}"} if actor else {}
-    return anonymous_client.open(
-        path.format(**request.path),
-        method=method,
-        query_string=request.query,
-        json=request.json,
-        headers=authorization | (request.headers or {}),
-    )
+from tests.access.routes import ENTRIES, call_route, get_route
 
 
 def test_every_route_has_exactly_one_entry(app):

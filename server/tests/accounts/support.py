@@ -1,22 +1,7 @@
-import re
-
-from sqlalchemy import select
-
-from plana.database import db
-from plana.mail.models import QueuedMail
+from tests.mail.support import read_code
 
 NEW_EMAIL = "sam@example.org"
 NEW_PASSWORD = "a new password"
-
-
-def get_latest_mail(recipient):
-    query = select(QueuedMail).where(QueuedMail.recipient == recipient).order_by(QueuedMail.created_at.desc())
-    return db.session.scalar(query)
-
-
-def read_code(recipient):
-    match = re.search(r"^Your code: (\w+)$", get_latest_mail(recipient).text_body, re.MULTILINE)
-    return match and match[1]
 
 
 def request_code(client, path, email, **fields):
@@ -44,3 +29,11 @@ def build_registration(code, **fields):
 
 def reset_password(client, email, code, password=NEW_PASSWORD):
     return client.post("/auth/password-reset", json={"email": email, "code": code, "password": password})
+
+
+def get_profile(actor):
+    return actor.client.get("/me").json["user"]
+
+
+def register_account(client, code, **fields):
+    return client.post("/auth/register", json=build_registration(code, **fields))

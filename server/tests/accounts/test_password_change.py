@@ -3,14 +3,15 @@ import pytest
 from tests.accounts.support import (
     NEW_EMAIL,
     NEW_PASSWORD,
-    get_latest_mail,
     request_registration_code,
     request_reset_code,
     reset_password,
 )
-from tests.auth.support import FELLOW_EMAIL, get_account, get_error, log_in, refresh_tokens
+from tests.auth.support import FELLOW_EMAIL, get_account, log_in, refresh_tokens
+from tests.concurrency import run_concurrently
 from tests.factories import PASSWORD, create_user
-from tests.support import run_concurrently
+from tests.mail.support import get_latest_mail
+from tests.responses import get_error
 
 
 @pytest.fixture

@@ -1,7 +1,9 @@
 """Helpers that use the Attendings API as staff do."""
 
 from plana.attendings.service import admit_faculty
-from tests.factories import create_member
+from tests.factories import build_case, create_member
+
+MISSPELLING = "Dr Munos"
 
 
 def get_directory(staff):
@@ -46,3 +48,9 @@ def admit_attending(program, full_name="Pat Lee", **options):
 
 def confirm_attending(director, actor, **body):
     return director.client.post(f"/attendings/{actor.membership.id}/confirmation", json={"fullName": "Pat Lee"} | body)
+
+
+def push_misspelled_case(fellow, **fields):
+    case = build_case(fellow, attendingName=MISSPELLING, **fields)
+    fellow.push(cases=[case])
+    return case

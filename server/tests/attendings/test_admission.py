@@ -13,15 +13,8 @@ from tests.attendings.support import (
     link_name,
     list_variants,
 )
-from tests.feedback.support import (
-    COMMENT,
-    answer_request,
-    list_ids,
-    list_items,
-    pick_fields,
-    pull_request,
-    request_feedback,
-)
+from tests.feedback.support import COMMENT, answer_request, pull_request, request_feedback
+from tests.responses import list_ids, list_items, pick_fields
 
 
 def list_unrouted_reasons(director):

@@ -1,30 +1,20 @@
 """Linking and unlinking typed names."""
 
-from tests.attendings.support import get_directory, link_name, unlink_name
+from tests.attendings.support import MISSPELLING, link_name, push_misspelled_case, unlink_name
+from tests.concurrency import run_concurrently
 from tests.factories import build_case, create_member, create_test_program
 from tests.feedback.support import (
-    LATER,
     answer_request,
     build_request,
     edit_record,
     get_member_id,
-    list_ids,
-    list_items,
-    pick_fields,
     pull_attending_id,
     pull_request,
     request_feedback,
 )
 from tests.notifications.support import enable_notifications
-from tests.support import record_statements, run_concurrently
-
-MISSPELLING = "Dr Munos"
-
-
-def push_misspelled_case(fellow, **fields):
-    case = build_case(fellow, attendingName=MISSPELLING, **fields)
-    fellow.push(cases=[case])
-    return case
+from tests.responses import list_ids, list_items, pick_fields
+from tests.statements import record_statements
 
 
 def test_link_reaches_past_cases_on_the_fellows_device(fellow, attending, director):
@@ -63,7 +53,7 @@ def test_cases_pushed_during_a_link_end_up_linked(fellow, attending, director):
     assert [record["attendingMemberId"] for record in page["cases"] + page["feedbackRequests"]] == [member_id] * 12
 
 
-def test_link_leaves_other_programs_alone(attending, director):
+def test_link_does_not_change_other_programs(attending, director):
     other_fellow = create_member(create_test_program("Harborview"), "fellow", "Owen Park")
     case = push_misspelled_case(other_fellow)
     link_name(director, get_member_id(attending), MISSPELLING)
@@ -132,27 +122,3 @@ def test_author_sees_no_diagnosis_in_an_answer_after_an_unlink(fellow, attending
     unlink_name(director, "luis munoz")
     [answer] = list_items(attending, "/feedback/answers")
     assert "Vitreous hemorrhage" not in answer.values()
-
-
-def test_unlinked_name_merges_its_spellings_and_counts_what_a_link_moves(fellow, attending, director):
-    push_misspelled_case(fellow)
-    push_misspelled_case(fellow)
-    push_misspelled_case(fellow, deletedAt=LATER)
-    request_feedback(fellow, attendingName="MUNOS")
-    assert get_directory(director)["unlinkedNames"] == [
-        {
-            "variant": "munos",
-            "name": "Dr Munos",
-            "caseCount": 3,
-            "requestCount": 1,
-            "suggestedMemberIds": [get_member_id(attending)],
-        }
-    ]
-
-
-def test_faculty_member_counts_the_cases_of_each_variation(fellow, attending, director):
-    push_misspelled_case(fellow)
-    link_name(director, get_member_id(attending), MISSPELLING)
-    member = get_directory(director)["faculty"][1]
-    variations = [pick_fields(variation, "name", "caseCount") for variation in member["variations"]]
-    assert (member["caseCount"], variations) == (1, [("Luis Munoz", 0), ("Dr Munos", 1)])

@@ -1,17 +1,8 @@
 """An attending's supervised cases."""
 
 from tests.factories import build_case, create_member
-from tests.feedback.support import (
-    COMMENT,
-    LATER,
-    NOTE,
-    answer_request,
-    edit_record,
-    list_ids,
-    list_items,
-    pick_fields,
-    request_feedback,
-)
+from tests.feedback.support import COMMENT, LATER, NOTE, answer_request, edit_record, request_feedback
+from tests.responses import list_ids, list_items, pick_fields
 
 
 def test_attending_sees_only_undeleted_cases_that_name_them(fellow, attending, director):

@@ -1,8 +1,3 @@
-from datetime import timedelta
-
-import time_machine
-
-from plana.dates import get_now
 from tests.factories import PASSWORD
 
 FELLOW_EMAIL = "maya.raman@example.org"
@@ -23,11 +18,3 @@ def get_account(client, access_token):
 
 def refresh_tokens(client, refresh_token):
     return client.post("/auth/refresh", headers=build_authorization(refresh_token))
-
-
-def get_error(response):
-    return response.status_code, response.json["code"]
-
-
-def advance_clock(**duration):
-    return time_machine.travel(get_now() + timedelta(**duration))

@@ -7,7 +7,7 @@ from plana.auth.models import AuthSession
 from plana.database import db
 from plana.rate_limits.models import RateLimitCounter
 from tests.accounts.support import request_registration_code
-from tests.auth.support import advance_clock
+from tests.clock import advance_clock
 
 
 @pytest.mark.parametrize(

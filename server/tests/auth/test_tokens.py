@@ -4,8 +4,10 @@ from sqlalchemy import delete
 
 from plana.accounts.models import User
 from plana.database import db
-from tests.auth.support import advance_clock, build_authorization, get_account, get_error, log_in, refresh_tokens
-from tests.support import run_concurrently
+from tests.auth.support import build_authorization, get_account, log_in, refresh_tokens
+from tests.clock import advance_clock
+from tests.concurrency import run_concurrently
+from tests.responses import get_error
 
 
 @pytest.fixture

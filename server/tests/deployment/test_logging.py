@@ -1,11 +1,8 @@
 import re
 
-import pytest
 import requests
-from flask import request
 from sqlalchemy import text
 
-from plana.app import create_app
 from plana.database import db
 from tests.api_process import run_api
 from tests.factories import build_case
@@ -20,14 +17,6 @@ def test_access_log_has_the_client_address_and_the_route_and_nothing_else_of_the
         # gunicorn writes the line after it has sent the response.
         log_text = wait_for_value(log_path.read_text)
     assert re.fullmatch(r"\[.+\] 203\.0\.113\.7 GET /app/<path:screen_path> 404 \d+B \d+ms\n", log_text)
-
-
-@pytest.mark.parametrize(("proxy_count", "expected_address"), [(0, "127.0.0.1"), (1, "203.0.113.7")])
-def test_client_cannot_choose_its_own_address(settings, proxy_count, expected_address):
-    app = create_app(settings.model_copy(update={"trusted_proxy_count": proxy_count}))
-    with app.test_client() as client:
-        client.get("/", headers={"X-Forwarded-For": "198.51.100.1, 203.0.113.7"})
-        assert request.remote_addr == expected_address
 
 
 def test_unhandled_exception_is_logged_without_its_message(app, fellow, monkeypatch, caplog):

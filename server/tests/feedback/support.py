@@ -4,7 +4,7 @@ import re
 from urllib.parse import urlsplit
 
 from tests.factories import build_case, build_record
-from tests.notifications.support import list_mail
+from tests.mail.support import list_mail
 
 LATER = "2026-07-15T18:00:00.000Z"
 LATEST = "2026-07-16T18:00:00.000Z"
@@ -47,10 +47,6 @@ def pull_attending_id(fellow, case):
     return next(record["attendingMemberId"] for record in fellow.pull()["cases"] if record["id"] == case["id"])
 
 
-def pick_fields(record, *names):
-    return tuple(record[name] for name in names)
-
-
 def answer_request(attending, request, **fields):
     return attending.client.post(f"/feedback/requests/{request['id']}/answer", json=ANSWER | fields)
 
@@ -61,16 +57,6 @@ def decline_request(attending, request):
 
 def route_request(director, request, member_id):
     return director.client.post(f"/feedback/requests/{request['id']}/route", json={"memberId": member_id})
-
-
-def list_items(actor, path, **query):
-    response = actor.client.get(path, query_string=query)
-    assert response.status_code == 200, response.text
-    return response.json["items"]
-
-
-def list_ids(actor, path, **query):
-    return [item["id"] for item in list_items(actor, path, **query)]
 
 
 def read_link_url(attending):

@@ -5,6 +5,7 @@ from sqlalchemy import update
 
 from plana.auth.models import AuthSession
 from plana.database import db
+from tests.concurrency import run_concurrently
 from tests.feedback.support import (
     COMMENT,
     LATER,
@@ -13,13 +14,11 @@ from tests.feedback.support import (
     build_request,
     edit_record,
     get_member_id,
-    list_ids,
-    pick_fields,
     pull_request,
     request_feedback,
     withdraw_request,
 )
-from tests.support import run_concurrently
+from tests.responses import list_ids, pick_fields
 
 
 def test_inbox_describes_a_pending_request(fellow, attending):

@@ -3,7 +3,7 @@
 import pytest
 
 from tests.access.matrix import Scenario
-from tests.access.test_matrix import ENTRIES, call_route, get_route
+from tests.access.routes import ENTRIES, call_route, get_route
 from tests.feedback.support import ANSWER, COMMENT, NOTE, answer_request, request_feedback
 
 COORDINATOR_ENTRIES = [entry for entry in ENTRIES if entry.statuses.get("coordinator") == 200]

@@ -12,6 +12,7 @@ from plana.attendings.service import release_faculty
 from plana.database import db
 from plana.dates import get_now
 from plana.feedback.models import AnswerLink
+from tests.concurrency import run_concurrently
 from tests.feedback.support import (
     ANSWER,
     LATER,
@@ -20,7 +21,6 @@ from tests.feedback.support import (
     answer_request,
     edit_record,
     get_member_id,
-    pick_fields,
     pull_request,
     read_link_headers,
     read_link_url,
@@ -28,7 +28,7 @@ from tests.feedback.support import (
     withdraw_request,
 )
 from tests.notifications.support import enable_notifications, list_notifications
-from tests.support import run_concurrently
+from tests.responses import pick_fields
 
 
 @pytest.fixture

@@ -2,8 +2,10 @@
 
 from tests.attendings.support import link_name
 from tests.factories import build_case, create_graduate
-from tests.feedback.support import NOTE, answer_request, build_request, get_member_id, pick_fields, request_feedback
-from tests.notifications.support import enable_notifications, list_mail, list_notifications
+from tests.feedback.support import NOTE, answer_request, build_request, get_member_id, request_feedback
+from tests.mail.support import list_mail
+from tests.notifications.support import enable_notifications, list_notifications
+from tests.responses import pick_fields
 from tests.sync.support import build_procedure
 
 

@@ -3,7 +3,8 @@
 import pytest
 
 from tests.factories import build_case
-from tests.feedback.support import answer_request, build_request, edit_record, list_items
+from tests.feedback.support import answer_request, build_request, edit_record
+from tests.responses import list_items
 
 PATHS = ["/feedback/inbox", "/feedback/answers", "/feedback/unrouted", "/feedback/review", "/supervised-cases"]
 

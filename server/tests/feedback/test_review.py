@@ -2,17 +2,9 @@
 
 import pytest
 
-from tests.factories import create_member, create_test_program
-from tests.feedback.support import (
-    LATER,
-    answer_request,
-    edit_record,
-    get_member_id,
-    list_items,
-    pick_fields,
-    request_feedback,
-    withdraw_request,
-)
+from tests.factories import create_member
+from tests.feedback.support import LATER, answer_request, edit_record, get_member_id, request_feedback, withdraw_request
+from tests.responses import list_items, pick_fields
 
 
 @pytest.fixture
@@ -89,6 +81,5 @@ def test_answer_on_a_deleted_case_leaves_the_review(fellow, attending, director)
     assert get_summary(director) == {"levelCounts": [], "responseCounts": []}
 
 
-def test_director_of_another_program_reviews_nothing(other_fellow):
-    other_director = create_member(create_test_program("Harborview"), "director", "Ruth Stein")
+def test_director_of_another_program_reviews_nothing(other_fellow, other_director):
     assert list_dates(other_director, fellowId=other_fellow.user.id) == []

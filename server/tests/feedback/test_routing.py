@@ -9,13 +9,11 @@ from tests.feedback.support import (
     decline_request,
     edit_record,
     get_member_id,
-    list_ids,
-    list_items,
-    pick_fields,
     pull_attending_id,
     request_feedback,
     route_request,
 )
+from tests.responses import list_ids, list_items, pick_fields
 
 
 @pytest.fixture
@@ -68,8 +66,8 @@ def test_routing_ends_when_the_typed_name_changes(fellow, director, routed_case)
 
 def test_request_is_routed_only_to_faculty_of_the_program_who_have_an_account(fellow, director, coordinator):
     _, request = request_feedback(fellow, attendingName="JL")
-    outsider = create_member(create_test_program("Harborview"), "attending", "Victor Amari")
-    member_ids = [get_member_id(coordinator), get_member_id(outsider), add_attending(director)]
+    other_attending = create_member(create_test_program("Harborview"), "attending", "Victor Amari")
+    member_ids = [get_member_id(coordinator), get_member_id(other_attending), add_attending(director)]
     assert [route_request(director, request, member_id).status_code for member_id in member_ids] == [404, 404, 404]
 
 

@@ -1,11 +1,7 @@
 """Turning a program's feedback off."""
 
-from tests.feedback.support import (
-    answer_request,
-    pick_fields,
-    pull_request,
-    request_feedback,
-)
+from tests.feedback.support import answer_request, pull_request, request_feedback
+from tests.responses import pick_fields
 
 
 def switch_feedback_off(director):

@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.factories import build_case, create_member
 from tests.feedback.support import (
     LATER,
@@ -10,12 +11,11 @@ from tests.feedback.support import (
     build_request,
     edit_record,
     get_member_id,
-    pick_fields,
     pull_request,
     request_feedback,
     withdraw_request,
 )
-from tests.support import run_concurrently
+from tests.responses import pick_fields
 
 
 def list_statuses(fellow):

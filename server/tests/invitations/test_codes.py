@@ -1,25 +1,18 @@
 import re
-from datetime import timedelta
 
 import pytest
-import time_machine
 from sqlalchemy import update
 
 from plana.database import db
 from plana.dates import get_now
 from plana.invitations.models import Invitation
 from plana.invitations.service import InvitationError, check_invitation
+from tests.clock import advance_clock
+from tests.concurrency import run_concurrently
 from tests.factories import create_user
-from tests.members.support import (
-    INVITEE_EMAIL,
-    get_account,
-    get_refusal,
-    post_invitation,
-    read_code,
-    redeem_code,
-    send_invitation,
-)
-from tests.support import run_concurrently
+from tests.mail.support import read_code
+from tests.members.support import INVITEE_EMAIL, get_account, post_invitation, redeem_code, send_invitation
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -53,7 +46,7 @@ def test_invited_address_ignores_case_and_spaces(director, invitee):
 
 
 def test_unknown_code_is_refused(invitee):
-    assert get_refusal(redeem_code(invitee, "ABCD2345")) == (422, "invitation_unknown")
+    assert get_error(redeem_code(invitee, "ABCD2345")) == (422, "invitation_unknown")
 
 
 def test_used_code_is_refused(director, invitee):
@@ -66,20 +59,20 @@ def test_used_code_is_refused(director, invitee):
 def test_expired_code_is_refused(director, invitee):
     code = send_invitation(director)
     expire_invitations()
-    assert get_refusal(redeem_code(invitee, code)) == (422, "invitation_expired")
+    assert get_error(redeem_code(invitee, code)) == (422, "invitation_expired")
 
 
 def test_code_expires_after_14_days(director):
     code = send_invitation(director)
-    with time_machine.travel(timedelta(days=13, hours=23)):
+    with advance_clock(days=13, hours=23):
         assert check_invitation(code, INVITEE_EMAIL).role == "fellow"
-    with time_machine.travel(timedelta(days=14)), pytest.raises(InvitationError, match="expired"):
+    with advance_clock(days=14), pytest.raises(InvitationError, match="expired"):
         check_invitation(code, INVITEE_EMAIL)
 
 
 def test_forwarded_code_is_refused(director):
     response = redeem_code(create_user("Kim Lee"), send_invitation(director))
-    assert get_refusal(response) == (422, "invitation_wrong_email")
+    assert get_error(response) == (422, "invitation_wrong_email")
 
 
 def test_forwarded_code_still_works_for_the_invited_address(director, invitee):
@@ -90,21 +83,21 @@ def test_forwarded_code_still_works_for_the_invited_address(director, invitee):
 
 def test_revoked_code_is_refused(director, invitee):
     director.client.delete(f"/program/invitations/{post_invitation(director).json['id']}")
-    assert get_refusal(redeem_code(invitee, read_code())) == (422, "invitation_revoked")
+    assert get_error(redeem_code(invitee, read_code(INVITEE_EMAIL))) == (422, "invitation_revoked")
 
 
 def test_resend_renews_an_expired_invitation(director, invitee):
     invitation_id = post_invitation(director).json["id"]
     expire_invitations()
     director.client.post(f"/program/invitations/{invitation_id}/resend")
-    assert redeem_code(invitee, read_code()).status_code == 200
+    assert redeem_code(invitee, read_code(INVITEE_EMAIL)).status_code == 200
 
 
 def test_resend_invalidates_the_previous_code(director, invitee):
     invitation_id = post_invitation(director).json["id"]
-    previous_code = read_code()
+    previous_code = read_code(INVITEE_EMAIL)
     director.client.post(f"/program/invitations/{invitation_id}/resend")
-    assert get_refusal(redeem_code(invitee, previous_code)) == (422, "invitation_unknown")
+    assert get_error(redeem_code(invitee, previous_code)) == (422, "invitation_unknown")
 
 
 def test_concurrent_redemptions_use_the_code_once(director, invitee):

@@ -1,15 +1,9 @@
 import pytest
 
 from tests.factories import create_member, create_test_program, create_user
-from tests.members.support import (
-    INVITEE_EMAIL,
-    get_latest_mail,
-    list_field,
-    post_invitation,
-    read_code,
-    redeem_code,
-    send_invitation,
-)
+from tests.mail.support import get_latest_mail, read_code
+from tests.members.support import INVITEE_EMAIL, post_invitation, redeem_code, send_invitation
+from tests.responses import list_field
 
 
 def test_mail_names_the_program_and_the_role(director):
@@ -37,7 +31,7 @@ def test_faculty_name_is_stored_on_one_line(director):
 
 def test_staff_never_receive_the_code(director):
     responses = post_invitation(director).text + director.client.get("/program/invitations").text
-    assert read_code() not in responses
+    assert read_code(INVITEE_EMAIL) not in responses
 
 
 def test_list_omits_used_and_revoked_invitations(director):

@@ -10,8 +10,9 @@ from plana.dates import get_now
 from plana.mail.delivery import claim_due_mail, send_due_mail
 from plana.mail.models import QueuedMail
 from plana.mail.queue import MailContent, queue_mail
+from tests.clock import advance_clock
+from tests.concurrency import run_concurrently
 from tests.mail.support import queue_message
-from tests.support import run_concurrently
 
 
 def list_queued_mail():
@@ -19,7 +20,7 @@ def list_queued_mail():
 
 
 def send_mail_after(**delay):
-    with time_machine.travel(get_now() + timedelta(**delay)):
+    with advance_clock(**delay):
         send_due_mail()
 
 

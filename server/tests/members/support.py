@@ -1,11 +1,6 @@
 """API calls that the tests of program administration share."""
 
-import re
-
-from sqlalchemy import select
-
-from plana.database import db
-from plana.mail.models import QueuedMail
+from tests.mail.support import read_code
 
 FELLOW_ASSIGNMENT = {"role": "fellow", "fellowshipStart": "2026-07-01", "fellowshipEnd": "2028-06-30"}
 INVITEE_EMAIL = "sam.doe@example.org"
@@ -14,14 +9,6 @@ INVITEE_EMAIL = "sam.doe@example.org"
 def build_assignment(role="fellow", **fields):
     """Return a body that is valid for any `role`, because the server ignores the fields of other roles."""
     return FELLOW_ASSIGNMENT | {"role": role, "facultyName": "Sam Doe"} | fields
-
-
-def get_latest_mail(recipient):
-    return db.session.scalar(select(QueuedMail).filter_by(recipient=recipient).order_by(QueuedMail.created_at.desc()))
-
-
-def read_code(recipient=INVITEE_EMAIL):
-    return re.search(r"Your code: (\w+)", get_latest_mail(recipient).text_body)[1]
 
 
 def post_invitation(inviter, role="fellow", email=INVITEE_EMAIL, **fields):
@@ -53,12 +40,3 @@ def remove_member(staff, member):
 
 def get_account(actor):
     return actor.client.get("/me").json
-
-
-def list_field(actor, path, field):
-    """Return `field` of each item of the list at `path`."""
-    return [item[field] for item in actor.client.get(path).json["items"]]
-
-
-def get_refusal(response):
-    return response.status_code, response.json["code"]

@@ -7,30 +7,24 @@ from plana.database import db
 from plana.members import authorization
 from plana.members.models import Membership
 from plana.sync.clock import lock_program
-from tests.factories import create_member, create_test_program, create_user
+from tests.concurrency import run_concurrently
+from tests.factories import create_member, create_user
 from tests.members.support import (
     build_assignment,
     change_role,
     get_account,
-    get_refusal,
-    list_field,
     post_invitation,
     redeem_code,
     remove_member,
     request_to_join,
     send_invitation,
 )
-from tests.support import run_concurrently
+from tests.responses import get_error, list_field
 
 
 @pytest.fixture
 def second_director(program):
     return create_member(program, "director", "Imani Cole")
-
-
-@pytest.fixture
-def other_director(app):
-    return create_member(create_test_program("Harborview"), "director", "Ruth Stein")
 
 
 def count_directors(program):
@@ -65,7 +59,7 @@ def test_coordinator_cannot_change_their_own_role(coordinator, role):
 def test_coordinator_cannot_change_their_own_role_through_a_new_address(coordinator):
     code = send_invitation(coordinator, "attending", email="second.address@example.org")
     coordinator.user.email = "second.address@example.org"
-    assert get_refusal(redeem_code(coordinator, code)) == (409, "already_member")
+    assert get_error(redeem_code(coordinator, code)) == (409, "already_member")
 
 
 def test_coordinator_cannot_promote_a_member_to_director(coordinator, attending):
@@ -128,7 +122,7 @@ def test_directors_who_demote_or_remove_each_other_concurrently_leave_one(
 
 def test_only_director_cannot_move_to_another_program(director, other_director):
     code = send_invitation(other_director, "attending", email=director.user.email)
-    assert get_refusal(redeem_code(director, code, leaveCurrentProgram=True)) == (409, "last_director")
+    assert get_error(redeem_code(director, code, leaveCurrentProgram=True)) == (409, "last_director")
 
 
 def test_directors_who_move_away_concurrently_leave_one(program, director, second_director, other_director):

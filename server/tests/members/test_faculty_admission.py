@@ -2,21 +2,22 @@ import pytest
 
 from plana.attendings.service import add_accountless_attending
 from tests.factories import build_case, build_record, create_test_program, create_user
+from tests.mail.support import read_code
 from tests.members.support import (
+    INVITEE_EMAIL,
     build_assignment,
     change_role,
-    list_field,
     post_invitation,
-    read_code,
     redeem_code,
     remove_member,
     request_to_join,
     send_invitation,
 )
+from tests.responses import list_field
 
 
 @pytest.fixture
-def newcomer(fellow):
+def new_user(fellow):
     """A user with no membership, whose name is on one of the fellow's cases."""
     fellow.push(cases=[build_case(fellow, attendingName="Dr. Sam Doe")])
     return create_user("Sam Doe")
@@ -47,49 +48,49 @@ ADMISSION_ROUTES = [admit_by_invitation, admit_by_approval, admit_by_role_change
 
 
 @pytest.mark.parametrize("admit_attending", ADMISSION_ROUTES)
-def test_admission_by_the_director_links_past_cases(director, fellow, newcomer, admit_attending):
-    member_id = admit_attending(director, newcomer)
+def test_admission_by_the_director_links_past_cases(director, fellow, new_user, admit_attending):
+    member_id = admit_attending(director, new_user)
     assert get_linked_member_id(fellow) == member_id
 
 
 @pytest.mark.parametrize("admit_attending", ADMISSION_ROUTES)
-def test_admission_by_a_coordinator_links_nothing(coordinator, fellow, newcomer, admit_attending):
-    admit_attending(coordinator, newcomer)
+def test_admission_by_a_coordinator_links_nothing(coordinator, fellow, new_user, admit_attending):
+    admit_attending(coordinator, new_user)
     assert get_linked_member_id(fellow) is None
 
 
-def test_member_list_marks_faculty_whom_a_coordinator_admitted(coordinator, attending, newcomer):
-    admit_by_invitation(coordinator, newcomer)
+def test_member_list_marks_faculty_whom_a_coordinator_admitted(coordinator, attending, new_user):
+    admit_by_invitation(coordinator, new_user)
     members = coordinator.client.get("/program/members").json["items"]
     assert [member["displayName"] for member in members if member["needsConfirmation"]] == ["Sam Doe"]
 
 
-def test_resend_by_the_director_does_not_confirm_a_coordinators_invitation(director, coordinator, fellow, newcomer):
+def test_resend_by_the_director_does_not_confirm_a_coordinators_invitation(director, coordinator, fellow, new_user):
     director.client.post(f"/program/invitations/{post_invitation(coordinator, 'attending').json['id']}/resend")
-    assert redeem_code(newcomer, read_code()).status_code == 200
+    assert redeem_code(new_user, read_code(INVITEE_EMAIL)).status_code == 200
     assert get_linked_member_id(fellow) is None
 
 
-def test_profile_name_of_the_invitee_links_nothing(director, fellow, newcomer):
-    admit_by_invitation(director, newcomer, facultyName="Kim Lee")
+def test_profile_name_of_the_invitee_links_nothing(director, fellow, new_user):
+    admit_by_invitation(director, new_user, facultyName="Kim Lee")
     assert get_linked_member_id(fellow) is None
 
 
-@pytest.mark.usefixtures("newcomer")
+@pytest.mark.usefixtures("new_user")
 def test_coordinator_cannot_link_a_name_by_renaming_an_attending(coordinator, fellow, attending):
     change_role(coordinator, attending, "attending", facultyName="Sam Doe")
     assert get_linked_member_id(fellow) is None
 
 
-def test_invitation_by_the_director_claims_an_accountless_attending(director, fellow, newcomer, program):
+def test_invitation_by_the_director_claims_an_accountless_attending(director, fellow, new_user, program):
     claimed_id = str(add_accountless_attending(program.id, "Sam Doe").id)
-    member_id = admit_by_invitation(director, newcomer, facultyName="Samuel Doe", claimedMemberId=claimed_id)
+    member_id = admit_by_invitation(director, new_user, facultyName="Samuel Doe", claimedMemberId=claimed_id)
     assert get_linked_member_id(fellow) == member_id
 
 
-def test_claim_by_a_coordinator_leaves_the_cases_with_the_accountless_attending(coordinator, fellow, newcomer, program):
+def test_claim_by_a_coordinator_leaves_the_cases_with_the_accountless_attending(coordinator, fellow, new_user, program):
     claimed_id = str(add_accountless_attending(program.id, "Sam Doe").id)
-    admit_by_invitation(coordinator, newcomer, claimedMemberId=claimed_id)
+    admit_by_invitation(coordinator, new_user, claimedMemberId=claimed_id)
     assert get_linked_member_id(fellow) == claimed_id
 
 

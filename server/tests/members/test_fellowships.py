@@ -4,15 +4,8 @@ import pytest
 
 from plana.dates import get_today
 from tests.factories import build_activity, build_case, create_member, create_test_program
-from tests.members.support import (
-    change_role,
-    get_account,
-    get_refusal,
-    list_field,
-    redeem_code,
-    remove_member,
-    send_invitation,
-)
+from tests.members.support import change_role, get_account, redeem_code, remove_member, send_invitation
+from tests.responses import get_error, list_field
 
 
 def invite_to_other_program(actor):
@@ -88,7 +81,7 @@ def test_later_start_date_leaves_an_earlier_case_editable(coordinator, fellow):
 
 
 def test_move_to_another_program_requires_confirmation(fellow):
-    assert get_refusal(redeem_code(fellow, invite_to_other_program(fellow))) == (409, "leave_required")
+    assert get_error(redeem_code(fellow, invite_to_other_program(fellow))) == (409, "leave_required")
 
 
 def test_move_makes_the_new_program_current(director, fellow):

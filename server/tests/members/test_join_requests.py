@@ -2,17 +2,16 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import create_member, create_test_program, create_user
+from tests.factories import create_test_program, create_user
 from tests.members.support import (
     build_assignment,
     get_account,
-    get_refusal,
-    list_field,
     redeem_code,
     remove_member,
     request_to_join,
     send_invitation,
 )
+from tests.responses import get_error, list_field
 
 
 @pytest.fixture
@@ -32,8 +31,7 @@ def test_pending_member_has_no_permissions(applicant):
 
 
 @pytest.mark.usefixtures("request_path")
-def test_request_is_listed_only_in_its_program(coordinator):
-    other_director = create_member(create_test_program("Harborview"), "director", "Ruth Stein")
+def test_request_is_listed_only_in_its_program(coordinator, other_director):
     assert list_field(coordinator, "/program/join-requests", "displayName") == ["Sam Doe"]
     assert list_field(other_director, "/program/join-requests", "displayName") == []
 
@@ -110,4 +108,4 @@ def test_request_to_an_unknown_program_is_refused(applicant):
 
 @pytest.mark.parametrize("body", [{}, {"code": "ABCD2345", "programId": "0" * 32}])
 def test_join_requires_exactly_one_of_code_and_program(applicant, body):
-    assert get_refusal(applicant.client.post("/join", json=body)) == (422, "invalid_input")
+    assert get_error(applicant.client.post("/join", json=body)) == (422, "invalid_input")

@@ -1,6 +1,7 @@
 from tests.factories import create_user
-from tests.members.support import build_assignment, change_role, list_field, request_to_join
+from tests.members.support import build_assignment, change_role, request_to_join
 from tests.notifications.support import enable_notifications
+from tests.responses import list_field
 
 TARGETS = {"items": [{"key": "vitrectomy", "body": "AUPO", "minimum": 150, "role": "primary"}]}
 

@@ -4,10 +4,8 @@ from datetime import datetime
 
 import time_machine
 from flask import current_app
-from sqlalchemy import select
 
 from plana.database import db
-from plana.mail.models import QueuedMail
 from plana.notifications.models import NotificationType
 from plana.notifications.service import NotificationContent, notify_users
 from plana.notifications.weekly_summary import send_weekly_summaries
@@ -21,10 +19,6 @@ def enable_notifications(actor, *notification_types):
 
 def list_notifications(actor):
     return actor.client.get("/notifications").json["items"]
-
-
-def list_mail(actor):
-    return db.session.scalars(select(QueuedMail).where(QueuedMail.recipient == actor.user.email)).all()
 
 
 def build_content(title="Requirements changed", **fields):

@@ -9,11 +9,12 @@ from plana.database import db
 from plana.mail.models import QueuedMail
 from plana.notifications.models import Notification, NotificationType
 from tests.feedback.support import ANSWER, request_feedback
-from tests.notifications.support import enable_notifications, list_mail, list_notifications, run_summary_task
+from tests.mail.support import list_mail
+from tests.notifications.support import enable_notifications, list_notifications, run_summary_task
 
 
 @pytest.fixture
-def cause_events(fellow, attending, director):
+def trigger_events(fellow, attending, director):
     def run_requests():
         _, request = request_feedback(fellow, diagnosis="Giant tear", patientCode="QX-77")
         responses = [
@@ -42,20 +43,20 @@ def list_types(actor):
     return sorted(item["type"] for item in list_notifications(actor))
 
 
-def test_new_users_receive_nothing(cause_events):
-    cause_events()
+def test_new_users_receive_nothing(trigger_events):
+    trigger_events()
     assert list_sent_texts() == []
 
 
 @pytest.mark.usefixtures("_enable_all_types")
-def test_each_enabled_type_arrives_once(cause_events, fellow, attending):
-    cause_events()
+def test_each_enabled_type_arrives_once(trigger_events, fellow, attending):
+    trigger_events()
     assert list_types(fellow) == ["feedback_answer", "program_update", "weekly_summary"]
     assert list_types(attending) == ["feedback_request", "weekly_summary"]
     assert (len(list_mail(fellow)), len(list_mail(attending))) == (3, 2)
 
 
 @pytest.mark.usefixtures("_enable_all_types")
-def test_no_notification_or_mail_contains_a_patient_code_or_diagnosis(cause_events):
-    cause_events()
+def test_no_notification_or_mail_contains_a_patient_code_or_diagnosis(trigger_events):
+    trigger_events()
     assert [bool(re.search("Giant tear|QX-77", text)) for text in list_sent_texts()] == [False] * 14

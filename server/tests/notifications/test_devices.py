@@ -5,8 +5,9 @@ from plana.auth.models import ClientType
 from plana.auth.service import create_session, create_tokens
 from plana.database import db
 from plana.notifications.models import Device
+from tests.auth.support import build_authorization
+from tests.concurrency import run_concurrently
 from tests.notifications.support import enable_notifications, send_program_update
-from tests.support import run_concurrently
 
 
 class DeviceSession:
@@ -17,7 +18,7 @@ class DeviceSession:
         self.access_token, self.refresh_token = create_tokens(actor.user, create_session(actor.user, ClientType.APP))
 
     def send_request(self, path, token=None, **options):
-        return self.client.post(path, headers={"Authorization": f"Bearer {token or self.access_token}"}, **options)
+        return self.client.post(path, headers=build_authorization(token or self.access_token), **options)
 
     def register_device(self):
         assert self.send_request("/devices", json={"platform": "ios"}).status_code == 204

@@ -7,14 +7,9 @@ from plana.mail.queue import MailLink
 from plana.notifications.models import NotificationType
 from plana.notifications.service import notify_each_user, notify_users
 from tests.factories import create_member
-from tests.notifications.support import (
-    build_content,
-    enable_notifications,
-    list_mail,
-    list_notifications,
-    send_program_update,
-)
-from tests.support import record_statements
+from tests.mail.support import list_mail
+from tests.notifications.support import build_content, enable_notifications, list_notifications, send_program_update
+from tests.statements import record_statements
 
 ANSWER_LINK = MailLink("Answer", "http://localhost/app/answer/secret-token")
 

@@ -9,7 +9,8 @@ from plana.database import db
 from plana.dates import get_now
 from plana.feedback.models import FeedbackRequest
 from tests.factories import build_activity, build_case, create_member, create_test_program
-from tests.notifications.support import enable_notifications, list_mail, list_notifications, run_summary_task
+from tests.mail.support import list_mail
+from tests.notifications.support import enable_notifications, list_notifications, run_summary_task
 
 SEND_INSTANT = "2027-01-18T13:00Z"
 SENSITIVE_TEXT = {"diagnosis": "Giant tear", "patientCode": "QX-77"}
@@ -28,7 +29,7 @@ def _start_at_the_send_time(time_machine):
 
 
 @pytest.fixture
-def _week_of_work(program, fellow, attending):
+def _create_week_records(program, fellow, attending):
     cases = [
         build_case(fellow, surgeryDate="2027-01-10", **SENSITIVE_TEXT),
         build_case(fellow, surgeryDate="2027-01-11", **SENSITIVE_TEXT),
@@ -50,7 +51,7 @@ def _week_of_work(program, fellow, attending):
     other_fellow.push(cases=[build_case(other_fellow, surgeryDate="2027-01-12")])
 
 
-pytestmark = pytest.mark.usefixtures("_week_of_work")
+pytestmark = pytest.mark.usefixtures("_create_week_records")
 
 
 def receive_summary(actor):

@@ -8,9 +8,10 @@ import time_machine
 
 from plana.notifications.weekly_summary import send_weekly_summaries
 from plana.worker import TASKS
+from tests.concurrency import run_concurrently
 from tests.factories import create_member
-from tests.notifications.support import enable_notifications, list_mail, list_notifications, run_summary_task
-from tests.support import run_concurrently
+from tests.mail.support import list_mail
+from tests.notifications.support import enable_notifications, list_notifications, run_summary_task
 
 
 @pytest.fixture

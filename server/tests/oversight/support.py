@@ -1,11 +1,7 @@
 """Requests and test data that the tests of staff views share."""
 
-from uuid import UUID
-
-from plana.database import db
-from plana.dates import get_now
-from plana.feedback.models import FeedbackRequest
-from tests.factories import build_activity, build_case, build_record
+from tests.factories import build_activity, build_case
+from tests.feedback.support import answer_request, request_feedback
 
 DELETED_AT = "2026-07-15T00:00:00.000Z"
 
@@ -28,17 +24,11 @@ def log_activities(fellow, *field_sets):
     return push_records(fellow, "activities", [build_activity(**fields) for fields in field_sets])
 
 
-def request_feedback(fellow, **case_fields):
-    [case] = log_cases(fellow, case_fields)
-    [request] = push_records(fellow, "feedbackRequests", [build_record(caseId=case["id"], note="How was my flap?")])
-    return db.session.get(FeedbackRequest, UUID(request["id"]))
-
-
-def create_answer(fellow, **case_fields):
-    request = request_feedback(fellow, **case_fields)
-    request.status, request.answered_at = "answered", get_now()
-    request.zwisch_level, request.comment = "passive_help", "Controlled peel."
-    return request
+def create_answer(fellow, attending, **case_fields):
+    """Return the push item of a new case whose request `attending` has answered."""
+    case, request = request_feedback(fellow, **case_fields)
+    assert answer_request(attending, request, comment="Controlled peel.").status_code == 204
+    return case
 
 
 def get_view(actor, path, query=None):

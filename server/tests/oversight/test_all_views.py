@@ -6,7 +6,7 @@ from plana.database import db
 from plana.members.models import Membership
 from tests.factories import create_graduate, create_member, create_test_program
 from tests.oversight.support import create_answer, log_activities, log_cases, read_all_views
-from tests.support import record_statements
+from tests.statements import record_statements
 
 FEEDBACK_TEXT = re.compile("How was my flap|passive_help|Controlled peel")
 
@@ -18,17 +18,17 @@ def count_statements(director, fellow):
 
 
 def test_a_director_receives_levels_and_comments(director, attending, fellow):
-    create_answer(fellow)
+    create_answer(fellow, attending)
     assert FEEDBACK_TEXT.findall(read_all_views(director, fellow)) == ["passive_help", "Controlled peel"]
 
 
 def test_a_coordinator_receives_no_note_level_or_comment(coordinator, attending, fellow):
-    create_answer(fellow)
+    create_answer(fellow, attending)
     assert FEEDBACK_TEXT.findall(read_all_views(coordinator, fellow)) == []
 
 
 def test_a_new_program_receives_nothing_that_a_fellow_logged_in_the_previous_one(attending, fellow):
-    create_answer(fellow)
+    create_answer(fellow, attending)
     log_activities(fellow, {})
     previous = fellow.membership
     previous.status, previous.is_current = "removed", False

@@ -2,18 +2,16 @@ from datetime import date
 
 import pytest
 
-from plana.cases.models import Case
-from plana.database import db
-from plana.dates import get_now
 from tests.factories import create_graduate, create_member
+from tests.feedback.support import edit_record, request_feedback
 from tests.oversight.support import (
+    DELETED_AT,
     count_cases,
     create_answer,
     get_view,
     list_fellow_names,
     log_activities,
     log_cases_on,
-    request_feedback,
 )
 
 AUGUST = {"from": "2026-08-01", "to": "2026-08-31"}
@@ -91,7 +89,7 @@ def test_a_case_still_counts_after_the_fellowship_start_moves_past_it(director, 
 
 
 def test_the_review_of_a_director_has_the_answers(director, attending, fellow):
-    create_answer(fellow)
+    create_answer(fellow, attending)
     request_feedback(fellow)
     assert get_answers(director, fellow) == [
         {
@@ -105,16 +103,16 @@ def test_the_review_of_a_director_has_the_answers(director, attending, fellow):
 
 
 def test_the_review_of_a_coordinator_has_no_answers(coordinator, attending, fellow):
-    create_answer(fellow)
+    create_answer(fellow, attending)
     assert get_answers(coordinator, fellow) is None
 
 
 def test_answers_are_cumulative_to_the_end_of_the_range(director, attending, fellow):
     for surgery_date in ["2026-07-31", "2026-08-31", "2026-09-01"]:
-        create_answer(fellow, surgeryDate=surgery_date)
+        create_answer(fellow, attending, surgeryDate=surgery_date)
     assert [answer["surgeryDate"] for answer in get_answers(director, fellow, AUGUST)] == ["2026-08-31", "2026-07-31"]
 
 
 def test_the_answer_on_a_deleted_case_is_omitted(director, attending, fellow):
-    db.session.get(Case, create_answer(fellow).case_id).deleted_at = get_now()
+    fellow.push(cases=[edit_record(create_answer(fellow, attending), deletedAt=DELETED_AT)])
     assert get_answers(director, fellow) == []

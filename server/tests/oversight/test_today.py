@@ -2,8 +2,9 @@ import pytest
 
 from plana.attendings.models import FacultyAdmission
 from plana.database import db
-from tests.factories import create_graduate, create_member, create_test_program
-from tests.oversight.support import DELETED_AT, get_view, log_cases, log_cases_on, request_feedback
+from tests.factories import create_graduate, create_member
+from tests.feedback.support import request_feedback
+from tests.oversight.support import DELETED_AT, get_view, log_cases, log_cases_on
 
 NO_TASKS = {
     "unroutedRequestCount": 0,
@@ -59,6 +60,5 @@ def test_a_coordinator_gets_only_the_join_request_count(open_tasks, coordinator)
     assert get_view(coordinator, "today")["tasks"] == NO_TASKS | {"joinRequestCount": 1}
 
 
-def test_the_tasks_of_another_program_are_not_counted(open_tasks):
-    other_director = create_member(create_test_program("Harborview"), "director", "Ruth Stein")
+def test_the_tasks_of_another_program_are_not_counted(open_tasks, other_director):
     assert get_view(other_director, "today")["tasks"] == NO_TASKS

@@ -1,12 +1,9 @@
 from base64 import b64decode
-from datetime import timedelta
 from io import BytesIO
 from zipfile import ZipFile
 
-import time_machine
-
-from plana.dates import get_now
 from plana.privacy.processing import process_privacy_requests
+from tests.clock import advance_clock
 from tests.factories import PASSWORD
 
 # Every other table must be filled by the `populated_users` fixture and covered by erasure.
@@ -23,7 +20,7 @@ TABLES_WITHOUT_USER_DATA = {
 
 
 def run_worker_after(**duration):
-    with time_machine.travel(get_now() + timedelta(**duration)):
+    with advance_clock(**duration):
         process_privacy_requests()
 
 

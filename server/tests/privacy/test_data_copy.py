@@ -1,14 +1,12 @@
 import csv
 import json
-from datetime import timedelta
 
 import pytest
-import time_machine
 
 from plana.database import Base, db
-from plana.dates import get_now
 from plana.privacy.models import DataCopy
 from plana.privacy.processing import delete_expired_data_copies
+from tests.clock import advance_clock
 from tests.factories import build_case, create_member
 from tests.privacy.support import TABLES_WITHOUT_USER_DATA, download_archive
 
@@ -53,6 +51,6 @@ def test_csv_cell_that_looks_like_a_formula_stays_text(fellow):
 
 
 def test_copy_is_deleted_after_7_days(fellow):
-    with time_machine.travel(get_now() + timedelta(days=7)):
+    with advance_clock(days=7):
         delete_expired_data_copies()
     assert db.session.get(DataCopy, fellow.user.id) is None

@@ -39,7 +39,7 @@ def test_erasing_every_user_leaves_only_the_finished_requests(fellow, attending)
     assert list_tables_with_user_rows() == {"privacy_requests"}
 
 
-def test_erased_fellow_leaves_no_trace(fellow):
+def test_no_column_contains_data_of_an_erased_fellow(fellow):
     texts = [*list_identifiers(fellow), "Raman", "ZQ-17", "+PVD", "Retinal graft", "How was my peel", "Steady hands"]
     delete_account(fellow)
     assert find_columns_containing(texts) == set()

@@ -1,13 +1,12 @@
 from datetime import datetime, timedelta
 
 import pytest
-import time_machine
 from sqlalchemy import select
 
 from plana.database import db
-from plana.dates import get_now
 from plana.mail.models import QueuedMail
 from plana.privacy.service import restart_cancellation_periods
+from tests.clock import advance_clock
 from tests.factories import create_user
 from tests.privacy.support import delete_account, request_deletion, run_worker_after
 
@@ -50,7 +49,7 @@ def test_cancelled_deletion_erases_nothing(fellow):
 
 def test_restore_restarts_the_cancellation_period(fellow):
     request_deletion(fellow)
-    with time_machine.travel(get_now() + timedelta(days=10)):
+    with advance_clock(days=10):
         restart_cancellation_periods()
     run_worker_after(days=16)
     assert is_signed_in(fellow)

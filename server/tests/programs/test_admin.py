@@ -1,14 +1,9 @@
 import pytest
 
 from tests.factories import create_user
-from tests.members.support import (
-    INVITEE_EMAIL,
-    get_account,
-    list_field,
-    read_code,
-    redeem_code,
-    send_invitation,
-)
+from tests.mail.support import read_code
+from tests.members.support import INVITEE_EMAIL, get_account, redeem_code, send_invitation
+from tests.responses import list_field
 
 NEW_PROGRAM = {
     "name": "Summit Retina",
@@ -21,7 +16,7 @@ NEW_PROGRAM = {
 def test_invited_director_joins_the_new_program(admin):
     admin.client.post("/admin/programs", json=NEW_PROGRAM)
     invitee = create_user()
-    redeem_code(invitee, read_code())
+    redeem_code(invitee, read_code(INVITEE_EMAIL))
     account = get_account(invitee)
     assert (account["program"]["name"], account["membership"]["role"]) == ("Summit Retina", "director")
 

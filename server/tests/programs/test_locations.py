@@ -3,7 +3,7 @@ import pytest
 from plana.database import db
 from plana.programs.models import Location
 from tests.factories import build_case
-from tests.members.support import get_refusal, list_field
+from tests.responses import get_error, list_field
 
 
 @pytest.fixture
@@ -45,7 +45,7 @@ def test_archived_location_can_be_restored(coordinator, location_id):
 
 def test_last_active_location_cannot_be_archived(coordinator):
     [only_location_id] = list_field(coordinator, "/program/locations", "id")
-    assert get_refusal(update_location(coordinator, only_location_id, archived=True)) == (409, "last_location")
+    assert get_error(update_location(coordinator, only_location_id, archived=True)) == (409, "last_location")
 
 
 def test_rename_to_an_existing_name_is_refused(coordinator, location_id):
@@ -60,7 +60,7 @@ def test_duplicate_of_an_archived_location_suggests_restoring_it(coordinator, lo
 
 def test_201st_location_is_refused(coordinator, program):
     db.session.add_all(Location(program_id=program.id, name=f"OR {index}") for index in range(199))
-    assert get_refusal(add_location(coordinator, "Main OR")) == (409, "too_many_locations")
+    assert get_error(add_location(coordinator, "Main OR")) == (409, "too_many_locations")
 
 
 def test_name_of_only_control_characters_is_refused(coordinator):

@@ -1,6 +1,5 @@
 import pytest
 
-from tests.factories import create_member, create_test_program
 from tests.members.support import get_account
 
 VITRECTOMY = {"key": "vitrectomy", "body": "ASRS", "minimum": 150, "role": "any"}
@@ -39,8 +38,7 @@ def test_requirements_keep_their_order_whatever_the_order_of_the_request(directo
     assert [item["key"] for item in list_catalog_requirements(director)] == ["vitrectomy", "laser"]
 
 
-def test_saving_leaves_another_program_unchanged(director):
-    other_director = create_member(create_test_program("Harborview"), "director", "Ruth Stein")
+def test_saving_leaves_another_program_unchanged(director, other_director):
     save_targets(director, [VITRECTOMY])
     assert len(list_catalog_requirements(other_director)) == 14
 

@@ -3,14 +3,9 @@
 import pytest
 
 from tests.factories import create_member, create_user
-from tests.members.support import (
-    INVITEE_EMAIL,
-    get_latest_mail,
-    get_refusal,
-    read_code,
-    redeem_code,
-    remove_member,
-)
+from tests.mail.support import get_latest_mail, read_code
+from tests.members.support import INVITEE_EMAIL, redeem_code, remove_member
+from tests.responses import get_error
 
 
 def invite_successor(admin, program, email=INVITEE_EMAIL):
@@ -25,13 +20,13 @@ def run_invitation_command(app, program_name="Lakeside Retina Fellowship"):
 
 @pytest.mark.usefixtures("director")
 def test_admin_cannot_invite_a_director_to_a_program_that_has_one(admin, program):
-    assert get_refusal(invite_successor(admin, program)) == (409, "has_director")
+    assert get_error(invite_successor(admin, program)) == (409, "has_director")
 
 
 def test_successor_code_is_refused_once_the_program_has_a_director(admin, program, attending):
     invite_successor(admin, program)
     attending.membership.role = "director"
-    assert get_refusal(redeem_code(create_user(), read_code())) == (422, "invitation_revoked")
+    assert get_error(redeem_code(create_user(), read_code(INVITEE_EMAIL))) == (422, "invitation_revoked")
 
 
 @pytest.mark.usefixtures("fellow")
@@ -45,7 +40,7 @@ def test_removal_of_the_successor_revokes_their_invitation(admin, program, coord
 
     remove_member(coordinator, attending)
 
-    assert get_refusal(redeem_code(attending, read_code(attending.user.email))) == (422, "invitation_revoked")
+    assert get_error(redeem_code(attending, read_code(attending.user.email))) == (422, "invitation_revoked")
 
 
 def test_members_are_told_who_was_invited_as_successor(admin, program, fellow):
@@ -58,13 +53,13 @@ def test_members_are_told_who_was_invited_as_successor(admin, program, fellow):
 def test_new_invitation_revokes_the_one_to_a_mistyped_address(admin, program):
     invite_successor(admin, program)
     invite_successor(admin, program, "correct.address@example.org")
-    assert get_refusal(redeem_code(create_user(), read_code())) == (422, "invitation_revoked")
+    assert get_error(redeem_code(create_user(), read_code(INVITEE_EMAIL))) == (422, "invitation_revoked")
 
 
 def test_admin_can_revoke_their_invitation(admin, program):
     invite_successor(admin, program)
     admin.client.delete(f"/admin/programs/{program.id}/director-invitation")
-    assert get_refusal(redeem_code(create_user(), read_code())) == (422, "invitation_revoked")
+    assert get_error(redeem_code(create_user(), read_code(INVITEE_EMAIL))) == (422, "invitation_revoked")
 
 
 @pytest.mark.parametrize("fellow_status", ["active", "removed"])
@@ -88,7 +83,7 @@ def test_inactive_member_cannot_be_the_successor(admin, program, status):
 def test_operator_can_invite_a_non_member(app):
     run_invitation_command(app)
 
-    assert redeem_code(create_user(), read_code()).json["role"] == "director"
+    assert redeem_code(create_user(), read_code(INVITEE_EMAIL)).json["role"] == "director"
 
 
 @pytest.mark.usefixtures("director")

@@ -5,8 +5,8 @@ from sqlalchemy import text
 
 from plana.database import db
 from plana.rate_limits.service import RateLimit, RateLimitError, check_rate_limit, get_client_address
-from tests.auth.support import advance_clock
-from tests.support import run_concurrently
+from tests.clock import advance_clock
+from tests.concurrency import run_concurrently
 
 LIMIT = RateLimit("test", max_attempts=2, window=timedelta(minutes=10))
 

@@ -4,7 +4,7 @@ from sqlalchemy import delete
 from plana.accounts.models import User
 from plana.database import db
 from plana.members.models import Membership
-from tests.factories import create_member, create_test_program
+from tests.factories import create_member
 from tests.scores.support import publish_score, set_consent, submit_score
 
 
@@ -16,11 +16,6 @@ def get_leaderboard(actor, scope="program"):
 
 def list_ranked_names(actor, scope="program"):
     return [(entry["rank"], entry["displayName"]) for entry in get_leaderboard(actor, scope)["items"]]
-
-
-@pytest.fixture
-def other_program(app):
-    return create_test_program("Harborview")
 
 
 @pytest.fixture

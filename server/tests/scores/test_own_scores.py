@@ -2,9 +2,9 @@ from functools import partial
 
 import pytest
 
+from tests.concurrency import run_concurrently
 from tests.scores.support import publish_score, set_consent, submit_score
-from tests.support import run_concurrently
-from tests.test_shared_rules import load_vectors
+from tests.vectors import load_vectors
 
 SCORE_LIMITS = load_vectors("game_scores")
 

@@ -20,10 +20,6 @@ def build_procedure(**fields):
     return build_record(**{"name": "Macular buckle", "category": "SB"} | fields)
 
 
-def list_values(records, field):
-    return [record.get(field) for record in records]
-
-
 def pull_all_pages(actor, since=None):
     pages = [actor.pull(since)]
     while pages[-1]["hasMore"]:

@@ -4,7 +4,8 @@ from sqlalchemy import update
 from plana.database import db
 from plana.programs.models import Location
 from tests.factories import build_case, build_record, create_member, create_test_program
-from tests.sync.support import LATER, TOMBSTONE, list_values
+from tests.responses import list_values
+from tests.sync.support import LATER, TOMBSTONE
 
 
 def test_pushed_case_is_pulled_with_its_server_owned_fields(fellow, attending, program):
@@ -72,8 +73,8 @@ def test_archived_location_is_accepted(fellow):
 
 
 def test_location_of_another_program_is_refused(fellow):
-    outsider = create_member(create_test_program("Harborview"), "fellow", "Owen Park")
-    [result] = fellow.push(cases=[build_case(outsider)])
+    other_fellow = create_member(create_test_program("Harborview"), "fellow", "Owen Park")
+    [result] = fellow.push(cases=[build_case(other_fellow)])
     assert (result["status"], result["field"]) == (422, "locationId")
 
 

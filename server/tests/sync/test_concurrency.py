@@ -7,9 +7,10 @@ from sqlalchemy import event
 from plana.cases.models import Case
 from plana.database import db
 from plana.sync.clock import lock_program
+from tests.concurrency import run_concurrently
 from tests.factories import build_activity, build_case
-from tests.support import run_concurrently
-from tests.sync.support import LATER, list_values, pull_all_pages, wait_for_blocked_backend
+from tests.responses import list_values
+from tests.sync.support import LATER, pull_all_pages, wait_for_blocked_backend
 
 WRITER_COUNT = 3
 BATCH_COUNT = 10

@@ -3,8 +3,9 @@
 import pytest
 
 from tests.factories import create_member
-from tests.support import record_statements
-from tests.sync.support import EARLIER, LATER, TOMBSTONE, list_values
+from tests.responses import list_values
+from tests.statements import record_statements
+from tests.sync.support import EARLIER, LATER, TOMBSTONE
 
 
 @pytest.fixture

@@ -4,7 +4,8 @@ import pytest
 import time_machine
 
 from tests.factories import build_activity, build_case, create_member
-from tests.sync.support import LATER, TOMBSTONE, list_values
+from tests.responses import list_values
+from tests.sync.support import LATER, TOMBSTONE
 
 ACCEPTED = [None, None]
 

@@ -11,8 +11,9 @@ from sqlalchemy import func, select, text
 from dev.database import connect_to_server
 from plana.database import db
 from tests.api_process import run_api
+from tests.auth.support import build_authorization
+from tests.concurrency import run_concurrently
 from tests.factories import build_activity, build_case
-from tests.support import run_concurrently
 from tests.sync.support import wait_for_blocked_backend
 
 
@@ -35,7 +36,7 @@ def count_records(fellow):
 
 
 def test_push_can_be_repeated_after_the_api_is_killed_during_it(settings, fellow, batch):
-    headers = {"Authorization": f"Bearer {fellow.access_token}"}
+    headers = build_authorization(fellow.access_token)
     with ThreadPoolExecutor(1) as executor, block_activity_writes(), run_api(settings) as base_url:
         response = executor.submit(requests.post, f"{base_url}/sync/push", json=batch, headers=headers)
         wait_for_blocked_backend()

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.factories import build_case, build_record, create_member, get_procedure_id
-from tests.sync.support import TOMBSTONE, build_procedure, list_values
+from tests.responses import list_values
+from tests.sync.support import TOMBSTONE, build_procedure
 
 
 @pytest.mark.parametrize(

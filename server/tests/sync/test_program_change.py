@@ -9,7 +9,8 @@ from plana.database import db
 from plana.members.models import Membership
 from plana.sync.clock import lock_program
 from tests.factories import build_activity, build_case, create_member, create_test_program
-from tests.sync.support import LATER, list_values
+from tests.responses import list_values
+from tests.sync.support import LATER
 
 
 @pytest.fixture
@@ -39,14 +40,14 @@ def test_sync_epoch_changes(fellow, new_program):
 
 
 def test_each_case_goes_to_the_program_and_the_attending_of_its_location(fellow, attending, program, new_program):
-    namesake = create_member(new_program, "attending", "L. Muñoz")
+    new_attending = create_member(new_program, "attending", "L. Muñoz")
     old_cases = [build_case(fellow), build_case(fellow, attendingName="L. Muñoz")]
     transfer_fellow(fellow, new_program)
     fellow.push(cases=[*old_cases, build_case(fellow, attendingName="L. Muñoz", surgeryDate="2026-09-01")])
     assert [(case["programId"], case["attendingMemberId"]) for case in fellow.pull()["cases"]] == [
         (str(program.id), str(attending.membership.id)),
         (str(program.id), None),
-        (str(new_program.id), str(namesake.membership.id)),
+        (str(new_program.id), str(new_attending.membership.id)),
     ]
 
 

@@ -5,7 +5,8 @@ import pytest
 from plana.cases.models import Case
 from plana.sync.clock import lock_program
 from tests.factories import build_activity, build_case
-from tests.sync.support import LATER, list_values, pull_all_pages
+from tests.responses import list_values
+from tests.sync.support import LATER, pull_all_pages
 
 
 def test_empty_log_has_one_empty_page(fellow):

@@ -3,7 +3,7 @@ import requests
 
 from tests.api_process import run_api
 from tests.factories import build_activity, build_case
-from tests.sync.support import list_values
+from tests.responses import list_values
 
 
 def send_body(fellow, body, content_type="application/json"):

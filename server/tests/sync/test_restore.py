@@ -11,8 +11,9 @@ from plana.app import create_app
 from plana.database import db
 from plana.mail.models import QueuedMail
 from plana.mail.queue import MailContent, queue_mail
+from tests.auth.support import build_authorization
 from tests.factories import PASSWORD, build_case, create_user
-from tests.sync.support import list_values
+from tests.responses import list_values
 
 
 @pytest.fixture
@@ -36,19 +37,15 @@ def finish_restore(app):
     assert result.exit_code == 0, result.output
 
 
-def build_headers(access_token):
-    return {"Authorization": f"Bearer {access_token}"}
-
-
 def test_restored_backup_has_the_cases(fellow, restore_copy):
     fellow.push(cases=[build_case(fellow, diagnosis="Macular hole")])
-    response = restore_copy().get("/sync/pull", headers=build_headers(fellow.access_token))
+    response = restore_copy().get("/sync/pull", headers=build_authorization(fellow.access_token))
     assert list_values(response.json["cases"], "diagnosis") == ["Macular hole"]
 
 
 def test_account_that_the_backup_lacks_is_not_reported_as_deleted_even_before_finish_restore(app, restore_copy):
     restored_client = restore_copy()
-    response = restored_client.get("/me", headers=build_headers(create_user().access_token))
+    response = restored_client.get("/me", headers=build_authorization(create_user().access_token))
     assert (response.status_code, response.json["code"]) == (401, "server_restored")
 
 
@@ -62,7 +59,9 @@ def test_finish_restore_changes_the_sync_epoch(app, client, fellow):
     previous_epoch = fellow.pull()["syncEpoch"]
     finish_restore(app)
     tokens = client.post("/auth/login", json={"email": fellow.user.email, "password": PASSWORD}).json
-    assert client.get("/sync/pull", headers=build_headers(tokens["accessToken"])).json["syncEpoch"] != previous_epoch
+    assert (
+        client.get("/sync/pull", headers=build_authorization(tokens["accessToken"])).json["syncEpoch"] != previous_epoch
+    )
 
 
 def test_finish_restore_discards_the_queued_mail_of_the_backup(app):

@@ -1,6 +1,7 @@
 from plana.auth.models import ClientType
 from plana.auth.service import create_session, create_tokens
 from tests.access.matrix import CALLERS, USERS, Entry, Request, expect_status
+from tests.auth.support import build_authorization
 from tests.factories import PASSWORD
 
 
@@ -12,7 +13,7 @@ def build_refresh_token_request(_scenario, actor):
     if actor is None:
         return Request()
     _, refresh_token = create_tokens(actor.user, create_session(actor.user, ClientType.APP))
-    return Request(headers={"Authorization": f"Bearer {refresh_token}"})
+    return Request(headers=build_authorization(refresh_token))
 
 
 ENTRIES = [

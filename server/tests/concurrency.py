@@ -1,13 +1,7 @@
-"""Helpers for tests of concurrency and of SQL statement counts."""
-
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
 from threading import Barrier
 
 from flask import current_app
-from sqlalchemy import event
-
-from plana.database import db
 
 
 def run_concurrently(*functions):
@@ -22,18 +16,3 @@ def run_concurrently(*functions):
     with ThreadPoolExecutor(len(functions)) as executor:
         futures = [executor.submit(run_function, function, current_app.app_context()) for function in functions]
         return [future.result() for future in futures]
-
-
-@contextmanager
-def record_statements():
-    """Yield a list that receives each SQL statement executed inside the block, with its parameters bound."""
-    statements = []
-
-    def append_statement(_connection, cursor, *_):
-        statements.append(cursor.query)
-
-    event.listen(db.engine, "after_cursor_execute", append_statement)
-    try:
-        yield statements
-    finally:
-        event.remove(db.engine, "after_cursor_execute", append_statement)

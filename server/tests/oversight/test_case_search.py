@@ -1,9 +1,7 @@
-from datetime import date, timedelta
-
 import pytest
 
 from tests.factories import create_member, get_procedure_id
-from tests.oversight.support import DELETED_AT, get_view, log_activities, log_cases, log_cases_on, push_records
+from tests.oversight.support import DELETED_AT, get_view, log_cases, log_cases_on, push_records
 
 
 def send_search(director, fellow, body, action="search"):
@@ -127,18 +125,3 @@ def test_an_export_is_not_paginated(director, fellow):
 )
 def test_an_invalid_search_is_refused(director, fellow, body):
     assert send_search(director, fellow, body).status_code == 422
-
-
-def test_activities_are_grouped_by_date_and_type(director, fellow):
-    log_activities(fellow, {}, {}, {"deletedAt": DELETED_AT}, {"type": "laser", "date": "2026-07-20"})
-    assert get_view(director, f"fellows/{fellow.user.id}/activities")["items"] == [
-        {"id": "2026-07-20/laser", "date": "2026-07-20", "type": "laser", "count": 1},
-        {"id": "2026-07-14/injection", "date": "2026-07-14", "type": "injection", "count": 2},
-    ]
-
-
-def test_the_second_page_of_activities_continues_after_the_first(director, fellow):
-    log_activities(fellow, *({"date": str(date(2026, 7, 1) + timedelta(days=offset))} for offset in range(52)))
-    path = f"fellows/{fellow.user.id}/activities"
-    second_page = get_view(director, path, {"cursor": get_view(director, path)["nextCursor"]})
-    assert [group["date"] for group in second_page["items"]] == ["2026-07-02", "2026-07-01"]
