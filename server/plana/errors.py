@@ -69,8 +69,9 @@ def check_json_body() -> None:
     """Name the cause of an unreadable body, which flask-openapi3 would report as missing fields."""
     if not request.get_data():
         return
-    # Werkzeug truncates a chunked body at the size limit, and raises 413 only on the next read.
-    request.stream.read(1)
+    # get_data truncates a chunked body at the size limit without raising an error.
+    if request.content_length is None and request.input_stream.read(1):
+        raise RequestEntityTooLarge()
     try:
         body = request.get_json()
     except (BadRequest, RecursionError) as error:

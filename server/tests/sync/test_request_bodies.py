@@ -58,13 +58,14 @@ def test_body_over_2_mb_is_refused(fellow):
     assert send_body(fellow, "{}".ljust(2_097_153)) == (413, expected_error)
 
 
-def test_oversized_body_without_a_content_length_is_refused(settings, fellow):
+@pytest.mark.parametrize(("byte_count", "expected_status"), [(2_097_152, 200), (2_097_153, 413)])
+def test_chunked_body_has_the_same_size_limit(settings, fellow, byte_count, expected_status):
     headers = {"Authorization": f"Bearer {fellow.access_token}", "Content-Type": "application/json"}
 
     with run_api(settings) as base_url:
-        response = requests.post(f"{base_url}/sync/push", data=iter([b"{}".ljust(2_097_153)]), headers=headers)
+        response = requests.post(f"{base_url}/sync/push", data=iter([b"{}".ljust(byte_count)]), headers=headers)
 
-    assert response.status_code == 413
+    assert response.status_code == expected_status
 
 
 def test_more_than_500_items_across_collections_are_refused(fellow):
