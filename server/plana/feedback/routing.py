@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, and_, case, exists, select
 
 from plana.attendings.models import FacultyAdmission
 from plana.cases.models import Case
+from plana.database import db, match_any_id
 from plana.feedback.links import delete_links
 from plana.feedback.messages import notify_routed_requests
 from plana.feedback.models import OPEN_STATUSES, FeedbackRequest, FeedbackStatus, WithdrawalReason
@@ -29,7 +30,8 @@ RECIPIENT_ID = (
 
 
 def update_routing(clock: SyncClock, condition: ColumnElement[bool], values: dict[str, object]) -> None:
-    if request_ids := clock.update_rows(FeedbackRequest, IS_OPEN & condition, values):
+    if request_ids := list(db.session.scalars(select(FeedbackRequest.id).where(IS_OPEN, condition))):
+        clock.update_rows(FeedbackRequest, match_any_id(FeedbackRequest.id, request_ids), values)
         delete_links(request_ids)
         notify_routed_requests(request_ids)
 

@@ -61,21 +61,16 @@ class SyncClock:
 
     def update_rows(
         self, model: type[SyncedEntity], condition: ColumnElement[bool], values: Mapping[str, object]
-    ) -> list[UUID]:
-        """Set server-owned `values` and a new `synced_at` on the rows that match `condition`. Return their ids."""
+    ) -> None:
+        """Set server-owned `values` and a new `synced_at` on the rows that match `condition`.
+
+        Model instances in the session keep their previous values.
+        """
         numbered = select(model.id, (func.row_number().over() - 1).label("row_index")).where(condition).subquery()
         synced_at = literal(self.next_timestamp) + literal(MICROSECOND).op("*", precedence=8)(numbered.c.row_index)
-        row_ids = list(
-            db.session.scalars(
-                update(model)
-                .where(model.id == numbered.c.id)
-                .values(**values, synced_at=synced_at)
-                .returning(model.id)
-                .execution_options(synchronize_session="fetch")
-            )
-        )
-        self.reserve_timestamps(len(row_ids))
-        return row_ids
+        statement = update(model).where(model.id == numbered.c.id).values(**values, synced_at=synced_at)
+        updated_rows = statement.returning(model.id).cte()
+        self.reserve_timestamps(db.session.scalars(select(func.count()).select_from(updated_rows)).one())
 
 
 def lock_program(program_id: UUID) -> SyncClock:
