@@ -69,6 +69,9 @@ def check_json_body() -> None:
     """Name the cause of an unreadable body, which flask-openapi3 would report as missing fields."""
     if not request.get_data():
         return
+    # get_data truncates a chunked body at the size limit without raising an error.
+    if request.content_length is None and request.input_stream.read(1):
+        raise RequestEntityTooLarge()
     try:
         body = request.get_json()
     except (BadRequest, RecursionError) as error:
@@ -99,7 +102,7 @@ def handle_database_error(error: DBAPIError) -> Response:
 
 
 def register_error_handlers(app: Flask) -> None:
-    app.register_error_handler(ApiError, ApiError.build_response)
+    app.register_error_handler(ApiError, lambda error: error.build_response())
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
     app.register_error_handler(DBAPIError, handle_database_error)

@@ -9,13 +9,17 @@ from pydantic import (
     BaseModel,
     BeforeValidator,
     ConfigDict,
+    Field,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
 
+from plana.text import format_single_line
+
 NO_NUL_PATTERN = r"^[^\x00]*$"
+TIME_OF_DAY_PATTERN = "^([01][0-9]|2[0-3]):[0-5][0-9]$"
 SUPPORTED_YEARS = range(1970, 3000)
 # The largest offset in use. PostgreSQL raises an error from 16 hours.
 MAX_UTC_OFFSET_HOURS = 14
@@ -31,6 +35,12 @@ class Schema(BaseModel):
         from_attributes=True,
         hide_input_in_errors=True,
     )
+
+
+def normalize_single_line(text: str) -> str:
+    if not (line := format_single_line(text)):
+        raise ValueError("must contain a visible character")
+    return line
 
 
 def reject_number(value: object) -> object:
@@ -62,6 +72,8 @@ def format_timestamp(value: datetime, timespec: str = "milliseconds") -> str:
 
 # PostgreSQL cannot store NUL, so every request string that reaches the database has this type.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
+
+SingleLineName = Annotated[Text, Field(min_length=1, max_length=80), AfterValidator(normalize_single_line)]
 CalendarDate = Annotated[date, BeforeValidator(reject_number), AfterValidator(check_year)]
 Timestamp = Annotated[
     AwareDatetime,

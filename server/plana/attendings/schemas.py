@@ -6,12 +6,10 @@ from uuid import UUID
 from pydantic import Field
 
 from plana.cases.models import CaseRole
+from plana.cases.ordering import CaseCursorQuery
 from plana.feedback.models import ZwischLevel
-from plana.feedback.schemas import CaseCursorQuery
 from plana.procedures.models import ProcedureCategory
-from plana.schemas import Schema, Text
-
-AttendingName = Annotated[Text, Field(min_length=1, max_length=80)]
+from plana.schemas import Schema, SingleLineName, Text
 
 
 class AttendingPath(Schema):
@@ -27,11 +25,12 @@ class SupervisedCasePath(Schema):
 
 
 class VariationBody(Schema):
-    name: AttendingName
+    # Kept as typed, so that it normalizes to the same variant as a case's attending name.
+    name: Annotated[Text, Field(min_length=1, max_length=80)]
 
 
 class AccountlessAttendingBody(Schema):
-    full_name: AttendingName
+    full_name: SingleLineName
 
 
 class FacultyConfirmationBody(AccountlessAttendingBody):
@@ -103,7 +102,7 @@ class SupervisedCase(Schema):
 
 class SupervisedCasePage(Schema):
     items: list[SupervisedCase]
-    next_cursor: UUID | None
+    next_cursor: str | None
 
 
 class SupervisedFellow(Schema):

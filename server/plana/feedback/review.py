@@ -1,43 +1,39 @@
 """The director's review. It covers pending and answered requests, so a withdrawal never lowers a response rate."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Date, Select, cast, func
+from sqlalchemy import Date, cast, func
 
 from plana.accounts.models import User
 from plana.cases.models import Case
-from plana.database import db
-from plana.feedback.messages import notify_feedback_switch
+from plana.cases.ordering import CASE_SORT_COLUMNS
+from plana.database import Query, load_dicts
 from plana.feedback.models import FeedbackRequest
-from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, load_page, recipient
+from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, recipient
 from plana.feedback.schemas import ReviewedFellowList, ReviewFilter, ReviewPageQuery, ReviewSummary, SentRequestPage
-from plana.programs.models import Program
-from plana.sync.clock import lock_program
+from plana.pagination import load_page
 
 
-def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Select[*tuple[Any, ...]]:
-    query = REQUESTS_QUERY.where(FeedbackRequest.program_id == program_id, IS_ANSWERED | IS_PENDING)
+def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Query:
+    query = REQUESTS_QUERY.where(
+        FeedbackRequest.program_id == program_id, IS_ANSWERED | IS_PENDING, review_filter.match_dates(Case.surgery_date)
+    )
     if review_filter.fellow_id:
         query = query.where(FeedbackRequest.fellow_id == review_filter.fellow_id)
     if review_filter.attending_id:
         query = query.where(FeedbackRequest.attending_member_id == review_filter.attending_id)
-    if review_filter.first_date:
-        query = query.where(Case.surgery_date >= review_filter.first_date)
-    if review_filter.last_date:
-        query = query.where(Case.surgery_date <= review_filter.last_date)
     return query
 
 
 def load_review_page(program_id: UUID, page_query: ReviewPageQuery) -> SentRequestPage:
-    items, next_cursor = load_page(build_review_query(program_id, page_query), page_query.cursor)
+    items, next_cursor = load_page(build_review_query(program_id, page_query), CASE_SORT_COLUMNS, page_query.cursor)
     return SentRequestPage(items=items, next_cursor=next_cursor)
 
 
 def load_reviewed_fellows(program_id: UUID) -> ReviewedFellowList:
     query = build_review_query(program_id, ReviewFilter())
     fellows = query.with_only_columns(User.id, User.display_name.label("name")).distinct().order_by("name")
-    return ReviewedFellowList(items=db.session.execute(fellows).all())
+    return ReviewedFellowList(items=load_dicts(fellows))
 
 
 def load_review_summary(program_id: UUID, review_filter: ReviewFilter) -> ReviewSummary:
@@ -61,14 +57,6 @@ def load_review_summary(program_id: UUID, review_filter: ReviewFilter) -> Review
         .order_by(recipient.faculty_name)
     )
     return ReviewSummary(
-        level_counts=db.session.execute(level_counts).mappings().all(),
-        response_counts=db.session.execute(response_counts).mappings().all(),
+        level_counts=load_dicts(level_counts),
+        response_counts=load_dicts(response_counts),
     )
-
-
-def switch_feedback(program: Program, is_enabled: bool) -> None:
-    lock_program(program.id)
-    db.session.refresh(program)
-    if program.feedback_enabled != is_enabled:
-        program.feedback_enabled = is_enabled
-        notify_feedback_switch(program)

@@ -3,6 +3,7 @@ from plana.auth.caller import get_caller
 from plana.auth.models import ClientType
 from plana.auth.permissions import Permission
 from plana.blueprint import create_blueprint
+from plana.cases.ordering import CaseCursorQuery
 from plana.feedback.answers import (
     lock_linked_request,
     lock_received_request,
@@ -12,11 +13,10 @@ from plana.feedback.answers import (
 )
 from plana.feedback.links import load_link_preview
 from plana.feedback.listing import load_answers, load_inbox, load_unrouted_requests
-from plana.feedback.review import load_review_page, load_review_summary, load_reviewed_fellows, switch_feedback
+from plana.feedback.review import load_review_page, load_review_summary, load_reviewed_fellows
 from plana.feedback.schemas import (
     AnswerBody,
     AnswerLinkHeader,
-    CaseCursorQuery,
     FeedbackRequestPath,
     FeedbackSwitchBody,
     InboxPage,
@@ -29,6 +29,7 @@ from plana.feedback.schemas import (
     SentRequestPage,
     UnroutedRequestPage,
 )
+from plana.feedback.switch import switch_feedback
 
 blueprint = create_blueprint("feedback")
 

@@ -7,9 +7,11 @@ from pydantic import Field, StrictBool
 
 from plana.auth.models import ClientType
 from plana.cases.models import CaseRole
+from plana.cases.ordering import CaseCursorQuery
+from plana.date_range import InclusiveDateRange
 from plana.deidentification import Deidentified
 from plana.feedback.models import FeedbackStatus, WithdrawalReason, ZwischLevel
-from plana.schemas import CalendarDate, Schema, Text, Timestamp
+from plana.schemas import Schema, Text, Timestamp
 from plana.sync.collection import SyncItem
 
 FeedbackText = Annotated[Text, Field(max_length=280), Deidentified]
@@ -36,10 +38,6 @@ class FeedbackRequestRecord(FeedbackRequestItem):
 
 class FeedbackRequestPath(Schema):
     id: UUID
-
-
-class CaseCursorQuery(Schema):
-    cursor: UUID | None = Field(None, description="The `nextCursor` of the previous page.")
 
 
 class AnswerBody(Schema):
@@ -80,7 +78,7 @@ class InboxRequest(LinkedRequest):
 
 class InboxPage(Schema):
     items: list[InboxRequest]
-    next_cursor: UUID | None
+    next_cursor: str | None
     total_count: int
 
 
@@ -95,7 +93,7 @@ class SentRequest(LinkedRequest):
 
 class SentRequestPage(Schema):
     items: list[SentRequest]
-    next_cursor: UUID | None
+    next_cursor: str | None
 
 
 class UnroutedReason(StrEnum):
@@ -114,15 +112,13 @@ class UnroutedRequest(RequestHeading):
 
 class UnroutedRequestPage(Schema):
     items: list[UnroutedRequest]
-    next_cursor: UUID | None
+    next_cursor: str | None
     total_count: int
 
 
-class ReviewFilter(Schema):
+class ReviewFilter(InclusiveDateRange):
     fellow_id: UUID | None = None
     attending_id: UUID | None = Field(None, description="A membership id.")
-    first_date: CalendarDate | None = Field(None, alias="from", description="The earliest surgery date.")
-    last_date: CalendarDate | None = Field(None, alias="to", description="The latest surgery date.")
 
 
 class ReviewPageQuery(ReviewFilter, CaseCursorQuery):

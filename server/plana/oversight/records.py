@@ -9,9 +9,9 @@ from sqlalchemy.orm import Bundle
 
 from plana.accounts.models import User
 from plana.activities.models import Activity
-from plana.attendings.names import fold_text
 from plana.cases.models import Case
-from plana.database import db, match_any_id
+from plana.cases.ordering import CASE_SORT_COLUMNS
+from plana.database import db, load_dicts, match_any_id
 from plana.oversight.schemas import (
     ActivityGroupPage,
     ActivityGroupQuery,
@@ -21,17 +21,18 @@ from plana.oversight.schemas import (
     ProgramCaseList,
     ProgramCasePage,
 )
-from plana.oversight.scope import ATTENDING_KEY, LogScope
+from plana.oversight.scope import LogScope, build_attending_key
 from plana.pagination import load_page
 from plana.procedures.models import Procedure
 from plana.programs.models import Location
+from plana.text import fold_text
 
 LATEST_CASE_COUNT = 20
 
-CASE_SORT_COLUMNS = (Case.surgery_date, Case.logged_at, Case.id)
 CASES_QUERY = (
     select(
-        *CASE_SORT_COLUMNS,
+        Case.id,
+        Case.surgery_date,
         Case.fellow_id,
         User.display_name.label("fellow_name"),
         Bundle[Any]("procedure", Procedure.name, Procedure.category, Procedure.cpt_code),
@@ -72,7 +73,8 @@ def match_filter(scope: LogScope, case_filter: FellowCaseFilter) -> ColumnElemen
         conditions.append(Case.procedure_id.in_(select(Procedure.id).filter_by(category=case_filter.category)))
     # A name without letters or digits has the empty key.
     if case_filter.attending_key is not None:
-        conditions.append(ATTENDING_KEY.in_([case_filter.attending_key]))
+        attending_key = build_attending_key(Case.attending_member_id, Case.normalized_attending_name)
+        conditions.append(attending_key == case_filter.attending_key)
     if terms := fold_text(case_filter.query).split():
         conditions.append(match_any_id(Case.id, find_case_ids(and_(*conditions), terms)))
     return and_(*conditions)
@@ -88,7 +90,7 @@ def search_cases(scope: LogScope, search: FellowCaseSearch) -> ProgramCasePage:
 def list_all_cases(scope: LogScope, case_filter: FellowCaseFilter) -> ProgramCaseList:
     latest_first = [column.desc() for column in CASE_SORT_COLUMNS]
     query = CASES_QUERY.where(match_filter(scope, case_filter)).order_by(*latest_first)
-    return ProgramCaseList(items=db.session.execute(query).all())
+    return ProgramCaseList(items=load_dicts(query))
 
 
 def list_latest_cases(scope: LogScope) -> list[ProgramCase]:
@@ -104,4 +106,4 @@ def list_activity_groups(scope: LogScope, query: ActivityGroupQuery) -> Activity
         .group_by(*group_columns)
     )
     rows, next_cursor = load_page(groups, group_columns, query.cursor)
-    return ActivityGroupPage(items=[row._asdict() for row in rows], next_cursor=next_cursor)
+    return ActivityGroupPage(items=rows, next_cursor=next_cursor)

@@ -1,9 +1,8 @@
 """The queries behind a data copy. They return no credential and nothing of another user's log."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 
 from plana.accounts.models import User
 from plana.activities.models import Activity
@@ -11,8 +10,9 @@ from plana.announcements.models import AnnouncementRead
 from plana.attendings.models import FacultyAdmission, NameVariation
 from plana.auth.models import AuthSession
 from plana.cases.models import Case
-from plana.database import Base
-from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.database import Base, Query
+from plana.feedback.models import FeedbackRequest
+from plana.feedback.queries import IS_ANSWERED
 from plana.invitations.models import Invitation
 from plana.members.models import Membership
 from plana.notifications.models import Device, Notification, NotificationOffer, NotificationPreference
@@ -20,8 +20,6 @@ from plana.privacy.models import PrivacyRequest
 from plana.procedures.models import Favorite, Procedure
 from plana.programs.models import Location, Program
 from plana.scores.models import GameScore, LeaderboardConsent
-
-Query = Select[*tuple[Any, ...]]
 
 # Credentials, and references to other people.
 OMITTED_COLUMNS = {
@@ -34,7 +32,7 @@ OMITTED_COLUMNS = {
     "subject_user_id",
 }
 # The models whose rows belong to the user in `user_id`, and need no join to be understood.
-PLAIN_MODELS: list[type[Base]] = [
+USER_OWNED_MODELS: list[type[Base]] = [
     AnnouncementRead,
     AuthSession,
     Device,
@@ -88,7 +86,7 @@ def build_membership_queries(user: User) -> dict[str, Query]:
             FeedbackRequest.answered_via,
             FeedbackRequest.zwisch_level,
             FeedbackRequest.comment,
-        ).where(FeedbackRequest.attending_member_id.in_(member_ids), FeedbackRequest.status == FeedbackStatus.ANSWERED),
+        ).where(FeedbackRequest.attending_member_id.in_(member_ids), IS_ANSWERED),
     }
 
 
@@ -98,5 +96,5 @@ def build_user_queries(user: User) -> dict[str, Query]:
         "users": select_columns(User).where(User.id == user.id),
         **build_membership_queries(user),
         **build_log_queries(user.id),
-        **{model.__tablename__: select_columns(model).filter_by(user_id=user.id) for model in PLAIN_MODELS},
+        **{model.__tablename__: select_columns(model).filter_by(user_id=user.id) for model in USER_OWNED_MODELS},
     }

@@ -9,7 +9,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, DateTime, Select, bindparam, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from plana.database import db
+from plana.database import db, start_snapshot
 from plana.schemas import format_timestamp
 from plana.sync.collection import Collection
 from plana.sync.epoch import get_database_epoch
@@ -22,7 +22,7 @@ INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
 changes = union_all(
     *(
         select(literal(collection.name).label("collection_name"), collection.model.synced_at).where(
-            collection.model.__table__.c[collection.model.owner_column] == bindparam("user_id"),
+            collection.build_owner_condition(bindparam("user_id")),
             collection.model.synced_at > bindparam("since"),
         )
         for collection in COLLECTIONS
@@ -50,7 +50,7 @@ def build_records_query(collection: type[Collection[Any]]) -> Select[Any]:
     fields = [(to_camel(name), format_column(columns[name])) for name in collection.record_schema.model_fields]
     record = func.json_build_object(*chain.from_iterable(fields))
     return select(func.json_agg(aggregate_order_by(record, columns.synced_at))).where(
-        columns[collection.model.owner_column] == bindparam("user_id"),
+        collection.build_owner_condition(bindparam("user_id")),
         columns.synced_at > bindparam("since"),
         columns.synced_at <= bindparam("page_end"),
     )
@@ -61,9 +61,7 @@ RECORDS_QUERIES = {collection.name: build_records_query(collection) for collecti
 
 def pull_records(user_id: UUID, program_id: UUID | None, since: datetime | None) -> dict[str, Any]:
     """Return a PullPage as JSON data. `program_id`, the caller's current program, is part of the sync epoch."""
-    # Authentication has opened a READ COMMITTED transaction, and all collections must come from one snapshot.
-    db.session.commit()
-    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    start_snapshot()
     cursor = since or INITIAL_CURSOR
     parameters = {"user_id": user_id, "since": cursor}
     bounds = db.session.execute(PAGE_BOUNDS_QUERY, parameters | {"page_size": PAGE_SIZE}).all()

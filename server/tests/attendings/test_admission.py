@@ -13,15 +13,8 @@ from tests.attendings.support import (
     link_name,
     list_variants,
 )
-from tests.feedback.support import (
-    COMMENT,
-    answer_request,
-    list_ids,
-    list_items,
-    pick_fields,
-    pull_request,
-    request_feedback,
-)
+from tests.feedback.support import COMMENT, answer_request, pull_request, request_feedback
+from tests.responses import list_ids, list_items, pick_fields
 
 
 def list_unrouted_reasons(director):
@@ -92,6 +85,12 @@ def test_attending_without_an_account_merges_spellings(fellow, director, coordin
     request_feedback(fellow, attendingName="Dr. Lee")
     link_name(director, add_attending(coordinator), "Lee")
     assert pick_fields(find_faculty_member(director, "Pat Lee"), "status", "caseCount") == ("no_account", 2)
+
+
+def test_name_of_an_attending_without_an_account_is_stored_on_one_line(coordinator):
+    coordinator.client.post("/attendings", json={"fullName": "Pat\n\u202eLee"})
+
+    assert [member["name"] for member in get_directory(coordinator)["faculty"]] == ["Pat Lee"]
 
 
 def test_request_to_an_attending_without_an_account_stays_unrouted(fellow, director):

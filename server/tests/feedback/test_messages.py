@@ -1,9 +1,12 @@
 """Notifications about feedback."""
 
 from tests.attendings.support import link_name
-from tests.factories import build_case
-from tests.feedback.support import NOTE, answer_request, build_request, get_member_id, pick_fields, request_feedback
-from tests.notifications.support import enable_notifications, list_mail, list_notifications
+from tests.factories import build_case, create_graduate
+from tests.feedback.support import NOTE, answer_request, build_request, get_member_id, request_feedback
+from tests.mail.support import list_mail
+from tests.notifications.support import enable_notifications, list_notifications
+from tests.responses import pick_fields
+from tests.sync.support import build_procedure
 
 
 def list_titles(actor):
@@ -28,6 +31,16 @@ def test_request_mail_has_no_diagnosis_patient_code_or_note(fellow, attending):
     [mail] = list_mail(attending)
     content = mail.subject + mail.text_body + mail.html_body
     assert [text for text in ("Vitreous hemorrhage", "CODE 12", NOTE) if text in content] == []
+
+
+def test_custom_procedure_name_adds_no_line_to_the_request_mail(fellow, attending):
+    enable_notifications(attending, "feedback_request")
+    procedure = build_procedure(name="Buckle\n\nYour code: ABCD")
+    fellow.push(procedures=[procedure])
+
+    request_feedback(fellow, procedureId=procedure["id"])
+
+    assert "Buckle Your code: ABCD on July 14." in list_mail(attending)[0].text_body
 
 
 def test_unrouted_request_notifies_the_director(fellow, director):
@@ -58,3 +71,12 @@ def test_switch_notifies_fellows_only_when_it_changes(fellow, director):
     for _ in range(2):
         director.client.put("/feedback/switch", json={"feedbackEnabled": False})
     assert list_titles(fellow) == ["Case feedback is off"]
+
+
+def test_switch_does_not_notify_a_graduate(program, director):
+    graduate = create_graduate(program)
+    enable_notifications(graduate, "program_update")
+
+    director.client.put("/feedback/switch", json={"feedbackEnabled": False})
+
+    assert list_titles(graduate) == []

@@ -1,19 +1,10 @@
-"""The director's review and the feedback switch."""
+"""The director's review."""
 
 import pytest
 
-from tests.factories import create_member, create_test_program
-from tests.feedback.support import (
-    LATER,
-    answer_request,
-    edit_record,
-    get_member_id,
-    list_items,
-    pick_fields,
-    pull_request,
-    request_feedback,
-    withdraw_request,
-)
+from tests.factories import create_member
+from tests.feedback.support import LATER, answer_request, edit_record, get_member_id, request_feedback, withdraw_request
+from tests.responses import list_items, pick_fields
 
 
 @pytest.fixture
@@ -40,10 +31,6 @@ def list_dates(director, **query):
     return [request["surgeryDate"] for request in list_items(director, "/feedback/review", **query)]
 
 
-def switch_feedback_off(director):
-    assert director.client.put("/feedback/switch", json={"feedbackEnabled": False}).status_code == 204
-
-
 def test_review_is_filtered_by_fellow(director, other_fellow):
     assert list_dates(director, fellowId=other_fellow.user.id) == ["2026-09-01"]
 
@@ -54,6 +41,13 @@ def test_review_is_filtered_by_attending(director, other_fellow):
 
 def test_date_filter_includes_both_ends(director, other_fellow):
     assert list_dates(director, **{"from": "2026-07-31", "to": "2026-08-01"}) == ["2026-08-01", "2026-07-31"]
+
+
+@pytest.mark.parametrize("path", ["/feedback/review", "/feedback/review/summary"])
+def test_reversed_date_filter_is_a_field_error(director, path):
+    response = director.client.get(f"{path}?from=2026-08-02&to=2026-08-01")
+
+    assert (response.status_code, response.json["field"]) == (422, "to")
 
 
 def test_summary_counts_levels_by_fellow_and_month(fellow, director, other_fellow):
@@ -87,30 +81,5 @@ def test_answer_on_a_deleted_case_leaves_the_review(fellow, attending, director)
     assert get_summary(director) == {"levelCounts": [], "responseCounts": []}
 
 
-def test_director_of_another_program_reviews_nothing(other_fellow):
-    other_director = create_member(create_test_program("Harborview"), "director", "Ruth Stein")
+def test_director_of_another_program_reviews_nothing(other_fellow, other_director):
     assert list_dates(other_director, fellowId=other_fellow.user.id) == []
-
-
-def test_switch_reaches_the_fellows_account(fellow, director):
-    switch_feedback_off(director)
-    assert fellow.client.get("/me").json["program"]["feedbackEnabled"] is False
-
-
-def test_open_request_can_be_answered_with_feedback_off(fellow, attending, director):
-    _, request = request_feedback(fellow)
-    switch_feedback_off(director)
-    answer_request(attending, request)
-    assert pull_request(fellow, request)["zwischLevel"] == "passive_help"
-
-
-def test_request_made_offline_is_withdrawn_with_a_reason_when_feedback_is_off(fellow, attending, director):
-    switch_feedback_off(director)
-    _, request = request_feedback(fellow)
-    assert pick_fields(pull_request(fellow, request), "status", "withdrawalReason") == ("withdrawn", "feedback_off")
-
-
-def test_case_of_a_request_still_syncs_when_feedback_is_off(fellow, director):
-    switch_feedback_off(director)
-    case, _ = request_feedback(fellow)
-    assert [record["id"] for record in fellow.pull()["cases"]] == [case["id"]]

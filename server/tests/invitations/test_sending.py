@@ -1,15 +1,9 @@
 import pytest
 
 from tests.factories import create_member, create_test_program, create_user
-from tests.members.support import (
-    INVITEE_EMAIL,
-    get_latest_mail,
-    list_field,
-    post_invitation,
-    read_code,
-    redeem_code,
-    send_invitation,
-)
+from tests.mail.support import get_latest_mail, read_code
+from tests.members.support import INVITEE_EMAIL, post_invitation, redeem_code, send_invitation
+from tests.responses import list_field
 
 
 def test_mail_names_the_program_and_the_role(director):
@@ -31,9 +25,13 @@ def test_mail_escapes_the_program_name(director):
     assert "<b>Retina" not in get_latest_mail(INVITEE_EMAIL).html_body
 
 
+def test_faculty_name_is_stored_on_one_line(director):
+    assert post_invitation(director, "attending", facultyName="Sam\n\u202eDoe").json["facultyName"] == "Sam Doe"
+
+
 def test_staff_never_receive_the_code(director):
     responses = post_invitation(director).text + director.client.get("/program/invitations").text
-    assert read_code() not in responses
+    assert read_code(INVITEE_EMAIL) not in responses
 
 
 def test_list_omits_used_and_revoked_invitations(director):

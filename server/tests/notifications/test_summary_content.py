@@ -9,7 +9,8 @@ from plana.database import db
 from plana.dates import get_now
 from plana.feedback.models import FeedbackRequest
 from tests.factories import build_activity, build_case, create_member, create_test_program
-from tests.notifications.support import enable_notifications, list_mail, list_notifications, run_summary_task
+from tests.mail.support import list_mail
+from tests.notifications.support import enable_notifications, list_notifications, run_summary_task
 
 SEND_INSTANT = "2027-01-18T13:00Z"
 SENSITIVE_TEXT = {"diagnosis": "Giant tear", "patientCode": "QX-77"}
@@ -28,7 +29,7 @@ def _start_at_the_send_time(time_machine):
 
 
 @pytest.fixture
-def _week_of_work(program, fellow, attending):
+def _create_week_records(program, fellow, attending):
     cases = [
         build_case(fellow, surgeryDate="2027-01-10", **SENSITIVE_TEXT),
         build_case(fellow, surgeryDate="2027-01-11", **SENSITIVE_TEXT),
@@ -50,7 +51,7 @@ def _week_of_work(program, fellow, attending):
     other_fellow.push(cases=[build_case(other_fellow, surgeryDate="2027-01-12")])
 
 
-pytestmark = pytest.mark.usefixtures("_week_of_work")
+pytestmark = pytest.mark.usefixtures("_create_week_records")
 
 
 def receive_summary(actor):
@@ -80,6 +81,16 @@ def test_an_attending_receives_the_counts_of_their_cases_and_requests(attending)
         "Feedback requests you answered": 1,
         "Feedback requests waiting for you": 1,
     }
+
+
+@pytest.mark.parametrize(
+    ("role", "label"), [("fellow", "Feedback answers"), ("attending", "Feedback requests you answered")]
+)
+def test_an_answer_on_a_deleted_case_is_not_counted(request, fellow, role, label):
+    tombstone = {"updatedAt": SEND_INSTANT, "deletedAt": SEND_INSTANT}
+    fellow.push(cases=[case | tombstone for case in fellow.pull()["cases"]])
+
+    assert read_figures(receive_summary(request.getfixturevalue(role)))[label] == 0
 
 
 def test_a_coordinator_receives_the_counts_of_the_program(coordinator):

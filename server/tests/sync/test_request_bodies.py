@@ -1,7 +1,9 @@
 import pytest
+import requests
 
+from tests.api_process import run_api
 from tests.factories import build_activity, build_case
-from tests.sync.support import list_values
+from tests.responses import list_values
 
 
 def send_body(fellow, body, content_type="application/json"):
@@ -54,6 +56,16 @@ def test_body_of_2_mb_is_accepted(fellow):
 def test_body_over_2_mb_is_refused(fellow):
     expected_error = {"code": "request_too_large", "message": "The request body exceeds 2097152 bytes"}
     assert send_body(fellow, "{}".ljust(2_097_153)) == (413, expected_error)
+
+
+@pytest.mark.parametrize(("byte_count", "expected_status"), [(2_097_152, 200), (2_097_153, 413)])
+def test_chunked_body_has_the_same_size_limit(settings, fellow, byte_count, expected_status):
+    headers = {"Authorization": f"Bearer {fellow.access_token}", "Content-Type": "application/json"}
+
+    with run_api(settings) as base_url:
+        response = requests.post(f"{base_url}/sync/push", data=iter([b"{}".ljust(byte_count)]), headers=headers)
+
+    assert response.status_code == expected_status
 
 
 def test_more_than_500_items_across_collections_are_refused(fellow):
