@@ -43,6 +43,8 @@ class Membership(Entity):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     program_id: Mapped[UUID] = mapped_column(ForeignKey("programs.id"), index=True)
     role: Mapped[MemberRole]
+    # The role at the latest removal. A later join request overwrites `role` with the requested one.
+    former_role: Mapped[MemberRole | None]
     status: Mapped[MemberStatus]
     is_current: Mapped[bool] = mapped_column(default=True)
     # The full name that the director confirmed for a faculty member. A profile edit does not change it.

@@ -55,4 +55,5 @@ def assign_role(member: Membership, assignment: RoleAssignment | Invitation, is_
 def remove_member(member: Membership) -> None:
     end_role(member, next_role=None)
     member.status = MemberStatus.REMOVED
+    member.former_role = member.role
     revoke_received_invitations(member)

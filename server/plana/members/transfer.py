@@ -27,6 +27,7 @@ def discard_join_request(membership: Membership) -> None:
     """Delete a pending `membership`. A former member's row is kept, because it holds their fellowship and links."""
     if membership.joined_at:
         membership.status = MemberStatus.REMOVED
+        membership.role = membership.former_role or membership.role
     else:
         db.session.delete(membership)
 

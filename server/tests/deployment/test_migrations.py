@@ -1,8 +1,22 @@
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
+from flask_migrate import downgrade, upgrade
 
 from plana.database import Base, db
+from tests.factories import build_case
+from tests.members.support import remove_member
+
+FIRST_RELEASE_REVISION = "0010"
+
+
+def load_all_rows():
+    rows = {
+        table.name: db.session.execute(table.select().order_by(*table.primary_key)).all()
+        for table in Base.metadata.sorted_tables
+    }
+    db.session.commit()
+    return rows
 
 
 def test_migrations_have_a_single_head(app):
@@ -11,3 +25,12 @@ def test_migrations_have_a_single_head(app):
 
 def test_migrations_build_the_schema_of_the_models(app):
     assert compare_metadata(MigrationContext.configure(db.session.connection()), Base.metadata) == []
+
+
+def test_upgrade_from_the_first_release_keeps_every_row(director, attending, fellow):
+    fellow.push(cases=[build_case(fellow)])
+    remove_member(director, attending)
+    expected = load_all_rows()
+    downgrade(revision=FIRST_RELEASE_REVISION)
+    upgrade()
+    assert load_all_rows() == expected

@@ -80,6 +80,13 @@ def test_cancellation_keeps_a_former_fellowship(director, fellow, program):
     assert (account["membership"]["status"], account["permissions"]) == ("removed", ["sync_own_log"])
 
 
+def test_cancellation_restores_the_role_of_a_removed_member(director, attending, program):
+    remove_member(director, attending)
+    request_to_join(attending, program)
+    attending.client.delete("/join")
+    assert get_account(attending)["membership"]["role"] == "attending"
+
+
 @pytest.mark.usefixtures("request_path")
 def test_request_to_another_program_replaces_the_first(director, applicant):
     request_to_join(applicant, create_test_program("Harborview"))
