@@ -1,4 +1,4 @@
-import {FormSheet} from '../../components/FormSheet';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
 import {useToast} from '../../components/Toast';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {NameField} from './AccountFields';
@@ -16,13 +16,13 @@ export function NameSheet({displayName, onDismiss}) {
     },
   });
   return (
-    <FormSheet title="Your name" form={form} submitLabel="Save name" onDismiss={onDismiss}>
+    <GuardedFormSheet title="Your name" form={form} submitLabel="Save name" onDismiss={onDismiss}>
       <NameField
         control={form.control}
         hint="Shown to your program, on your exports and with your high scores."
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-    </FormSheet>
+    </GuardedFormSheet>
   );
 }

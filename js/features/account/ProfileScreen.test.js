@@ -1,8 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
 import {buildAccountChangeHandler, listRequestBodies} from '../../../testing/accountRoutes';
+import {advanceTime} from '../../../testing/appState';
 import {buildAccount} from '../../../testing/fixtures';
-import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+import {fillField, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
+import {REQUEST_TIMEOUT_MS} from '../../api/httpClient';
 
 const renderProfile = (routes) => renderApp({path: 'profile', routes});
 
@@ -73,4 +75,48 @@ test('moving to another program leaves the current one only after confirmation',
     {code: 'ABCD2345'},
     {code: 'ABCD2345', leaveCurrentProgram: true},
   ]);
+});
+
+describe('closing a sheet', () => {
+  test.each([
+    ['Full name', /Name/],
+    ['New email', /Email/],
+    ['New password', 'Change password'],
+    ['Invitation code', 'Move to another program'],
+  ])('asks first, and Keep editing restores "%s"', async (fieldLabel, rowName) => {
+    await renderProfile();
+    await pressButton(rowName);
+    await fillField(fieldLabel, 'typed text');
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('typed text');
+  });
+
+  test('discards the edit after confirmation', async () => {
+    await renderProfile();
+    await pressButton(/Name/);
+    await fillField('Full name', 'Maya Cho');
+    await pressButton('Close');
+    await pressButton('Discard changes');
+    await pressButton(/Name/);
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Maya Raman');
+  });
+
+  test('asks nothing if the form is unchanged', async () => {
+    await renderProfile();
+    await pressButton(/Name/);
+    await pressButton('Close');
+    expect(screen.queryByRole('button', {name: 'Close'})).toBeNull();
+  });
+
+  test('does not hide the failure of a save that is in progress', async () => {
+    await renderProfile({'PATCH /me': () => new Promise(() => {})});
+    await pressButton(/Name/);
+    // pressButton would wait for the request to settle.
+    fireEvent.press(screen.getByRole('button', {name: 'Save name'}));
+    await runAndFlush();
+    await pressButton('Close');
+    await advanceTime(REQUEST_TIMEOUT_MS);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach the server/);
+  });
 });

@@ -65,3 +65,12 @@ test('search finds a program by its director', async () => {
   expect(screen.getByText('Lakeside')).toBeOnTheScreen();
   expect(screen.queryByText('Summit')).toBeNull();
 });
+
+test('closing New program asks first, and Keep editing restores the typed name', async () => {
+  await renderPrograms([LAKESIDE]);
+  await pressButton('New program');
+  await fillField('Program name', 'Summit');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Program name')).toHaveDisplayValue('Summit');
+});

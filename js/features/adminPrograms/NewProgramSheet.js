@@ -2,12 +2,13 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useApiMutation} from '../../api/hooks';
 import {Field} from '../../components/Field';
-import {FormField} from '../../components/FormField';
-import {FormSheet} from '../../components/FormSheet';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
 import {SelectBox} from '../../components/SelectBox';
 import {useToast} from '../../components/Toast';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {formatTimeZone} from '../../domain/timeZones';
+import {buildNextKeyProps} from '../account/AccountFields';
+import {ProgramNameField} from '../program/ProgramNameField';
 import {TimeZoneSheet} from '../program/TimeZoneSheet';
 import {DirectorFields} from './DirectorFields';
 
@@ -33,15 +34,11 @@ export function NewProgramSheet({onDismiss}) {
     );
   }
   return (
-    <FormSheet title="New program" form={form} submitLabel="Create and invite" onDismiss={onDismiss}>
-      <FormField
+    <GuardedFormSheet title="New program" form={form} submitLabel="Create and invite" onDismiss={onDismiss}>
+      <ProgramNameField
         control={form.control}
-        name="name"
         label="Program name"
-        icon="hospital-building"
-        autoCapitalize="words"
-        maxLength={80}
-        rules={{validate: (name) => name.trim() !== '' || 'Enter the program’s name.'}}
+        {...buildNextKeyProps(() => form.setFocus('directorName'))}
       />
       <Field label="Time zone" error={fieldState.error?.message}>
         <SelectBox
@@ -52,6 +49,6 @@ export function NewProgramSheet({onDismiss}) {
         />
       </Field>
       <DirectorFields form={form} />
-    </FormSheet>
+    </GuardedFormSheet>
   );
 }

@@ -1,7 +1,5 @@
-import {useController} from 'react-hook-form';
-import {Field} from '../../components/Field';
 import {FormSheet} from '../../components/FormSheet';
-import {PillGroup} from '../../components/Pill';
+import {PillField} from '../../components/PillField';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {listOptions, MEMBER_ROLE_LABELS} from '../../domain/labels';
 import {useAccountMutation} from '../account/useAccountMutation';
@@ -18,7 +16,6 @@ export function JoinRequestSheet({program, onDismiss}) {
       onDismiss();
     },
   });
-  const {field} = useController({control: form.control, name: 'role'});
   return (
     <FormSheet title="Ask to join" form={form} submitLabel="Send request" onDismiss={onDismiss}>
       <MessageCard
@@ -26,9 +23,7 @@ export function JoinRequestSheet({program, onDismiss}) {
         title={program.name}
         message="Its director and coordinators will see your name and email."
       />
-      <Field label="Your role">
-        <PillGroup label="Your role" options={ROLE_OPTIONS} value={field.value} onChange={field.onChange} />
-      </Field>
+      <PillField control={form.control} name="role" label="Your role" options={ROLE_OPTIONS} />
     </FormSheet>
   );
 }

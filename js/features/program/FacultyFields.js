@@ -3,6 +3,7 @@ import {useApiQuery} from '../../api/hooks';
 import {Banner} from '../../components/Banner';
 import {Field} from '../../components/Field';
 import {FormField} from '../../components/FormField';
+import {requireText} from '../../components/formRules';
 import {PillGroup} from '../../components/Pill';
 import {usePermission} from '../../session/usePermission';
 
@@ -41,7 +42,7 @@ export function FacultyFields({form: {control, setValue}}) {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        rules={{validate: (name) => name.trim() !== '' || 'Enter their full name.'}}
+        rules={requireText('Enter their full name.')}
       />
       {!canLinkAttendings && (
         <Banner message="The program director confirms this name on Attendings before anything goes to them." />

@@ -1,6 +1,4 @@
-import {useState} from 'react';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {FormSheet} from '../../components/FormSheet';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {AccountEmailField} from '../account/AccountFields';
 import {buildAssignmentValues} from './roleAssignment';
@@ -10,7 +8,6 @@ import {useProgramMutation} from './useProgramMutation';
 /** The form is prefilled from `attending`, the `{id, name}` of an attending without an account, or from `person`. */
 export function InviteSheet({attending, person = {}, onDismiss}) {
   const sendInvitation = useProgramMutation('POST', '/program/invitations');
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const invitee = attending ? {role: 'attending', facultyName: attending.name, claimedMemberId: attending.id} : person;
   const form = useSubmitForm({
     defaultValues: {email: person.email ?? '', ...buildAssignmentValues(invitee)},
@@ -19,35 +16,14 @@ export function InviteSheet({attending, person = {}, onDismiss}) {
       onDismiss();
     },
   });
-  const {dirtyFields} = form.formState;
-  const hasTypedText = dirtyFields.email || dirtyFields.facultyName;
-
-  if (isDiscardOpen) {
-    return (
-      <ConfirmSheet
-        title="Discard this invitation?"
-        message="It hasn’t been sent."
-        confirmLabel="Discard invitation"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={onDismiss}
-        onDismiss={() => setIsDiscardOpen(false)}
-      />
-    );
-  }
   return (
-    <FormSheet
-      title="Invite to the program"
-      submitLabel="Send invitation"
-      form={form}
-      onDismiss={hasTypedText ? () => setIsDiscardOpen(true) : onDismiss}>
+    <GuardedFormSheet title="Invite to the program" submitLabel="Send invitation" form={form} onDismiss={onDismiss}>
       <AccountEmailField
         control={form.control}
-        name="email"
         hint="They get a code that works only for this address."
         autoComplete="off"
       />
       <RoleFields form={form} />
-    </FormSheet>
+    </GuardedFormSheet>
   );
 }

@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {EmptyState} from '../../components/EmptyState';
-import {FormSheet} from '../../components/FormSheet';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
 import {Grid, Row, Stack} from '../../components/Layout';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
@@ -32,10 +32,14 @@ function ApprovalSheet({request, onDismiss}) {
     },
   });
   return (
-    <FormSheet title={`Approve ${request.displayName}`} submitLabel="Add to program" form={form} onDismiss={onDismiss}>
+    <GuardedFormSheet
+      title={`Approve ${request.displayName}`}
+      submitLabel="Add to program"
+      form={form}
+      onDismiss={onDismiss}>
       <Text color="textMuted">{request.email}</Text>
       <RoleFields form={form} />
-    </FormSheet>
+    </GuardedFormSheet>
   );
 }
 

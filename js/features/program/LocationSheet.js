@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormField} from '../../components/FormField';
-import {FormSheet} from '../../components/FormSheet';
+import {requireText} from '../../components/formRules';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {useProgramMutation} from './useProgramMutation';
 
@@ -21,19 +22,24 @@ export function LocationSheet({location, onDismiss}) {
     },
   });
 
+  async function archiveLocation() {
+    await updateLocation({path, body: {archived: true}}, `${location.name} archived`);
+    onDismiss();
+  }
+
   if (isArchiveOpen) {
     return (
       <ConfirmSheet
         title={`Archive ${location.name}?`}
         message="It leaves the fellows’ list. Cases already logged there keep it, and you can restore it at any time."
         confirmLabel="Archive location"
-        onConfirm={() => updateLocation({path, body: {archived: true}}, `${location.name} archived`)}
-        onDismiss={onDismiss}
+        onConfirm={archiveLocation}
+        onDismiss={() => setIsArchiveOpen(false)}
       />
     );
   }
   return (
-    <FormSheet
+    <GuardedFormSheet
       title={isNew ? 'New location' : 'Edit location'}
       submitLabel={isNew ? 'Add location' : 'Save'}
       form={form}
@@ -47,7 +53,7 @@ export function LocationSheet({location, onDismiss}) {
         autoFocus={isNew}
         autoCapitalize="words"
         enterKeyHint="done"
-        rules={{validate: (name) => name.trim() !== '' || 'Enter a name.'}}
+        rules={requireText('Enter a name.')}
         onSubmitEditing={form.submitForm}
       />
       {!isNew && (
@@ -59,6 +65,6 @@ export function LocationSheet({location, onDismiss}) {
           onPress={() => setIsArchiveOpen(true)}
         />
       )}
-    </FormSheet>
+    </GuardedFormSheet>
   );
 }

@@ -25,3 +25,12 @@ test('an archived location can be restored', async () => {
   await pressButton('Restore Closed clinic');
   expect(listBodies()).toEqual([{archived: false}]);
 });
+
+test('cancelling Archive returns to the edited form', async () => {
+  await renderLocations();
+  await pressButton('Location A');
+  await fillField('Name', 'Main OR');
+  await pressButton('Archive');
+  await pressButton('Cancel');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Main OR');
+});

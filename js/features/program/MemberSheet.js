@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {FormSheet} from '../../components/FormSheet';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
 import {Text} from '../../components/Text';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {usePermission} from '../../session/usePermission';
@@ -20,7 +20,7 @@ const REMOVAL_EFFECTS = {
 export function MemberSheet({member, onDismiss}) {
   const canLinkAttendings = usePermission('link_attendings');
   const updateMember = useProgramMutation('PUT', '/program/members/{memberId}');
-  const removeMember = useProgramMutation('DELETE', '/program/members/{memberId}');
+  const deleteMember = useProgramMutation('DELETE', '/program/members/{memberId}');
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
   const path = {memberId: member.id};
   const form = useSubmitForm({
@@ -32,6 +32,11 @@ export function MemberSheet({member, onDismiss}) {
   });
   const isLeavingFellowship = form.watch('role') !== 'fellow' && member.role === 'fellow';
 
+  async function removeMember() {
+    await deleteMember({path}, `${member.displayName} removed`);
+    onDismiss();
+  }
+
   if (isRemovalOpen) {
     return (
       <ConfirmSheet
@@ -39,13 +44,13 @@ export function MemberSheet({member, onDismiss}) {
         message={REMOVAL_EFFECTS[member.role]}
         confirmLabel="Remove member"
         isDestructive
-        onConfirm={() => removeMember({path}, `${member.displayName} removed`)}
-        onDismiss={onDismiss}
+        onConfirm={removeMember}
+        onDismiss={() => setIsRemovalOpen(false)}
       />
     );
   }
   return (
-    <FormSheet title={member.displayName} submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <GuardedFormSheet title={member.displayName} submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text selectable color="textMuted">
         {member.email}
       </Text>
@@ -58,6 +63,6 @@ export function MemberSheet({member, onDismiss}) {
         variant="destructive"
         onPress={() => setIsRemovalOpen(true)}
       />
-    </FormSheet>
+    </GuardedFormSheet>
   );
 }

@@ -64,3 +64,12 @@ test('inviting a removed fellow again keeps their address and dates', async () =
   await pressButton('Send invitation');
   expect(listBodies()).toMatchObject([{email: 'ravi@example.org', fellowshipStart: '2026-08-01'}]);
 });
+
+test('cancelling a removal returns to the edited form', async () => {
+  await renderMembers();
+  await pressButton(/Luis Muñoz/);
+  await fillField('Full name', 'Luis A. Muñoz');
+  await pressButton('Remove from program');
+  await pressButton('Cancel');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Luis A. Muñoz');
+});

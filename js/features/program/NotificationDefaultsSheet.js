@@ -1,5 +1,6 @@
+import {useController} from 'react-hook-form';
 import {RowGroup} from '../../components/Card';
-import {FormSheet} from '../../components/FormSheet';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
 import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
 import {toggleItem} from '../../domain/collections';
@@ -8,9 +9,9 @@ import {useSettingsForm} from './useSettingsForm';
 
 export function NotificationDefaultsSheet({program, onDismiss}) {
   const form = useSettingsForm({notificationDefaults: program.notificationDefaults}, onDismiss);
-  const suggestedTypes = form.watch('notificationDefaults');
+  const {field: suggestedTypes} = useController({control: form.control, name: 'notificationDefaults'});
   return (
-    <FormSheet title="Notification defaults" submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <GuardedFormSheet title="Notification defaults" submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">These are suggested to each new member. Nothing turns on until they agree.</Text>
       <RowGroup>
         {Object.entries(NOTIFICATION_TYPES).map(([type, {label, icon}]) => (
@@ -18,11 +19,11 @@ export function NotificationDefaultsSheet({program, onDismiss}) {
             key={type}
             icon={icon}
             title={label}
-            value={suggestedTypes.includes(type)}
-            onChange={() => form.setValue('notificationDefaults', toggleItem(suggestedTypes, type))}
+            value={suggestedTypes.value.includes(type)}
+            onChange={() => suggestedTypes.onChange(toggleItem(suggestedTypes.value, type))}
           />
         ))}
       </RowGroup>
-    </FormSheet>
+    </GuardedFormSheet>
   );
 }

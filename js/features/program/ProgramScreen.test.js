@@ -68,3 +68,15 @@ test('the setup checklist is hidden from a coordinator', async () => {
   expect(screen.getByText('People')).toBeOnTheScreen();
   expect(screen.queryByText('Set up your program')).toBeNull();
 });
+
+test.each([
+  [/Logging reminders/, 'checkbox', 'Friday'],
+  [/Weekly summary/, 'radio', 'Sunday'],
+  [/Notification defaults/, 'switch', 'Program updates'],
+])('closing %s asks before discarding a change', async (rowName, controlRole, controlName) => {
+  await renderHub();
+  await pressButton(rowName);
+  await pressRole(controlRole, controlName);
+  await pressButton('Close');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
+import {useController} from 'react-hook-form';
 import {IconButton} from '../../components/Button';
 import {Field, FieldBox} from '../../components/Field';
-import {FormSheet} from '../../components/FormSheet';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
 import {Row, Stack} from '../../components/Layout';
 import {Pill, PillGroup} from '../../components/Pill';
 import {Text} from '../../components/Text';
@@ -14,7 +15,28 @@ const TIME_OPTIONS = ['07:00', '12:00', '16:00', '18:00', '20:00', '22:00'].map(
   label: formatTimeOfDay(value),
 }));
 
-function TimeField({value, onChange}) {
+function DaysField({control}) {
+  const {value, onChange} = useController({control, name: 'reminderDays'}).field;
+  return (
+    <Field label="Days" hint={value.length === 0 && 'With no days chosen, reminders are off.'}>
+      <Row wrap>
+        {WEEKDAY_NAMES.map((name, weekday) => (
+          <Pill
+            key={name}
+            role="checkbox"
+            label={SHORT_WEEKDAY_NAMES[weekday]}
+            accessibilityLabel={name}
+            isSelected={value.includes(weekday)}
+            onPress={() => onChange(toggleItem(value, weekday))}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+function TimeField({control}) {
+  const {value, onChange} = useController({control, name: 'reminderTime'}).field;
   return (
     <Field label="Time">
       <FieldBox>
@@ -31,27 +53,13 @@ function TimeField({value, onChange}) {
   );
 }
 
-export function ReminderSheet({program, onDismiss}) {
-  const form = useSettingsForm({reminderDays: program.reminderDays, reminderTime: program.reminderTime}, onDismiss);
-  const {reminderDays, reminderTime} = form.watch();
+export function ReminderSheet({program: {reminderDays, reminderTime}, onDismiss}) {
+  const form = useSettingsForm({reminderDays, reminderTime}, onDismiss);
   return (
-    <FormSheet title="Logging reminders" submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <GuardedFormSheet title="Logging reminders" submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">Fellows who turn reminders on get one on these days, unless they’ve logged a case.</Text>
-      <Field label="Days" hint={reminderDays.length === 0 && 'With no days chosen, reminders are off.'}>
-        <Row wrap>
-          {WEEKDAY_NAMES.map((name, weekday) => (
-            <Pill
-              key={name}
-              role="checkbox"
-              label={SHORT_WEEKDAY_NAMES[weekday]}
-              accessibilityLabel={name}
-              isSelected={reminderDays.includes(weekday)}
-              onPress={() => form.setValue('reminderDays', toggleItem(reminderDays, weekday))}
-            />
-          ))}
-        </Row>
-      </Field>
-      <TimeField value={reminderTime} onChange={(time) => form.setValue('reminderTime', time)} />
-    </FormSheet>
+      <DaysField control={form.control} />
+      <TimeField control={form.control} />
+    </GuardedFormSheet>
   );
 }

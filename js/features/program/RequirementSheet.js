@@ -1,52 +1,48 @@
-import {useState} from 'react';
-import {Button} from '../../components/Button';
+import {useController} from 'react-hook-form';
 import {RowGroup} from '../../components/Card';
-import {Field} from '../../components/Field';
-import {PillGroup} from '../../components/Pill';
-import {Sheet} from '../../components/Sheet';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {PillField} from '../../components/PillField';
 import {Stepper} from '../../components/Stepper';
 import {SwitchRow} from '../../components/SwitchRow';
+import {useSubmitForm} from '../../components/useSubmitForm';
 import {listOptions} from '../../domain/labels';
 
 export const REQUIREMENT_ROLE_LABELS = {primary: 'Primary only', any: 'Any role'};
 export const REQUIREMENT_BODIES = ['AUPO', 'ASRS'];
 
 const MAX_MINIMUM = 9999;
+const ROLE_OPTIONS = listOptions(REQUIREMENT_ROLE_LABELS);
+const BODY_OPTIONS = REQUIREMENT_BODIES.map((body) => ({value: body, label: body}));
 
 /** Edits a copy of `requirement`, and passes it to `onApply`. */
 export function RequirementSheet({requirement, onApply, onDismiss}) {
-  const [values, setValues] = useState(requirement);
-  const bindField = (name) => ({
-    value: values[name],
-    onChange: (value) => setValues((current) => ({...current, [name]: value})),
-  });
+  const form = useSubmitForm({defaultValues: requirement, onSubmit: onApply});
+  const {control} = form;
+  const {field: isTracked} = useController({control, name: 'isTracked'});
+  const {field: minimum} = useController({control, name: 'minimum'});
   return (
-    <Sheet
-      title={requirement.label}
-      footer={<Button label="Done" onPress={() => onApply(values)} />}
-      onDismiss={onDismiss}>
+    <GuardedFormSheet title={requirement.label} submitLabel="Done" form={form} onDismiss={onDismiss}>
       <RowGroup>
         <SwitchRow
           title="Track this requirement"
           subtitle="Counts toward progress and pace"
-          {...bindField('isTracked')}
+          value={isTracked.value}
+          onChange={isTracked.onChange}
         />
       </RowGroup>
-      {values.isTracked && (
+      {isTracked.value && (
         <>
-          <Stepper label="Minimum" maximum={MAX_MINIMUM} {...bindField('minimum')} />
-          <Field label="Cases that count" hint="Activities always count.">
-            <PillGroup label="Cases that count" options={listOptions(REQUIREMENT_ROLE_LABELS)} {...bindField('role')} />
-          </Field>
-          <Field label="Listed under">
-            <PillGroup
-              label="Listed under"
-              options={REQUIREMENT_BODIES.map((body) => ({value: body, label: body}))}
-              {...bindField('body')}
-            />
-          </Field>
+          <Stepper label="Minimum" maximum={MAX_MINIMUM} value={minimum.value} onChange={minimum.onChange} />
+          <PillField
+            control={control}
+            name="role"
+            label="Cases that count"
+            hint="Activities always count."
+            options={ROLE_OPTIONS}
+          />
+          <PillField control={control} name="body" label="Listed under" options={BODY_OPTIONS} />
         </>
       )}
-    </Sheet>
+    </GuardedFormSheet>
   );
 }

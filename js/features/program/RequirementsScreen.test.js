@@ -61,3 +61,18 @@ test('a coordinator reads the targets and has no controls', async () => {
   expect(screen.getByText('Vitrectomy')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /Vitrectomy|Confirm targets/})).toBeNull();
 });
+
+test('closing the sheet asks first, and Keep editing restores the typed minimum', async () => {
+  await renderRequirements();
+  await pressButton(/Vitrectomy/);
+  await fillField('Minimum', '150');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Minimum')).toHaveDisplayValue('150');
+});
+
+test('Done without an edit counts as no change', async () => {
+  await renderRequirements();
+  await changeVitrectomyMinimum('100');
+  expect(screen.getByText('2 targets')).toBeOnTheScreen();
+});

@@ -1,6 +1,4 @@
-import {useController} from 'react-hook-form';
-import {Field} from '../../components/Field';
-import {PillGroup} from '../../components/Pill';
+import {PillField} from '../../components/PillField';
 import {listOptions, MEMBER_ROLE_LABELS} from '../../domain/labels';
 import {FacultyFields} from './FacultyFields';
 import {FellowshipDateFields} from './FellowshipDateFields';
@@ -16,15 +14,13 @@ const ROLE_DESCRIPTIONS = {
 /** A role and the details that it needs. `form` holds the values of buildAssignmentValues. */
 export function RoleFields({form, isFacultyNameEditable = true}) {
   const canManageRole = useRoleAccess();
-  const {field: role} = useController({control: form.control, name: 'role'});
+  const role = form.watch('role');
   const options = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => canManageRole(value));
   return (
     <>
-      <Field label="Role" hint={ROLE_DESCRIPTIONS[role.value]}>
-        <PillGroup label="Role" options={options} value={role.value} onChange={role.onChange} />
-      </Field>
-      {role.value === 'fellow' && <FellowshipDateFields control={form.control} />}
-      {isFacultyRole(role.value) && isFacultyNameEditable && <FacultyFields form={form} />}
+      <PillField control={form.control} name="role" label="Role" hint={ROLE_DESCRIPTIONS[role]} options={options} />
+      {role === 'fellow' && <FellowshipDateFields control={form.control} />}
+      {isFacultyRole(role) && isFacultyNameEditable && <FacultyFields form={form} />}
     </>
   );
 }

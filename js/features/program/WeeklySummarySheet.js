@@ -1,7 +1,7 @@
+import {useController} from 'react-hook-form';
 import {RowGroup} from '../../components/Card';
-import {Field} from '../../components/Field';
-import {FormSheet} from '../../components/FormSheet';
-import {PillGroup} from '../../components/Pill';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {PillField} from '../../components/PillField';
 import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
 import {formatTimeZone} from '../../domain/timeZones';
@@ -12,27 +12,22 @@ const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((label, value) => ({value, label}));
 
 export function WeeklySummarySheet({program: {weeklySummaryEnabled, weeklySummaryDay, timeZone}, onDismiss}) {
   const form = useSettingsForm({weeklySummaryEnabled, weeklySummaryDay}, onDismiss);
-  const values = form.watch();
+  const {field: isEnabled} = useController({control: form.control, name: 'weeklySummaryEnabled'});
   return (
-    <FormSheet title="Weekly summary" submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <GuardedFormSheet title="Weekly summary" submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">An email with the past week’s counts, for each member who turns it on.</Text>
       <RowGroup>
-        <SwitchRow
-          title="Send weekly summaries"
-          value={values.weeklySummaryEnabled}
-          onChange={(isEnabled) => form.setValue('weeklySummaryEnabled', isEnabled)}
-        />
+        <SwitchRow title="Send weekly summaries" value={isEnabled.value} onChange={isEnabled.onChange} />
       </RowGroup>
-      {values.weeklySummaryEnabled && (
-        <Field label="Day" annotation={formatTimeZone(timeZone)}>
-          <PillGroup
-            label="Day"
-            options={WEEKDAY_OPTIONS}
-            value={values.weeklySummaryDay}
-            onChange={(weekday) => form.setValue('weeklySummaryDay', weekday)}
-          />
-        </Field>
+      {isEnabled.value && (
+        <PillField
+          control={form.control}
+          name="weeklySummaryDay"
+          label="Day"
+          annotation={formatTimeZone(timeZone)}
+          options={WEEKDAY_OPTIONS}
+        />
       )}
-    </FormSheet>
+    </GuardedFormSheet>
   );
 }

@@ -1,0 +1,13 @@
+import {useController} from 'react-hook-form';
+import {Field} from './Field';
+import {PillGroup} from './Pill';
+
+/** Binds a labelled PillGroup to a React Hook Form `control`. Other props go to Field. */
+export function PillField({control, name, label, options, ...props}) {
+  const {field, fieldState} = useController({control, name});
+  return (
+    <Field {...props} label={label} error={fieldState.error?.message}>
+      <PillGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+    </Field>
+  );
+}
