@@ -1,9 +1,9 @@
 import {FormSheet} from '../../components/FormSheet';
+import {MessageCard} from '../../components/MessageCard';
 import {PillField} from '../../components/PillField';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {listOptions, MEMBER_ROLE_LABELS} from '../../domain/labels';
 import {useAccountMutation} from '../account/useAccountMutation';
-import {MessageCard} from './MessageCard';
 
 const ROLE_OPTIONS = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => value !== 'director');
 

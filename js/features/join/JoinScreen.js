@@ -1,6 +1,8 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {RowGroup} from '../../components/Card';
+import {Columns} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
+import {MessageCard} from '../../components/MessageCard';
 import {Screen} from '../../components/Screen';
 import {Thumbnail} from '../../components/Thumbnail';
 import {useOpenScreen} from '../../components/useOpenScreen';
@@ -8,8 +10,8 @@ import {usePermission} from '../../session/usePermission';
 import {selectAccount} from '../../sync/accountSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {HomeRedirect} from './HomeRedirect';
-import {InvitationCodeCard, JoinRequestCard} from './JoinOptions';
-import {MessageCard} from './MessageCard';
+import {InvitationCodeCard} from './InvitationCodeCard';
+import {JoinRequestCard} from './JoinRequestCard';
 import {PendingRequest} from './PendingRequest';
 
 function OwnLogLinks() {
@@ -53,8 +55,10 @@ function NonMemberContent({account: {user, membership, program}}) {
         />
       )}
       {hasOwnLog && <OwnLogLinks />}
-      <InvitationCodeCard email={user.email} />
-      <JoinRequestCard />
+      <Columns>
+        <InvitationCodeCard email={user.email} />
+        <JoinRequestCard />
+      </Columns>
     </>
   );
 }
@@ -69,7 +73,11 @@ export function JoinScreen() {
     return <HomeRedirect />;
   }
   return (
-    <Screen title="Join a program" eyebrow={account.user.displayName} onRefresh={() => dispatch(requestSync())}>
+    <Screen
+      title="Join a program"
+      eyebrow={account.user.displayName}
+      width="full"
+      onRefresh={() => dispatch(requestSync())}>
       {status === 'pending' ? <PendingRequest account={account} /> : <NonMemberContent account={account} />}
     </Screen>
   );

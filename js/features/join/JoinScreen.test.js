@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
 import {buildAccountChangeHandler, listRequestBodies} from '../../../testing/accountRoutes';
+import {advanceTime} from '../../../testing/appState';
 import {buildAccount, buildCase} from '../../../testing/fixtures';
 import {chooseOption, fillField, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
 
@@ -14,6 +15,16 @@ async function submitCode(handler) {
   await renderApp({account: NEW_ACCOUNT, routes: {'POST /join': handler}});
   await fillField('Invitation code', 'ABCD2345');
   await pressButton('Join program');
+}
+
+async function requestToJoinAsAttending() {
+  const routes = {'GET /programs': searchPrograms, 'POST /join': buildAccountChangeHandler(buildNonMember('pending'))};
+  const {server} = await renderApp({account: NEW_ACCOUNT, routes});
+  await pressButton('Find your program');
+  await pressButton('Lakeside Retina Fellowship');
+  await chooseOption('Attending');
+  await pressButton('Send request');
+  return server;
 }
 
 async function answerPendingRequest(account) {
@@ -33,15 +44,23 @@ test('an expired code shows the reason', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('This code has expired.');
 });
 
-test('a join request for the chosen program and role leads to the waiting screen', async () => {
-  const routes = {'GET /programs': searchPrograms, 'POST /join': buildAccountChangeHandler(buildNonMember('pending'))};
-  const {server} = await renderApp({account: NEW_ACCOUNT, routes});
-  await pressButton('Find your program');
-  await pressButton('Lakeside Retina Fellowship');
-  await chooseOption('Attending');
-  await pressButton('Send request');
+test('a join request names the chosen program and role', async () => {
+  const server = await requestToJoinAsAttending();
   expect(listRequestBodies(server, 'POST /join')).toEqual([{programId: 'lakeside', role: 'attending'}]);
+});
+
+test('a join request leads to the waiting screen', async () => {
+  await requestToJoinAsAttending();
   expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
+});
+
+test('typing a word sends one search', async () => {
+  const {server} = await renderApp({account: NEW_ACCOUNT, routes: {'GET /programs': searchPrograms}});
+  await pressButton('Find your program');
+  await fillField('Search programs', 'La');
+  await fillField('Search programs', 'Lake');
+  await advanceTime(1000);
+  expect(server.listRequests('GET /programs').map(({query}) => query.search)).toEqual(['', 'Lake']);
 });
 
 test('a search without matches says so', async () => {

@@ -7,6 +7,7 @@ import {QueryContent} from '../../components/QueryContent';
 import {Sheet} from '../../components/Sheet';
 import {SearchField} from '../../components/TextField';
 import {Thumbnail} from '../../components/Thumbnail';
+import {useDebouncedValue} from '../../components/useDebouncedValue';
 
 function ProgramResults({programs, onSelect}) {
   if (programs.length === 0) {
@@ -36,8 +37,9 @@ function ProgramResults({programs, onSelect}) {
 
 export function ProgramSearchSheet({onSelect, onDismiss}) {
   const [search, setSearch] = useState('');
-  const query = useApiQuery('/programs', {query: {search: search.trim()}});
-  // The previous results stay visible while the next keystroke's results load.
+  const debouncedSearch = useDebouncedValue(search.trim());
+  const query = useApiQuery('/programs', {query: {search: debouncedSearch}});
+  // The previous results stay visible while the next ones load.
   const currentData = query.isFetching ? query.data : query.currentData;
 
   function selectProgram(program) {

@@ -80,3 +80,26 @@ test('a rate limit keeps the user on the email step', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Too many attempts.');
   expect(screen.queryByText('Check your email')).toBeNull();
 });
+
+test('Back returns from the code to the typed address', async () => {
+  await enterEmail();
+  await pressButton('Send code');
+  await pressButton('Back');
+  expect(screen.getByText('Start with your email')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.org');
+});
+
+test('correcting the address keeps the typed name and password', async () => {
+  const server = await enterEmail('mya@example.org');
+  await pressButton('Send code');
+  await fillField('Full name', 'Maya Raman');
+  await fillField('Password', 'a long password');
+  await pressButton('Use a different email');
+  await fillField('Email', 'maya@example.org');
+  await pressButton('Send code');
+  await fillField('Code', 'ABCD2345');
+  await pressButton('Create account');
+  expect(listRequestBodies(server, 'POST /auth/register')).toMatchObject([
+    {email: 'maya@example.org', displayName: 'Maya Raman', password: 'a long password'},
+  ]);
+});

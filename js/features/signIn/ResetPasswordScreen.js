@@ -1,69 +1,54 @@
-import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {useApiMutation} from '../../api/hooks';
 import {useToast} from '../../components/Toast';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {buildNextKeyProps, NewPasswordField} from '../account/AccountFields';
 import {ResendableCodeField} from '../account/ResendableCodeField';
-import {EmailStep, StepLink} from './EmailStep';
+import {CodeStep} from './CodeStep';
+import {EmailStep} from './EmailStep';
 import {resetPassword} from './signInActions';
-import {StepScreen} from './StepScreen';
+import {useEmailCodeFlow} from './useEmailCodeFlow';
 
 const TITLE = 'Reset password';
 
-function NewPasswordStep({email, onResend, onChangeEmail}) {
+export function ResetPasswordScreen({route}) {
   const dispatch = useDispatch();
   const showToast = useToast();
+  const flow = useEmailCodeFlow('/auth/password-reset/code', route.params?.email);
   const form = useSubmitForm({
     defaultValues: {code: '', password: ''},
     async onSubmit(values) {
-      await dispatch(resetPassword({email, ...values}));
+      await dispatch(resetPassword({email: flow.email, ...values}));
       showToast({message: 'Password changed'});
     },
   });
-  return (
-    <StepScreen
-      title={TITLE}
-      icon="email-check-outline"
-      heading="Check your email"
-      message={`We sent an email to ${email}. A new password signs you out on your other devices.`}
-      form={form}
-      submitLabel="Save password">
-      <ResendableCodeField
-        control={form.control}
-        onResend={onResend}
-        {...buildNextKeyProps(() => form.setFocus('password'))}
-      />
-      <NewPasswordField control={form.control} label="New password" onSubmitEditing={form.submitForm} />
-      <StepLink label="Use a different email" onPress={onChangeEmail} />
-    </StepScreen>
-  );
-}
+  const instruction = flow.hasSentCode ? `We sent an email to ${flow.email}.` : `Enter the code sent to ${flow.email}.`;
 
-export function ResetPasswordScreen({route}) {
-  const [requestCode] = useApiMutation('POST', '/auth/password-reset/code', {isAnonymous: true});
-  const [step, setStep] = useState({name: 'email', email: route.params?.email ?? ''});
-  const sendCode = (email) => requestCode({body: {email}});
-
-  if (step.name === 'email') {
+  if (flow.isEmailStep) {
     return (
       <EmailStep
+        flow={flow}
         title={TITLE}
         icon="lock-reset"
         heading="Forgot your password?"
         message="Enter the email that you sign in with, and we’ll send a code to choose a new one."
-        defaultEmail={step.email}
         skipLabel="I already have a code"
-        onSendCode={sendCode}
-        onContinue={(email) => setStep({name: 'password', email})}
       />
     );
   }
   return (
-    <NewPasswordStep
-      email={step.email}
-      onResend={() => sendCode(step.email)}
-      onChangeEmail={() => setStep({...step, name: 'email'})}
-    />
+    <CodeStep
+      flow={flow}
+      title={TITLE}
+      heading="Check your email"
+      message={`${instruction} A new password signs you out on your other devices.`}
+      form={form}
+      submitLabel="Save password">
+      <ResendableCodeField
+        control={form.control}
+        onResend={flow.resendCode}
+        {...buildNextKeyProps(() => form.setFocus('password'))}
+      />
+      <NewPasswordField control={form.control} label="New password" onSubmitEditing={form.submitForm} />
+    </CodeStep>
   );
 }

@@ -23,3 +23,9 @@ test('saving a new password signs in', async () => {
   await pressButton('Save password');
   expect(await screen.findByRole('tab', {name: 'Cases'})).toBeOnTheScreen();
 });
+
+test('"I already have a code" does not claim that an email was sent', async () => {
+  await openReset();
+  await pressButton('I already have a code');
+  expect(screen.getByText(/^Enter the code sent to maya@example\.org\./)).toBeOnTheScreen();
+});

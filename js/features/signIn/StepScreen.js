@@ -1,26 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {BrandScreen} from '../../components/BrandScreen';
 import {Button} from '../../components/Button';
 import {Stack} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
-import {Thumbnail} from '../../components/Thumbnail';
 import {useIsWideLayout} from '../../theme/theme';
-import {SPACING} from '../../theme/tokens';
-
-export function StepHeading({icon, heading, message}) {
-  return (
-    <Stack gap="sm" style={styles.heading}>
-      {icon && <Thumbnail icon={icon} />}
-      <Text variant="subtitle" role="heading" aria-level={2}>
-        {heading}
-      </Text>
-      <Text color="textMuted">{message}</Text>
-    </Stack>
-  );
-}
+import {StepHeading} from './StepHeading';
 
 /**
  * One step of a signed-out flow, for the fields (`children`) of a useSubmitForm `form`.
@@ -57,5 +42,3 @@ export function StepScreen({title, form, submitLabel, children, ...headingProps}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({heading: {paddingVertical: SPACING.sm}});

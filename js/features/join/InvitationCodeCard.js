@@ -1,11 +1,8 @@
-import {useState} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {MessageCard} from '../../components/MessageCard';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {CodeField} from '../account/AccountFields';
-import {JoinRequestSheet} from './JoinRequestSheet';
-import {MessageCard} from './MessageCard';
-import {ProgramSearchSheet} from './ProgramSearchSheet';
 import {useInvitationRedemption} from './useInvitationRedemption';
 
 export function InvitationCodeCard({email}) {
@@ -20,21 +17,6 @@ export function InvitationCodeCard({email}) {
       {submitError && <Banner tone="error" message={submitError.message} />}
       <Button label="Join program" isLoading={isSubmitting} onPress={submitForm} />
       {leaveSheet}
-    </MessageCard>
-  );
-}
-
-export function JoinRequestCard() {
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [program, setProgram] = useState(null);
-  return (
-    <MessageCard
-      icon="hospital-building"
-      title="No code?"
-      message="Ask to join. Your program’s director or coordinator approves the request.">
-      <Button label="Find your program" icon="magnify" variant="outlined" onPress={() => setIsSearchOpen(true)} />
-      {isSearchOpen && <ProgramSearchSheet onSelect={setProgram} onDismiss={() => setIsSearchOpen(false)} />}
-      {program && <JoinRequestSheet program={program} onDismiss={() => setProgram(null)} />}
     </MessageCard>
   );
 }
