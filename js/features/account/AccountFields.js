@@ -36,7 +36,15 @@ export function NameField(props) {
 }
 
 export function CurrentPasswordField(props) {
-  return <FormField as={PasswordField} name="password" rules={{required: 'Enter your password.'}} {...props} />;
+  return (
+    <FormField
+      as={PasswordField}
+      name="password"
+      maxLength={MAX_PASSWORD_LENGTH}
+      rules={{required: 'Enter your password.'}}
+      {...props}
+    />
+  );
 }
 
 export function NewPasswordField(props) {

@@ -178,7 +178,7 @@ describe('the prompt', () => {
     expect(biometrics.promptCount).toBe(1);
   });
 
-  test('does not count as an absence, however long it is open', async () => {
+  test('does not count toward the timeout, however long it is open', async () => {
     const app = await renderWithLock();
     app.biometrics.outcome = new Promise((resolve) => setTimeout(resolve, 2 * LOCK_TIMEOUT_MS, 'succeeded'));
     await restartApp(app);

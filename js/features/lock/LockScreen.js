@@ -1,9 +1,10 @@
-import {useEffect, useRef, useState} from 'react';
-import {BackHandler, Keyboard, KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useEffect, useState} from 'react';
+import {BackHandler, Keyboard, KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {FormScrollView} from '../../components/FormScrollView';
 import {Stack} from '../../components/Layout';
 import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
@@ -15,34 +16,7 @@ import {SignOutSheet} from '../more/SignOutSheet';
 import {describeMethod} from './biometricMethods';
 import {useLock} from './LockContext';
 import {UnlockPasswordForm} from './UnlockPasswordForm';
-
-/** Prompts once, when the app is first active. Closing a prompt reactivates the app, which must not open another. */
-function useUnlockPrompt(isAppActive, onUnlock) {
-  const {biometrics} = useServices();
-  const [outcome, setOutcome] = useState(null);
-  const isPromptingRef = useRef(false);
-
-  async function showPrompt() {
-    if (isPromptingRef.current) {
-      return;
-    }
-    isPromptingRef.current = true;
-    const result = await biometrics.authenticate('Unlock Plana');
-    isPromptingRef.current = false;
-    setOutcome(result);
-    if (result === 'succeeded') {
-      onUnlock();
-    }
-  }
-
-  useEffect(() => {
-    if (isAppActive && outcome === null) {
-      showPrompt();
-    }
-  });
-
-  return {outcome, showPrompt};
-}
+import {useUnlockPrompt} from './useUnlockPrompt';
 
 /** Keeps the keyboard and Android's Back button from changing the hidden screens. */
 function useInputBlock() {
@@ -67,9 +41,8 @@ export function LockScreen({isAppActive, onUnlock}) {
 
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
-      <ScrollView
+      <FormScrollView
         bounces={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, {paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg}]}>
         <Stack gap="sm" style={styles.brand}>
           <Logo size={80} />
@@ -91,7 +64,7 @@ export function LockScreen({isAppActive, onUnlock}) {
           />
           {hasFallback && <Button label="Sign out" variant="text" onPress={() => setIsSignOutOpen(true)} />}
         </View>
-      </ScrollView>
+      </FormScrollView>
       {isSignOutOpen && <SignOutSheet onDismiss={() => setIsSignOutOpen(false)} />}
     </KeyboardAvoidingView>
   );

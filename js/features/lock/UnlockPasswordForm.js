@@ -1,9 +1,8 @@
 import {useApiMutation} from '../../api/hooks';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {FormField} from '../../components/FormField';
-import {PasswordField} from '../../components/TextField';
 import {useSubmitForm} from '../../components/useSubmitForm';
+import {CurrentPasswordField} from '../account/AccountFields';
 
 const CONNECTION_MESSAGE = 'Checking your password needs a connection. The button below works without one.';
 
@@ -18,15 +17,7 @@ export function UnlockPasswordForm({onUnlock}) {
   });
   return (
     <>
-      <FormField
-        as={PasswordField}
-        control={control}
-        name="password"
-        rules={{required: 'Enter your password.'}}
-        maxLength={256}
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-      />
+      <CurrentPasswordField control={control} enterKeyHint="go" onSubmitEditing={submitForm} />
       <Button label="Unlock" isLoading={isSubmitting} onPress={submitForm} />
       {submitError && (
         <Banner tone="error" message={submitError.status === 0 ? CONNECTION_MESSAGE : submitError.message} />

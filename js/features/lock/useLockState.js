@@ -17,7 +17,7 @@ export function useLockState() {
   const [isActive, setIsActive] = useState(AppState.currentState === 'active');
   // True at a cold start, so terminating the app never avoids the lock.
   const [needsUnlock, setNeedsUnlock] = useState(true);
-  const departureRef = useRef(null);
+  const inactiveSinceRef = useRef(null);
 
   // A user who then signs in or enables the lock has just authenticated.
   if (needsUnlock && isSettingKnown && !isEnabled) {
@@ -28,13 +28,13 @@ export function useLockState() {
     function handleAppState(appState) {
       setIsActive(appState === 'active');
       if (appState !== 'active') {
-        departureRef.current ??= readClocks();
+        inactiveSinceRef.current ??= readClocks();
         return;
       }
-      if (departureRef.current && hasLockTimedOut(departureRef.current, readClocks())) {
+      if (inactiveSinceRef.current && hasLockTimedOut(inactiveSinceRef.current, readClocks())) {
         setNeedsUnlock(true);
       }
-      departureRef.current = null;
+      inactiveSinceRef.current = null;
     }
 
     handleAppState(AppState.currentState);
@@ -43,8 +43,8 @@ export function useLockState() {
   }, []);
 
   const unlockApp = useCallback(() => {
-    // iOS is 'inactive' until after the Face ID prompt closes, and that time must not count as an absence.
-    departureRef.current &&= readClocks();
+    // iOS is 'inactive' until after the Face ID prompt closes, and that time must not count toward the timeout.
+    inactiveSinceRef.current &&= readClocks();
     setNeedsUnlock(false);
   }, []);
 
