@@ -2,28 +2,33 @@ import {useContext, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import packageManifest from '../../../package.json';
+import {Banner} from '../../components/Banner';
 import {RowGroup} from '../../components/Card';
 import {Columns, Stack} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {MenuContext} from '../../components/useOpenScreen';
+import {MenuContext, useOpenScreen} from '../../components/useOpenScreen';
 import {DISCLAIMER} from '../../domain/labels';
+import {usePermission} from '../../session/usePermission';
+import {useServices} from '../../state/services';
 import {selectAccount} from '../../sync/accountSelectors';
+import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
+import {ProfileCard} from '../account/ProfileCard';
 import {useUnreadAnnouncements} from '../announcements/useUnreadAnnouncements';
 import {LockSwitchRow, useHasLockSwitch} from '../lock/LockSwitchRow';
 import {PermissionBanner} from '../notifications/PermissionBanner';
 import {useUnreadCount} from '../notifications/useUnreadCount';
 import {LinkRow} from './LinkRow';
-import {listRoleLinks} from './links';
-import {ProfileCard} from './ProfileCard';
+import {listRoleLinks} from './roleLinks';
 import {SignOutSheet} from './SignOutSheet';
 
 function RoleRows() {
   const {permissions} = useSelector(selectAccount);
-  const links = listRoleLinks(permissions, useContext(MenuContext).tabNames);
+  const {tabNames, sideMenuNames} = useContext(MenuContext);
+  const links = listRoleLinks(permissions, useIsWideLayout() ? sideMenuNames : tabNames);
   return (
     links.length > 0 && (
       <RowGroup>
@@ -90,10 +95,24 @@ function AppFooter() {
   );
 }
 
-export function MoreScreen() {
+/** The app team's pages exist only on the website, which leaves an admin with only this screen in the phone app. */
+function AdminWebsiteNotice() {
+  const {clientType} = useServices();
+  const isAdmin = usePermission('administer_app');
   return (
-    <Screen title="More" width="list">
-      <ProfileCard />
+    isAdmin &&
+    clientType === 'app' && (
+      <Banner message="Sign in on the Plana website to manage programs, posts and privacy requests." />
+    )
+  );
+}
+
+export function MoreScreen() {
+  const openScreen = useOpenScreen();
+  return (
+    <Screen title="More" width="full">
+      <ProfileCard onPress={() => openScreen('Profile')} />
+      <AdminWebsiteNotice />
       <PermissionBanner />
       <Columns>
         <Stack>

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {ADMIN_ACCOUNT} from '../../../testing/adminFixtures';
 import {buildAccount, buildCase} from '../../../testing/fixtures';
+import {setUpWideLayout} from '../../../testing/layout';
 import {chooseOption, fillField, launchApp, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
 
 const ROLE_ROW_TITLES = [
@@ -39,13 +41,27 @@ test.each([
   expect(ROLE_ROW_TITLES.filter((name) => screen.queryByRole('button', {name}))).toEqual(expected);
 });
 
+describe('in the wide layout', () => {
+  setUpWideLayout();
+
+  test.each(['Reports', 'Program'])('%s is not repeated from the side menu', async (name) => {
+    await renderApp({account: buildAccount('director'), path: 'more'});
+    expect(screen.getAllByRole('button', {name})).toHaveLength(1);
+  });
+});
+
+test('the phone app sends an admin to the website', async () => {
+  await renderApp({account: ADMIN_ACCOUNT});
+  expect(screen.getByText(/^Sign in on the Plana website/)).toBeOnTheScreen();
+});
+
 test('a former fellow opens their own log', async () => {
   await renderApp({account: FORMER_FELLOW, path: 'more', records: {cases: [buildCase()]}});
   await pressButton('Your fellowship log');
   expect(await screen.findByText(/Mac-off RRD/)).toBeOnTheScreen();
 });
 
-test('only a row with unread posts has a mark', async () => {
+test('only a row with unread posts has a badge', async () => {
   await renderApp({path: 'more', routes: {'GET /announcements/unread': () => ({announcement: 0, whatsNew: 2})}});
   expect(await screen.findByRole('button', {name: 'What’s New, 2 new'})).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Announcements'})).toHaveAccessibleName('Announcements');

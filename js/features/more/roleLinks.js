@@ -1,4 +1,4 @@
-// The rows of More that open another screen.
+// The rows of More that depend on a permission.
 
 const ROLE_LINKS = [
   {title: 'Inbox', icon: 'inbox-outline', screenName: 'Inbox', permission: 'answer_feedback'},
@@ -13,7 +13,7 @@ const ROLE_LINKS = [
   {title: 'Break room', icon: 'gamepad-variant-outline', screenName: 'BreakRoom', permission: 'play_games'},
 ];
 
-/** Returns the links that `permissions` allow, except those whose screen is already a tab. */
-export function listRoleLinks(permissions, tabNames) {
-  return ROLE_LINKS.filter((link) => permissions.includes(link.permission) && !tabNames.includes(link.screenName));
+/** Returns the links that `permissions` allow, except those whose screen is already in `menuNames`. */
+export function listRoleLinks(permissions, menuNames) {
+  return ROLE_LINKS.filter((link) => permissions.includes(link.permission) && !menuNames.includes(link.screenName));
 }

@@ -5,25 +5,19 @@ import {Icon} from '../../components/Icon';
 import {Stack} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useOpenScreen} from '../../components/useOpenScreen';
 import {getInitials} from '../../domain/attendingNames';
-import {joinDetails} from '../../domain/formatting';
 import {getAccountRoleLabel} from '../../domain/labels';
 import {selectAccount} from '../../sync/accountSelectors';
 import {useTheme} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
 
-export function ProfileCard() {
+/** The user's name, role and program. With `onPress`, it is a button that opens the profile. */
+export function ProfileCard({onPress}) {
   const {colors} = useTheme();
-  const openScreen = useOpenScreen();
   const account = useSelector(selectAccount);
-  const {displayName, email} = account.user;
-  const role = joinDetails(
-    getAccountRoleLabel(account),
-    account.membership?.status === 'active' && account.program.name,
-  );
-  return (
-    <Touchable accessibilityHint="Opens your profile" onPress={() => openScreen('Profile')} style={styles.card}>
+  const {displayName} = account.user;
+  const content = (
+    <>
       <GradientBackground />
       <View aria-hidden style={[styles.avatar, {backgroundColor: colors.onGradientMuted}]}>
         <Text variant="subtitle" weight="bold" color="gradientEnd" allowFontScaling={false}>
@@ -34,13 +28,24 @@ export function ProfileCard() {
         <Text variant="subtitle" color="onGradient">
           {displayName}
         </Text>
-        <Text variant="caption" color="onGradientMuted">
-          {role}
+        <Text variant="caption" weight="semibold" color="onGradientMuted">
+          {getAccountRoleLabel(account)}
         </Text>
-        <Text variant="caption" color="onGradientMuted" numberOfLines={1}>
-          {email}
-        </Text>
+        {account.membership?.status === 'active' && (
+          <Text variant="caption" color="onGradientMuted">
+            {account.program.name}
+          </Text>
+        )}
       </Stack>
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.card}>{content}</View>;
+  }
+  return (
+    <Touchable accessibilityHint="Opens your profile" onPress={onPress} style={styles.card}>
+      {content}
       <Icon name="chevron-right" color="onGradient" />
     </Touchable>
   );
