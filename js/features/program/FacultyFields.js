@@ -11,18 +11,29 @@ const NO_CLAIM_OPTION = {value: null, label: 'Someone new'};
 
 export function FacultyFields({form: {control, setValue}}) {
   const canLinkAttendings = usePermission('link_attendings');
-  const attendings = useApiQuery('/program/claimable-attendings').currentData?.items ?? [];
+  const query = useApiQuery('/program/claimable-attendings');
+  const attendings = query.currentData?.items ?? [];
   const claim = useController({control, name: 'claimedMemberId'});
 
   function claimAttending(memberId) {
-    claim.field.onChange(memberId);
     if (memberId) {
       setValue('facultyName', attendings.find(({id}) => id === memberId).name, {shouldValidate: true});
+    } else if (claim.field.value) {
+      // The server also claims an attending by name, so their name must not outlast the choice.
+      setValue('facultyName', '');
     }
+    claim.field.onChange(memberId);
   }
 
   return (
     <>
+      {query.error && !query.currentData && (
+        <Banner
+          tone="warning"
+          message="Couldn’t check who is already listed on Attendings."
+          action={{label: 'Retry', onPress: query.refetch}}
+        />
+      )}
       {attendings.length > 0 && (
         <Field label="Already listed on Attendings?" hint="Choose them so that their cases carry over.">
           <PillGroup

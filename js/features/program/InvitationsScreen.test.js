@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
+import {setUpWideLayout} from '../../../testing/layout';
 import {FELLOWSHIP_DATES, renderProgram} from '../../../testing/programFixtures';
 import {chooseOption, fillField, pressButton} from '../../../testing/renderApp';
 
@@ -55,6 +56,23 @@ test('choosing an attending without an account sends the claim and their name', 
   expect(listBodies()).toMatchObject([{claimedMemberId: 'lindqvist', facultyName: 'Johan Lindqvist'}]);
 });
 
+test('"Someone new" drops the name of the attending who was chosen before', async () => {
+  await startInvitation();
+  await chooseOption('Attending');
+  await chooseOption('Johan Lindqvist');
+  await chooseOption('Someone new');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('');
+});
+
+test('Retry lists the attendings without an account after they failed to load', async () => {
+  const {server} = await startInvitation();
+  const restoreRoute = server.setRoute('GET /program/claimable-attendings', () => buildErrorResponse(503));
+  await chooseOption('Attending');
+  restoreRoute();
+  await pressButton('Retry');
+  expect(screen.getByRole('radio', {name: 'Johan Lindqvist'})).toBeOnTheScreen();
+});
+
 test('a refused address stays in the form with the reason', async () => {
   const message = 'This person is already in your program.';
   await startInvitation({'POST /program/invitations': () => buildErrorResponse(422, {field: 'email', message})});
@@ -94,4 +112,21 @@ test('a coordinator has no actions on the invitation of a director', async () =>
   await renderInvitation({role: 'coordinator'});
   expect(screen.getByText('imani@example.org')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /imani@example.org/})).toBeNull();
+});
+
+describe('in the wide layout', () => {
+  setUpWideLayout();
+
+  test('Revoke deletes the invitation of its row', async () => {
+    const {listBodies} = await renderInvitation({mutationRoute: 'DELETE /program/invitations/imani'});
+    await pressButton('Revoke the invitation to imani@example.org');
+    await pressButton('Revoke invitation');
+    expect(listBodies()).toHaveLength(1);
+  });
+
+  test('a coordinator has no buttons on the invitation of a director', async () => {
+    await renderInvitation({role: 'coordinator'});
+    expect(screen.getByText('imani@example.org')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: /^(Resend|Revoke)/})).toBeNull();
+  });
 });

@@ -2,73 +2,31 @@ import {useState} from 'react';
 import {useApiQuery} from '../../api/hooks';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {EmptyState} from '../../components/EmptyState';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
-import {Grid, Row, Stack} from '../../components/Layout';
+import {Columns, Grid, Row} from '../../components/Layout';
+import {MessageCard} from '../../components/MessageCard';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {SkeletonCard} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {Avatar} from '../../components/Thumbnail';
-import {useSubmitForm} from '../../components/useSubmitForm';
 import {getToday, toCalendarDate} from '../../domain/dates';
 import {formatRelativeDate} from '../../domain/formatting';
 import {MEMBER_ROLE_LABELS} from '../../domain/labels';
 import {useIsWideLayout} from '../../theme/theme';
 import {InviteSheet} from './InviteSheet';
-import {buildAssignmentValues} from './roleAssignment';
-import {RoleFields} from './RoleFields';
-import {useProgramMutation} from './useProgramMutation';
+import {ApprovalSheet, DeclineSheet} from './JoinRequestSheets';
 
-function ApprovalSheet({request, onDismiss}) {
-  const approveRequest = useProgramMutation('POST', '/program/join-requests/{memberId}/approve');
-  const form = useSubmitForm({
-    defaultValues: buildAssignmentValues(request),
-    async onSubmit(body) {
-      await approveRequest({path: {memberId: request.id}, body}, `${request.displayName} joined the program`);
-      onDismiss();
-    },
-  });
-  return (
-    <GuardedFormSheet
-      title={`Approve ${request.displayName}`}
-      submitLabel="Add to program"
-      form={form}
-      onDismiss={onDismiss}>
-      <Text color="textMuted">{request.email}</Text>
-      <RoleFields form={form} />
-    </GuardedFormSheet>
-  );
-}
-
-function DeclineSheet({request, onDismiss}) {
-  const declineRequest = useProgramMutation('POST', '/program/join-requests/{memberId}/decline');
-  return (
-    <ConfirmSheet
-      title={`Decline ${request.displayName}?`}
-      message="They’ll see that the request was declined. You can still invite them later."
-      confirmLabel="Decline request"
-      isDestructive
-      onConfirm={() => declineRequest({path: {memberId: request.id}}, 'Request declined')}
-      onDismiss={onDismiss}
-    />
-  );
-}
+const SKELETON = (
+  <Columns>
+    <SkeletonCard height={96} />
+    <SkeletonCard height={96} />
+  </Columns>
+);
 
 function RequestCard({request, onApprove, onDecline}) {
   return (
-    <Card>
-      <Row gap="md">
-        <Avatar name={request.displayName} />
-        <Stack fill gap="none">
-          <Text variant="heading">{request.displayName}</Text>
-          <Text selectable variant="caption" color="textMuted">
-            {request.email}
-          </Text>
-        </Stack>
-      </Row>
+    <MessageCard leading={<Avatar name={request.displayName} />} title={request.displayName} message={request.email}>
       <Row wrap spread>
         <Badge label={`Asked to join as ${MEMBER_ROLE_LABELS[request.role].toLowerCase()}`} />
         <Text variant="caption" color="textMuted">
@@ -90,7 +48,7 @@ function RequestCard({request, onApprove, onDecline}) {
           onPress={() => onApprove(request)}
         />
       </Grid>
-    </Card>
+    </MessageCard>
   );
 }
 
@@ -125,7 +83,7 @@ export function JoinRequestsScreen() {
   const [requestToDecline, setRequestToDecline] = useState(null);
   return (
     <Screen title="Join requests" width="full" onRefresh={query.refetch}>
-      <QueryContent query={query} skeleton={<SkeletonCard />}>
+      <QueryContent query={query} skeleton={SKELETON}>
         {({items}) => (
           <RequestList
             requests={items}

@@ -30,7 +30,9 @@ export function MemberSheet({member, onDismiss}) {
       onDismiss();
     },
   });
-  const isLeavingFellowship = form.watch('role') !== 'fellow' && member.role === 'fellow';
+  const role = form.watch('role');
+  const isLeavingFellowship = member.role === 'fellow' && role !== 'fellow';
+  const isConfirmingName = member.needsConfirmation && canLinkAttendings && isFacultyRole(role);
 
   async function removeMember() {
     await deleteMember({path}, `${member.displayName} removed`);
@@ -55,6 +57,9 @@ export function MemberSheet({member, onDismiss}) {
         {member.email}
       </Text>
       <RoleFields form={form} isFacultyNameEditable={canLinkAttendings || !isFacultyRole(member.role)} />
+      {isConfirmingName && (
+        <Banner tone="warning" message="A coordinator added them. Saving confirms this name, so check it first." />
+      )}
       {isLeavingFellowship && <Banner tone="warning" message={REMOVAL_EFFECTS.fellow} />}
       <Button
         isCompact

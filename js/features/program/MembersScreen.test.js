@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
-import {renderProgram} from '../../../testing/programFixtures';
+import {buildMember, renderProgram} from '../../../testing/programFixtures';
 import {chooseOption, fillField, pressButton} from '../../../testing/renderApp';
 
 const renderMembers = (options) => renderProgram('program/members', options);
@@ -72,4 +72,11 @@ test('cancelling a removal returns to the edited form', async () => {
   await pressButton('Remove from program');
   await pressButton('Cancel');
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Luis A. Muñoz');
+});
+
+test('a director is told that saving confirms an attending whom a coordinator added', async () => {
+  const items = [buildMember('Imani Cole', 'attending', {needsConfirmation: true})];
+  await renderMembers({routes: {'GET /program/members': () => ({items})}});
+  await pressButton(/Imani Cole/);
+  expect(screen.getByText(/Saving confirms this name/)).toBeOnTheScreen();
 });

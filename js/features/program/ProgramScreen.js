@@ -7,23 +7,21 @@ import {Columns, Stack} from '../../components/Layout';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
-import {SkeletonCard, SkeletonRows} from '../../components/Skeleton';
+import {SkeletonCard} from '../../components/Skeleton';
 import {useOpenScreen} from '../../components/useOpenScreen';
 import {usePermission} from '../../session/usePermission';
-import {HeaderAction} from './HeaderAction';
-import {HubRow} from './HubRow';
+import {ColumnsSkeleton} from './ColumnsSkeleton';
+import {InviteButton} from './InviteButton';
 import {InviteSheet} from './InviteSheet';
 import {ProgramBanner} from './ProgramBanner';
+import {SettingRow} from './SettingRow';
 import {SettingsSections} from './SettingsSections';
 import {SetupChecklist} from './SetupChecklist';
 
 const SKELETON = (
   <>
     <SkeletonCard height={56} />
-    <Columns>
-      <SkeletonRows rowCount={3} />
-      <SkeletonRows rowCount={3} />
-    </Columns>
+    <ColumnsSkeleton rowCount={3} />
   </>
 );
 
@@ -34,20 +32,20 @@ function PeopleSection() {
   return (
     <Section title="People">
       <RowGroup>
-        <HubRow
+        <SettingRow
           icon="account-group-outline"
           title="Members"
           subtitle="Roles and fellowship dates"
           onPress={() => openScreen('Members')}
         />
-        <HubRow
+        <SettingRow
           icon="account-clock-outline"
           title="Join requests"
           subtitle="Approve or decline"
           warning={requestCount > 0 && `${requestCount} waiting`}
           onPress={() => openScreen('JoinRequests')}
         />
-        <HubRow
+        <SettingRow
           icon="email-outline"
           title="Invitations"
           subtitle={invitationCount > 0 ? `${invitationCount} not yet accepted` : 'Send, resend or revoke'}
@@ -64,20 +62,20 @@ function TrainingSection({program}) {
   return (
     <Section title="Training">
       <RowGroup>
-        <HubRow
+        <SettingRow
           icon="bullseye-arrow"
           title="Requirements"
           subtitle={program.requirementsConfirmed ? 'Targets confirmed' : 'Starter targets, not yet confirmed'}
           onPress={() => openScreen('Requirements')}
         />
-        <HubRow
+        <SettingRow
           icon="hospital-building"
           title="Locations"
           subtitle="Where fellows operate"
           onPress={() => openScreen('Locations')}
         />
         {canToggleFeedback && (
-          <HubRow
+          <SettingRow
             icon="message-text-outline"
             title="Case feedback"
             subtitle={program.feedbackEnabled ? 'On' : 'Off'}
@@ -92,8 +90,7 @@ function TrainingSection({program}) {
 export function ProgramScreen() {
   const dispatch = useDispatch();
   const query = useApiQuery('/program/settings');
-  const [sheet, setSheet] = useState(null);
-  const openSheet = (Component) => setSheet({Component});
+  const [isInviteOpen, setIsInviteOpen] = useState(false);
 
   // The banner and the sections have queries of their own.
   function refreshScreen() {
@@ -101,9 +98,7 @@ export function ProgramScreen() {
     return query.refetch();
   }
 
-  const inviteButton = (
-    <HeaderAction label="Invite" icon="account-plus-outline" onPress={() => openSheet(InviteSheet)} />
-  );
+  const inviteButton = <InviteButton onPress={() => setIsInviteOpen(true)} />;
   return (
     <Screen title="Program" width="full" actions={inviteButton} onRefresh={refreshScreen}>
       <QueryContent query={query} skeleton={SKELETON}>
@@ -116,12 +111,12 @@ export function ProgramScreen() {
                 <PeopleSection />
                 <TrainingSection program={program} />
               </Stack>
-              <SettingsSections program={program} onOpenSheet={openSheet} />
+              <SettingsSections program={program} />
             </Columns>
           </>
         )}
       </QueryContent>
-      {sheet && <sheet.Component program={query.currentData} onDismiss={() => setSheet(null)} />}
+      {isInviteOpen && <InviteSheet onDismiss={() => setIsInviteOpen(false)} />}
     </Screen>
   );
 }

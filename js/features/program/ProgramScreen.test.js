@@ -8,10 +8,10 @@ const TIME_ZONES = [
 ];
 const INCOMPLETE_SETUP_ROUTES = {'GET /program/setup': () => ({...COMPLETE_SETUP, hasAttendings: false})};
 
-const renderHub = (options) => renderProgram('program', {mutationRoute: 'PATCH /program/settings', ...options});
+const renderSettings = (options) => renderProgram('program', {mutationRoute: 'PATCH /program/settings', ...options});
 
 test('the reminder schedule saves its days and time', async () => {
-  const {listBodies} = await renderHub();
+  const {listBodies} = await renderSettings();
   await pressButton(/Logging reminders/);
   await pressRole('checkbox', 'Friday');
   await pressButton('Later');
@@ -20,7 +20,7 @@ test('the reminder schedule saves its days and time', async () => {
 });
 
 test('the weekly summary can move to Sunday', async () => {
-  const {listBodies} = await renderHub();
+  const {listBodies} = await renderSettings();
   await pressButton(/Weekly summary/);
   await chooseOption('Sunday');
   await pressButton('Save');
@@ -28,7 +28,7 @@ test('the weekly summary can move to Sunday', async () => {
 });
 
 test('a notification type can be added to the defaults', async () => {
-  const {listBodies} = await renderHub();
+  const {listBodies} = await renderSettings();
   await pressButton(/Notification defaults/);
   await pressRole('switch', 'Program updates');
   await pressButton('Save');
@@ -36,7 +36,7 @@ test('a notification type can be added to the defaults', async () => {
 });
 
 test('a time zone is found by its city and saved by its IANA name', async () => {
-  const {listBodies} = await renderHub({routes: {'GET /time-zones': () => ({items: TIME_ZONES})}});
+  const {listBodies} = await renderSettings({routes: {'GET /time-zones': () => ({items: TIME_ZONES})}});
   await pressButton(/Time zone/);
   await fillField('Search time zones', 'são paulo');
   await chooseOption('Sao Paulo');
@@ -47,24 +47,24 @@ test.each([
   ['director', 1],
   ['coordinator', 0],
 ])('a %s has %i link to the feedback switch', async (role, expectedCount) => {
-  await renderHub({role});
+  await renderSettings({role});
   expect(screen.queryAllByRole('button', {name: /Case feedback/})).toHaveLength(expectedCount);
 });
 
 test('a setup step opens an invitation for its role', async () => {
-  await renderHub({routes: INCOMPLETE_SETUP_ROUTES});
+  await renderSettings({routes: INCOMPLETE_SETUP_ROUTES});
   await pressButton('Invite your attendings');
   expect(screen.getByRole('radio', {name: 'Attending'})).toBeChecked();
 });
 
 test('the setup checklist is hidden once complete', async () => {
-  await renderHub();
+  await renderSettings();
   expect(screen.getByText('People')).toBeOnTheScreen();
   expect(screen.queryByText('Set up your program')).toBeNull();
 });
 
 test('the setup checklist is hidden from a coordinator', async () => {
-  await renderHub({role: 'coordinator', routes: INCOMPLETE_SETUP_ROUTES});
+  await renderSettings({role: 'coordinator', routes: INCOMPLETE_SETUP_ROUTES});
   expect(screen.getByText('People')).toBeOnTheScreen();
   expect(screen.queryByText('Set up your program')).toBeNull();
 });
@@ -74,7 +74,7 @@ test.each([
   [/Weekly summary/, 'radio', 'Sunday'],
   [/Notification defaults/, 'switch', 'Program updates'],
 ])('closing %s asks before discarding a change', async (rowName, controlRole, controlName) => {
-  await renderHub();
+  await renderSettings();
   await pressButton(rowName);
   await pressRole(controlRole, controlName);
   await pressButton('Close');

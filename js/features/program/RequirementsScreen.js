@@ -1,9 +1,10 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {useApiQuery} from '../../api/hooks';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Stack} from '../../components/Layout';
+import {Row} from '../../components/Layout';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
@@ -12,6 +13,7 @@ import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {formatCount} from '../../domain/formatting';
 import {STARTER_TARGETS_NOTICE} from '../../domain/requirements';
 import {usePermission} from '../../session/usePermission';
+import {ColumnsSkeleton} from './ColumnsSkeleton';
 import {RequirementGroups} from './RequirementGroups';
 import {RequirementSheet} from './RequirementSheet';
 import {useProgramMutation} from './useProgramMutation';
@@ -27,17 +29,16 @@ function SaveBar({requirements, editCount, isConfirmed, onSaved}) {
   });
   const summary = editCount > 0 ? formatCount(editCount, 'change') : formatCount(items.length, 'target');
   return (
-    <>
-      <Stack fill>
-        <Text color="textMuted">{items.length > 0 ? summary : 'Track at least one.'}</Text>
-      </Stack>
+    <Row fill wrap spread>
+      <Text color="textMuted">{items.length > 0 ? summary : 'Track at least one.'}</Text>
       <Button
         label={isConfirmed ? 'Save targets' : 'Confirm targets'}
         isDisabled={items.length === 0}
         isLoading={isSaving}
         onPress={saveTargets}
+        style={styles.saveButton}
       />
-    </>
+    </Row>
   );
 }
 
@@ -45,7 +46,7 @@ export function RequirementsScreen({navigation}) {
   const query = useApiQuery('/program/requirements');
   const canEdit = usePermission('edit_requirements');
   const [editsByKey, setEditsByKey] = useState({});
-  const [openRequirement, setOpenRequirement] = useState(null);
+  const [selectedRequirement, setSelectedRequirement] = useState(null);
   const {items: savedRequirements = [], isConfirmed} = query.currentData ?? {};
   const requirements = savedRequirements.map((saved) => editsByKey[saved.key] ?? saved);
   const editedKeys = requirements
@@ -55,7 +56,7 @@ export function RequirementsScreen({navigation}) {
 
   function applyEdit(requirement) {
     setEditsByKey({...editsByKey, [requirement.key]: requirement});
-    setOpenRequirement(null);
+    setSelectedRequirement(null);
   }
 
   const footer = canEdit && (isConfirmed === false || editedKeys.length > 0) && (
@@ -68,7 +69,7 @@ export function RequirementsScreen({navigation}) {
   );
   return (
     <Screen title="Requirements" width="full" footer={footer} onRefresh={query.refetch}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<ColumnsSkeleton rowCount={4} />}>
         {() => (
           <>
             {!isConfirmed && <Banner tone="warning" message={STARTER_TARGETS_NOTICE} />}
@@ -79,19 +80,21 @@ export function RequirementsScreen({navigation}) {
             <RequirementGroups
               requirements={requirements}
               editedKeys={editedKeys}
-              onEdit={canEdit ? setOpenRequirement : undefined}
+              onEdit={canEdit ? setSelectedRequirement : undefined}
             />
           </>
         )}
       </QueryContent>
-      {openRequirement && (
+      {selectedRequirement && (
         <RequirementSheet
-          requirement={openRequirement}
+          requirement={selectedRequirement}
           onApply={applyEdit}
-          onDismiss={() => setOpenRequirement(null)}
+          onDismiss={() => setSelectedRequirement(null)}
         />
       )}
       {discardSheet}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({saveButton: {flexShrink: 1}});

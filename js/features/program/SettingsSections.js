@@ -1,57 +1,64 @@
+import {useState} from 'react';
 import {RowGroup} from '../../components/Card';
 import {Stack} from '../../components/Layout';
 import {Section} from '../../components/Section';
 import {formatTimeZone} from '../../domain/timeZones';
 import {formatWeeklySchedule, WEEKDAY_NAMES} from '../../domain/weeklySchedule';
-import {HubRow} from './HubRow';
 import {NotificationDefaultsSheet} from './NotificationDefaultsSheet';
 import {ProgramNameSheet} from './ProgramNameSheet';
 import {ProgramTimeZoneSheet} from './ProgramTimeZoneSheet';
 import {ReminderSheet} from './ReminderSheet';
+import {SettingRow} from './SettingRow';
 import {WeeklySummarySheet} from './WeeklySummarySheet';
 
-/** The settings of `program`. A row passes `onOpenSheet` a component that takes `{program, onDismiss}`. */
-export function SettingsSections({program, onOpenSheet}) {
+export function SettingsSections({program}) {
+  const [sheetName, setSheetName] = useState(null);
+  const sheetProps = {program, onDismiss: () => setSheetName(null)};
   return (
     <Stack>
       <Section title="Notifications">
         <RowGroup>
-          <HubRow
+          <SettingRow
             icon="alarm"
             title="Logging reminders"
             subtitle={formatWeeklySchedule(program.reminderDays, program.reminderTime)}
-            onPress={() => onOpenSheet(ReminderSheet)}
+            onPress={() => setSheetName('reminders')}
           />
-          <HubRow
+          <SettingRow
             icon="calendar-week-outline"
             title="Weekly summary"
             subtitle={program.weeklySummaryEnabled ? `Every ${WEEKDAY_NAMES[program.weeklySummaryDay]}` : 'Off'}
-            onPress={() => onOpenSheet(WeeklySummarySheet)}
+            onPress={() => setSheetName('weeklySummary')}
           />
-          <HubRow
+          <SettingRow
             icon="bell-outline"
             title="Notification defaults"
             subtitle={`${program.notificationDefaults.length || 'None'} suggested to new members`}
-            onPress={() => onOpenSheet(NotificationDefaultsSheet)}
+            onPress={() => setSheetName('notificationDefaults')}
           />
         </RowGroup>
       </Section>
       <Section title="General">
         <RowGroup>
-          <HubRow
+          <SettingRow
             icon="rename-outline"
             title="Program name"
             subtitle={program.name}
-            onPress={() => onOpenSheet(ProgramNameSheet)}
+            onPress={() => setSheetName('name')}
           />
-          <HubRow
+          <SettingRow
             icon="earth"
             title="Time zone"
             subtitle={formatTimeZone(program.timeZone)}
-            onPress={() => onOpenSheet(ProgramTimeZoneSheet)}
+            onPress={() => setSheetName('timeZone')}
           />
         </RowGroup>
       </Section>
+      {sheetName === 'reminders' && <ReminderSheet {...sheetProps} />}
+      {sheetName === 'weeklySummary' && <WeeklySummarySheet {...sheetProps} />}
+      {sheetName === 'notificationDefaults' && <NotificationDefaultsSheet {...sheetProps} />}
+      {sheetName === 'name' && <ProgramNameSheet {...sheetProps} />}
+      {sheetName === 'timeZone' && <ProgramTimeZoneSheet {...sheetProps} />}
     </Stack>
   );
 }

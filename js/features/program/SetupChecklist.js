@@ -25,7 +25,7 @@ function StepList({remainingSteps, onStart}) {
     <RowGroup>
       <Stack style={styles.header}>
         <Row spread wrap>
-          <Text variant="heading" role="heading" aria-level={2}>
+          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
             Set up your program
           </Text>
           <Text variant="caption" weight="semibold" color="primary">
@@ -57,4 +57,4 @@ export function SetupChecklist() {
   );
 }
 
-const styles = StyleSheet.create({header: {padding: SPACING.lg}});
+const styles = StyleSheet.create({header: {padding: SPACING.lg}, title: {flexShrink: 1}});
