@@ -1,61 +1,32 @@
 import {useState} from 'react';
-import {useApiQuery} from '../../api/hooks';
+import {useApiMutation, useApiQuery} from '../../api/hooks';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {Grid} from '../../components/Layout';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
-import {StatTile} from '../../components/StatTile';
-import {SearchField} from '../../components/TextField';
-import {formatNumber} from '../../domain/formatting';
-import {searchItems} from '../../domain/text';
-import {useIsWideLayout} from '../../theme/theme';
+import {useToast} from '../../components/Toast';
+import {RevokeInvitationSheet} from '../program/RevokeInvitationSheet';
+import {DirectorInvitationSheet} from './DirectorInvitationSheet';
 import {NewProgramSheet} from './NewProgramSheet';
-import {ProgramCard} from './ProgramCard';
+import {ProgramList, ProgramListSkeleton} from './ProgramList';
 
-function getSearchText({name, directors, invitation}) {
-  const directorTexts = directors.flatMap((director) => [director.name, director.email]);
-  return [name, ...directorTexts, invitation?.facultyName, invitation?.email].join(' ');
-}
+function RevokeDirectorSheet({program, onDismiss}) {
+  const showToast = useToast();
+  const [deleteInvitation] = useApiMutation('DELETE', '/admin/programs/{programId}/director-invitation');
 
-function ProgramList({programs}) {
-  const isWide = useIsWideLayout();
-  const [search, setSearch] = useState('');
-  const gap = isWide ? 'lg' : 'md';
-  const memberCount = programs.reduce((total, program) => total + program.memberCount, 0);
-  const vacancyCount = programs.filter((program) => program.needsDirector).length;
-  const matches = searchItems(programs, search, getSearchText).sort(
-    (first, second) => Number(second.needsDirector) - Number(first.needsDirector),
-  );
+  async function revokeInvitation() {
+    await deleteInvitation({params: {path: {programId: program.id}}});
+    showToast({message: 'Invitation revoked'});
+  }
 
-  return (
-    <>
-      <Grid columnCount={3} gap={gap}>
-        <StatTile label="Programs" value={formatNumber(programs.length)} />
-        <StatTile label="Members" value={formatNumber(memberCount)} />
-        <StatTile label="No director" value={formatNumber(vacancyCount)} />
-      </Grid>
-      <SearchField label="Search programs" placeholder="Program or director" value={search} onChangeText={setSearch} />
-      <Grid columnCount={isWide ? 2 : 1} gap={gap}>
-        {matches.map((program) => (
-          <ProgramCard key={program.id} program={program} />
-        ))}
-      </Grid>
-      {matches.length === 0 && (
-        <EmptyState
-          isCompact
-          icon="magnify"
-          title="No programs found"
-          message="Try fewer words, or another spelling."
-        />
-      )}
-    </>
-  );
+  return <RevokeInvitationSheet email={program.invitation.email} onConfirm={revokeInvitation} onDismiss={onDismiss} />;
 }
 
 export function AdminProgramsScreen() {
   const query = useApiQuery('/admin/programs');
   const [isCreationOpen, setIsCreationOpen] = useState(false);
+  const [programToInvite, setProgramToInvite] = useState(null);
+  const [programToRevoke, setProgramToRevoke] = useState(null);
   const openCreation = () => setIsCreationOpen(true);
 
   return (
@@ -64,10 +35,10 @@ export function AdminProgramsScreen() {
       width="full"
       actions={<Button isCompact label="New program" icon="plus" onPress={openCreation} />}
       onRefresh={query.refetch}>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<ProgramListSkeleton />}>
         {({items}) =>
           items.length > 0 ? (
-            <ProgramList programs={items} />
+            <ProgramList programs={items} onInvite={setProgramToInvite} onRevoke={setProgramToRevoke} />
           ) : (
             <EmptyState
               icon="hospital-building"
@@ -79,6 +50,10 @@ export function AdminProgramsScreen() {
         }
       </QueryContent>
       {isCreationOpen && <NewProgramSheet onDismiss={() => setIsCreationOpen(false)} />}
+      {programToInvite && (
+        <DirectorInvitationSheet program={programToInvite} onDismiss={() => setProgramToInvite(null)} />
+      )}
+      {programToRevoke && <RevokeDirectorSheet program={programToRevoke} onDismiss={() => setProgramToRevoke(null)} />}
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {listRequestBodies} from '../../../testing/accountRoutes';
-import {buildAccount} from '../../../testing/fixtures';
+import {ADMIN_ACCOUNT, renderAdminPage} from '../../../testing/adminFixtures';
 import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
 
-const ADMIN = {...buildAccount(), membership: null, program: null, fellowship: null, permissions: ['administer_app']};
 const LAKESIDE = {
   id: 'lakeside',
   name: 'Lakeside',
@@ -15,9 +14,7 @@ const LAKESIDE = {
 };
 const SUMMIT = {...LAKESIDE, id: 'summit', name: 'Summit', directors: [], needsDirector: true};
 
-function renderPrograms(items, clientType = 'web') {
-  return renderApp({account: ADMIN, services: {clientType}, routes: {'GET /admin/programs': () => ({items})}});
-}
+const renderPrograms = (items) => renderAdminPage('admin/programs', {'GET /admin/programs': () => ({items})});
 
 async function fillDirector() {
   await fillField('Director’s full name', 'Ruth Stein');
@@ -25,7 +22,7 @@ async function fillDirector() {
 }
 
 test('the phone app has no Programs tab', async () => {
-  await renderPrograms([LAKESIDE], 'app');
+  await renderApp({account: ADMIN_ACCOUNT});
   expect(screen.getByRole('tab', {name: 'More'})).toBeOnTheScreen();
   expect(screen.queryByRole('tab', {name: 'Programs'})).toBeNull();
 });

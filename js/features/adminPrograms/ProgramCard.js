@@ -1,17 +1,13 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useApiMutation} from '../../api/hooks';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Row, Stack} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Avatar} from '../../components/Thumbnail';
-import {toCalendarDate} from '../../domain/dates';
-import {formatCount, formatDate, joinDetails} from '../../domain/formatting';
+import {formatCount, joinDetails} from '../../domain/formatting';
 import {formatTimeZone} from '../../domain/timeZones';
-import {DirectorInvitationSheet} from './DirectorInvitationSheet';
+import {describeExpiry} from '../program/invitationExpiry';
 
 function getBadgeProps({needsDirector, invitation}) {
   if (!needsDirector) {
@@ -39,14 +35,11 @@ function DirectorRow({name, details}) {
   );
 }
 
-function InvitedDirector({program, onResend}) {
-  const [revokeInvitation] = useApiMutation('DELETE', '/admin/programs/{programId}/director-invitation');
-  const [isRevokeOpen, setIsRevokeOpen] = useState(false);
-  const {facultyName, email, expiresAt, isExpired} = program.invitation;
-  const expiry = `${isExpired ? 'Expired' : 'Expires'} ${formatDate(toCalendarDate(expiresAt))}`;
+function InvitedDirector({program, onResend, onRevoke}) {
+  const {invitation} = program;
   return (
     <>
-      <DirectorRow name={facultyName} details={joinDetails(email, expiry)} />
+      <DirectorRow name={invitation.facultyName} details={`${invitation.email}\n${describeExpiry(invitation)}`} />
       <Row wrap>
         <Button
           isCompact
@@ -59,26 +52,15 @@ function InvitedDirector({program, onResend}) {
           label="Revoke"
           accessibilityLabel={`Revoke the invitation to ${program.name}`}
           variant="text"
-          onPress={() => setIsRevokeOpen(true)}
+          onPress={onRevoke}
         />
       </Row>
-      {isRevokeOpen && (
-        <ConfirmSheet
-          title="Revoke this invitation?"
-          message={`The code sent to ${email} will stop working.`}
-          confirmLabel="Revoke invitation"
-          isDestructive
-          onConfirm={() => revokeInvitation({params: {path: {programId: program.id}}})}
-          onDismiss={() => setIsRevokeOpen(false)}
-        />
-      )}
     </>
   );
 }
 
-/** @param {{program: import('../../api/types').Schemas['AdminProgram']}} props */
-export function ProgramCard({program}) {
-  const [isInvitationOpen, setIsInvitationOpen] = useState(false);
+/** `program` is an AdminProgram. `onInvite` and `onRevoke` act on its director's invitation. */
+export function ProgramCard({program, onInvite, onRevoke}) {
   const inviteLabel = program.memberCount > 0 ? 'Invite a successor' : 'Invite a director';
   return (
     <Card style={styles.card}>
@@ -87,7 +69,7 @@ export function ProgramCard({program}) {
           {program.name}
         </Text>
         <Row spread wrap>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={styles.details}>
             {joinDetails(formatCount(program.memberCount, 'member'), formatTimeZone(program.timeZone))}
           </Text>
           <Badge {...getBadgeProps(program)} />
@@ -96,7 +78,7 @@ export function ProgramCard({program}) {
       {program.directors.map(({name, email}) => (
         <DirectorRow key={email} name={name} details={joinDetails('Director', email)} />
       ))}
-      {program.invitation && <InvitedDirector program={program} onResend={() => setIsInvitationOpen(true)} />}
+      {program.invitation && <InvitedDirector program={program} onResend={onInvite} onRevoke={onRevoke} />}
       {program.needsDirector && !program.invitation && (
         <Row>
           <Button
@@ -105,13 +87,12 @@ export function ProgramCard({program}) {
             accessibilityLabel={`${inviteLabel} to ${program.name}`}
             icon="account-plus-outline"
             variant="outlined"
-            onPress={() => setIsInvitationOpen(true)}
+            onPress={onInvite}
           />
         </Row>
       )}
-      {isInvitationOpen && <DirectorInvitationSheet program={program} onDismiss={() => setIsInvitationOpen(false)} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({card: {flexGrow: 1}});
+const styles = StyleSheet.create({card: {flexGrow: 1}, details: {flexShrink: 1}});

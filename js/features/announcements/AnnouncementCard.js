@@ -4,26 +4,26 @@ import {Row, Stack} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Thumbnail} from '../../components/Thumbnail';
 import {formatLocalDate} from '../../domain/formatting';
-
-export const KIND_LABELS = {announcement: 'Announcements', whats_new: 'What’s New'};
-export const KIND_ICONS = {announcement: 'bullhorn-outline', whats_new: 'creation-outline'};
+import {KIND_ICONS} from './announcementKinds';
 
 export function AnnouncementCard({announcement: {kind, title, body, publishedAt}, isUnread}) {
   return (
     <Card>
       <Row gap="md">
         <Thumbnail icon={KIND_ICONS[kind]} />
-        <Stack fill gap="none">
-          <Text variant="heading" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          <Text variant="caption" color="textMuted">
+        <Stack fill>
+          <Text variant="caption" weight="medium" color="textMuted">
             {formatLocalDate(publishedAt)}
           </Text>
         </Stack>
         {isUnread && <Badge label="New" />}
       </Row>
-      <Text selectable>{body}</Text>
+      <Stack gap="xs">
+        <Text variant="heading" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text selectable>{body}</Text>
+      </Stack>
     </Card>
   );
 }

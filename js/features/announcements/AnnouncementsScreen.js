@@ -6,26 +6,33 @@ import {PillGroup} from '../../components/Pill';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {SkeletonCard} from '../../components/Skeleton';
-import {listOptions} from '../../domain/labels';
-import {AnnouncementCard, KIND_ICONS, KIND_LABELS} from './AnnouncementCard';
+import {AnnouncementCard} from './AnnouncementCard';
+import {KIND_ICONS, KIND_OPTIONS} from './announcementKinds';
 
 const EMPTY_MESSAGES = {
   announcement: 'News from the Plana team will appear here.',
   whats_new: 'New features will be described here.',
 };
 
+const SKELETON = (
+  <>
+    <SkeletonCard height={88} />
+    <SkeletonCard height={88} />
+  </>
+);
+
 // If the request fails, the posts stay unread and the next visit tries again.
 const ignoreFailure = () => {};
 
 function AnnouncementList({query, kind}) {
   const [markRead] = useApiMutation('POST', '/announcements/{announcementId}/read');
-  // A post keeps its mark for this visit, although the server already counts it as read.
-  const [markedIds, setMarkedIds] = useState([]);
+  // A post keeps its New badge for this visit, although the server already counts it as read.
+  const [badgedIds, setBadgedIds] = useState([]);
 
   useEffect(() => {
     const unreadIds = query.items.filter((item) => item.isUnread).map((item) => item.id);
     if (unreadIds.length > 0) {
-      setMarkedIds((ids) => [...ids, ...unreadIds]);
+      setBadgedIds((ids) => [...ids, ...unreadIds]);
       markRead({params: {path: {announcementId: unreadIds[0]}}}).catch(ignoreFailure);
     }
   }, [query.items, markRead]);
@@ -36,7 +43,7 @@ function AnnouncementList({query, kind}) {
   return (
     <>
       {query.items.map((item) => (
-        <AnnouncementCard key={item.id} announcement={item} isUnread={item.isUnread || markedIds.includes(item.id)} />
+        <AnnouncementCard key={item.id} announcement={item} isUnread={item.isUnread || badgedIds.includes(item.id)} />
       ))}
       <NextPageButton query={query} />
     </>
@@ -47,14 +54,14 @@ export function AnnouncementsScreen({navigation, route}) {
   const kind = route.params?.kind === 'whats_new' ? 'whats_new' : 'announcement';
   const query = useApiPages('/announcements', {query: {kind}});
   return (
-    <Screen title="From the Plana team" onRefresh={query.refetch}>
+    <Screen title="Plana news" onRefresh={query.refetch}>
       <PillGroup
         label="Show"
-        options={listOptions(KIND_LABELS)}
+        options={KIND_OPTIONS}
         value={kind}
         onChange={(value) => navigation.setParams({kind: value})}
       />
-      <QueryContent query={query} skeleton={<SkeletonCard />}>
+      <QueryContent query={query} skeleton={SKELETON}>
         {() => <AnnouncementList query={query} kind={kind} />}
       </QueryContent>
     </Screen>

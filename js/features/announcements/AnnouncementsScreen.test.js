@@ -27,7 +27,7 @@ test('reading What’s New clears its unread count on More', async () => {
   expect(screen.queryByText('1 new')).toBeNull();
 });
 
-test('a post keeps its New mark during the visit that marks it as read', async () => {
+test('a post keeps its New badge during the visit that marks it as read', async () => {
   const {server} = await renderWithUnreadPost('announcements?kind=whats_new');
   expect(await screen.findByText('New')).toBeOnTheScreen();
   expect(server.listRequests('POST /announcements/post-1/read')).toHaveLength(1);

@@ -8,7 +8,7 @@ export const announcementRoutes = [
   {
     name: 'Announcements',
     path: 'announcements',
-    title: 'From the Plana team',
+    title: 'Plana news',
     component: AnnouncementsScreen,
     access: 'signedIn',
   },
@@ -22,7 +22,7 @@ export const announcementRoutes = [
   {
     name: 'AnnouncementEditor',
     path: 'admin/announcements/editor',
-    title: 'Edit post',
+    title: 'Post editor',
     component: AnnouncementEditorScreen,
     ...ADMIN_ACCESS,
   },

@@ -1,0 +1,72 @@
+import {useState} from 'react';
+import {EmptyState} from '../../components/EmptyState';
+import {Columns, Grid} from '../../components/Layout';
+import {SkeletonBlock, SkeletonCard} from '../../components/Skeleton';
+import {StatTile} from '../../components/StatTile';
+import {SearchField} from '../../components/TextField';
+import {formatNumber} from '../../domain/formatting';
+import {searchItems} from '../../domain/text';
+import {useIsWideLayout} from '../../theme/theme';
+import {ProgramCard} from './ProgramCard';
+
+function getSearchText({name, directors, invitation}) {
+  const directorTexts = directors.flatMap((director) => [director.name, director.email]);
+  return [name, ...directorTexts, invitation?.facultyName, invitation?.email].join(' ');
+}
+
+export function ProgramList({programs, onInvite, onRevoke}) {
+  const isWide = useIsWideLayout();
+  const [search, setSearch] = useState('');
+  const gap = isWide ? 'lg' : 'md';
+  const memberCount = programs.reduce((total, program) => total + program.memberCount, 0);
+  const missingDirectorCount = programs.filter((program) => program.needsDirector).length;
+  const matches = searchItems(programs, search, getSearchText).sort(
+    (first, second) => Number(second.needsDirector) - Number(first.needsDirector),
+  );
+
+  return (
+    <>
+      <Grid columnCount={3} gap={gap}>
+        <StatTile label="Programs" value={formatNumber(programs.length)} />
+        <StatTile label="Members" value={formatNumber(memberCount)} />
+        <StatTile label="No director" value={formatNumber(missingDirectorCount)} />
+      </Grid>
+      <SearchField label="Search programs" placeholder="Program or director" value={search} onChangeText={setSearch} />
+      <Grid columnCount={isWide ? 2 : 1} gap={gap}>
+        {matches.map((program) => (
+          <ProgramCard
+            key={program.id}
+            program={program}
+            onInvite={() => onInvite(program)}
+            onRevoke={() => onRevoke(program)}
+          />
+        ))}
+      </Grid>
+      {matches.length === 0 && (
+        <EmptyState
+          isCompact
+          icon="magnify"
+          title="No programs found"
+          message="Try fewer words, or another spelling."
+        />
+      )}
+    </>
+  );
+}
+
+export function ProgramListSkeleton() {
+  return (
+    <>
+      <Grid columnCount={3} gap="md">
+        <SkeletonCard height={16} />
+        <SkeletonCard height={16} />
+        <SkeletonCard height={16} />
+      </Grid>
+      <SkeletonBlock height={48} />
+      <Columns>
+        <SkeletonCard height={72} />
+        <SkeletonCard height={72} />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useApiMutation} from '../../api/hooks';
+import {Banner} from '../../components/Banner';
+import {Button, IconButton} from '../../components/Button';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {Row, Stack} from '../../components/Layout';
+import {Screen} from '../../components/Screen';
+import {useToast} from '../../components/Toast';
+import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {useOpenScreen} from '../../components/useOpenScreen';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {useIsWideLayout} from '../../theme/theme';
+import {PostFields} from './PostFields';
+
+export const POST_PATH = '/admin/announcements/{announcementId}';
+
+function describeSave({wasPublished, isPublished}) {
+  if (isPublished) {
+    return wasPublished ? 'Post updated' : 'Post published';
+  }
+  return wasPublished ? 'Post unpublished' : 'Draft saved';
+}
+
+/** The editing screen of `post`, which is new if it has no id. */
+export function PostEditor({post}) {
+  const openScreen = useOpenScreen();
+  const showToast = useToast();
+  const isWide = useIsWideLayout();
+  const params = {path: {announcementId: post.id}};
+  const [savePost] = useApiMutation(post.id ? 'PUT' : 'POST', post.id ? POST_PATH : '/admin/announcements');
+  const [deletePost] = useApiMutation('DELETE', POST_PATH);
+  const [isRemovalOpen, setIsRemovalOpen] = useState(false);
+  const wasPublished = post.publishedAt !== null;
+  const form = useSubmitForm({
+    defaultValues: {kind: post.kind, title: post.title, body: post.body, isPublished: wasPublished},
+    async onSubmit(body) {
+      await savePost({params, body});
+      closeEditor(describeSave({wasPublished, isPublished: body.isPublished}));
+    },
+  });
+  const {discardSheet, leaveScreen} = useDiscardGuard(form.formState.isDirty, 'What you typed won’t be saved.');
+
+  function closeEditor(message) {
+    showToast({message});
+    leaveScreen(() => openScreen('AdminAnnouncements'));
+  }
+
+  async function removePost() {
+    await deletePost({params});
+    closeEditor('Post removed');
+  }
+
+  const getSubmitProps = (isPublished) => ({
+    style: !isWide && styles.phoneButton,
+    isLoading: form.isSubmitting && form.getValues('isPublished') === isPublished,
+    onPress() {
+      form.setValue('isPublished', isPublished);
+      form.submitForm();
+    },
+  });
+  const footer = (
+    <Stack fill>
+      {form.submitError && <Banner tone="error" message={form.submitError.message} />}
+      <Row wrap>
+        <Button label={wasPublished ? 'Unpublish' : 'Save draft'} variant="outlined" {...getSubmitProps(false)} />
+        <Button label={wasPublished ? 'Update' : 'Publish'} {...getSubmitProps(true)} />
+      </Row>
+    </Stack>
+  );
+
+  return (
+    <Screen
+      title={post.id ? 'Edit post' : 'New post'}
+      width="full"
+      actions={
+        post.id && (
+          <IconButton
+            label="Remove post"
+            icon="trash-can-outline"
+            color="error"
+            onPress={() => setIsRemovalOpen(true)}
+          />
+        )
+      }
+      footer={footer}>
+      <PostFields form={form} publishedAt={post.publishedAt} />
+      {isRemovalOpen && (
+        <ConfirmSheet
+          isDestructive
+          title="Remove this post?"
+          message="It disappears for everyone. This can’t be undone."
+          confirmLabel="Remove"
+          onConfirm={removePost}
+          onDismiss={() => setIsRemovalOpen(false)}
+        />
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({phoneButton: {flexGrow: 1}});

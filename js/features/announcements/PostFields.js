@@ -1,0 +1,43 @@
+import {Field} from '../../components/Field';
+import {FormField} from '../../components/FormField';
+import {requireText} from '../../components/formRules';
+import {Columns, Stack} from '../../components/Layout';
+import {PillField} from '../../components/PillField';
+import {AnnouncementCard} from './AnnouncementCard';
+import {KIND_OPTIONS} from './announcementKinds';
+
+export function PostFields({form, publishedAt}) {
+  const {kind, title, body} = form.watch();
+  const preview = {
+    kind,
+    title: title || 'Your title',
+    body: body || 'Your text',
+    publishedAt: publishedAt ?? Date.now(),
+  };
+  return (
+    <Columns>
+      <Stack gap="lg">
+        <PillField control={form.control} name="kind" label="Publish in" options={KIND_OPTIONS} />
+        <FormField
+          control={form.control}
+          name="title"
+          label="Title"
+          maxLength={120}
+          rules={requireText('Enter a title.')}
+        />
+        <FormField
+          multiline
+          control={form.control}
+          name="body"
+          label="Text"
+          rows={10}
+          maxLength={4000}
+          rules={requireText('Write the post.')}
+        />
+      </Stack>
+      <Field label="Preview">
+        <AnnouncementCard isUnread announcement={preview} />
+      </Field>
+    </Columns>
+  );
+}

@@ -1,0 +1,67 @@
+import {Badge} from '../../components/Badge';
+import {Button} from '../../components/Button';
+import {RowGroup} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {RecordTable, TitleCell} from '../../components/RecordTable';
+import {Thumbnail} from '../../components/Thumbnail';
+import {formatLocalDate} from '../../domain/formatting';
+import {useIsWideLayout} from '../../theme/theme';
+import {KIND_ICONS, KIND_LABELS} from './announcementKinds';
+
+const describeStatus = ({publishedAt}) => (publishedAt ? `Published ${formatLocalDate(publishedAt)}` : 'Draft');
+
+function PostThumbnail({post: {kind, publishedAt}}) {
+  return <Thumbnail icon={KIND_ICONS[kind]} tone={publishedAt ? 'brand' : 'warning'} />;
+}
+
+function buildColumns(onEdit) {
+  return [
+    {
+      title: 'Post',
+      renderCell: (post) => (
+        <TitleCell leading={<PostThumbnail post={post} />} title={post.title} subtitle={post.body} />
+      ),
+    },
+    {title: 'Appears in', width: 132, renderCell: ({kind}) => KIND_LABELS[kind]},
+    {
+      title: 'Published',
+      width: 104,
+      renderCell: ({publishedAt}) =>
+        publishedAt ? formatLocalDate(publishedAt) : <Badge label="Draft" tone="warning" />,
+    },
+    {
+      title: 'Actions',
+      width: 60,
+      renderCell: (post) => (
+        <Button
+          isCompact
+          label="Edit"
+          accessibilityLabel={`Edit ${post.title}`}
+          variant="subtle"
+          onPress={() => onEdit(post)}
+        />
+      ),
+    },
+  ];
+}
+
+/** The app team's drafts and published posts: a table in the wide layout, and rows otherwise. */
+export function PostList({posts, onEdit}) {
+  const isWide = useIsWideLayout();
+  if (isWide) {
+    return <RecordTable label="Posts" columns={buildColumns(onEdit)} records={posts} />;
+  }
+  return (
+    <RowGroup>
+      {posts.map((post) => (
+        <ListRow
+          key={post.id}
+          leading={<PostThumbnail post={post} />}
+          title={post.title}
+          subtitle={`${KIND_LABELS[post.kind]}\n${describeStatus(post)}`}
+          onPress={() => onEdit(post)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
