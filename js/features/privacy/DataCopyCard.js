@@ -1,14 +1,12 @@
 import {useDispatch} from 'react-redux';
-import {Badge} from '../../components/Badge';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {MessageCard} from '../../components/MessageCard';
 import {Text} from '../../components/Text';
 import {useAsyncAction} from '../../components/useAsyncAction';
 import {formatLocalDate} from '../../domain/formatting';
 import {EXPORT_FAILURE_MESSAGE} from '../exports/exportActions';
-import {RequestStatusBadge} from './RequestStatusBadge';
-import {useCopyRequest} from './useCopyRequest';
+import {UnsyncedNotice} from './UnsyncedNotice';
 
 const shareDataCopy =
   () =>
@@ -17,12 +15,11 @@ const shareDataCopy =
     await services.files.shareFile({...file, mimeType: 'application/zip', encoding: 'base64'});
   };
 
-function DataCopyActions({dataCopy}) {
+function DataCopyActions({dataCopy, isRequesting, onRequestCopy}) {
   const dispatch = useDispatch();
-  const [requestCopy, isRequesting] = useCopyRequest();
   const [downloadCopy, isDownloading] = useAsyncAction(() => dispatch(shareDataCopy()), EXPORT_FAILURE_MESSAGE);
   if (!dataCopy) {
-    return <Button label="Request a data copy" isLoading={isRequesting} onPress={requestCopy} />;
+    return <Button label="Request a data copy" isLoading={isRequesting} onPress={onRequestCopy} />;
   }
   return (
     <>
@@ -31,26 +28,25 @@ function DataCopyActions({dataCopy}) {
         message={`Your copy from ${formatLocalDate(dataCopy.createdAt)} is available until ${formatLocalDate(dataCopy.expiresAt)}.`}
       />
       <Button label="Download" icon="tray-arrow-down" isLoading={isDownloading} onPress={downloadCopy} />
-      <Button label="Request a new copy" variant="text" isLoading={isRequesting} onPress={requestCopy} />
+      <Button label="Request a new copy" variant="text" isLoading={isRequesting} onPress={onRequestCopy} />
     </>
   );
 }
 
-export function DataCopyCard({request, dataCopy}) {
-  const badge = request ? <RequestStatusBadge request={request} /> : dataCopy && <Badge label="Ready" tone="success" />;
+/** `request` is the open request for a copy, if there is one. Other props go to DataCopyActions. */
+export function DataCopyCard({request, ...actionProps}) {
   return (
-    <Card title="Your data" action={badge}>
-      <Text color="textMuted">
-        Get everything Plana holds about you as a ZIP file of JSON and CSV. Only you can download it.
-      </Text>
+    <MessageCard icon="folder-zip-outline" title="Your data" message="A ZIP file of JSON and CSV">
+      <Text color="textMuted">Get a copy of everything Plana holds about you. Only you can download it.</Text>
+      <UnsyncedNotice />
       {request ? (
         <Banner
           icon="progress-clock"
           message={`We’re preparing your copy and will email you. It usually takes a minute, and is due by ${formatLocalDate(request.dueAt)}.`}
         />
       ) : (
-        <DataCopyActions dataCopy={dataCopy} />
+        <DataCopyActions {...actionProps} />
       )}
-    </Card>
+    </MessageCard>
   );
 }

@@ -1,86 +1,17 @@
 import moment from 'moment';
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import {useApiMutation} from '../../api/hooks';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {FormSheet} from '../../components/FormSheet';
-import {Sheet} from '../../components/Sheet';
+import {MessageCard} from '../../components/MessageCard';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useAsyncAction} from '../../components/useAsyncAction';
-import {useSubmitForm} from '../../components/useSubmitForm';
 import {formatLocalDate} from '../../domain/formatting';
-import {CurrentPasswordField} from '../account/AccountFields';
-import {RequestStatusBadge} from './RequestStatusBadge';
-import {useCopyRequest} from './useCopyRequest';
-
-function CopyOfferSheet({onRequestCopy, onContinue, onDismiss}) {
-  const footer = (
-    <>
-      <Button label="Get a copy first" onPress={onRequestCopy} />
-      <Button label="Continue without a copy" variant="subtle" onPress={onContinue} />
-    </>
-  );
-  return (
-    <Sheet title="Take your data with you?" footer={footer} onDismiss={onDismiss}>
-      <Text color="textMuted">
-        Hospitals ask for a case log when they grant privileges, and a deleted account can’t be brought back.
-      </Text>
-    </Sheet>
-  );
-}
-
-function DeletionSheet({onDismiss}) {
-  const [requestDeletion] = useApiMutation('POST', '/privacy/deletion');
-  const form = useSubmitForm({
-    defaultValues: {password: ''},
-    async onSubmit(body) {
-      await requestDeletion({body});
-      onDismiss();
-    },
-  });
-  return (
-    <FormSheet
-      isDestructive
-      title="Delete your account?"
-      form={form}
-      submitLabel="Delete my account"
-      onDismiss={onDismiss}>
-      <Text color="textMuted">You have 7 days to change your mind. After that, your account is erased for good.</Text>
-      <CurrentPasswordField control={form.control} onSubmitEditing={form.submitForm} />
-    </FormSheet>
-  );
-}
-
-function DeletionStart({hasRequestedCopy}) {
-  const [requestCopy] = useCopyRequest();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
-
-  function acceptCopyOffer() {
-    closeSheet();
-    requestCopy();
-  }
-
-  return (
-    <>
-      <Button
-        label="Request account deletion"
-        variant="destructive"
-        onPress={() => setOpenSheet(hasRequestedCopy ? 'deletion' : 'copyOffer')}
-      />
-      {openSheet === 'copyOffer' && (
-        <CopyOfferSheet
-          onRequestCopy={acceptCopyOffer}
-          onContinue={() => setOpenSheet('deletion')}
-          onDismiss={closeSheet}
-        />
-      )}
-      {openSheet === 'deletion' && <DeletionSheet onDismiss={closeSheet} />}
-    </>
-  );
-}
+import {selectAccount} from '../../sync/accountSelectors';
+import {isFacultyRole} from '../program/roleAssignment';
+import {DeletionSheet} from './DeletionSheet';
 
 function DeletionProgress({request}) {
   const showToast = useToast();
@@ -97,7 +28,10 @@ function DeletionProgress({request}) {
       />
       {request.status === 'received' && (
         <>
-          <Text>You can cancel until {moment(request.processAfter).format('MMM D, YYYY [at] LT')}.</Text>
+          <Text>
+            You can cancel until {moment(request.processAfter).format('MMM D, YYYY [at] LT')}. We erase the account
+            right after that.
+          </Text>
           <Button label="Cancel deletion" variant="outlined" isLoading={isCancelling} onPress={cancelDeletion} />
         </>
       )}
@@ -105,14 +39,37 @@ function DeletionProgress({request}) {
   );
 }
 
-export function DeletionCard({request, hasRequestedCopy}) {
+function describeDeletion({membership, permissions}) {
+  const erasedData = permissions.includes('sync_own_log')
+    ? 'profile, log, feedback requests and scores'
+    : 'profile, settings and scores';
+  return [
+    `This erases your ${erasedData}.`,
+    isFacultyRole(membership?.role) &&
+      'Your answers stay with each fellow, without an author. Your name stays on the cases where a fellow typed it.',
+    permissions.includes('manage_directors') && 'If you’re the only director, the Plana team invites a successor.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** `request` is the open deletion request, if there is one. Other props go to DeletionSheet. */
+export function DeletionCard({request, ...sheetProps}) {
+  const account = useSelector(selectAccount);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Card title="Delete your account" action={request && <RequestStatusBadge request={request} />}>
-      <Text color="textMuted">
-        This erases your profile, log, feedback requests and scores. Answers that you gave as an attending stay with the
-        fellow, without your name.
-      </Text>
-      {request ? <DeletionProgress request={request} /> : <DeletionStart hasRequestedCopy={hasRequestedCopy} />}
-    </Card>
+    <MessageCard
+      icon="account-remove-outline"
+      tone="error"
+      title="Delete your account"
+      message="Completed within 30 days">
+      <Text color="textMuted">{describeDeletion(account)}</Text>
+      {request ? (
+        <DeletionProgress request={request} />
+      ) : (
+        <Button label="Request account deletion" variant="destructive" onPress={() => setIsSheetOpen(true)} />
+      )}
+      {isSheetOpen && <DeletionSheet {...sheetProps} onDismiss={() => setIsSheetOpen(false)} />}
+    </MessageCard>
   );
 }

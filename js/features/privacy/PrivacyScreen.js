@@ -1,37 +1,62 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useApiQuery} from '../../api/hooks';
+import {Columns, Stack} from '../../components/Layout';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
-import {SkeletonCard} from '../../components/Skeleton';
-import {Text} from '../../components/Text';
+import {SkeletonCard, SkeletonRows} from '../../components/Skeleton';
 import {DataCopyCard} from './DataCopyCard';
 import {DeletionCard} from './DeletionCard';
+import {PrivacyPractices} from './PrivacyPractices';
+import {useCopyRequest} from './useCopyRequest';
 
 // The worker finishes a copy within seconds.
-const POLLING_INTERVAL_MS = 4000;
+const POLL_INTERVAL_MS = 4000;
 
-const skeleton = (
-  <>
-    <SkeletonCard />
-    <SkeletonCard />
-  </>
+const SKELETON = (
+  <Columns>
+    <Stack>
+      <SkeletonCard />
+      <SkeletonCard />
+    </Stack>
+    <SkeletonRows rowCount={4} />
+  </Columns>
 );
 
+/** Returns the query of GET /privacy, which polls while the worker prepares a copy. */
+function usePrivacyQuery() {
+  const isFocused = useIsFocused();
+  const query = useApiQuery('/privacy');
+  const isPreparingCopy = Boolean(query.currentData?.exportRequest);
+  // Both subscriptions share one cache entry, so this one refreshes `query`.
+  useApiQuery('/privacy', undefined, {skip: !(isFocused && isPreparingCopy), pollingInterval: POLL_INTERVAL_MS});
+  return query;
+}
+
 export function PrivacyScreen() {
-  const query = useApiQuery('/privacy', undefined, {pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0});
+  const query = usePrivacyQuery();
+  const [requestCopy, isRequesting] = useCopyRequest();
   return (
-    <Screen title="Privacy and data" onRefresh={query.refetch}>
-      <QueryContent query={query} skeleton={skeleton}>
+    <Screen title="Privacy and data" width="full" onRefresh={query.refetch}>
+      <QueryContent query={query} skeleton={SKELETON}>
         {({exportRequest, deletionRequest, dataCopy}) => (
-          <>
-            <DataCopyCard request={exportRequest} dataCopy={dataCopy} />
-            <DeletionCard request={deletionRequest} hasRequestedCopy={Boolean(exportRequest || dataCopy)} />
-          </>
+          <Columns>
+            <Stack>
+              <DataCopyCard
+                request={exportRequest}
+                dataCopy={dataCopy}
+                isRequesting={isRequesting}
+                onRequestCopy={requestCopy}
+              />
+              <DeletionCard
+                request={deletionRequest}
+                hasRequestedCopy={Boolean(exportRequest || dataCopy)}
+                onRequestCopy={requestCopy}
+              />
+            </Stack>
+            <PrivacyPractices />
+          </Columns>
         )}
       </QueryContent>
-      <Text variant="caption" color="textMuted" align="center">
-        Plana has no ads and no tracking. A case is seen only by its fellow, its attending and the program’s staff.
-      </Text>
     </Screen>
   );
 }

@@ -1,11 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
-import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+import {advanceTime} from '../../../testing/appState';
+import {buildAccount, buildCase} from '../../../testing/fixtures';
+import {chooseOption, fillField, launchApp, pressButton, renderApp} from '../../../testing/renderApp';
 
 const REQUEST = {status: 'received', dueAt: '2027-02-13T12:00:00', processAfter: '2027-01-21T12:00:00'};
 const DATA_COPY = {createdAt: '2027-01-14T12:00:00', expiresAt: '2027-01-21T12:00:00'};
 
-function renderPrivacy(initialOverview) {
+function renderPrivacy(initialOverview, options) {
   const overview = {exportRequest: null, deletionRequest: null, dataCopy: null, ...initialOverview};
   const routes = {
     'GET /privacy': () => overview,
@@ -14,7 +16,7 @@ function renderPrivacy(initialOverview) {
     'POST /privacy/deletion': () => (overview.deletionRequest = REQUEST),
     'DELETE /privacy/deletion': () => (overview.deletionRequest = undefined),
   };
-  return renderApp({path: 'privacy', routes});
+  return renderApp({path: 'privacy', routes, ...options});
 }
 
 async function confirmDeletion() {
@@ -27,6 +29,40 @@ test('a requested copy shows its due date', async () => {
   await renderPrivacy();
   await pressButton('Request a data copy');
   expect(await screen.findByText(/is due by Feb 13, 2027/)).toBeOnTheScreen();
+});
+
+test('a finished copy appears without a refresh', async () => {
+  const {server} = await renderPrivacy({exportRequest: REQUEST});
+  server.setRoute('GET /privacy', () => ({exportRequest: null, deletionRequest: null, dataCopy: DATA_COPY}));
+  await advanceTime(4000);
+  expect(await screen.findByRole('button', {name: 'Download'})).toBeOnTheScreen();
+});
+
+test('the screen does not poll while no copy is being prepared', async () => {
+  const {server} = await renderPrivacy();
+  await advanceTime(10_000);
+  expect(server.listRequests('GET /privacy')).toHaveLength(1);
+});
+
+test('a case that has not synced is reported as missing from a copy', async () => {
+  const {server, services} = await renderPrivacy({}, {path: 'log', records: {cases: [buildCase()]}});
+  server.setRoute('POST /sync/push', () => buildErrorResponse(503));
+  await chooseOption('PPV for RD');
+  await fillField('Diagnosis', 'Mac-on RRD');
+  await pressButton('Save');
+  screen.unmount();
+  await launchApp(services, 'privacy');
+  expect(screen.getByText('Not synced yet: 1 case. A copy holds only what has synced.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['fellow', /^This erases your profile, log, feedback requests and scores\.$/],
+  ['attending', /Your name stays on the cases where a fellow typed it\.$/],
+  ['coordinator', /^This erases your profile, settings and scores\.$/],
+  ['director', /the Plana team invites a successor\.$/],
+])('the %s is told what deletion does to their data', async (role, expectedText) => {
+  await renderPrivacy({}, {account: buildAccount(role)});
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('Download shares the ZIP file', async () => {
@@ -51,6 +87,11 @@ test('a confirmed deletion is acknowledged with its due date', async () => {
   await renderPrivacy({dataCopy: DATA_COPY});
   await confirmDeletion();
   expect(await screen.findByText(/will be deleted by Feb 13, 2027/)).toBeOnTheScreen();
+});
+
+test('an open deletion names the time of the erasure, which is before its due date', async () => {
+  await renderPrivacy({deletionRequest: REQUEST});
+  expect(screen.getByText(/until Jan 21, 2027 at 12:00 PM\. We erase the account right after/)).toBeOnTheScreen();
 });
 
 test('a wrong password is shown under its field', async () => {

@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useApiMutation} from '../../api/hooks';
+import {Button} from '../../components/Button';
+import {FormSheet} from '../../components/FormSheet';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {usePermission} from '../../session/usePermission';
+import {CurrentPasswordField} from '../account/AccountFields';
+
+function CopyOfferSheet({onRequestCopy, onContinue, onDismiss}) {
+  const hasOwnLog = usePermission('sync_own_log');
+  const footer = (
+    <>
+      <Button label="Get a copy first" onPress={onRequestCopy} />
+      <Button label="Continue without a copy" variant="subtle" onPress={onContinue} />
+    </>
+  );
+  return (
+    <Sheet title="Take your data with you?" footer={footer} onDismiss={onDismiss}>
+      <Text color="textMuted">
+        A deleted account can’t be brought back.
+        {hasOwnLog && ' Hospitals ask for your case log when they grant privileges.'}
+      </Text>
+    </Sheet>
+  );
+}
+
+function PasswordConfirmationSheet({onDismiss}) {
+  const [requestDeletion] = useApiMutation('POST', '/privacy/deletion');
+  const form = useSubmitForm({
+    defaultValues: {password: ''},
+    async onSubmit(body) {
+      await requestDeletion({body});
+      onDismiss();
+    },
+  });
+  return (
+    <FormSheet
+      isDestructive
+      title="Delete your account?"
+      form={form}
+      submitLabel="Delete my account"
+      onDismiss={onDismiss}>
+      <Text color="textMuted">You have 7 days to change your mind. After that, your account is erased for good.</Text>
+      <CurrentPasswordField control={form.control} enterKeyHint="done" onSubmitEditing={form.submitForm} />
+    </FormSheet>
+  );
+}
+
+/** Offers a data copy unless the user `hasRequestedCopy`, then asks for the password and requests the deletion. */
+export function DeletionSheet({hasRequestedCopy, onRequestCopy, onDismiss}) {
+  const [isOfferOpen, setIsOfferOpen] = useState(!hasRequestedCopy);
+
+  function acceptOffer() {
+    onDismiss();
+    onRequestCopy();
+  }
+
+  return isOfferOpen ? (
+    <CopyOfferSheet onRequestCopy={acceptOffer} onContinue={() => setIsOfferOpen(false)} onDismiss={onDismiss} />
+  ) : (
+    <PasswordConfirmationSheet onDismiss={onDismiss} />
+  );
+}
