@@ -9,6 +9,16 @@ const {declineNotificationOffer} = require('../support/notifications');
 const DIRECTOR = {name: 'Irene Walsh', email: 'irene.walsh@example.org'};
 const FELLOW = {name: 'Sam Okoye', email: 'sam+retina@example.org'};
 
+async function resetPassword(page, inbox, email) {
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Forgot password?');
+  await pressButton(page, 'Send code');
+  await fillField(page, 'Code', (await inbox.waitForMessage(email, /^Reset/)).code);
+  await fillField(page, 'New password', NEW_PASSWORD);
+  await pressButton(page, 'Save password');
+  await expect(page.getByText('Password changed')).toBeVisible();
+}
+
 test.describe('on an empty database', () => {
   test.use({hasDemoData: false});
 
@@ -76,18 +86,39 @@ test('an invitation link leads an existing user through sign-in into the program
   expect(loggedValues.join()).not.toContain(code);
 });
 
-test('a password reset signs in here and signs out the other device', async ({inbox, openApp}) => {
-  const {email} = getAccount('noor');
-  const otherDevice = await openApp({user: 'noor'});
+test('a password reset signs in', async ({inbox, openApp}) => {
   const page = await openApp();
-  await fillField(page, 'Email', email);
-  await pressButton(page, 'Forgot password?');
-  await pressButton(page, 'Send code');
-  await fillField(page, 'Code', (await inbox.waitForMessage(email, /^Reset/)).code);
-  await fillField(page, 'New password', NEW_PASSWORD);
-  await pressButton(page, 'Save password');
+  await resetPassword(page, inbox, getAccount('noor').email);
   await expect(page.getByRole('tab', {name: 'Dashboard'})).toBeVisible();
+});
 
+test('a password reset signs out the other device', async ({inbox, openApp}) => {
+  const otherDevice = await openApp({user: 'noor'});
+  await resetPassword(await openApp(), inbox, getAccount('noor').email);
   await otherDevice.reload();
   await expect(getButton(otherDevice, 'Sign in')).toBeVisible();
+});
+
+test.describe('on the second step of Create an account', () => {
+  async function openCodeStep(openApp) {
+    const page = await openApp({viewport: WIDE_VIEWPORT});
+    await pressButton(page, 'Create an account');
+    await fillField(page, 'Email', FELLOW.email);
+    await pressButton(page, 'Send code');
+    await expect(getText(page, 'Check your email')).toBeVisible();
+    return page;
+  }
+
+  test('the browser’s Back returns to the typed address', async ({openApp}) => {
+    const page = await openCodeStep(openApp);
+    await page.goBack();
+    await expect(page.getByRole('textbox', {name: 'Email'})).toHaveValue(FELLOW.email);
+    await expect(page).toHaveURL(/create-account$/);
+  });
+
+  test('"Back to sign in" leaves both steps', async ({openApp}) => {
+    const page = await openCodeStep(openApp);
+    await pressButton(page, 'Back to sign in');
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+  });
 });
