@@ -1,6 +1,6 @@
 import {RowGroup} from '../../components/Card';
 import {Icon} from '../../components/Icon';
-import {Columns, Row} from '../../components/Layout';
+import {Columns, Row, Stack} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
@@ -47,9 +47,10 @@ export function RequirementGroups({requirements, editedKeys, onEdit}) {
       </Section>
     );
   return (
-    <>
+    // Read-only rows take no focus, so a keyboard needs this tab stop to scroll them.
+    <Stack tabIndex={onEdit ? undefined : 0}>
       {REQUIREMENT_BODIES.some((body) => groups.has(body)) && <Columns>{REQUIREMENT_BODIES.map(renderGroup)}</Columns>}
       {renderGroup(UNTRACKED_TITLE)}
-    </>
+    </Stack>
   );
 }
