@@ -1,6 +1,12 @@
 const {fillField, pressButton} = require('./actions');
 
 const NEW_PASSWORD = 'a long test password';
+/** A user without an account, whose name and address are long enough to wrap. */
+const NEW_USER = {
+  name: 'Maximiliana Featherstonehaugh-Oyelaran',
+  email: 'maximiliana.featherstonehaugh@ophthalmology.example.org',
+};
+const LONG_PROGRAM_NAME = 'Summit University Department of Ophthalmology Vitreoretinal Fellowship';
 
 /** Creates an account from the Sign in screen, with the code that arrives in `inbox`. */
 async function createAccount(page, inbox, {name, email}) {
@@ -20,4 +26,4 @@ async function fillProgramForm(page, programName, director) {
   await fillField(page, 'Director’s email', director.email);
 }
 
-module.exports = {createAccount, fillProgramForm, NEW_PASSWORD};
+module.exports = {createAccount, fillProgramForm, LONG_PROGRAM_NAME, NEW_PASSWORD, NEW_USER};
