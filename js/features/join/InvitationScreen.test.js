@@ -62,3 +62,12 @@ test('Retry loads the invitation after the server was unavailable', async () => 
   await pressButton('Retry');
   expect(screen.getByText('Join Harborview')).toBeOnTheScreen();
 });
+
+test('the invitation loads when the connection returns', async () => {
+  const {server, services} = await openLink(() => buildErrorResponse(503));
+  await runAndFlush(() => services.connectivity.setOnline(false));
+  await pressButton('Retry');
+  server.setRoute('POST /auth/invitation', () => PREVIEW);
+  await runAndFlush(() => services.connectivity.setOnline(true));
+  expect(await screen.findByText('Join Harborview')).toBeOnTheScreen();
+});

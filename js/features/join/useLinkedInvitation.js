@@ -1,12 +1,16 @@
 import {useCallback, useEffect, useState} from 'react';
+import {useSelector} from 'react-redux';
 import {useApiMutation} from '../../api/hooks';
 import {useLinkFragment} from '../../components/useLinkFragment';
+import {selectIsOnline} from '../../state/deviceSlice';
 
 /** Returns the `invitation` that the opened link names, or an `error`. Both are undefined while it loads. */
 export function useLinkedInvitation() {
   const fragment = useLinkFragment();
   const [requestPreview] = useApiMutation('POST', '/auth/invitation', {isAnonymous: true});
   const [result, setResult] = useState({});
+  const isOnline = useSelector(selectIsOnline);
+  const hasReconnected = isOnline && result.error?.code === 'offline';
 
   const loadInvitation = useCallback(async () => {
     setResult({});
@@ -24,6 +28,12 @@ export function useLinkedInvitation() {
       loadInvitation();
     }
   }, [fragment, loadInvitation]);
+
+  useEffect(() => {
+    if (hasReconnected) {
+      loadInvitation();
+    }
+  }, [hasReconnected, loadInvitation]);
 
   return {...result, loadInvitation};
 }
