@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
-import {renderProgram} from '../../../testing/programFixtures';
+import {buildMember, renderProgram} from '../../../testing/programFixtures';
 import {chooseOption, fillField, pressButton} from '../../../testing/renderApp';
 
 const renderMembers = (options) => renderProgram('program/members', options);
@@ -63,4 +63,20 @@ test('inviting a removed fellow again keeps their address and dates', async () =
   await pressButton('Invite Ravi Menon again');
   await pressButton('Send invitation');
   expect(listBodies()).toMatchObject([{email: 'ravi@example.org', fellowshipStart: '2026-08-01'}]);
+});
+
+test('cancelling a removal returns to the edited form', async () => {
+  await renderMembers();
+  await pressButton(/Luis Muñoz/);
+  await fillField('Full name', 'Luis A. Muñoz');
+  await pressButton('Remove from program');
+  await pressButton('Cancel');
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Luis A. Muñoz');
+});
+
+test('a director is told that saving confirms an attending whom a coordinator added', async () => {
+  const items = [buildMember('Imani Cole', 'attending', {needsConfirmation: true})];
+  await renderMembers({routes: {'GET /program/members': () => ({items})}});
+  await pressButton(/Imani Cole/);
+  expect(screen.getByText(/Saving confirms this name/)).toBeOnTheScreen();
 });
