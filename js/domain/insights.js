@@ -1,10 +1,8 @@
 // A program's figures for a date range, from each fellow's grouped counts.
-import {getSurname} from './attendingNames';
 import {groupItems} from './collections';
 import {formatNumber} from './formatting';
 import {CATEGORY_LABELS} from './labels';
 import {countBothRoles, sortByCaseCount, sumRoleCounts} from './logSummary';
-import {foldText} from './text';
 
 /** "68%". Rounding never turns a part into none or all, and a `total` of 0 has no share. */
 export function formatShare(count, total) {
@@ -70,11 +68,4 @@ export function listInsightTotals({cases, fellows, attendings}) {
     ['Fellows', formatNumber(fellows.length)],
     ['Attendings', formatNumber(attendings.length)],
   ];
-}
-
-/** Shortens each of `names` to its surname, unless another name has the same surname. */
-export function shortenNames(names) {
-  const getFoldedSurname = (name) => foldText(getSurname(name));
-  const namesBySurname = groupItems(names, getFoldedSurname);
-  return names.map((name) => (namesBySurname.get(getFoldedSurname(name)).length > 1 ? name : getSurname(name)));
 }

@@ -7,12 +7,13 @@ import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useAsyncAction} from '../../components/useAsyncAction';
+import {DELETED_AUTHOR_NAME} from '../../domain/attendingNames';
 import {toCalendarDate} from '../../domain/dates';
 import {formatRelativeDate, joinDetails} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {retryEntries} from '../../sync/recordActions';
 import {withdrawRequest} from './feedbackActions';
-import {AnsweredBadge, DELETED_AUTHOR_NAME, FeedbackContent, WaitingBadge} from './FeedbackContent';
+import {AnsweredBadge, FeedbackContent, WaitingBadge} from './FeedbackContent';
 import {
   isAcceptedByServer,
   isAnswered,

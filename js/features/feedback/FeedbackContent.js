@@ -4,9 +4,6 @@ import {LevelBars} from '../../components/LevelBars';
 import {Text} from '../../components/Text';
 import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
 
-/** Replaces the name of an author who deleted their account. */
-export const DELETED_AUTHOR_NAME = 'Former attending';
-
 export function WaitingBadge() {
   return <Badge label="Waiting" tone="warning" icon="clock-outline" />;
 }

@@ -1,6 +1,7 @@
 import {Card} from '../../components/Card';
 import {Grid} from '../../components/Layout';
 import {StatTile} from '../../components/StatTile';
+import {DELETED_AUTHOR_NAME} from '../../domain/attendingNames';
 import {
   computeResponsePercent,
   countAnswers,
@@ -13,7 +14,6 @@ import {formatCount, formatNumber} from '../../domain/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
 import {AutonomyChart} from './AutonomyChart';
 import {BarRow} from './BarRow';
-import {DELETED_AUTHOR_NAME} from './FeedbackContent';
 import {LevelDistribution} from './LevelDistribution';
 
 function FellowLevels({levelCounts, fellows}) {
