@@ -1,3 +1,6 @@
+import {getAcademicYearStart} from './dateRanges';
+import {parseDate} from './dates';
+
 const FELLOWSHIP_YEAR_COUNT = 2;
 
 function buildClass(startYear) {
@@ -7,8 +10,7 @@ function buildClass(startYear) {
 
 /** Returns the usual dates, July 1 to June 30 two years later, of each class as of `today`. */
 export function getFellowshipClasses(today) {
-  const year = Number(today.slice(0, 4));
-  const academicYear = today < `${year}-07-01` ? year - 1 : year;
+  const academicYear = parseDate(getAcademicYearStart(today)).year();
   return {
     secondYear: buildClass(academicYear - 1),
     firstYear: buildClass(academicYear),

@@ -1,4 +1,3 @@
-import {scaleLinear} from 'd3-scale';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Line, Path, Text as SvgText} from 'react-native-svg';
@@ -8,39 +7,29 @@ import {computeAutonomyTrend, countAnswers, getLevelScore, getNearestLevel, ZWIS
 import {formatCount, formatNumber} from '../../domain/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
 import {formatMonth} from '../../domain/months';
+import {countMonthsBetween, listLabeledPoints, positionTrendPoints} from '../../domain/trendLayout';
 import {useTheme} from '../../theme/theme';
 import {FONTS} from '../../theme/tokens';
 
 const LEVEL_HEIGHT = 38;
 const LEVEL_LABEL_WIDTH = 84;
+const FIRST_POINT_X = LEVEL_LABEL_WIDTH + 12;
 const MONTH_LABEL_WIDTH = 50;
 const MONTH_LABEL_HEIGHT = 12;
 const HEIGHT = ZWISCH_LEVELS.length * LEVEL_HEIGHT + MONTH_LABEL_HEIGHT;
 
 const getScoreY = (score) => (ZWISCH_LEVELS.length + 0.5 - score) * LEVEL_HEIGHT;
-const getMonthIndex = ({month}) => Number(month.slice(0, 4)) * 12 + Number(month.slice(5));
 
 function describePoint({month, meanScore, answerCount}) {
   const level = ZWISCH_LEVEL_LABELS[getNearestLevel(meanScore)];
   return `${formatMonth(month, 'MMMM YYYY')}: ${level}, ${formatNumber(meanScore)} of 4, ${formatCount(answerCount, 'answer')}`;
 }
 
-/** Returns the points whose month labels do not overlap, always including the latest. */
-function selectLabeledPoints(points) {
-  return points.reduceRight(
-    (labeled, point) =>
-      labeled.length === 0 || labeled[0].x - point.x >= MONTH_LABEL_WIDTH ? [point, ...labeled] : labeled,
-    [],
-  );
-}
-
 function TrendPlot({trend, width}) {
   const {colors} = useTheme();
-  const [firstIndex, lastIndex] = [getMonthIndex(trend[0]), getMonthIndex(trend.at(-1))];
-  const xScale = scaleLinear([firstIndex, lastIndex], [LEVEL_LABEL_WIDTH + 12, width - MONTH_LABEL_WIDTH / 2]);
-  const points = trend.map((point) => ({...point, x: xScale(getMonthIndex(point)), y: getScoreY(point.meanScore)}));
-  const linePath = `M${points.map(({x, y}) => `${x} ${y}`).join('L')}`;
-  const isWithinYear = lastIndex - firstIndex < 12;
+  const points = positionTrendPoints(trend, FIRST_POINT_X, width - MONTH_LABEL_WIDTH / 2);
+  const linePath = `M${points.map(({x, meanScore}) => `${x} ${getScoreY(meanScore)}`).join('L')}`;
+  const isWithinYear = countMonthsBetween(trend[0], trend.at(-1)) < 12;
   return (
     <Svg width={width} height={HEIGHT}>
       {ZWISCH_LEVELS.map((level) => {
@@ -49,18 +38,18 @@ function TrendPlot({trend, width}) {
       })}
       <Path d={`${linePath}V${getScoreY(1)}H${points[0].x}Z`} fill={colors.brand} fillOpacity={0.14} />
       <Path d={linePath} fill="none" stroke={colors.chartPrimary} strokeWidth={2.5} strokeLinejoin="round" />
-      {points.map(({month, x, y}) => (
+      {points.map(({month, x, meanScore}) => (
         <Circle
           key={month}
           cx={x}
-          cy={y}
+          cy={getScoreY(meanScore)}
           r={isWithinYear ? 4.5 : 3.5}
           fill={colors.chartPrimary}
           stroke={colors.surface}
           strokeWidth={1.5}
         />
       ))}
-      {selectLabeledPoints(points).map(({month, x}) => (
+      {listLabeledPoints(points, MONTH_LABEL_WIDTH).map(({month, x}) => (
         <SvgText
           key={month}
           x={x}
