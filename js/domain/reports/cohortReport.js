@@ -6,6 +6,8 @@ import {buildRosterEntries} from '../roster';
 import {html} from './html';
 import {
   listNumericColumns,
+  NO_CASES_MESSAGE,
+  NO_REQUIREMENTS_MESSAGE,
   renderBar,
   renderDocument,
   renderFigures,
@@ -19,7 +21,6 @@ import {
 import {formatPeriod, getProgressDate} from './reportPeriod';
 
 const MAX_FELLOWS_PER_TABLE = 6;
-const NO_CASES_MESSAGE = 'No cases were logged for this period.';
 
 function renderFellowTotals({fellows, cases}) {
   const listCells = (row) => [row.name, row.primary, row.assisting, countBothRoles(row), formatPrimaryShare(row)];
@@ -60,7 +61,7 @@ function renderProgressTable(entries, requirements) {
       ...entries.map(({figures}) => renderProgressCell(figures.requirements[index])),
     ]),
     totalRow: ['Overall', '', ...entries.map(({figures}) => `${figures.requirementPercent}%`)],
-    emptyMessage: 'The program has no requirements.',
+    emptyMessage: NO_REQUIREMENTS_MESSAGE,
   });
   return html`<div class="matrix">${table}</div>`;
 }

@@ -2,13 +2,15 @@ import {ACTIVITY_LABELS} from '../activities';
 import {formatDate} from '../formatting';
 import {countActivityType} from '../requirements';
 import {
+  listNumericColumns,
+  NO_REQUIREMENTS_MESSAGE,
   renderBar,
   renderDocument,
   renderFigures,
   renderNote,
   renderRoleTable,
   renderSection,
-  renderSignatures,
+  renderSignedSection,
   renderStarterNotice,
   renderTable,
 } from './reportParts';
@@ -20,8 +22,7 @@ function renderRequirements(figures, fellowship) {
       {label: 'Category'},
       {label: 'Role'},
       {label: 'Progress'},
-      {label: 'Count', isNumeric: true},
-      {label: 'Minimum', isNumeric: true},
+      ...listNumericColumns('Count', 'Minimum'),
       {label: 'Met'},
     ],
     rows: figures.requirements.map(({label, body, role, fraction, count, minimum, isMet}) => [
@@ -33,7 +34,7 @@ function renderRequirements(figures, fellowship) {
       minimum,
       isMet ? 'Yes' : 'No',
     ]),
-    emptyMessage: 'The program has no requirements.',
+    emptyMessage: NO_REQUIREMENTS_MESSAGE,
   });
   return [table, renderStarterNotice(fellowship.requirementsConfirmed)];
 }
@@ -71,11 +72,7 @@ export function buildLogSummaryReport({fellowName, fellowship, figures, today}) 
       ]),
       renderSection('Procedures by role', procedures, {canBreak: true}),
       renderSection('Requirement progress', renderRequirements(figures, fellowship)),
-      // Inside the last section, the signature lines cannot end up on a page without content.
-      renderSection('Activities', [
-        renderActivities(figures),
-        renderSignatures(['Fellow’s signature and date', 'Program director’s signature and date']),
-      ]),
+      renderSignedSection('Activities', [renderActivities(figures)]),
     ],
   });
 }

@@ -6,6 +6,9 @@ import {STARTER_TARGETS_NOTICE} from '../requirements';
 import {html} from './html';
 import {REPORT_STYLE} from './reportStyle';
 
+export const NO_CASES_MESSAGE = 'No cases were logged for this period.';
+export const NO_REQUIREMENTS_MESSAGE = 'The program has no requirements.';
+
 const formatCell = (cell) => (typeof cell === 'number' ? formatNumber(cell) : cell);
 
 const renderTerms = (pairs) =>
@@ -49,6 +52,18 @@ export function renderSection(title, content, {canBreak = false} = {}) {
   </section>`;
 }
 
+/** A report's last section. The signature lines stay on the page of the last of `blocks`, so they are never alone. */
+export function renderSignedSection(title, blocks) {
+  const signedBlock = html`<div class="unbroken">
+    ${blocks.at(-1)}
+    <div class="signatures">
+      <div class="note">Fellow’s signature and date</div>
+      <div class="note">Program director’s signature and date</div>
+    </div>
+  </div>`;
+  return renderSection(title, [blocks.slice(0, -1), signedBlock], {canBreak: blocks.length > 1});
+}
+
 export const renderNote = (text) => html`<p class="note">${text}</p>`;
 
 export const renderStarterNotice = (areTargetsConfirmed) =>
@@ -56,9 +71,6 @@ export const renderStarterNotice = (areTargetsConfirmed) =>
 
 export const renderBar = (fraction) =>
   html`<div class="track"><div class="bar" style="width: ${(fraction * 100).toFixed(1)}%"></div></div>`;
-
-export const renderSignatures = (labels) =>
-  html`<div class="signatures">${labels.map((label) => html`<div class="note">${label}</div>`)}</div>`;
 
 export const renderRequirementName = ({label, body, role}) =>
   html`${label} <span class="detail qualifier">${role === 'primary' ? `${body}, primary` : body}</span>`;

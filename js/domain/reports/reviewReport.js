@@ -1,3 +1,4 @@
+import {DELETED_AUTHOR_NAME} from '../attendingNames';
 import {computeAutonomyTrend, getNearestLevel} from '../autonomy';
 import {isInRange} from '../dateRanges';
 import {computeFigures} from '../figures';
@@ -11,6 +12,8 @@ import {renderAutonomyChart} from './autonomyChart';
 import {html} from './html';
 import {
   listNumericColumns,
+  NO_CASES_MESSAGE,
+  NO_REQUIREMENTS_MESSAGE,
   renderBar,
   renderDocument,
   renderFigures,
@@ -18,13 +21,11 @@ import {
   renderRequirementName,
   renderRoleTable,
   renderSection,
-  renderSignatures,
+  renderSignedSection,
   renderStarterNotice,
   renderTable,
 } from './reportParts';
 import {formatPeriod, getProgressDate} from './reportPeriod';
-
-const NO_CASES_MESSAGE = 'No cases were logged for this period.';
 
 function renderGaps(figures, progressDate) {
   const table = renderTable({
@@ -49,7 +50,7 @@ function renderProgress(figures, fellowship) {
       `${formatNumber(progress.count)} / ${formatNumber(progress.minimum)}`,
       html`<span class="${progress.isMet ? 'met' : 'detail'}">${describeProjection(progress, fellowship)}</span>`,
     ]),
-    emptyMessage: 'The program has no requirements.',
+    emptyMessage: NO_REQUIREMENTS_MESSAGE,
   });
   return [
     table,
@@ -72,7 +73,7 @@ function renderAutonomy(answers) {
 }
 
 function renderComment({comment, zwischLevel, attendingName, procedureName, surgeryDate}) {
-  const author = attendingName ?? 'Former attending';
+  const author = attendingName ?? DELETED_AUTHOR_NAME;
   return html`<blockquote>
     <p>${comment}</p>
     <span class="detail">
@@ -83,7 +84,20 @@ function renderComment({comment, zwischLevel, attendingName, procedureName, surg
 
 function renderComments(answers, range) {
   const commented = answers.filter((answer) => answer.comment && isInRange(answer.surgeryDate, range));
-  return commented.length > 0 ? commented.map(renderComment) : renderNote('No comments for this period.');
+  return commented.length > 0 ? commented.map(renderComment) : [renderNote('No comments for this period.')];
+}
+
+function renderFinalSections(attendings, answers, range) {
+  const attendingsTitle = 'Attendings this period';
+  const attendingsTable = renderRoleTable('Attending', attendings, NO_CASES_MESSAGE);
+  if (!answers) {
+    return renderSignedSection(attendingsTitle, [attendingsTable]);
+  }
+  return [
+    renderSection(attendingsTitle, attendingsTable),
+    renderSection('Autonomy trend', renderAutonomy(answers)),
+    renderSignedSection('Comments this period', renderComments(answers, range)),
+  ];
 }
 
 /**
@@ -118,10 +132,7 @@ export function buildReviewReport({log, requirements, answers, today}, range) {
       renderSection('Gaps', renderGaps(figures, progressDate)),
       renderSection('Requirement progress', renderProgress(figures, fellowship)),
       renderSection('Case mix this period', renderRoleTable('Category', categories, NO_CASES_MESSAGE)),
-      renderSection('Attendings this period', renderRoleTable('Attending', attendings, NO_CASES_MESSAGE)),
-      answers && renderSection('Autonomy trend', renderAutonomy(answers)),
-      answers && renderSection('Comments this period', renderComments(answers, range), {canBreak: true}),
-      renderSignatures(['Fellow’s signature and date', 'Program director’s signature and date']),
+      renderFinalSections(attendings, answers, range),
     ],
   });
 }

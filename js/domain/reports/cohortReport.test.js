@@ -1,0 +1,19 @@
+import {buildFellowLog} from '../../../testing/oversightFixtures';
+import {buildCohortHtml, removeTags} from '../../../testing/reportFixtures';
+
+test.each([
+  ['2026-12-31', '(−1) 25'],
+  [null, '(−3) 25'],
+  ['2027-12-31', '(−3) 25'],
+])('with a range that ends on %s, pace in the cohort report is %s', (to, expected) => {
+  expect(removeTags(buildCohortHtml({range: {from: null, to}}))).toContain(`Vitrectomy AUPO, primary 100 ${expected}`);
+});
+
+test('the seventh fellow’s progress is in a second table', () => {
+  const logs = Array.from('ABCDEFG', (name) => buildFellowLog(name));
+  expect(removeTags(buildCohortHtml({logs}))).toContain('continued Requirement Minimum G Vitrectomy');
+});
+
+test('a cohort report without fellows says so', () => {
+  expect(buildCohortHtml({logs: []})).toContain('No fellow was in training during this period.');
+});

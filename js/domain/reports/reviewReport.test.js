@@ -1,0 +1,36 @@
+import {ANSWER, buildReviewHtml, removeTags} from '../../../testing/reportFixtures';
+
+test('the review lists each gap with the primary count and the expected count', () => {
+  expect(removeTags(buildReviewHtml())).toContain('Behind by Vitrectomy 25 28 3 Pace uses the primary count');
+});
+
+test('the review projects the completion of an unmet requirement', () => {
+  expect(removeTags(buildReviewHtml())).toContain('25 / 100 Projected Aug 30, 2028, after fellowship ends');
+});
+
+test('the autonomy trend includes the months before the range', () => {
+  const html = buildReviewHtml({range: {from: '2026-12-01', to: null}});
+  expect(html).toContain('from 2 answers: Show and tell in July 2026, and Passive help in December 2026.');
+});
+
+test('the comments are those of the range', () => {
+  const html = buildReviewHtml({range: {from: '2026-12-10', to: null}});
+  expect(html.match(/Controlled peel|Watch first/g)).toEqual(['Controlled peel']);
+});
+
+test('a comment whose author was deleted is kept', () => {
+  const html = buildReviewHtml({answers: [{...ANSWER, attendingName: null}]});
+  expect(removeTags(html)).toContain('Controlled peel. Former attending · Passive help');
+});
+
+test('a review without answers from the server has no feedback section', () => {
+  expect(buildReviewHtml({answers: null})).not.toMatch(/Autonomy|Comments|feedback/);
+});
+
+test.each([
+  ['the last comment', [ANSWER, {...ANSWER, comment: 'Last.'}], /^ Last\. .* Fellow’s signature/],
+  ['the attendings, if there is no feedback section', null, /^ No cases were logged .* Fellow’s signature/],
+])('the signature lines share a page with %s', (_description, answers, expected) => {
+  const lastUnbrokenBlock = buildReviewHtml({answers}).split('class="unbroken">').at(-1);
+  expect(removeTags(lastUnbrokenBlock)).toMatch(expected);
+});
