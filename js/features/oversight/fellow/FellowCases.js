@@ -1,46 +1,62 @@
 import {useCallback, useState} from 'react';
+import {combineQueries} from '../../../api/combineQueries';
 import {useApiPages} from '../../../api/hooks';
 import {EmptyState} from '../../../components/EmptyState';
+import {PagedDayList} from '../../../components/PagedDayList';
 import {useDebouncedValue} from '../../../components/useDebouncedValue';
-import {isFilterActive} from '../../../domain/caseFilter';
+import {getSurgeryDate} from '../../../domain/caseFields';
+import {useIsWideLayout} from '../../../theme/theme';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
+import {CaseRow} from '../../cases/CaseRow';
 import {CaseSheet} from '../CaseSheet';
-import {FellowCaseRow} from './FellowCaseRow';
-import {PagedDayList} from './PagedDayList';
+import {CaseTableRow} from '../CaseTableRow';
 
-const getSurgeryDate = (record) => record.surgeryDate;
+export const hasCases = (log) => log.summary.procedureCounts.length > 0;
 
-function NoCases() {
-  return <EmptyState isCompact title="No cases yet" message="Cases appear here as this fellow logs them." />;
+function FellowCaseRow({record, onPress}) {
+  const rowProps = {record, procedure: record.procedure, onPress};
+  return useIsWideLayout() ? (
+    <CaseTableRow {...rowProps} personName={record.attendingName} />
+  ) : (
+    <CaseRow {...rowProps} />
+  );
 }
 
-/** A fellow's read-only case log. */
-export function FellowCases({log: {fellow, summary}, today, filter, onChangeFilter}) {
+function NoCases() {
+  return <EmptyState title="No cases yet" message="Cases appear here as this fellow logs them." />;
+}
+
+/** A fellow's read-only case log. `overviewQuery` has loaded. */
+export function FellowCases({overviewQuery, filter, onChangeFilter}) {
+  const {log, today} = overviewQuery.currentData;
   const [openCase, setOpenCase] = useState(null);
   const sentFilter = {...filter, query: useDebouncedValue(filter.query)};
-  const query = useApiPages(
+  const casesQuery = useApiPages(
     '/oversight/fellows/{fellowId}/cases/search',
-    {path: {fellowId: fellow.id}},
+    {path: {fellowId: log.fellow.id}},
     {body: sentFilter},
   );
   const renderRow = useCallback((record) => <FellowCaseRow record={record} onPress={() => setOpenCase(record)} />, []);
   return (
     <>
-      <CaseFilterBar
-        filter={filter}
-        today={today}
-        attendingCounts={summary.attendingCounts}
-        resultCount={sentFilter.query === filter.query ? query.currentData?.pages[0].totalCount : undefined}
-        onChange={onChangeFilter}
-      />
+      {hasCases(log) && (
+        <CaseFilterBar
+          filter={filter}
+          today={today}
+          attendingCounts={log.summary.attendingCounts}
+          resultCount={sentFilter.query === filter.query ? casesQuery.currentData?.pages[0].totalCount : undefined}
+          onChange={onChangeFilter}
+        />
+      )}
       <PagedDayList
         // A new filter gets a new list, which starts at its top.
         key={JSON.stringify(sentFilter)}
-        query={query}
+        listQuery={casesQuery}
+        query={combineQueries(casesQuery, overviewQuery)}
         today={today}
         getDate={getSurgeryDate}
         renderRow={renderRow}
-        ListEmptyComponent={isFilterActive(sentFilter) ? NoMatchingCases : NoCases}
+        emptyState={hasCases(log) ? <NoMatchingCases /> : <NoCases />}
       />
       {openCase && <CaseSheet record={openCase} today={today} onDismiss={() => setOpenCase(null)} />}
     </>

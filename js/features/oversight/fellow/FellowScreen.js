@@ -11,7 +11,7 @@ import {describeStanding} from '../../../domain/roster';
 import {useIsWideLayout} from '../../../theme/theme';
 import {shareFellowCases, shareReviewReport, useStaffExport} from '../staffExports';
 import {FellowActivities} from './FellowActivities';
-import {FellowCases} from './FellowCases';
+import {FellowCases, hasCases} from './FellowCases';
 import {FellowStats} from './FellowStats';
 
 const SECTION_OPTIONS = listOptions({cases: 'Cases', stats: 'Stats', activities: 'Activities'});
@@ -51,37 +51,40 @@ export function FellowScreen({navigation, route: {params}}) {
   const [filter, setFilter] = useState({...EMPTY_CASE_FILTER, attendingKey, from, to});
   const query = useApiQuery('/oversight/fellows/{fellowId}', {path: {fellowId}});
   const overview = query.currentData;
-  const actions = overview && (
+
+  if (!overview) {
+    return (
+      <Screen title="Fellow" width="full" onRefresh={query.refetch}>
+        <QueryContent query={query} />
+      </Screen>
+    );
+  }
+
+  const {log, today} = overview;
+  const actions = (
     <>
-      {section === 'cases' && <ExportCsvButton overview={overview} filter={filter} />}
+      {section === 'cases' && hasCases(log) && <ExportCsvButton overview={overview} filter={filter} />}
       {isWide && <ReviewReportButton isCompact overview={overview} />}
     </>
   );
-
   return (
     <Screen
-      title={overview?.log.fellow.name ?? 'Fellow'}
-      eyebrow={overview && describeStanding(overview.log.fellow, overview.today)}
+      title={log.fellow.name}
+      eyebrow={describeStanding(log.fellow, today)}
       width="full"
       actions={actions}
-      isScrollable={!overview || section === 'stats'}
-      floatingAction={overview && !isWide && <ReviewReportButton overview={overview} />}
+      isScrollable={section === 'stats'}
+      floatingAction={!isWide && <ReviewReportButton overview={overview} />}
       onRefresh={query.refetch}>
-      <QueryContent query={query}>
-        {({log, today}) => (
-          <>
-            <PillGroup
-              label="Section"
-              options={SECTION_OPTIONS}
-              value={section}
-              onChange={(value) => navigation.setParams({section: value})}
-            />
-            {section === 'cases' && <FellowCases log={log} today={today} filter={filter} onChangeFilter={setFilter} />}
-            {section === 'stats' && <FellowStats overview={overview} />}
-            {section === 'activities' && <FellowActivities log={log} today={today} onRefreshTotals={query.refetch} />}
-          </>
-        )}
-      </QueryContent>
+      <PillGroup
+        label="Section"
+        options={SECTION_OPTIONS}
+        value={section}
+        onChange={(value) => navigation.setParams({section: value})}
+      />
+      {section === 'cases' && <FellowCases overviewQuery={query} filter={filter} onChangeFilter={setFilter} />}
+      {section === 'stats' && <QueryContent query={query}>{() => <FellowStats overview={overview} />}</QueryContent>}
+      {section === 'activities' && <FellowActivities overviewQuery={query} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../../dev/standIns/fakeServer';
+import {leaveAndReturn} from '../../../../testing/appState';
 import {buildAccount} from '../../../../testing/fixtures';
 import {buildFellowLog, buildProgramCase, buildStaffRoutes} from '../../../../testing/oversightFixtures';
 import {chooseOption, fillField, pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
@@ -88,4 +89,25 @@ test('a fellow of another program shows the server’s refusal', async () => {
   const message = 'This fellow isn’t in your program.';
   await renderFellow({'GET /oversight/fellows/maya': () => buildErrorResponse(404, {message})});
   expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('a failed refresh shows one banner', async () => {
+  const {services} = await renderFellow();
+  await runAndFlush(() => services.connectivity.setOnline(false));
+  await leaveAndReturn(1000);
+  expect(screen.getAllByText('You’re offline. This may be out of date.')).toHaveLength(1);
+});
+
+test('a refused refresh hides the cases', async () => {
+  const {server} = await renderFellow();
+  server.setRoute('GET /oversight/fellows/maya', () => buildErrorResponse(403));
+  await leaveAndReturn(1000);
+  expect(screen.queryByText(/Mac-off RRD/)).toBeNull();
+});
+
+test('an empty log offers no search or export', async () => {
+  const emptyPage = {items: [], nextCursor: null, totalCount: 0};
+  await renderFellow({[SEARCH_ROUTE]: () => emptyPage}, buildFellowLog('Maya Raman', {procedures: {}}));
+  expect(screen.getByText('No cases yet')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/Search cases|Export CSV/)).toBeNull();
 });

@@ -1,0 +1,1 @@
+export const getSurgeryDate = (record) => record.surgeryDate;

@@ -1,0 +1,32 @@
+import {StyleSheet} from 'react-native';
+import {Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {CaseRow} from '../cases/CaseRow';
+import {RoleBadge} from './RoleBadge';
+
+/** A case in the wide layout, which has a column for `personName` and for each field. `children` are further cells. */
+export function CaseTableRow({record, personName, children, ...props}) {
+  const cells = (
+    <Row gap="md" style={styles.cells}>
+      <Text style={styles.text}>{personName}</Text>
+      <Text color="textMuted" style={styles.text}>
+        {record.locationName}
+      </Text>
+      <Text color="textMuted" style={styles.code}>
+        {record.patientCode}
+      </Text>
+      <Row style={styles.role}>
+        <RoleBadge role={record.role} />
+      </Row>
+      {children}
+    </Row>
+  );
+  return <CaseRow record={record} subtitle={record.diagnosis} trailing={cells} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  cells: {flex: 2.6},
+  text: {flex: 3},
+  code: {flex: 1},
+  role: {minWidth: 84, justifyContent: 'flex-end'},
+});
