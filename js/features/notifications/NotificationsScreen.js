@@ -1,11 +1,11 @@
 import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
-import {useApiMutation, useApiPages} from '../../api/hooks';
+import {combineQueries} from '../../api/combineQueries';
+import {useApiMutation, useApiPages, useApiQuery} from '../../api/hooks';
 import {Button, IconButton} from '../../components/Button';
-import {DayGroupedList} from '../../components/DayGroupedList';
 import {EmptyState} from '../../components/EmptyState';
 import {Row} from '../../components/Layout';
-import {QueryContent} from '../../components/QueryContent';
+import {PagedDayList} from '../../components/PagedDayList';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useAsyncAction} from '../../components/useAsyncAction';
@@ -17,7 +17,6 @@ import {NotificationRow} from './NotificationRow';
 import {PermissionBanner} from './PermissionBanner';
 import {selectHasEnabledType} from './preferences';
 import {useOpenNotification} from './useOpenNotification';
-import {useUnreadCount} from './useUnreadCount';
 
 const getCreationDate = (notification) => toCalendarDate(notification.createdAt);
 
@@ -33,57 +32,45 @@ function EmptyList({onOpenSettings}) {
   );
 }
 
-function UnreadSummary() {
-  const unreadCount = useUnreadCount();
+function UnreadSummary({unreadCount}) {
   const [sendMarkAllRead] = useApiMutation('POST', '/notifications/read');
   const [markAllRead, isMarking] = useAsyncAction(sendMarkAllRead);
   return (
-    unreadCount > 0 && (
-      <Row spread wrap>
-        <Text variant="heading">{formatNumber(unreadCount)} unread</Text>
-        <Button label="Mark all as read" icon="check-all" variant="text" isLoading={isMarking} onPress={markAllRead} />
-      </Row>
-    )
-  );
-}
-
-function NotificationList({query}) {
-  const today = useSelector(selectToday);
-  const openNotification = useOpenNotification();
-  const renderRow = useCallback(
-    (notification) => <NotificationRow notification={notification} onOpen={openNotification} />,
-    [openNotification],
-  );
-  return (
-    <>
-      <UnreadSummary />
-      <DayGroupedList
-        items={query.items}
-        today={today}
-        getDate={getCreationDate}
-        renderRow={renderRow}
-        onRefresh={query.refetch}
-        onEndReached={query.loadNextPage}
-      />
-    </>
+    <Row spread wrap>
+      <Text variant="heading">{formatNumber(unreadCount)} unread</Text>
+      <Button label="Mark all as read" icon="check-all" variant="text" isLoading={isMarking} onPress={markAllRead} />
+    </Row>
   );
 }
 
 export function NotificationsScreen() {
   const openScreen = useOpenScreen();
-  const query = useApiPages('/notifications');
-  const isEmpty = query.items.length === 0;
+  const today = useSelector(selectToday);
+  const listQuery = useApiPages('/notifications');
+  const countQuery = useApiQuery('/notifications/unread-count');
+  const query = combineQueries(listQuery, countQuery);
+  const unreadCount = query.currentData ? countQuery.currentData.unreadCount : 0;
+  const openNotification = useOpenNotification();
+  const renderRow = useCallback(
+    (notification) => <NotificationRow notification={notification} onOpen={openNotification} />,
+    [openNotification],
+  );
   const openSettings = () => openScreen('NotificationSettings');
   return (
     <Screen
       title="Notifications"
-      isScrollable={isEmpty}
-      onRefresh={query.refetch}
+      isScrollable={false}
       actions={<IconButton label="Notification settings" icon="cog-outline" onPress={openSettings} />}>
       <PermissionBanner />
-      <QueryContent query={query}>
-        {() => (isEmpty ? <EmptyList onOpenSettings={openSettings} /> : <NotificationList query={query} />)}
-      </QueryContent>
+      {unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
+      <PagedDayList
+        listQuery={listQuery}
+        query={query}
+        today={today}
+        getDate={getCreationDate}
+        renderRow={renderRow}
+        emptyState={<EmptyList onOpenSettings={openSettings} />}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildNotification, renderWithNotifications} from '../../../testing/notifications';
+import {pullToRefresh} from '../../../testing/pullToRefresh';
 import {pressButton} from '../../../testing/renderApp';
 
 const renderList = (...notifications) => renderWithNotifications({path: 'notifications', stored: {notifications}});
@@ -42,4 +43,11 @@ test('an empty list leads to the settings', async () => {
   await renderList();
   await pressButton('Choose notifications');
   expect(screen.getByRole('switch', {name: /^Program updates/})).toBeOnTheScreen();
+});
+
+test('a refresh updates the unread count with the list', async () => {
+  const {store} = await renderList(buildNotification());
+  store.notifications.push(buildNotification({id: 'second'}));
+  await pullToRefresh();
+  expect(screen.getByText('2 unread')).toBeOnTheScreen();
 });
