@@ -1,19 +1,25 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import {combineQueries} from '../../api/combineQueries';
 import {useApiPages, useApiQuery} from '../../api/hooks';
 import {EmptyState} from '../../components/EmptyState';
 import {FilterPill} from '../../components/FilterPill';
 import {Row} from '../../components/Layout';
 import {LevelBars} from '../../components/LevelBars';
+import {PagedDayList} from '../../components/PagedDayList';
+import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useOpenScreen} from '../../components/useOpenScreen';
 import {getSurname} from '../../domain/attendingNames';
+import {getSurgeryDate} from '../../domain/caseFields';
 import {formatCount, formatNumber, joinDetails} from '../../domain/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/labels';
+import {selectToday} from '../../state/deviceSlice';
+import {useIsWideLayout} from '../../theme/theme';
 import {CaseRow} from '../cases/CaseRow';
 import {WaitingBadge} from '../feedback/FeedbackContent';
-import {FilteredListScreen} from '../feedback/FilteredListScreen';
-import {SurgeryDayList} from '../feedback/SurgeryDayList';
+import {CaseTableRow} from '../oversight/CaseTableRow';
 
 function FeedbackIndicator({record}) {
   if (record.zwischLevel) {
@@ -24,13 +30,26 @@ function FeedbackIndicator({record}) {
 
 function SupervisedCaseRow({record}) {
   const openScreen = useOpenScreen();
+  const rowProps = {
+    record,
+    procedure: {name: record.procedureName, category: record.procedureCategory},
+    onPress: () => openScreen('SupervisedCase', {caseId: record.id}),
+  };
+  if (useIsWideLayout()) {
+    return (
+      <CaseTableRow {...rowProps} personName={record.fellowName}>
+        <Row style={styles.feedbackCell}>
+          <FeedbackIndicator record={record} />
+        </Row>
+      </CaseTableRow>
+    );
+  }
   return (
     <CaseRow
-      record={record}
-      procedure={{name: record.procedureName, category: record.procedureCategory}}
+      {...rowProps}
       subtitle={joinDetails(getSurname(record.fellowName), CASE_ROLE_LABELS[record.role], record.diagnosis)}
+      subtitleLineCount={2}
       trailing={<FeedbackIndicator record={record} />}
-      onPress={() => openScreen('SupervisedCase', {caseId: record.id})}
     />
   );
 }
@@ -56,31 +75,32 @@ function FellowFilter({fellows, fellowId, onChange}) {
 }
 
 export function SupervisedCasesScreen() {
-  const [fellowId, setFellowId] = useState(null);
-  const casesQuery = useApiPages('/supervised-cases', {query: {fellowId}});
+  const today = useSelector(selectToday);
+  const [chosenFellowId, setChosenFellowId] = useState(null);
   const fellowsQuery = useApiQuery('/supervised-fellows');
-  const query = combineQueries(casesQuery, fellowsQuery);
   const fellows = fellowsQuery.currentData?.items ?? [];
+  // A fellow stops being an option when their last case is unlinked.
+  const fellowId = fellows.some(({id}) => id === chosenFellowId) ? chosenFellowId : null;
+  const casesQuery = useApiPages('/supervised-cases', {query: {fellowId}});
   return (
-    <FilteredListScreen
-      title="Supervised cases"
-      query={query}
-      filters={fellows.length > 0 && <FellowFilter fellows={fellows} fellowId={fellowId} onChange={setFellowId} />}
-      isEmpty={casesQuery.items.length === 0}
-      emptyState={
-        <EmptyState
-          title="No cases yet"
-          message="Cases appear here when a fellow names you as the attending. Your program director can link other spellings of your name."
-        />
-      }>
-      {() => (
-        <SurgeryDayList
-          items={casesQuery.items}
-          renderRow={renderRow}
-          onRefresh={query.refetch}
-          onEndReached={casesQuery.loadNextPage}
-        />
-      )}
-    </FilteredListScreen>
+    <Screen title="Supervised cases" width="full" isScrollable={false}>
+      {fellows.length > 0 && <FellowFilter fellows={fellows} fellowId={fellowId} onChange={setChosenFellowId} />}
+      <PagedDayList
+        key={fellowId}
+        listQuery={casesQuery}
+        query={combineQueries(casesQuery, fellowsQuery)}
+        today={today}
+        getDate={getSurgeryDate}
+        renderRow={renderRow}
+        emptyState={
+          <EmptyState
+            title="No cases yet"
+            message="Cases appear here when a fellow names you as the attending. Your program director can link other spellings of your name."
+          />
+        }
+      />
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({feedbackCell: {minWidth: 88, justifyContent: 'flex-end'}});

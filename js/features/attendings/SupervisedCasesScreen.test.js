@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
 import {buildPage} from '../../../testing/feedbackFixtures';
 import {buildAccount, buildCase} from '../../../testing/fixtures';
+import {pullToRefresh} from '../../../testing/pullToRefresh';
 import {chooseOption, pressButton, renderApp} from '../../../testing/renderApp';
 
 const CASE = buildCase({
@@ -42,10 +43,27 @@ test('a case that was unlinked shows the reason and none of its fields', async (
   expect(screen.queryByText('Mac-off RRD')).toBeNull();
 });
 
-test('the fellow filter narrows the list and the totals', async () => {
-  const {server} = await renderCases();
-  await pressButton('Fellow filter: All');
-  await chooseOption('Hana Cho');
-  expect(server.listRequests('GET /supervised-cases').at(-1).query).toEqual({fellowId: 'hana'});
-  expect(screen.getByText('5 cases · 2 primary')).toBeOnTheScreen();
+describe('with a fellow chosen', () => {
+  let server;
+
+  beforeEach(async () => {
+    ({server} = await renderCases());
+    await pressButton('Fellow filter: All');
+    await chooseOption('Hana Cho');
+  });
+
+  test('the list is that fellow’s', () => {
+    expect(server.listRequests('GET /supervised-cases').at(-1).query).toEqual({fellowId: 'hana'});
+  });
+
+  test('the totals are that fellow’s', () => {
+    expect(screen.getByText('5 cases · 2 primary')).toBeOnTheScreen();
+  });
+
+  test('the other cases return after that fellow’s last case is unlinked', async () => {
+    server.setRoute('GET /supervised-fellows', () => ({items: [FELLOWS[1]]}));
+    server.setRoute('GET /supervised-cases', ({query}) => buildPage(query.fellowId ? [] : [CASE]));
+    await pullToRefresh();
+    expect(screen.getByText('PPV for RD')).toBeOnTheScreen();
+  });
 });
