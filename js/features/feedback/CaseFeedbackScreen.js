@@ -7,28 +7,29 @@ import {EmptyState} from '../../components/EmptyState';
 import {FilterPill} from '../../components/FilterPill';
 import {PillScroller} from '../../components/Pill';
 import {Screen} from '../../components/Screen';
-import {Skeleton, SkeletonCard, SkeletonRows} from '../../components/Skeleton';
+import {Skeleton} from '../../components/Skeleton';
+import {SummarizedDayList, SummarizedDayListSkeleton} from '../../components/SummarizedDayList';
 import {Text} from '../../components/Text';
 import {useOpenScreen} from '../../components/useOpenScreen';
 import {DELETED_AUTHOR_NAME} from '../../domain/attendingNames';
+import {getSurgeryDate} from '../../domain/caseFields';
 import {rankByFrequency} from '../../domain/collections';
+import {listOptions} from '../../domain/labels';
+import {selectToday} from '../../state/deviceSlice';
 import {selectProgram} from '../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {selectIsLogLoading} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
-import {useIsWideLayout} from '../../theme/theme';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {AutonomyChart} from './AutonomyChart';
+import {Breakdown} from './Breakdown';
 import {WaitingBadge} from './FeedbackContent';
 import {FeedbackRow} from './FeedbackRow';
 import {isAnswered, isOpen, selectActiveRequests, selectCanRequestFeedback} from './feedbackSelectors';
 import {LevelDistribution} from './LevelDistribution';
-import {SummarizedList} from './SummarizedList';
+import {NoMatchingFeedback} from './NoMatchingFeedback';
 
-const STATUS_OPTIONS = [
-  {value: 'answered', label: 'Answered'},
-  {value: 'open', label: 'Waiting'},
-];
+const STATUS_OPTIONS = listOptions({answered: 'Answered', open: 'Waiting'});
 const STATUS_PREDICATES = {answered: isAnswered, open: isOpen};
 
 function OwnFeedbackRow({request}) {
@@ -46,7 +47,6 @@ function OwnFeedbackRow({request}) {
 const renderRow = (request) => <OwnFeedbackRow request={request} />;
 
 function AutonomySummary({answers}) {
-  const isWide = useIsWideLayout();
   if (answers.length === 0) {
     return (
       <Card title="Autonomy over time">
@@ -57,36 +57,50 @@ function AutonomySummary({answers}) {
   return (
     <>
       <AutonomyChart answers={answers} />
-      {isWide && <LevelDistribution answers={answers} />}
+      <Breakdown title="Answers by level">
+        <LevelDistribution answers={answers} />
+      </Breakdown>
     </>
   );
 }
 
 function FeedbackHistory({requests, onRefresh}) {
+  const today = useSelector(selectToday);
   const getProcedure = useSelector(selectProcedureLookup);
-  const [procedureId, setProcedureId] = useState(null);
+  const [chosenProcedureId, setChosenProcedureId] = useState(null);
   const [status, setStatus] = useState(null);
-  const procedureOptions = rankByFrequency(requests, (request) => request.procedureId).map((id) => ({
-    value: id,
-    label: getProcedure(id).name,
-  }));
+  const procedureIds = rankByFrequency(requests, (request) => request.procedureId);
+  // A procedure stops being an option when its last request is withdrawn.
+  const procedureId = procedureIds.includes(chosenProcedureId) ? chosenProcedureId : null;
+  const procedureOptions = procedureIds.map((id) => ({value: id, label: getProcedure(id).name}));
   const procedureRequests = requests.filter((request) => !procedureId || request.procedureId === procedureId);
-  const answers = procedureRequests.filter(isAnswered);
+  const listedRequests = status ? procedureRequests.filter(STATUS_PREDICATES[status]) : procedureRequests;
+
+  function clearFilters() {
+    setChosenProcedureId(null);
+    setStatus(null);
+  }
+
   return (
     <>
       <PillScroller>
-        <FilterPill label="Procedure" options={procedureOptions} value={procedureId} onChange={setProcedureId} />
+        <FilterPill label="Procedure" options={procedureOptions} value={procedureId} onChange={setChosenProcedureId} />
         <FilterPill label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
       </PillScroller>
-      <SummarizedList
-        summary={<AutonomySummary answers={answers} />}
-        items={status ? procedureRequests.filter(STATUS_PREDICATES[status]) : procedureRequests}
-        renderRow={renderRow}
-        ListEmptyComponent={
-          <EmptyState isCompact icon="magnify" title="No requests match" message="Try another procedure or status." />
-        }
-        onRefresh={onRefresh}
-      />
+      {listedRequests.length > 0 ? (
+        <SummarizedDayList
+          // A new filter gets a new list, which starts at its top.
+          key={`${procedureId}/${status}`}
+          summary={<AutonomySummary answers={procedureRequests.filter(isAnswered)} />}
+          items={listedRequests}
+          today={today}
+          getDate={getSurgeryDate}
+          renderRow={renderRow}
+          onRefresh={onRefresh}
+        />
+      ) : (
+        <NoMatchingFeedback message="Try another procedure or status." onClearFilters={clearFilters} />
+      )}
     </>
   );
 }
@@ -97,8 +111,7 @@ function EmptyFeedback() {
   if (useSelector(selectIsLogLoading)) {
     return (
       <Skeleton>
-        <SkeletonCard height={160} />
-        <SkeletonRows rowCount={3} />
+        <SummarizedDayListSkeleton />
       </Skeleton>
     );
   }

@@ -6,31 +6,45 @@ import {Avatar} from '../../components/Thumbnail';
 import {Touchable} from '../../components/Touchable';
 import {joinDetails} from '../../domain/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/labels';
+import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {FeedbackContent} from './FeedbackContent';
 
-/** A request in a list, under the name of the other person. `detail` extends the line that describes the case. */
-export function FeedbackRow({request, personName, detail, badge, onPress}) {
+/**
+ * A request in a list, under the name of the other person. `detail` extends the line that describes the case.
+ * In the wide layout, a row that `isFullWidth` has the note and the answer in a second column.
+ */
+export function FeedbackRow({request, personName, detail, badge, isFullWidth = false, onPress}) {
+  const hasColumns = useIsWideLayout() && isFullWidth;
   const Container = onPress ? Touchable : View;
+  const content = <FeedbackContent request={request} />;
   return (
-    <Container onPress={onPress} style={styles.row}>
+    <Container onPress={onPress} style={[styles.row, hasColumns && styles.centered]}>
       <Avatar name={personName} />
       <Stack fill gap="sm">
-        <Row>
-          <Stack fill gap="none">
-            <Text weight="semibold">{personName}</Text>
-            <Text variant="caption" color="textMuted">
-              {joinDetails(request.procedureName, CASE_ROLE_LABELS[request.role], detail)}
+        <Stack gap="none">
+          <Row wrap spread gap="xs">
+            <Text weight="semibold" style={styles.name}>
+              {personName}
             </Text>
-          </Stack>
-          {badge || (onPress && <Icon name="chevron-right" color="textMuted" />)}
-        </Row>
-        <FeedbackContent request={request} />
+            {badge}
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(request.procedureName, CASE_ROLE_LABELS[request.role], detail)}
+          </Text>
+        </Stack>
+        {!hasColumns && content}
       </Stack>
+      {hasColumns && <View style={styles.contentColumn}>{content}</View>}
+      {onPress && <Icon name="chevron-right" color="textMuted" style={styles.chevron} />}
     </Container>
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  centered: {alignItems: 'center'},
+  name: {flexShrink: 1},
+  contentColumn: {flex: 1.5, marginLeft: SPACING.md},
+  chevron: {alignSelf: 'center', marginLeft: -SPACING.sm, marginRight: -SPACING.xs},
 });

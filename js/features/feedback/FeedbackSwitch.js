@@ -1,21 +1,25 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {useApiMutation} from '../../api/hooks';
 import {RowGroup} from '../../components/Card';
 import {SwitchRow} from '../../components/SwitchRow';
-import {useToast} from '../../components/Toast';
 import {useAsyncAction} from '../../components/useAsyncAction';
-import {selectProgram} from '../../sync/accountSelectors';
-import {requestSync} from '../../sync/syncEngine';
+import {saveUserValue} from '../../storage/userValues';
+import {selectAccount, selectProgram} from '../../sync/accountSelectors';
+import {ACCOUNT_KEY} from '../../sync/valueKeys';
+import {useProgramMutation} from '../program/useProgramMutation';
+
+/** Updates the cached account, so that the switch is correct even if the following sync fails. */
+const cacheFeedbackSetting = (feedbackEnabled) => (dispatch, getState) => {
+  const account = selectAccount(getState());
+  return dispatch(saveUserValue(ACCOUNT_KEY, {...account, program: {...account.program, feedbackEnabled}}));
+};
 
 export function FeedbackSwitch() {
   const dispatch = useDispatch();
-  const showToast = useToast();
   const isEnabled = useSelector((state) => selectProgram(state)?.feedbackEnabled);
-  const [putSwitch] = useApiMutation('PUT', '/feedback/switch');
+  const putSwitch = useProgramMutation('PUT', '/feedback/switch');
   const [switchFeedback, isSaving] = useAsyncAction(async (feedbackEnabled) => {
-    await putSwitch({body: {feedbackEnabled}});
-    await dispatch(requestSync());
-    showToast({message: feedbackEnabled ? 'Feedback is on' : 'Feedback is off'});
+    await putSwitch({body: {feedbackEnabled}}, feedbackEnabled ? 'Feedback is on' : 'Feedback is off');
+    await dispatch(cacheFeedbackSetting(feedbackEnabled));
   });
   return (
     <RowGroup>

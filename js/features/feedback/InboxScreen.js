@@ -3,13 +3,15 @@ import {useSelector} from 'react-redux';
 import {useApiPages} from '../../api/hooks';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {PagedDayList} from '../../components/PagedDayList';
 import {PillGroup} from '../../components/Pill';
+import {Screen} from '../../components/Screen';
 import {useOpenScreen} from '../../components/useOpenScreen';
+import {getSurgeryDate} from '../../domain/caseFields';
 import {formatNumber, joinDetails} from '../../domain/formatting';
+import {selectToday} from '../../state/deviceSlice';
 import {selectProgram} from '../../sync/accountSelectors';
 import {FeedbackRow} from './FeedbackRow';
-import {FilteredListScreen} from './FilteredListScreen';
-import {SurgeryDayList} from './SurgeryDayList';
 
 const POLLING_INTERVAL_MS = 60_000;
 
@@ -17,6 +19,7 @@ function PendingRow({request}) {
   const openScreen = useOpenScreen();
   return (
     <FeedbackRow
+      isFullWidth
       request={request}
       personName={request.fellowName}
       detail={request.diagnosis}
@@ -35,7 +38,7 @@ const STATUS_VIEWS = {
     },
   },
   answered: {
-    renderRow: (request) => <FeedbackRow request={request} personName={request.fellowName} />,
+    renderRow: (request) => <FeedbackRow isFullWidth request={request} personName={request.fellowName} />,
     emptyState: {
       icon: 'message-text-outline',
       title: 'No answers yet',
@@ -47,10 +50,10 @@ const STATUS_VIEWS = {
 export function InboxScreen() {
   const openScreen = useOpenScreen();
   const programName = useSelector(selectProgram)?.name;
+  const today = useSelector(selectToday);
   const [status, setStatus] = useState('pending');
   const pendingQuery = useApiPages('/feedback/inbox', undefined, {pollingInterval: POLLING_INTERVAL_MS});
   const answeredQuery = useApiPages('/feedback/answers', undefined, {skip: status !== 'answered'});
-  const query = status === 'pending' ? pendingQuery : answeredQuery;
   const pendingCount = pendingQuery.currentData?.pages[0].totalCount;
   const statusOptions = [
     {value: 'pending', label: joinDetails('Waiting', pendingCount > 0 && formatNumber(pendingCount))},
@@ -59,26 +62,20 @@ export function InboxScreen() {
   const {renderRow, emptyState} = STATUS_VIEWS[status];
 
   return (
-    <FilteredListScreen
-      title="Inbox"
-      eyebrow={programName}
-      query={query}
-      filters={<PillGroup label="Requests" options={statusOptions} value={status} onChange={setStatus} />}
-      isEmpty={query.items.length === 0}
-      emptyState={
-        <EmptyState {...emptyState}>
-          <Button label="See your cases" variant="outlined" onPress={() => openScreen('SupervisedCases')} />
-        </EmptyState>
-      }>
-      {() => (
-        <SurgeryDayList
-          key={status}
-          items={query.items}
-          renderRow={renderRow}
-          onRefresh={query.refetch}
-          onEndReached={query.loadNextPage}
-        />
-      )}
-    </FilteredListScreen>
+    <Screen title="Inbox" eyebrow={programName} width="full" isScrollable={false}>
+      <PillGroup label="Requests" options={statusOptions} value={status} onChange={setStatus} />
+      <PagedDayList
+        key={status}
+        listQuery={status === 'pending' ? pendingQuery : answeredQuery}
+        today={today}
+        getDate={getSurgeryDate}
+        renderRow={renderRow}
+        emptyState={
+          <EmptyState {...emptyState}>
+            <Button label="See your cases" variant="outlined" onPress={() => openScreen('SupervisedCases')} />
+          </EmptyState>
+        }
+      />
+    </Screen>
   );
 }

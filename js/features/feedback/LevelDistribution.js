@@ -1,6 +1,7 @@
 import {Card} from '../../components/Card';
 import {countAnswers, countByLevel} from '../../domain/autonomy';
 import {formatCount} from '../../domain/formatting';
+import {formatShare} from '../../domain/insights';
 import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
 import {BarRow} from './BarRow';
 
@@ -13,7 +14,7 @@ export function LevelDistribution({answers}) {
         <BarRow
           key={level}
           label={ZWISCH_LEVEL_LABELS[level]}
-          value={`${Math.round((100 * count) / answerCount)}%`}
+          value={formatShare(count, answerCount)}
           detail={formatCount(count, 'answer')}
           fraction={count / answerCount}
         />

@@ -14,6 +14,7 @@ import {formatCount, formatNumber} from '../../domain/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
 import {AutonomyChart} from './AutonomyChart';
 import {BarRow} from './BarRow';
+import {Breakdown} from './Breakdown';
 import {LevelDistribution} from './LevelDistribution';
 
 function FellowLevels({levelCounts, fellows}) {
@@ -63,14 +64,16 @@ export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows})
         <StatTile label="Waiting" value={formatNumber(pendingCount)} />
         <StatTile label="Response rate" value={`${computeResponsePercent({answeredCount, pendingCount})}%`} />
       </Grid>
-      {answeredCount > 0 && (
-        <>
-          <LevelDistribution answers={levelCounts} />
-          <AutonomyChart answers={levelCounts} />
-          <FellowLevels levelCounts={levelCounts} fellows={fellows} />
-        </>
-      )}
-      <ResponseRates responseCounts={responseCounts} />
+      {answeredCount > 0 && <AutonomyChart answers={levelCounts} />}
+      <Breakdown title="By level, fellow and attending">
+        {answeredCount > 0 && (
+          <>
+            <LevelDistribution answers={levelCounts} />
+            <FellowLevels levelCounts={levelCounts} fellows={fellows} />
+          </>
+        )}
+        <ResponseRates responseCounts={responseCounts} />
+      </Breakdown>
     </>
   );
 }

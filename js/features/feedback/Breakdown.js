@@ -1,0 +1,28 @@
+import {useState} from 'react';
+import {RowGroup} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {useIsWideLayout} from '../../theme/theme';
+
+/** Cards that a phone collapses into a row named `title`, so that they do not push the comments off its screen. */
+export function Breakdown({title, children}) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (useIsWideLayout()) {
+    return children;
+  }
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="chart-box-outline"
+          label={title}
+          title={title}
+          aria-expanded={isExpanded}
+          trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      </RowGroup>
+      {isExpanded && children}
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+
+export function NoMatchingFeedback({message, onClearFilters}) {
+  return (
+    <EmptyState isCompact icon="magnify" title="No feedback matches" message={message}>
+      <Button label="Clear filters" variant="outlined" onPress={onClearFilters} />
+    </EmptyState>
+  );
+}
