@@ -45,7 +45,7 @@ function describeProgress(request) {
     : `Sent to ${request.attendingName}.`;
 }
 
-function OpenRequestCard({request}) {
+function OpenRequestCard({request, canRequestAgain}) {
   const dispatch = useDispatch();
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   const [retryUpload] = useAsyncAction(() =>
@@ -67,7 +67,7 @@ function OpenRequestCard({request}) {
       {isWithdrawalOpen && (
         <ConfirmSheet
           title="Withdraw this request?"
-          message="It will leave your attending’s inbox. You can ask again later."
+          message={`It will leave your attending’s inbox. ${canRequestAgain ? 'You can ask again later.' : 'You can’t send a new one right now.'}`}
           confirmLabel="Withdraw"
           isDestructive
           onConfirm={() => dispatch(withdrawRequest(request))}
@@ -105,7 +105,7 @@ export function CaseFeedbackCard({record}) {
     return <AnswerCard request={request} />;
   }
   if (request && isOpen(request)) {
-    return <OpenRequestCard request={request} />;
+    return <OpenRequestCard request={request} canRequestAgain={canRequest} />;
   }
   return (
     <>

@@ -81,3 +81,18 @@ test('a request that arrived after feedback was turned off shows the reason', as
   );
   expect(screen.getByText(/because your program had turned feedback off/)).toBeOnTheScreen();
 });
+
+test('with feedback off, a withdrawal does not promise a new request', async () => {
+  await renderCase([buildRequest('case-1')], FEEDBACK_OFF_ACCOUNT);
+  await pressButton('Withdraw request');
+  expect(screen.getByText(/You can’t send a new one right now/)).toBeOnTheScreen();
+});
+
+test('closing the sheet asks before it discards a note', async () => {
+  await renderCase();
+  await pressButton('Request feedback');
+  await fillField('Note (optional)', 'How was my peel?');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('How was my peel?');
+});

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {FormField} from '../../components/FormField';
-import {FormSheet} from '../../components/FormSheet';
+import {GuardedFormSheet} from '../../components/GuardedFormSheet';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {DEFAULT_STARTERS, parseStarters, validateStarters} from '../../domain/commentStarters';
 import {saveUserValue, selectUserValue} from '../../storage/userValues';
@@ -20,19 +20,21 @@ export function StartersSheet({onDismiss}) {
       onDismiss();
     },
   });
+  const resetStarters = () =>
+    form.setValue('text', DEFAULT_STARTERS.join('\n'), {shouldDirty: true, shouldValidate: true});
   return (
-    <FormSheet title="Comment starters" form={form} submitLabel="Save starters" onDismiss={onDismiss}>
+    <GuardedFormSheet title="Comment starters" form={form} submitLabel="Save starters" onDismiss={onDismiss}>
       <FormField
         multiline
         control={form.control}
         name="text"
         label="One starter on each line"
-        action={{label: 'Reset', onPress: () => form.reset({text: DEFAULT_STARTERS.join('\n')})}}
+        action={{label: 'Reset', onPress: resetStarters}}
         hint="End a line with … to finish that sentence each time you use it."
         rules={{validate: validateStarters}}
         style={styles.input}
       />
-    </FormSheet>
+    </GuardedFormSheet>
   );
 }
 
