@@ -46,7 +46,7 @@ function OwnFeedbackRow({request}) {
 
 const renderRow = (request) => <OwnFeedbackRow request={request} />;
 
-function AutonomySummary({answers}) {
+function AutonomySummary({answers, isExpanded, onChangeExpanded}) {
   if (answers.length === 0) {
     return (
       <Card title="Autonomy over time">
@@ -57,7 +57,7 @@ function AutonomySummary({answers}) {
   return (
     <>
       <AutonomyChart answers={answers} />
-      <Breakdown title="Answers by level">
+      <Breakdown title="Answers by level" isExpanded={isExpanded} onChangeExpanded={onChangeExpanded}>
         <LevelDistribution answers={answers} />
       </Breakdown>
     </>
@@ -69,6 +69,7 @@ function FeedbackHistory({requests, onRefresh}) {
   const getProcedure = useSelector(selectProcedureLookup);
   const [chosenProcedureId, setChosenProcedureId] = useState(null);
   const [status, setStatus] = useState(null);
+  const [isSummaryExpanded, setIsSummaryExpanded] = useState(false);
   const procedureIds = rankByFrequency(requests, (request) => request.procedureId);
   // A procedure stops being an option when its last request is withdrawn.
   const procedureId = procedureIds.includes(chosenProcedureId) ? chosenProcedureId : null;
@@ -91,7 +92,13 @@ function FeedbackHistory({requests, onRefresh}) {
         <SummarizedDayList
           // A new filter gets a new list, which starts at its top.
           key={`${procedureId}/${status}`}
-          summary={<AutonomySummary answers={procedureRequests.filter(isAnswered)} />}
+          summary={
+            <AutonomySummary
+              answers={procedureRequests.filter(isAnswered)}
+              isExpanded={isSummaryExpanded}
+              onChangeExpanded={setIsSummaryExpanded}
+            />
+          }
           items={listedRequests}
           today={today}
           getDate={getSurgeryDate}

@@ -65,6 +65,7 @@ function NoFeedback() {
 
 export function FeedbackReviewScreen() {
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [isSummaryExpanded, setIsSummaryExpanded] = useState(false);
   const dateQuery = useApiQuery('/oversight/date');
   const fellowsQuery = useApiQuery('/feedback/review/fellows');
   const summaryQuery = useApiQuery('/feedback/review/summary', {query: filter});
@@ -86,7 +87,14 @@ export function FeedbackReviewScreen() {
         renderSummary={([summary]) => (
           <>
             <FeedbackSwitch />
-            {summary.responseCounts.length > 0 && <ReviewSummary summary={summary} fellows={fellows} />}
+            {summary.responseCounts.length > 0 && (
+              <ReviewSummary
+                summary={summary}
+                fellows={fellows}
+                isExpanded={isSummaryExpanded}
+                onChangeExpanded={setIsSummaryExpanded}
+              />
+            )}
           </>
         )}
         emptyState={

@@ -49,6 +49,14 @@ test('an answer is listed with its attending and its comment', async () => {
   expect(screen.getByText('Controlled peel.')).toBeOnTheScreen();
 });
 
+test('the breakdown stays expanded when the filter changes', async () => {
+  await renderReview();
+  await expandBreakdown();
+  await pressButton('Fellow filter: All');
+  await chooseOption('Maya Raman');
+  expect(await screen.findByText('Response rate by attending')).toBeOnTheScreen();
+});
+
 test('a rare level is not rounded to 0%', async () => {
   const levelCounts = [SUMMARY.levelCounts[0], {...SUMMARY.levelCounts[1], count: 299}];
   await renderReview({'GET /feedback/review/summary': () => ({...SUMMARY, levelCounts})});

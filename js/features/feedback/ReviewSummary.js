@@ -54,7 +54,7 @@ function ResponseRates({responseCounts}) {
 }
 
 /** The figures of a GET /feedback/review/summary response that counts at least one request. */
-export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows}) {
+export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows, isExpanded, onChangeExpanded}) {
   const answeredCount = countAnswers(levelCounts);
   const pendingCount = responseCounts.reduce((sum, counts) => sum + counts.pendingCount, 0);
   return (
@@ -65,7 +65,7 @@ export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows})
         <StatTile label="Response rate" value={`${computeResponsePercent({answeredCount, pendingCount})}%`} />
       </Grid>
       {answeredCount > 0 && <AutonomyChart answers={levelCounts} />}
-      <Breakdown title="By level, fellow and attending">
+      <Breakdown title="By level, fellow and attending" isExpanded={isExpanded} onChangeExpanded={onChangeExpanded}>
         {answeredCount > 0 && (
           <>
             <LevelDistribution answers={levelCounts} />
