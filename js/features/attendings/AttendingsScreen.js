@@ -5,13 +5,19 @@ import {Banner} from '../../components/Banner';
 import {Columns, Stack} from '../../components/Layout';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
+import {SkeletonRows} from '../../components/Skeleton';
 import {usePermission} from '../../session/usePermission';
 import {InviteSheet} from '../program/InviteSheet';
-import {AdmissionsSection, FacultySection, UnlinkedNamesSection, UnroutedSection} from './DirectorySections';
-import {FacultySheet, RemoveAttendingSheet, UnlinkNameSheet} from './FacultySheet';
+import {AddAttendingSheet} from './AddAttendingSheet';
+import {AddVariationSheet} from './AddVariationSheet';
+import {ConfirmAdmissionSheet} from './ConfirmAdmissionSheet';
+import {AdmissionsSection, UnlinkedNamesSection, UnroutedSection} from './DirectorTasks';
+import {FacultySection} from './FacultySection';
+import {FacultySheet} from './FacultySheet';
 import {LinkNameSheet} from './LinkNameSheet';
-import {AddAttendingSheet, AddVariationSheet, ConfirmAdmissionSheet} from './NameSheets';
+import {RemoveAttendingSheet} from './RemoveAttendingSheet';
 import {RouteRequestSheet} from './RouteRequestSheet';
+import {UnlinkNameSheet} from './UnlinkNameSheet';
 
 // One sheet is open at a time, and it can replace itself with `openSheet(name, props)`.
 const SHEETS = {
@@ -26,14 +32,23 @@ const SHEETS = {
   unlinkName: UnlinkNameSheet,
 };
 
+function DirectorySkeleton() {
+  return (
+    <Columns>
+      <SkeletonRows rowCount={2} />
+      <SkeletonRows />
+    </Columns>
+  );
+}
+
 export function AttendingsScreen() {
   const canLink = usePermission('link_attendings');
   const unroutedQuery = useApiPages('/feedback/unrouted');
-  const query = combineQueries(useApiQuery('/attendings'), unroutedQuery);
+  const query = combineQueries(useApiQuery('/attendings'), useApiQuery('/oversight/date'), unroutedQuery);
   const [sheet, setSheet] = useState(null);
   const openSheet = (name, props) => setSheet({Component: SHEETS[name], props});
 
-  const renderDirectory = ([directory]) => (
+  const renderDirectory = ([directory, {today}]) => (
     <>
       {!canLink && <Banner message="Your program director links names, routes requests and confirms new attendings." />}
       <Columns>
@@ -42,7 +57,9 @@ export function AttendingsScreen() {
             <AdmissionsSection admissions={directory.admissions} openSheet={openSheet} />
           )}
           <UnlinkedNamesSection directory={directory} openSheet={openSheet} />
-          {unroutedQuery.items.length > 0 && <UnroutedSection query={unroutedQuery} openSheet={openSheet} />}
+          {unroutedQuery.items.length > 0 && (
+            <UnroutedSection query={unroutedQuery} today={today} openSheet={openSheet} />
+          )}
         </Stack>
         <FacultySection faculty={directory.faculty} openSheet={openSheet} />
       </Columns>
@@ -59,7 +76,9 @@ export function AttendingsScreen() {
 
   return (
     <Screen title="Attendings" width="full" onRefresh={query.refetch}>
-      <QueryContent query={query}>{renderDirectory}</QueryContent>
+      <QueryContent query={query} skeleton={<DirectorySkeleton />}>
+        {renderDirectory}
+      </QueryContent>
     </Screen>
   );
 }

@@ -1,55 +1,16 @@
-import {useApiMutation} from '../../api/hooks';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Field} from '../../components/Field';
 import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
-import {useToast} from '../../components/Toast';
 import {formatCount} from '../../domain/formatting';
 import {usePermission} from '../../session/usePermission';
-import {formatMovedRecords} from './movedRecords';
 
 const STATUS_NOTICES = {
   no_account: 'Feedback requests wait here until this attending accepts an invitation.',
   inactive: 'This attending gets no new feedback requests. Their past cases keep their name.',
 };
-
-export function UnlinkNameSheet({member, variation, onDismiss}) {
-  const showToast = useToast();
-  const [deleteVariation] = useApiMutation('DELETE', '/name-variations/{id}');
-
-  async function unlinkName() {
-    await deleteVariation({params: {path: {id: variation.id}}});
-    showToast({message: 'Name unlinked'});
-  }
-
-  return (
-    <ConfirmSheet
-      title={`Unlink “${variation.name}”?`}
-      message={`${formatMovedRecords(variation)} will no longer be linked to ${member.name}. Answers keep their author.`}
-      confirmLabel="Unlink name"
-      isDestructive
-      onConfirm={unlinkName}
-      onDismiss={onDismiss}
-    />
-  );
-}
-
-export function RemoveAttendingSheet({member, onDismiss}) {
-  const [deleteAttending] = useApiMutation('DELETE', '/attendings/{id}');
-  return (
-    <ConfirmSheet
-      title={`Remove ${member.name}?`}
-      message={`${formatCount(member.caseCount, 'case')} will be unlinked. Each keeps the name that the fellow typed.`}
-      confirmLabel="Remove attending"
-      isDestructive
-      onConfirm={() => deleteAttending({params: {path: {id: member.id}}})}
-      onDismiss={onDismiss}
-    />
-  );
-}
 
 /** One faculty member's variations. A coordinator can read them and send an invitation. */
 export function FacultySheet({member, openSheet, onDismiss}) {

@@ -8,6 +8,7 @@ import {Text} from '../../components/Text';
 import {useOpenScreen} from '../../components/useOpenScreen';
 import {selectToday} from '../../state/deviceSlice';
 import {CaseSummary} from '../cases/CaseSummary';
+import {CaseSkeleton} from '../feedback/CaseSkeleton';
 import {AnsweredBadge, FeedbackContent, WaitingBadge} from '../feedback/FeedbackContent';
 
 function SupervisedCase({record}) {
@@ -40,7 +41,9 @@ export function SupervisedCaseScreen({route}) {
   const query = useApiQuery('/supervised-cases/{id}', {path: {id: route.params.caseId}});
   return (
     <Screen title="Case" onRefresh={query.refetch}>
-      <QueryContent query={query}>{(record) => <SupervisedCase record={record} />}</QueryContent>
+      <QueryContent query={query} skeleton={<CaseSkeleton />}>
+        {(record) => <SupervisedCase record={record} />}
+      </QueryContent>
     </Screen>
   );
 }

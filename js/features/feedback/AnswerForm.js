@@ -1,6 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {Keyboard, StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
@@ -9,6 +10,7 @@ import {Row, Stack} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {useSubmitForm} from '../../components/useSubmitForm';
+import {selectToday} from '../../state/deviceSlice';
 import {CommentField} from './CommentField';
 import {LevelPicker} from './LevelPicker';
 import {RequestCard} from './RequestCard';
@@ -31,6 +33,7 @@ function useScrollToEndOnKeyboard() {
  * `onSkip` leaves a request that turns out to be closed.
  */
 export function AnswerForm({request, actions, onSend, onDecline, onSkip}) {
+  const today = useSelector(selectToday);
   const scrollRef = useScrollToEndOnKeyboard();
   const [isDeclineOpen, setIsDeclineOpen] = useState(false);
   const form = useSubmitForm({defaultValues: {zwischLevel: null, comment: ''}, onSubmit: onSend});
@@ -69,7 +72,7 @@ export function AnswerForm({request, actions, onSend, onDecline, onSkip}) {
 
   return (
     <Screen title="Feedback" actions={actions} footer={footer} scrollRef={scrollRef}>
-      <RequestCard request={request} />
+      <RequestCard request={request} today={today} />
       <Field label="For most of the key steps">
         <LevelPicker value={level.value} onChange={level.onChange} />
       </Field>

@@ -9,8 +9,9 @@ import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useLinkFragment} from '../../components/useLinkFragment';
+import {SPACING} from '../../theme/tokens';
 import {AnswerForm, isRequestClosed} from './AnswerForm';
-import {AnswerSkeleton} from './AnswerSkeleton';
+import {CaseSkeleton} from './CaseSkeleton';
 
 const DECLINED_STATE = {
   icon: 'call-split',
@@ -75,10 +76,10 @@ export function AnswerLinkScreen({navigation}) {
           <Button label="Open Plana" variant="outlined" onPress={navigation.goBack} />
         </EmptyState>
       ) : (
-        <QueryContent query={query} skeleton={<AnswerSkeleton />} />
+        <QueryContent query={query} skeleton={<CaseSkeleton />} />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({wordmark: {paddingRight: 8}});
+const styles = StyleSheet.create({wordmark: {paddingRight: SPACING.sm}});

@@ -1,15 +1,14 @@
 import {StyleSheet} from 'react-native';
 import {useApiMutation} from '../../api/hooks';
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {QueryContent} from '../../components/QueryContent';
+import {EmptyState, ErrorState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {SPACING} from '../../theme/tokens';
 import {AnswerForm} from './AnswerForm';
-import {AnswerSkeleton} from './AnswerSkeleton';
+import {CaseSkeleton} from './CaseSkeleton';
 import {useInboxQueue} from './useInboxQueue';
 
 const FINISHED_STATE = {
@@ -24,28 +23,36 @@ const CLOSED_STATE = {
   message: 'It was answered, withdrawn or sent to someone else.',
 };
 
+/** Explains why `queue` has no request. After a failed refresh, the cached inbox does not prove that none is open. */
+function QueueStatus({queue: {query, position, isLoading}, onDone}) {
+  if (isLoading) {
+    return (
+      <Skeleton>
+        <CaseSkeleton />
+      </Skeleton>
+    );
+  }
+  if (query.error) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return (
+    <EmptyState {...(position === 1 ? CLOSED_STATE : FINISHED_STATE)}>
+      <Button label="Done" onPress={onDone} />
+    </EmptyState>
+  );
+}
+
 function AnswerQueue({firstRequestId, onDone}) {
   const showToast = useToast();
-  const {query, request, position, totalCount, isLoading, openNextRequest} = useInboxQueue(firstRequestId);
+  const queue = useInboxQueue(firstRequestId);
+  const {request, position, totalCount, openNextRequest} = queue;
   const [postAnswer] = useApiMutation('POST', '/feedback/requests/{id}/answer');
   const [postDecline] = useApiMutation('POST', '/feedback/requests/{id}/decline');
 
   if (!request) {
-    const renderOutcome = () =>
-      isLoading ? (
-        <Skeleton>
-          <AnswerSkeleton />
-        </Skeleton>
-      ) : (
-        <EmptyState {...(position === 1 ? CLOSED_STATE : FINISHED_STATE)}>
-          <Button label="Done" onPress={onDone} />
-        </EmptyState>
-      );
     return (
       <Screen title="Feedback">
-        <QueryContent query={query} skeleton={<AnswerSkeleton />}>
-          {renderOutcome}
-        </QueryContent>
+        <QueueStatus queue={queue} onDone={onDone} />
       </Screen>
     );
   }

@@ -130,9 +130,10 @@ test('edited starters survive a restart', async () => {
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Nice peel.');
 });
 
-test('the Answered list shows what the attending sent', async () => {
-  const answer = buildListedRequest('old', {zwischLevel: 'active_help', comment: 'Keep the eye centered.'});
-  await renderInbox({path: 'inbox', routes: {'GET /feedback/answers': () => buildPage([answer])}});
-  await chooseOption('Answered');
-  expect(await screen.findByText('Keep the eye centered.')).toBeOnTheScreen();
+test('a failed refresh does not claim that no request is waiting', async () => {
+  const {server} = await renderInbox();
+  await sendAnswer();
+  server.setRoute('GET /feedback/inbox', () => buildErrorResponse(503));
+  await sendAnswer();
+  expect(await screen.findByRole('heading', {name: 'Couldn’t load this'})).toBeOnTheScreen();
 });

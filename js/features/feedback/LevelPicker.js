@@ -1,11 +1,12 @@
+import {View} from 'react-native';
 import {Icon} from '../../components/Icon';
-import {Row, Stack} from '../../components/Layout';
+import {Grid, Row, Stack} from '../../components/Layout';
 import {LevelBars} from '../../components/LevelBars';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {ZWISCH_LEVELS} from '../../domain/autonomy';
 import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
-import {createStyleHook} from '../../theme/theme';
+import {createStyleHook, useIsWideLayout} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
 
 const LEVEL_DESCRIPTIONS = {
@@ -42,16 +43,19 @@ function LevelTile({level, isSelected, onPress}) {
 
 export function LevelPicker({value, onChange}) {
   return (
-    <Stack gap="sm" role="radiogroup" aria-label="Autonomy level">
-      {ZWISCH_LEVELS.map((level) => (
-        <LevelTile key={level} level={level} isSelected={level === value} onPress={() => onChange(level)} />
-      ))}
-    </Stack>
+    <View role="radiogroup" aria-label="Autonomy level">
+      <Grid columnCount={useIsWideLayout() ? 2 : 1}>
+        {ZWISCH_LEVELS.map((level) => (
+          <LevelTile key={level} level={level} isSelected={level === value} onPress={() => onChange(level)} />
+        ))}
+      </Grid>
+    </View>
   );
 }
 
 const useStyles = createStyleHook(({colors}) => ({
   tile: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

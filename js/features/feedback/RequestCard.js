@@ -1,16 +1,14 @@
 import {Divider} from 'react-native-paper';
-import {useSelector} from 'react-redux';
 import {Card} from '../../components/Card';
 import {Row, Stack} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Avatar} from '../../components/Thumbnail';
 import {formatRelativeDate, joinDetails} from '../../domain/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/labels';
-import {selectToday} from '../../state/deviceSlice';
 
 /** Reminds an attending of the case. The request of an answer link has no diagnosis or patient code. */
-export function RequestCard({request}) {
-  const surgeryDate = formatRelativeDate(request.surgeryDate, useSelector(selectToday));
+export function RequestCard({request, today}) {
+  const surgeryDate = formatRelativeDate(request.surgeryDate, today);
   return (
     <Card>
       <Row gap="md">

@@ -1,6 +1,7 @@
 import {SkeletonCard, SkeletonRows} from '../../components/Skeleton';
 
-export function AnswerSkeleton() {
+/** The shape of a case's card above its fields, or above the levels of the answer form. */
+export function CaseSkeleton() {
   return (
     <>
       <SkeletonCard height={48} />

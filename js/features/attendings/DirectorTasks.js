@@ -1,18 +1,13 @@
-// The sections of Attendings. A row opens a sheet only for a user who may make that change.
-import {useSelector} from 'react-redux';
-import {Badge} from '../../components/Badge';
+// The sections of Attendings that list the director's open tasks. A coordinator sees them without their buttons.
 import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
-import {Avatar, Thumbnail} from '../../components/Thumbnail';
-import {normalizeName} from '../../domain/attendingNames';
+import {Thumbnail} from '../../components/Thumbnail';
 import {formatCount, formatRelativeDate, joinDetails} from '../../domain/formatting';
 import {usePermission} from '../../session/usePermission';
-import {selectToday} from '../../state/deviceSlice';
 import {ExpandableRows} from './ExpandableRows';
-import {FACULTY_STATUS_LABELS} from './FacultyPicker';
-import {describeUnroutedReason} from './RouteRequestSheet';
+import {describeUnroutedReason} from './unroutedReasons';
 
 /** A row with the director's button, which is named `actionLabel` and the row's title. */
 function DirectorTaskRow({actionLabel, onAction, ...props}) {
@@ -47,8 +42,7 @@ export function AdmissionsSection({admissions, openSheet}) {
   );
 }
 
-export function UnroutedSection({query, openSheet}) {
-  const today = useSelector(selectToday);
+export function UnroutedSection({query, today, openSheet}) {
   const renderRow = (request) => (
     <DirectorTaskRow
       key={request.id}
@@ -56,7 +50,7 @@ export function UnroutedSection({query, openSheet}) {
       title={request.fellowName}
       subtitle={`${joinDetails(request.procedureName, formatRelativeDate(request.surgeryDate, today))}\n${describeUnroutedReason(request)}`}
       actionLabel="Route"
-      onAction={() => openSheet('routeRequest', {request})}
+      onAction={() => openSheet('routeRequest', {request, today})}
     />
   );
   return (
@@ -99,49 +93,6 @@ export function UnlinkedNamesSection({directory: {unlinkedNames, faculty}, openS
           />
         </RowGroup>
       )}
-    </Section>
-  );
-}
-
-function describeMember(member) {
-  const otherSpellings = member.variations
-    .filter(({variant}) => variant !== normalizeName(member.name))
-    .map(({name}) => `“${name}”`);
-  return joinDetails(
-    formatCount(member.caseCount, 'case'),
-    otherSpellings.length > 0 && `Also ${otherSpellings.join(', ')}`,
-  );
-}
-
-export function FacultySection({faculty, openSheet}) {
-  return (
-    <Section title="Faculty">
-      <RowGroup>
-        {faculty.map((member) => (
-          <ListRow
-            key={member.id}
-            leading={<Avatar name={member.name} />}
-            title={member.name}
-            subtitle={describeMember(member)}
-            subtitleLineCount={2}
-            trailing={
-              member.status === 'active' ? undefined : (
-                <Badge label={FACULTY_STATUS_LABELS[member.status]} tone="neutral" />
-              )
-            }
-            onPress={() => openSheet('faculty', {member})}
-          />
-        ))}
-        <ListRow
-          leading={<Thumbnail icon="plus" />}
-          label="Add an attending"
-          title="Add an attending"
-          subtitle="No account needed"
-          color="primary"
-          trailing={null}
-          onPress={() => openSheet('addAttending')}
-        />
-      </RowGroup>
     </Section>
   );
 }

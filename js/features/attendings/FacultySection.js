@@ -1,0 +1,51 @@
+import {Badge} from '../../components/Badge';
+import {RowGroup} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
+import {Section} from '../../components/Section';
+import {Avatar, Thumbnail} from '../../components/Thumbnail';
+import {normalizeName} from '../../domain/attendingNames';
+import {formatCount, joinDetails} from '../../domain/formatting';
+import {FACULTY_STATUS_LABELS} from './FacultyPicker';
+
+function describeMember(member) {
+  const otherSpellings = member.variations
+    .filter(({variant}) => variant !== normalizeName(member.name))
+    .map(({name}) => `“${name}”`);
+  return joinDetails(
+    formatCount(member.caseCount, 'case'),
+    otherSpellings.length > 0 && `Also ${otherSpellings.join(', ')}`,
+  );
+}
+
+export function FacultySection({faculty, openSheet}) {
+  return (
+    <Section title="Faculty">
+      <RowGroup>
+        {faculty.map((member) => (
+          <ListRow
+            key={member.id}
+            leading={<Avatar name={member.name} />}
+            title={member.name}
+            subtitle={describeMember(member)}
+            subtitleLineCount={2}
+            trailing={
+              member.status === 'active' ? undefined : (
+                <Badge label={FACULTY_STATUS_LABELS[member.status]} tone="neutral" />
+              )
+            }
+            onPress={() => openSheet('faculty', {member})}
+          />
+        ))}
+        <ListRow
+          leading={<Thumbnail icon="plus" />}
+          label="Add an attending"
+          title="Add an attending"
+          subtitle="No account needed"
+          color="primary"
+          trailing={null}
+          onPress={() => openSheet('addAttending')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
