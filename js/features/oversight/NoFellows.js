@@ -10,7 +10,7 @@ export function NoFellows({isCompact}) {
       icon="account-group-outline"
       title="No current fellows"
       message="Invite your fellows, and their progress will appear here.">
-      <Button label="Manage program" onPress={() => openScreen('Program')} />
+      <Button label="Send invitations" onPress={() => openScreen('Invitations')} />
     </EmptyState>
   );
 }

@@ -16,6 +16,8 @@ const ROW_HEIGHT = 52;
 const HEADER_HEIGHT = 36;
 const MIN_COLUMN_WIDTH = 68;
 const MAX_COLUMN_WIDTH = 120;
+const NAME_COLUMN_PERCENT = 27;
+const MAX_NAME_COLUMN_PERCENT = 42;
 const HEADER_CHARACTER_WIDTH = 7.5;
 // The header repeats after this many rows, so that one is always within a phone's screen.
 const ROWS_PER_HEADER = 8;
@@ -85,6 +87,8 @@ const renderTotal = (fellow) => (
 
 /** On a phone, one narrow column holds both the fellow's surname and total. */
 function CompactFellowColumn({fellows}) {
+  const {fontScale} = useWindowDimensions();
+  const width = `${Math.min(NAME_COLUMN_PERCENT * fontScale, MAX_NAME_COLUMN_PERCENT)}%`;
   const shortNames = shortenNames(fellows.map((fellow) => fellow.name));
   const renderCell = (fellow, rowIndex) => (
     <>
@@ -96,7 +100,7 @@ function CompactFellowColumn({fellows}) {
       </Text>
     </>
   );
-  return <GridColumn fellows={fellows} renderCell={renderCell} style={styles.compactNames} />;
+  return <GridColumn fellows={fellows} renderCell={renderCell} style={{width}} />;
 }
 
 /** A heat map of cases. The fellows stay in place while the attendings scroll sideways. */
@@ -150,7 +154,6 @@ const styles = StyleSheet.create({
   card: {gap: 0},
   grid: {flexDirection: 'row', gap: SPACING.xs},
   names: {width: '20%'},
-  compactNames: {width: '27%'},
   totals: {width: '9%'},
   attendingColumns: {flexGrow: 1, gap: SPACING.xs, paddingBottom: SPACING.md},
   attendingColumn: {flexGrow: 1},

@@ -13,9 +13,9 @@ import {computeInsights, listInsightTotals} from '../../../domain/insights';
 import {listOptions} from '../../../domain/labels';
 import {countBothRoles} from '../../../domain/logSummary';
 import {useIsWideLayout} from '../../../theme/theme';
-import {PeriodPill} from '../PeriodPill';
 import {ReportsButton} from '../reports/ReportsButton';
 import {useInsightsQuery} from '../useInsightsQuery';
+import {usePeriodPicker} from '../usePeriodPicker';
 import {AttendingGrid} from './AttendingGrid';
 import {CaseMixCard} from './CaseMixCard';
 import {RoleBarsCard} from './RoleBarsCard';
@@ -23,9 +23,23 @@ import {RoleBarsCard} from './RoleBarsCard';
 const VIEW_OPTIONS = listOptions({program: 'Program', grid: 'Fellow × attending'});
 const TOP_PROCEDURE_COUNT = 8;
 
+function TileGrid({children}) {
+  const isWide = useIsWideLayout();
+  return (
+    <Grid columnCount={isWide ? 4 : 2} gap={isWide ? 'lg' : 'sm'}>
+      {children}
+    </Grid>
+  );
+}
+
 function InsightsSkeleton() {
   return (
     <>
+      <TileGrid>
+        {Array.from({length: 4}, (_, index) => (
+          <SkeletonCard key={index} height={12} />
+        ))}
+      </TileGrid>
       <SkeletonCard height={32} />
       <SkeletonCard height={240} />
     </>
@@ -61,11 +75,11 @@ function InsightsContent({logs, view, range, onChangeRange}) {
   }
   return (
     <Stack gap={gap}>
-      <Grid columnCount={isWide ? 4 : 2} gap={isWide ? 'lg' : 'sm'}>
+      <TileGrid>
         {listInsightTotals(insights).map(([label, value]) => (
           <StatTile key={label} label={label} value={value} />
         ))}
-      </Grid>
+      </TileGrid>
       {view === 'grid' && <AttendingGrid insights={insights} onOpenCell={openCases} />}
       <CaseMixCard insights={insights} />
       {view === 'program' && (
@@ -89,18 +103,20 @@ export function InsightsScreen() {
   const isWide = useIsWideLayout();
   const [view, setView] = useState('program');
   const {query, today, range, setRange} = useInsightsQuery('This academic year');
+  const {periodPill, periodSheet} = usePeriodPicker({range, today, onChange: setRange});
   const controls = (
-    <Row wrap>
+    <>
       <PillGroup label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-      {range && <PeriodPill range={range} today={today} onChange={setRange} />}
-    </Row>
+      <Row>{periodPill}</Row>
+    </>
   );
   return (
     <Screen title="Insights" width="full" actions={isWide ? controls : <ReportsButton />} onRefresh={query.refetch}>
-      {!isWide && controls}
+      {!isWide && <Stack gap="sm">{controls}</Stack>}
       <QueryContent query={query} skeleton={<InsightsSkeleton />}>
         {({logs}) => <InsightsContent logs={logs} view={view} range={range} onChangeRange={setRange} />}
       </QueryContent>
+      {periodSheet}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {buildAccount} from '../../../../testing/fixtures';
 import {buildFellowLog, buildStaffRoutes} from '../../../../testing/oversightFixtures';
 import {chooseOption, pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
@@ -52,4 +53,16 @@ test('Reports opens from Insights on a phone', async () => {
   await renderInsights();
   await pressButton('Reports');
   expect(await screen.findByText('Cohort report')).toBeOnTheScreen();
+});
+
+describe('when the window becomes wide', () => {
+  const phoneWindow = Dimensions.get('window');
+  afterEach(() => runAndFlush(() => Dimensions.set({window: phoneWindow})));
+
+  test('the date sheet stays open', async () => {
+    await renderInsights();
+    await pressButton(/^Period:/);
+    await runAndFlush(() => Dimensions.set({window: {...phoneWindow, width: 1280}}));
+    expect(screen.getByRole('heading', {name: 'Dates'})).toBeOnTheScreen();
+  });
 });

@@ -21,16 +21,18 @@ function RoleBar({row, getWidthPercent}) {
       role="img"
       aria-label={`${name}: ${formatCount(total, 'case')}, ${primary} primary, ${assisting} assisting`}
       gap="sm">
-      <Row>
+      <Row wrap spread gap="xs">
         <Text weight="medium" style={styles.name}>
           {name}
         </Text>
-        {total > 0 && (
-          <Text variant="caption" color="textMuted">
-            {formatPrimaryShare(row)} primary
-          </Text>
-        )}
-        <Text weight="semibold">{formatNumber(total)}</Text>
+        <Row>
+          {total > 0 && (
+            <Text variant="caption" color="textMuted">
+              {formatPrimaryShare(row)} primary
+            </Text>
+          )}
+          <Text weight="semibold">{formatNumber(total)}</Text>
+        </Row>
       </Row>
       <View style={styles.track}>
         <View style={[styles.bar, {width: `${getWidthPercent(total)}%`}]}>
@@ -67,7 +69,7 @@ export function RoleBarsCard({title, rows, onOpenRow}) {
 const useStyles = createStyleHook(({colors}) => ({
   card: {gap: SPACING.xs},
   row: {marginHorizontal: -SPACING.sm, padding: SPACING.sm, borderRadius: RADII.field},
-  name: {flex: 1},
+  name: {flexShrink: 1},
   track: {borderRadius: RADII.pill, backgroundColor: colors.background},
   bar: {flexDirection: 'row', height: 10, overflow: 'hidden', borderRadius: RADII.pill},
   primary: {backgroundColor: colors.chartPrimary},

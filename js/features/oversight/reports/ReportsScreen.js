@@ -6,6 +6,7 @@ import {Columns, Row, Stack} from '../../../components/Layout';
 import {ListRow, ValueRow} from '../../../components/ListRow';
 import {QueryContent} from '../../../components/QueryContent';
 import {Screen} from '../../../components/Screen';
+import {SkeletonCard, SkeletonRows} from '../../../components/Skeleton';
 import {Avatar, Thumbnail} from '../../../components/Thumbnail';
 import {formatCount, joinDetails} from '../../../domain/formatting';
 import {computeInsights, listInsightTotals} from '../../../domain/insights';
@@ -13,9 +14,9 @@ import {countBothRoles, sumRoleCounts} from '../../../domain/logSummary';
 import {describeStanding} from '../../../domain/roster';
 import {usePermission} from '../../../session/usePermission';
 import {SPACING} from '../../../theme/tokens';
-import {PeriodPill} from '../PeriodPill';
 import {shareCohortReport, shareReviewReport, useStaffExport} from '../staffExports';
 import {useInsightsQuery} from '../useInsightsQuery';
+import {usePeriodPicker} from '../usePeriodPicker';
 
 function CohortReportCard({logs, range}) {
   const [runExport, isExporting] = useStaffExport();
@@ -33,6 +34,7 @@ function CohortReportCard({logs, range}) {
         <Button
           label="Create cohort PDF"
           icon="export-variant"
+          isDisabled={logs.length === 0}
           isLoading={isExporting}
           onPress={() => runExport(shareCohortReport(range))}
         />
@@ -86,12 +88,22 @@ function ReviewReportsCard({logs, range, today}) {
   );
 }
 
+function ReportsSkeleton() {
+  return (
+    <Columns>
+      <SkeletonCard height={280} />
+      <SkeletonRows />
+    </Columns>
+  );
+}
+
 export function ReportsScreen() {
   const {query, today, range, setRange} = useInsightsQuery('Last 6 months');
+  const {periodPill, periodSheet} = usePeriodPicker({range, today, onChange: setRange});
   return (
     <Screen title="Reports" width="full" onRefresh={query.refetch}>
-      <Row>{range && <PeriodPill range={range} today={today} onChange={setRange} />}</Row>
-      <QueryContent query={query}>
+      <Row>{periodPill}</Row>
+      <QueryContent query={query} skeleton={<ReportsSkeleton />}>
         {({logs}) => (
           <Columns>
             <CohortReportCard logs={logs} range={range} />
@@ -99,6 +111,7 @@ export function ReportsScreen() {
           </Columns>
         )}
       </QueryContent>
+      {periodSheet}
     </Screen>
   );
 }

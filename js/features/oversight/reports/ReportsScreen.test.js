@@ -48,3 +48,8 @@ test('a refused report shows the reason', async () => {
   await pressButton('Create cohort PDF');
   expect(screen.getByText(message)).toBeOnTheScreen();
 });
+
+test('a period without fellows has no cohort report', async () => {
+  await renderReports(buildStaffRoutes([]));
+  expect(screen.getByRole('button', {name: 'Create cohort PDF'})).toBeDisabled();
+});

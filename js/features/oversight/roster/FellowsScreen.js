@@ -2,13 +2,15 @@ import {useMemo, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useApiQuery} from '../../../api/hooks';
 import {EmptyState} from '../../../components/EmptyState';
-import {Row} from '../../../components/Layout';
+import {Grid, Row} from '../../../components/Layout';
 import {PillGroup} from '../../../components/Pill';
 import {QueryContent} from '../../../components/QueryContent';
 import {Screen} from '../../../components/Screen';
+import {SkeletonCard, SkeletonRows} from '../../../components/Skeleton';
 import {useOpenScreen} from '../../../components/useOpenScreen';
 import {listOptions} from '../../../domain/labels';
 import {buildRosterEntries, sortRosterEntries} from '../../../domain/roster';
+import {useIsWideLayout} from '../../../theme/theme';
 import {NoFellows} from '../NoFellows';
 import {PaceNotice} from '../PaceNotice';
 import {ReportsButton} from '../reports/ReportsButton';
@@ -27,6 +29,24 @@ function NoAlumni() {
   );
 }
 
+function CardGrid({children}) {
+  return (
+    <Grid columnCount={useIsWideLayout() ? 2 : 1} gap="md">
+      {children}
+    </Grid>
+  );
+}
+
+function CardsSkeleton() {
+  return (
+    <CardGrid>
+      {Array.from({length: 4}, (_, index) => (
+        <SkeletonCard key={index} height={100} />
+      ))}
+    </CardGrid>
+  );
+}
+
 function RosterContent({roster, isTable, sort, onSort}) {
   const openScreen = useOpenScreen();
   const unsortedEntries = useMemo(() => buildRosterEntries(roster), [roster]);
@@ -37,7 +57,11 @@ function RosterContent({roster, isTable, sort, onSort}) {
       {isTable ? (
         <RosterTable entries={entries} today={roster.today} sort={sort} onSort={onSort} onOpen={openFellow} />
       ) : (
-        entries.map((entry) => <RosterCard key={entry.id} entry={entry} today={roster.today} onOpen={openFellow} />)
+        <CardGrid>
+          {entries.map((entry) => (
+            <RosterCard key={entry.id} entry={entry} today={roster.today} onOpen={openFellow} />
+          ))}
+        </CardGrid>
       )}
       <PaceNotice fellowship={entries[0].fellowship} />
     </>
@@ -46,18 +70,19 @@ function RosterContent({roster, isTable, sort, onSort}) {
 
 export function FellowsScreen() {
   const {width, fontScale} = useWindowDimensions();
+  const isWide = useIsWideLayout();
   const isTable = width >= TABLE_MIN_WINDOW_WIDTH * fontScale;
   const [group, setGroup] = useState('current');
   const [sort, setSort] = useState(SORT_OPTIONS[0]);
   const query = useApiQuery('/oversight/fellows', {query: {group}});
   const EmptyRoster = group === 'current' ? NoFellows : NoAlumni;
   return (
-    <Screen title="Fellows" width="full" actions={<ReportsButton />} onRefresh={query.refetch}>
+    <Screen title="Fellows" width="full" actions={!isWide && <ReportsButton />} onRefresh={query.refetch}>
       <Row spread wrap>
         <PillGroup label="Fellows to show" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
-        {!isTable && <SortPill sort={sort} onChange={setSort} />}
+        {query.currentData?.logs.length > 1 && <SortPill sort={sort} onChange={setSort} />}
       </Row>
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={isTable ? <SkeletonRows /> : <CardsSkeleton />}>
         {(roster) =>
           roster.logs.length > 0 ? (
             <RosterContent roster={roster} isTable={isTable} sort={sort} onSort={setSort} />

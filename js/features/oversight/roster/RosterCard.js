@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {Card} from '../../../components/Card';
 import {Row} from '../../../components/Layout';
@@ -9,7 +10,7 @@ import {FellowIdentity, PaceStatus, Streak} from './RosterCells';
 export function RosterCard({entry, today, onOpen}) {
   const {cases, requirementPercent, dailyStreak, weeklyStreak} = entry.figures;
   return (
-    <Card onPress={() => onOpen(entry)}>
+    <Card onPress={() => onOpen(entry)} style={styles.card}>
       <Row>
         <FellowIdentity
           name={entry.name}
@@ -30,3 +31,5 @@ export function RosterCard({entry, today, onOpen}) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({card: {flexGrow: 1}});

@@ -11,6 +11,8 @@ import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/tokens';
 import {FellowIdentity, PaceStatus, Streak} from './RosterCells';
 import {SORT_OPTIONS} from './sortOptions';
 
+const NO_STREAK = <Text color="textMuted">–</Text>;
+
 function SortHeader({option, sort, onSort}) {
   const isSorted = option.key === sort.key;
   const direction = sort.isDescending ? 'descending' : 'ascending';
@@ -49,10 +51,10 @@ function RosterRow({entry, today, onOpen}) {
         <PaceStatus figures={entry.figures} />
       </View>
       <View style={columnStyles.dailyStreak}>
-        <Streak unit="day" count={dailyStreak} />
+        {entry.isCurrent ? <Streak unit="day" count={dailyStreak} /> : NO_STREAK}
       </View>
       <View style={columnStyles.weeklyStreak}>
-        <Streak unit="week" count={weeklyStreak} />
+        {entry.isCurrent ? <Streak unit="week" count={weeklyStreak} /> : NO_STREAK}
       </View>
     </Touchable>
   );

@@ -10,6 +10,8 @@ import {listFellowsBehindPace, listStoppedFellows} from '../../../domain/roster'
 import {STOPPED_LOGGING_DAY_COUNT} from '../../../domain/stoppedLogging';
 import {PaceNotice} from '../PaceNotice';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function FellowRow({entry, section, ...props}) {
   const openScreen = useOpenScreen();
   return (
@@ -24,7 +26,7 @@ function FellowRow({entry, section, ...props}) {
 
 function BehindPaceRow({entry}) {
   const [{label, primaryCount, minimum, paceGap}, ...otherGaps] = entry.figures.behindPace;
-  const largestGap = joinDetails(label, `${formatNumber(primaryCount)} of ${formatNumber(minimum)}`);
+  const largestGap = joinDetails(label, [formatNumber(primaryCount), 'of', formatNumber(minimum)].join(NO_BREAK_SPACE));
   return (
     <FellowRow
       entry={entry}

@@ -4,18 +4,20 @@ import {GradientBackground} from '../../../components/GradientBackground';
 import {Icon} from '../../../components/Icon';
 import {Stack} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
+import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useOpenScreen} from '../../../components/useOpenScreen';
 import {formatCount} from '../../../domain/formatting';
 import {usePermission} from '../../../session/usePermission';
+import {useIsWideLayout} from '../../../theme/theme';
 
 const MAX_QUOTED_NAME_COUNT = 2;
 
-/** “Dr Okafer” and “JL” match no one. */
+/** A name here can be linked: its attending may have returned the request, or may have no account. */
 function describeUnroutedNames(names) {
   const quotedNames = names.map((name) => `“${name}”`);
   const subjects = names.length > MAX_QUOTED_NAME_COUNT ? [quotedNames[0], `${names.length - 1} others`] : quotedNames;
-  return `${subjects.join(' and ')} ${names.length === 1 ? 'matches' : 'match'} no one`;
+  return `Logged with ${subjects.join(' and ')}`;
 }
 
 function UnroutedRequestsCard({requestCount, names, onPress}) {
@@ -40,6 +42,7 @@ function UnroutedRequestsCard({requestCount, names, onPress}) {
 export function TaskShortcuts({tasks}) {
   const {unroutedRequestCount, unroutedNames, facultyAdmissionCount, joinRequestCount, inboxCount} = tasks;
   const openScreen = useOpenScreen();
+  const isWide = useIsWideLayout();
   const hasInbox = usePermission('answer_feedback');
   const shortcuts = [
     joinRequestCount > 0 && {
@@ -59,7 +62,10 @@ export function TaskShortcuts({tasks}) {
     },
   ].filter(Boolean);
 
-  return (
+  if (unroutedRequestCount === 0 && shortcuts.length === 0) {
+    return null;
+  }
+  const cards = (
     <>
       {unroutedRequestCount > 0 && (
         <UnroutedRequestsCard
@@ -77,6 +83,8 @@ export function TaskShortcuts({tasks}) {
       )}
     </>
   );
+  // The heading aligns the cards with those of the next column.
+  return isWide ? <Section title="For you">{cards}</Section> : cards;
 }
 
 const styles = StyleSheet.create({card: {flexDirection: 'row', alignItems: 'center', overflow: 'hidden'}});

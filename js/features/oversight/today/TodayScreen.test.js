@@ -35,6 +35,8 @@ test('Today says so when everyone is on track', async () => {
 test('a program without fellows is asked to invite them', async () => {
   await renderToday([]);
   expect(screen.getByText('No current fellows')).toBeOnTheScreen();
+  await pressButton('Send invitations');
+  expect(screen.getByRole('heading', {name: 'Invitations'})).toBeOnTheScreen();
 });
 
 test('a latest case opens with all its fields', async () => {
@@ -44,9 +46,9 @@ test('a latest case opens with all its fields', async () => {
 });
 
 test.each([
-  [['JL'], '“JL” matches no one'],
-  [['Dr Okafer', 'JL'], '“Dr Okafer” and “JL” match no one'],
-  [['Dr Okafer', 'JL', 'Lou'], '“Dr Okafer” and 2 others match no one'],
+  [['JL'], 'Logged with “JL”'],
+  [['Dr Okafer', 'JL'], 'Logged with “Dr Okafer” and “JL”'],
+  [['Dr Okafer', 'JL', 'Lou'], 'Logged with “Dr Okafer” and 2 others'],
 ])('the unrouted names %j are described', async (unroutedNames, expected) => {
   await renderToday([onTrackLog], {tasks: {unroutedRequestCount: 3, unroutedNames}});
   expect(screen.getByText(expected)).toBeOnTheScreen();
