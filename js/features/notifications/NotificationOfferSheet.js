@@ -6,6 +6,7 @@ import {RowGroup} from '../../components/Card';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import {useSubmitForm} from '../../components/useSubmitForm';
+import {toggleItem} from '../../domain/collections';
 import {listReceivableTypes} from '../../domain/notificationTypes';
 import {selectAccount} from '../../sync/accountSelectors';
 import {NotificationTypeRow} from './NotificationTypeRow';
@@ -20,10 +21,6 @@ function OfferForm({program, offeredTypes, onDecline}) {
     onSubmit: () => dispatch(answerOffer(acceptedTypes)),
   });
 
-  function setAccepted(type, isAccepted) {
-    setAcceptedTypes(isAccepted ? [...acceptedTypes, type] : acceptedTypes.filter((other) => other !== type));
-  }
-
   const footer = (
     <>
       {submitError && <Banner tone="error" message={submitError.message} />}
@@ -34,8 +31,10 @@ function OfferForm({program, offeredTypes, onDecline}) {
   return (
     <Sheet title="Stay in the loop" footer={footer} onDismiss={onDecline}>
       <Text color="textMuted">
-        {suggestedTypes.length > 0 ? `${program.name} suggests these.` : 'Choose what you’d like to hear about.'} You
-        can change them any time in More.
+        {suggestedTypes.length > 0
+          ? `We selected what ${program.name} suggests.`
+          : 'Choose what you’d like to hear about.'}{' '}
+        You can change this any time in More.
       </Text>
       <RowGroup>
         {offeredTypes.map((type) => (
@@ -43,7 +42,7 @@ function OfferForm({program, offeredTypes, onDecline}) {
             key={type}
             type={type}
             value={acceptedTypes.includes(type)}
-            onChange={(isAccepted) => setAccepted(type, isAccepted)}
+            onChange={() => setAcceptedTypes(toggleItem(acceptedTypes, type))}
           />
         ))}
       </RowGroup>

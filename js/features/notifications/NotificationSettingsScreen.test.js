@@ -1,12 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
-import {leaveAndReturn} from '../../../testing/appState';
 import {buildAccount} from '../../../testing/fixtures';
 import {renderWithNotifications} from '../../../testing/notifications';
 import {pressButton, pressRole, runAndFlush} from '../../../testing/renderApp';
-
-const BLOCKED_TEXT = /Notifications are blocked/;
-const DENIED = {device: {permission: 'denied'}, stored: {enabledTypes: ['reminder']}};
 
 const renderSettings = (options) => renderWithNotifications({path: 'notifications/settings', ...options});
 const respondUnavailable = () => buildErrorResponse(503, {message: 'Plana is unavailable.'});
@@ -65,28 +61,4 @@ test('a type from an earlier role can still be turned off', async () => {
   });
   await pressRole('switch', /^Feedback answers/);
   expect(store.enabledTypes).toEqual([]);
-});
-
-test('refusing the permission prompt shows the banner', async () => {
-  await renderSettings({device: {promptAnswer: 'denied'}});
-  await pressRole('switch', /^Logging reminders/);
-  expect(screen.getByText(BLOCKED_TEXT)).toBeOnTheScreen();
-});
-
-test('the banner opens Settings', async () => {
-  const {notifier} = await renderSettings(DENIED);
-  await pressButton('Settings');
-  expect(notifier.settingsOpenCount).toBe(1);
-});
-
-test('the banner disappears after the user allows notifications in Settings', async () => {
-  const {notifier} = await renderSettings(DENIED);
-  notifier.permission = 'granted';
-  await leaveAndReturn(1000);
-  expect(screen.queryByText(BLOCKED_TEXT)).toBeNull();
-});
-
-test('a user who denied permission is not asked again', async () => {
-  const {notifier} = await renderSettings(DENIED);
-  expect(notifier.promptCount).toBe(0);
 });

@@ -1,10 +1,11 @@
 import {useCallback} from 'react';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {combineQueries} from '../../api/combineQueries';
 import {useApiMutation, useApiPages, useApiQuery} from '../../api/hooks';
 import {Button, IconButton} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {Row} from '../../components/Layout';
+import {Row, Stack} from '../../components/Layout';
 import {PagedDayList} from '../../components/PagedDayList';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
@@ -13,6 +14,7 @@ import {useOpenScreen} from '../../components/useOpenScreen';
 import {toCalendarDate} from '../../domain/dates';
 import {formatNumber} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
+import {SPACING} from '../../theme/tokens';
 import {NotificationRow} from './NotificationRow';
 import {PermissionBanner} from './PermissionBanner';
 import {selectHasEnabledType} from './preferences';
@@ -48,8 +50,7 @@ export function NotificationsScreen() {
   const today = useSelector(selectToday);
   const listQuery = useApiPages('/notifications');
   const countQuery = useApiQuery('/notifications/unread-count');
-  const query = combineQueries(listQuery, countQuery);
-  const unreadCount = query.currentData ? countQuery.currentData.unreadCount : 0;
+  const unreadCount = countQuery.currentData?.unreadCount;
   const openNotification = useOpenNotification();
   const renderRow = useCallback(
     (notification) => <NotificationRow notification={notification} onOpen={openNotification} />,
@@ -61,16 +62,27 @@ export function NotificationsScreen() {
       title="Notifications"
       isScrollable={false}
       actions={<IconButton label="Notification settings" icon="cog-outline" onPress={openSettings} />}>
-      <PermissionBanner />
-      {unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
       <PagedDayList
         listQuery={listQuery}
-        query={query}
+        query={combineQueries(listQuery, countQuery)}
         today={today}
         getDate={getCreationDate}
         renderRow={renderRow}
-        emptyState={<EmptyList onOpenSettings={openSettings} />}
+        ListHeaderComponent={
+          <Stack gap="sm" style={styles.header}>
+            <PermissionBanner />
+            {unreadCount > 0 && <UnreadSummary unreadCount={unreadCount} />}
+          </Stack>
+        }
+        emptyState={
+          <>
+            <PermissionBanner />
+            <EmptyList onOpenSettings={openSettings} />
+          </>
+        }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({header: {paddingBottom: SPACING.sm}});

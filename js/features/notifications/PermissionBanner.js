@@ -6,7 +6,7 @@ import {ListRow} from '../../components/ListRow';
 import {Sheet} from '../../components/Sheet';
 import {Thumbnail} from '../../components/Thumbnail';
 import {useAsyncAction} from '../../components/useAsyncAction';
-import {selectHasEnabledType} from './preferences';
+import {selectHasEnabledType, selectPreferences} from './preferences';
 import {usePush} from './PushContext';
 
 const BROWSER_STEPS = [
@@ -29,6 +29,8 @@ function BrowserStepsSheet({onDismiss}) {
 
 function DeniedBanner() {
   const {pushService} = usePush();
+  // Every other type is also sent by email.
+  const hasReminders = useSelector((state) => selectPreferences(state)?.enabledTypes.includes('reminder'));
   const [areStepsOpen, setAreStepsOpen] = useState(false);
   const [openSettings] = useAsyncAction(
     pushService.openSettings ?? (() => setAreStepsOpen(true)),
@@ -39,7 +41,7 @@ function DeniedBanner() {
       <Banner
         tone="warning"
         icon="bell-off-outline"
-        message="Notifications are blocked on this device. Emails still arrive."
+        message={`Notifications are blocked on this device. ${hasReminders ? 'Reminders can’t reach you.' : 'Emails still arrive.'}`}
         action={{label: 'Settings', onPress: openSettings}}
       />
       {areStepsOpen && <BrowserStepsSheet onDismiss={() => setAreStepsOpen(false)} />}
