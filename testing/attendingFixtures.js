@@ -4,6 +4,7 @@ const VARIATION = {id: 'variation-1', variant: 'ada okafor', name: 'Dr. Ada Okaf
 export const DIRECTORY = {
   unlinkedNames: [
     {variant: 'okafer', name: 'Dr Okafer', caseCount: 12, requestCount: 1, suggestedMemberIds: ['okafor']},
+    {variant: 'jl', name: 'JL', caseCount: 1, requestCount: 0, suggestedMemberIds: []},
   ],
   faculty: [
     {id: 'okafor', name: 'Ada Okafor', status: 'active', caseCount: 40, variations: [VARIATION]},

@@ -41,6 +41,12 @@ test('a name can be linked to a member who is not suggested', async () => {
   expect(listBodies()).toEqual([{name: 'Dr Okafer'}]);
 });
 
+test('a name without a suggestion cannot be linked until a member is chosen', async () => {
+  await renderAttendings();
+  await pressButton('Link JL');
+  expect(screen.getByRole('button', {name: 'Link name'})).toBeDisabled();
+});
+
 test('an unlink shows what will move before it is confirmed', async () => {
   await renderAttendings();
   await openOkafor();

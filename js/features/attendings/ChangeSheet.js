@@ -6,13 +6,18 @@ import {GuardedFormSheet} from '../../components/GuardedFormSheet';
  * A GuardedFormSheet that keeps the `preview` of a change visible above its submit button.
  * `alternative` holds the props of a second Button.
  */
-export function ChangeSheet({form, preview, submitLabel, alternative, ...props}) {
+export function ChangeSheet({form, preview, submitLabel, isSubmitDisabled, alternative, ...props}) {
   const {submitError} = form;
   const footer = (
     <>
       {Boolean(preview) && !submitError && <Banner icon="swap-horizontal" message={preview} />}
       {submitError && <Banner tone="error" message={submitError.message} />}
-      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        label={submitLabel}
+        isDisabled={isSubmitDisabled}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
       {alternative && <Button variant="text" isDisabled={form.isSubmitting} {...alternative} />}
     </>
   );

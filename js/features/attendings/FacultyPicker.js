@@ -8,9 +8,9 @@ import {joinDetails} from '../../domain/formatting';
 
 export const FACULTY_STATUS_LABELS = {no_account: 'No account', inactive: 'Inactive'};
 
-/** The required `memberId` field of a form. The members of `suggestedIds` come first. */
+/** The `memberId` field of a form. The members of `suggestedIds` come first. */
 export function FacultyPicker({control, label, faculty, suggestedIds}) {
-  const {field, fieldState} = useController({control, name: 'memberId', rules: {required: 'Choose an attending.'}});
+  const {field, fieldState} = useController({control, name: 'memberId'});
   const suggested = suggestedIds.flatMap((id) => faculty.filter((member) => member.id === id));
   return (
     <Field label={label} error={fieldState.error?.message} role="radiogroup" aria-label={label}>

@@ -1,4 +1,3 @@
-import {Badge} from '../../components/Badge';
 import {RowGroup} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
@@ -12,6 +11,7 @@ function describeMember(member) {
     .filter(({variant}) => variant !== normalizeName(member.name))
     .map(({name}) => `“${name}”`);
   return joinDetails(
+    FACULTY_STATUS_LABELS[member.status],
     formatCount(member.caseCount, 'case'),
     otherSpellings.length > 0 && `Also ${otherSpellings.join(', ')}`,
   );
@@ -28,11 +28,6 @@ export function FacultySection({faculty, openSheet}) {
             title={member.name}
             subtitle={describeMember(member)}
             subtitleLineCount={2}
-            trailing={
-              member.status === 'active' ? undefined : (
-                <Badge label={FACULTY_STATUS_LABELS[member.status]} tone="neutral" />
-              )
-            }
             onPress={() => openSheet('faculty', {member})}
           />
         ))}

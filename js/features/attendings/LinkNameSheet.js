@@ -23,6 +23,7 @@ export function LinkNameSheet({unlinkedName: {name, suggestedMemberIds}, directo
       hasChanges={false}
       preview={memberName && describeLink(name, directory, memberName)}
       submitLabel="Link name"
+      isSubmitDisabled={!memberName}
       alternative={{label: 'Add as a new attending', onPress: () => openSheet('addAttending', {initialName: name})}}
       onDismiss={onDismiss}>
       <FacultyPicker

@@ -31,6 +31,7 @@ export function RouteRequestSheet({request, today, directory, openSheet, onDismi
       hasChanges={false}
       preview={recipientName && `Only this case will move to ${recipientName}.`}
       submitLabel="Send request"
+      isSubmitDisabled={!recipientName}
       alternative={
         unlinkedName && {label: 'Link the name for all its cases', onPress: () => openSheet('linkName', {unlinkedName})}
       }

@@ -16,10 +16,10 @@ import {getSurgeryDate} from '../../domain/caseFields';
 import {formatCount, formatNumber, joinDetails} from '../../domain/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/labels';
 import {selectToday} from '../../state/deviceSlice';
-import {useIsWideLayout} from '../../theme/theme';
 import {CaseRow} from '../cases/CaseRow';
 import {WaitingBadge} from '../feedback/FeedbackContent';
 import {CaseTableRow} from '../oversight/CaseTableRow';
+import {useIsTableLayout} from '../oversight/useIsTableLayout';
 
 function FeedbackIndicator({record}) {
   if (record.zwischLevel) {
@@ -35,7 +35,7 @@ function SupervisedCaseRow({record}) {
     procedure: {name: record.procedureName, category: record.procedureCategory},
     onPress: () => openScreen('SupervisedCase', {caseId: record.id}),
   };
-  if (useIsWideLayout()) {
+  if (useIsTableLayout()) {
     return (
       <CaseTableRow {...rowProps} personName={record.fellowName}>
         <Row style={styles.feedbackCell}>

@@ -38,7 +38,7 @@ function AnswerCard({request}) {
 
 function describeProgress(request) {
   if (!isAcceptedByServer(request)) {
-    return `Saved on this device. It goes to ${request.attendingName} once the case syncs.`;
+    return `Saved on this device. It goes to ${request.attendingName} with the next sync.`;
   }
   return request.status === 'unrouted'
     ? 'Your program director will pass this on to the right attending.'

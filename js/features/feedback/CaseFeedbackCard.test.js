@@ -26,7 +26,7 @@ test('a request made offline is saved on the device', async () => {
   const {services} = await renderCase();
   await runAndFlush(() => services.connectivity.setOnline(false));
   await sendRequest('');
-  expect(screen.getByText('Saved on this device. It goes to Ada Okafor once the case syncs.')).toBeOnTheScreen();
+  expect(screen.getByText('Saved on this device. It goes to Ada Okafor with the next sync.')).toBeOnTheScreen();
 });
 
 test('a note with a date is not sent', async () => {

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -106,7 +107,9 @@ function FeedbackHistory({requests, onRefresh}) {
           onRefresh={onRefresh}
         />
       ) : (
-        <NoMatchingFeedback message="Try another procedure or status." onClearFilters={clearFilters} />
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          <NoMatchingFeedback message="Try another procedure or status." onClearFilters={clearFilters} />
+        </ScrollView>
       )}
     </>
   );
@@ -146,3 +149,5 @@ export function CaseFeedbackScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({emptyContent: {flexGrow: 1}});

@@ -4,7 +4,7 @@ import {Text} from '../../components/Text';
 import {CaseRow} from '../cases/CaseRow';
 import {RoleBadge} from './RoleBadge';
 
-/** A case in the wide layout, which has a column for `personName` and for each field. `children` are further cells. */
+/** A case in the table layout, with a column for `personName` and for each field. `children` are further cells. */
 export function CaseTableRow({record, personName, children, ...props}) {
   const cells = (
     <Row gap="md" style={styles.cells}>
@@ -27,6 +27,6 @@ export function CaseTableRow({record, personName, children, ...props}) {
 const styles = StyleSheet.create({
   cells: {flex: 2.6},
   text: {flex: 3},
-  code: {flex: 1},
+  code: {flex: 2},
   role: {minWidth: 84, justifyContent: 'flex-end'},
 });

@@ -5,17 +5,17 @@ import {EmptyState} from '../../../components/EmptyState';
 import {PagedDayList} from '../../../components/PagedDayList';
 import {useDebouncedValue} from '../../../components/useDebouncedValue';
 import {getSurgeryDate} from '../../../domain/caseFields';
-import {useIsWideLayout} from '../../../theme/theme';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
 import {CaseRow} from '../../cases/CaseRow';
 import {CaseSheet} from '../CaseSheet';
 import {CaseTableRow} from '../CaseTableRow';
+import {useIsTableLayout} from '../useIsTableLayout';
 
 export const hasCases = (log) => log.summary.procedureCounts.length > 0;
 
 function FellowCaseRow({record, onPress}) {
   const rowProps = {record, procedure: record.procedure, onPress};
-  return useIsWideLayout() ? (
+  return useIsTableLayout() ? (
     <CaseTableRow {...rowProps} personName={record.attendingName} />
   ) : (
     <CaseRow {...rowProps} />

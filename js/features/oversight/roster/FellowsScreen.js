@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {useApiQuery} from '../../../api/hooks';
 import {EmptyState} from '../../../components/EmptyState';
 import {Grid, Row} from '../../../components/Layout';
@@ -14,14 +13,13 @@ import {useIsWideLayout} from '../../../theme/theme';
 import {NoFellows} from '../NoFellows';
 import {PaceNotice} from '../PaceNotice';
 import {ReportsButton} from '../reports/ReportsButton';
+import {useIsTableLayout} from '../useIsTableLayout';
 import {RosterCard} from './RosterCard';
 import {RosterTable} from './RosterTable';
 import {SORT_OPTIONS} from './sortOptions';
 import {SortPill} from './SortPill';
 
 const GROUP_OPTIONS = listOptions({current: 'Current', alumni: 'Alumni'});
-// The window width at which the table's six columns fit beside the side menu, at the default text size.
-const TABLE_MIN_WINDOW_WIDTH = 1080;
 
 function NoAlumni() {
   return (
@@ -69,9 +67,8 @@ function RosterContent({roster, isTable, sort, onSort}) {
 }
 
 export function FellowsScreen() {
-  const {width, fontScale} = useWindowDimensions();
   const isWide = useIsWideLayout();
-  const isTable = width >= TABLE_MIN_WINDOW_WIDTH * fontScale;
+  const isTable = useIsTableLayout();
   const [group, setGroup] = useState('current');
   const [sort, setSort] = useState(SORT_OPTIONS[0]);
   const query = useApiQuery('/oversight/fellows', {query: {group}});
