@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Columns} from '../../../components/Layout';
 import {computeFigures} from '../../../domain/figures';
@@ -16,7 +17,7 @@ export function FellowStats({overview: {log, requirements, today}}) {
       <Columns>
         <FigureTiles figures={figures} fellowship={fellowship} />
         {figures.behindPace.length > 0 && (
-          <Card title="Largest gaps">
+          <Card title="Largest gaps" style={styles.gapsCard}>
             {figures.behindPace.slice(0, LARGEST_GAP_COUNT).map((progress) => (
               <RequirementBar key={progress.key} progress={progress} fellowship={fellowship} />
             ))}
@@ -27,3 +28,5 @@ export function FellowStats({overview: {log, requirements, today}}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({gapsCard: {flexGrow: 1}});

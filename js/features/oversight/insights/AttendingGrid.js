@@ -1,5 +1,5 @@
 import {scaleQuantize} from 'd3-scale';
-import {Fragment} from 'react';
+import {Fragment, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Stack} from '../../../components/Layout';
@@ -107,6 +107,8 @@ function CompactFellowColumn({fellows}) {
 export function AttendingGrid({insights: {fellows, attendings}, onOpenCell}) {
   const isWide = useIsWideLayout();
   const {fontScale} = useWindowDimensions();
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const headers = shortenNames(attendings.map((attending) => attending.name));
   const getShade = scaleQuantize([0, Math.max(...fellows.flatMap((fellow) => fellow.attendingCaseCounts))], SHADES);
 
@@ -132,26 +134,32 @@ export function AttendingGrid({insights: {fellows, attendings}, onOpenCell}) {
 
   return (
     <Card title="Cases by attending" style={styles.card}>
+      <Text variant="caption" color="textMuted">
+        {formatCount(attendings.length, 'attending')}, busiest first. A count opens its cases.
+        {Math.round(contentWidth) > Math.round(visibleWidth) && ' Scroll sideways for more.'}
+      </Text>
       <View style={styles.grid}>
         {isWide ? (
           <GridColumn fellows={fellows} renderCell={renderFullName} style={styles.names} />
         ) : (
           <CompactFellowColumn fellows={fellows} />
         )}
-        <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.attendingColumns}>
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
+          onContentSizeChange={(width) => setContentWidth(width)}
+          contentContainerStyle={styles.attendingColumns}>
           {attendings.map(renderAttendingColumn)}
         </ScrollView>
         {isWide && <GridColumn header="Total" fellows={fellows} renderCell={renderTotal} style={styles.totals} />}
       </View>
-      <Text variant="caption" color="textMuted">
-        {formatCount(attendings.length, 'attending')}, busiest first. A count opens its cases.
-      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0},
+  card: {gap: 2, paddingBottom: SPACING.xs},
   grid: {flexDirection: 'row', gap: SPACING.xs},
   names: {width: '20%'},
   totals: {width: '9%'},
