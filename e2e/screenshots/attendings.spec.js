@@ -1,63 +1,86 @@
-const {fillField, getButton, getText, pressButton} = require('../support/actions');
+const {fillField, getButton, pressButton} = require('../support/actions');
+const {captureSubmitStates, captureWithText} = require('../support/captureFormStates');
 const {captureQueryStates} = require('../support/captureQueryStates');
 const {captureScreen} = require('../support/captureScreen');
+const {captureScrolledToText} = require('../support/captureScrolledToText');
 const {requestFeedbackAsNoor} = require('../support/feedback');
-const {expect, test} = require('../support/fixtures');
+const {test} = require('../support/fixtures');
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 const ADMISSION = {memberId: 'new', fullName: 'Patricia Lee', email: 'patricia.lee@example.org', claimedMemberId: null};
+const UNKNOWN_CASE_ID = '00000000-0000-4000-8000-000000000000';
 
-test('attendings', async ({openApp}) => {
-  const page = await openApp({user: 'ada', path: 'attendings'});
-
-  async function captureSheet(name, ...buttonNames) {
-    for (const buttonName of buttonNames) {
-      await getButton(page, buttonName).first().click();
-    }
-    await captureScreen(page, `attendings-${name}`);
-    await pressButton(page, 'Close');
+/** Presses each of `buttonNames`, then captures and closes the sheet that is open. */
+async function captureNestedSheet(page, buttonNames, name) {
+  for (const buttonName of buttonNames) {
+    await getButton(page, buttonName).first().click();
   }
+  await captureScreen(page, name);
+  await pressButton(page, 'Close');
+}
 
-  await expect(getText(page, 'Faculty')).toBeVisible();
-  await captureScreen(page, 'attendings');
-  await captureSheet('link', 'Link Dr Okafer');
-  await captureSheet('route', /^Route /);
-  await captureSheet('member', /^Luis Muñoz/);
-  await captureSheet('unlink', /^Luis Muñoz/, /^Unlink /);
-  await captureSheet('variation', /^Luis Muñoz/, 'Add a variation');
+async function addAdmission(route) {
+  const directory = await (await route.fetch()).json();
+  await route.fulfill({json: {...directory, admissions: [ADMISSION]}});
+}
+
+test('linking and routing', async ({openApp}) => {
+  await captureWithText(await openApp({user: 'grace', path: 'attendings'}), 'Faculty', 'attendings-coordinator');
+
+  const page = await openApp({user: 'ada', path: 'attendings'});
+  await captureWithText(page, 'Faculty', 'attendings');
+  await captureNestedSheet(page, [/^Route /], 'attendings-route');
+  await pressButton(page, 'Link Dr Okafer');
+  await captureScreen(page, 'attendings-link');
+  await captureSubmitStates(page, {name: 'attendings-link', buttonName: 'Link name', apiPath: '/attendings'});
+  await pressButton(page, 'Link name');
+  await pressButton(page, 'Link JL');
+  await pressButton(page, 'Link name');
+  await captureWithText(page, 'Nothing to link', 'attendings-all-linked');
+  await captureQueryStates(page, 'attendings', '/attendings');
+});
+
+test('the faculty', async ({openApp}) => {
+  const page = await openApp({user: 'ada', path: 'attendings'});
+  await captureNestedSheet(page, [/^Luis Muñoz/], 'attendings-member');
+  await captureNestedSheet(page, [/^Luis Muñoz/, /^Unlink /], 'attendings-unlink');
+  await captureNestedSheet(page, [/^Luis Muñoz/, 'Add a variation'], 'attendings-variation');
   await pressButton(page, 'Add an attending');
+  await fillField(page, 'Full name', 'Luis Munoz');
+  await pressButton(page, 'Add attending');
+  await captureWithText(page, 'already linked', 'attendings-add-invalid');
   await fillField(page, 'Full name', LONG_NAME);
   await captureScreen(page, 'attendings-add');
-  await page.route(
-    (url) => url.pathname === '/attendings',
-    async (route) => {
-      const response = await route.fetch();
-      const isDirectory = route.request().method() === 'GET';
-      await route.fulfill(isDirectory ? {json: {...(await response.json()), admissions: [ADMISSION]}} : {response});
-    },
-  );
   await pressButton(page, 'Add attending');
-  await captureSheet('no-account', new RegExp(`^${LONG_NAME}`));
-  await captureSheet('confirm', 'Review Patricia Lee');
-  await captureQueryStates(page, 'attendings', '/attendings');
-
-  const coordinatorPage = await openApp({user: 'grace', path: 'attendings'});
-  await expect(getText(coordinatorPage, 'Faculty')).toBeVisible();
-  await captureScreen(coordinatorPage, 'attendings-coordinator');
+  await captureNestedSheet(page, [new RegExp(`^${LONG_NAME}`)], 'attendings-no-account');
+  await captureNestedSheet(page, [new RegExp(`^${LONG_NAME}`), 'Remove'], 'attendings-remove');
+  await captureScrolledToText(page, 'Faculty', 'attendings-faculty');
+  await page.route((url) => url.pathname === '/attendings', addAdmission);
+  await page.reload();
+  await captureNestedSheet(page, ['Review Patricia Lee'], 'attendings-confirm');
 });
 
 test('supervised cases', async ({openApp}) => {
-  await requestFeedbackAsNoor(openApp, {attendingName: 'Dr. Luis Muñoz'});
   const page = await openApp({user: 'luis', path: 'supervised'});
-  const waitingCase = getButton(page, /Haddad/);
-  await expect(waitingCase).toBeVisible();
-  await captureScreen(page, 'supervised');
-  await waitingCase.click();
-  await expect(getButton(page, 'Give feedback')).toBeVisible();
-  await captureScreen(page, 'supervised-case');
+  await captureWithText(page, 'Waiting', 'supervised');
+  await captureNestedSheet(page, ['Fellow filter: All'], 'supervised-filter');
   await page.route('**/supervised-*', (route) => route.fulfill({json: {items: [], nextCursor: null}}));
-  await page.goto('supervised');
-  await expect(getText(page, 'No cases yet')).toBeVisible();
-  await captureScreen(page, 'supervised-empty');
+  await page.reload();
+  await captureWithText(page, 'No cases yet', 'supervised-empty');
   await captureQueryStates(page, 'supervised', '/supervised-cases');
+});
+
+test('a supervised case', async ({openApp}) => {
+  await requestFeedbackAsNoor(openApp);
+  const page = await openApp({user: 'luis', path: 'supervised'});
+  await pressButton(page, /Haddad/);
+  await captureWithText(page, 'Give feedback', 'supervised-case');
+  await pressButton(page, 'Back');
+  await getButton(page, / help$/)
+    .first()
+    .click();
+  await captureWithText(page, 'Your feedback', 'supervised-case-answered');
+  await page.goto(`supervised/${UNKNOWN_CASE_ID}`);
+  await captureWithText(page, 'no longer linked to you', 'supervised-case-unlinked');
+  await captureQueryStates(page, 'supervised-case', `/supervised-cases/${UNKNOWN_CASE_ID}`);
 });

@@ -1,103 +1,157 @@
-const {chooseOption, fillField, getButton, getText, pressButton} = require('../support/actions');
+const {chooseOption, fillField, getButton, pressButton} = require('../support/actions');
+const {captureSheet, captureSubmitStates, captureWithText} = require('../support/captureFormStates');
 const {captureQueryStates} = require('../support/captureQueryStates');
 const {captureScreen} = require('../support/captureScreen');
+const {captureScrolledToText} = require('../support/captureScrolledToText');
 const {requestFeedbackAsNoor, waitForAnswerLink} = require('../support/feedback');
+const {getAccount, signIn} = require('../support/fixtures');
 const {expect, test} = require('../support/mail');
 
 const LONG_REQUEST = {
-  attendingName: 'Dr. Luis Muñoz',
   diagnosis: 'Chronic mac-off RRD with grade C PVR, inferior star folds and subretinal bands',
   note: 'I had trouble starting the peel over the inferior star fold. Should I have gone to a retinectomy sooner?',
 };
 
-test('a fellow’s feedback', async ({openApp}) => {
+const respondWithEmptyPage = (route) => route.fulfill({json: {items: [], nextCursor: null, totalCount: 0}});
+const pressFirstButton = (page, name) => getButton(page, name).first().click();
+
+async function chooseFilter(page, label, option) {
+  await pressButton(page, `${label} filter: All`);
+  await chooseOption(page, option);
+}
+
+test('Case feedback', async ({openApp}) => {
   const page = await openApp({user: 'tomas', path: 'feedback'});
-  await expect(getText(page, 'Waiting').first()).toBeVisible();
-  await captureScreen(page, 'case-feedback');
-  await getButton(page, /Waiting/)
-    .first()
-    .click();
-  await captureScreen(page, 'case-feedback-waiting');
+  await captureWithText(page, 'Waiting', 'case-feedback');
+  await pressButton(page, 'Answers by level');
+  await captureScrolledToText(page, 'Levels', 'case-feedback-levels');
+  await pressButton(page, 'Answers by level');
+  await page.context().setOffline(true);
+  await chooseFilter(page, 'Status', 'Answered');
+  await captureWithText(page, 'You’re offline', 'case-feedback-offline');
+  await pressFirstButton(page, /Passive help|Supervision only/);
+  await captureScrolledToText(page, 'Feedback', 'case-feedback-answered');
+});
+
+test('Case feedback without answers', async ({openApp}) => {
+  const loadingPage = await openApp({path: 'feedback'});
+  await loadingPage.route('**/sync/pull*', () => {});
+  await signIn(loadingPage, getAccount('noor'));
+  await expect(loadingPage.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
+  await captureScreen(loadingPage, 'case-feedback-loading');
+  await captureWithText(await openApp({user: 'noor', path: 'feedback'}), 'No feedback yet', 'case-feedback-empty');
+
+  const page = await requestFeedbackAsNoor(openApp, {attendingName: 'Dr. Maximiliana Featherstonehaugh-Villanueva'});
+  await captureScrolledToText(page, 'Feedback', 'case-feedback-unrouted');
+  await page.goto('feedback');
+  await captureWithText(page, 'Your chart starts', 'case-feedback-unanswered');
+  await chooseFilter(page, 'Status', 'Answered');
+  await captureWithText(page, 'No feedback matches', 'case-feedback-no-results');
+});
+
+test('a request on Case detail', async ({openApp}) => {
+  const page = await requestFeedbackAsNoor(openApp, LONG_REQUEST);
+  await captureScrolledToText(page, 'Feedback', 'case-feedback-waiting');
   await pressButton(page, 'Withdraw request');
   await captureScreen(page, 'case-feedback-withdraw');
   await pressButton(page, 'Withdraw');
   await pressButton(page, 'Request feedback');
   await captureScreen(page, 'case-feedback-request');
-  await pressButton(page, 'Close');
-  await page.goto('feedback');
-  await getButton(page, /Passive help|Supervision only/)
-    .first()
-    .click();
-  await captureScreen(page, 'case-feedback-answered');
-
-  const emptyPage = await openApp({user: 'noor', path: 'feedback'});
-  await expect(getText(emptyPage, 'No feedback yet')).toBeVisible();
-  await captureScreen(emptyPage, 'case-feedback-empty');
+  await fillField(page, 'Note (optional)', 'Born 03/04/1960');
+  await pressButton(page, 'Send request');
+  await captureWithText(page, 'De-identified data only.', 'case-feedback-request-invalid');
+  await page.context().setOffline(true);
+  await fillField(page, 'Note (optional)', '');
+  await pressButton(page, 'Send request');
+  await captureScrolledToText(page, 'Feedback', 'case-feedback-request-offline');
 });
 
-test('inbox', async ({openApp}) => {
+test('the inbox', async ({openApp}) => {
   await requestFeedbackAsNoor(openApp, LONG_REQUEST);
   const page = await openApp({user: 'luis', path: 'inbox'});
-  await expect(getButton(page, /^Noor Haddad/)).toBeVisible();
-  await captureScreen(page, 'inbox');
+  await captureWithText(page, 'Noor Haddad', 'inbox');
   await chooseOption(page, 'Answered');
-  await expect(getText(page, 'Passive help').first()).toBeVisible();
-  await captureScreen(page, 'inbox-answered');
-  await chooseOption(page, /^Waiting/);
-  await pressButton(page, /^Noor Haddad/);
-  await captureScreen(page, 'inbox-request-long');
-  for (const [button, name] of [
-    ['Not my case', 'decline'],
-    ['Edit starters', 'starters'],
-  ]) {
-    await pressButton(page, button);
-    await captureScreen(page, `inbox-request-${name}`);
-    await pressButton(page, 'Close');
-  }
-  await chooseOption(page, 'Passive help');
-  await fillField(page, 'Comment', 'Controlled peel. Start the flap sooner.');
-  await page.context().setOffline(true);
-  await pressButton(page, 'Send');
-  await captureScreen(page, 'inbox-request-failed');
-  await page.context().setOffline(false);
-  await pressButton(page, 'Send');
-  await expect(page.getByText('Sent to Noor Haddad')).toBeVisible();
-  await captureScreen(page, 'inbox-request-next');
-
-  await page.route('**/feedback/inbox*', (route) =>
-    route.fulfill({json: {items: [], nextCursor: null, totalCount: 0}}),
-  );
-  await page.goto('inbox');
-  await expect(getText(page, 'Nothing is waiting')).toBeVisible();
-  await captureScreen(page, 'inbox-empty');
+  await captureWithText(page, 'Passive help', 'inbox-answered');
+  await page.route('**/feedback/{inbox,answers}*', respondWithEmptyPage);
+  await page.reload();
+  await captureWithText(page, 'Nothing is waiting', 'inbox-empty');
+  await chooseOption(page, 'Answered');
+  await captureWithText(page, 'No answers yet', 'inbox-answered-empty');
   await captureQueryStates(page, 'inbox', '/feedback/inbox');
 });
 
-test('answer link', async ({openApp, inbox}) => {
-  await requestFeedbackAsNoor(openApp, {attendingName: 'Dr. Luis Muñoz'});
-  const page = await openApp({path: await waitForAnswerLink(inbox, 'luis.munoz@example.org')});
+test('the answer form', async ({openApp}) => {
+  await requestFeedbackAsNoor(openApp, LONG_REQUEST);
+  const page = await openApp({user: 'luis', path: 'inbox'});
+  await pressButton(page, /^Noor Haddad/);
+  await captureWithText(page, 'Show and tell', 'inbox-request');
+  await captureSheet(page, 'Not my case', 'inbox-request-decline');
+  await captureSheet(page, 'Edit starters', 'inbox-request-starters');
+  await chooseOption(page, 'Passive help');
+  await fillField(page, 'Comment', 'See MRN 1234567');
+  await pressButton(page, 'Send');
+  await captureScrolledToText(page, 'De-identified data only.', 'inbox-request-invalid');
+  await fillField(page, 'Comment', 'Controlled peel. Start the flap sooner.');
+  await captureSheet(page, 'Back', 'inbox-request-discard');
+  await captureSubmitStates(page, {name: 'inbox-request', buttonName: 'Send', apiPath: '/feedback/requests'});
+  await pressButton(page, 'Send');
+  await captureWithText(page, 'Sent to Noor Haddad', 'inbox-request-next');
+});
+
+test('the answer form without a request', async ({openApp}) => {
+  const page = await openApp({user: 'luis', path: 'inbox'});
+  await pressFirstButton(page, /^Tomás Bianchi/);
+  const requestCount = Number((await page.getByText(/^1 of \d+$/).innerText()).split(' ').at(-1));
+  for (let position = 1; position <= requestCount; position += 1) {
+    await expect(page.getByText(`${position} of ${requestCount}`)).toBeVisible();
+    await chooseOption(page, 'Active help');
+    await pressButton(page, 'Send');
+  }
+  await captureWithText(page, 'You’re all caught up', 'inbox-request-finished');
+  await page.reload();
+  await captureWithText(page, 'This request is closed', 'inbox-request-closed');
+  await captureQueryStates(page, 'inbox-request', '/feedback/inbox');
+});
+
+test('an answer link', async ({openApp, inbox}) => {
+  await requestFeedbackAsNoor(openApp);
+  const page = await openApp({path: await waitForAnswerLink(inbox)});
   await chooseOption(page, 'Passive help');
   await pressButton(page, 'Good tissue handling');
   await captureScreen(page, 'answer-link');
   await pressButton(page, 'Send');
-  await expect(getText(page, 'Thank you')).toBeVisible();
-  await captureScreen(page, 'answer-link-sent');
-  await page.goto('answer/expired#token');
-  await expect(getText(page, 'This link no longer works')).toBeVisible();
-  await captureScreen(page, 'answer-link-expired');
+  await captureWithText(page, 'Thank you', 'answer-link-sent');
+  await page.reload();
+  await captureWithText(page, 'Already answered', 'answer-link-answered');
+
+  await requestFeedbackAsNoor(openApp);
+  await page.goto(await waitForAnswerLink(inbox));
+  await pressButton(page, 'Not my case');
+  await pressButton(page, 'Return request');
+  await captureWithText(page, 'Request returned', 'answer-link-returned');
+  await page.reload();
+  await captureWithText(page, 'This link no longer works', 'answer-link-expired');
+  await captureQueryStates(page, 'answer-link', '/feedback/link');
 });
 
-test('feedback review', async ({openApp}) => {
+test('Feedback review', async ({openApp}) => {
   const page = await openApp({user: 'ada', path: 'feedback-review'});
-  await expect(getText(page, 'Levels')).toBeVisible();
-  await captureScreen(page, 'feedback-review');
-  await getText(page, 'Response rate by attending').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'feedback-review-rates');
-  await pressButton(page, 'Fellow filter: All');
-  await chooseOption(page, 'Maya Raman');
-  await pressButton(page, 'Dates filter: All');
-  await chooseOption(page, 'Last academic year');
-  await expect(getText(page, 'No feedback matches')).toBeVisible();
-  await captureScreen(page, 'feedback-review-no-results');
+  await captureWithText(page, 'Autonomy over time', 'feedback-review');
+  await chooseFilter(page, 'Fellow', 'Maya Raman');
+  await page.getByRole('switch', {name: 'Feedback requests'}).click();
+  await captureWithText(page, 'Feedback is off', 'feedback-review-off');
+  await chooseFilter(page, 'Dates', 'Last academic year');
+  await captureWithText(page, 'No feedback matches', 'feedback-review-no-results');
+  await page.route('**/feedback/switch', () => {});
+  await page.getByRole('switch', {name: 'Feedback requests'}).click();
+  await captureScreen(page, 'feedback-review-saving');
+
+  await page.reload();
+  await pressButton(page, 'By level, fellow and attending');
+  await captureScrolledToText(page, 'Levels', 'feedback-review-levels');
+  await captureScrolledToText(page, 'Response rate by attending', 'feedback-review-rates');
+  await page.route((url) => url.pathname === '/feedback/review', respondWithEmptyPage);
+  await page.reload();
+  await captureWithText(page, 'No feedback yet', 'feedback-review-empty');
   await captureQueryStates(page, 'feedback-review', '/feedback/review/summary');
 });

@@ -1,84 +1,53 @@
-const {getButton, getText, pressButton} = require('../support/actions');
-const {captureScreen} = require('../support/captureScreen');
-const {expect, getAccount, signIn, test} = require('../support/fixtures');
+const {captureSheet, captureSubmitStates, captureWithText} = require('../support/captureFormStates');
+const {captureQueryStates} = require('../support/captureQueryStates');
+const {test} = require('../support/fixtures');
+const {openWithPermission} = require('../support/notifications');
 
-const FAILURE = {
-  status: 503,
-  json: {code: 'database_unavailable', message: 'Plana is unavailable. Try again shortly.'},
-};
-const isListRequest = (url) => url.pathname === '/notifications';
+const SETTINGS_PATH = 'notifications/settings';
 
-/** Signs in with the browser's notification permission set to `permission`. */
-async function openWithPermission(openApp, {user, path, permission = 'granted', handlePreferences}) {
-  const page = await openApp();
-  await page.addInitScript((value) => Object.defineProperty(Notification, 'permission', {value}), permission);
-  if (handlePreferences) {
-    await page.route('**/notification-preferences', handlePreferences);
-  }
-  await page.goto(path);
-  await signIn(page, getAccount(user));
-  return page;
-}
+test('the notification list', async ({openApp}) => {
+  const path = 'notifications';
+  const page = await openWithPermission(openApp, {user: 'femi', path});
+  await captureWithText(page, 'sent you feedback', 'notifications');
+  await captureSubmitStates(page, {
+    name: 'notifications',
+    buttonName: 'Mark all as read',
+    apiPath: '/notifications/read',
+  });
+  await captureQueryStates(page, 'notifications', '/notifications');
 
-test('More', async ({openApp}) => {
-  for (const [user, role] of Object.entries({maya: 'fellow', ada: 'director', admin: 'admin'})) {
-    const page = await openWithPermission(openApp, {user, path: 'more'});
-    await page.waitForLoadState('networkidle');
-    await captureScreen(page, `more-${role}`);
-  }
-  const page = await openWithPermission(openApp, {user: 'luis', path: 'more', permission: 'denied'});
-  await expect(getButton(page, 'Settings')).toBeVisible();
-  await captureScreen(page, 'more-attending-denied');
-  await page.getByText(/not affiliated/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'more-footer');
-  await pressButton(page, 'Sign out');
-  await captureScreen(page, 'more-sign-out');
-});
-
-test('notification list', async ({openApp}) => {
-  const page = await openWithPermission(openApp, {user: 'femi', path: 'notifications'});
-  await expect(getButton(page, /sent you feedback/).first()).toBeVisible();
-  await captureScreen(page, 'notifications');
-  await page.route(isListRequest, () => {});
-  await page.reload();
-  await expect(page.getByRole('progressbar', {name: 'Loading'})).toBeVisible();
-  await captureScreen(page, 'notifications-loading');
-  await page.route(isListRequest, (route) => route.fulfill(FAILURE));
-  await page.reload();
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'notifications-error');
-  await page.context().setOffline(true);
-  await pressButton(page, 'Retry');
-  await expect(getText(page, 'You’re offline')).toBeVisible();
-  await captureScreen(page, 'notifications-offline');
-
-  const emptyPage = await openWithPermission(openApp, {user: 'grace', path: 'notifications'});
-  await expect(getText(emptyPage, 'Notifications are off')).toBeVisible();
-  await captureScreen(emptyPage, 'notifications-empty');
+  const disabledPage = await openWithPermission(openApp, {user: 'grace', path});
+  await captureWithText(disabledPage, 'Notifications are off', 'notifications-off');
+  const emptyPage = await openWithPermission(openApp, {user: 'noor', path});
+  await captureWithText(emptyPage, 'You’re all caught up', 'notifications-empty');
 });
 
 test('notification settings', async ({openApp}) => {
-  const path = 'notifications/settings';
-  const page = await openWithPermission(openApp, {user: 'noor', path, permission: 'denied'});
-  await expect(getButton(page, 'Settings')).toBeVisible();
-  await captureScreen(page, 'notification-settings-denied');
-  await pressButton(page, 'Settings');
-  await captureScreen(page, 'notification-settings-browser-steps');
-  await pressButton(page, 'Close');
-  await page.context().setOffline(true);
-  await captureScreen(page, 'notification-settings-offline');
+  const directorPage = await openWithPermission(openApp, {user: 'ada', path: SETTINGS_PATH});
+  await captureWithText(directorPage, 'Good to know', 'notification-settings');
+  await directorPage.route('**/notification-preferences/*', (route) => route.abort());
+  await directorPage.getByRole('switch', {name: 'Program updates'}).click();
+  await captureWithText(directorPage, 'Can’t reach the server', 'notification-settings-failed');
 
-  const handlePreferences = (route) => route.fulfill(FAILURE);
-  const failingPage = await openWithPermission(openApp, {user: 'luis', path, handlePreferences});
-  await expect(getButton(failingPage, 'Retry')).toBeVisible();
-  await captureScreen(failingPage, 'notification-settings-error');
+  const page = await openWithPermission(openApp, {user: 'noor', path: SETTINGS_PATH, permission: 'denied'});
+  await captureWithText(page, 'Notifications are blocked', 'notification-settings-denied');
+  await captureSheet(page, 'Settings', 'notification-settings-browser-steps');
+  await page.context().setOffline(true);
+  await captureWithText(page, 'Connect to change these', 'notification-settings-disabled');
 });
 
-test('notification offer', async ({openApp}) => {
+test('notification settings before their first download', async ({openApp}) => {
+  const handlePreferences = (route) => route.abort();
+  const page = await openWithPermission(openApp, {user: 'luis', path: SETTINGS_PATH, handlePreferences});
+  await captureQueryStates(page, 'notification-settings', '/notification-preferences');
+});
+
+test('the notification offer', async ({openApp}) => {
   const handlePreferences = (route) => route.fulfill({json: {enabledTypes: [], isOfferDue: true, reminders: []}});
-  for (const [user, role] of Object.entries({noor: 'fellow', luis: 'attending'})) {
-    const page = await openWithPermission(openApp, {user, path: '', handlePreferences});
-    await expect(getButton(page, 'Turn on')).toBeVisible();
-    await captureScreen(page, `notification-offer-${role}`);
-  }
+  const fellowPage = await openWithPermission(openApp, {user: 'noor', path: '', handlePreferences});
+  await captureWithText(fellowPage, 'Stay in the loop', 'notification-offer-fellow');
+
+  const page = await openWithPermission(openApp, {user: 'luis', path: '', handlePreferences});
+  await captureWithText(page, 'Stay in the loop', 'notification-offer-attending');
+  await captureSubmitStates(page, {name: 'notification-offer', buttonName: 'Turn on', apiPath: '/notification-offer'});
 });

@@ -1,4 +1,6 @@
 const {runPythonModule} = require('../../dev/serverEnvironment');
+const {getText} = require('./actions');
+const {expect, signIn} = require('./fixtures');
 
 /**
  * Adds a generated program to the database of `server`, and returns the sign-ins `{director, fellows}`.
@@ -9,4 +11,12 @@ function createCohort(server, {fellowCount, attendingCount, recordCount, dayCoun
   return JSON.parse(runPythonModule(['tests.oversight.cohort', ...counts], server.environment));
 }
 
-module.exports = {createCohort};
+/** Creates a cohort of `counts`, and returns its director's page, on Today. */
+async function openCohort(server, openApp, counts) {
+  const page = await openApp();
+  await signIn(page, createCohort(server, counts).director);
+  await expect(getText(page, 'Latest cases')).toBeVisible();
+  return page;
+}
+
+module.exports = {createCohort, openCohort};

@@ -1,10 +1,8 @@
 const {chooseOption, fillField, getButton, getText, pressButton} = require('../support/actions');
+const {createApiSession} = require('../support/api');
 const {getRequestSwitch, NOTE, requestFeedbackAsNoor, waitForAnswerLink} = require('../support/feedback');
 const {WIDE_VIEWPORT} = require('../support/fixtures');
 const {expect, test} = require('../support/mail');
-
-const LUIS = {attendingName: 'Dr. Luis Muñoz'};
-const LUIS_EMAIL = 'luis.munoz@example.org';
 
 /** The three taps that follow the one that opens a request. */
 async function answerWithStarter(page) {
@@ -32,7 +30,7 @@ test('acceptance check 8: an unrouted request moves to the attending’s inbox w
 
 test('acceptance check 9: the fellow sees an answer on Case detail and on Case feedback', async ({openApp}) => {
   const comment = 'Controlled peel. Start the flap sooner.';
-  const fellow = await requestFeedbackAsNoor(openApp, LUIS);
+  const fellow = await requestFeedbackAsNoor(openApp);
 
   const attending = await openApp({user: 'luis', path: 'inbox'});
   await pressButton(attending, /^Noor Haddad/);
@@ -64,8 +62,21 @@ test('acceptance check 10: fellows no longer see the request toggle after the di
   await expect(getRequestSwitch(fellow)).toBeHidden();
 });
 
+test('with feedback off, an open request can still be answered and read', async ({openApp, server}) => {
+  const fellow = await requestFeedbackAsNoor(openApp);
+  const sendAsDirector = await createApiSession(server, 'ada');
+  await sendAsDirector('PUT', '/feedback/switch', {feedbackEnabled: false});
+  const attending = await openApp({user: 'luis', path: 'inbox'});
+  await pressButton(attending, /^Noor Haddad/);
+  await answerWithStarter(attending);
+  await expect(attending.getByText('Sent to Noor Haddad')).toBeVisible();
+
+  await fellow.reload();
+  await expect(getText(fellow, 'Supervision only')).toBeVisible();
+});
+
 test('an answer with a comment takes four taps from the inbox', async ({openApp}) => {
-  const fellow = await requestFeedbackAsNoor(openApp, LUIS);
+  const fellow = await requestFeedbackAsNoor(openApp);
   const attending = await openApp({user: 'luis', path: 'inbox'});
   await pressButton(attending, /^Noor Haddad/);
   await answerWithStarter(attending);
@@ -76,8 +87,8 @@ test('an answer with a comment takes four taps from the inbox', async ({openApp}
 });
 
 test('an answer with a comment takes four taps from the email, with no sign-in', async ({openApp, inbox}) => {
-  const fellow = await requestFeedbackAsNoor(openApp, LUIS);
-  const attending = await openApp({path: await waitForAnswerLink(inbox, LUIS_EMAIL)});
+  const fellow = await requestFeedbackAsNoor(openApp);
+  const attending = await openApp({path: await waitForAnswerLink(inbox)});
   await answerWithStarter(attending);
   await expect(getText(attending, 'Thank you')).toBeVisible();
 
@@ -86,8 +97,8 @@ test('an answer with a comment takes four taps from the email, with no sign-in',
 });
 
 test('the token of an answer link is in no URL or referrer that a server could log', async ({openApp, inbox}) => {
-  await requestFeedbackAsNoor(openApp, LUIS);
-  const link = await waitForAnswerLink(inbox, LUIS_EMAIL);
+  await requestFeedbackAsNoor(openApp);
+  const link = await waitForAnswerLink(inbox);
   const attending = await openApp();
   const loggedValues = [];
   attending.on('request', (request) => loggedValues.push(request.url(), request.headers().referer));
