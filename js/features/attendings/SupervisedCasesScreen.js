@@ -18,8 +18,8 @@ import {CASE_ROLE_LABELS} from '../../domain/labels';
 import {selectToday} from '../../state/deviceSlice';
 import {CaseRow} from '../cases/CaseRow';
 import {WaitingBadge} from '../feedback/FeedbackContent';
-import {CaseTableRow} from '../oversight/CaseTableRow';
-import {useIsTableLayout} from '../oversight/useIsTableLayout';
+import {StaffCaseRow} from '../oversight/StaffCaseRow';
+import {useIsStaffTableLayout} from '../oversight/useIsStaffTableLayout';
 
 function FeedbackIndicator({record}) {
   if (record.zwischLevel) {
@@ -35,13 +35,13 @@ function SupervisedCaseRow({record}) {
     procedure: {name: record.procedureName, category: record.procedureCategory},
     onPress: () => openScreen('SupervisedCase', {caseId: record.id}),
   };
-  if (useIsTableLayout()) {
+  if (useIsStaffTableLayout()) {
     return (
-      <CaseTableRow {...rowProps} personName={record.fellowName}>
+      <StaffCaseRow {...rowProps} personName={record.fellowName}>
         <Row style={styles.feedbackCell}>
           <FeedbackIndicator record={record} />
         </Row>
-      </CaseTableRow>
+      </StaffCaseRow>
     );
   }
   return (

@@ -8,15 +8,15 @@ import {getSurgeryDate} from '../../../domain/caseFields';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
 import {CaseRow} from '../../cases/CaseRow';
 import {CaseSheet} from '../CaseSheet';
-import {CaseTableRow} from '../CaseTableRow';
-import {useIsTableLayout} from '../useIsTableLayout';
+import {StaffCaseRow} from '../StaffCaseRow';
+import {useIsStaffTableLayout} from '../useIsStaffTableLayout';
 
 export const hasCases = (log) => log.summary.procedureCounts.length > 0;
 
 function FellowCaseRow({record, onPress}) {
   const rowProps = {record, procedure: record.procedure, onPress};
-  return useIsTableLayout() ? (
-    <CaseTableRow {...rowProps} personName={record.attendingName} />
+  return useIsStaffTableLayout() ? (
+    <StaffCaseRow {...rowProps} personName={record.attendingName} />
   ) : (
     <CaseRow {...rowProps} />
   );

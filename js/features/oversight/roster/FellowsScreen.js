@@ -13,7 +13,7 @@ import {useIsWideLayout} from '../../../theme/theme';
 import {NoFellows} from '../NoFellows';
 import {PaceNotice} from '../PaceNotice';
 import {ReportsButton} from '../reports/ReportsButton';
-import {useIsTableLayout} from '../useIsTableLayout';
+import {useIsStaffTableLayout} from '../useIsStaffTableLayout';
 import {RosterCard} from './RosterCard';
 import {RosterTable} from './RosterTable';
 import {SORT_OPTIONS} from './sortOptions';
@@ -68,7 +68,7 @@ function RosterContent({roster, isTable, sort, onSort}) {
 
 export function FellowsScreen() {
   const isWide = useIsWideLayout();
-  const isTable = useIsTableLayout();
+  const isTable = useIsStaffTableLayout();
   const [group, setGroup] = useState('current');
   const [sort, setSort] = useState(SORT_OPTIONS[0]);
   const query = useApiQuery('/oversight/fellows', {query: {group}});

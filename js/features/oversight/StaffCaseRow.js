@@ -5,7 +5,7 @@ import {CaseRow} from '../cases/CaseRow';
 import {RoleBadge} from './RoleBadge';
 
 /** A case in the table layout, with a column for `personName` and for each field. `children` are further cells. */
-export function CaseTableRow({record, personName, children, ...props}) {
+export function StaffCaseRow({record, personName, children, ...props}) {
   const cells = (
     <Row gap="md" style={styles.cells}>
       <Text style={styles.text}>{personName}</Text>
