@@ -7,12 +7,13 @@ import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListRow} from '../../components/ListRow';
 import {Text} from '../../components/Text';
 import {useAsyncAction} from '../../components/useAsyncAction';
+import {DELETED_AUTHOR_NAME} from '../../domain/attendingNames';
 import {toCalendarDate} from '../../domain/dates';
 import {formatRelativeDate, joinDetails} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {retryEntries} from '../../sync/recordActions';
 import {withdrawRequest} from './feedbackActions';
-import {AnsweredBadge, DELETED_AUTHOR_NAME, FeedbackContent, WaitingBadge} from './FeedbackContent';
+import {AnsweredBadge, FeedbackContent, WaitingBadge} from './FeedbackContent';
 import {
   isAcceptedByServer,
   isAnswered,
@@ -37,14 +38,14 @@ function AnswerCard({request}) {
 
 function describeProgress(request) {
   if (!isAcceptedByServer(request)) {
-    return `Saved on this device. It goes to ${request.attendingName} once the case syncs.`;
+    return `Saved on this device. It goes to ${request.attendingName} with the next sync.`;
   }
   return request.status === 'unrouted'
     ? 'Your program director will pass this on to the right attending.'
     : `Sent to ${request.attendingName}.`;
 }
 
-function OpenRequestCard({request}) {
+function OpenRequestCard({request, canRequestAgain}) {
   const dispatch = useDispatch();
   const [isWithdrawalOpen, setIsWithdrawalOpen] = useState(false);
   const [retryUpload] = useAsyncAction(() =>
@@ -66,7 +67,7 @@ function OpenRequestCard({request}) {
       {isWithdrawalOpen && (
         <ConfirmSheet
           title="Withdraw this request?"
-          message="It will leave your attending’s inbox. You can ask again later."
+          message={`It will leave your attending’s inbox. ${canRequestAgain ? 'You can ask again later.' : 'You can’t send a new one right now.'}`}
           confirmLabel="Withdraw"
           isDestructive
           onConfirm={() => dispatch(withdrawRequest(request))}
@@ -104,7 +105,7 @@ export function CaseFeedbackCard({record}) {
     return <AnswerCard request={request} />;
   }
   if (request && isOpen(request)) {
-    return <OpenRequestCard request={request} />;
+    return <OpenRequestCard request={request} canRequestAgain={canRequest} />;
   }
   return (
     <>

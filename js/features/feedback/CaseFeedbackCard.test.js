@@ -26,7 +26,7 @@ test('a request made offline is saved on the device', async () => {
   const {services} = await renderCase();
   await runAndFlush(() => services.connectivity.setOnline(false));
   await sendRequest('');
-  expect(screen.getByText('Saved on this device. It goes to Ada Okafor once the case syncs.')).toBeOnTheScreen();
+  expect(screen.getByText('Saved on this device. It goes to Ada Okafor with the next sync.')).toBeOnTheScreen();
 });
 
 test('a note with a date is not sent', async () => {
@@ -80,4 +80,19 @@ test('a request that arrived after feedback was turned off shows the reason', as
     FEEDBACK_OFF_ACCOUNT,
   );
   expect(screen.getByText(/because your program had turned feedback off/)).toBeOnTheScreen();
+});
+
+test('with feedback off, a withdrawal does not promise a new request', async () => {
+  await renderCase([buildRequest('case-1')], FEEDBACK_OFF_ACCOUNT);
+  await pressButton('Withdraw request');
+  expect(screen.getByText(/You can’t send a new one right now/)).toBeOnTheScreen();
+});
+
+test('closing the sheet asks before it discards a note', async () => {
+  await renderCase();
+  await pressButton('Request feedback');
+  await fillField('Note (optional)', 'How was my peel?');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('How was my peel?');
 });

@@ -1,6 +1,7 @@
 import {Card} from '../../components/Card';
 import {Grid} from '../../components/Layout';
 import {StatTile} from '../../components/StatTile';
+import {DELETED_AUTHOR_NAME} from '../../domain/attendingNames';
 import {
   computeResponsePercent,
   countAnswers,
@@ -13,7 +14,7 @@ import {formatCount, formatNumber} from '../../domain/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
 import {AutonomyChart} from './AutonomyChart';
 import {BarRow} from './BarRow';
-import {DELETED_AUTHOR_NAME} from './FeedbackContent';
+import {Breakdown} from './Breakdown';
 import {LevelDistribution} from './LevelDistribution';
 
 function FellowLevels({levelCounts, fellows}) {
@@ -53,7 +54,7 @@ function ResponseRates({responseCounts}) {
 }
 
 /** The figures of a GET /feedback/review/summary response that counts at least one request. */
-export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows}) {
+export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows, isExpanded, onChangeExpanded}) {
   const answeredCount = countAnswers(levelCounts);
   const pendingCount = responseCounts.reduce((sum, counts) => sum + counts.pendingCount, 0);
   return (
@@ -63,14 +64,16 @@ export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows})
         <StatTile label="Waiting" value={formatNumber(pendingCount)} />
         <StatTile label="Response rate" value={`${computeResponsePercent({answeredCount, pendingCount})}%`} />
       </Grid>
-      {answeredCount > 0 && (
-        <>
-          <LevelDistribution answers={levelCounts} />
-          <AutonomyChart answers={levelCounts} />
-          <FellowLevels levelCounts={levelCounts} fellows={fellows} />
-        </>
-      )}
-      <ResponseRates responseCounts={responseCounts} />
+      {answeredCount > 0 && <AutonomyChart answers={levelCounts} />}
+      <Breakdown title="By level, fellow and attending" isExpanded={isExpanded} onChangeExpanded={onChangeExpanded}>
+        {answeredCount > 0 && (
+          <>
+            <LevelDistribution answers={levelCounts} />
+            <FellowLevels levelCounts={levelCounts} fellows={fellows} />
+          </>
+        )}
+        <ResponseRates responseCounts={responseCounts} />
+      </Breakdown>
     </>
   );
 }

@@ -1,12 +1,12 @@
 import {scaleQuantize} from 'd3-scale';
-import {Fragment} from 'react';
+import {Fragment, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Stack} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
+import {shortenNames} from '../../../domain/attendingNames';
 import {formatCount, formatNumber} from '../../../domain/formatting';
-import {shortenNames} from '../../../domain/insights';
 import {countBothRoles} from '../../../domain/logSummary';
 import {useIsWideLayout, useTheme} from '../../../theme/theme';
 import {SPACING} from '../../../theme/tokens';
@@ -16,6 +16,8 @@ const ROW_HEIGHT = 52;
 const HEADER_HEIGHT = 36;
 const MIN_COLUMN_WIDTH = 68;
 const MAX_COLUMN_WIDTH = 120;
+const NAME_COLUMN_PERCENT = 27;
+const MAX_NAME_COLUMN_PERCENT = 42;
 const HEADER_CHARACTER_WIDTH = 7.5;
 // The header repeats after this many rows, so that one is always within a phone's screen.
 const ROWS_PER_HEADER = 8;
@@ -85,6 +87,8 @@ const renderTotal = (fellow) => (
 
 /** On a phone, one narrow column holds both the fellow's surname and total. */
 function CompactFellowColumn({fellows}) {
+  const {fontScale} = useWindowDimensions();
+  const width = `${Math.min(NAME_COLUMN_PERCENT * fontScale, MAX_NAME_COLUMN_PERCENT)}%`;
   const shortNames = shortenNames(fellows.map((fellow) => fellow.name));
   const renderCell = (fellow, rowIndex) => (
     <>
@@ -96,13 +100,15 @@ function CompactFellowColumn({fellows}) {
       </Text>
     </>
   );
-  return <GridColumn fellows={fellows} renderCell={renderCell} style={styles.compactNames} />;
+  return <GridColumn fellows={fellows} renderCell={renderCell} style={{width}} />;
 }
 
 /** A heat map of cases. The fellows stay in place while the attendings scroll sideways. */
 export function AttendingGrid({insights: {fellows, attendings}, onOpenCell}) {
   const isWide = useIsWideLayout();
   const {fontScale} = useWindowDimensions();
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
   const headers = shortenNames(attendings.map((attending) => attending.name));
   const getShade = scaleQuantize([0, Math.max(...fellows.flatMap((fellow) => fellow.attendingCaseCounts))], SHADES);
 
@@ -128,29 +134,34 @@ export function AttendingGrid({insights: {fellows, attendings}, onOpenCell}) {
 
   return (
     <Card title="Cases by attending" style={styles.card}>
+      <Text variant="caption" color="textMuted">
+        {formatCount(attendings.length, 'attending')}, busiest first. A count opens its cases.
+        {Math.round(contentWidth) > Math.round(visibleWidth) && ' Scroll sideways for more.'}
+      </Text>
       <View style={styles.grid}>
         {isWide ? (
           <GridColumn fellows={fellows} renderCell={renderFullName} style={styles.names} />
         ) : (
           <CompactFellowColumn fellows={fellows} />
         )}
-        <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.attendingColumns}>
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          onLayout={(event) => setVisibleWidth(event.nativeEvent.layout.width)}
+          onContentSizeChange={(width) => setContentWidth(width)}
+          contentContainerStyle={styles.attendingColumns}>
           {attendings.map(renderAttendingColumn)}
         </ScrollView>
         {isWide && <GridColumn header="Total" fellows={fellows} renderCell={renderTotal} style={styles.totals} />}
       </View>
-      <Text variant="caption" color="textMuted">
-        {formatCount(attendings.length, 'attending')}, busiest first. A count opens its cases.
-      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0},
+  card: {gap: 2, paddingBottom: SPACING.xs},
   grid: {flexDirection: 'row', gap: SPACING.xs},
   names: {width: '20%'},
-  compactNames: {width: '27%'},
   totals: {width: '9%'},
   attendingColumns: {flexGrow: 1, gap: SPACING.xs, paddingBottom: SPACING.md},
   attendingColumn: {flexGrow: 1},
