@@ -1,6 +1,7 @@
 import {buildCase} from '../../../testing/fixtures';
 import {buildCsv, IMPORT_CONTEXT, previewCsv, readSample} from '../../../testing/spreadsheets';
 import {buildPreview, listUnsavedRows} from './preview';
+import {toNewProcedureOption} from './procedureMatching';
 
 const previewRows = (rows, options) => previewCsv(buildCsv(rows), options);
 const listRowNumbers = (rows) => rows.map(({rowNumber}) => rowNumber);
@@ -73,6 +74,16 @@ describe('problems', () => {
   ])('%j: %s', async (cells, expected) => {
     const {problems} = await previewRows([{}, cells]);
     expect(problems.map(({rowNumber, errors}) => [rowNumber, ...Object.values(errors)])).toEqual([[3, expected]]);
+  });
+
+  test.each([
+    ['GrÃ©ffe', ['Procedure “GrÃ©ffe” is garbled. Retype it in your spreadsheet.']],
+    ['Retinal graft', []],
+  ])('a garbled procedure that is added under the name %s has the errors %j', async (name, expected) => {
+    const {problems} = await previewRows([{Procedure: 'GrÃ©ffe'}], {
+      choicesByField: {procedureId: toNewProcedureOption({name, category: 'other'})},
+    });
+    expect(problems.map(({errors}) => errors.procedureId)).toEqual(expected);
   });
 
   test('a row with shifted cells is not imported', async () => {

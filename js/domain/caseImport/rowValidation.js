@@ -73,10 +73,11 @@ export function checkRow(row, {dateOrder, choices}, {fellowship, today}) {
     }
   }
   for (const {field, text} of row.groups) {
-    if (text && !options[field]) {
+    const option = options[field];
+    if (text && !option) {
       errors[field] = `${REQUIRED_FIELD_LABELS[field]} ${quoteCell(text)} isn’t matched.`;
-    } else if (options[field]?.isNew && isDamaged(text)) {
-      errors[field] = describeDamage(REQUIRED_FIELD_LABELS[field], text);
+    } else if (option?.isNew && isDamaged(option.label)) {
+      errors[field] = describeDamage(REQUIRED_FIELD_LABELS[field], option.label);
     }
   }
   return {rowNumber, cells, values, options, errors};
