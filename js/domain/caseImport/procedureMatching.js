@@ -33,7 +33,7 @@ export const toProcedureOption = ({id, name, cptCode, category}) => ({
 
 /** Returns the option for a custom procedure that is created when the import is confirmed. */
 export function toNewProcedureOption({name, category}) {
-  return {value: getNewProcedureKey({name, category}), label: name, category, isNew: true};
+  return {value: getNewProcedureKey({name, category}), label: name.trim(), category, isNew: true};
 }
 
 /** Returns the procedures that both lists hold. If they share none, either list can be right. */

@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {buildCase, buildRecord} from '../../../testing/fixtures';
 import {chooseOption, fillField, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
 
@@ -34,4 +35,37 @@ test('a custom procedure that is created and used offline uploads with its case'
   await runAndFlush(() => services.connectivity.setOnline(true));
   const [{body}] = server.listRequests('POST /sync/push');
   expect(body).toMatchObject({procedures: [{name: 'Retinal graft'}], cases: [{procedureId: body.procedures[0].id}]});
+});
+
+test('a custom procedure needs a category', async () => {
+  await openPicker();
+  await fillField('Search procedures', 'Retinal graft');
+  await pressButton('New custom procedure');
+  await pressButton('Add procedure');
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a category.');
+});
+
+describe('editing a custom procedure', () => {
+  async function openEditor() {
+    const procedure = buildRecord({name: 'Retinal graft', category: 'other', custom: true, requirementKeys: []});
+    const app = await openPicker({procedures: [procedure]});
+    await fillField('Search procedures', 'graft');
+    await pressButton('Edit Retinal graft');
+    return app;
+  }
+
+  test('a removed procedure leaves the list', async () => {
+    await openEditor();
+    await pressButton('Remove from your list');
+    await pressButton('Remove procedure');
+    expect(screen.getByText('No matching procedure')).toBeOnTheScreen();
+  });
+
+  test('cancelling the removal keeps the typed name', async () => {
+    await openEditor();
+    await fillField('Name', 'Amniotic graft');
+    await pressButton('Remove from your list');
+    await pressButton('Cancel');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Amniotic graft');
+  });
 });

@@ -1,0 +1,42 @@
+import {useController} from 'react-hook-form';
+import {useSelector} from 'react-redux';
+import {Field} from '../../components/Field';
+import {FormField} from '../../components/FormField';
+import {FormSheet} from '../../components/FormSheet';
+import {PillGroup} from '../../components/Pill';
+import {useSubmitForm} from '../../components/useSubmitForm';
+import {MAX_LENGTHS} from '../../domain/caseValidation';
+import {CATEGORY_LABELS, listOptions} from '../../domain/labels';
+import {validateProcedureName} from '../../domain/procedures';
+import {selectProcedures} from '../../sync/recordSelectors';
+
+/** The fields of a custom procedure. `onSubmit` receives a valid `{name, category}`, and `children` follow the fields. */
+export function ProcedureFormSheet({procedure, submitLabel, onSubmit, onDismiss, children}) {
+  const otherProcedures = useSelector(selectProcedures).filter(({id}) => id !== procedure.id);
+  const form = useSubmitForm({defaultValues: {name: procedure.name, category: procedure.category ?? null}, onSubmit});
+  const category = useController({control: form.control, name: 'category', rules: {required: 'Choose a category.'}});
+  return (
+    <FormSheet title="Custom procedure" form={form} submitLabel={submitLabel} onDismiss={onDismiss}>
+      <FormField
+        control={form.control}
+        name="name"
+        label="Name"
+        maxLength={MAX_LENGTHS.procedureName}
+        autoCorrect={false}
+        rules={{validate: (name) => validateProcedureName(name, otherProcedures)}}
+      />
+      <Field
+        label="Category"
+        hint="The category decides which requirement it counts toward."
+        error={category.fieldState.error?.message}>
+        <PillGroup
+          label="Category"
+          options={listOptions(CATEGORY_LABELS)}
+          value={category.field.value}
+          onChange={category.field.onChange}
+        />
+      </Field>
+      {children}
+    </FormSheet>
+  );
+}
