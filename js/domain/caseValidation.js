@@ -1,5 +1,5 @@
 import {isCalendarDate} from './dates';
-import {validateFreeText} from './deidentification';
+import {validateFreeText, validateLength} from './deidentification';
 import {formatDate} from './formatting';
 
 export const MAX_LENGTHS = {diagnosis: 80, attendingName: 80, patientCode: 12, note: 280, procedureName: 80};
@@ -18,9 +18,13 @@ export function listEmptyFields(values) {
   return Object.keys(REQUIRED_FIELD_LABELS).filter((field) => !values[field]?.trim());
 }
 
-/** Returns the range of dates that a new case or activity may have. */
+/**
+ * Returns the dates that a calendar offers for a case or activity. Before `fellowship.start` both bounds are `today`,
+ * because the phone's calendar throws if `minimumDate` is after `maximumDate`.
+ */
 export function getDateBounds(fellowship, today) {
-  return {minimumDate: fellowship.start, maximumDate: today < fellowship.lastDate ? today : fellowship.lastDate};
+  const limitToToday = (date) => (date < today ? date : today);
+  return {minimumDate: limitToToday(fellowship.start), maximumDate: limitToToday(fellowship.lastDate)};
 }
 
 /** Returns the error message for the date of a case or activity, or undefined if `date` is valid. */
@@ -40,11 +44,6 @@ export function validateRecordDate(date, fellowship, today) {
   return undefined;
 }
 
-function validateAttendingName(name) {
-  const maxLength = MAX_LENGTHS.attendingName;
-  return name.trim().length > maxLength ? `Use at most ${maxLength} characters.` : undefined;
-}
-
 /**
  * Returns error messages by field name; an empty object means that `values` is valid.
  * `acceptedDate` is the current date of an edited case. It stays valid after the fellowship's dates move.
@@ -53,7 +52,7 @@ export function validateCase(values, {fellowship, today, acceptedDate}) {
   const isDateAccepted = values.surgeryDate === acceptedDate;
   const errors = {
     diagnosis: validateFreeText(values.diagnosis ?? '', MAX_LENGTHS.diagnosis),
-    attendingName: validateAttendingName(values.attendingName ?? ''),
+    attendingName: validateLength(values.attendingName ?? '', MAX_LENGTHS.attendingName),
     surgeryDate: isDateAccepted ? undefined : validateRecordDate(values.surgeryDate, fellowship, today),
     patientCode: validateFreeText(values.patientCode ?? '', MAX_LENGTHS.patientCode),
     note: values.isFeedbackRequested ? validateFreeText(values.note, MAX_LENGTHS.note) : undefined,

@@ -1,5 +1,5 @@
 import {buildCase, FELLOWSHIP, TODAY} from '../../testing/fixtures';
-import {validateCase} from './caseValidation';
+import {getDateBounds, validateCase} from './caseValidation';
 
 const listInvalidFields = (fields, options) =>
   Object.keys(validateCase(buildCase(fields), {fellowship: FELLOWSHIP, today: TODAY, ...options}));
@@ -24,4 +24,19 @@ test('a diagnosis of only spaces is missing', () => {
 
 test('a patient code has at most 12 characters', () => {
   expect(listInvalidFields({patientCode: 'ABCDEFGHIJKLM'})).toEqual(['patientCode']);
+});
+
+test.each([
+  [true, ['note']],
+  [false, []],
+])('with isFeedbackRequested %s, a note with a date has the invalid fields %j', (isFeedbackRequested, expected) => {
+  expect(listInvalidFields({isFeedbackRequested, note: 'Born 03/04/1960'})).toEqual(expected);
+});
+
+test.each([
+  ['before', '2026-06-20', {minimumDate: '2026-06-20', maximumDate: '2026-06-20'}],
+  ['during', '2027-01-14', {minimumDate: '2026-07-01', maximumDate: '2027-01-14'}],
+  ['after', '2028-09-01', {minimumDate: '2026-07-01', maximumDate: '2028-06-30'}],
+])('%s the fellowship, on %s, the date bounds are %j', (_period, today, expected) => {
+  expect(getDateBounds(FELLOWSHIP, today)).toEqual(expected);
 });

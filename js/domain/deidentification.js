@@ -46,10 +46,11 @@ export function containsIdentifier(text) {
   return DIGIT_RUN.test(normalized) || IDENTIFIER.test(normalized);
 }
 
+export function validateLength(text, maxLength) {
+  return text.trim().length > maxLength ? `Use at most ${maxLength} characters.` : undefined;
+}
+
 /** Returns the error message for a free-text field, or undefined if `text` is valid. */
 export function validateFreeText(text, maxLength) {
-  if (containsIdentifier(text)) {
-    return DEIDENTIFICATION_MESSAGE;
-  }
-  return text.trim().length > maxLength ? `Use at most ${maxLength} characters.` : undefined;
+  return containsIdentifier(text) ? DEIDENTIFICATION_MESSAGE : validateLength(text, maxLength);
 }
