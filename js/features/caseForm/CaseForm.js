@@ -6,21 +6,25 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useAsyncAction} from '../../components/useAsyncAction';
 import {listEmptyFields, REQUIRED_FIELD_LABELS, validateCase} from '../../domain/caseValidation';
-import {getToday} from '../../domain/dates';
 import {DEIDENTIFICATION_MESSAGE} from '../../domain/deidentification';
+import {selectToday} from '../../state/deviceSlice';
 import {selectFellowship} from '../../sync/accountSelectors';
-import {CaseDetailRows} from './CaseDetailRows';
+import {SPACING} from '../../theme/tokens';
 import {DiagnosisField} from './DiagnosisField';
 import {FeedbackRequestFields} from './FeedbackRequestFields';
 import {FieldPicker} from './FieldPicker';
+import {FieldRows} from './FieldRows';
 import {ProcedureField} from './ProcedureField';
 import {RoleField} from './RoleField';
 
-/** The controlled form of Log case and Edit case. It calls `onSave` only while `values` are valid. */
+/**
+ * The controlled form of Log case and Edit case. `onChange` receives only the changed values, and `onSave` is called
+ * only while `values` are valid.
+ */
 export function CaseForm({
   title,
   actions,
-  notice,
+  notices,
   programId,
   values,
   acceptedDate,
@@ -30,6 +34,7 @@ export function CaseForm({
   onSave,
 }) {
   const fellowship = useSelector(selectFellowship);
+  const today = useSelector(selectToday);
   const scrollRef = useRef(null);
   const inputRefs = {diagnosis: useRef(null), patientCode: useRef(null), note: useRef(null)};
   // The field whose picker is open, or that Next has highlighted.
@@ -42,7 +47,7 @@ export function CaseForm({
   const emptyFields = listEmptyFields(values);
   const [nextField] = emptyFields;
   // Next leads to the empty fields, so only a field with a value shows an error.
-  const allErrors = validateCase(values, {fellowship, today: getToday(), acceptedDate});
+  const allErrors = validateCase(values, {fellowship, today, acceptedDate});
   const errors = Object.fromEntries(Object.entries(allErrors).filter(([field]) => !emptyFields.includes(field)));
 
   function focusField(field) {
@@ -63,7 +68,7 @@ export function CaseForm({
     }
   }
 
-  const setField = (field, value) => onChange({...values, [field]: value});
+  const setField = (field, value) => onChange({[field]: value});
   const fieldProps = {values, errors, inputRefs, setField, focusField};
   const footer = (
     <>
@@ -87,7 +92,7 @@ export function CaseForm({
 
   return (
     <Screen isModal title={title} actions={actions} footer={footer} scrollRef={scrollRef}>
-      {notice}
+      {notices}
       <ProcedureField {...fieldProps} />
       <DiagnosisField {...fieldProps} />
       <RoleField
@@ -96,7 +101,7 @@ export function CaseForm({
         isCarriedOver={isRoleCarriedOver}
         scrollRef={scrollRef}
       />
-      <CaseDetailRows {...fieldProps} />
+      <FieldRows {...fieldProps} />
       {canRequestFeedback && <FeedbackRequestFields {...fieldProps} />}
       <Text variant="caption" color="textMuted" align="center">
         {DEIDENTIFICATION_MESSAGE}
@@ -113,6 +118,6 @@ export function CaseForm({
 }
 
 const styles = StyleSheet.create({
-  nextButton: {flexGrow: 3, flexShrink: 1, paddingHorizontal: 16},
+  nextButton: {flexGrow: 3, flexShrink: 1, paddingHorizontal: SPACING.lg},
   saveButton: {flexGrow: 1},
 });

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {Banner} from '../../components/Banner';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {selectCase} from '../../sync/recordSelectors';
 import {MissingCaseScreen} from '../cases/MissingCaseScreen';
@@ -8,10 +9,12 @@ import {CaseForm} from './CaseForm';
 
 function EditCaseForm({navigation, record}) {
   const dispatch = useDispatch();
-  const [initialValues] = useState({...record, patientCode: record.patientCode ?? ''});
-  const [values, setValues] = useState(initialValues);
+  // Sync can change `record` while the form is open, and Save must not revert the fields that the user left alone.
+  const [changes, setChanges] = useState({});
+  const storedValues = {...record, patientCode: record.patientCode ?? ''};
+  const values = {...storedValues, ...changes};
   const {discardSheet, leaveScreen} = useDiscardGuard(
-    !shallowEqual(values, initialValues),
+    !shallowEqual(values, storedValues),
     'The case will stay as it was.',
   );
 
@@ -24,10 +27,11 @@ function EditCaseForm({navigation, record}) {
     <>
       <CaseForm
         title="Edit case"
+        notices={record.syncError && <Banner tone="error" message={`Couldn’t sync. ${record.syncError.message}`} />}
         programId={record.programId}
         values={values}
         acceptedDate={record.syncError?.field === 'surgeryDate' ? undefined : record.surgeryDate}
-        onChange={setValues}
+        onChange={(change) => setChanges({...changes, ...change})}
         onSave={saveCase}
       />
       {discardSheet}

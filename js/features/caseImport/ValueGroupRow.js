@@ -5,15 +5,7 @@ import {resolveGroup} from '../../domain/caseImport/analysis';
 import {quoteCell} from '../../domain/caseImport/rowValidation';
 import {REQUIRED_FIELD_LABELS} from '../../domain/caseValidation';
 import {formatCount, joinDetails} from '../../domain/formatting';
-
-const FIELD_ICONS = {
-  procedureId: 'eye-outline',
-  diagnosis: 'clipboard-text-outline',
-  role: 'account-outline',
-  locationId: 'hospital-building',
-  attendingName: 'doctor',
-  surgeryDate: 'calendar-blank-outline',
-};
+import {CASE_FIELD_ICONS} from '../cases/fieldIcons';
 
 /** "Role “Observer”", or "Missing role" for blank cells. */
 export function describeGroup({field, text}) {
@@ -25,12 +17,13 @@ export function describeGroup({field, text}) {
 export function ValueGroupRow({group, choices, onPress}) {
   const option = resolveGroup(group, choices);
   const description = describeGroup(group);
+  const icon = CASE_FIELD_ICONS[group.field];
   const rowCountText = formatCount(group.rowCount, 'row');
   if (!option) {
     const status = group.key in choices ? {label: 'Skipped', tone: 'neutral'} : {label: 'Choose', tone: 'warning'};
     return (
       <ListRow
-        leading={<Thumbnail icon={FIELD_ICONS[group.field]} tone={status.tone} />}
+        leading={<Thumbnail icon={icon} tone={status.tone} />}
         title={description}
         subtitle={joinDetails(
           rowCountText,
@@ -44,13 +37,7 @@ export function ValueGroupRow({group, choices, onPress}) {
   const sourceText = group.text ? `from ${quoteCell(group.text)}` : description;
   return (
     <ListRow
-      leading={
-        option.category ? (
-          <CategoryThumbnail category={option.category} />
-        ) : (
-          <Thumbnail icon={FIELD_ICONS[group.field]} />
-        )
-      }
+      leading={option.category ? <CategoryThumbnail category={option.category} /> : <Thumbnail icon={icon} />}
       title={option.label}
       subtitle={joinDetails(rowCountText, group.text !== option.label && sourceText)}
       trailing={option.isNew ? <Badge label="New" /> : undefined}

@@ -5,6 +5,7 @@ import {Text} from '../../components/Text';
 import {CategoryThumbnail} from '../../components/Thumbnail';
 import {formatDateWithDayName} from '../../domain/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/labels';
+import {CASE_FIELD_ICONS} from './fieldIcons';
 
 /** All fields of a case, read-only. `procedure` is `{name, category}`. `children` follow the diagnosis. */
 export function CaseSummary({record, procedure, locationName, today, children}) {
@@ -23,11 +24,20 @@ export function CaseSummary({record, procedure, locationName, today, children}) 
         {children}
       </Card>
       <RowGroup>
-        <ValueRow icon="account-outline" label="Role" value={CASE_ROLE_LABELS[record.role]} />
-        <ValueRow icon="hospital-building" label="Location" value={locationName} placeholder="Unknown" />
-        <ValueRow icon="doctor" label="Attending" value={record.attendingName} />
-        <ValueRow icon="calendar-blank-outline" label="Date" value={formatDateWithDayName(record.surgeryDate, today)} />
-        <ValueRow icon="shield-check-outline" label="Patient code" value={record.patientCode} placeholder="None" />
+        <ValueRow icon={CASE_FIELD_ICONS.role} label="Role" value={CASE_ROLE_LABELS[record.role]} />
+        <ValueRow icon={CASE_FIELD_ICONS.locationId} label="Location" value={locationName} placeholder="Unknown" />
+        <ValueRow icon={CASE_FIELD_ICONS.attendingName} label="Attending" value={record.attendingName} />
+        <ValueRow
+          icon={CASE_FIELD_ICONS.surgeryDate}
+          label="Date"
+          value={formatDateWithDayName(record.surgeryDate, today)}
+        />
+        <ValueRow
+          icon={CASE_FIELD_ICONS.patientCode}
+          label="Patient code"
+          value={record.patientCode}
+          placeholder="None"
+        />
       </RowGroup>
     </>
   );

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildCase} from '../../../testing/fixtures';
-import {pressButton, renderApp} from '../../../testing/renderApp';
+import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
 
 test('Recents lists the last 20 cases', async () => {
   await renderApp({path: 'recents', records: {cases: Array.from({length: 21}, () => buildCase())}});
@@ -9,6 +9,14 @@ test('Recents lists the last 20 cases', async () => {
 
 test('Repeat fills the form from which Recents was opened', async () => {
   await renderApp({path: 'log', records: {cases: [buildCase()]}});
+  await pressButton('Recents');
+  await pressButton('Repeat PPV for RD');
+  expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('Mac-off RRD');
+});
+
+test('repeating the same case again replaces the changes to the form', async () => {
+  await renderApp({path: 'log?repeat=case-1', records: {cases: [buildCase({id: 'case-1'})]}});
+  await fillField('Diagnosis', 'Giant tear');
   await pressButton('Recents');
   await pressButton('Repeat PPV for RD');
   expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('Mac-off RRD');

@@ -1,0 +1,53 @@
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import {RowGroup} from '../../components/Card';
+import {ValueRow} from '../../components/ListRow';
+import {PlainTextInput} from '../../components/TextField';
+import {REQUIRED_FIELD_LABELS} from '../../domain/caseValidation';
+import {formatDateWithDayName} from '../../domain/formatting';
+import {selectToday} from '../../state/deviceSlice';
+import {selectLocationsById} from '../../sync/accountSelectors';
+import {FONTS, SPACING} from '../../theme/tokens';
+import {CASE_FIELD_ICONS} from '../cases/fieldIcons';
+import {PATIENT_CODE_INPUT_PROPS} from './patientCodeInput';
+
+/** The location, attending, date and patient code of a CaseForm. */
+export function FieldRows({values, errors, inputRefs, setField, focusField}) {
+  const today = useSelector(selectToday);
+  const pickerTexts = {
+    locationId: useSelector(selectLocationsById).get(values.locationId)?.name,
+    attendingName: values.attendingName,
+    surgeryDate: formatDateWithDayName(values.surgeryDate, today),
+  };
+  return (
+    <RowGroup>
+      {Object.entries(pickerTexts).map(([field, text]) => (
+        <ValueRow
+          key={field}
+          icon={CASE_FIELD_ICONS[field]}
+          label={REQUIRED_FIELD_LABELS[field]}
+          value={text}
+          placeholder="Choose"
+          error={errors[field]}
+          onPress={() => focusField(field)}
+        />
+      ))}
+      <ValueRow icon={CASE_FIELD_ICONS.patientCode} label="Patient code" error={errors.patientCode}>
+        <PlainTextInput
+          {...PATIENT_CODE_INPUT_PROPS}
+          ref={inputRefs.patientCode}
+          aria-label="Patient code"
+          aria-invalid={Boolean(errors.patientCode)}
+          value={values.patientCode}
+          onChangeText={(text) => setField('patientCode', text)}
+          style={[styles.codeInput, values.patientCode !== '' && styles.filledCodeInput]}
+        />
+      </ValueRow>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  codeInput: {marginVertical: -SPACING.md, fontSize: 15, textAlign: 'right'},
+  filledCodeInput: {fontFamily: FONTS.semibold},
+});

@@ -1,0 +1,33 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {getDateBounds} from '../../domain/caseValidation';
+import {copyCaseContext, getCarryOver} from '../../domain/suggestions';
+import {selectToday} from '../../state/deviceSlice';
+import {selectActiveLocations, selectFellowship} from '../../sync/accountSelectors';
+import {selectCase, selectCases} from '../../sync/recordSelectors';
+
+const EMPTY_VALUES = {
+  procedureId: null,
+  diagnosis: '',
+  role: null,
+  locationId: null,
+  attendingName: '',
+  patientCode: '',
+  isFeedbackRequested: false,
+  note: '',
+};
+
+const selectOwnLocations = (state) => selectActiveLocations(state, selectFellowship(state).programId);
+
+function copyCase(record, locations) {
+  return {...copyCaseContext(record, locations), procedureId: record.procedureId, diagnosis: record.diagnosis};
+}
+
+/** `selectDefaultValues(state, repeatedCaseId)` returns the values of an untouched Log case form. */
+export const selectDefaultValues = createSelector(
+  [selectCase, selectCases, selectOwnLocations, selectFellowship, selectToday],
+  (repeatedCase, cases, locations, fellowship, today) => ({
+    ...EMPTY_VALUES,
+    ...(repeatedCase ? copyCase(repeatedCase, locations) : getCarryOver(cases, locations)),
+    surgeryDate: getDateBounds(fellowship, today).maximumDate,
+  }),
+);
