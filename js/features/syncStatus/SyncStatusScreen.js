@@ -1,19 +1,14 @@
 import moment from 'moment';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {Stack} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
 import {useAsyncAction} from '../../components/useAsyncAction';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {formatNumber, joinDetails} from '../../domain/formatting';
+import {joinDetails} from '../../domain/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/labels';
 import {saveUserValue} from '../../storage/userValues';
 import {retryEntries} from '../../sync/recordActions';
-import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {
   selectPendingEntries,
   selectRefusedEntries,
@@ -23,10 +18,8 @@ import {
 import {requestSync} from '../../sync/syncEngine';
 import {selectSyncProgress} from '../../sync/syncSlice';
 import {REPLACED_EDITS_KEY} from '../../sync/valueKeys';
-import {describeEntry} from './entryDescriptions';
+import {EntrySection} from './EntrySection';
 import {SYNC_STATUS_BADGES} from './SyncStatusButton';
-
-const MAX_LISTED_ENTRIES = 20;
 
 function describeStatus(status, {failureMessage, lastSyncedAt}) {
   const messages = {
@@ -45,35 +38,6 @@ const getRefusalReason = (record) => record.syncError.message;
 const summarizeRecord = (record) =>
   joinDetails(record.diagnosis, CASE_ROLE_LABELS[record.role], record.attendingName, record.patientCode, record.note);
 
-function EntrySection({title, action, entries, getSubtitle}) {
-  const openScreen = useOpenScreen();
-  const getProcedure = useSelector(selectProcedureLookup);
-  if (entries.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={title} action={action}>
-      <RowGroup>
-        {entries.slice(0, MAX_LISTED_ENTRIES).map((entry) => {
-          const {id, updatedAt, deletedAt} = entry.record;
-          const isCase = entry.collection === 'cases' && !deletedAt;
-          return (
-            <ListRow
-              key={id + updatedAt}
-              title={describeEntry(entry, getProcedure)}
-              subtitle={getSubtitle(entry.record)}
-              onPress={isCase ? () => openScreen('CaseDetail', {caseId: id}) : undefined}
-            />
-          );
-        })}
-        {entries.length > MAX_LISTED_ENTRIES && (
-          <ListRow title={`and ${formatNumber(entries.length - MAX_LISTED_ENTRIES)} more`} color="textMuted" />
-        )}
-      </RowGroup>
-    </Section>
-  );
-}
-
 export function SyncStatusScreen() {
   const dispatch = useDispatch();
   const status = useSelector(selectSyncStatus);
@@ -88,17 +52,16 @@ export function SyncStatusScreen() {
 
   return (
     <Screen title="Sync" onRefresh={syncNow}>
-      <Stack>
+      <Card>
         <EmptyState isCompact icon={icon} tone={tone} title={label} message={describeStatus(status, progress)}>
-          <Button label="Sync now" icon="sync" variant="outlined" isLoading={isSyncing} onPress={syncNow} />
+          {status === 'refused' ? (
+            <Button label="Retry all" icon="refresh" variant="outlined" onPress={retryAll} />
+          ) : (
+            <Button label="Sync now" icon="sync" variant="outlined" isLoading={isSyncing} onPress={syncNow} />
+          )}
         </EmptyState>
-      </Stack>
-      <EntrySection
-        title="Couldn’t sync"
-        action={{label: 'Retry all', onPress: retryAll}}
-        entries={refusedEntries}
-        getSubtitle={getRefusalReason}
-      />
+      </Card>
+      <EntrySection title="Couldn’t sync" entries={refusedEntries} getSubtitle={getRefusalReason} />
       <EntrySection
         title="Edits that were replaced"
         action={{label: 'Dismiss', onPress: dismissReplacedEdits}}

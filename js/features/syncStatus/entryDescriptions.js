@@ -1,3 +1,4 @@
+import {formatActivityCount} from '../../domain/activities';
 import {formatCount, formatDate, joinDetails} from '../../domain/formatting';
 
 /** Counts the cases among `entries`, which are what a fellow worries about, or else all changes. */
@@ -6,14 +7,18 @@ export function formatEntryCount(entries) {
   return caseCount > 0 ? formatCount(caseCount, 'case') : formatCount(entries.length, 'change');
 }
 
-const ENTRY_DESCRIBERS = {
-  cases: (record, getProcedure) => joinDetails(getProcedure(record.procedureId).name, formatDate(record.surgeryDate)),
-  activities: (record) => joinDetails('Activity', formatDate(record.date)),
+const GROUP_DESCRIBERS = {
+  cases: ([record], getProcedure) => joinDetails(getProcedure(record.procedureId).name, formatDate(record.surgeryDate)),
+  activities: (records) =>
+    joinDetails(formatActivityCount(records.length, records[0].type), formatDate(records[0].date)),
   feedbackRequests: () => 'Feedback request',
-  procedures: (record) => joinDetails('Custom procedure', record.name),
-  favorites: (record, getProcedure) => joinDetails('Favorite', getProcedure(record.procedureId).name),
+  procedures: ([record]) => joinDetails('Custom procedure', record.name),
+  favorites: ([record], getProcedure) => joinDetails('Favorite', getProcedure(record.procedureId).name),
 };
 
-export function describeEntry({collection, record}, getProcedure) {
-  return joinDetails(ENTRY_DESCRIBERS[collection](record, getProcedure), record.deletedAt && 'Deleted');
+/** `entries` hold one record, or activities of one type and date. */
+export function describeEntryGroup(entries, getProcedure) {
+  const records = entries.map(({record}) => record);
+  const description = GROUP_DESCRIBERS[entries[0].collection](records, getProcedure);
+  return joinDetails(description, records[0].deletedAt && 'Deleted');
 }
