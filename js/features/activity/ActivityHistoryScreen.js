@@ -1,19 +1,25 @@
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {Button} from '../../components/Button';
 import {DayGroupedList} from '../../components/DayGroupedList';
-import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
+import {useOpenScreen} from '../../components/useOpenScreen';
 import {groupActivities} from '../../domain/activities';
+import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectActivities} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
+import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {ActivityGroupRow} from './ActivityGroupRow';
+import {NoActivities} from './NoActivities';
 
 const getDate = (group) => group.date;
 const renderRow = (group) => <ActivityGroupRow group={group} />;
 
 export function ActivityHistoryScreen() {
   const dispatch = useDispatch();
+  const openScreen = useOpenScreen();
+  const canLog = usePermission('log_cases');
   const today = useSelector(selectToday);
   const activities = useSelector(selectActivities);
   const groups = useMemo(() => groupActivities(activities), [activities]);
@@ -28,11 +34,11 @@ export function ActivityHistoryScreen() {
           onRefresh={() => dispatch(requestSync())}
         />
       ) : (
-        <EmptyState
-          icon="gesture-tap"
-          title="No activities yet"
-          message="Tap a tile on Activity to log an injection, a laser or a talk."
-        />
+        <CompleteLogGate>
+          <NoActivities>
+            {canLog && <Button label="Log an activity" onPress={() => openScreen('Activity')} />}
+          </NoActivities>
+        </CompleteLogGate>
       )}
     </Screen>
   );

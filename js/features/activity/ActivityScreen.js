@@ -3,48 +3,29 @@ import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {getErrorMessage} from '../../api/ApiError';
 import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {Grid} from '../../components/Layout';
+import {Columns, Grid, Stack} from '../../components/Layout';
 import {Pill} from '../../components/Pill';
 import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
-import {ACTIVITY_LABELS, listLatestGroups} from '../../domain/activities';
+import {ACTIVITY_LABELS} from '../../domain/activities';
 import {getDateBounds, validateRecordDate} from '../../domain/caseValidation';
 import {countCasesAndActivities} from '../../domain/figures';
 import {formatRelativeDate} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectFellowship} from '../../sync/accountSelectors';
-import {selectActivities} from '../../sync/recordSelectors';
-import {selectIsLogLoading} from '../../sync/statusSelectors';
+import {selectIsLogComplete} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsWideLayout} from '../../theme/theme';
 import {RADII} from '../../theme/tokens';
+import {FellowshipDatesBanner} from '../caseForm/FellowshipDatesBanner';
 import {RecordDateSheet} from '../caseForm/RecordDateSheet';
 import {selectLogSummary} from '../stats/figureSelectors';
 import {SyncBanner} from '../syncStatus/SyncBanner';
-import {ActivityGroupRow} from './ActivityGroupRow';
 import {ActivityTile} from './ActivityTile';
 import {AddSeveralSheet} from './AddSeveralSheet';
+import {LatestActivities} from './LatestActivities';
 import {useLogActivities} from './useLogActivities';
-
-const HISTORY_ROW_COUNT = 5;
-
-function LatestActivities({today, onSeeAll}) {
-  const groups = listLatestGroups(useSelector(selectActivities), HISTORY_ROW_COUNT);
-  return (
-    groups.length > 0 && (
-      <Section title="History" action={{label: 'See all', onPress: onSeeAll}}>
-        <RowGroup>
-          {groups.map((group) => (
-            <ActivityGroupRow key={group.id} group={group} subtitle={formatRelativeDate(group.date, today)} />
-          ))}
-        </RowGroup>
-      </Section>
-    )
-  );
-}
 
 export function ActivityScreen({navigation}) {
   const dispatch = useDispatch();
@@ -53,7 +34,7 @@ export function ActivityScreen({navigation}) {
   const today = useSelector(selectToday);
   const fellowship = useSelector(selectFellowship);
   const summary = useSelector(selectLogSummary);
-  const isLoading = useSelector(selectIsLogLoading);
+  const isLogComplete = useSelector(selectIsLogComplete);
   const logActivities = useLogActivities();
   const [chosenDate, setChosenDate] = useState(null);
   const [lastType, setLastType] = useState(null);
@@ -94,31 +75,36 @@ export function ActivityScreen({navigation}) {
   );
 
   return (
-    <Screen title="Activity" width="list" actions={datePill} onRefresh={() => dispatch(requestSync())}>
+    <Screen title="Activity" width="full" actions={datePill} onRefresh={() => dispatch(requestSync())}>
       <SyncBanner />
-      <Text variant="caption" color="textMuted">
-        Tap to log one. Use Add several for a whole clinic.
-      </Text>
-      <Grid columnCount={isWide ? 4 : 2}>
-        {Object.keys(ACTIVITY_LABELS).map((type) => (
-          <ActivityTile
-            key={type}
-            type={type}
-            count={isLoading ? null : countCasesAndActivities(summary, type).total}
-            isHighlighted={type === lastType}
-            onPress={() => logActivity(type)}
-          />
-        ))}
-        <Button
-          isCompact
-          label="Add several"
-          icon="playlist-plus"
-          variant="outlined"
-          onPress={() => setOpenSheet('several')}
-          style={styles.addSeveral}
-        />
-      </Grid>
-      <LatestActivities today={today} onSeeAll={() => navigation.navigate('ActivityHistory')} />
+      <FellowshipDatesBanner />
+      <Columns>
+        <Stack>
+          <Text variant="caption" color="textMuted" style={isWide && styles.wideHint}>
+            Tap to log one. Use Add several for a whole clinic.
+          </Text>
+          <Grid columnCount={2}>
+            {Object.keys(ACTIVITY_LABELS).map((type) => (
+              <ActivityTile
+                key={type}
+                type={type}
+                count={isLogComplete ? countCasesAndActivities(summary, type).total : null}
+                isHighlighted={type === lastType}
+                onPress={() => logActivity(type)}
+              />
+            ))}
+            <Button
+              isCompact
+              label="Add several"
+              icon="playlist-plus"
+              variant="outlined"
+              onPress={() => setOpenSheet('several')}
+              style={styles.addSeveral}
+            />
+          </Grid>
+        </Stack>
+        <LatestActivities />
+      </Columns>
       {openSheet === 'date' && (
         <RecordDateSheet value={date} onSelect={setChosenDate} onDismiss={() => setOpenSheet(null)} />
       )}
@@ -127,4 +113,8 @@ export function ActivityScreen({navigation}) {
   );
 }
 
-const styles = StyleSheet.create({addSeveral: {flexGrow: 1, borderRadius: RADII.tile}});
+const styles = StyleSheet.create({
+  // Aligns the tiles with the card below the History heading.
+  wideHint: {paddingTop: 14},
+  addSeveral: {flexGrow: 1, borderRadius: RADII.tile},
+});

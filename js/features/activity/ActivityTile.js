@@ -1,5 +1,6 @@
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Layout';
+import {SkeletonBlock} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {Thumbnail} from '../../components/Thumbnail';
 import {ACTIVITY_LABELS} from '../../domain/activities';
@@ -17,21 +18,22 @@ export const ACTIVITY_ICONS = {
   publication: 'file-document-outline',
 };
 
-/** `count` is null while the log is downloading. */
+/** `count` is null until the whole log has downloaded. */
 export function ActivityTile({type, count, isHighlighted, onPress}) {
   const styles = useStyles();
   const color = isHighlighted ? 'primary' : 'text';
-  const countText = count === null ? '…' : formatNumber(count);
+  const name = count === null ? ACTIVITY_LABELS[type] : `${formatNumber(count)} ${ACTIVITY_LABELS[type]}`;
   return (
-    <Card
-      label={`${countText} ${ACTIVITY_LABELS[type]}. Log one`}
-      onPress={onPress}
-      style={[styles.tile, isHighlighted && styles.highlighted]}>
+    <Card label={`${name}. Log one`} onPress={onPress} style={[styles.tile, isHighlighted && styles.highlighted]}>
       <Row spread wrap gap="xs">
         <Thumbnail icon={ACTIVITY_ICONS[type]} />
-        <Text variant={count < 1000 ? 'title' : 'subtitle'} weight="bold" color={color}>
-          {countText}
-        </Text>
+        {count === null ? (
+          <SkeletonBlock width={40} height={24} />
+        ) : (
+          <Text variant={count < 1000 ? 'title' : 'subtitle'} weight="bold" color={color}>
+            {formatNumber(count)}
+          </Text>
+        )}
       </Row>
       <Text weight="semibold" color={color}>
         {ACTIVITY_LABELS[type]}

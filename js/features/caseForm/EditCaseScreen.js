@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
-import {Banner} from '../../components/Banner';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {selectCase} from '../../sync/recordSelectors';
 import {MissingCaseScreen} from '../cases/MissingCaseScreen';
+import {RefusalBanner} from '../cases/RefusalBanner';
 import {updateCase} from './caseActions';
 import {CaseForm} from './CaseForm';
 
@@ -27,7 +27,7 @@ function EditCaseForm({navigation, record}) {
     <>
       <CaseForm
         title="Edit case"
-        notices={record.syncError && <Banner tone="error" message={`Couldn’t sync. ${record.syncError.message}`} />}
+        notices={record.syncError && <RefusalBanner syncError={record.syncError} />}
         programId={record.programId}
         values={values}
         acceptedDate={record.syncError?.field === 'surgeryDate' ? undefined : record.surgeryDate}

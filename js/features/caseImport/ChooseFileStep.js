@@ -6,6 +6,7 @@ import {RowGroup} from '../../components/Card';
 import {Stack} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
 import {Thumbnail} from '../../components/Thumbnail';
 import {useAsyncAction} from '../../components/useAsyncAction';
 import {readTable} from '../../domain/caseImport/table';
@@ -74,11 +75,13 @@ export function ChooseFileStep({onRead}) {
       <UnfinishedImportBanner />
       <ImportIntroduction />
       <PastImports />
-      <RowGroup>
-        {FACTS.map(({icon, title, subtitle}) => (
-          <ListRow key={title} leading={<Thumbnail icon={icon} />} title={title} subtitle={subtitle} />
-        ))}
-      </RowGroup>
+      <Section title="How it works">
+        <RowGroup>
+          {FACTS.map(({icon, title, subtitle}) => (
+            <ListRow key={title} leading={<Thumbnail icon={icon} />} title={title} subtitle={subtitle} />
+          ))}
+        </RowGroup>
+      </Section>
     </Screen>
   );
 }

@@ -1,10 +1,7 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {Stack} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
+import {Columns, Stack} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {useToast} from '../../components/Toast';
 import {usePermission} from '../../session/usePermission';
@@ -12,8 +9,10 @@ import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
 import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
+import {useIsWideLayout} from '../../theme/theme';
 import {CaseFeedbackCard} from '../feedback/CaseFeedbackCard';
 import {deleteCaseWithRequests} from '../feedback/feedbackActions';
+import {CaseActionRows} from './CaseActionRows';
 import {CaseSummary} from './CaseSummary';
 import {CaseSyncState} from './CaseSyncState';
 import {MissingCaseScreen} from './MissingCaseScreen';
@@ -22,12 +21,14 @@ export function CaseDetailScreen({navigation, route}) {
   const {caseId} = route.params;
   const dispatch = useDispatch();
   const showToast = useToast();
-  const record = useSelector((state) => selectCase(state, caseId));
+  const isWide = useIsWideLayout();
+  // A deleted case stays visible while the screen closes, so that "Case not found" does not flash.
+  const [deletedRecord, setDeletedRecord] = useState(null);
+  const record = useSelector((state) => selectCase(state, caseId)) ?? deletedRecord;
   const getProcedure = useSelector(selectProcedureLookup);
   const locationsById = useSelector(selectLocationsById);
   const today = useSelector(selectToday);
   const canLog = usePermission('log_cases');
-  const [isDeletionOpen, setIsDeletionOpen] = useState(false);
 
   if (!record) {
     return <MissingCaseScreen />;
@@ -36,6 +37,7 @@ export function CaseDetailScreen({navigation, route}) {
   const editCase = () => navigation.navigate('EditCase', {caseId});
 
   async function deleteCase() {
+    setDeletedRecord(record);
     await dispatch(deleteCaseWithRequests(caseId));
     navigation.goBack();
     showToast({message: 'Case deleted'});
@@ -44,50 +46,29 @@ export function CaseDetailScreen({navigation, route}) {
   const footer = (
     <>
       <Button label="Done" variant="outlined" onPress={navigation.goBack} />
-      <Stack fill>
+      <Stack fill={!isWide}>
         <Button label="Log another" icon="plus" onPress={() => navigation.replace('LogCase')} />
       </Stack>
     </>
   );
 
   return (
-    <Screen title="Case" footer={canLog && footer} onRefresh={() => dispatch(requestSync())}>
-      <CaseSummary
-        record={record}
-        procedure={getProcedure(record.procedureId)}
-        locationName={locationsById.get(record.locationId)?.name}
-        today={today}>
-        <CaseSyncState record={record} onEdit={editCase} />
-      </CaseSummary>
-      <CaseFeedbackCard record={record} />
-      {canLog && (
-        <RowGroup>
-          <ListRow icon="pencil-outline" title="Edit case" onPress={editCase} />
-          <ListRow icon="repeat" title="Repeat" onPress={() => navigation.navigate('LogCase', {repeat: caseId})} />
-          <ListRow
-            icon="content-copy"
-            title="Bulk duplicate"
-            onPress={() => navigation.navigate('BulkDuplicate', {caseId})}
-          />
-          <ListRow
-            icon="trash-can-outline"
-            title="Delete case"
-            color="error"
-            trailing={null}
-            onPress={() => setIsDeletionOpen(true)}
-          />
-        </RowGroup>
-      )}
-      {isDeletionOpen && (
-        <ConfirmSheet
-          title="Delete this case?"
-          message="It will leave your log and your totals on every device. This can’t be undone."
-          confirmLabel="Delete"
-          isDestructive
-          onConfirm={deleteCase}
-          onDismiss={() => setIsDeletionOpen(false)}
-        />
-      )}
+    <Screen title="Case" width="full" footer={canLog && footer} onRefresh={() => dispatch(requestSync())}>
+      <Columns>
+        <Stack>
+          <CaseSummary
+            record={record}
+            procedure={getProcedure(record.procedureId)}
+            locationName={locationsById.get(record.locationId)?.name}
+            today={today}>
+            <CaseSyncState record={record} onEdit={editCase} />
+          </CaseSummary>
+        </Stack>
+        <Stack>
+          <CaseFeedbackCard record={record} />
+          {canLog && <CaseActionRows record={record} onEdit={editCase} onDelete={deleteCase} />}
+        </Stack>
+      </Columns>
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {buildCase} from '../../../testing/fixtures';
 import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
 
-const renderCase = () => renderApp({path: 'cases/case-1', records: {cases: [buildCase({id: 'case-1'})]}});
+const renderCase = (fields) =>
+  renderApp({path: 'cases/case-1', records: {cases: [buildCase({id: 'case-1', ...fields})]}});
 
 async function renderRefusedCase() {
   const app = await renderCase();
@@ -35,4 +36,12 @@ test('Retry uploads a refused case again', async () => {
 test('a link to an unknown case says that it was not found', async () => {
   await renderApp({path: 'cases/unknown'});
   expect(screen.getByText('Case not found')).toBeOnTheScreen();
+});
+
+test.each([
+  ['lakeside', 1],
+  ['earlier', 0],
+])('a case of the program %s offers Bulk duplicate %i times', async (programId, expected) => {
+  await renderCase({programId});
+  expect(screen.queryAllByRole('button', {name: 'Bulk duplicate'})).toHaveLength(expected);
 });

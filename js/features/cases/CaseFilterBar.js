@@ -6,23 +6,24 @@ import {Row} from '../../components/Layout';
 import {PillScroller} from '../../components/Pill';
 import {Text} from '../../components/Text';
 import {SearchField} from '../../components/TextField';
+import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {EMPTY_CASE_FILTER, isFilterActive} from '../../domain/caseFilter';
 import {formatCount} from '../../domain/formatting';
 import {CASE_ROLE_LABELS, CATEGORY_LABELS, listOptions} from '../../domain/labels';
 import {sortByCaseCount} from '../../domain/logSummary';
 import {SPACING} from '../../theme/tokens';
-
-const SYNC_STATE_LABELS = {synced: 'Synced', pending: 'Pending', error: 'Couldn’t sync'};
+import {SYNC_STATE_LABELS} from '../syncStatus/SyncStateBadge';
 
 /** The search box and filters of a case log. `attendingCounts` are those of the log's LogSummary. */
 export function CaseFilterBar({filter, today, attendingCounts, resultCount, hasSyncFilter = false, onChange}) {
+  const isNarrow = useIsNarrowLayout();
   const getPillProps = (field) => ({value: filter[field], onChange: (value) => onChange({...filter, [field]: value})});
   const attendingOptions = sortByCaseCount(attendingCounts).map(({key, name}) => ({value: key, label: name}));
   return (
     <>
       <SearchField
         label="Search cases"
-        placeholder="Procedure, diagnosis, attending or code"
+        placeholder={isNarrow ? 'Search cases' : 'Procedure, diagnosis, attending or code'}
         value={filter.query}
         onChangeText={(query) => onChange({...filter, query})}
         style={styles.search}

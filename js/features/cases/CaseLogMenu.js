@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {IconButton} from '../../components/Button';
 import {MenuSheet} from '../../components/MenuSheet';
 import {useOpenScreen} from '../../components/useOpenScreen';
 import {formatCount} from '../../domain/formatting';
 import {usePermission} from '../../session/usePermission';
 import {selectCases} from '../../sync/recordSelectors';
-import {shareLogSummary, shareOwnCases, useExport} from '../exports/exportActions';
+import {shareLogSummary, shareOwnCases} from '../exports/exportActions';
+import {ExportButton} from '../exports/ExportButton';
+import {useExport} from '../exports/useExport';
 
 /** The export and import menu. `filteredCases` is null while no filter is active. */
 export function CaseLogMenu({filteredCases}) {
@@ -22,7 +23,7 @@ export function CaseLogMenu({filteredCases}) {
       icon: 'file-delimited-outline',
       onPress: () => runExport(shareOwnCases(cases)),
     },
-    filteredCases && {
+    filteredCases?.length > 0 && {
       label: 'Export results as CSV',
       description: `The current filter, ${formatCount(filteredCases.length, 'case')}`,
       icon: 'filter-outline',
@@ -43,12 +44,7 @@ export function CaseLogMenu({filteredCases}) {
   ];
   return (
     <>
-      <IconButton
-        label="Export and import"
-        icon="export-variant"
-        isDisabled={isExporting}
-        onPress={() => setIsOpen(true)}
-      />
+      <ExportButton label="Export and import" isExporting={isExporting} onPress={() => setIsOpen(true)} />
       {isOpen && <MenuSheet title="Your log" actions={actions} onDismiss={() => setIsOpen(false)} />}
     </>
   );

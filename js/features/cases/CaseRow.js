@@ -1,14 +1,17 @@
 import {ListRow} from '../../components/ListRow';
 import {CategoryThumbnail} from '../../components/Thumbnail';
+import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {getSurname} from '../../domain/attendingNames';
 import {joinDetails} from '../../domain/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/labels';
 
 /** A case in a list. `procedure` is `{name, category}`. Other props go to ListRow, and can replace the subtitle. */
 export function CaseRow({record, procedure, ...props}) {
+  // A narrow row has no room for both a thumbnail and an action.
+  const hasThumbnail = !(useIsNarrowLayout() && props.action);
   return (
     <ListRow
-      leading={<CategoryThumbnail category={procedure.category} />}
+      leading={hasThumbnail && <CategoryThumbnail category={procedure.category} />}
       title={procedure.name}
       subtitle={joinDetails(record.diagnosis, CASE_ROLE_LABELS[record.role], getSurname(record.attendingName))}
       subtitleLineCount={1}

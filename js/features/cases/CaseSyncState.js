@@ -1,20 +1,20 @@
-import {Badge} from '../../components/Badge';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Grid, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
-import {RetryButton} from './OwnCaseRow';
+import {SyncStateBadge} from '../syncStatus/SyncStateBadge';
+import {RefusalBanner} from './RefusalBanner';
+import {RetryButton} from './RetryButton';
 
-const SYNC_STATES = {
-  pending: {badge: {label: 'Pending', tone: 'warning', icon: 'cloud-upload-outline'}, message: 'Saved on this device'},
-  synced: {badge: {label: 'Synced', tone: 'success', icon: 'cloud-check-outline'}, message: 'Saved to your account'},
+const SAVED_STATES = {
+  pending: {icon: 'cloud-upload-outline', message: 'Saved on this device'},
+  synced: {icon: 'cloud-check-outline', message: 'Saved to your account'},
 };
 
 export function CaseSyncState({record, onEdit}) {
   if (record.syncState === 'error') {
     return (
       <>
-        <Banner tone="error" message={`Couldn’t sync. ${record.syncError.message}`} />
+        <RefusalBanner syncError={record.syncError} />
         <Grid columnCount={2}>
           <Button isCompact label="Edit" icon="pencil-outline" variant="outlined" onPress={onEdit} />
           <RetryButton record={record} variant="outlined" />
@@ -22,10 +22,10 @@ export function CaseSyncState({record, onEdit}) {
       </>
     );
   }
-  const {badge, message} = SYNC_STATES[record.syncState];
+  const {icon, message} = SAVED_STATES[record.syncState];
   return (
     <Row wrap aria-live="polite">
-      <Badge {...badge} />
+      <SyncStateBadge syncState={record.syncState} icon={icon} />
       <Text variant="caption" color="textMuted">
         {message}
       </Text>

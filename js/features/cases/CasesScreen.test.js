@@ -1,6 +1,6 @@
-import {screen} from '@testing-library/react-native';
-import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
-import {buildAccount, buildCase, buildRecord} from '../../../testing/fixtures';
+import {screen, within} from '@testing-library/react-native';
+import {buildAccount, buildCase} from '../../../testing/fixtures';
+import {setUpWideLayout} from '../../../testing/layout';
 import {chooseOption, fillField, pressButton, renderApp} from '../../../testing/renderApp';
 
 const CASES = [
@@ -10,12 +10,6 @@ const CASES = [
 ];
 
 const renderCases = (options) => renderApp({path: 'cases', records: {cases: CASES}, ...options});
-const listCsvLines = (services) => services.files.shareFile.mock.lastCall[0].content.split('\r\n');
-
-async function chooseMenuAction(label) {
-  await pressButton('Export and import');
-  await pressButton(label);
-}
 
 test('cases are grouped by day, latest first', async () => {
   await renderCases();
@@ -38,49 +32,60 @@ test('Clear restores the list after a search without results', async () => {
   expect(screen.getAllByText('PPV for RD')).toHaveLength(3);
 });
 
-test('acceptance check 12: Export CSV shares a header row and 3 rows', async () => {
-  const {services} = await renderCases();
-  await chooseMenuAction('Export CSV');
-  expect(listCsvLines(services)).toHaveLength(4);
+test('the Attending filter offers an attending of an earlier program', async () => {
+  await renderCases({records: {cases: [...CASES, buildCase({programId: 'earlier', attendingName: 'Ruth Stein'})]}});
+  await pressButton('Attending filter: All');
+  await chooseOption('Ruth Stein');
+  expect(screen.getByText('1 result')).toBeOnTheScreen();
 });
 
-test('the results of a filter can be exported alone', async () => {
-  const {services} = await renderCases();
-  await fillField('Search cases', 'z-99');
-  await chooseMenuAction('Export results as CSV');
-  expect(listCsvLines(services)).toHaveLength(2);
-});
-
-test('a failed export shows an error toast', async () => {
-  const {services} = await renderCases();
-  services.files.sharePdf.mockRejectedValue(new Error('Conversion failed'));
-  await chooseMenuAction('Share PDF');
-  expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t create the file. Try again.');
-});
-
-test('a log that has not finished downloading is not exported', async () => {
-  const {services} = await renderCases({routes: {'GET /sync/pull': () => buildErrorResponse(503)}});
-  await chooseMenuAction('Share PDF');
-  expect(services.files.sharePdf).not.toHaveBeenCalled();
-});
-
-test('the PDF has no diagnosis and no patient code', async () => {
-  const {services} = await renderCases();
-  await chooseMenuAction('Share PDF');
-  expect(services.files.sharePdf.mock.lastCall[0].html).not.toMatch(/Mac-off|Z-99/);
-});
-
-test('the PDF escapes markup in a profile name and a custom procedure', async () => {
-  const name = '<img src=x onerror="alert(1)">';
-  const {services} = await renderCases({
-    account: buildAccount('fellow', {user: {displayName: name}}),
-    records: {
-      procedures: [buildRecord({id: 'custom', name, category: 'other', requirementKeys: []})],
-      cases: [buildCase({procedureId: 'custom'})],
-    },
+test('a removed fellow reads the log and cannot add to it', async () => {
+  await renderCases({
+    account: buildAccount('fellow', {membership: {status: 'removed'}, permissions: ['sync_own_log']}),
   });
-  await chooseMenuAction('Share PDF');
-  const {html} = services.files.sharePdf.mock.lastCall[0];
-  expect(html).toContain('&lt;img src=x onerror=&quot;alert(1)&quot;&gt;');
-  expect(html).not.toContain('<img');
+  expect(screen.getAllByText('PPV for RD')).toHaveLength(3);
+  expect(screen.queryByRole('button', {name: 'Log case'})).toBeNull();
+});
+
+describe('in the wide layout', () => {
+  setUpWideLayout();
+
+  async function editCodedCase() {
+    await pressButton('Z-99');
+    await pressButton('Edit case');
+    await fillField('Diagnosis', 'Giant tear');
+    await pressButton('Save');
+    await pressButton('Done');
+  }
+
+  test('a row of the table has every field and the sync state', async () => {
+    await renderCases();
+    const cellTexts = within(screen.getByRole('button', {name: 'Z-99'})).getAllByText(/./);
+    expect(cellTexts.map((text) => text.props.children)).toEqual([
+      'Jan 12, 2027',
+      'Tuesday',
+      'PPV for RD',
+      'Mac-off RRD',
+      'Primary',
+      'Ada Okafor',
+      'Location A',
+      'Z-99',
+      'Synced',
+    ]);
+  });
+
+  test('the table shows an edit after it is saved', async () => {
+    await renderCases();
+    await editCodedCase();
+    expect(screen.getByRole('button', {name: 'Z-99'})).toHaveTextContent(/Giant tear/);
+  });
+
+  test('Retry in the table uploads a refused case', async () => {
+    const {syncStore} = await renderCases();
+    syncStore.validateRecord = () => ({status: 422, message: 'Refused.'});
+    await editCodedCase();
+    syncStore.validateRecord = () => null;
+    await pressButton('Retry');
+    expect(syncStore.listRecords('cases').at(-1).diagnosis).toBe('Giant tear');
+  });
 });

@@ -2,18 +2,20 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {useOpenScreen} from '../../components/useOpenScreen';
 
-export function LogButton() {
+/** It floats above a phone's screen, and is a header action in the wide layout, where it would cover a column. */
+export function LogButton({isFloating = false}) {
   const openScreen = useOpenScreen();
   return (
     <Button
-      label="Log"
+      label={isFloating ? 'Log' : 'Log case'}
       accessibilityLabel="Log case"
       icon="plus"
       variant="accent"
+      isCompact={!isFloating}
       onPress={() => openScreen('LogCase')}
-      style={styles.button}
+      style={isFloating && styles.floating}
     />
   );
 }
 
-const styles = StyleSheet.create({button: {boxShadow: '0 6px 16px rgba(255, 165, 0, 0.35)'}});
+const styles = StyleSheet.create({floating: {boxShadow: '0 6px 16px rgba(255, 165, 0, 0.35)'}});

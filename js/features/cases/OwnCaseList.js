@@ -6,6 +6,9 @@ import {selectToday} from '../../state/deviceSlice';
 import {requestSync} from '../../sync/syncEngine';
 import {NoMatchingCases} from './CaseFilterBar';
 import {OwnCaseRow} from './OwnCaseRow';
+import {CaseTable} from './table/CaseTable';
+import {SYNC_COLUMN} from './table/columns';
+import {useIsTableLayout} from './table/useIsTableLayout';
 
 const getSurgeryDate = (record) => record.surgeryDate;
 const describeDay = (cases) => formatCount(cases.length, 'case');
@@ -14,6 +17,7 @@ const renderRow = (record) => <OwnCaseRow record={record} />;
 /** The `cases` that match `filter`. A new filter scrolls the list to its top. */
 export const OwnCaseList = memo(({cases, filter}) => {
   const dispatch = useDispatch();
+  const isTable = useIsTableLayout();
   const today = useSelector(selectToday);
   const listRef = useRef(null);
 
@@ -21,16 +25,18 @@ export const OwnCaseList = memo(({cases, filter}) => {
     listRef.current.scrollToOffset({offset: 0, animated: false});
   }, [filter]);
 
+  const listProps = {ref: listRef, ListEmptyComponent: NoMatchingCases, onRefresh: () => dispatch(requestSync())};
+  if (isTable) {
+    return <CaseTable cases={cases} lastColumn={SYNC_COLUMN} {...listProps} />;
+  }
   return (
     <DayGroupedList
-      ref={listRef}
       items={cases}
       today={today}
       getDate={getSurgeryDate}
       describeDay={describeDay}
       renderRow={renderRow}
-      ListEmptyComponent={NoMatchingCases}
-      onRefresh={() => dispatch(requestSync())}
+      {...listProps}
     />
   );
 });

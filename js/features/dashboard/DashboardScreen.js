@@ -1,81 +1,62 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Card} from '../../components/Card';
-import {Columns, Stack} from '../../components/Layout';
+import {Columns, Grid, Stack} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
-import {Skeleton, SkeletonCard, SkeletonRows} from '../../components/Skeleton';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {SkeletonCard, SkeletonRows} from '../../components/Skeleton';
 import {getGivenName} from '../../domain/attendingNames';
 import {parseDate} from '../../domain/dates';
 import {selectToday} from '../../state/deviceSlice';
-import {selectAccount, selectFellowship} from '../../sync/accountSelectors';
-import {selectIsLogLoading} from '../../sync/statusSelectors';
+import {selectAccount} from '../../sync/accountSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsWideLayout} from '../../theme/theme';
 import {UnfinishedImportBanner} from '../caseImport/UnfinishedImportBanner';
-import {EmptyLog} from '../cases/EmptyLog';
 import {LogButton} from '../cases/LogButton';
-import {LatestFeedbackCard} from '../feedback/LatestFeedbackCard';
-import {RecentCases} from '../recents/RecentCases';
-import {selectFellowshipCases, selectFigures} from '../stats/figureSelectors';
-import {MonthlyCard} from '../stats/MonthlyCard';
+import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {SyncStatusButton} from '../syncStatus/SyncStatusButton';
-import {FigureTiles} from './FigureTiles';
+import {DashboardContent} from './DashboardContent';
 
-function DashboardContent() {
-  const openScreen = useOpenScreen();
-  const isWide = useIsWideLayout();
-  const figures = useSelector(selectFigures);
-  const fellowship = useSelector(selectFellowship);
-  const hasCases = figures.cases.total > 0;
-  return (
-    <Columns>
-      <Stack>
-        <FigureTiles figures={figures} fellowship={fellowship} onPress={() => openScreen('Stats')} />
-        {isWide && hasCases && <MonthlyCard figures={figures} />}
-      </Stack>
-      {hasCases ? (
-        <Stack gap="xs">
-          <LatestFeedbackCard />
-          <Section title="Recents" action={{label: 'See all', onPress: () => openScreen('Recents')}}>
-            <RecentCases caseCount={isWide ? 6 : 3} />
-          </Section>
-        </Stack>
-      ) : (
-        <Card>
-          <EmptyLog isCompact />
-        </Card>
-      )}
-    </Columns>
-  );
-}
+const SKELETON = (
+  <Columns>
+    <Stack>
+      <SkeletonCard height={88} />
+      <Grid columnCount={3}>
+        <SkeletonCard height={16} />
+        <SkeletonCard height={16} />
+        <SkeletonCard height={16} />
+      </Grid>
+      <Grid columnCount={2}>
+        <SkeletonRows rowCount={1} />
+        <SkeletonRows rowCount={1} />
+      </Grid>
+    </Stack>
+    <SkeletonRows rowCount={4} />
+  </Columns>
+);
 
 export function DashboardScreen() {
   const dispatch = useDispatch();
+  const isWide = useIsWideLayout();
   const today = useSelector(selectToday);
   const {user} = useSelector(selectAccount);
-  const hasCases = useSelector((state) => selectFellowshipCases(state).length > 0);
-  const isLoading = useSelector(selectIsLogLoading);
+  const actions = (
+    <>
+      <SyncStatusButton />
+      {isWide && <LogButton />}
+    </>
+  );
   return (
     <Screen
       width="full"
       eyebrow={parseDate(today).format('dddd, MMMM D')}
       title={`Hello, ${getGivenName(user.displayName)}`}
-      actions={<SyncStatusButton />}
-      floatingAction={(hasCases || isLoading) && <LogButton />}
+      actions={actions}
+      floatingAction={!isWide && <LogButton isFloating />}
       onRefresh={() => dispatch(requestSync())}>
-      <SyncBanner />
-      <UnfinishedImportBanner />
-      {isLoading ? (
-        <Skeleton>
-          <SkeletonCard height={72} />
-          <SkeletonCard height={72} />
-          <SkeletonRows rowCount={3} />
-        </Skeleton>
-      ) : (
+      <CompleteLogGate skeleton={SKELETON}>
+        <SyncBanner />
+        <UnfinishedImportBanner />
         <DashboardContent />
-      )}
+      </CompleteLogGate>
     </Screen>
   );
 }

@@ -49,6 +49,16 @@ test('the change since last month shows the counts of both months', async () => 
   expect(screen.getByText('0 this month · −1 vs 1 in Dec')).toBeOnTheScreen();
 });
 
+test('equal months show no signed difference', async () => {
+  await renderApp({records: {cases: [OLD_CASE, buildCase()]}});
+  expect(screen.getByText('1 this month · same as Dec')).toBeOnTheScreen();
+});
+
+test('an empty log has the Log button', async () => {
+  await renderApp();
+  expect(screen.getByRole('button', {name: 'Log case'})).toBeOnTheScreen();
+});
+
 test('a tile opens Stats', async () => {
   await renderApp({records: {activities: [buildActivity()]}});
   await pressButton('1 Injections');

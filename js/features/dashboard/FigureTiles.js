@@ -1,17 +1,20 @@
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
 import {Grid, Stack} from '../../components/Layout';
 import {StatTile} from '../../components/StatTile';
 import {Text} from '../../components/Text';
 import {Thumbnail} from '../../components/Thumbnail';
+import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {formatCount, formatNumber} from '../../domain/formatting';
-import {RADII, SPACING} from '../../theme/tokens';
+import {RADII, SPACING, TONES} from '../../theme/tokens';
 import {TotalCard} from './TotalCard';
 
 function StreakTile({label, value, icon, tone, onPress}) {
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card label={`${value} ${label}`} onPress={onPress} style={styles.streakTile}>
-      <Thumbnail icon={icon} tone={tone} />
+      {isNarrow ? <Icon name={icon} color={TONES[tone].foreground} /> : <Thumbnail icon={icon} tone={tone} />}
       <Stack fill gap="none">
         <Text weight="semibold">{value}</Text>
         <Text variant="caption" color="textMuted">
@@ -44,6 +47,7 @@ export function FigureTiles({figures, fellowship, onPress}) {
           label="Weekly streak"
           value={formatCount(figures.weeklyStreak, 'week')}
           icon="calendar-check-outline"
+          tone="brand"
           onPress={onPress}
         />
       </Grid>

@@ -4,17 +4,25 @@ import {GradientBackground} from '../../components/GradientBackground';
 import {Row, Stack} from '../../components/Layout';
 import {ProgressRing} from '../../components/ProgressRing';
 import {Text} from '../../components/Text';
+import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {formatNumber} from '../../domain/formatting';
 import {formatMonth} from '../../domain/months';
+import {SPACING} from '../../theme/tokens';
 import {StarterTargetsNotice} from '../stats/RequirementsCard';
 
-/** "21 this month · +3 vs 18 in Dec". */
-function describeDelta({thisMonthCount, lastMonthCount, lastMonth, difference}) {
-  const signedDifference = `${difference < 0 ? '−' : '+'}${formatNumber(Math.abs(difference))}`;
-  return `${formatNumber(thisMonthCount)} this month · ${signedDifference} vs ${formatNumber(lastMonthCount)} in ${formatMonth(lastMonth, 'MMM')}`;
+/** "+3 vs 18 in Dec" or "same as Dec". */
+function describeDifference({difference, lastMonth, lastMonthCount}) {
+  const monthName = formatMonth(lastMonth, 'MMM');
+  if (difference === 0) {
+    return `same as ${monthName}`;
+  }
+  const sign = difference < 0 ? '−' : '+';
+  return `${sign}${formatNumber(Math.abs(difference))} vs ${formatNumber(lastMonthCount)} in ${monthName}`;
 }
 
 export function TotalCard({figures, fellowship, onPress}) {
+  const {monthDelta} = figures;
+  const separator = useIsNarrowLayout() ? '\n' : ' · ';
   return (
     <Card onPress={onPress} style={styles.card}>
       <GradientBackground />
@@ -27,7 +35,7 @@ export function TotalCard({figures, fellowship, onPress}) {
             {formatNumber(figures.cases.total)}
           </Text>
           <Text variant="caption" color="onGradientMuted">
-            {describeDelta(figures.monthDelta)}
+            {[`${formatNumber(monthDelta.thisMonthCount)} this month`, describeDifference(monthDelta)].join(separator)}
           </Text>
         </Stack>
         <Stack gap="xs" style={styles.ring}>
@@ -43,6 +51,6 @@ export function TotalCard({figures, fellowship, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 8, overflow: 'hidden'},
+  card: {gap: SPACING.sm, overflow: 'hidden'},
   ring: {alignItems: 'center'},
 });

@@ -1,12 +1,8 @@
-import {useDispatch, useStore} from 'react-redux';
-import {useToast} from '../../components/Toast';
-import {useAsyncAction} from '../../components/useAsyncAction';
 import {buildCaseCsv} from '../../domain/caseCsv';
 import {buildLogSummaryReport} from '../../domain/reports/logSummaryReport';
 import {selectToday} from '../../state/deviceSlice';
 import {selectAccount, selectLocationsById} from '../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
-import {selectIsLogComplete} from '../../sync/statusSelectors';
 import {selectFigures} from '../stats/figureSelectors';
 
 export const EXPORT_FAILURE_MESSAGE = 'Couldn’t create the file. Try again.';
@@ -41,17 +37,3 @@ export const shareLogSummary =
     });
     return services.files.sharePdf({baseName: `plana-summary-${today}`, html});
   };
-
-/** Returns `[runExport, isExporting]`. `runExport(thunk)` refuses a partly downloaded log, whose totals are too low. */
-export function useExport() {
-  const dispatch = useDispatch();
-  const store = useStore();
-  const showToast = useToast();
-  return useAsyncAction(async (exportThunk) => {
-    if (selectIsLogComplete(store.getState())) {
-      await dispatch(exportThunk);
-    } else {
-      showToast({message: 'Your log hasn’t finished downloading. Try again after it syncs.', isError: true});
-    }
-  }, EXPORT_FAILURE_MESSAGE);
-}

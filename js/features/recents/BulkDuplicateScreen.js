@@ -1,58 +1,25 @@
 import {useState} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {Button} from '../../components/Button';
-import {Card, RowGroup} from '../../components/Card';
-import {DateField} from '../../components/DateField';
-import {Grid, Stack} from '../../components/Layout';
+import {RowGroup} from '../../components/Card';
+import {Stack} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {Stepper} from '../../components/Stepper';
-import {TextField} from '../../components/TextField';
 import {useToast} from '../../components/Toast';
 import {useAsyncAction} from '../../components/useAsyncAction';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {MAX_COPY_COUNT, validateCopies} from '../../domain/bulkDuplicate';
-import {getDateBounds, MAX_LENGTHS} from '../../domain/caseValidation';
+import {getDateBounds} from '../../domain/caseValidation';
 import {formatCount} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectFellowship} from '../../sync/accountSelectors';
 import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {createCases} from '../caseForm/caseActions';
+import {FellowshipDatesBanner} from '../caseForm/FellowshipDatesBanner';
 import {CaseRow} from '../cases/CaseRow';
 import {MissingCaseScreen} from '../cases/MissingCaseScreen';
-
-const TWO_COLUMN_MIN_WIDTH = 380;
-
-function CopyFields({title, copy, errors, dateBounds, onChange}) {
-  const {width, fontScale} = useWindowDimensions();
-  return (
-    <Card title={title}>
-      <Grid columnCount={width / fontScale >= TWO_COLUMN_MIN_WIDTH ? 2 : 1}>
-        <DateField
-          label="Date"
-          accessibilityLabel={`${title} date`}
-          value={copy.surgeryDate}
-          error={errors.surgeryDate}
-          {...dateBounds}
-          onChange={(surgeryDate) => onChange({...copy, surgeryDate})}
-        />
-        <TextField
-          label="Patient code"
-          accessibilityLabel={`${title} patient code`}
-          placeholder="Optional"
-          value={copy.patientCode}
-          error={errors.patientCode}
-          maxLength={MAX_LENGTHS.patientCode}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          onChangeText={(patientCode) => onChange({...copy, patientCode})}
-        />
-      </Grid>
-    </Card>
-  );
-}
+import {CopyFields} from './CopyFields';
 
 function BulkDuplicateForm({navigation, record}) {
   const dispatch = useDispatch();
@@ -94,6 +61,7 @@ function BulkDuplicateForm({navigation, record}) {
   );
   return (
     <Screen isModal title="Bulk duplicate" footer={footer}>
+      <FellowshipDatesBanner />
       <RowGroup>
         <CaseRow record={record} procedure={getProcedure(record.procedureId)} />
       </RowGroup>

@@ -1,44 +1,29 @@
-import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
 import {RowGroup} from '../../components/Card';
+import {useOpenScreen} from '../../components/useOpenScreen';
 import {formatRelativeDate, joinDetails} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
-import {selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
+import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {CaseRow} from '../cases/CaseRow';
+import {RepeatButton} from './RepeatButton';
 
-/** The latest `caseCount` cases, each with a Repeat button. */
-export function RecentCases({caseCount}) {
-  const navigation = useNavigation();
-  const cases = useSelector(selectCases);
+/** A card of `cases`, each with a Repeat button. */
+export function RecentCases({cases}) {
+  const openScreen = useOpenScreen();
   const getProcedure = useSelector(selectProcedureLookup);
   const today = useSelector(selectToday);
   return (
     <RowGroup>
-      {cases.slice(0, caseCount).map((record) => {
-        const procedure = getProcedure(record.procedureId);
-        // `pop` returns to the form if Recents was opened from it.
-        const repeatCase = () => navigation.navigate('LogCase', {repeat: record.id}, {pop: true});
-        return (
-          <CaseRow
-            key={record.id}
-            record={record}
-            procedure={procedure}
-            subtitle={joinDetails(record.diagnosis, formatRelativeDate(record.surgeryDate, today))}
-            action={
-              <Button
-                isCompact
-                label="Repeat"
-                accessibilityLabel={`Repeat ${procedure.name}`}
-                icon="repeat"
-                variant="subtle"
-                onPress={repeatCase}
-              />
-            }
-            onPress={() => navigation.navigate('CaseDetail', {caseId: record.id})}
-          />
-        );
-      })}
+      {cases.map((record) => (
+        <CaseRow
+          key={record.id}
+          record={record}
+          procedure={getProcedure(record.procedureId)}
+          subtitle={joinDetails(record.diagnosis, formatRelativeDate(record.surgeryDate, today))}
+          action={<RepeatButton record={record} />}
+          onPress={() => openScreen('CaseDetail', {caseId: record.id})}
+        />
+      ))}
     </RowGroup>
   );
 }

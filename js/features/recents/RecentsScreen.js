@@ -1,25 +1,42 @@
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {selectCases} from '../../sync/recordSelectors';
+import {requestSync} from '../../sync/syncEngine';
 import {EmptyLog} from '../cases/EmptyLog';
+import {CaseTable} from '../cases/table/CaseTable';
+import {useIsTableLayout} from '../cases/table/useIsTableLayout';
+import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {RecentCases} from './RecentCases';
+import {RepeatButton} from './RepeatButton';
 
 const RECENT_CASE_COUNT = 20;
+const REPEAT_COLUMN = {label: '', width: 104, renderAction: (record) => <RepeatButton record={record} />};
 
 export function RecentsScreen() {
-  const hasCases = useSelector((state) => selectCases(state).length > 0);
+  const dispatch = useDispatch();
+  const isTable = useIsTableLayout();
+  const cases = useSelector(selectCases).slice(0, RECENT_CASE_COUNT);
+  const refreshLog = () => dispatch(requestSync());
+
+  if (cases.length === 0) {
+    return (
+      <Screen title="Recents" width="full">
+        <CompleteLogGate>
+          <EmptyLog />
+        </CompleteLogGate>
+      </Screen>
+    );
+  }
   return (
-    <Screen title="Recents">
-      {hasCases ? (
-        <>
-          <Text variant="caption" color="textMuted">
-            Repeat copies everything except the date and the patient code.
-          </Text>
-          <RecentCases caseCount={RECENT_CASE_COUNT} />
-        </>
+    <Screen title="Recents" width="full" isScrollable={!isTable} onRefresh={refreshLog}>
+      <Text variant="caption" color="textMuted">
+        Repeat copies all but the date and patient code.
+      </Text>
+      {isTable ? (
+        <CaseTable cases={cases} lastColumn={REPEAT_COLUMN} onRefresh={refreshLog} />
       ) : (
-        <EmptyLog />
+        <RecentCases cases={cases} />
       )}
     </Screen>
   );

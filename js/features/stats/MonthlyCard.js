@@ -6,12 +6,13 @@ import {formatNumber} from '../../domain/formatting';
 import {MonthlyChart} from './MonthlyChart';
 
 export function MonthlyCard({figures: {monthlyAverages, months}}) {
+  const averageText = formatNumber(monthlyAverages.total);
   return (
     <Card>
       <Row spread wrap>
         <Text variant="caption" color="textMuted">
-          <Text variant="title">{formatNumber(monthlyAverages.total)} </Text>
-          {monthlyAverages.total === 1 ? 'case' : 'cases'} a month
+          <Text variant="title">{averageText} </Text>
+          {averageText === '1' ? 'case' : 'cases'} a month
         </Text>
         <Stack gap="none">
           <LegendItem color="chartSecondary" label={`${formatNumber(monthlyAverages.assisting)} assisting`} />

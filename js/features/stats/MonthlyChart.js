@@ -10,13 +10,22 @@ import {FONTS} from '../../theme/tokens';
 const HEIGHT = 136;
 const BASELINE = HEIGHT - 22;
 const LABEL_HEIGHT = 18;
-const MIN_MONTH_WIDTH = 42;
+const BAR_RADIUS = 6;
+const MIN_MONTH_WIDTH = 36;
 const MAX_MONTH_WIDTH = 84;
+// The edge of one more bar shows that the chart scrolls. A larger fraction would show the last digit of its count.
+const PARTIAL_MONTH_FRACTION = 0.24;
 
 /** Returns the outline of a bar from `top` to the baseline, with rounded top corners. */
 function buildBarPath(x, width, top, cornerRadius) {
   const radius = Math.min(cornerRadius, BASELINE - top);
   return `M${x} ${BASELINE}V${top + radius}q0 ${-radius} ${radius} ${-radius}h${width - 2 * radius}q${radius} 0 ${radius} ${radius}V${BASELINE}Z`;
+}
+
+function getMonthWidth(monthCount, viewportWidth) {
+  const maxVisibleCount = Math.max(Math.floor(viewportWidth / MIN_MONTH_WIDTH), 1);
+  const visibleCount = monthCount <= maxVisibleCount ? monthCount : maxVisibleCount + PARTIAL_MONTH_FRACTION;
+  return Math.min(viewportWidth / visibleCount, MAX_MONTH_WIDTH);
 }
 
 const describeMonth = ({month, primary, assisting}) =>
@@ -27,7 +36,7 @@ export function MonthlyChart({months}) {
   const {colors} = useTheme();
   const scrollRef = useRef(null);
   const [viewportWidth, setViewportWidth] = useState(0);
-  const width = Math.min(Math.max(viewportWidth, months.length * MIN_MONTH_WIDTH), months.length * MAX_MONTH_WIDTH);
+  const width = months.length * getMonthWidth(months.length, viewportWidth);
   const xScale = scaleBand(
     months.map((row) => row.month),
     [0, width],
@@ -64,17 +73,17 @@ export function MonthlyChart({months}) {
           return (
             <G key={row.month}>
               {row.assisting > 0 && (
-                <Path d={buildBarPath(x, barWidth, yScale(total), 6)} fill={colors.chartSecondary} />
+                <Path d={buildBarPath(x, barWidth, yScale(total), BAR_RADIUS)} fill={colors.chartSecondary} />
               )}
               <Path
-                d={buildBarPath(x, barWidth, yScale(row.primary), Math.max(6 - assistingHeight, 0))}
+                d={buildBarPath(x, barWidth, yScale(row.primary), Math.max(BAR_RADIUS - assistingHeight, 0))}
                 fill={colors.chartPrimary}
               />
               <SvgText {...labelProps} x={x + barWidth / 2} y={yScale(total) - 5}>
                 {String(total)}
               </SvgText>
               <SvgText {...labelProps} x={x + barWidth / 2} y={HEIGHT - 5}>
-                {formatMonth(row.month, showsYear ? 'MMM ’YY' : 'MMM')}
+                {formatMonth(row.month, showsYear ? 'YYYY' : 'MMM')}
               </SvgText>
             </G>
           );

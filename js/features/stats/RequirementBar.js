@@ -7,9 +7,17 @@ import {Text} from '../../components/Text';
 import {formatNumber, joinDetails} from '../../domain/formatting';
 import {describeProjection} from '../../domain/requirements';
 
+/** Pace uses the primary count, so a requirement that also accepts assisting cases shows that count. */
+function describeRole({role, count, primaryCount}) {
+  if (role === 'primary') {
+    return 'As primary';
+  }
+  return primaryCount < count && `${formatNumber(primaryCount)} as primary`;
+}
+
 /** One requirement's count, bar, pace mark and projection. */
 export function RequirementBar({progress, fellowship, hasChevron = false}) {
-  const {label, role, count, minimum, fraction, expectedCount, paceGap, isMet} = progress;
+  const {label, count, minimum, fraction, expectedCount, paceGap, isMet} = progress;
   return (
     <Stack gap="sm">
       <Row spread wrap>
@@ -31,7 +39,7 @@ export function RequirementBar({progress, fellowship, hasChevron = false}) {
       />
       <Row spread>
         <Text variant="caption" color="textMuted" style={styles.label}>
-          {joinDetails(role === 'primary' && 'As primary', describeProjection(progress, fellowship))}
+          {joinDetails(describeRole(progress), describeProjection(progress, fellowship))}
         </Text>
         {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
       </Row>

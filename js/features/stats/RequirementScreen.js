@@ -1,81 +1,74 @@
-import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {DayGroupedList} from '../../components/DayGroupedList';
 import {EmptyState} from '../../components/EmptyState';
+import {Columns, Row, Stack} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
-import {groupActivities} from '../../domain/activities';
-import {mergeSorted} from '../../domain/collections';
-import {isCaseCounted} from '../../domain/requirements';
-import {selectToday} from '../../state/deviceSlice';
+import {SkeletonCard, SkeletonRows} from '../../components/Skeleton';
+import {useOpenScreen} from '../../components/useOpenScreen';
 import {selectFellowship} from '../../sync/accountSelectors';
-import {selectProcedureLookup} from '../../sync/recordSelectors';
+import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
-import {ActivityGroupRow} from '../activity/ActivityGroupRow';
-import {OwnCaseRow} from '../cases/OwnCaseRow';
-import {selectFellowshipActivities, selectFellowshipCases, selectFigures} from './figureSelectors';
+import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
+import {CountedRecordList} from './CountedRecordList';
+import {selectFigures} from './figureSelectors';
 import {RequirementBar} from './RequirementBar';
-import {StarterTargetsNotice} from './RequirementsCard';
+import {RequirementNotes} from './RequirementsCard';
 
-// An item is a case or a group of activities.
-const getDate = (item) => item.surgeryDate ?? item.date;
-const compareLatestFirst = (first, second) => (getDate(first) >= getDate(second) ? -1 : 1);
-const renderRow = (item) => (item.surgeryDate ? <OwnCaseRow record={item} /> : <ActivityGroupRow group={item} />);
+const SKELETON = (
+  <Columns>
+    <SkeletonCard height={72} />
+    <SkeletonRows />
+  </Columns>
+);
 
-function CountedRecords({progress}) {
-  const today = useSelector(selectToday);
+function RequirementContent({requirementKey}) {
+  const openScreen = useOpenScreen();
+  const isWide = useIsWideLayout();
   const fellowship = useSelector(selectFellowship);
-  const cases = useSelector(selectFellowshipCases);
-  const activities = useSelector(selectFellowshipActivities);
-  const getProcedure = useSelector(selectProcedureLookup);
-  const items = useMemo(() => {
-    const countedCases = cases.filter((record) => isCaseCounted(progress, record, getProcedure(record.procedureId)));
-    const activityGroups = groupActivities(activities.filter((activity) => activity.type === progress.key));
-    return mergeSorted(countedCases, activityGroups, compareLatestFirst);
-  }, [cases, activities, getProcedure, progress]);
+  const progress = useSelector(selectFigures).requirements.find(({key}) => key === requirementKey);
 
-  const header = (
-    <Card style={styles.header}>
+  if (!progress) {
+    return (
+      <EmptyState
+        icon="flag-outline"
+        title="Requirement not found"
+        message="Your program doesn’t have this requirement.">
+        <Button label="Go to Stats" variant="outlined" onPress={() => openScreen('Stats')} />
+      </EmptyState>
+    );
+  }
+  const progressCard = (
+    <Card style={styles.progressCard}>
       <RequirementBar progress={progress} fellowship={fellowship} />
-      <StarterTargetsNotice fellowship={fellowship} />
+      <RequirementNotes fellowship={fellowship} />
     </Card>
   );
+  if (!isWide) {
+    return <CountedRecordList requirement={progress} header={progressCard} />;
+  }
   return (
-    <DayGroupedList
-      items={items}
-      today={today}
-      getDate={getDate}
-      renderRow={renderRow}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState
-          isCompact
-          icon="flag-outline"
-          title="Nothing counts yet"
-          message="What you log toward this requirement will be listed here."
-        />
-      }
-    />
+    <Row fill gap="lg" style={styles.columns}>
+      <Stack fill>{progressCard}</Stack>
+      <Stack fill>
+        <CountedRecordList requirement={progress} />
+      </Stack>
+    </Row>
   );
 }
 
-/** The cases and activities that count toward one requirement. */
 export function RequirementScreen({route}) {
-  const progress = useSelector(selectFigures).requirements.find(({key}) => key === route.params.requirementKey);
   return (
-    <Screen title="Requirement" isScrollable={false}>
-      {progress ? (
-        <CountedRecords progress={progress} />
-      ) : (
-        <EmptyState
-          icon="flag-outline"
-          title="Requirement not found"
-          message="Your program doesn’t have this requirement."
-        />
-      )}
+    <Screen title="Requirement" width="full" isScrollable={false}>
+      <CompleteLogGate skeleton={SKELETON}>
+        <RequirementContent requirementKey={route.params.requirementKey} />
+      </CompleteLogGate>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({header: {marginBottom: SPACING.md}});
+const styles = StyleSheet.create({
+  progressCard: {marginBottom: SPACING.md},
+  columns: {alignItems: 'stretch'},
+});

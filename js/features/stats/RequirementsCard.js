@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../components/Card';
 import {PillGroup} from '../../components/Pill';
@@ -8,7 +7,7 @@ import {STARTER_TARGETS_NOTICE} from '../../domain/requirements';
 import {RADII, SPACING} from '../../theme/tokens';
 import {RequirementBar} from './RequirementBar';
 
-const BODY_OPTIONS = ['AUPO', 'ASRS'].map((body) => ({value: body, label: body}));
+const BODIES = ['AUPO', 'ASRS'];
 
 export function StarterTargetsNotice({fellowship, ...props}) {
   return (
@@ -20,13 +19,27 @@ export function StarterTargetsNotice({fellowship, ...props}) {
   );
 }
 
-export function RequirementsCard({requirements, fellowship, onOpenRequirement}) {
-  const [body, setBody] = useState('AUPO');
+export function RequirementNotes({fellowship}) {
+  return (
+    <>
+      <Text variant="caption" color="textMuted">
+        The mark is where an even pace would be today. Pace uses the primary count.
+      </Text>
+      <StarterTargetsNotice fellowship={fellowship} />
+    </>
+  );
+}
+
+export function RequirementsCard({requirements, fellowship, chosenBody, onChooseBody, onOpenRequirement}) {
+  // A director can remove every requirement of a body.
+  const bodies = BODIES.filter((name) => requirements.some((progress) => progress.body === name));
+  const body = bodies.includes(chosenBody) ? chosenBody : bodies[0];
+  const bodyOptions = bodies.map((name) => ({value: name, label: name}));
   const Container = onOpenRequirement ? Touchable : View;
   return (
     <Card
       title="Requirements"
-      action={<PillGroup label="Requirement set" options={BODY_OPTIONS} value={body} onChange={setBody} />}>
+      action={<PillGroup label="Requirement set" options={bodyOptions} value={body} onChange={onChooseBody} />}>
       <View>
         {requirements
           .filter((progress) => progress.body === body)
@@ -39,10 +52,7 @@ export function RequirementsCard({requirements, fellowship, onOpenRequirement}) 
             </Container>
           ))}
       </View>
-      <Text variant="caption" color="textMuted">
-        The mark is where an even pace would be today. Pace uses the primary count.
-      </Text>
-      <StarterTargetsNotice fellowship={fellowship} />
+      <RequirementNotes fellowship={fellowship} />
     </Card>
   );
 }

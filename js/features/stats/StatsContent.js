@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {CountTable} from '../../components/CountTable';
 import {Columns, Stack} from '../../components/Layout';
 import {formatNumber} from '../../domain/formatting';
@@ -15,10 +16,14 @@ function buildSplitRow(label, {total, caseCount, activityCount}) {
  */
 export function StatsContent({figures, fellowship, onOpenRequirement}) {
   const isWide = useIsWideLayout();
+  // The card remounts in another column when a tablet rotates, so its state is here.
+  const [chosenBody, setChosenBody] = useState(null);
   const requirementsCard = (
     <RequirementsCard
       requirements={figures.requirements}
       fellowship={fellowship}
+      chosenBody={chosenBody}
+      onChooseBody={setChosenBody}
       onOpenRequirement={onOpenRequirement}
     />
   );

@@ -1,32 +1,34 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Button, IconButton} from '../../components/Button';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {Columns} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
-import {Skeleton, SkeletonCard} from '../../components/Skeleton';
+import {SkeletonCard} from '../../components/Skeleton';
 import {useOpenScreen} from '../../components/useOpenScreen';
 import {usePermission} from '../../session/usePermission';
 import {selectFellowship} from '../../sync/accountSelectors';
-import {selectIsLogLoading} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
-import {shareLogSummary, useExport} from '../exports/exportActions';
+import {shareLogSummary} from '../exports/exportActions';
+import {ExportButton} from '../exports/ExportButton';
+import {useExport} from '../exports/useExport';
+import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {selectFigures} from './figureSelectors';
 import {StatsContent} from './StatsContent';
 
-function StatsBody() {
+const SKELETON = (
+  <Columns>
+    <SkeletonCard height={152} />
+    <SkeletonCard height={320} />
+  </Columns>
+);
+
+function OwnStats() {
   const openScreen = useOpenScreen();
   const figures = useSelector(selectFigures);
   const fellowship = useSelector(selectFellowship);
   const canLog = usePermission('log_cases');
 
-  if (useSelector(selectIsLogLoading)) {
-    return (
-      <Skeleton>
-        <SkeletonCard />
-        <SkeletonCard height={240} />
-      </Skeleton>
-    );
-  }
   if (figures.cases.total === 0 && figures.activityCounts.length === 0) {
     return (
       <EmptyState
@@ -54,16 +56,13 @@ export function StatsScreen() {
       title="Stats"
       width="full"
       actions={
-        <IconButton
-          label="Share PDF"
-          icon="export-variant"
-          isDisabled={isExporting}
-          onPress={() => runExport(shareLogSummary())}
-        />
+        <ExportButton label="Share PDF" isExporting={isExporting} onPress={() => runExport(shareLogSummary())} />
       }
       onRefresh={() => dispatch(requestSync())}>
-      <SyncBanner />
-      <StatsBody />
+      <CompleteLogGate skeleton={SKELETON}>
+        <SyncBanner />
+        <OwnStats />
+      </CompleteLogGate>
     </Screen>
   );
 }

@@ -1,0 +1,32 @@
+import {useSelector} from 'react-redux';
+import {RowGroup} from '../../components/Card';
+import {Section} from '../../components/Section';
+import {useOpenScreen} from '../../components/useOpenScreen';
+import {listLatestGroups} from '../../domain/activities';
+import {formatRelativeDate} from '../../domain/formatting';
+import {selectToday} from '../../state/deviceSlice';
+import {selectActivities} from '../../sync/recordSelectors';
+import {selectIsLogComplete} from '../../sync/statusSelectors';
+import {ActivityGroupRow} from './ActivityGroupRow';
+import {NoActivities} from './NoActivities';
+
+const GROUP_COUNT = 7;
+
+export function LatestActivities() {
+  const openScreen = useOpenScreen();
+  const today = useSelector(selectToday);
+  const isLogComplete = useSelector(selectIsLogComplete);
+  const groups = listLatestGroups(useSelector(selectActivities), GROUP_COUNT);
+  if (groups.length === 0) {
+    return isLogComplete && <NoActivities isCompact />;
+  }
+  return (
+    <Section title="History" action={{label: 'See all', onPress: () => openScreen('ActivityHistory')}}>
+      <RowGroup>
+        {groups.map((group) => (
+          <ActivityGroupRow key={group.id} group={group} subtitle={formatRelativeDate(group.date, today)} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,12 @@
+import {EmptyState} from '../../components/EmptyState';
+
+export function NoActivities(props) {
+  return (
+    <EmptyState
+      icon="gesture-tap"
+      title="No activities yet"
+      message="One tap logs an injection, a laser or a talk."
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {summarizeCases} from '../../domain/logSummary';
+import {selectAttendingsById} from '../../sync/accountSelectors';
+import {selectCases, selectFeedbackRequests, selectProcedureLookup} from '../../sync/recordSelectors';
+import {selectCaseSummary, selectFellowshipCases} from '../stats/figureSelectors';
+
+const selectLevelsByCaseId = createSelector([selectFeedbackRequests], (requests) => {
+  const answeredOldestFirst = requests.filter((request) => request.zwischLevel).reverse();
+  return new Map(answeredOldestFirst.map((request) => [request.caseId, request.zwischLevel]));
+});
+
+export const selectZwischLevel = (state, caseId) => selectLevelsByCaseId(state).get(caseId);
+
+const selectAllProgramsSummary = createSelector(
+  [selectCases, selectProcedureLookup, selectAttendingsById],
+  summarizeCases,
+);
+
+/** The attendings of the whole log. A log from one program reuses the summary that the Dashboard has computed. */
+export function selectAttendingCounts(state) {
+  const hasEarlierProgram = selectFellowshipCases(state).length < selectCases(state).length;
+  const summary = hasEarlierProgram ? selectAllProgramsSummary(state) : selectCaseSummary(state);
+  return summary.attendingCounts;
+}

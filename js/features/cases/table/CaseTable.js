@@ -1,0 +1,66 @@
+import {FlashList} from '@shopify/flash-list';
+import {useImperativeHandle, useMemo, useRef} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {RowGroupItem} from '../../../components/Card';
+import {Stack} from '../../../components/Layout';
+import {useRefreshControl} from '../../../components/Screen';
+import {SPACING} from '../../../theme/tokens';
+import {CaseTableHeader, CaseTableRow} from './CaseTableRow';
+import {CASE_COLUMNS} from './columns';
+import {useRovingFocus} from './useRovingFocus';
+
+const ALL_COLUMNS_MIN_WIDTH = 1180;
+// By default FlashList keeps the visible rows in place, which would hide a new first row above the viewport.
+const SCROLL_ANCHORING = {disabled: true};
+
+const getCaseId = (record) => record.id;
+
+function listColumns(lastColumn, isCompact, fontScale) {
+  return [...CASE_COLUMNS, lastColumn]
+    .filter(({isOptional}) => !(isOptional && isCompact))
+    .map(({width, flex, ...column}) => ({...column, style: width ? {width: width * fontScale} : {flex}}));
+}
+
+/**
+ * The user's own `cases` in the wide layout, virtualized. It belongs in a Screen with `isScrollable={false}`.
+ * `lastColumn` follows CASE_COLUMNS. Other props go to FlashList.
+ */
+export function CaseTable({ref, cases, lastColumn, onRefresh, ...props}) {
+  const {width, fontScale} = useWindowDimensions();
+  const isCompact = width / fontScale < ALL_COLUMNS_MIN_WIDTH;
+  const columns = useMemo(() => listColumns(lastColumn, isCompact, fontScale), [lastColumn, isCompact, fontScale]);
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = SPACING.xl + useSafeAreaInsets().bottom;
+  const listRef = useRef(null);
+  const {listProps, getRowProps} = useRovingFocus(listRef, cases.length);
+  useImperativeHandle(ref, () => listRef.current);
+
+  const renderItem = ({item, index}) => (
+    <RowGroupItem isLast={index === cases.length - 1}>
+      <CaseTableRow record={item} columns={columns} isCompact={isCompact} {...getRowProps(index)} />
+    </RowGroupItem>
+  );
+  return (
+    <Stack fill gap="none">
+      {cases.length > 0 && (
+        <RowGroupItem isFirst>
+          <CaseTableHeader columns={columns} />
+        </RowGroupItem>
+      )}
+      <FlashList
+        ref={listRef}
+        data={cases}
+        renderItem={renderItem}
+        keyExtractor={getCaseId}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{paddingBottom}}
+        {...listProps}
+        {...props}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,48 @@
+import {useSelector} from 'react-redux';
+import {RowGroup} from '../../components/Card';
+import {Columns, Stack} from '../../components/Layout';
+import {Section} from '../../components/Section';
+import {useOpenScreen} from '../../components/useOpenScreen';
+import {selectFellowship} from '../../sync/accountSelectors';
+import {selectCases} from '../../sync/recordSelectors';
+import {useIsWideLayout} from '../../theme/theme';
+import {EmptyLog} from '../cases/EmptyLog';
+import {LatestFeedbackCard} from '../feedback/LatestFeedbackCard';
+import {RecentCases} from '../recents/RecentCases';
+import {selectFigures} from '../stats/figureSelectors';
+import {MonthlyCard} from '../stats/MonthlyCard';
+import {FigureTiles} from './FigureTiles';
+
+export function DashboardContent() {
+  const openScreen = useOpenScreen();
+  const isWide = useIsWideLayout();
+  const figures = useSelector(selectFigures);
+  const fellowship = useSelector(selectFellowship);
+  const recentCases = useSelector(selectCases).slice(0, isWide ? 6 : 2);
+  const tiles = <FigureTiles figures={figures} fellowship={fellowship} onPress={() => openScreen('Stats')} />;
+
+  if (figures.cases.total === 0) {
+    return (
+      <Columns>
+        <RowGroup>
+          <EmptyLog isCompact />
+        </RowGroup>
+        {tiles}
+      </Columns>
+    );
+  }
+  return (
+    <Columns>
+      <Stack>
+        {tiles}
+        {isWide && <MonthlyCard figures={figures} />}
+      </Stack>
+      <Stack gap="xs">
+        <LatestFeedbackCard />
+        <Section title="Recents" action={{label: 'See all', onPress: () => openScreen('Recents')}}>
+          <RecentCases cases={recentCases} />
+        </Section>
+      </Stack>
+    </Columns>
+  );
+}

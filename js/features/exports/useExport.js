@@ -1,0 +1,19 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {useToast} from '../../components/Toast';
+import {useAsyncAction} from '../../components/useAsyncAction';
+import {selectIsLogComplete} from '../../sync/statusSelectors';
+import {EXPORT_FAILURE_MESSAGE} from './exportActions';
+
+/** Returns `[runExport, isExporting]`. `runExport(thunk)` refuses a partly downloaded log, whose totals are too low. */
+export function useExport() {
+  const dispatch = useDispatch();
+  const isLogComplete = useSelector(selectIsLogComplete);
+  const showToast = useToast();
+  return useAsyncAction(async (exportThunk) => {
+    if (isLogComplete) {
+      await dispatch(exportThunk);
+    } else {
+      showToast({message: 'Your log hasn’t finished downloading. Try again after it syncs.', isError: true});
+    }
+  }, EXPORT_FAILURE_MESSAGE);
+}

@@ -1,0 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import {Button} from '../../components/Button';
+import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
+import {selectProcedureLookup} from '../../sync/recordSelectors';
+
+export function RepeatButton({record}) {
+  const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
+  const getProcedure = useSelector(selectProcedureLookup);
+  return (
+    <Button
+      isCompact
+      label="Repeat"
+      accessibilityLabel={`Repeat ${getProcedure(record.procedureId).name}`}
+      icon={isNarrow ? undefined : 'repeat'}
+      variant="subtle"
+      // `pop` returns to the form if Recents was opened from it.
+      onPress={() => navigation.navigate('LogCase', {repeat: record.id}, {pop: true})}
+    />
+  );
+}
