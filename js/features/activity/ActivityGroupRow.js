@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {IconButton} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Thumbnail} from '../../components/Thumbnail';
+import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {formatActivityCount} from '../../domain/activities';
 import {formatDate} from '../../domain/formatting';
 import {usePermission} from '../../session/usePermission';
@@ -9,24 +10,27 @@ import {SyncStateBadge} from '../syncStatus/SyncStateBadge';
 import {ACTIVITY_ICONS} from './ActivityTile';
 import {DeleteActivitiesSheet} from './DeleteActivitiesSheet';
 
-function UnsyncedBadge({records}) {
-  const syncState = ['error', 'pending'].find((state) => records.some((record) => record.syncState === state));
-  return syncState ? <SyncStateBadge syncState={syncState} /> : null;
+function getUnsyncedState(records) {
+  return ['error', 'pending'].find((syncState) => records.some((record) => record.syncState === syncState));
 }
 
 /** The activities of one type on one date. */
 export function ActivityGroupRow({group, subtitle}) {
+  const isNarrow = useIsNarrowLayout();
   const canLog = usePermission('log_cases');
   // A virtualized list reuses this component for other groups, so the state names the group.
   const [deletionGroupId, setDeletionGroupId] = useState(null);
   const title = formatActivityCount(group.records.length, group.type);
+  const unsyncedState = getUnsyncedState(group.records);
+  // A narrow row has no room for both a thumbnail and a badge.
+  const hasThumbnail = !isNarrow || !unsyncedState;
   return (
     <>
       <ListRow
-        leading={<Thumbnail icon={ACTIVITY_ICONS[group.type]} />}
+        leading={hasThumbnail && <Thumbnail icon={ACTIVITY_ICONS[group.type]} />}
         title={title}
         subtitle={subtitle}
-        trailing={<UnsyncedBadge records={group.records} />}
+        trailing={unsyncedState && <SyncStateBadge syncState={unsyncedState} />}
         action={
           canLog && (
             <IconButton

@@ -52,14 +52,18 @@ export function ActivityScreen({navigation}) {
   }, [navigation, today]);
 
   // Each tap counts, so this does not use useAsyncAction, which ignores a tap while the previous one is saving.
-  function logActivity(type) {
+  async function logActivity(type) {
     const dateError = validateRecordDate(date, fellowship, today);
     if (dateError) {
       showToast({message: dateError, isError: true});
       return;
     }
-    setLastType(type);
-    logActivities({type, date, count: 1}).catch((error) => showToast({message: getErrorMessage(error), isError: true}));
+    try {
+      await logActivities({type, date, count: 1});
+      setLastType(type);
+    } catch (error) {
+      showToast({message: getErrorMessage(error), isError: true});
+    }
   }
 
   const dateLabel = formatRelativeDate(date, today);

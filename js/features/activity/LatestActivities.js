@@ -6,7 +6,7 @@ import {listLatestGroups} from '../../domain/activities';
 import {formatRelativeDate} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectActivities} from '../../sync/recordSelectors';
-import {selectIsLogComplete} from '../../sync/statusSelectors';
+import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {ActivityGroupRow} from './ActivityGroupRow';
 import {NoActivities} from './NoActivities';
 
@@ -15,10 +15,13 @@ const GROUP_COUNT = 7;
 export function LatestActivities() {
   const openScreen = useOpenScreen();
   const today = useSelector(selectToday);
-  const isLogComplete = useSelector(selectIsLogComplete);
   const groups = listLatestGroups(useSelector(selectActivities), GROUP_COUNT);
   if (groups.length === 0) {
-    return isLogComplete && <NoActivities isCompact />;
+    return (
+      <CompleteLogGate>
+        <NoActivities isCompact />
+      </CompleteLogGate>
+    );
   }
   return (
     <Section title="History" action={{label: 'See all', onPress: () => openScreen('ActivityHistory')}}>

@@ -7,8 +7,9 @@ import {CASE_ROLE_LABELS} from '../../domain/labels';
 
 /** A case in a list. `procedure` is `{name, category}`. Other props go to ListRow, and can replace the subtitle. */
 export function CaseRow({record, procedure, ...props}) {
+  const isNarrow = useIsNarrowLayout();
   // A narrow row has no room for both a thumbnail and an action.
-  const hasThumbnail = !(useIsNarrowLayout() && props.action);
+  const hasThumbnail = !isNarrow || !props.action;
   return (
     <ListRow
       leading={hasThumbnail && <CategoryThumbnail category={procedure.category} />}

@@ -7,7 +7,7 @@ import {deleteRecords, saveRecords} from '../../sync/recordActions';
 import {buildCustomProcedure} from './procedureActions';
 import {ProcedureFormSheet} from './ProcedureFormSheet';
 
-function RemovalRow({procedure, onRemove}) {
+function RemovalRow({onRemove}) {
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   return (
     <>
@@ -22,7 +22,7 @@ function RemovalRow({procedure, onRemove}) {
       </RowGroup>
       {isConfirmationOpen && (
         <ConfirmSheet
-          title={`Remove ${procedure.name}?`}
+          title="Remove this procedure?"
           message="It leaves your procedure list. Cases that already use it keep it, and still count."
           confirmLabel="Remove procedure"
           isDestructive
@@ -59,7 +59,7 @@ export function CustomProcedureSheet({procedure, onCreate, onDismiss}) {
       submitLabel={isNew ? 'Add procedure' : 'Save procedure'}
       onSubmit={saveProcedure}
       onDismiss={onDismiss}>
-      {!isNew && <RemovalRow procedure={procedure} onRemove={removeProcedure} />}
+      {!isNew && <RemovalRow onRemove={removeProcedure} />}
     </ProcedureFormSheet>
   );
 }

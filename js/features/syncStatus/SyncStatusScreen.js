@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {RowGroup} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {useAsyncAction} from '../../components/useAsyncAction';
@@ -52,7 +52,7 @@ export function SyncStatusScreen() {
 
   return (
     <Screen title="Sync" onRefresh={syncNow}>
-      <Card>
+      <RowGroup>
         <EmptyState isCompact icon={icon} tone={tone} title={label} message={describeStatus(status, progress)}>
           {status === 'refused' ? (
             <Button label="Retry all" icon="refresh" variant="outlined" onPress={retryAll} />
@@ -60,7 +60,7 @@ export function SyncStatusScreen() {
             <Button label="Sync now" icon="sync" variant="outlined" isLoading={isSyncing} onPress={syncNow} />
           )}
         </EmptyState>
-      </Card>
+      </RowGroup>
       <EntrySection title="Couldn’t sync" entries={refusedEntries} getSubtitle={getRefusalReason} />
       <EntrySection
         title="Edits that were replaced"
