@@ -1,7 +1,9 @@
-const {chooseOption, fillField, getButton, pressButton} = require('../support/actions');
+const {chooseOption, fillField, getButton, getText, pressButton} = require('../support/actions');
 const {captureScreen} = require('../support/captureScreen');
+const {captureScrolled} = require('../support/captureScrolled');
 const {expect, test} = require('../support/fixtures');
 const {buildSpreadsheet, chooseFile, listFellowshipDates} = require('../support/spreadsheets');
+const {failStorageWrites, holdStorageLock} = require('../support/storageFaults');
 
 const IRREGULAR_ROWS = [
   {'Date of surgery': `7/1/${listFellowshipDates()[0].slice(2, 4)}`},
@@ -26,6 +28,7 @@ test('import steps', async ({openApp}) => {
   await chooseFile(page, buildSpreadsheet(412, IRREGULAR_ROWS));
   await expect(getButton(page, 'Next: Match values')).toBeVisible();
   await captureScreen(page, 'import-columns');
+  await captureScrolled(getText(page, /^Not saved or uploaded/), 'import-columns-omitted');
   await pressButton(page, /^Patient code:/);
   await captureScreen(page, 'import-column-sheet');
   await chooseOption(page, 'Case ID');
@@ -52,7 +55,7 @@ test('import steps', async ({openApp}) => {
   await pressButton(page, /^Location “Main campus”/);
   await captureScreen(page, 'import-location');
   await chooseOption(page, 'Skip 1 row');
-  await captureScreen(page, 'import-values-chosen');
+  await captureScrolled(getButton(page, /^Location “Main campus”/), 'import-values-chosen');
 
   await pressButton(page, 'Next: Review');
   await captureScreen(page, 'import-review');
@@ -75,23 +78,15 @@ test('import progress and failure', async ({openApp}) => {
   await chooseFile(page, buildSpreadsheet(1200));
   await pressButton(page, 'Next: Match values');
   await pressButton(page, 'Next: Review');
-  // Holds the storage lock until releaseLock runs, and fails the write of case 1,001.
-  await page.evaluate(() => {
-    navigator.locks.request('storage', () => new Promise((resolve) => (window.releaseLock = resolve)));
-    const {put} = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function putValue(value, key) {
-      if (value.includes('"C1001"')) {
-        throw new DOMException('The quota is exceeded', 'QuotaExceededError');
-      }
-      return put.call(this, value, key);
-    };
-  });
+  const releaseLock = await holdStorageLock(page);
+  // The patient codes of the last write, C1001 to C1200.
+  await failStorageWrites(page, /"C1(?!000)\d{3}"/);
   await pressButton(page, 'Import 1,200 cases');
   await captureScreen(page, 'import-saving');
-  await page.evaluate(() => window.releaseLock());
-  await expect(getButton(page, 'Try again')).toBeVisible();
+  await releaseLock();
+  await expect(getText(page, '1,000 of 1,200 cases saved')).toBeVisible();
   await captureScreen(page, 'import-failed');
   await page.reload();
-  await expect(getButton(page, 'Dismiss')).toBeVisible();
+  await expect(getText(page, /saved only 1,000 of 1,200 cases/)).toBeVisible();
   await captureScreen(page, 'import-unfinished');
 });

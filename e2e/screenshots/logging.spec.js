@@ -1,6 +1,12 @@
-const {chooseOption, fillCaseForm, fillField, getText, pressButton} = require('../support/actions');
+const {chooseOption, fillField, getButton, getText, pressButton} = require('../support/actions');
 const {captureScreen} = require('../support/captureScreen');
+const {captureScrolled} = require('../support/captureScrolled');
 const {expect, test} = require('../support/fixtures');
+const {openSyncedApp} = require('../support/logbook');
+const {failStorageWrites, holdStorageLock} = require('../support/storageFaults');
+const {keepToastsOpen, waitForToast} = require('../support/toasts');
+
+const LONG_PROCEDURE_NAME = 'Autologous neurosensory retinal graft with perfluorocarbon and silicone oil fill';
 
 test('sign-in', async ({openApp}) => {
   const page = await openApp();
@@ -14,61 +20,93 @@ test('sign-in', async ({openApp}) => {
 });
 
 test('case form', async ({openApp}) => {
-  const page = await openApp({user: 'maya', path: 'cases'});
-  await expect(page.getByRole('heading', {name: /\d+ cases?/}).first()).toBeVisible();
+  const page = await openSyncedApp(openApp, 'maya');
   await pressButton(page, 'Log case');
   await chooseOption(page, 'PPV for RD');
   await captureScreen(page, 'log-case');
-  for (const [button, name] of [
-    [/^Attending:/, 'attending'],
-    [/^Date:/, 'date'],
-    [/^Location:/, 'location'],
-    ['All procedures', 'procedures'],
-  ]) {
-    await pressButton(page, button);
-    await captureScreen(page, `log-case-${name}`);
+  for (const label of ['Attending', 'Date', 'Location']) {
+    await pressButton(page, new RegExp(`^${label}:`));
+    await captureScreen(page, `log-case-${label.toLowerCase()}`);
     await page.keyboard.press('Escape');
   }
-  await pressButton(page, 'All procedures');
-  await fillField(page, 'Search procedures', 'Retinal graft');
-  await captureScreen(page, 'log-case-procedures-no-results');
-  await pressButton(page, 'New custom procedure');
-  await chooseOption(page.getByRole('dialog'), 'PPV');
-  await captureScreen(page, 'log-case-custom-procedure');
-  await pressButton(page, 'Add procedure');
+  await pressButton(page, /^Attending:/);
+  await fillField(page, 'Attending name', 'Dr. Visiting Surgeon');
+  await captureScreen(page, 'log-case-attending-no-results');
+  await page.keyboard.press('Enter');
   await page.getByRole('switch', {name: 'Request feedback'}).click();
+  await captureScrolled(getText(page, /^This name isn’t linked/), 'log-case-feedback');
   await fillField(page, 'Patient code', '03/04/1960');
-  await captureScreen(page, 'log-case-error');
+  await captureScrolled(page.getByRole('alert'), 'log-case-invalid');
   await pressButton(page, 'Close');
   await pressButton(page, 'Log case');
   await captureScreen(page, 'log-case-draft');
 });
 
-test('sync states', async ({openApp}) => {
-  const page = await openApp({user: 'noor', path: 'cases'});
-  await expect(getText(page, 'Your log starts here')).toBeVisible();
-  await page.context().setOffline(true);
-  await pressButton(page, 'Log your first case');
-  await captureScreen(page, 'log-case-empty');
-  await fillCaseForm(page, {
-    diagnosis: 'Chronic mac-off RRD with grade C PVR, inferior star folds and subretinal bands',
-    attendingName: 'Dr. Maximiliana Featherstonehaugh-Villanueva',
-  });
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'case-detail-pending');
-  await pressButton(page, 'Delete case');
-  await captureScreen(page, 'case-detail-delete');
-  await pressButton(page, 'Cancel');
-  await pressButton(page, 'Done');
-  await captureScreen(page, 'cases-offline');
+test('favorite and custom procedures', async ({openApp}) => {
+  const page = await openSyncedApp(openApp, 'maya');
+  await pressButton(page, 'Log case');
+  await pressButton(page, 'All procedures');
+  await pressButton(page, 'Add PPV + SB to favorites');
+  await fillField(page, 'Search procedures', LONG_PROCEDURE_NAME);
+  await captureScreen(page, 'log-case-procedures-no-results');
+  await pressButton(page, 'New custom procedure');
+  await pressButton(page, 'Add procedure');
+  await captureScreen(page, 'log-case-custom-procedure');
+  await chooseOption(page.getByRole('dialog'), 'PPV');
+  await pressButton(page, 'Add procedure');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'log-case-custom-procedure-chosen');
+  await pressButton(page, 'All procedures');
+  await captureScreen(page, 'log-case-procedures');
+  await pressButton(page, `Edit ${LONG_PROCEDURE_NAME}`);
+  await captureScreen(page, 'log-case-custom-procedure-edit');
+  await pressButton(page, 'Remove from your list');
+  await captureScreen(page, 'log-case-custom-procedure-remove');
+});
 
-  const refusal = {code: 'invalid_input', message: 'The date is before your fellowship started.'};
-  await page.route('**/sync/push', (route) => route.fulfill({status: 422, json: refusal}));
-  await page.context().setOffline(false);
-  await expect(getText(page, '1 case couldn’t sync.')).toBeVisible();
-  await captureScreen(page, 'cases-refused');
-  await pressButton(page, 'Review');
-  await captureScreen(page, 'sync-status-refused');
-  await pressButton(page, /^PPV for RD/);
-  await captureScreen(page, 'case-detail-refused');
+test('repeating, saving and editing', async ({openApp}) => {
+  const page = await openSyncedApp(openApp, 'maya');
+  await pressButton(page, 'See all');
+  await captureScreen(page, 'recents');
+  await getButton(page, /^Repeat /)
+    .first()
+    .click();
+  const releaseLock = await holdStorageLock(page);
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'log-case-saving');
+  await releaseLock();
+  await expect(getText(page, 'Synced')).toBeVisible();
+  await captureScreen(page, 'case-detail-synced');
+
+  await pressButton(page, 'Edit case');
+  await fillField(page, 'Diagnosis', 'Optic pit maculopathy');
+  await captureScreen(page, 'edit-case');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'edit-case-discard');
+  await pressButton(page, 'Keep editing');
+  await keepToastsOpen(page);
+  await failStorageWrites(page, /Optic pit/);
+  await pressButton(page, 'Save');
+  await waitForToast(page, 'Couldn’t save this case');
+  await captureScreen(page, 'edit-case-save-failed');
+});
+
+test('bulk duplicate', async ({openApp}) => {
+  const page = await openSyncedApp(openApp, 'maya');
+  await pressButton(page, 'See all');
+  await getButton(page, /^PPV/).first().click();
+  await pressButton(page, 'Bulk duplicate');
+  await fillField(page, 'Copies', '10');
+  await captureScreen(page, 'bulk-duplicate');
+  await fillField(page, 'Copy 1 patient code', 'A-1');
+  await fillField(page, 'Copy 2 patient code', 'a-1');
+  await captureScrolled(page.getByRole('alert'), 'bulk-duplicate-invalid');
+  await fillField(page, 'Copy 2 patient code', 'A-2');
+  const releaseLock = await holdStorageLock(page);
+  await pressButton(page, 'Save 10 copies');
+  await captureScreen(page, 'bulk-duplicate-saving');
+  await keepToastsOpen(page);
+  await releaseLock();
+  await waitForToast(page, '10 copies saved');
+  await captureScreen(page, 'bulk-duplicate-saved');
 });

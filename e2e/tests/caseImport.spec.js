@@ -1,35 +1,23 @@
-const fs = require('node:fs/promises');
 const {getButton, openTab, pressButton} = require('../support/actions');
 const {expect, test} = require('../support/fixtures');
+const {exportLog, openSyncedApp} = require('../support/logbook');
 const {buildSpreadsheet, chooseFile, listFellowshipDates} = require('../support/spreadsheets');
-
-async function waitForSync(page) {
-  await openTab(page, 'Dashboard');
-  await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
-}
-
-async function exportLog(page) {
-  await waitForSync(page);
-  await openTab(page, 'Cases');
-  await pressButton(page, 'Export and import');
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, /^Export CSV/)]);
-  return fs.readFile(await download.path(), 'utf8');
-}
 
 const listSortedLines = (text) => text.split('\r\n').sort();
 
 test('an export that is imported into an empty log exports the same from another device', async ({openApp}) => {
   const customRow = `${listFellowshipDates()[0]},Retinal graft,PPV,,"'+PVD, ""giant"" tear",Primary,Other location,Luis Muñoz,007`;
-  const exportedText = `${await exportLog(await openApp({user: 'maya', path: 'cases'}))}\r\n${customRow}`;
+  const exportedText = `${await exportLog(await openSyncedApp(openApp, 'maya'))}\r\n${customRow}`;
 
   const page = await openApp({user: 'noor', path: 'cases'});
   await pressButton(page, 'Import a spreadsheet');
   await chooseFile(page, exportedText);
   await pressButton(page, /^Import \d+ cases?$/);
   await pressButton(page, 'View cases');
-  await waitForSync(page);
+  await openTab(page, 'Dashboard');
+  await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
 
-  const reexportedText = await exportLog(await openApp({user: 'noor', path: 'cases'}));
+  const reexportedText = await exportLog(await openSyncedApp(openApp, 'noor'));
   expect(listSortedLines(reexportedText)).toEqual(listSortedLines(exportedText));
 });
 

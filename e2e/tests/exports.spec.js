@@ -1,13 +1,15 @@
-const fs = require('node:fs/promises');
-const {getButton, openTab, pressButton} = require('../support/actions');
+const {getButton} = require('../support/actions');
 const {expect, test} = require('../support/fixtures');
+const {exportLog, openSyncedApp} = require('../support/logbook');
 
-test('the website downloads a CSV with one row for each case on the Dashboard', async ({openApp}) => {
-  const page = await openApp({user: 'tomas'});
-  const [, total] = (await getButton(page, /^Total cases/).innerText()).match(/Total cases\s+(\d+)/);
-  await openTab(page, 'Cases');
-  await pressButton(page, 'Export and import');
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Export CSV')]);
-  const lines = (await fs.readFile(await download.path(), 'utf8')).split('\r\n');
-  expect(lines).toHaveLength(Number(total) + 1);
-});
+for (const [description, user] of [
+  ['a fellow', 'tomas'],
+  ['a graduate', 'elena'],
+]) {
+  test(`${description} downloads a CSV with one row for each case on the Dashboard`, async ({openApp}) => {
+    const page = await openSyncedApp(openApp, user);
+    const [, totalText] = (await getButton(page, /^Total cases/).innerText()).match(/Total cases\s+([\d,]+)/);
+    const lines = (await exportLog(page)).split('\r\n');
+    expect(lines).toHaveLength(Number(totalText.replace(',', '')) + 1);
+  });
+}

@@ -1,5 +1,6 @@
 const {fillCaseForm, getText, pressButton} = require('../support/actions');
 const {expect, test, WIDE_VIEWPORT} = require('../support/fixtures');
+const {listFellowshipDates} = require('../support/spreadsheets');
 
 test('acceptance check 5: a case logged offline shows pending, then synced, and appears on the website', async ({
   openApp,
@@ -18,7 +19,7 @@ test('acceptance check 5: a case logged offline shows pending, then synced, and 
 });
 
 // The demo fellowship began on the latest July 1, when Los Angeles is at UTC-7 and Auckland at UTC+12.
-const fellowshipStart = `${new Date().getFullYear() - (new Date().getMonth() < 6 ? 1 : 0)}-07-01`;
+const [fellowshipStart] = listFellowshipDates();
 
 for (const [timezoneId, localTime] of [
   ['America/Los_Angeles', '23:30:00-07:00'],
