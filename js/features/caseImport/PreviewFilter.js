@@ -1,4 +1,5 @@
-import {Row} from '../../components/Layout';
+import {View} from 'react-native';
+import {Grid} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatNumber} from '../../domain/formatting';
@@ -15,44 +16,45 @@ const LISTS = [
 export function PreviewFilter({preview, listName, onChange}) {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label="Rows to show" style={styles.tiles}>
-      {LISTS.map(({name, label, color}) => {
-        const rowCount = preview[name].length;
-        const isSelected = name === listName;
-        return (
-          <Touchable
-            key={name}
-            role="radio"
-            aria-checked={isSelected}
-            label={`${label}: ${formatNumber(rowCount)}`}
-            onPress={() => onChange(name)}
-            style={[styles.tile, isSelected && styles.selectedTile]}>
-            <Text
-              variant="subtitle"
-              weight="bold"
-              color={rowCount > 0 ? color : 'textMuted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit>
-              {formatNumber(rowCount)}
-            </Text>
-            <Text
-              variant="caption"
-              weight={isSelected ? 'semibold' : 'regular'}
-              color={isSelected ? 'primary' : 'textMuted'}
-              align="center">
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
+    <View role="radiogroup" aria-label="Rows to show">
+      <Grid columnCount={LISTS.length}>
+        {LISTS.map(({name, label, color}) => {
+          const rowCount = preview[name].length;
+          const isSelected = name === listName;
+          return (
+            <Touchable
+              key={name}
+              role="radio"
+              aria-checked={isSelected}
+              label={`${label}: ${formatNumber(rowCount)}`}
+              onPress={() => onChange(name)}
+              style={[styles.tile, isSelected && styles.selectedTile]}>
+              <Text
+                variant="subtitle"
+                weight="bold"
+                color={rowCount > 0 ? color : 'textMuted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit>
+                {formatNumber(rowCount)}
+              </Text>
+              <Text
+                variant="caption"
+                weight={isSelected ? 'semibold' : 'regular'}
+                color={isSelected ? 'primary' : 'textMuted'}
+                align="center">
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Grid>
+    </View>
   );
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  tiles: {alignItems: 'stretch'},
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.md,

@@ -1,6 +1,7 @@
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import {CategoryThumbnail, Thumbnail} from '../../components/Thumbnail';
+import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {resolveGroup} from '../../domain/caseImport/analysis';
 import {quoteCell} from '../../domain/caseImport/rowValidation';
 import {REQUIRED_FIELD_LABELS} from '../../domain/caseValidation';
@@ -15,6 +16,7 @@ export function describeGroup({field, text}) {
 
 /** A distinct value of the file, and what it becomes in the log. */
 export function ValueGroupRow({group, choices, onPress}) {
+  const hasThumbnail = !useIsNarrowLayout();
   const option = resolveGroup(group, choices);
   const description = describeGroup(group);
   const icon = CASE_FIELD_ICONS[group.field];
@@ -23,7 +25,7 @@ export function ValueGroupRow({group, choices, onPress}) {
     const status = group.key in choices ? {label: 'Skipped', tone: 'neutral'} : {label: 'Choose', tone: 'warning'};
     return (
       <ListRow
-        leading={<Thumbnail icon={icon} tone={status.tone} />}
+        leading={hasThumbnail && <Thumbnail icon={icon} tone={status.tone} />}
         title={description}
         subtitle={joinDetails(
           rowCountText,
@@ -34,10 +36,11 @@ export function ValueGroupRow({group, choices, onPress}) {
       />
     );
   }
+  const thumbnail = option.category ? <CategoryThumbnail category={option.category} /> : <Thumbnail icon={icon} />;
   const sourceText = group.text ? `from ${quoteCell(group.text)}` : description;
   return (
     <ListRow
-      leading={option.category ? <CategoryThumbnail category={option.category} /> : <Thumbnail icon={icon} />}
+      leading={hasThumbnail && thumbnail}
       title={option.label}
       subtitle={joinDetails(rowCountText, group.text !== option.label && sourceText)}
       trailing={option.isNew ? <Badge label="New" /> : undefined}

@@ -23,13 +23,13 @@ import {RetryButton} from '../RetryButton';
  * @property {(record: object) => import('react').ReactNode} [renderAction] A control. Only the last column has one.
  */
 
-function TwoLineText({title, subtitle, weight}) {
+function TitledText({title, subtitle, weight}) {
   return (
     <Stack fill gap="none">
-      <Text weight={weight} numberOfLines={1}>
+      <Text weight={weight} numberOfLines={2}>
         {title}
       </Text>
-      <Text variant="caption" color="textMuted" numberOfLines={1}>
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
         {subtitle}
       </Text>
     </Stack>
@@ -37,7 +37,7 @@ function TwoLineText({title, subtitle, weight}) {
 }
 
 function DateCell({record: {surgeryDate}}) {
-  return <TwoLineText title={formatDate(surgeryDate)} subtitle={parseDate(surgeryDate).format('dddd')} />;
+  return <TitledText title={formatDate(surgeryDate)} subtitle={parseDate(surgeryDate).format('dddd')} />;
 }
 
 function ProcedureCell({record, isCompact}) {
@@ -46,7 +46,7 @@ function ProcedureCell({record, isCompact}) {
   return (
     <Row fill gap="md">
       {!isCompact && <CategoryThumbnail category={category} />}
-      <TwoLineText title={name} subtitle={record.diagnosis} weight="semibold" />
+      <TitledText title={name} subtitle={record.diagnosis} weight="semibold" />
     </Row>
   );
 }
@@ -57,7 +57,7 @@ function RoleCell({record}) {
 
 function AttendingCell({record}) {
   const location = useSelector(selectLocationsById).get(record.locationId);
-  return <TwoLineText title={record.attendingName} subtitle={location?.name} />;
+  return <TitledText title={record.attendingName} subtitle={location?.name} />;
 }
 
 function PatientCodeCell({record}) {
@@ -91,9 +91,9 @@ function SyncCell({record: {syncState}}) {
 /** @type {Column[]} */
 export const CASE_COLUMNS = [
   {label: 'Date', width: 104, Cell: DateCell},
-  {label: 'Procedure and diagnosis', flex: 3, Cell: ProcedureCell},
+  {label: 'Procedure and diagnosis', flex: 4, Cell: ProcedureCell},
   {label: 'Role', width: 82, Cell: RoleCell},
-  {label: 'Attending and location', flex: 2, Cell: AttendingCell},
+  {label: 'Attending and location', flex: 3, Cell: AttendingCell},
   {label: 'Patient code', width: 112, isOptional: true, Cell: PatientCodeCell},
   {label: 'Feedback', width: 70, isOptional: true, Cell: FeedbackCell},
 ];
