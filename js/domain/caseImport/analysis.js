@@ -106,6 +106,6 @@ export async function analyzeTable(table, mapping, {procedures, locations}, onPr
 }
 
 /** Returns whether `analysis` leaves a value or the day/month order for the user to choose. */
-export function hasOpenQuestions({groups, dateOrder, ambiguousCell}) {
+export function hasUnresolvedValues({groups, dateOrder, ambiguousCell}) {
   return (ambiguousCell !== null && dateOrder === null) || groups.some((group) => !resolveGroup(group, {}));
 }

@@ -4,7 +4,7 @@ import {cleanCell} from './columns';
 import {ImportFileError} from './ImportFileError';
 import {countFilledCells, detectLayout} from './tableLayout';
 
-export const MAX_MEGABYTE_COUNT = 10;
+export const MAX_FILE_SIZE_MB = 10;
 export const MAX_ROW_COUNT = 20_000;
 
 const WORKBOOK_EXTENSION = /\.(?:xls[xmb]?|ods|numbers|gsheet)$/i;
@@ -93,7 +93,7 @@ export async function readTable({name, byteCount, readText}) {
   if (WORKBOOK_EXTENSION.test(name)) {
     throw new ImportFileError('workbook');
   }
-  if (byteCount > MAX_MEGABYTE_COUNT * 1024 * 1024) {
+  if (byteCount > MAX_FILE_SIZE_MB * 1024 * 1024) {
     throw new ImportFileError('too_large');
   }
   const text = await readText().catch((cause) => {

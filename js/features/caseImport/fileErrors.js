@@ -1,4 +1,4 @@
-import {MAX_MEGABYTE_COUNT, MAX_ROW_COUNT} from '../../domain/caseImport/table';
+import {MAX_FILE_SIZE_MB, MAX_ROW_COUNT} from '../../domain/caseImport/table';
 import {formatNumber} from '../../domain/formatting';
 
 const SAVE_INSTRUCTIONS =
@@ -10,7 +10,7 @@ export function describeFileError({code, rowNumber}) {
   const messages = {
     workbook: `That’s a workbook, and Plana needs a CSV file. ${SAVE_INSTRUCTIONS}`,
     not_utf8: `Plana can’t read that file’s text. ${SAVE_INSTRUCTIONS}`,
-    too_large: `That file is larger than ${MAX_MEGABYTE_COUNT} MB. ${SPLIT_INSTRUCTIONS}`,
+    too_large: `That file is larger than ${MAX_FILE_SIZE_MB} MB. ${SPLIT_INSTRUCTIONS}`,
     too_many_rows: `That file has more than ${formatNumber(MAX_ROW_COUNT)} rows. ${SPLIT_INSTRUCTIONS}`,
     invalid_quotes: `Row ${rowNumber} has a stray quotation mark ("). Remove it and choose the file again.`,
     no_rows: 'That file has no cases. Check that you saved the sheet that holds your log.',

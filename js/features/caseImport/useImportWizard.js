@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useStore} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {useAsyncAction} from '../../components/useAsyncAction';
-import {analyzeTable, hasOpenQuestions} from '../../domain/caseImport/analysis';
+import {analyzeTable, hasUnresolvedValues} from '../../domain/caseImport/analysis';
 import {isPlanaExport, mapColumns} from '../../domain/caseImport/columns';
 import {buildPreview} from '../../domain/caseImport/preview';
 import {importCases} from './importActions';
@@ -60,7 +60,7 @@ export function useImportWizard(table) {
 
   async function skipAnsweredSteps() {
     const changes = await matchValues(state.mapping);
-    return hasOpenQuestions(changes.analysis) ? changes : checkRows(changes);
+    return hasUnresolvedValues(changes.analysis) ? changes : checkRows(changes);
   }
 
   async function saveRows() {
