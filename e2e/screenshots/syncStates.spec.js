@@ -43,6 +43,12 @@ test('a slow first download', async ({openApp}) => {
   await page.goto('sync');
   await expect(getText(page, 'Syncing')).toBeVisible();
   await captureScreen(page, 'sync-status-syncing');
+  await page.goto('log');
+  await fillCaseForm(page);
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Done');
+  await openTab(page, 'Cases');
+  await captureScreen(page, 'cases-partly-downloaded');
   await page.unrouteAll({behavior: 'ignoreErrors'});
 });
 
