@@ -100,7 +100,7 @@ test('bulk duplicate', async ({openApp}) => {
   await captureScreen(page, 'bulk-duplicate');
   await fillField(page, 'Copy 1 patient code', 'A-1');
   await fillField(page, 'Copy 2 patient code', 'a-1');
-  await captureScrolled(page.getByRole('alert'), 'bulk-duplicate-invalid');
+  await captureScrolled(getText(page, 'Copy 2'), 'bulk-duplicate-invalid');
   await fillField(page, 'Copy 2 patient code', 'A-2');
   const releaseLock = await holdStorageLock(page);
   await pressButton(page, 'Save 10 copies');
