@@ -3,15 +3,18 @@ import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {selectCase} from '../../sync/recordSelectors';
 import {MissingCaseScreen} from '../cases/MissingCaseScreen';
+import {RefusalBanner} from '../cases/RefusalBanner';
 import {updateCase} from './caseActions';
 import {CaseForm} from './CaseForm';
 
 function EditCaseForm({navigation, record}) {
   const dispatch = useDispatch();
-  const [initialValues] = useState({...record, patientCode: record.patientCode ?? ''});
-  const [values, setValues] = useState(initialValues);
+  // Sync can change `record` while the form is open, and Save must not revert the fields that the user left alone.
+  const [changes, setChanges] = useState({});
+  const storedValues = {...record, patientCode: record.patientCode ?? ''};
+  const values = {...storedValues, ...changes};
   const {discardSheet, leaveScreen} = useDiscardGuard(
-    !shallowEqual(values, initialValues),
+    !shallowEqual(values, storedValues),
     'The case will stay as it was.',
   );
 
@@ -24,10 +27,11 @@ function EditCaseForm({navigation, record}) {
     <>
       <CaseForm
         title="Edit case"
+        notices={record.syncError && <RefusalBanner syncError={record.syncError} />}
         programId={record.programId}
         values={values}
         acceptedDate={record.syncError?.field === 'surgeryDate' ? undefined : record.surgeryDate}
-        onChange={setValues}
+        onChange={(change) => setChanges({...changes, ...change})}
         onSave={saveCase}
       />
       {discardSheet}

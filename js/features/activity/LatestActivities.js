@@ -1,0 +1,35 @@
+import {useSelector} from 'react-redux';
+import {RowGroup} from '../../components/Card';
+import {Section} from '../../components/Section';
+import {useOpenScreen} from '../../components/useOpenScreen';
+import {listLatestGroups} from '../../domain/activities';
+import {formatRelativeDate} from '../../domain/formatting';
+import {selectToday} from '../../state/deviceSlice';
+import {selectActivities} from '../../sync/recordSelectors';
+import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
+import {ActivityGroupRow} from './ActivityGroupRow';
+import {NoActivities} from './NoActivities';
+
+const GROUP_COUNT = 7;
+
+export function LatestActivities() {
+  const openScreen = useOpenScreen();
+  const today = useSelector(selectToday);
+  const groups = listLatestGroups(useSelector(selectActivities), GROUP_COUNT);
+  if (groups.length === 0) {
+    return (
+      <CompleteLogGate>
+        <NoActivities isCompact />
+      </CompleteLogGate>
+    );
+  }
+  return (
+    <Section title="History" action={{label: 'See all', onPress: () => openScreen('ActivityHistory')}}>
+      <RowGroup>
+        {groups.map((group) => (
+          <ActivityGroupRow key={group.id} group={group} subtitle={formatRelativeDate(group.date, today)} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
