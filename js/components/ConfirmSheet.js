@@ -4,7 +4,7 @@ import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {useSubmitForm} from './useSubmitForm';
 
-/** Asks before an action. It closes after `onConfirm` resolves, and shows the error if `onConfirm` rejects. */
+/** Asks before an action. It stays open until `onConfirm` resolves, and shows the error if `onConfirm` rejects. */
 export function ConfirmSheet({
   title,
   message,
@@ -30,11 +30,11 @@ export function ConfirmSheet({
         isLoading={isSubmitting}
         onPress={submitForm}
       />
-      <Button label={cancelLabel} variant="subtle" onPress={onDismiss} />
+      <Button label={cancelLabel} variant="subtle" isDisabled={isSubmitting} onPress={onDismiss} />
     </>
   );
   return (
-    <Sheet title={title} footer={footer} onDismiss={onDismiss}>
+    <Sheet title={title} footer={footer} onDismiss={() => isSubmitting || onDismiss()}>
       <Text color="textMuted">{message}</Text>
       {children}
       {submitError && <Banner tone="error" message={submitError.message} />}

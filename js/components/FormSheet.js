@@ -1,9 +1,43 @@
+import {useState} from 'react';
 import {Banner} from './Banner';
 import {Button} from './Button';
+import {DiscardSheet} from './DiscardSheet';
 import {Sheet} from './Sheet';
 
-/** A Sheet for the fields of a useSubmitForm `form`. Its footer holds the submit button and the submit error. */
-export function FormSheet({form, submitLabel, isDestructive = false, ...props}) {
+/**
+ * A Sheet for the fields of a useSubmitForm `form`. Its footer holds the submit button and the submit error.
+ * It asks before it closes while it `hasChanges`, and stays open until a submission settles.
+ */
+export function FormSheet({
+  form,
+  submitLabel,
+  isDestructive = false,
+  hasChanges = form.formState.isDirty,
+  onDismiss,
+  ...props
+}) {
+  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+
+  function requestDismissal() {
+    if (form.isSubmitting) {
+      return;
+    }
+    if (hasChanges) {
+      setIsDiscardOpen(true);
+    } else {
+      onDismiss();
+    }
+  }
+
+  if (isDiscardOpen) {
+    return (
+      <DiscardSheet
+        message="What you entered won’t be saved."
+        onDiscard={onDismiss}
+        onKeepEditing={() => setIsDiscardOpen(false)}
+      />
+    );
+  }
   const footer = (
     <>
       {form.submitError && <Banner tone="error" message={form.submitError.message} />}
@@ -15,5 +49,5 @@ export function FormSheet({form, submitLabel, isDestructive = false, ...props}) 
       />
     </>
   );
-  return <Sheet footer={footer} {...props} />;
+  return <Sheet footer={footer} {...props} onDismiss={requestDismissal} />;
 }

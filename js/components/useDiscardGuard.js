@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {ConfirmSheet} from './ConfirmSheet';
+import {DiscardSheet} from './DiscardSheet';
 
 /**
  * Asks before the user leaves a screen while it `hasChanges`. The screen renders `discardSheet`, and after a save
@@ -17,14 +17,10 @@ export function useDiscardGuard(hasChanges, message) {
   }, [exit]);
 
   const discardSheet = blockedAction && (
-    <ConfirmSheet
-      title="Discard your changes?"
+    <DiscardSheet
       message={message}
-      confirmLabel="Discard changes"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onDismiss={() => setBlockedAction(null)}
+      onDiscard={() => navigation.dispatch(blockedAction)}
+      onKeepEditing={() => setBlockedAction(null)}
     />
   );
   return {discardSheet, leaveScreen: (navigate) => setExit((current) => current ?? {navigate})};

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useApiMutation} from '../../api/hooks';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useSubmitForm} from '../../components/useSubmitForm';
@@ -11,7 +11,7 @@ import {useAccountMutation} from './useAccountMutation';
 function NewEmailSheet({onSubmit, onDismiss}) {
   const form = useSubmitForm({defaultValues: {email: '', password: ''}, onSubmit});
   return (
-    <GuardedFormSheet title="Change email" form={form} submitLabel="Send code" onDismiss={onDismiss}>
+    <FormSheet title="Change email" form={form} submitLabel="Send code" onDismiss={onDismiss}>
       <Text color="textMuted">We’ll send a code to the new address to check that it’s yours.</Text>
       <AccountEmailField
         control={form.control}
@@ -19,7 +19,7 @@ function NewEmailSheet({onSubmit, onDismiss}) {
         {...buildNextKeyProps(() => form.setFocus('password'))}
       />
       <CurrentPasswordField control={form.control} enterKeyHint="send" onSubmitEditing={form.submitForm} />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }
 
@@ -35,7 +35,7 @@ function EmailCodeSheet({email, onResend, onDismiss}) {
     },
   });
   return (
-    <GuardedFormSheet hasChanges title="Check your email" form={form} submitLabel="Confirm email" onDismiss={onDismiss}>
+    <FormSheet hasChanges title="Check your email" form={form} submitLabel="Confirm email" onDismiss={onDismiss}>
       <Text color="textMuted">We sent an email to {email}. Your address changes when you enter its code.</Text>
       <ResendableCodeField
         control={form.control}
@@ -43,7 +43,7 @@ function EmailCodeSheet({email, onResend, onDismiss}) {
         onResend={onResend}
         onSubmitEditing={form.submitForm}
       />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }
 

@@ -1,4 +1,4 @@
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {useToast} from '../../components/Toast';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {NameField} from './AccountFields';
@@ -16,13 +16,13 @@ export function NameSheet({displayName, onDismiss}) {
     },
   });
   return (
-    <GuardedFormSheet title="Your name" form={form} submitLabel="Save name" onDismiss={onDismiss}>
+    <FormSheet title="Your name" form={form} submitLabel="Save name" onDismiss={onDismiss}>
       <NameField
         control={form.control}
         hint="Shown to your program, on your exports and with your high scores."
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

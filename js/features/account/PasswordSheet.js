@@ -1,5 +1,5 @@
 import {useApiMutation} from '../../api/hooks';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useSubmitForm} from '../../components/useSubmitForm';
@@ -17,7 +17,7 @@ export function PasswordSheet({onDismiss}) {
     },
   });
   return (
-    <GuardedFormSheet title="Change password" form={form} submitLabel="Save password" onDismiss={onDismiss}>
+    <FormSheet title="Change password" form={form} submitLabel="Save password" onDismiss={onDismiss}>
       <Text color="textMuted">You’ll stay signed in here, and be signed out on your other devices.</Text>
       <CurrentPasswordField
         control={form.control}
@@ -31,6 +31,6 @@ export function PasswordSheet({onDismiss}) {
         label="New password"
         onSubmitEditing={form.submitForm}
       />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

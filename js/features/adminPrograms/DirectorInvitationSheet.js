@@ -1,6 +1,6 @@
 import {useApiMutation} from '../../api/hooks';
 import {Banner} from '../../components/Banner';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/Toast';
 import {useSubmitForm} from '../../components/useSubmitForm';
@@ -18,13 +18,13 @@ export function DirectorInvitationSheet({program: {id, name, invitation, memberC
     },
   });
   return (
-    <GuardedFormSheet title="Invite a director" form={form} submitLabel="Send invitation" onDismiss={onDismiss}>
+    <FormSheet title="Invite a director" form={form} submitLabel="Send invitation" onDismiss={onDismiss}>
       <Text color="textMuted">
         The director of {name} sees all its cases and feedback.
         {invitation && ' This replaces the earlier invitation.'}
       </Text>
       <DirectorFields form={form} />
       {memberCount > 0 && <Banner message="The program’s members get an email that says who was invited." />}
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useApiMutation} from '../../api/hooks';
 import {Field} from '../../components/Field';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {SelectBox} from '../../components/SelectBox';
 import {useToast} from '../../components/Toast';
 import {useSubmitForm} from '../../components/useSubmitForm';
@@ -34,7 +34,7 @@ export function NewProgramSheet({onDismiss}) {
     );
   }
   return (
-    <GuardedFormSheet title="New program" form={form} submitLabel="Create and invite" onDismiss={onDismiss}>
+    <FormSheet title="New program" form={form} submitLabel="Create and invite" onDismiss={onDismiss}>
       <ProgramNameField
         control={form.control}
         label="Program name"
@@ -49,6 +49,6 @@ export function NewProgramSheet({onDismiss}) {
         />
       </Field>
       <DirectorFields form={form} />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,9 @@
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 
 /**
- * A GuardedFormSheet that keeps the `preview` of a change visible above its submit button.
+ * A FormSheet that keeps the `preview` of a change visible above its submit button.
  * `alternative` holds the props of a second Button.
  */
 export function ChangeSheet({form, preview, submitLabel, isSubmitDisabled, alternative, ...props}) {
@@ -21,5 +21,5 @@ export function ChangeSheet({form, preview, submitLabel, isSubmitDisabled, alter
       {alternative && <Button variant="text" isDisabled={form.isSubmitting} {...alternative} />}
     </>
   );
-  return <GuardedFormSheet form={form} footer={footer} {...props} />;
+  return <FormSheet form={form} footer={footer} {...props} />;
 }

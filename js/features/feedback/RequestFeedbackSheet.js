@@ -1,6 +1,6 @@
 import {useDispatch} from 'react-redux';
 import {FormField} from '../../components/FormField';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {Text} from '../../components/Text';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {MAX_LENGTHS} from '../../domain/caseValidation';
@@ -18,7 +18,7 @@ export function RequestFeedbackSheet({record, onDismiss}) {
     },
   });
   return (
-    <GuardedFormSheet title="Request feedback" form={form} submitLabel="Send request" onDismiss={onDismiss}>
+    <FormSheet title="Request feedback" form={form} submitLabel="Send request" onDismiss={onDismiss}>
       <Text color="textMuted">{record.attendingName} will choose an autonomy level and can add a comment.</Text>
       <FormField
         as={NoteField}
@@ -27,6 +27,6 @@ export function RequestFeedbackSheet({record, onDismiss}) {
         isAttendingLinked={Boolean(record.attendingMemberId)}
         rules={{validate: (note) => validateFreeText(note, MAX_LENGTHS.note)}}
       />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

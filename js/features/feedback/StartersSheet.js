@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {FormField} from '../../components/FormField';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {DEFAULT_STARTERS, parseStarters, validateStarters} from '../../domain/commentStarters';
 import {saveUserValue, selectUserValue} from '../../storage/userValues';
@@ -23,7 +23,7 @@ export function StartersSheet({onDismiss}) {
   const resetStarters = () =>
     form.setValue('text', DEFAULT_STARTERS.join('\n'), {shouldDirty: true, shouldValidate: true});
   return (
-    <GuardedFormSheet title="Comment starters" form={form} submitLabel="Save starters" onDismiss={onDismiss}>
+    <FormSheet title="Comment starters" form={form} submitLabel="Save starters" onDismiss={onDismiss}>
       <FormField
         multiline
         control={form.control}
@@ -34,7 +34,7 @@ export function StartersSheet({onDismiss}) {
         rules={{validate: validateStarters}}
         style={styles.input}
       />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }
 

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {Text} from '../../components/Text';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {selectAccount} from '../../sync/accountSelectors';
@@ -12,10 +12,10 @@ export function InvitationCodeSheet({onDismiss}) {
   const form = useSubmitForm({defaultValues: {code: ''}, onSubmit: ({code}) => redeemCode(code)});
   return (
     leaveSheet ?? (
-      <GuardedFormSheet title="Join with a code" form={form} submitLabel="Join program" onDismiss={onDismiss}>
+      <FormSheet title="Join with a code" form={form} submitLabel="Join program" onDismiss={onDismiss}>
         <Text color="textMuted">Enter the code that the program sent to {user.email}.</Text>
         <CodeField control={form.control} label="Invitation code" enterKeyHint="go" onSubmitEditing={form.submitForm} />
-      </GuardedFormSheet>
+      </FormSheet>
     )
   );
 }

@@ -17,7 +17,7 @@ export function JoinRequestSheet({program, onDismiss}) {
     },
   });
   return (
-    <FormSheet title="Ask to join" form={form} submitLabel="Send request" onDismiss={onDismiss}>
+    <FormSheet title="Ask to join" form={form} hasChanges={false} submitLabel="Send request" onDismiss={onDismiss}>
       <MessageCard
         icon="hospital-building"
         title={program.name}

@@ -40,6 +40,7 @@ function PasswordConfirmationSheet({onDismiss}) {
       isDestructive
       title="Delete your account?"
       form={form}
+      hasChanges={false}
       submitLabel="Delete my account"
       onDismiss={onDismiss}>
       <Text color="textMuted">You have 7 days to change your mind. After that, your account is erased for good.</Text>

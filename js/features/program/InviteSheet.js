@@ -1,4 +1,4 @@
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {AccountEmailField} from '../account/AccountFields';
 import {buildAssignmentValues} from './roleAssignment';
@@ -17,13 +17,13 @@ export function InviteSheet({attending, person = {}, onDismiss}) {
     },
   });
   return (
-    <GuardedFormSheet title="Invite to the program" submitLabel="Send invitation" form={form} onDismiss={onDismiss}>
+    <FormSheet title="Invite to the program" submitLabel="Send invitation" form={form} onDismiss={onDismiss}>
       <AccountEmailField
         control={form.control}
         hint="They get a code that works only for this address."
         autoComplete="off"
       />
       <RoleFields form={form} />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

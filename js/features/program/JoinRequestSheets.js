@@ -1,5 +1,5 @@
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {Text} from '../../components/Text';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {buildAssignmentValues} from './roleAssignment';
@@ -16,14 +16,10 @@ export function ApprovalSheet({request, onDismiss}) {
     },
   });
   return (
-    <GuardedFormSheet
-      title={`Approve ${request.displayName}`}
-      submitLabel="Add to program"
-      form={form}
-      onDismiss={onDismiss}>
+    <FormSheet title={`Approve ${request.displayName}`} submitLabel="Add to program" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">{request.email}</Text>
       <RoleFields form={form} />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }
 

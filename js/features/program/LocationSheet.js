@@ -3,7 +3,7 @@ import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {FormField} from '../../components/FormField';
 import {requireText} from '../../components/formRules';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {useProgramMutation} from './useProgramMutation';
 
@@ -39,7 +39,7 @@ export function LocationSheet({location, onDismiss}) {
     );
   }
   return (
-    <GuardedFormSheet
+    <FormSheet
       title={isNew ? 'New location' : 'Edit location'}
       submitLabel={isNew ? 'Add location' : 'Save'}
       form={form}
@@ -65,6 +65,6 @@ export function LocationSheet({location, onDismiss}) {
           onPress={() => setIsArchiveOpen(true)}
         />
       )}
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

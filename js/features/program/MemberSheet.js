@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {Text} from '../../components/Text';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {usePermission} from '../../session/usePermission';
@@ -52,7 +52,7 @@ export function MemberSheet({member, onDismiss}) {
     );
   }
   return (
-    <GuardedFormSheet title={member.displayName} submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <FormSheet title={member.displayName} submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text selectable color="textMuted">
         {member.email}
       </Text>
@@ -68,6 +68,6 @@ export function MemberSheet({member, onDismiss}) {
         variant="destructive"
         onPress={() => setIsRemovalOpen(true)}
       />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import {useController} from 'react-hook-form';
 import {RowGroup} from '../../components/Card';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
 import {toggleItem} from '../../domain/collections';
@@ -11,7 +11,7 @@ export function NotificationDefaultsSheet({program, onDismiss}) {
   const form = useSettingsForm({notificationDefaults: program.notificationDefaults}, onDismiss);
   const {field: suggestedTypes} = useController({control: form.control, name: 'notificationDefaults'});
   return (
-    <GuardedFormSheet title="Notification defaults" submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <FormSheet title="Notification defaults" submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">These are suggested to each new member. Nothing turns on until they agree.</Text>
       <RowGroup>
         {Object.entries(NOTIFICATION_TYPES).map(([type, {label, icon}]) => (
@@ -24,6 +24,6 @@ export function NotificationDefaultsSheet({program, onDismiss}) {
           />
         ))}
       </RowGroup>
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

@@ -1,11 +1,11 @@
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {ProgramNameField} from './ProgramNameField';
 import {useSettingsForm} from './useSettingsForm';
 
 export function ProgramNameSheet({program, onDismiss}) {
   const form = useSettingsForm({name: program.name}, onDismiss);
   return (
-    <GuardedFormSheet title="Program name" submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <FormSheet title="Program name" submitLabel="Save" form={form} onDismiss={onDismiss}>
       <ProgramNameField
         control={form.control}
         label="Name"
@@ -13,6 +13,6 @@ export function ProgramNameSheet({program, onDismiss}) {
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

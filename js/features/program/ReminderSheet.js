@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
 import {IconButton} from '../../components/Button';
 import {Field, FieldBox} from '../../components/Field';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {Row, Stack} from '../../components/Layout';
 import {Pill, PillGroup} from '../../components/Pill';
 import {Text} from '../../components/Text';
@@ -56,10 +56,10 @@ function TimeField({control}) {
 export function ReminderSheet({program: {reminderDays, reminderTime}, onDismiss}) {
   const form = useSettingsForm({reminderDays, reminderTime}, onDismiss);
   return (
-    <GuardedFormSheet title="Logging reminders" submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <FormSheet title="Logging reminders" submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">Fellows who turn reminders on get one on these days, unless they’ve logged a case.</Text>
       <DaysField control={form.control} />
       <TimeField control={form.control} />
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import {useController} from 'react-hook-form';
 import {RowGroup} from '../../components/Card';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {PillField} from '../../components/PillField';
 import {Stepper} from '../../components/Stepper';
 import {SwitchRow} from '../../components/SwitchRow';
@@ -21,7 +21,7 @@ export function RequirementSheet({requirement, onApply, onDismiss}) {
   const {field: isTracked} = useController({control, name: 'isTracked'});
   const {field: minimum} = useController({control, name: 'minimum'});
   return (
-    <GuardedFormSheet title={requirement.label} submitLabel="Done" form={form} onDismiss={onDismiss}>
+    <FormSheet title={requirement.label} submitLabel="Done" form={form} onDismiss={onDismiss}>
       <RowGroup>
         <SwitchRow
           title="Track this requirement"
@@ -43,6 +43,6 @@ export function RequirementSheet({requirement, onApply, onDismiss}) {
           <PillField control={control} name="body" label="Listed under" options={BODY_OPTIONS} />
         </>
       )}
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import {useController} from 'react-hook-form';
 import {RowGroup} from '../../components/Card';
-import {GuardedFormSheet} from '../../components/GuardedFormSheet';
+import {FormSheet} from '../../components/FormSheet';
 import {PillField} from '../../components/PillField';
 import {SwitchRow} from '../../components/SwitchRow';
 import {Text} from '../../components/Text';
@@ -14,7 +14,7 @@ export function WeeklySummarySheet({program: {weeklySummaryEnabled, weeklySummar
   const form = useSettingsForm({weeklySummaryEnabled, weeklySummaryDay}, onDismiss);
   const {field: isEnabled} = useController({control: form.control, name: 'weeklySummaryEnabled'});
   return (
-    <GuardedFormSheet title="Weekly summary" submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <FormSheet title="Weekly summary" submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">An email with the past week’s counts, for each member who turns it on.</Text>
       <RowGroup>
         <SwitchRow title="Send weekly summaries" value={isEnabled.value} onChange={isEnabled.onChange} />
@@ -28,6 +28,6 @@ export function WeeklySummarySheet({program: {weeklySummaryEnabled, weeklySummar
           options={WEEKDAY_OPTIONS}
         />
       )}
-    </GuardedFormSheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
-import {useContext, useEffect, useLayoutEffect} from 'react';
+import {useContext, useEffect, useEffectEvent, useLayoutEffect} from 'react';
 import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 
@@ -17,13 +17,15 @@ export function Overlay({onDismiss, children}) {
     Keyboard.dismiss();
   }, []);
 
+  // BackHandler calls the latest listener first, so subscribing again would put this overlay above a later one.
+  const handleBack = useEffectEvent(onDismiss);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, []);
 
   return (
     <Portal>
