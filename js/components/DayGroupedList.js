@@ -1,16 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {formatDayHeading, joinDetails} from '../domain/formatting';
 import {SPACING} from '../theme/tokens';
 import {RowGroupItem} from './Card';
-import {FLOATING_ACTION_CLEARANCE, useRefreshControl} from './Screen';
+import {FLOATING_ACTION_CLEARANCE} from './Screen';
 import {Text} from './Text';
-
-const getItemId = (item) => item.id;
-// By default FlashList keeps the visible rows in place, which would hide a new first row above the viewport.
-const SCROLL_ANCHORING = {disabled: true};
+import {VirtualList} from './VirtualList';
 
 function listItemsOfDay(items, firstIndex, getDate) {
   const date = getDate(items[firstIndex]);
@@ -24,12 +19,9 @@ function listItemsOfDay(items, firstIndex, getDate) {
 /**
  * A virtualized list with one card per day. It belongs in a Screen with `isScrollable={false}`.
  * `items` have an `id` and are sorted by `getDate(item)`. `describeDay(itemsOfDay)` extends the day's heading.
- * Other props go to FlashList.
+ * Other props go to VirtualList.
  */
-export function DayGroupedList({items, today, getDate, describeDay, renderRow, onRefresh, ...props}) {
-  const refreshControl = useRefreshControl(onRefresh);
-  const paddingBottom = FLOATING_ACTION_CLEARANCE + useSafeAreaInsets().bottom;
-
+export function DayGroupedList({items, today, getDate, describeDay, renderRow, ...props}) {
   // A row finds its group from its neighbors, so no work depends on the length of the list.
   const renderItem = useCallback(
     ({item, index}) => {
@@ -58,19 +50,7 @@ export function DayGroupedList({items, today, getDate, describeDay, renderRow, o
     [items, today, getDate, describeDay, renderRow],
   );
 
-  return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemId}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{paddingBottom}}
-      {...props}
-    />
-  );
+  return <VirtualList data={items} renderItem={renderItem} bottomSpace={FLOATING_ACTION_CLEARANCE} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -16,10 +16,10 @@ import {getSurgeryDate} from '../../domain/caseFields';
 import {formatCount, formatNumber, joinDetails} from '../../domain/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/labels';
 import {selectToday} from '../../state/deviceSlice';
+import {useIsStaffTableLayout} from '../../theme/layout';
 import {CaseRow} from '../cases/CaseRow';
 import {WaitingBadge} from '../feedback/FeedbackContent';
 import {StaffCaseRow} from '../oversight/StaffCaseRow';
-import {useIsStaffTableLayout} from '../oversight/useIsStaffTableLayout';
 
 function FeedbackIndicator({record}) {
   if (record.zwischLevel) {

@@ -1,11 +1,11 @@
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
 import {CategoryThumbnail, Thumbnail} from '../../components/Thumbnail';
-import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {resolveGroup} from '../../domain/caseImport/analysis';
 import {quoteCell} from '../../domain/caseImport/rowValidation';
 import {REQUIRED_FIELD_LABELS} from '../../domain/caseValidation';
 import {formatCount, joinDetails} from '../../domain/formatting';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {CASE_FIELD_ICONS} from '../cases/fieldIcons';
 
 /** "Role “Observer”", or "Missing role" for blank cells. */

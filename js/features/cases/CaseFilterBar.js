@@ -6,11 +6,11 @@ import {Row} from '../../components/Layout';
 import {PillScroller} from '../../components/Pill';
 import {Text} from '../../components/Text';
 import {SearchField} from '../../components/TextField';
-import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {EMPTY_CASE_FILTER, isFilterActive} from '../../domain/caseFilter';
 import {formatCount} from '../../domain/formatting';
 import {CASE_ROLE_LABELS, CATEGORY_LABELS, listOptions} from '../../domain/labels';
 import {sortByCaseCount} from '../../domain/logSummary';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
 import {SYNC_STATE_LABELS} from '../syncStatus/SyncStateBadge';
 

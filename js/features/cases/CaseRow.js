@@ -1,9 +1,9 @@
 import {ListRow} from '../../components/ListRow';
 import {CategoryThumbnail} from '../../components/Thumbnail';
-import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {getSurname} from '../../domain/attendingNames';
 import {joinDetails} from '../../domain/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/labels';
+import {useIsNarrowLayout} from '../../theme/layout';
 
 /** A case in a list. `procedure` is `{name, category}`. Other props go to ListRow, and can replace the subtitle. */
 export function CaseRow({record, procedure, ...props}) {

@@ -4,11 +4,11 @@ import {DayGroupedList} from '../../components/DayGroupedList';
 import {formatCount} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {requestSync} from '../../sync/syncEngine';
+import {useIsTableLayout} from '../../theme/layout';
 import {NoMatchingCases} from './CaseFilterBar';
 import {OwnCaseRow} from './OwnCaseRow';
 import {CaseTable} from './table/CaseTable';
 import {SYNC_COLUMN} from './table/columns';
-import {useIsTableLayout} from './table/useIsTableLayout';
 
 const getSurgeryDate = (record) => record.surgeryDate;
 const describeDay = (cases) => formatCount(cases.length, 'case');

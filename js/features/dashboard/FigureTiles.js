@@ -5,8 +5,8 @@ import {Grid, Stack} from '../../components/Layout';
 import {StatTile} from '../../components/StatTile';
 import {Text} from '../../components/Text';
 import {Thumbnail} from '../../components/Thumbnail';
-import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {formatCount, formatNumber} from '../../domain/formatting';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {RADII, SPACING, TONES} from '../../theme/tokens';
 import {TotalCard} from './TotalCard';
 

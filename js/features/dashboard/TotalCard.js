@@ -4,9 +4,9 @@ import {GradientBackground} from '../../components/GradientBackground';
 import {Row, Stack} from '../../components/Layout';
 import {ProgressRing} from '../../components/ProgressRing';
 import {Text} from '../../components/Text';
-import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {formatNumber} from '../../domain/formatting';
 import {formatMonth} from '../../domain/months';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
 import {StarterTargetsNotice} from '../stats/RequirementsCard';
 

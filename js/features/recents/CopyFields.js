@@ -2,7 +2,7 @@ import {Card} from '../../components/Card';
 import {DateField} from '../../components/DateField';
 import {Grid} from '../../components/Layout';
 import {TextField} from '../../components/TextField';
-import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {PATIENT_CODE_INPUT_PROPS} from '../caseForm/patientCodeInput';
 
 /** The date and patient code of one copy in Bulk duplicate. */

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
-import {useIsNarrowLayout} from '../../components/useIsNarrowLayout';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
+import {useIsNarrowLayout} from '../../theme/layout';
 
 export function RepeatButton({record}) {
   const navigation = useNavigation();

@@ -1,20 +1,14 @@
-import {FlashList} from '@shopify/flash-list';
 import {useImperativeHandle, useMemo, useRef} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RowGroupItem} from '../../../components/Card';
 import {Stack} from '../../../components/Layout';
-import {useRefreshControl} from '../../../components/Screen';
+import {VirtualList} from '../../../components/VirtualList';
 import {SPACING} from '../../../theme/tokens';
 import {CaseTableHeader, CaseTableRow} from './CaseTableRow';
 import {CASE_COLUMNS} from './columns';
 import {useRovingFocus} from './useRovingFocus';
 
 const ALL_COLUMNS_MIN_WIDTH = 1180;
-// By default FlashList keeps the visible rows in place, which would hide a new first row above the viewport.
-const SCROLL_ANCHORING = {disabled: true};
-
-const getCaseId = (record) => record.id;
 
 function listColumns(lastColumn, isCompact, fontScale) {
   return [...CASE_COLUMNS, lastColumn]
@@ -24,14 +18,12 @@ function listColumns(lastColumn, isCompact, fontScale) {
 
 /**
  * The user's own `cases` in the wide layout, virtualized. It belongs in a Screen with `isScrollable={false}`.
- * `lastColumn` follows CASE_COLUMNS. Other props go to FlashList.
+ * `lastColumn` follows CASE_COLUMNS. Other props go to VirtualList.
  */
-export function CaseTable({ref, cases, lastColumn, onRefresh, ...props}) {
+export function CaseTable({ref, cases, lastColumn, ...props}) {
   const {width, fontScale} = useWindowDimensions();
   const isCompact = width / fontScale < ALL_COLUMNS_MIN_WIDTH;
   const columns = useMemo(() => listColumns(lastColumn, isCompact, fontScale), [lastColumn, isCompact, fontScale]);
-  const refreshControl = useRefreshControl(onRefresh);
-  const paddingBottom = SPACING.xl + useSafeAreaInsets().bottom;
   const listRef = useRef(null);
   const {listProps, getRowProps} = useRovingFocus(listRef, cases.length);
   useImperativeHandle(ref, () => listRef.current);
@@ -48,16 +40,11 @@ export function CaseTable({ref, cases, lastColumn, onRefresh, ...props}) {
           <CaseTableHeader columns={columns} />
         </RowGroupItem>
       )}
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={cases}
         renderItem={renderItem}
-        keyExtractor={getCaseId}
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={{paddingBottom}}
+        bottomSpace={SPACING.xl}
         {...listProps}
         {...props}
       />

@@ -5,11 +5,11 @@ import {EmptyState} from '../../../components/EmptyState';
 import {PagedDayList} from '../../../components/PagedDayList';
 import {useDebouncedValue} from '../../../components/useDebouncedValue';
 import {getSurgeryDate} from '../../../domain/caseFields';
+import {useIsStaffTableLayout} from '../../../theme/layout';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
 import {CaseRow} from '../../cases/CaseRow';
 import {CaseSheet} from '../CaseSheet';
 import {StaffCaseRow} from '../StaffCaseRow';
-import {useIsStaffTableLayout} from '../useIsStaffTableLayout';
 
 export const hasCases = (log) => log.summary.procedureCounts.length > 0;
 

@@ -1,0 +1,24 @@
+import {FlashList} from '@shopify/flash-list';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useRefreshControl} from './Screen';
+
+const getItemId = (item) => item.id;
+// By default FlashList keeps the visible rows in place, which would hide a new first row above the viewport.
+const SCROLL_ANCHORING = {disabled: true};
+
+/** A FlashList of items that have an `id`. `bottomSpace` is added to the safe area below its last row. */
+export function VirtualList({bottomSpace, onRefresh, ...props}) {
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = bottomSpace + useSafeAreaInsets().bottom;
+  return (
+    <FlashList
+      keyExtractor={getItemId}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{paddingBottom}}
+      {...props}
+    />
+  );
+}
