@@ -30,8 +30,11 @@ export function EmptyState({icon, tone = 'brand', title, message, isCompact = fa
   );
 }
 
-/** Shows why content failed to load. `error` is `{code, message}`. */
+/** Shows why content failed to load. `error` is `{status, code, message}`. */
 export function ErrorState({error, onRetry}) {
+  if (error.status === 403 || error.status === 404) {
+    return <EmptyState icon="eye-off-outline" title="Not available" message={error.message} />;
+  }
   const content =
     error.code === 'offline'
       ? {icon: 'cloud-off-outline', tone: 'warning', title: 'You’re offline', message: 'This loads when you reconnect.'}

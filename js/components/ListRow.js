@@ -1,14 +1,20 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SPACING} from '../theme/tokens';
 import {FieldError} from './Field';
 import {Icon} from './Icon';
-import {Row, Stack} from './Layout';
+import {Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+// It holds a long word at the default text size.
+const MIN_TEXT_WIDTH = 108;
+const THUMBNAIL_COLUMN_WIDTH = 52;
+const STACKED_VALUE_MIN_FONT_SCALE = 1.3;
 
 /**
  * A row of a RowGroup. `trailing` is part of the row, and defaults to a chevron if the row has `onPress`.
  * `action` is a separate control beside the row, because a button must not contain another.
+ * Each moves below the text if it would leave too little room for it.
  */
 export function ListRow({
   title,
@@ -23,32 +29,37 @@ export function ListRow({
   onPress,
   ...props
 }) {
+  const minTextWidth = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const minRowWidth = minTextWidth + SPACING.xl + (leading ? THUMBNAIL_COLUMN_WIDTH : 0);
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
-      <Stack fill gap="none">
-        <Text weight={subtitle ? 'semibold' : 'medium'} color={color}>
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount} style={styles.subtitle}>
-            {subtitle}
+      <Row fill wrap style={styles.body}>
+        <View style={[styles.flexible, {flexBasis: minTextWidth}]}>
+          <Text weight={subtitle ? 'semibold' : 'medium'} color={color}>
+            {title}
           </Text>
-        )}
-      </Stack>
-      {trailing === undefined && onPress && !action ? <Icon name="chevron-right" color="textMuted" /> : trailing}
+          {Boolean(subtitle) && (
+            <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
+      </Row>
+      {trailing === undefined && onPress && !action && <Icon name="chevron-right" color="textMuted" />}
     </>
   );
   // A label replaces the row's text for assistive technology, so it must include the subtitle.
   const fullLabel = label && subtitle ? `${label}, ${subtitle}` : label;
   const Container = onPress ? Touchable : View;
   return (
-    <Row gap="none">
+    <Row wrap gap="none">
       <Container
         {...props}
         label={fullLabel}
         onPress={onPress}
-        style={[styles.row, styles.fill, action && styles.rowBeforeAction]}>
+        style={[styles.row, styles.flexible, {flexBasis: minRowWidth}, action && styles.rowBeforeAction]}>
         {content}
       </Container>
       {action && <Row style={styles.action}>{action}</Row>}
@@ -58,21 +69,24 @@ export function ListRow({
 
 /** A row with a muted label on the left and its value on the right. `children` replace the value text. */
 export function ValueRow({icon, label, value, placeholder, error, onPress, children}) {
+  const isStacked = useWindowDimensions().fontScale >= STACKED_VALUE_MIN_FONT_SCALE;
   const content = (
     <>
       {icon && <Icon name={icon} />}
-      <Text color="textMuted" style={styles.valueLabel}>
-        {label}
-      </Text>
-      {children ?? (
-        <Text
-          weight={value ? 'semibold' : 'regular'}
-          color={value ? 'text' : 'textMuted'}
-          align="right"
-          style={styles.fill}>
-          {value || placeholder}
+      <Row fill wrap={isStacked} style={styles.body}>
+        <Text color="textMuted" style={isStacked ? styles.stackedLabel : styles.valueLabel}>
+          {label}
         </Text>
-      )}
+        {children ?? (
+          <Text
+            weight={value ? 'semibold' : 'regular'}
+            color={value ? 'text' : 'textMuted'}
+            align={isStacked ? 'left' : 'right'}
+            style={styles.fill}>
+            {value || placeholder}
+          </Text>
+        )}
+      </Row>
     </>
   );
   return (
@@ -100,10 +114,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   rowBeforeAction: {paddingRight: SPACING.sm},
+  body: {columnGap: SPACING.md, rowGap: SPACING.xs},
+  flexible: {flexGrow: 1, flexShrink: 1, minWidth: 0},
   fill: {flex: 1, minWidth: 0},
+  stackedLabel: {width: '100%'},
   valueLabel: {maxWidth: '45%'},
   subtitle: {marginTop: 2},
-  action: {paddingRight: SPACING.md},
+  action: {marginLeft: 'auto', paddingRight: SPACING.md, paddingVertical: 2},
   chevron: {marginHorizontal: -SPACING.xs},
   error: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
 });

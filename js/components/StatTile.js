@@ -1,13 +1,17 @@
 import {StyleSheet} from 'react-native';
+import {useIsNarrowLayout} from '../theme/layout';
+import {useIsWideLayout} from '../theme/theme';
 import {RADII, SPACING} from '../theme/tokens';
 import {Card} from './Card';
 import {Text} from './Text';
 
 /** One formatted figure and its label, for a cell of a Grid. */
 export function StatTile({label, value, onPress}) {
+  const maxLength = useIsNarrowLayout() ? 4 : 5;
+  const isLong = !useIsWideLayout() && value.length > maxLength;
   return (
     <Card label={`${value} ${label}`} onPress={onPress} style={styles.tile}>
-      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={value.length > 4 && styles.longValue}>
+      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={isLong && styles.longValue}>
         {value}
       </Text>
       <Text variant="caption" color="textMuted">
