@@ -26,7 +26,21 @@ test('a reload after sign-out stays signed out', async ({openApp}) => {
   await expect(getButton(page, 'Sign in')).toBeVisible();
 });
 
-test('the side menu marks the section of a screen that was opened by its URL', async ({openApp}) => {
-  const page = await openApp({user: 'ada', path: 'program/members', viewport: WIDE_VIEWPORT});
-  await expect(getButton(page.getByRole('navigation'), 'Program')).toHaveAttribute('aria-current', 'page');
+for (const [path, section] of [
+  ['program/members', 'Program'],
+  ['notifications/settings', 'More'],
+]) {
+  test(`the side menu marks ${section} when ${path} is opened by its URL`, async ({openApp}) => {
+    const page = await openApp({user: 'ada', path, viewport: WIDE_VIEWPORT});
+    await expect(getButton(page.getByRole('navigation'), section)).toHaveAttribute('aria-current', 'page');
+  });
+}
+
+test('a second invitation link in the same tab sends its own code', async ({openApp}) => {
+  const page = await openApp({path: 'invitation#email=sam%40example.org&code=AAAA2345'});
+  await expect(page.getByRole('main')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  const request = page.waitForRequest('**/auth/invitation');
+  await page.evaluate(() => (location.hash = 'email=sam%40example.org&code=BBBB2345'));
+  expect((await request).postDataJSON().code).toBe('BBBB2345');
 });

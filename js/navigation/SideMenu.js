@@ -15,12 +15,15 @@ import {selectAccount} from '../sync/accountSelectors';
 import {createStyleHook} from '../theme/theme';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
 
+const isInSection = (path, {route, sectionPaths = []}) =>
+  [route.path, ...sectionPaths].some((prefix) => `${path}/`.startsWith(`${prefix}/`));
+
 /** Returns the name of the item that the topmost open screen belongs to, judged by its path, or else the open tab's. */
 function getCurrentItemName(items, stackRoutes, stackState) {
   const [tabsRoute, ...openRoutes] = stackState.routes;
   const openItems = openRoutes
     .map(({name}) => stackRoutes.find((route) => route.name === name)?.path)
-    .map((path) => items.find((item) => `${path}/`.startsWith(`${item.route.path}/`)));
+    .map((path) => items.find((item) => isInSection(path, item)));
   return openItems.findLast(Boolean)?.name ?? getFocusedRouteNameFromRoute(tabsRoute) ?? items[0].name;
 }
 

@@ -1,9 +1,15 @@
 // Each role's tabs and side menu. An item appears only if the user can open the route of that name.
-const MORE = {name: 'More', label: 'More', icon: 'dots-horizontal'};
+// `sectionPaths` are further URL prefixes for which the side menu marks the item.
+const MORE = {
+  name: 'More',
+  label: 'More',
+  icon: 'dots-horizontal',
+  sectionPaths: ['announcements', 'break-room', 'notifications', 'privacy', 'profile'],
+};
 
 const FELLOW_MENU = [
   {name: 'Dashboard', label: 'Dashboard', icon: 'view-dashboard-outline'},
-  {name: 'Cases', label: 'Cases', icon: 'notebook-outline'},
+  {name: 'Cases', label: 'Cases', icon: 'notebook-outline', sectionPaths: ['import']},
   {name: 'Activity', label: 'Activity', icon: 'gesture-tap'},
   {name: 'Stats', label: 'Stats', icon: 'chart-box-outline'},
   MORE,

@@ -23,6 +23,8 @@ function loadFont([family, url]) {
 }
 
 export async function startWebsite(services) {
+  // A second mailed link in the same tab differs only in its fragment, which the app reads when it starts.
+  window.addEventListener('hashchange', () => window.location.hash && window.location.reload());
   await Promise.allSettled(Object.entries(FONT_URLS).map(loadFont));
   AppRegistry.registerComponent(appConfig.name, () => () => <App services={services} />);
   AppRegistry.runApplication(appConfig.name, {rootTag: document.getElementById('root')});
