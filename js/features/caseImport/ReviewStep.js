@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {RowGroupItem} from '../../components/Card';
@@ -16,6 +16,8 @@ import {PreviewFilter} from './PreviewFilter';
 import {PreviewListRow, PreviewTableHeader, PreviewTableRow} from './PreviewRows';
 import {StepHeading} from './StepHeading';
 
+// In a narrower window, the table's eight columns would break words.
+const TABLE_MIN_WIDTH = 1200;
 const EMPTY_STATES = {
   ready: {
     icon: 'table-off',
@@ -55,6 +57,8 @@ function ReviewNotices({preview, listName, onDropPatientCodes}) {
 
 export function ReviewStep({fileName, wizard: {preview, dropPatientCodes, confirmImport}, onClose}) {
   const isWide = useIsWideLayout();
+  const {width, fontScale} = useWindowDimensions();
+  const isTable = width / fontScale >= TABLE_MIN_WIDTH;
   const [chosenListName, setChosenListName] = useState(null);
   const listName = chosenListName ?? ['ready', 'problems', 'duplicates'].find((name) => preview[name].length > 0);
   const rows = preview[listName];
@@ -66,8 +70,8 @@ export function ReviewStep({fileName, wizard: {preview, dropPatientCodes, confir
 
   const renderItem = ({item, index}) => (
     <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
-      {isWide && index === 0 && <PreviewTableHeader />}
-      {isWide ? <PreviewTableRow row={item} /> : <PreviewListRow row={item} />}
+      {isTable && index === 0 && <PreviewTableHeader />}
+      {isTable ? <PreviewTableRow row={item} /> : <PreviewListRow row={item} />}
     </RowGroupItem>
   );
   const header = (
