@@ -1,6 +1,5 @@
 const {fillField, getButton, openTab, pressButton} = require('../support/actions');
-const {captureScreen} = require('../support/captureScreen');
-const {captureScrolled} = require('../support/captureScrolled');
+const {captureScreen, captureScrolled} = require('../support/captureScreen');
 const {expect, test} = require('../support/fixtures');
 const {openSyncedApp} = require('../support/logbook');
 const {failStorageWrites} = require('../support/storageFaults');

@@ -1,8 +1,7 @@
 const {fillField, getButton, pressButton} = require('../support/actions');
 const {captureSubmitStates, captureWithText} = require('../support/captureFormStates');
 const {captureQueryStates} = require('../support/captureQueryStates');
-const {captureScreen} = require('../support/captureScreen');
-const {captureScrolledToText} = require('../support/captureScrolledToText');
+const {captureScreen, captureScrolledToText} = require('../support/captureScreen');
 const {requestFeedbackAsNoor} = require('../support/feedback');
 const {test} = require('../support/fixtures');
 

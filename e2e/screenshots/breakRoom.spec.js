@@ -2,16 +2,11 @@ const {chooseOption, getButton, getText, pressButton} = require('../support/acti
 const {captureScreen} = require('../support/captureScreen');
 const {expect, test} = require('../support/fixtures');
 const {GAME_TITLES, playToEnd, waitUntilRunning} = require('../support/gamePlay');
+const {dropTimeouts} = require('../support/timers');
 
 const CHUNK_URL = '**/assets/breakRoom.*';
 const LEADERBOARD_URL = '**/scores/leaderboard?*';
 const COUNTDOWN_STEP_MS = 700;
-
-/** Runs in the page. Later timeouts of `droppedDelayMs` never fire, which holds a timed state for its capture. */
-function dropTimeouts(droppedDelayMs) {
-  const {setTimeout} = window;
-  window.setTimeout = (callback, delayMs) => (delayMs === droppedDelayMs ? 0 : setTimeout(callback, delayMs));
-}
 
 for (const [gameId, title] of Object.entries(GAME_TITLES)) {
   test(title, async ({openApp}) => {
@@ -34,7 +29,7 @@ for (const [gameId, title] of Object.entries(GAME_TITLES)) {
     await waitUntilRunning(page);
     await pressButton(page, 'Pause');
     await captureScreen(page, `${name}-paused`);
-    await page.evaluate(dropTimeouts, COUNTDOWN_STEP_MS);
+    await dropTimeouts(page, COUNTDOWN_STEP_MS);
     await pressButton(page, 'Resume');
     await captureScreen(page, `${name}-countdown`);
     await expect(page.getByRole('alert')).toHaveText('3');

@@ -1,8 +1,7 @@
 const {chooseOption, fillField, getButton, pressButton} = require('../support/actions');
 const {captureSheet, captureSubmitStates, captureWithText} = require('../support/captureFormStates');
 const {captureQueryStates} = require('../support/captureQueryStates');
-const {captureScreen} = require('../support/captureScreen');
-const {captureScrolledToText} = require('../support/captureScrolledToText');
+const {captureScreen, captureScrolledToText} = require('../support/captureScreen');
 const {requestFeedbackAsNoor, waitForAnswerLink} = require('../support/feedback');
 const {getAccount, signIn} = require('../support/fixtures');
 const {expect, test} = require('../support/mail');

@@ -17,10 +17,7 @@ test('join request', async ({inbox, openApp}) => {
   const page = await openApp();
   await createAccount(page, inbox, NEW_USER);
   await captureWithText(page, 'Have an invitation?', 'join');
-  await page.context().setOffline(true);
   await pressButton(page, 'Find your program');
-  await captureWithText(page, 'You’re offline', 'join-search-offline');
-  await page.context().setOffline(false);
   await captureWithText(page, 'Lakeside', 'join-search');
   await fillField(page, 'Search programs', 'Summit');
   await captureWithText(page, 'No programs found', 'join-search-no-results');
@@ -30,6 +27,12 @@ test('join request', async ({inbox, openApp}) => {
   await captureSubmitStates(page, {name: 'join-request', buttonName: 'Send request', apiPath: '/join'});
   await pressButton(page, 'Send request');
   await captureWithText(page, 'Waiting for approval', 'join-pending');
+});
+
+test('program search states', async ({inbox, openApp}) => {
+  const page = await openApp();
+  await createAccount(page, inbox, NEW_USER);
+  await captureQueryStates(page, 'join-search', '/programs', () => pressButton(page, 'Find your program'));
 });
 
 test('pending member', async ({openApp}) => {

@@ -1,7 +1,6 @@
 const {chooseOption, fillField, getButton, getText, openTab, pressButton} = require('../support/actions');
 const {capturePdf} = require('../support/capturePdf');
-const {captureScreen} = require('../support/captureScreen');
-const {captureScrolled} = require('../support/captureScrolled');
+const {captureScreen, captureScrolled} = require('../support/captureScreen');
 const {expect, test} = require('../support/fixtures');
 const {captureTabs, openSyncedApp} = require('../support/logbook');
 const {keepToastsOpen, waitForToast} = require('../support/toasts');

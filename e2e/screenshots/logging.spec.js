@@ -1,6 +1,5 @@
 const {chooseOption, fillField, getButton, getText, pressButton} = require('../support/actions');
-const {captureScreen} = require('../support/captureScreen');
-const {captureScrolled} = require('../support/captureScrolled');
+const {captureScreen, captureScrolled} = require('../support/captureScreen');
 const {expect, test} = require('../support/fixtures');
 const {openSyncedApp} = require('../support/logbook');
 const {failStorageWrites, holdStorageLock} = require('../support/storageFaults');

@@ -1,6 +1,5 @@
 const {getButton, pressButton} = require('../support/actions');
-const {captureScreen} = require('../support/captureScreen');
-const {captureScrolledToText} = require('../support/captureScrolledToText');
+const {captureScreen, captureScrolledToText} = require('../support/captureScreen');
 const {expect, test} = require('../support/fixtures');
 const {openWithPermission} = require('../support/notifications');
 

@@ -2,8 +2,7 @@ const {chooseOption, fillField, getButton, openTab, pressButton} = require('../s
 const {captureSheet, captureWithText} = require('../support/captureFormStates');
 const {capturePdf} = require('../support/capturePdf');
 const {captureQueryStates} = require('../support/captureQueryStates');
-const {captureScreen} = require('../support/captureScreen');
-const {captureScrolledToText} = require('../support/captureScrolledToText');
+const {captureScreen, captureScrolledToText} = require('../support/captureScreen');
 const {openCohort} = require('../support/cohort');
 const {expect, test} = require('../support/fixtures');
 

@@ -33,6 +33,11 @@ test('program settings', async ({openApp}) => {
   await captureScreen(page, 'program-time-zone-no-results');
 });
 
+test('time zone states', async ({openApp}) => {
+  const page = await openApp({user: 'grace', path: 'program'});
+  await captureQueryStates(page, 'program-time-zone', '/time-zones', () => pressButton(page, /^Time zone/));
+});
+
 test('program name', async ({openApp}) => {
   const page = await openApp({user: 'grace', path: 'program'});
   await captureWithText(page, '1 waiting', 'program-coordinator');

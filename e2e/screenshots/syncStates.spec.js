@@ -1,10 +1,10 @@
 const {setTimeout} = require('node:timers/promises');
 const {fillCaseForm, fillField, getButton, getText, openTab, pressButton} = require('../support/actions');
+const {OUTAGE} = require('../support/captureQueryStates');
 const {captureScreen} = require('../support/captureScreen');
 const {expect, getAccount, signIn, test} = require('../support/fixtures');
 const {captureTabs, openSyncedApp} = require('../support/logbook');
 
-const OUTAGE = {status: 503, json: {code: 'database_unavailable', message: 'Plana is unavailable. Try again shortly.'}};
 const PAGE_DELAY_MS = 5000;
 const STACK_SCREEN_PATHS = {
   'case-detail': 'cases/unknown',

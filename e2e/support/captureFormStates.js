@@ -1,8 +1,7 @@
 const {getButton, pressButton} = require('./actions');
+const {OUTAGE} = require('./captureQueryStates');
 const {captureScreen} = require('./captureScreen');
 const {expect} = require('./fixtures');
-
-const OUTAGE = {status: 503, json: {code: 'database_unavailable', message: 'Plana is unavailable. Try again shortly.'}};
 
 /** Captures `page` once it shows `text`. */
 async function captureWithText(page, text, name) {

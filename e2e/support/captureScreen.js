@@ -1,5 +1,6 @@
 const path = require('node:path');
 const axe = require('axe-core');
+const {getText} = require('./actions');
 const {expect, PHONE_VIEWPORT, WIDE_VIEWPORT} = require('./fixtures');
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
@@ -22,9 +23,9 @@ async function listSeriousViolations(page) {
 
 /**
  * Saves the current state of `page` as screenshots/<name>.<width>.<scheme>.png at each width, light and dark.
- * A serious accessibility violation fails the test.
+ * `prepareLayout` runs after each resize. A serious accessibility violation fails the test.
  */
-async function captureScreen(page, name) {
+async function captureScreen(page, name, prepareLayout = () => {}) {
   const originalViewport = page.viewportSize();
   await page.mouse.move(0, 0);
   for (const viewport of VIEWPORTS) {
@@ -36,6 +37,7 @@ async function captureScreen(page, name) {
       await page.setViewportSize(viewport);
       await page.emulateMedia({colorScheme});
       await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await prepareLayout();
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, fileName),
         animations: 'disabled',
@@ -49,4 +51,15 @@ async function captureScreen(page, name) {
   await page.setViewportSize(originalViewport);
 }
 
-module.exports = {captureScreen, OUTPUT_DIRECTORY};
+/** Like captureScreen, with `locator` scrolled to the `block` position of the viewport at every width. */
+function captureScrolled(locator, name, block = 'center') {
+  return captureScreen(locator.page(), name, async () => {
+    await locator.evaluate((element, options) => element.scrollIntoView(options), {block});
+    await locator.page().waitForTimeout(LAYOUT_DELAY_MS);
+  });
+}
+
+/** Captures `page` with the last element whose whole text is `text` at the top. */
+const captureScrolledToText = (page, text, name) => captureScrolled(getText(page, text).last(), name, 'start');
+
+module.exports = {captureScreen, captureScrolled, captureScrolledToText, OUTPUT_DIRECTORY};

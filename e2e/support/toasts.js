@@ -1,16 +1,11 @@
 const {expect} = require('./fixtures');
+const {dropTimeouts} = require('./timers');
 
 // The value in js/components/Toast.js.
 const TOAST_DURATION_MS = 5000;
 
 /** Keeps each later toast of `page` open until another replaces it, because a capture can take longer than a toast. */
-function keepToastsOpen(page) {
-  return page.evaluate((durationMs) => {
-    const startTimer = window.setTimeout;
-    window.setTimeout = (callback, delayMs, ...callbackArguments) =>
-      delayMs === durationMs ? 0 : startTimer(callback, delayMs, ...callbackArguments);
-  }, TOAST_DURATION_MS);
-}
+const keepToastsOpen = (page) => dropTimeouts(page, TOAST_DURATION_MS);
 
 /** Waits until the toast with `message` has faded in, so that a contrast audit reads its final colors. */
 async function waitForToast(page, message) {
