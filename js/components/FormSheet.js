@@ -38,8 +38,11 @@ export function FormSheet({
       />
     );
   }
+  // An invalid text field takes the focus. Any other invalid field can be out of view.
+  const hasUnfocusedError = Object.values(form.formState.errors).some((error) => !error.ref?.focus);
   const footer = (
     <>
+      {hasUnfocusedError && <Banner tone="warning" message="Check the fields above." />}
       {form.submitError && <Banner tone="error" message={form.submitError.message} />}
       <Button
         label={submitLabel}

@@ -3,6 +3,7 @@ import {addDays, countDaysBetween} from './dates';
 import {formatDate} from './formatting';
 import {sumRoleCounts} from './logSummary';
 
+export const REQUIREMENT_BODIES = ['AUPO', 'ASRS'];
 export const STARTER_TARGETS_NOTICE = 'Starter targets, not yet confirmed by your program';
 
 const DAYS_WITHOUT_PROJECTION = 30;

@@ -24,7 +24,9 @@ export function DirectorInvitationSheet({program: {id, name, invitation, memberC
         {invitation && ' This replaces the earlier invitation.'}
       </Text>
       <DirectorFields form={form} />
-      {memberCount > 0 && <Banner message="The program’s members get an email that says who was invited." />}
+      {memberCount > 0 && (
+        <Banner message="Once a program has case logs, the successor must already be a member. Its members get an email that says who was invited." />
+      )}
     </FormSheet>
   );
 }

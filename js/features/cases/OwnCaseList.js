@@ -1,6 +1,7 @@
 import {memo, useEffect, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {DayGroupedList} from '../../components/DayGroupedList';
+import {getSurgeryDate} from '../../domain/caseFields';
 import {formatCount} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {requestSync} from '../../sync/syncEngine';
@@ -10,7 +11,6 @@ import {OwnCaseRow} from './OwnCaseRow';
 import {CaseTable} from './table/CaseTable';
 import {SYNC_COLUMN} from './table/columns';
 
-const getSurgeryDate = (record) => record.surgeryDate;
 const describeDay = (cases) => formatCount(cases.length, 'case');
 const renderRow = (record) => <OwnCaseRow record={record} />;
 

@@ -8,7 +8,6 @@ import {EmptyState} from '../../components/EmptyState';
 import {FilterPill} from '../../components/FilterPill';
 import {PillScroller} from '../../components/Pill';
 import {Screen} from '../../components/Screen';
-import {Skeleton} from '../../components/Skeleton';
 import {SummarizedDayList, SummarizedDayListSkeleton} from '../../components/SummarizedDayList';
 import {Text} from '../../components/Text';
 import {useOpenScreen} from '../../components/useOpenScreen';
@@ -19,8 +18,8 @@ import {listOptions} from '../../domain/labels';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProgram} from '../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
-import {selectIsLogLoading} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
+import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {AutonomyChart} from './AutonomyChart';
 import {Breakdown} from './Breakdown';
@@ -118,20 +117,15 @@ function FeedbackHistory({requests, onRefresh}) {
 function EmptyFeedback() {
   const openScreen = useOpenScreen();
   const canRequest = useSelector(selectCanRequestFeedback);
-  if (useSelector(selectIsLogLoading)) {
-    return (
-      <Skeleton>
-        <SummarizedDayListSkeleton />
-      </Skeleton>
-    );
-  }
   return (
-    <EmptyState
-      icon="message-text-outline"
-      title="No feedback yet"
-      message="Answers from your attendings collect here, with a chart of your autonomy.">
-      {canRequest && <Button label="Log a case and ask" onPress={() => openScreen('LogCase')} />}
-    </EmptyState>
+    <CompleteLogGate skeleton={<SummarizedDayListSkeleton />}>
+      <EmptyState
+        icon="message-text-outline"
+        title="No feedback yet"
+        message="Answers from your attendings collect here, with a chart of your autonomy.">
+        {canRequest && <Button label="Log a case and ask" onPress={() => openScreen('LogCase')} />}
+      </EmptyState>
+    </CompleteLogGate>
   );
 }
 

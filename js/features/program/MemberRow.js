@@ -23,7 +23,7 @@ export function MemberRow({member, onEdit, onInvite}) {
   const isActive = member.status === 'active';
   const isEditable = isActive && !isSelf && canManageRole(member.role);
   const subtitle = isActive ? joinDetails(describeRole(member), isWide && member.email) : member.email;
-  // A former member's role is not prefilled, because their own join request can overwrite it.
+  // A former member's role is not prefilled, so that staff decide their access again.
   const inviteButton = !isActive && (
     <Button
       isCompact

@@ -6,7 +6,8 @@ import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {groupItems} from '../../domain/collections';
 import {formatNumber, joinDetails} from '../../domain/formatting';
-import {REQUIREMENT_BODIES, REQUIREMENT_ROLE_LABELS} from './RequirementSheet';
+import {REQUIREMENT_BODIES} from '../../domain/requirements';
+import {REQUIREMENT_ROLE_LABELS} from './RequirementSheet';
 
 const UNTRACKED_TITLE = 'Not tracked';
 

@@ -6,9 +6,9 @@ import {Stepper} from '../../components/Stepper';
 import {SwitchRow} from '../../components/SwitchRow';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {listOptions} from '../../domain/labels';
+import {REQUIREMENT_BODIES} from '../../domain/requirements';
 
 export const REQUIREMENT_ROLE_LABELS = {primary: 'Primary only', any: 'Any role'};
-export const REQUIREMENT_BODIES = ['AUPO', 'ASRS'];
 
 const MAX_MINIMUM = 9999;
 const ROLE_OPTIONS = listOptions(REQUIREMENT_ROLE_LABELS);

@@ -3,11 +3,9 @@ import {Card} from '../../components/Card';
 import {PillGroup} from '../../components/Pill';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {STARTER_TARGETS_NOTICE} from '../../domain/requirements';
+import {REQUIREMENT_BODIES, STARTER_TARGETS_NOTICE} from '../../domain/requirements';
 import {RADII, SPACING} from '../../theme/tokens';
 import {RequirementBar} from './RequirementBar';
-
-const BODIES = ['AUPO', 'ASRS'];
 
 export function StarterTargetsNotice({fellowship, ...props}) {
   return (
@@ -32,7 +30,7 @@ export function RequirementNotes({fellowship}) {
 
 export function RequirementsCard({requirements, fellowship, chosenBody, onChooseBody, onOpenRequirement}) {
   // A director can remove every requirement of a body.
-  const bodies = BODIES.filter((name) => requirements.some((progress) => progress.body === name));
+  const bodies = REQUIREMENT_BODIES.filter((name) => requirements.some((progress) => progress.body === name));
   const body = bodies.includes(chosenBody) ? chosenBody : bodies[0];
   const bodyOptions = bodies.map((name) => ({value: name, label: name}));
   const Container = onOpenRequirement ? Touchable : View;

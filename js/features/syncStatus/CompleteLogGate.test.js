@@ -11,14 +11,20 @@ async function renderDuringOutage(path) {
   return {endOutage: () => (isOutage = false)};
 }
 
-test.each(['dashboard', 'cases', 'cases/case-1', 'recents', 'activity/history', 'stats', 'stats/vitrectomy'])(
-  'after a failed first download, %s shows the failure and not an empty log',
-  async (path) => {
-    await renderDuringOutage(path);
-    const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
-    expect(headings.slice(1)).toEqual(['Couldn’t download your log']);
-  },
-);
+test.each([
+  'dashboard',
+  'cases',
+  'cases/case-1',
+  'recents',
+  'activity/history',
+  'stats',
+  'stats/vitrectomy',
+  'feedback',
+])('after a failed first download, %s shows the failure and not an empty log', async (path) => {
+  await renderDuringOutage(path);
+  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+  expect(headings.slice(1)).toEqual(['Couldn’t download your log']);
+});
 
 test('Retry completes the download', async () => {
   const {endOutage} = await renderDuringOutage('dashboard');
