@@ -70,6 +70,7 @@ export function buildAccount(role = 'fellow', {user, membership, program, ...fie
       ...program,
     },
     fellowship: role === 'fellow' ? FELLOWSHIP : null,
+    earlierFellowships: [],
     permissions: ROLE_PERMISSIONS[role],
     ...fields,
   };

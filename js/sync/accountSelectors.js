@@ -13,6 +13,11 @@ export const selectProgram = (state) => selectAccount(state)?.program;
 
 export const selectFellowship = (state) => selectAccount(state)?.fellowship;
 
+/** Returns the fellowship that limits the dates of a record in `programId`. It defaults to the current one. */
+export const selectProgramFellowship = (state, programId) =>
+  selectAccount(state)?.earlierFellowships?.find((earlier) => earlier.programId === programId) ??
+  selectFellowship(state);
+
 /** @returns {import('../api/types').Schemas['Catalog']} */
 export const selectCatalog = (state) => selectUserValue(state, CATALOG_KEY) ?? EMPTY_CATALOG;
 

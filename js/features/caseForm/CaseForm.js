@@ -8,7 +8,7 @@ import {useAsyncAction} from '../../components/useAsyncAction';
 import {listEmptyFields, REQUIRED_FIELD_LABELS, validateCase} from '../../domain/caseValidation';
 import {DEIDENTIFICATION_MESSAGE} from '../../domain/deidentification';
 import {selectToday} from '../../state/deviceSlice';
-import {selectFellowship} from '../../sync/accountSelectors';
+import {selectProgramFellowship} from '../../sync/accountSelectors';
 import {SPACING} from '../../theme/tokens';
 import {DiagnosisField} from './DiagnosisField';
 import {FeedbackRequestFields} from './FeedbackRequestFields';
@@ -33,7 +33,7 @@ export function CaseForm({
   onChange,
   onSave,
 }) {
-  const fellowship = useSelector(selectFellowship);
+  const fellowship = useSelector((state) => selectProgramFellowship(state, programId));
   const today = useSelector(selectToday);
   const scrollRef = useRef(null);
   const inputRefs = {diagnosis: useRef(null), patientCode: useRef(null), note: useRef(null)};

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildCase} from '../../../testing/fixtures';
+import {buildAccount, buildCase, FELLOWSHIP} from '../../../testing/fixtures';
 import {waitForNextSync} from '../../../testing/logbook';
 import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
 
@@ -30,4 +30,16 @@ test('Save keeps a field that another device changed while the form was open', a
   await waitForNextSync();
   await pressButton('Save');
   expect(syncStore.listRecords('cases')).toMatchObject([{diagnosis: 'Giant tear', role: 'assisting'}]);
+});
+
+test('the date of a case from an earlier program is limited to that fellowship', async () => {
+  const earlierFellowships = [{...FELLOWSHIP, programId: 'harborview', lastDate: '2027-01-09'}];
+  await renderApp({
+    path: 'cases/case-1/edit',
+    account: buildAccount('fellow', {fellowship: {...FELLOWSHIP, start: '2027-01-10'}, earlierFellowships}),
+    records: {cases: [buildCase({id: 'case-1', programId: 'harborview', surgeryDate: '2027-01-05'})]},
+  });
+  await pressButton(/^Date:/);
+  const shortcuts = screen.getAllByRole('radio', {name: /^(Today|Yesterday|\w{3} \d+)$/});
+  expect(shortcuts.map(({props}) => props.accessibilityLabel)).toEqual(['Sat 9', 'Fri 8']);
 });

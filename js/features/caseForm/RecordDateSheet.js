@@ -8,7 +8,7 @@ import {getDateBounds, validateRecordDate} from '../../domain/caseValidation';
 import {addDays, parseDate} from '../../domain/dates';
 import {formatRelativeDate} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
-import {selectFellowship} from '../../sync/accountSelectors';
+import {selectProgramFellowship} from '../../sync/accountSelectors';
 
 const SHORTCUT_DAY_COUNT = 7;
 
@@ -20,9 +20,9 @@ function listRecentDays(fellowship, today) {
 }
 
 /** Chooses the date of a case or an activity. Each day of the last week takes one tap. */
-export function RecordDateSheet({value, onSelect, onDismiss}) {
+export function RecordDateSheet({programId, value, onSelect, onDismiss}) {
   const today = useSelector(selectToday);
-  const fellowship = useSelector(selectFellowship);
+  const fellowship = useSelector((state) => selectProgramFellowship(state, programId));
   const [date, setDate] = useState(value);
   const error = validateRecordDate(date, fellowship, today);
 

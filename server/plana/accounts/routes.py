@@ -32,11 +32,13 @@ blueprint.cli.add_command(run_create_admin)
 def get_account() -> Account:
     """Return the caller's profile, current membership and permissions."""
     caller = get_caller()
+    fellowships = list_fellowships(caller.user.id)
     return Account(
         user=caller.user,
         membership=caller.membership,
         program=caller.membership.program if caller.membership else None,
-        fellowship=next(iter(list_fellowships(caller.user.id)), None),
+        fellowship=next(iter(fellowships), None),
+        earlier_fellowships=fellowships[1:],
         permissions=sorted(caller.permissions),
     )
 

@@ -66,6 +66,7 @@ class Account(Schema):
     membership: OwnMembership | None
     program: OwnProgram | None
     fellowship: Fellowship | None = Field(description="The user's current or most recent time as a fellow.")
+    earlier_fellowships: list[Fellowship] = Field(description="The user's time as a fellow in other programs.")
     permissions: list[Permission]
 
 
