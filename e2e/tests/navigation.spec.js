@@ -44,3 +44,16 @@ test('a second invitation link in the same tab sends its own code', async ({open
   await page.evaluate(() => (location.hash = 'email=sam%40example.org&code=BBBB2345'));
   expect((await request).postDataJSON().code).toBe('BBBB2345');
 });
+
+test('Tab visits the rows of a long list in order after their elements are recycled', async ({openApp}) => {
+  const page = await openApp({user: 'maya'});
+  await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
+  await openTab(page, 'Cases');
+  const getRow = (index) => page.locator(`[data-list-index="${index}"]`).getByRole('button');
+  await getRow(0).focus();
+  for (let index = 1; index <= 50; index++) {
+    await getRow(index).waitFor();
+    await page.keyboard.press('Tab');
+    await expect(getRow(index)).toBeFocused();
+  }
+});

@@ -1,6 +1,6 @@
 import {ScrollView} from 'react-native';
 import {createStyleHook, useIsWideLayout} from '../theme/theme';
-import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
+import {MIN_TOUCH_SIZE, SPACING} from '../theme/tokens';
 import {Icon} from './Icon';
 import {Row} from './Layout';
 import {Text} from './Text';
@@ -78,7 +78,8 @@ const useStyles = createStyleHook(({colors}) => ({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,
-    borderRadius: RADII.pill,
+    paddingVertical: SPACING.sm,
+    borderRadius: MIN_TOUCH_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -8,6 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Stack} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {VirtualList} from '../../components/VirtualList';
 import {listNewProcedures} from '../../domain/caseImport/preview';
 import {formatCount} from '../../domain/formatting';
 import {useIsWideLayout} from '../../theme/theme';
@@ -97,15 +97,13 @@ export function ReviewStep({fileName, wizard: {preview, dropPatientCodes, confir
   );
   return (
     <Screen title="Import cases" width="full" isScrollable={false} footer={footer}>
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderItem}
         keyExtractor={getRowKey}
         ListHeaderComponent={header}
         ListEmptyComponent={<EmptyState isCompact {...EMPTY_STATES[listName]} />}
-        maintainVisibleContentPosition={{disabled: true}}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.listContent}
+        bottomSpace={SPACING.xl}
       />
     </Screen>
   );
@@ -113,6 +111,5 @@ export function ReviewStep({fileName, wizard: {preview, dropPatientCodes, confir
 
 const styles = StyleSheet.create({
   header: {paddingBottom: SPACING.md},
-  listContent: {paddingBottom: SPACING.xl},
   wideFooter: {alignItems: 'flex-end'},
 });

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -6,6 +5,7 @@ import {RowGroupItem} from '../../components/Card';
 import {Stack} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {VirtualList} from '../../components/VirtualList';
 import {resolveGroup} from '../../domain/caseImport/analysis';
 import {formatCount} from '../../domain/formatting';
 import {SPACING} from '../../theme/tokens';
@@ -85,13 +85,12 @@ export function ValuesStep({wizard: {analysis, choices, dateOrder, setChoice, se
   );
   return (
     <Screen title="Import cases" isScrollable={false} footer={footer}>
-      <FlashList
+      <VirtualList
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         ListHeaderComponent={header}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.listContent}
+        bottomSpace={SPACING.xl}
       />
       {openGroup && (
         <ValueSheet
@@ -107,5 +106,4 @@ export function ValuesStep({wizard: {analysis, choices, dateOrder, setChoice, se
 
 const styles = StyleSheet.create({
   heading: {paddingTop: SPACING.lg, paddingBottom: SPACING.sm},
-  listContent: {paddingBottom: SPACING.xl},
 });

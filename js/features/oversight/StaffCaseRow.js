@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {CaseRow} from '../cases/CaseRow';
-import {RoleBadge} from './RoleBadge';
+import {RoleBadge} from '../cases/RoleBadge';
 
 /** A case in the table layout, with a column for `personName` and for each field. `children` are further cells. */
 export function StaffCaseRow({record, personName, children, ...props}) {

@@ -7,6 +7,7 @@ import regularFontUrl from '../../../assets/fonts/Inter-Regular.ttf';
 import semiboldFontUrl from '../../../assets/fonts/Inter-SemiBold.ttf';
 import {App} from '../../App';
 import {FONTS} from '../../theme/tokens';
+import {handleListTab} from './listTabOrder';
 
 const FONT_URLS = {
   [FONTS.regular]: regularFontUrl,
@@ -25,6 +26,7 @@ function loadFont([family, url]) {
 export async function startWebsite(services) {
   // A second mailed link in the same tab differs only in its fragment, which the app reads when it starts.
   window.addEventListener('hashchange', () => window.location.hash && window.location.reload());
+  document.addEventListener('keydown', handleListTab, {capture: true});
   await Promise.allSettled(Object.entries(FONT_URLS).map(loadFont));
   AppRegistry.registerComponent(appConfig.name, () => () => <App services={services} />);
   AppRegistry.runApplication(appConfig.name, {rootTag: document.getElementById('root')});

@@ -8,10 +8,10 @@ import {parseDate} from '../../../domain/dates';
 import {formatDate} from '../../../domain/formatting';
 import {selectLocationsById} from '../../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../../sync/recordSelectors';
-import {RoleBadge} from '../../oversight/RoleBadge';
 import {SYNC_STATE_LABELS, SyncStateBadge} from '../../syncStatus/SyncStateBadge';
 import {selectZwischLevel} from '../caseSelectors';
 import {RetryButton} from '../RetryButton';
+import {RoleBadge} from '../RoleBadge';
 
 /**
  * @typedef {object} Column

@@ -7,8 +7,8 @@ import {useOpenScreen} from '../../../components/useOpenScreen';
 import {getSurname} from '../../../domain/attendingNames';
 import {formatRelativeDate, joinDetails} from '../../../domain/formatting';
 import {CaseRow} from '../../cases/CaseRow';
+import {RoleBadge} from '../../cases/RoleBadge';
 import {CaseSheet} from '../CaseSheet';
-import {RoleBadge} from '../RoleBadge';
 
 /** "Raman with Okafor · Today". */
 function describeCase({fellowName, attendingName, surgeryDate}, today) {
