@@ -39,6 +39,13 @@ test('an attending needs a full name', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter their full name.');
 });
 
+test('an error on a date, which takes no focus, is also reported above the button', async () => {
+  const {server} = await startInvitation();
+  server.setRoute('POST /program/invitations', () => buildErrorResponse(422, {field: 'fellowshipEnd'}));
+  await pressButton('Send invitation');
+  expect(screen.getByText('Check the fields above.')).toBeOnTheScreen();
+});
+
 test('a missing full name stops blocking the form after a change to another role', async () => {
   const {listBodies} = await startInvitation();
   await chooseOption('Attending');

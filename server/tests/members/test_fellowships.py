@@ -90,6 +90,12 @@ def test_move_makes_the_new_program_current(director, fellow):
     assert (account["program"]["name"], account["membership"]["role"]) == ("Harborview", "attending")
 
 
+def test_account_lists_the_fellowship_before_a_transfer(fellow, program):
+    other_director = create_member(create_test_program("Harborview"), "director", "Ruth Stein")
+    redeem_code(fellow, send_invitation(other_director, "fellow", email=fellow.user.email), leaveCurrentProgram=True)
+    assert [earlier["programId"] for earlier in get_account(fellow)["earlierFellowships"]] == [str(program.id)]
+
+
 def test_move_ends_the_previous_membership(director, fellow):
     move_fellow(director, fellow)
     assert list_field(director, "/program/members", "status") == ["active", "removed"]
