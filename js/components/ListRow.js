@@ -1,4 +1,5 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useIsTextLarge} from '../theme/layout';
 import {SPACING} from '../theme/tokens';
 import {FieldError} from './Field';
 import {Icon} from './Icon';
@@ -9,10 +10,9 @@ import {Touchable} from './Touchable';
 // It holds a long word at the default text size.
 const MIN_TEXT_WIDTH = 108;
 const THUMBNAIL_COLUMN_WIDTH = 52;
-const STACKED_VALUE_MIN_FONT_SCALE = 1.3;
 
 /**
- * A row of a RowGroup. `trailing` is part of the row, and defaults to a chevron if the row has `onPress`.
+ * A row of a RowGroup. `trailing` is part of the row.
  * `action` is a separate control beside the row, because a button must not contain another.
  * Each moves below the text if it would leave too little room for it.
  */
@@ -27,6 +27,7 @@ export function ListRow({
   action,
   color,
   onPress,
+  hasChevron = trailing === undefined && Boolean(onPress) && !action,
   ...props
 }) {
   const minTextWidth = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
@@ -47,7 +48,7 @@ export function ListRow({
         </View>
         {trailing}
       </Row>
-      {trailing === undefined && onPress && !action && <Icon name="chevron-right" color="textMuted" />}
+      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </>
   );
   // A label replaces the row's text for assistive technology, so it must include the subtitle.
@@ -69,7 +70,7 @@ export function ListRow({
 
 /** A row with a muted label on the left and its value on the right. `children` replace the value text. */
 export function ValueRow({icon, label, value, placeholder, error, onPress, children}) {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_VALUE_MIN_FONT_SCALE;
+  const isStacked = useIsTextLarge();
   const content = (
     <>
       {icon && <Icon name={icon} />}

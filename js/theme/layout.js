@@ -8,9 +8,12 @@ const ONE_COLUMN_MIN_WIDTH = 380;
 const TWO_COLUMNS_MIN_WIDTH = 1008;
 // The side menu and six table columns.
 const STAFF_TABLE_MIN_WIDTH = 1080;
+const LARGE_TEXT_MIN_FONT_SCALE = 1.3;
+
+export const useIsTextLarge = () => useWindowDimensions().fontScale >= LARGE_TEXT_MIN_FONT_SCALE;
 
 /** Returns the window's width divided by the enlargement of the system's text. */
-export function useScaledWidth() {
+function useScaledWidth() {
   const {width, fontScale} = useWindowDimensions();
   return width / Math.max(fontScale, 1);
 }

@@ -7,6 +7,7 @@ import {Icon} from '../../components/Icon';
 import {Row, Stack} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {formatNumber} from '../../domain/formatting';
+import {useIsTextLarge} from '../../theme/layout';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {GamePreview} from './scenes/EyeField';
@@ -14,12 +15,13 @@ import {selectBestScore} from './scores/scoreSelectors';
 
 export function GameTile({game, onPress}) {
   const isWide = useIsWideLayout();
+  const isStacked = useIsTextLarge() || isWide;
   const {width} = useWindowDimensions();
   const bestScore = useSelector((state) => selectBestScore(state, game.id));
   const bestLabel = bestScore > 0 ? `Best ${formatNumber(bestScore)}` : 'No score yet';
   const previewSize = Math.round(isWide ? Math.min(width * 0.18, 260) : Math.min(width * 0.3, 140));
   return (
-    <Card onPress={onPress} style={[styles.tile, !isWide && styles.row]}>
+    <Card onPress={onPress} style={[styles.tile, !isStacked && styles.row]}>
       <View style={[styles.illustration, isWide && styles.wideIllustration]}>
         <GradientBackground />
         <GamePreview game={game} size={previewSize} />

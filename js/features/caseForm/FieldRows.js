@@ -7,6 +7,7 @@ import {REQUIRED_FIELD_LABELS} from '../../domain/caseValidation';
 import {formatDateWithDayName} from '../../domain/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
+import {useIsTextLarge} from '../../theme/layout';
 import {FONTS, SPACING} from '../../theme/tokens';
 import {CASE_FIELD_ICONS} from '../cases/fieldIcons';
 import {PATIENT_CODE_INPUT_PROPS} from './patientCodeInput';
@@ -14,6 +15,7 @@ import {PATIENT_CODE_INPUT_PROPS} from './patientCodeInput';
 /** The location, attending, date and patient code of a CaseForm. */
 export function FieldRows({values, errors, inputRefs, setField, focusField}) {
   const today = useSelector(selectToday);
+  const textAlign = useIsTextLarge() ? 'left' : 'right';
   const pickerTexts = {
     locationId: useSelector(selectLocationsById).get(values.locationId)?.name,
     attendingName: values.attendingName,
@@ -40,7 +42,7 @@ export function FieldRows({values, errors, inputRefs, setField, focusField}) {
           aria-invalid={Boolean(errors.patientCode)}
           value={values.patientCode}
           onChangeText={(text) => setField('patientCode', text)}
-          style={[styles.codeInput, values.patientCode !== '' && styles.filledCodeInput]}
+          style={[styles.codeInput, {textAlign}, values.patientCode !== '' && styles.filledCodeInput]}
         />
       </ValueRow>
     </RowGroup>
@@ -48,6 +50,6 @@ export function FieldRows({values, errors, inputRefs, setField, focusField}) {
 }
 
 const styles = StyleSheet.create({
-  codeInput: {marginVertical: -SPACING.md, fontSize: 15, textAlign: 'right'},
+  codeInput: {marginVertical: -SPACING.md, fontSize: 15},
   filledCodeInput: {fontFamily: FONTS.semibold},
 });

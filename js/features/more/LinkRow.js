@@ -1,6 +1,4 @@
 import {Badge} from '../../components/Badge';
-import {Icon} from '../../components/Icon';
-import {Row} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {useOpenScreen} from '../../components/useOpenScreen';
 import {formatNumber} from '../../domain/formatting';
@@ -9,18 +7,13 @@ import {formatNumber} from '../../domain/formatting';
 export function LinkRow({title, icon, screenName, params, unreadCount = 0}) {
   const openScreen = useOpenScreen();
   const unreadLabel = unreadCount > 0 ? `${formatNumber(unreadCount)} new` : null;
-  const trailing = (
-    <Row gap="xs">
-      {unreadLabel && <Badge label={unreadLabel} />}
-      <Icon name="chevron-right" color="textMuted" />
-    </Row>
-  );
   return (
     <ListRow
       label={unreadLabel ? `${title}, ${unreadLabel}` : title}
       icon={icon}
       title={title}
-      trailing={trailing}
+      trailing={unreadLabel && <Badge label={unreadLabel} />}
+      hasChevron
       onPress={() => openScreen(screenName, params)}
     />
   );
