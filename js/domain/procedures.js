@@ -12,7 +12,7 @@ export const CATEGORY_REQUIREMENT_KEYS = {
 };
 
 /** Returns the name, CPT number and abbreviations of `procedure`. A custom procedure has only a name. */
-export function listProcedureAliases(procedure) {
+function listProcedureAliases(procedure) {
   return [procedure.name, procedure.cptCode, ...(procedure.abbreviations ?? [])].filter(Boolean);
 }
 

@@ -86,4 +86,4 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
 
-export const CONTENT_WIDTHS = {form: 640, list: 820, full: 1200};
+export const CONTENT_WIDTHS = {form: 640, full: 1200};

@@ -4,7 +4,7 @@ import {getVesselClearance} from './fundus';
 import {getDistance, getPolarPoint, normalizeAngle} from './geometry';
 
 export const RING_RADIUS = 40;
-export const RING_HALF_WIDTH = 17;
+const RING_HALF_WIDTH = 17;
 
 const IDEAL_SPACING_ANGLE = 40;
 const MIN_SPACING_ANGLE = 22;

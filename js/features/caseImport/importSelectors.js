@@ -36,7 +36,7 @@ export const selectImportBatches = createSelector([selectCases], (allCases) => {
   ).sort((first, second) => Date.parse(second.cases[0].loggedAt) - Date.parse(first.cases[0].loggedAt));
 });
 
-export const selectImportBatch = (state, importBatchId) =>
+const selectImportBatch = (state, importBatchId) =>
   selectImportBatches(state).find((batch) => batch.id === importBatchId);
 
 export const selectImportedCaseCount = (state, importBatchId) =>
