@@ -22,7 +22,10 @@ for (const [gameId, title] of Object.entries(GAME_TITLES)) {
     await pressButton(page, 'Start');
     const round = playToEnd(page, gameId);
     await expect(page.getByTestId('Time')).toHaveText(/0:2\d/, {timeout: 180_000});
+    // A tap that was aimed before a resize must not press Pause or the side menu.
+    const buttonStyle = await page.addStyleTag({content: 'button, button * {pointer-events: none !important}'});
     await captureScreen(page, `${name}-playing`);
+    await buttonStyle.evaluate((element) => element.remove());
     await round;
     await captureScreen(page, `${name}-result`);
     await pressButton(page, 'Play again');
