@@ -3,7 +3,7 @@
 from uuid import uuid4
 
 import click
-from sqlalchemy import delete, update
+from sqlalchemy import delete, text, update
 
 from plana.auth.models import AuthSession
 from plana.database import db
@@ -19,5 +19,7 @@ def finish_restore() -> None:
     db.session.execute(delete(AuthSession))
     db.session.execute(delete(QueuedMail))
     restart_cancellation_periods()
+    # A dump has no planner statistics, and until autovacuum collects them a join can scan all cases for each row.
+    db.session.execute(text("ANALYZE"))
     db.session.commit()
     click.echo("All sessions are revoked. Each device uploads its records again at its next sign-in.")

@@ -4,7 +4,7 @@ import subprocess
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from dev.database import create_database, drop_database, get_database_url
 from plana.app import create_app
@@ -69,3 +69,9 @@ def test_finish_restore_discards_the_queued_mail_of_the_backup(app):
     db.session.commit()
     finish_restore(app)
     assert db.session.scalar(select(func.count(QueuedMail.id))) == 0
+
+
+def test_finishing_a_restore_collects_planner_statistics(app, fellow):
+    fellow.push(cases=[build_case(fellow) for _ in range(7)])
+    finish_restore(app)
+    assert db.session.scalar(text("SELECT reltuples FROM pg_class WHERE relname = 'cases'")) == 7
