@@ -7,11 +7,15 @@ import {Sheet} from './Sheet';
 /**
  * A Sheet for the fields of a useSubmitForm `form`. Its footer holds the submit button and the submit error.
  * It asks before it closes while it `hasChanges`, and stays open until a submission settles.
+ * `notice` starts the footer, and `alternative` holds the props of a second Button that ends it.
  */
 export function FormSheet({
   form,
   submitLabel,
   isDestructive = false,
+  isSubmitDisabled = false,
+  notice,
+  alternative,
   hasChanges = form.formState.isDirty,
   onDismiss,
   ...props
@@ -42,14 +46,17 @@ export function FormSheet({
   const hasUnfocusedError = Object.values(form.formState.errors).some((error) => !error.ref?.focus);
   const footer = (
     <>
+      {notice}
       {hasUnfocusedError && <Banner tone="warning" message="Check the fields above." />}
       {form.submitError && <Banner tone="error" message={form.submitError.message} />}
       <Button
         label={submitLabel}
         variant={isDestructive ? 'destructive' : 'filled'}
+        isDisabled={isSubmitDisabled}
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />
+      {alternative && <Button variant="text" isDisabled={form.isSubmitting} {...alternative} />}
     </>
   );
   return <Sheet footer={footer} {...props} onDismiss={requestDismissal} />;

@@ -3,8 +3,8 @@ import {Field} from './Field';
 import {PillGroup} from './Pill';
 
 /** Binds a labelled PillGroup to a React Hook Form `control`. Other props go to Field. */
-export function PillField({control, name, label, options, ...props}) {
-  const {field, fieldState} = useController({control, name});
+export function PillField({control, name, rules, label, options, ...props}) {
+  const {field, fieldState} = useController({control, name, rules});
   return (
     <Field {...props} label={label} error={fieldState.error?.message}>
       <PillGroup label={label} options={options} value={field.value} onChange={field.onChange} />

@@ -1,9 +1,7 @@
-import {useController} from 'react-hook-form';
 import {useSelector} from 'react-redux';
-import {Field} from '../../components/Field';
 import {FormField} from '../../components/FormField';
 import {FormSheet} from '../../components/FormSheet';
-import {PillGroup} from '../../components/Pill';
+import {PillField} from '../../components/PillField';
 import {useSubmitForm} from '../../components/useSubmitForm';
 import {MAX_LENGTHS} from '../../domain/caseValidation';
 import {CATEGORY_LABELS, listOptions} from '../../domain/labels';
@@ -14,7 +12,6 @@ import {selectProcedures} from '../../sync/recordSelectors';
 export function ProcedureFormSheet({procedure, submitLabel, onSubmit, onDismiss, children}) {
   const otherProcedures = useSelector(selectProcedures).filter(({id}) => id !== procedure.id);
   const form = useSubmitForm({defaultValues: {name: procedure.name, category: procedure.category ?? null}, onSubmit});
-  const category = useController({control: form.control, name: 'category', rules: {required: 'Choose a category.'}});
   return (
     <FormSheet title="Custom procedure" form={form} submitLabel={submitLabel} onDismiss={onDismiss}>
       <FormField
@@ -25,17 +22,14 @@ export function ProcedureFormSheet({procedure, submitLabel, onSubmit, onDismiss,
         autoCorrect={false}
         rules={{validate: (name) => validateProcedureName(name, otherProcedures)}}
       />
-      <Field
+      <PillField
+        control={form.control}
+        name="category"
         label="Category"
         hint="The category decides which requirement it counts toward."
-        error={category.fieldState.error?.message}>
-        <PillGroup
-          label="Category"
-          options={listOptions(CATEGORY_LABELS)}
-          value={category.field.value}
-          onChange={category.field.onChange}
-        />
-      </Field>
+        options={listOptions(CATEGORY_LABELS)}
+        rules={{required: 'Choose a category.'}}
+      />
       {children}
     </FormSheet>
   );
