@@ -3,7 +3,7 @@
 import gc
 import os
 
-from plana.access_log import ACCESS_LOG_FORMAT
+from plana.core.access_log import ACCESS_LOG_FORMAT
 
 wsgi_app = "plana.app:create_app()"
 # Invalid settings then stop the master process with one error, before any worker starts.

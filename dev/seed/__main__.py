@@ -14,21 +14,21 @@ from dev.seed.logs import LogGenerator
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import LOCATION_NAMES, PEOPLE, TIME_ZONE, Person
 from dev.seed.scores import seed_scores
-from plana.accounts.models import User
-from plana.activities.models import Activity
 from plana.app import create_app
-from plana.attendings.models import NameVariation
-from plana.attendings.names import normalize_name
 from plana.auth.passwords import hash_password
-from plana.cases.models import Case
-from plana.database import db
-from plana.dates import get_today
+from plana.core.database import db
+from plana.core.dates import get_today
+from plana.directory.faculty import NameVariation
+from plana.directory.memberships import FACULTY_ROLES, MemberRole, Membership, MemberStatus
+from plana.directory.names import normalize_name
+from plana.directory.program_creation import create_program
+from plana.directory.programs import Location, Program
+from plana.directory.users import User
 from plana.feedback.models import FeedbackRequest
-from plana.members.models import FACULTY_ROLES, MemberRole, Membership, MemberStatus
-from plana.procedures.models import Procedure
-from plana.programs.creation import create_program
-from plana.programs.models import Location, Program
-from plana.sync.clock import lock_program
+from plana.logbook.activities.models import Activity
+from plana.logbook.cases.models import Case
+from plana.logbook.clock import lock_program
+from plana.logbook.procedures.models import Procedure
 from plana.sync.upsert import upsert_rows
 
 ACCOUNTS = json.loads((Path(__file__).parents[1] / "accounts.json").read_text(encoding="utf-8"))

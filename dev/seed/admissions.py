@@ -4,13 +4,13 @@ from datetime import date
 
 from sqlalchemy import select
 
-from plana.accounts.models import User
-from plana.database import db
-from plana.invitations.schemas import InvitationBody
-from plana.invitations.sending import create_invitation
-from plana.join_requests.service import create_join_request
-from plana.members.models import MemberRole
-from plana.programs.models import Program
+from plana.core.database import db
+from plana.directory.memberships import MemberRole
+from plana.directory.programs import Program
+from plana.directory.users import User
+from plana.enrollment.invitations.schemas import InvitationBody
+from plana.enrollment.invitations.sending import create_invitation
+from plana.enrollment.join_requests.service import create_join_request
 
 
 def get_user(email: str) -> User:

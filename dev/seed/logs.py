@@ -9,11 +9,11 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from dev.seed.people import TIME_ZONE
-from plana.attendings.names import normalize_name
-from plana.dates import get_now
-from plana.members.models import MemberRole, Membership
-from plana.procedures.models import Procedure
-from plana.programs.models import Location
+from plana.core.dates import get_now
+from plana.directory.memberships import MemberRole, Membership
+from plana.directory.names import normalize_name
+from plana.directory.programs import Location
+from plana.logbook.procedures.models import Procedure
 
 Row = dict[str, Any]
 

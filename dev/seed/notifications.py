@@ -4,11 +4,11 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from plana.accounts.models import User
-from plana.database import db
-from plana.dates import get_now
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.directory.memberships import MemberRole, Membership, MemberStatus
+from plana.directory.users import User
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
-from plana.members.models import MemberRole, Membership, MemberStatus
 from plana.notifications.models import Notification, NotificationType
 from plana.notifications.preferences import record_offer, save_preferences
 

@@ -2,9 +2,9 @@
 
 from sqlalchemy import select
 
-from plana.accounts.models import User
-from plana.database import db
-from plana.dates import get_now
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.directory.users import User
 from plana.scores.models import Game, GameScore, LeaderboardConsent
 
 # In the order of Game.

@@ -7,7 +7,7 @@ from uuid import uuid4
 from plana.app import create_app
 from plana.auth.models import ClientType
 from plana.auth.service import create_session, create_tokens
-from plana.database import db
+from plana.core.database import db
 from tests.factories import create_member, create_test_program
 
 DEVICE_COUNT = 2

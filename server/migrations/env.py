@@ -3,7 +3,7 @@
 from alembic import context
 from flask import current_app
 
-from plana.database import Base, db
+from plana.core.database import Base, db
 
 with db.engine.connect() as connection:
     context.configure(

@@ -1,6 +1,5 @@
 """The application factory."""
 
-from importlib import import_module
 from pathlib import Path
 from traceback import format_tb
 from typing import Any
@@ -10,19 +9,66 @@ from flask_migrate import Migrate
 from flask_openapi3 import Info, OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from plana.access_log import record_route
+from plana.announcements.routes import blueprint as announcements_blueprint
 from plana.auth.access import enforce_access_rule, jwt_manager
-from plana.blueprint import BEARER_SCHEME
-from plana.database import db
-from plana.errors import ErrorBody, build_validation_response, check_json_body, register_error_handlers
-from plana.mail.delivery import mail
-from plana.response_headers import add_response_headers
-from plana.schemas import Schema
-from plana.settings import Settings
+from plana.auth.lock.routes import blueprint as lock_blueprint
+from plana.auth.routes import blueprint as auth_blueprint
+from plana.core.access_log import record_route
+from plana.core.blueprint import BEARER_SCHEME
+from plana.core.database import db
+from plana.core.errors import ErrorBody, build_validation_response, check_json_body, register_error_handlers
+from plana.core.mail.delivery import mail
+from plana.core.response_headers import add_response_headers
+from plana.core.schemas import Schema
+from plana.core.settings import Settings
+from plana.enrollment.accounts.routes import blueprint as accounts_blueprint
+from plana.enrollment.admin_programs.commands import program_commands
+from plana.enrollment.admin_programs.routes import blueprint as admin_programs_blueprint
+from plana.enrollment.invitations.routes import blueprint as invitations_blueprint
+from plana.enrollment.join_requests.routes import blueprint as join_requests_blueprint
+from plana.enrollment.locations.routes import blueprint as locations_blueprint
+from plana.enrollment.members.routes import blueprint as members_blueprint
+from plana.enrollment.programs.routes import blueprint as programs_blueprint
+from plana.enrollment.requirements.routes import blueprint as requirements_blueprint
+from plana.feedback.attendings.routes import blueprint as attendings_blueprint
+from plana.feedback.routes import blueprint as feedback_blueprint
+from plana.health.routes import blueprint as health_blueprint
+from plana.logbook.catalog.routes import blueprint as catalog_blueprint
+from plana.notifications.routes import blueprint as notifications_blueprint
+from plana.oversight.routes import blueprint as oversight_blueprint
+from plana.privacy.routes import blueprint as privacy_blueprint
+from plana.restore.commands import sync_commands
+from plana.scores.routes import blueprint as scores_blueprint
+from plana.sync.routes import blueprint as sync_blueprint
+from plana.website.routes import blueprint as website_blueprint
 from plana.website.routes import serve_assets
 from plana.worker import run_worker
 
 PACKAGE_DIRECTORY = Path(__file__).parent
+
+BLUEPRINTS = [
+    accounts_blueprint,
+    admin_programs_blueprint,
+    announcements_blueprint,
+    attendings_blueprint,
+    auth_blueprint,
+    catalog_blueprint,
+    feedback_blueprint,
+    health_blueprint,
+    invitations_blueprint,
+    join_requests_blueprint,
+    locations_blueprint,
+    lock_blueprint,
+    members_blueprint,
+    notifications_blueprint,
+    oversight_blueprint,
+    privacy_blueprint,
+    programs_blueprint,
+    requirements_blueprint,
+    scores_blueprint,
+    sync_blueprint,
+    website_blueprint,
+]
 
 
 class Application(OpenAPI):
@@ -46,12 +92,6 @@ class Application(OpenAPI):
         self.logger.error("%s raised %s\n%s", request.endpoint, error_class.__name__, "".join(format_tb(traceback)))
 
 
-def register_resources(app: Application) -> None:
-    """Register the `blueprint` of each plana/<resource>/routes.py."""
-    for routes_path in sorted(PACKAGE_DIRECTORY.glob("*/routes.py")):
-        app.register_api(import_module(f"plana.{routes_path.parent.name}.routes").blueprint)
-
-
 def create_app(settings: Settings | None = None) -> Application:
     settings = settings or Settings()
     app = Application(
@@ -62,7 +102,7 @@ def create_app(settings: Settings | None = None) -> Application:
         validation_error_callback=build_validation_response,
         doc_ui=False,
         static_folder=None,
-        template_folder="mail/templates",
+        template_folder="core/mail/templates",
     )
     app.config.update(settings.build_flask_config(), PROVIDE_AUTOMATIC_OPTIONS=False)
 
@@ -76,10 +116,13 @@ def create_app(settings: Settings | None = None) -> Application:
     app.before_request(check_json_body)
     app.after_request(add_response_headers)
     register_error_handlers(app)
-    register_resources(app)
+    for blueprint in BLUEPRINTS:
+        app.register_api(blueprint)
     serve_assets(app, settings)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )
+    app.cli.add_command(program_commands)
+    app.cli.add_command(sync_commands)
     app.cli.add_command(run_worker)
     return app

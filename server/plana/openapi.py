@@ -6,8 +6,8 @@ from typing import Any
 
 from plana.app import Application, create_app
 from plana.auth.access import allow_anonymous, get_access_rule
-from plana.blueprint import BEARER_SCHEME, get_operation_id
-from plana.settings import Settings
+from plana.core.blueprint import BEARER_SCHEME, get_operation_id
+from plana.core.settings import Settings
 
 
 def build_document(app: Application) -> dict[str, Any]:

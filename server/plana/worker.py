@@ -12,11 +12,11 @@ from flask import current_app
 from flask.cli import with_appcontext
 
 from plana.auth.cleanup import delete_expired_auth_rows
-from plana.database import db
-from plana.mail.delivery import send_due_mail
+from plana.core.database import db
+from plana.core.mail.delivery import send_due_mail
 from plana.notifications.listing import delete_expired_notifications
-from plana.notifications.weekly_summary import send_weekly_summaries
 from plana.privacy.processing import delete_expired_data_copies, process_privacy_requests
+from plana.summaries.sending import send_weekly_summaries
 
 POLL_INTERVAL_SECONDS = 1
 

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import time_machine
 
-from plana.dates import get_now
+from plana.core.dates import get_now
 
 
 def advance_clock(**duration):

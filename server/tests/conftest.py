@@ -10,8 +10,8 @@ from sqlalchemy import text
 
 from dev.database import create_database, drop_database, get_database_url
 from plana.app import create_app
-from plana.database import Base, db
-from plana.settings import Settings
+from plana.core.database import Base, db
+from plana.core.settings import Settings
 from tests import factories
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)

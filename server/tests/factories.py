@@ -8,18 +8,18 @@ from flask import current_app
 from flask.testing import FlaskClient
 from sqlalchemy import select
 
-from plana.accounts.models import User
-from plana.attendings.models import NameVariation
-from plana.attendings.names import normalize_name
 from plana.auth.models import ClientType
 from plana.auth.passwords import hash_password
 from plana.auth.service import create_session, create_tokens
-from plana.database import db
-from plana.dates import get_now
-from plana.members.models import FACULTY_ROLES, Membership
-from plana.procedures.models import Procedure
-from plana.programs.creation import create_program
-from plana.programs.models import Location
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.directory.faculty import NameVariation
+from plana.directory.memberships import FACULTY_ROLES, Membership
+from plana.directory.names import normalize_name
+from plana.directory.program_creation import create_program
+from plana.directory.programs import Location
+from plana.directory.users import User
+from plana.logbook.procedures.models import Procedure
 
 PASSWORD = uuid4().hex
 PASSWORD_HASH = hash_password(PASSWORD)

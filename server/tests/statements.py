@@ -2,7 +2,7 @@ from contextlib import contextmanager
 
 from sqlalchemy import event
 
-from plana.database import db
+from plana.core.database import db
 
 
 @contextmanager

@@ -14,8 +14,8 @@ from hypothesis import strategies as st
 from schemathesis import GenerationMode
 from sqlalchemy import delete
 
-from plana.database import db
-from plana.rate_limits.models import RateLimitCounter
+from plana.core.database import db
+from plana.core.rate_limits.models import RateLimitCounter
 from tests.access.matrix import Request, Scenario
 from tests.access.routes import ENTRIES
 from tests.auth.support import build_authorization

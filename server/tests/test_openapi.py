@@ -1,7 +1,7 @@
 from collections import Counter
 
 from plana.auth.access import get_access_rule
-from plana.schemas import Schema
+from plana.core.schemas import Schema
 
 
 def list_subclasses(base_class):

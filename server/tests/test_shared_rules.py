@@ -2,8 +2,8 @@
 
 import pytest
 
-from plana.attendings.names import normalize_name
-from plana.deidentification import contains_identifier
+from plana.core.deidentification import contains_identifier
+from plana.directory.names import normalize_name
 from tests.vectors import load_vectors
 
 

@@ -20,8 +20,8 @@ from plana.announcements.service import (
 from plana.auth.access import require_permission, require_user
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
-from plana.blueprint import create_blueprint
-from plana.database import db
+from plana.core.blueprint import create_blueprint
+from plana.core.database import db
 
 blueprint = create_blueprint("announcements")
 

@@ -4,8 +4,8 @@ from uuid import UUID
 from pydantic import Field, StrictBool
 
 from plana.announcements.models import AnnouncementKind
-from plana.pagination import TimestampCursor
-from plana.schemas import Schema, Text, Timestamp
+from plana.core.pagination import TimestampCursor
+from plana.core.schemas import Schema, Text, Timestamp
 
 
 class AnnouncementPath(Schema):

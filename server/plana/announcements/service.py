@@ -5,7 +5,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from plana.accounts.models import User
 from plana.announcements.models import Announcement, AnnouncementRead
 from plana.announcements.schemas import (
     AdminAnnouncementPage,
@@ -16,10 +15,11 @@ from plana.announcements.schemas import (
     AnnouncementQuery,
     UnreadAnnouncementCounts,
 )
-from plana.database import db
-from plana.dates import get_now
-from plana.errors import NotFoundError
-from plana.pagination import load_page
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.core.errors import NotFoundError
+from plana.core.pagination import load_page
+from plana.directory.users import User
 
 IS_PUBLISHED = Announcement.published_at.is_not(None)
 

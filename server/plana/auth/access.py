@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from inspect import unwrap
 from typing import Any, TypeVar
 
 from flask import Response, current_app, g, request
@@ -9,7 +10,7 @@ from flask_jwt_extended import JWTManager, get_jwt, verify_jwt_in_request
 
 from plana.auth.caller import build_session_error, load_caller
 from plana.auth.permissions import Permission
-from plana.errors import ApiError, ForbiddenError
+from plana.core.errors import ApiError, ForbiddenError
 
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
 
@@ -25,9 +26,11 @@ class AccessRule:
     permission: Permission | None = None
 
     def __call__(self, view: ViewT) -> ViewT:
-        vars(view)["access_rule"] = self
+        rules_by_view[view] = self
         return view
 
+
+rules_by_view: dict[Callable[..., Any], AccessRule] = {}
 
 allow_anonymous = AccessRule(is_anonymous=True)
 require_user = AccessRule()
@@ -39,7 +42,8 @@ def require_permission(permission: Permission) -> AccessRule:
 
 
 def get_access_rule(view: Callable[..., Any]) -> AccessRule | None:
-    return vars(view).get("access_rule")
+    """`view` is a registered view function, which flask-openapi3 has wrapped with its input validation."""
+    return rules_by_view.get(unwrap(view))
 
 
 def enforce_access_rule() -> None:

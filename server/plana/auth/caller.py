@@ -9,14 +9,14 @@ from flask import g
 from sqlalchemy import and_, bindparam, exists, select
 from sqlalchemy.orm import aliased, joinedload
 
-from plana.accounts.models import User
 from plana.auth.models import AuthSession
 from plana.auth.permissions import Permission, get_permissions
-from plana.database import db
-from plana.errors import ApiError, ForbiddenError
-from plana.members.models import Membership, MemberStatus
-from plana.programs.models import Program
-from plana.sync.epoch import get_database_epoch
+from plana.core.database import db
+from plana.core.epoch import get_database_epoch
+from plana.core.errors import ApiError, ForbiddenError
+from plana.directory.memberships import Membership, MemberStatus
+from plana.directory.programs import Program
+from plana.directory.users import User
 
 
 @dataclass(frozen=True)

@@ -6,12 +6,11 @@ from flask import current_app
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from plana.accounts.models import VerificationCode
-from plana.auth.models import AuthSession
+from plana.auth.models import AuthSession, VerificationCode
 from plana.auth.service import ROTATION_GRACE_PERIOD
-from plana.database import db
-from plana.dates import get_now
-from plana.rate_limits.models import RateLimitCounter
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.core.rate_limits.models import RateLimitCounter
 
 
 def delete_unlocked_rows(primary_key: InstrumentedAttribute[Any], condition: ColumnElement[bool]) -> None:

@@ -2,8 +2,8 @@
 
 from enum import StrEnum
 
-from plana.accounts.models import User
-from plana.members.models import MemberRole, Membership, MemberStatus
+from plana.directory.memberships import MemberRole, Membership, MemberStatus
+from plana.directory.users import User
 
 
 class Permission(StrEnum):

@@ -5,8 +5,8 @@ from plana.auth.access import allow_anonymous, require_refresh_token
 from plana.auth.caller import build_session_error, get_caller
 from plana.auth.schemas import LoginBody, Tokens
 from plana.auth.service import authenticate_user, build_token_response, rotate_session, start_session
-from plana.blueprint import create_blueprint
-from plana.database import db
+from plana.core.blueprint import create_blueprint
+from plana.core.database import db
 
 blueprint = create_blueprint("auth")
 

@@ -5,8 +5,8 @@ from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from plana.auth.models import ClientType
-from plana.errors import USER_MESSAGE_ERROR_TYPE
-from plana.schemas import Schema, Text
+from plana.core.errors import USER_MESSAGE_ERROR_TYPE
+from plana.core.schemas import Schema, Text
 
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 256

@@ -5,16 +5,15 @@ from datetime import timedelta
 from flask import Response, make_response
 from flask_jwt_extended import create_access_token, create_refresh_token, set_refresh_cookies
 
-from plana.accounts.models import User
-from plana.accounts.users import find_user, lock_user
 from plana.auth.models import AuthSession, ClientType
 from plana.auth.passwords import verify_password
 from plana.auth.schemas import Tokens
-from plana.database import db
-from plana.dates import get_now
-from plana.errors import ApiError, FieldError
-from plana.rate_limits.credentials import limit_failures
-from plana.sync.epoch import get_database_epoch
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.core.epoch import get_database_epoch
+from plana.core.errors import ApiError, FieldError
+from plana.core.rate_limits.credentials import limit_failures
+from plana.directory.users import User, find_user, lock_user
 
 # A phone that loses a refresh response in the operating room may not have a signal again until the next day.
 ROTATION_GRACE_PERIOD = timedelta(hours=24)

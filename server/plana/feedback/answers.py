@@ -4,20 +4,20 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, select
 
-from plana.attendings.linking import get_faculty_member
 from plana.auth.models import ClientType
-from plana.cases.models import Case
-from plana.database import db
-from plana.dates import get_now
-from plana.errors import NotFoundError
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.core.errors import NotFoundError
+from plana.directory.memberships import Membership
+from plana.feedback.attendings.linking import get_faculty_member
 from plana.feedback.links import AlreadyAnsweredError, load_linked_request
 from plana.feedback.messages import notify_answer
 from plana.feedback.models import FeedbackRequest, FeedbackStatus, WithdrawalReason
 from plana.feedback.queries import IS_ANSWERED
 from plana.feedback.routing import CAN_RECEIVE_REQUESTS, IS_OPEN, RECIPIENT_ID, reroute_requests, withdraw_requests
 from plana.feedback.schemas import AnswerBody
-from plana.members.models import Membership
-from plana.sync.clock import SyncClock, lock_program
+from plana.logbook.cases.models import Case
+from plana.logbook.clock import SyncClock, lock_program
 
 
 def get_request(request_id: UUID, *conditions: ColumnElement[bool]) -> FeedbackRequest:

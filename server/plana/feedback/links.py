@@ -6,14 +6,14 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from plana.database import db, match_any_id
-from plana.dates import get_now
-from plana.errors import ApiError
+from plana.core.database import db, match_any_id
+from plana.core.dates import get_now
+from plana.core.errors import ApiError
+from plana.core.hashing import compute_keyed_hash
+from plana.core.website_urls import build_website_url
 from plana.feedback.models import AnswerLink, FeedbackRequest, FeedbackStatus
 from plana.feedback.queries import REQUESTS_QUERY
 from plana.feedback.schemas import LinkedRequest
-from plana.hashing import compute_keyed_hash
-from plana.website.urls import build_website_url
 
 LINK_LIFETIME = timedelta(days=14)
 

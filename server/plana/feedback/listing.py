@@ -4,13 +4,13 @@ from uuid import UUID
 
 from sqlalchemy import case
 
-from plana.cases.models import Case
-from plana.cases.ordering import CASE_SORT_COLUMNS, CaseCursor
+from plana.core.pagination import count_rows, load_page
+from plana.directory.memberships import Membership
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY
 from plana.feedback.schemas import InboxPage, SentRequestPage, UnroutedReason, UnroutedRequestPage
-from plana.members.models import Membership
-from plana.pagination import count_rows, load_page
+from plana.logbook.cases.models import Case
+from plana.logbook.cases.ordering import CASE_SORT_COLUMNS, CaseCursor
 
 UNROUTED_REASON = case(
     (Membership.user_id.is_not(None), UnroutedReason.INACTIVE.value),

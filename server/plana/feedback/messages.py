@@ -6,16 +6,16 @@ from uuid import UUID
 
 from sqlalchemy import RowMapping
 
-from plana.database import db, match_any_id
+from plana.core.database import db, match_any_id
+from plana.core.mail.queue import MailLink
+from plana.core.text import format_single_line
+from plana.directory.memberships import MemberRole, Membership
 from plana.feedback.links import create_link
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.feedback.queries import REQUESTS_QUERY
-from plana.mail.queue import MailLink
-from plana.members.models import MemberRole, Membership
-from plana.members.notifications import list_active_user_ids
 from plana.notifications.models import NotificationType
+from plana.notifications.program_updates import list_active_user_ids
 from plana.notifications.service import NotificationContent, notify_each_user, notify_users
-from plana.text import format_single_line
 
 # A recipient of more requests than this in one transaction gets one summary and no answer links.
 MAX_MESSAGES_PER_RECIPIENT = 10

@@ -6,8 +6,8 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plana.auth.models import ClientType
-from plana.database import Base
-from plana.sync.models import SyncedEntity
+from plana.core.database import Base
+from plana.logbook.models import SyncedEntity
 
 
 class FeedbackStatus(StrEnum):

@@ -3,11 +3,11 @@
 from sqlalchemy import select
 from sqlalchemy.orm import aliased
 
-from plana.accounts.models import User
-from plana.cases.models import Case
+from plana.directory.memberships import Membership
+from plana.directory.users import User
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
-from plana.members.models import Membership
-from plana.procedures.models import Procedure
+from plana.logbook.cases.models import Case
+from plana.logbook.procedures.models import Procedure
 
 IS_ANSWERED = FeedbackRequest.status == FeedbackStatus.ANSWERED
 IS_PENDING = FeedbackRequest.status == FeedbackStatus.PENDING

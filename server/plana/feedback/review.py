@@ -4,14 +4,14 @@ from uuid import UUID
 
 from sqlalchemy import Date, cast, func
 
-from plana.accounts.models import User
-from plana.cases.models import Case
-from plana.cases.ordering import CASE_SORT_COLUMNS
-from plana.database import Query, load_dicts
+from plana.core.database import Query, load_dicts
+from plana.core.pagination import load_page
+from plana.directory.users import User
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY, recipient
 from plana.feedback.schemas import ReviewedFellowList, ReviewFilter, ReviewPageQuery, ReviewSummary, SentRequestPage
-from plana.pagination import load_page
+from plana.logbook.cases.models import Case
+from plana.logbook.cases.ordering import CASE_SORT_COLUMNS
 
 
 def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Query:

@@ -2,8 +2,7 @@ from plana.auth.access import allow_anonymous, require_permission
 from plana.auth.caller import get_caller
 from plana.auth.models import ClientType
 from plana.auth.permissions import Permission
-from plana.blueprint import create_blueprint
-from plana.cases.ordering import CaseCursorQuery
+from plana.core.blueprint import create_blueprint
 from plana.feedback.answers import (
     lock_linked_request,
     lock_received_request,
@@ -30,6 +29,7 @@ from plana.feedback.schemas import (
     UnroutedRequestPage,
 )
 from plana.feedback.switch import switch_feedback
+from plana.logbook.cases.ordering import CaseCursorQuery
 
 blueprint = create_blueprint("feedback")
 

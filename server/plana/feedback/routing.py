@@ -2,14 +2,14 @@
 
 from sqlalchemy import ColumnElement, and_, case, exists, select
 
-from plana.attendings.models import FacultyAdmission
-from plana.cases.models import Case
-from plana.database import db, match_any_id
+from plana.core.database import db, match_any_id
+from plana.directory.faculty import FacultyAdmission
+from plana.directory.memberships import FACULTY_ROLES, Membership, MemberStatus
 from plana.feedback.links import delete_links
 from plana.feedback.messages import notify_routed_requests
 from plana.feedback.models import OPEN_STATUSES, FeedbackRequest, FeedbackStatus, WithdrawalReason
-from plana.members.models import FACULTY_ROLES, Membership, MemberStatus
-from plana.sync.clock import SyncClock
+from plana.logbook.cases.models import Case
+from plana.logbook.clock import SyncClock
 
 IS_OPEN = FeedbackRequest.status.in_(OPEN_STATUSES)
 CAN_RECEIVE_REQUESTS = and_(

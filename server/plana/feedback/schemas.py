@@ -6,13 +6,13 @@ from uuid import UUID
 from pydantic import Field, StrictBool
 
 from plana.auth.models import ClientType
-from plana.cases.models import CaseRole
-from plana.cases.ordering import CaseCursorQuery
-from plana.date_range import InclusiveDateRange
-from plana.deidentification import Deidentified
+from plana.core.date_range import InclusiveDateRange
+from plana.core.deidentification import Deidentified
+from plana.core.schemas import Schema, Text, Timestamp
 from plana.feedback.models import FeedbackStatus, WithdrawalReason, ZwischLevel
-from plana.schemas import Schema, Text, Timestamp
-from plana.sync.collection import SyncItem
+from plana.logbook.cases.models import CaseRole
+from plana.logbook.cases.ordering import CaseCursorQuery
+from plana.logbook.schemas import SyncItem
 
 FeedbackText = Annotated[Text, Field(max_length=280), Deidentified]
 

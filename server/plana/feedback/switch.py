@@ -1,10 +1,10 @@
 """Enabling and disabling of a program's new feedback requests."""
 
-from plana.database import db
-from plana.members.notifications import notify_current_fellows
+from plana.core.database import db
+from plana.directory.programs import Program
+from plana.logbook.clock import lock_program
+from plana.notifications.program_updates import notify_current_fellows
 from plana.notifications.service import NotificationContent
-from plana.programs.models import Program
-from plana.sync.clock import lock_program
 
 ENABLED_CONTENT = NotificationContent(
     "Case feedback is on", "You can ask your attending for feedback when you log a case.", "feedback"

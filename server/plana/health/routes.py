@@ -1,8 +1,8 @@
 from sqlalchemy import select
 
 from plana.auth.access import allow_anonymous
-from plana.blueprint import create_blueprint
-from plana.database import db
+from plana.core.blueprint import create_blueprint
+from plana.core.database import db
 
 blueprint = create_blueprint("health")
 

@@ -4,8 +4,8 @@ from sqlalchemy import literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from plana.auth.models import AuthSession
-from plana.database import db, match_any_id
-from plana.errors import NotFoundError
+from plana.core.database import db, match_any_id
+from plana.core.errors import NotFoundError
 from plana.notifications.models import Device, DevicePlatform, Notification, NotificationDelivery
 
 

@@ -5,12 +5,12 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, func, select, update
 
-from plana.database import db
-from plana.dates import get_now
-from plana.errors import NotFoundError
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.core.errors import NotFoundError
+from plana.core.pagination import TimestampCursor, load_page
 from plana.notifications.models import Notification
 from plana.notifications.schemas import NotificationPage
-from plana.pagination import TimestampCursor, load_page
 
 RETENTION_PERIOD = timedelta(days=90)
 

@@ -7,8 +7,8 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from plana.auth.caller import Caller
-from plana.database import db
-from plana.members.models import MemberStatus
+from plana.core.database import db
+from plana.directory.memberships import MemberStatus
 from plana.notifications.models import NotificationOffer, NotificationPreference, NotificationType
 from plana.notifications.reminders import list_reminders
 from plana.notifications.schemas import NotificationPreferences

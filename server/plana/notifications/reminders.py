@@ -3,8 +3,8 @@
 from datetime import datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from plana.dates import get_today
-from plana.members.models import Membership
+from plana.core.dates import get_today
+from plana.directory.memberships import Membership
 from plana.notifications.schedule import get_weekday, is_fellow_on
 from plana.notifications.schemas import Reminder
 

@@ -1,6 +1,6 @@
 from plana.auth.access import require_user
 from plana.auth.caller import get_caller
-from plana.blueprint import create_blueprint
+from plana.core.blueprint import create_blueprint
 from plana.notifications.devices import claim_undelivered, save_device
 from plana.notifications.listing import count_unread, load_notifications, mark_all_read, mark_read
 from plana.notifications.preferences import load_preferences, record_offer, save_preferences

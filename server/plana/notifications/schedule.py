@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from plana.members.models import MemberRole, Membership
+from plana.directory.memberships import MemberRole, Membership
 
 
 def get_weekday(day: date) -> int:

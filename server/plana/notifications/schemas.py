@@ -2,9 +2,9 @@ from uuid import UUID
 
 from pydantic import Field, StrictBool
 
+from plana.core.pagination import TimestampCursor
+from plana.core.schemas import CalendarDate, Schema, Timestamp
 from plana.notifications.models import DevicePlatform, NotificationType
-from plana.pagination import TimestampCursor
-from plana.schemas import CalendarDate, Schema, Timestamp
 
 
 class NotificationItem(Schema):

@@ -6,11 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from plana.accounts.models import User
-from plana.database import db, match_any_id
-from plana.mail.queue import MailContent, MailLink, queue_mail
+from plana.core.database import db, match_any_id
+from plana.core.mail.queue import MailContent, MailLink, queue_mail
+from plana.core.website_urls import build_website_url
+from plana.directory.users import User
 from plana.notifications.models import Notification, NotificationPreference, NotificationType
-from plana.website.urls import build_website_url
 
 SETTINGS_SCREEN_PATH = "notifications/settings"
 

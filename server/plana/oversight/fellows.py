@@ -6,14 +6,14 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, func, select
 
-from plana.accounts.models import User
-from plana.database import db
-from plana.errors import NotFoundError
-from plana.members.fellowships import LAST_FELLOWSHIP_DATE, Fellowship
-from plana.members.models import MemberRole, Membership, MemberStatus
+from plana.core.database import db
+from plana.core.errors import NotFoundError
+from plana.core.text import fold_text
+from plana.directory.fellowships import LAST_FELLOWSHIP_DATE, Fellowship
+from plana.directory.memberships import MemberRole, Membership, MemberStatus
+from plana.directory.programs import Program
+from plana.directory.users import User
 from plana.oversight.schemas import FellowProfile
-from plana.programs.models import Program
-from plana.text import fold_text
 
 FELLOWS_QUERY = (
     select(

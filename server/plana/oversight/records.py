@@ -7,11 +7,15 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import Bundle
 
-from plana.accounts.models import User
-from plana.activities.models import Activity
-from plana.cases.models import Case
-from plana.cases.ordering import CASE_SORT_COLUMNS
-from plana.database import db, load_dicts, match_any_id
+from plana.core.database import db, load_dicts, match_any_id
+from plana.core.pagination import load_page
+from plana.core.text import fold_text
+from plana.directory.programs import Location
+from plana.directory.users import User
+from plana.logbook.activities.models import Activity
+from plana.logbook.cases.models import Case
+from plana.logbook.cases.ordering import CASE_SORT_COLUMNS
+from plana.logbook.procedures.models import Procedure
 from plana.oversight.schemas import (
     ActivityGroupPage,
     ActivityGroupQuery,
@@ -22,10 +26,6 @@ from plana.oversight.schemas import (
     ProgramCasePage,
 )
 from plana.oversight.scope import LogScope, build_attending_key
-from plana.pagination import load_page
-from plana.procedures.models import Procedure
-from plana.programs.models import Location
-from plana.text import fold_text
 
 LATEST_CASE_COUNT = 20
 

@@ -1,9 +1,9 @@
 from plana.auth.access import require_permission
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
-from plana.blueprint import create_blueprint
-from plana.database import start_snapshot
-from plana.date_range import ALL_DATES, InclusiveDateRange
+from plana.core.blueprint import create_blueprint
+from plana.core.database import start_snapshot
+from plana.core.date_range import ALL_DATES, InclusiveDateRange
 from plana.oversight import records
 from plana.oversight.schemas import (
     ActivityGroupPage,

@@ -4,16 +4,16 @@ from uuid import UUID
 
 from pydantic import Field
 
-from plana.activities.models import ActivityType
-from plana.cases.models import CaseRole
-from plana.cases.ordering import CaseCursor
-from plana.catalog.schemas import CatalogRequirement
-from plana.date_range import InclusiveDateRange
+from plana.core.date_range import InclusiveDateRange
+from plana.core.pagination import CURSOR_JSON_SCHEMA, CURSOR_PARSER
+from plana.core.schemas import CalendarDate, Schema, Text
+from plana.directory.fellowships import Fellowship
 from plana.feedback.models import ZwischLevel
-from plana.members.fellowships import Fellowship
-from plana.pagination import CURSOR_JSON_SCHEMA, CURSOR_PARSER
-from plana.procedures.models import ProcedureCategory
-from plana.schemas import CalendarDate, Schema, Text
+from plana.logbook.activities.models import ActivityType
+from plana.logbook.cases.models import CaseRole
+from plana.logbook.cases.ordering import CaseCursor
+from plana.logbook.catalog.schemas import CatalogRequirement
+from plana.logbook.procedures.models import ProcedureCategory
 
 # Normalization can expand each of a name's 80 characters to 18.
 MAX_ATTENDING_KEY_LENGTH = 80 * 18
@@ -77,7 +77,7 @@ class CaseCounts(Schema):
 
 
 class LogSummary(CaseCounts):
-    """The grouped counts that js/domain/logSummary.js computes from a fellow's own records."""
+    """The grouped counts that js/domain/progress/logSummary.js computes from a fellow's own records."""
 
     month_counts: list[MonthCounts]
     activity_counts: list[ActivityCount]

@@ -8,9 +8,9 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, bindparam, cast, func
 
-from plana.activities.models import Activity
-from plana.cases.models import Case
-from plana.date_range import InclusiveDateRange
+from plana.core.date_range import InclusiveDateRange
+from plana.logbook.activities.models import Activity
+from plana.logbook.cases.models import Case
 
 
 def build_attending_key(

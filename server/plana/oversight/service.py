@@ -5,17 +5,17 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from plana.cases.models import Case
-from plana.database import db, load_dicts
-from plana.date_range import ALL_DATES, InclusiveDateRange
-from plana.dates import get_today
+from plana.core.database import db, load_dicts
+from plana.core.date_range import ALL_DATES, InclusiveDateRange
+from plana.core.dates import get_today
+from plana.directory.programs import Program, Requirement
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED, REQUESTS_QUERY
+from plana.logbook.cases.models import Case
 from plana.oversight.fellows import list_fellows, load_fellow
 from plana.oversight.schemas import FellowLog, FellowPeriod, FellowProfile, ReportedLog, ReviewAnswer, RosterGroup
 from plana.oversight.scope import LogScope
 from plana.oversight.summaries import load_case_counts, load_log_summaries
-from plana.programs.models import Program, Requirement
 
 
 class ProgramReader:

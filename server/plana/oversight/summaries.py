@@ -4,7 +4,7 @@ from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from plana.database import Query, db
+from plana.core.database import Query, db
 from plana.oversight.schemas import CaseCounts, LogSummary
 from plana.oversight.scope import LogScope
 from plana.oversight.summary_queries import (

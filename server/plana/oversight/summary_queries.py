@@ -9,13 +9,13 @@ from typing import Any
 from sqlalchemy import ColumnElement, Date, DateTime, SQLColumnExpression, bindparam, case, cast, func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from plana.activities.models import Activity
-from plana.cases.models import Case, CaseRole
-from plana.database import Query
-from plana.dates import EARLIEST_TIME_ZONE, get_today
-from plana.members.models import Membership
+from plana.core.database import Query
+from plana.core.dates import EARLIEST_TIME_ZONE, get_today
+from plana.directory.memberships import Membership
+from plana.logbook.activities.models import Activity
+from plana.logbook.cases.models import Case, CaseRole
+from plana.logbook.procedures.models import Procedure
 from plana.oversight.scope import IS_ACTIVITY_IN_SCOPE, IS_CASE_IN_SCOPE, build_attending_key
-from plana.procedures.models import Procedure
 
 ROLE_COUNTS = [func.count().filter(Case.role == role).label(role.value) for role in CaseRole]
 IS_NOT_IMPORTED = Case.import_batch_id.is_(None)

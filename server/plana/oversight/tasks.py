@@ -2,13 +2,13 @@
 
 from sqlalchemy import ColumnElement, func, select
 
-from plana.attendings.models import FacultyAdmission
 from plana.auth.caller import Caller
 from plana.auth.permissions import Permission
-from plana.cases.models import Case
-from plana.database import db
+from plana.core.database import db
+from plana.directory.faculty import FacultyAdmission
+from plana.directory.memberships import Membership, MemberStatus
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
-from plana.members.models import Membership, MemberStatus
+from plana.logbook.cases.models import Case
 from plana.oversight.schemas import StaffTasks
 
 UNROUTED_NAMES_QUERY = (

@@ -8,11 +8,11 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 from pydantic_core import to_json, to_jsonable_python
 
-from plana.accounts.models import User
-from plana.database import db
+from plana.core.database import db
+from plana.directory.users import User
 from plana.privacy.user_data import build_user_queries
 
-# The same prefixes as in js/domain/caseCsv.js.
+# The same prefixes as in js/domain/cases/caseCsv.js.
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "'")
 
 

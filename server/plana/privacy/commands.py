@@ -5,8 +5,8 @@ from uuid import UUID
 import click
 from flask.cli import with_appcontext
 
-from plana.database import db
-from plana.errors import NotFoundError
+from plana.core.database import db
+from plana.core.errors import NotFoundError
 from plana.privacy.erasure import erase_user
 
 

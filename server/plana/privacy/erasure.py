@@ -5,16 +5,15 @@ from uuid import UUID
 from flask import current_app
 from sqlalchemy import delete, select, update
 
-from plana.accounts.models import User
-from plana.accounts.users import lock_user
-from plana.attendings.service import detach_faculty
-from plana.database import db
-from plana.dates import get_now
-from plana.invitations.models import Invitation
-from plana.invitations.revocation import revoke_invitations
-from plana.mail.models import QueuedMail
-from plana.members.models import Membership
-from plana.privacy.models import IS_OPEN_PRIVACY_REQUEST, PrivacyRequest, PrivacyRequestStatus
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.core.mail.models import QueuedMail
+from plana.directory.memberships import Membership
+from plana.directory.privacy_requests import IS_OPEN_PRIVACY_REQUEST, PrivacyRequest, PrivacyRequestStatus
+from plana.directory.users import User, lock_user
+from plana.enrollment.models import Invitation
+from plana.enrollment.revocation import revoke_invitations
+from plana.feedback.attendings.service import detach_faculty
 
 
 def erase_user(user_id: UUID) -> None:

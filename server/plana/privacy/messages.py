@@ -2,9 +2,10 @@
 
 from datetime import UTC, datetime
 
-from plana.mail.queue import MailContent, MailLink
-from plana.privacy.models import DataCopy, PrivacyRequest
-from plana.website.urls import build_website_url
+from plana.core.mail.queue import MailContent, MailLink
+from plana.core.website_urls import build_website_url
+from plana.directory.privacy_requests import PrivacyRequest
+from plana.privacy.models import DataCopy
 
 SCREEN_PATH = "privacy"
 

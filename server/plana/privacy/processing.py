@@ -5,20 +5,20 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from plana.accounts.models import User
-from plana.database import db
-from plana.dates import get_now
-from plana.mail.queue import queue_mail
-from plana.privacy.archive import build_archive
-from plana.privacy.erasure import erase_user
-from plana.privacy.messages import build_data_copy_mail
-from plana.privacy.models import (
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.core.mail.queue import queue_mail
+from plana.directory.privacy_requests import (
     IS_OPEN_PRIVACY_REQUEST,
-    DataCopy,
     PrivacyRequest,
     PrivacyRequestKind,
     PrivacyRequestStatus,
 )
+from plana.directory.users import User
+from plana.privacy.archive import build_archive
+from plana.privacy.erasure import erase_user
+from plana.privacy.messages import build_data_copy_mail
+from plana.privacy.models import DataCopy
 
 RETRY_DELAY = timedelta(minutes=10)
 DATA_COPY_LIFETIME = timedelta(days=7)

@@ -4,10 +4,10 @@ from plana.auth.access import require_permission, require_user
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
 from plana.auth.service import confirm_password
-from plana.blueprint import create_blueprint
-from plana.errors import NotFoundError
+from plana.core.blueprint import create_blueprint
+from plana.core.errors import NotFoundError
+from plana.directory.privacy_requests import PrivacyRequestKind
 from plana.privacy.commands import run_erase_user
-from plana.privacy.models import PrivacyRequestKind
 from plana.privacy.schemas import (
     AdminPrivacyPage,
     AdminPrivacyQuery,

@@ -4,9 +4,9 @@ from uuid import UUID
 from pydantic import Field
 
 from plana.auth.schemas import Password
-from plana.pagination import TimestampCursor
-from plana.privacy.models import PrivacyRequestKind, PrivacyRequestStatus
-from plana.schemas import Schema, Timestamp
+from plana.core.pagination import TimestampCursor
+from plana.core.schemas import Schema, Timestamp
+from plana.directory.privacy_requests import PrivacyRequestKind, PrivacyRequestStatus
 
 
 class DeletionBody(Schema):

@@ -5,22 +5,21 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from plana.accounts.models import User
-from plana.accounts.users import lock_user
-from plana.database import db
-from plana.dates import get_now
-from plana.errors import NotFoundError
-from plana.mail.queue import queue_mail
-from plana.pagination import load_page
-from plana.privacy.messages import build_deletion_mail
-from plana.privacy.models import (
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.core.errors import NotFoundError
+from plana.core.mail.queue import queue_mail
+from plana.core.pagination import load_page
+from plana.directory.privacy_requests import (
     IS_OPEN_DELETION,
     IS_OPEN_PRIVACY_REQUEST,
-    DataCopy,
     PrivacyRequest,
     PrivacyRequestKind,
     PrivacyRequestStatus,
 )
+from plana.directory.users import User, lock_user
+from plana.privacy.messages import build_deletion_mail
+from plana.privacy.models import DataCopy
 from plana.privacy.schemas import AdminPrivacyPage, AdminPrivacyQuery
 
 COMPLETION_PERIOD = timedelta(days=30)

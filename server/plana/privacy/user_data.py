@@ -4,21 +4,21 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from plana.accounts.models import User
-from plana.activities.models import Activity
 from plana.announcements.models import AnnouncementRead
-from plana.attendings.models import FacultyAdmission, NameVariation
 from plana.auth.models import AuthSession
-from plana.cases.models import Case
-from plana.database import Base, Query
+from plana.core.database import Base, Query
+from plana.directory.faculty import FacultyAdmission, NameVariation
+from plana.directory.memberships import Membership
+from plana.directory.privacy_requests import PrivacyRequest
+from plana.directory.programs import Location, Program
+from plana.directory.users import User
+from plana.enrollment.models import Invitation
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED
-from plana.invitations.models import Invitation
-from plana.members.models import Membership
+from plana.logbook.activities.models import Activity
+from plana.logbook.cases.models import Case
+from plana.logbook.procedures.models import Favorite, Procedure
 from plana.notifications.models import Device, Notification, NotificationOffer, NotificationPreference
-from plana.privacy.models import PrivacyRequest
-from plana.procedures.models import Favorite, Procedure
-from plana.programs.models import Location, Program
 from plana.scores.models import GameScore, LeaderboardConsent
 
 # Credentials, and references to other people.

@@ -4,10 +4,10 @@ from uuid import UUID
 
 from sqlalchemy import func, or_, select
 
-from plana.accounts.models import User
-from plana.database import db
-from plana.members.models import Membership, MemberStatus
-from plana.programs.models import Program
+from plana.core.database import db
+from plana.directory.memberships import Membership, MemberStatus
+from plana.directory.programs import Program
+from plana.directory.users import User
 from plana.scores.models import Game, GameScore, LeaderboardConsent
 from plana.scores.schemas import Leaderboard
 

@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from plana.database import Base, Entity
-from plana.dates import get_now
+from plana.core.database import Base, Entity
+from plana.core.dates import get_now
 
 
 class Game(StrEnum):

@@ -1,7 +1,7 @@
 from plana.auth.access import require_permission
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
-from plana.blueprint import create_blueprint
+from plana.core.blueprint import create_blueprint
 from plana.scores.leaderboards import load_leaderboard
 from plana.scores.schemas import BestScore, Leaderboard, LeaderboardQuery, LeaderboardScope, OwnScores, ScoreConsent
 from plana.scores.service import load_own_scores, save_best_score, save_consent

@@ -2,7 +2,7 @@ from enum import StrEnum
 
 from pydantic import Field, StrictBool, StrictInt
 
-from plana.schemas import Schema, Timestamp
+from plana.core.schemas import Schema, Timestamp
 from plana.scores.models import Game
 
 

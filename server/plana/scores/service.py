@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from plana.database import db
-from plana.errors import FieldError
+from plana.core.database import db
+from plana.core.errors import FieldError
 from plana.scores.models import Game, GameScore, LeaderboardConsent
 from plana.scores.schemas import OwnScores, ScoreConsent
 

@@ -9,10 +9,10 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, DateTime, Select, bindparam, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from plana.database import db, start_snapshot
-from plana.schemas import format_timestamp
-from plana.sync.collection import Collection
-from plana.sync.epoch import get_database_epoch
+from plana.core.database import db, start_snapshot
+from plana.core.epoch import get_database_epoch
+from plana.core.schemas import format_timestamp
+from plana.sync.collections.base import Collection
 from plana.sync.registry import COLLECTIONS
 from plana.sync.schemas import PullPage
 
@@ -38,7 +38,7 @@ PAGE_BOUNDS_QUERY = select(
 
 
 def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    """Format a timestamp column like plana.schemas.format_timestamp. Other types need no conversion."""
+    """Format a timestamp column like plana.core.schemas.format_timestamp. Other types need no conversion."""
     if isinstance(column.type, DateTime):
         return func.to_char(func.timezone("UTC", column), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
     return column

@@ -6,11 +6,12 @@ from uuid import UUID
 
 from pydantic import ValidationError
 
-from plana.database import match_any_id
-from plana.errors import ApiError, FieldError, ForbiddenError, convert_validation_error
-from plana.members.fellowships import list_fellowships
-from plana.sync.clock import lock_program
-from plana.sync.collection import Collection, PushContext, RowValues, SyncItem
+from plana.core.database import match_any_id
+from plana.core.errors import ApiError, FieldError, ForbiddenError, convert_validation_error
+from plana.directory.fellowships import list_fellowships
+from plana.logbook.clock import lock_program
+from plana.logbook.schemas import SyncItem
+from plana.sync.collections.base import Collection, PushContext, RowValues
 from plana.sync.registry import COLLECTIONS
 from plana.sync.schemas import PushBody, PushResult
 from plana.sync.upsert import upsert_rows

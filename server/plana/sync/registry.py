@@ -2,11 +2,11 @@
 
 from typing import Any
 
-from plana.activities.collection import ActivityCollection
-from plana.cases.collection import CaseCollection
-from plana.feedback.collection import FeedbackRequestCollection
-from plana.procedures.collection import FavoriteCollection, ProcedureCollection
-from plana.sync.collection import Collection
+from plana.sync.collections.activities import ActivityCollection
+from plana.sync.collections.base import Collection
+from plana.sync.collections.cases import CaseCollection
+from plana.sync.collections.feedback_requests import FeedbackRequestCollection
+from plana.sync.collections.procedures import FavoriteCollection, ProcedureCollection
 
 # A push writes them in this order, so a record can reference one from an earlier collection of the same batch.
 COLLECTIONS: list[type[Collection[Any]]] = [

@@ -3,14 +3,12 @@ from typing import Any
 from plana.auth.access import require_permission
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
-from plana.blueprint import create_blueprint
+from plana.core.blueprint import create_blueprint
 from plana.sync.pull import pull_records
 from plana.sync.push import push_records
-from plana.sync.restore import finish_restore
 from plana.sync.schemas import PullPage, PullQuery, PushBody, PushResults
 
 blueprint = create_blueprint("sync")
-blueprint.cli.command("finish-restore")(finish_restore)
 
 
 @blueprint.post("/sync/push", responses={200: PushResults})

@@ -2,11 +2,11 @@ from typing import Annotated
 
 from pydantic import Field, SkipValidation
 
-from plana.activities.schemas import ActivityItem, ActivityRecord
-from plana.cases.schemas import CaseItem, CaseRecord
+from plana.core.schemas import Schema, Timestamp
 from plana.feedback.schemas import FeedbackRequestItem, FeedbackRequestRecord
-from plana.procedures.schemas import FavoriteItem, FavoriteRecord, ProcedureItem, ProcedureRecord
-from plana.schemas import Schema, Timestamp
+from plana.logbook.activities.schemas import ActivityItem, ActivityRecord
+from plana.logbook.cases.schemas import CaseItem, CaseRecord
+from plana.logbook.procedures.schemas import FavoriteItem, FavoriteRecord, ProcedureItem, ProcedureRecord
 
 OMIT_IF_NONE = Field(exclude_if=lambda value: value is None)
 

@@ -5,10 +5,10 @@ from functools import cache
 from pydantic_core import to_json
 from sqlalchemy import TextClause, text
 
-from plana.database import db
-from plana.sync.clock import MICROSECOND, SyncClock
-from plana.sync.collection import RowValues
-from plana.sync.models import SyncedEntity
+from plana.core.database import db
+from plana.logbook.clock import MICROSECOND, SyncClock
+from plana.logbook.models import SyncedEntity
+from plana.sync.collections.base import RowValues
 
 
 @cache

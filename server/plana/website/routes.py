@@ -7,9 +7,9 @@ from flask.typing import ResponseReturnValue
 from whitenoise import WhiteNoise
 
 from plana.auth.access import allow_anonymous
-from plana.blueprint import create_blueprint
-from plana.response_headers import SECURITY_HEADERS
-from plana.settings import Settings, get_settings
+from plana.core.blueprint import create_blueprint
+from plana.core.response_headers import SECURITY_HEADERS
+from plana.core.settings import Settings, get_settings
 
 blueprint = create_blueprint("website")
 

@@ -1,13 +1,12 @@
 import pytest
 from sqlalchemy import func, select
 
-from plana.accounts.models import VerificationCode
 from plana.auth.cleanup import delete_expired_auth_rows
-from plana.auth.models import AuthSession
-from plana.database import db
-from plana.rate_limits.models import RateLimitCounter
-from tests.accounts.support import request_registration_code
+from plana.auth.models import AuthSession, VerificationCode
+from plana.core.database import db
+from plana.core.rate_limits.models import RateLimitCounter
 from tests.clock import advance_clock
+from tests.enrollment.accounts.support import request_registration_code
 
 
 @pytest.mark.parametrize(

@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import update
 
-from plana.accounts.models import User
 from plana.auth.passwords import hash_password, verify_password
-from plana.database import db
+from plana.core.database import db
+from plana.directory.users import User
 from tests.auth.support import get_account, log_in
 from tests.factories import create_user
 

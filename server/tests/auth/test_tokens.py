@@ -2,8 +2,8 @@ import jwt
 import pytest
 from sqlalchemy import delete
 
-from plana.accounts.models import User
-from plana.database import db
+from plana.core.database import db
+from plana.directory.users import User
 from tests.auth.support import build_authorization, get_account, log_in, refresh_tokens
 from tests.clock import advance_clock
 from tests.concurrency import run_concurrently

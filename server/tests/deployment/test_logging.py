@@ -3,7 +3,7 @@ import re
 import requests
 from sqlalchemy import text
 
-from plana.database import db
+from plana.core.database import db
 from tests.api_process import run_api
 from tests.factories import build_case
 from tests.polling import wait_for_value

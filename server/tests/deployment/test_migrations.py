@@ -3,9 +3,9 @@ from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from flask_migrate import downgrade, upgrade
 
-from plana.database import Base, db
+from plana.core.database import Base, db
+from tests.enrollment.members.support import remove_member
 from tests.factories import build_case
-from tests.members.support import remove_member
 
 FIRST_RELEASE_REVISION = "0010"
 

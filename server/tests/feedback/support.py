@@ -3,8 +3,8 @@
 import re
 from urllib.parse import urlsplit
 
+from tests.core.mail.support import list_mail
 from tests.factories import build_case, build_record
-from tests.mail.support import list_mail
 
 LATER = "2026-07-15T18:00:00.000Z"
 LATEST = "2026-07-16T18:00:00.000Z"

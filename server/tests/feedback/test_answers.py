@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import update
 
 from plana.auth.models import AuthSession
-from plana.database import db
+from plana.core.database import db
 from tests.concurrency import run_concurrently
 from tests.feedback.support import (
     COMMENT,

@@ -8,9 +8,9 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
-from plana.attendings.service import release_faculty
-from plana.database import db
-from plana.dates import get_now
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.feedback.attendings.service import release_faculty
 from plana.feedback.models import AnswerLink
 from tests.concurrency import run_concurrently
 from tests.feedback.support import (

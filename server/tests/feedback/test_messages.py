@@ -1,9 +1,9 @@
 """Notifications about feedback."""
 
-from tests.attendings.support import link_name
+from tests.core.mail.support import list_mail
 from tests.factories import build_case, create_graduate
+from tests.feedback.attendings.support import link_name
 from tests.feedback.support import NOTE, answer_request, build_request, get_member_id, request_feedback
-from tests.mail.support import list_mail
 from tests.notifications.support import enable_notifications, list_notifications
 from tests.responses import pick_fields
 from tests.sync.support import build_procedure

@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.attendings.support import add_attending, link_name, unlink_name
 from tests.factories import create_member, create_test_program
+from tests.feedback.attendings.support import add_attending, link_name, unlink_name
 from tests.feedback.support import (
     answer_request,
     decline_request,

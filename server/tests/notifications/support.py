@@ -5,10 +5,10 @@ from datetime import datetime
 import time_machine
 from flask import current_app
 
-from plana.database import db
+from plana.core.database import db
 from plana.notifications.models import NotificationType
 from plana.notifications.service import NotificationContent, notify_users
-from plana.notifications.weekly_summary import send_weekly_summaries
+from plana.summaries.sending import send_weekly_summaries
 
 
 def enable_notifications(actor, *notification_types):

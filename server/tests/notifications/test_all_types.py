@@ -5,11 +5,11 @@ import re
 import pytest
 from sqlalchemy import select
 
-from plana.database import db
-from plana.mail.models import QueuedMail
+from plana.core.database import db
+from plana.core.mail.models import QueuedMail
 from plana.notifications.models import Notification, NotificationType
+from tests.core.mail.support import list_mail
 from tests.feedback.support import ANSWER, request_feedback
-from tests.mail.support import list_mail
 from tests.notifications.support import enable_notifications, list_notifications, run_summary_task
 
 

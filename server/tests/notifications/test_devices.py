@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from plana.auth.models import ClientType
 from plana.auth.service import create_session, create_tokens
-from plana.database import db
+from plana.core.database import db
 from plana.notifications.models import Device
 from tests.auth.support import build_authorization
 from tests.concurrency import run_concurrently

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 from sqlalchemy import update
 
-from plana.database import db
-from plana.dates import get_now
+from plana.core.database import db
+from plana.core.dates import get_now
 from plana.notifications.listing import delete_expired_notifications
 from plana.notifications.models import Notification, NotificationType
 from plana.notifications.service import notify_each_user

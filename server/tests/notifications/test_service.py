@@ -1,13 +1,13 @@
 import pytest
 from sqlalchemy import delete
 
-from plana.accounts.models import User
-from plana.database import db
-from plana.mail.queue import MailLink
+from plana.core.database import db
+from plana.core.mail.queue import MailLink
+from plana.directory.users import User
 from plana.notifications.models import NotificationType
 from plana.notifications.service import notify_each_user, notify_users
+from tests.core.mail.support import list_mail
 from tests.factories import create_member
-from tests.mail.support import list_mail
 from tests.notifications.support import build_content, enable_notifications, list_notifications, send_program_update
 from tests.statements import record_statements
 

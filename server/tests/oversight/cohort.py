@@ -13,16 +13,16 @@ from sqlalchemy import select
 
 from dev.seed.logs import ACTIVITIES_PER_WEEK, LogGenerator
 from dev.seed.people import TIME_ZONE
-from plana.activities.models import Activity
 from plana.app import create_app
-from plana.cases.models import Case
-from plana.database import db
-from plana.dates import get_today
+from plana.core.database import db
+from plana.core.dates import get_today
+from plana.directory.programs import Location
 from plana.feedback.models import FeedbackRequest
+from plana.logbook.activities.models import Activity
+from plana.logbook.cases.models import Case
+from plana.logbook.clock import lock_program
+from plana.logbook.procedures.models import Procedure
 from plana.notifications.preferences import record_offer
-from plana.procedures.models import Procedure
-from plana.programs.models import Location
-from plana.sync.clock import lock_program
 from plana.sync.upsert import upsert_rows
 from tests.factories import PASSWORD, Actor, create_member, create_test_program
 

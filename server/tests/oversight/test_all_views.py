@@ -2,8 +2,8 @@
 
 import re
 
-from plana.database import db
-from plana.members.models import Membership
+from plana.core.database import db
+from plana.directory.memberships import Membership
 from tests.factories import create_graduate, create_member, create_test_program
 from tests.oversight.support import create_answer, log_activities, log_cases, read_all_views
 from tests.statements import record_statements

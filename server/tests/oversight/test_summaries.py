@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from plana.attendings.models import NameVariation
-from plana.database import db
+from plana.core.database import db
+from plana.directory.faculty import NameVariation
 from tests.factories import build_record, get_procedure_id
 from tests.oversight.support import (
     DELETED_AT,

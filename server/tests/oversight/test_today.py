@@ -1,7 +1,7 @@
 import pytest
 
-from plana.attendings.models import FacultyAdmission
-from plana.database import db
+from plana.core.database import db
+from plana.directory.faculty import FacultyAdmission
 from tests.factories import create_graduate, create_member
 from tests.feedback.support import request_feedback
 from tests.oversight.support import DELETED_AT, get_view, log_cases, log_cases_on

@@ -3,14 +3,13 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
-from plana.accounts.models import VerificationPurpose
-from plana.accounts.verification import create_code
 from plana.announcements.models import AnnouncementRead
-from plana.attendings.models import FacultyAdmission
-from plana.auth.models import AuthSession
-from plana.database import db
-from plana.dates import get_now
-from plana.invitations.models import Invitation
+from plana.auth.models import AuthSession, VerificationPurpose
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.directory.faculty import FacultyAdmission
+from plana.enrollment.accounts.verification import create_code
+from plana.enrollment.models import Invitation
 from plana.notifications.models import (
     Device,
     Notification,

@@ -3,7 +3,7 @@ import json
 
 import pytest
 
-from plana.database import Base, db
+from plana.core.database import Base, db
 from plana.privacy.models import DataCopy
 from plana.privacy.processing import delete_expired_data_copies
 from tests.clock import advance_clock

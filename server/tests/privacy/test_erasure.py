@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import Text, cast, select
 
-from plana.database import Base, db
+from plana.core.database import Base, db
 from tests.privacy.support import TABLES_WITHOUT_USER_DATA, delete_account
 
 pytestmark = pytest.mark.usefixtures("populated_users")

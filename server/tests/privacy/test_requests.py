@@ -3,8 +3,8 @@ from datetime import datetime, timedelta
 import pytest
 from sqlalchemy import select
 
-from plana.database import db
-from plana.mail.models import QueuedMail
+from plana.core.database import db
+from plana.core.mail.models import QueuedMail
 from plana.privacy.service import restart_cancellation_periods
 from tests.clock import advance_clock
 from tests.factories import create_user

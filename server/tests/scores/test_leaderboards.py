@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import delete
 
-from plana.accounts.models import User
-from plana.database import db
-from plana.members.models import Membership
+from plana.core.database import db
+from plana.directory.memberships import Membership
+from plana.directory.users import User
 from tests.factories import create_member
 from tests.scores.support import publish_score, set_consent, submit_score
 

@@ -2,7 +2,7 @@
 
 from sqlalchemy import text
 
-from plana.database import db
+from plana.core.database import db
 from tests.factories import build_record
 from tests.polling import wait_for_value
 

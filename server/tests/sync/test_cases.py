@@ -1,8 +1,8 @@
 import pytest
 from sqlalchemy import update
 
-from plana.database import db
-from plana.programs.models import Location
+from plana.core.database import db
+from plana.directory.programs import Location
 from tests.factories import build_case, build_record, create_member, create_test_program
 from tests.responses import list_values
 from tests.sync.support import LATER, TOMBSTONE

@@ -4,9 +4,9 @@ from threading import Event
 import pytest
 from sqlalchemy import event
 
-from plana.cases.models import Case
-from plana.database import db
-from plana.sync.clock import lock_program
+from plana.core.database import db
+from plana.logbook.cases.models import Case
+from plana.logbook.clock import lock_program
 from tests.concurrency import run_concurrently
 from tests.factories import build_activity, build_case
 from tests.responses import list_values

@@ -9,7 +9,7 @@ import requests
 from sqlalchemy import func, select, text
 
 from dev.database import connect_to_server
-from plana.database import db
+from plana.core.database import db
 from tests.api_process import run_api
 from tests.auth.support import build_authorization
 from tests.concurrency import run_concurrently

@@ -4,10 +4,10 @@ from datetime import UTC, date, datetime
 
 import pytest
 
-from plana.cases.models import Case
-from plana.database import db
-from plana.members.models import Membership
-from plana.sync.clock import lock_program
+from plana.core.database import db
+from plana.directory.memberships import Membership
+from plana.logbook.cases.models import Case
+from plana.logbook.clock import lock_program
 from tests.factories import build_activity, build_case, create_member, create_test_program
 from tests.responses import list_values
 from tests.sync.support import LATER

@@ -2,8 +2,8 @@ from datetime import UTC, datetime
 
 import pytest
 
-from plana.cases.models import Case
-from plana.sync.clock import lock_program
+from plana.logbook.cases.models import Case
+from plana.logbook.clock import lock_program
 from tests.factories import build_activity, build_case
 from tests.responses import list_values
 from tests.sync.support import LATER, pull_all_pages

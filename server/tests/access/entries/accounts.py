@@ -1,7 +1,7 @@
-from plana.accounts.models import VerificationPurpose
-from plana.accounts.verification import create_code
+from plana.auth.models import VerificationPurpose
+from plana.enrollment.accounts.verification import create_code
 from tests.access.matrix import CALLERS, USERS, Entry, Request, expect_status, send_json
-from tests.accounts.support import NEW_EMAIL, NEW_PASSWORD, build_registration, request_invitation_code
+from tests.enrollment.accounts.support import NEW_EMAIL, NEW_PASSWORD, build_registration, request_invitation_code
 from tests.factories import PASSWORD
 
 

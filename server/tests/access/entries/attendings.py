@@ -1,5 +1,5 @@
 from tests.access.matrix import FACULTY, STAFF, Entry, Request, expect_status, send_json
-from tests.attendings.support import add_attending, admit_attending, find_variation_id
+from tests.feedback.attendings.support import add_attending, admit_attending, find_variation_id
 from tests.feedback.support import get_member_id, request_feedback
 
 OWN_DIRECTOR_ONLY = {"director": 204, "other_director": 404}

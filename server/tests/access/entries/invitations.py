@@ -1,5 +1,5 @@
 from tests.access.matrix import STAFF, Entry, Request, expect_status, send_json
-from tests.members.support import FELLOW_ASSIGNMENT, post_invitation
+from tests.enrollment.members.support import FELLOW_ASSIGNMENT, post_invitation
 
 
 def build_invitation_request(scenario, _actor):

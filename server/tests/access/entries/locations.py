@@ -1,4 +1,4 @@
-from plana.locations.service import create_location
+from plana.enrollment.locations.service import create_location
 from tests.access.matrix import STAFF, Entry, Request, expect_status, send_json
 
 

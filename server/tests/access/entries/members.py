@@ -1,5 +1,5 @@
 from tests.access.matrix import STAFF, Entry, Request, expect_status
-from tests.members.support import FELLOW_ASSIGNMENT
+from tests.enrollment.members.support import FELLOW_ASSIGNMENT
 
 CHANGE_STATUSES = expect_status(204, *STAFF) | expect_status(404, "other_director")
 

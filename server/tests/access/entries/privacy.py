@@ -1,4 +1,4 @@
-from plana.privacy.models import PrivacyRequestKind
+from plana.directory.privacy_requests import PrivacyRequestKind
 from plana.privacy.processing import create_data_copy
 from plana.privacy.service import submit_request
 from tests.access.matrix import USERS, Entry, Request, expect_status, send_json

@@ -1,0 +1,64 @@
+"""Detection of dates and record numbers in free text. js/domain/text/deidentification.js implements the same rule."""
+
+import re
+import unicodedata
+
+from pydantic import AfterValidator
+from pydantic_core import PydanticCustomError
+
+from plana.core.errors import USER_MESSAGE_ERROR_TYPE
+
+DAY = r"(?:0?[1-9]|[12][0-9]|3[01])"
+MONTH = r"(?:0?[1-9]|1[0-2])"
+LONG_YEAR = r"(?:18|19|20|21)[0-9]{2}"
+SHORT_YEAR = r"[0-9]{2}"
+ORDINAL_DAY = rf"{DAY}(?:st|nd|rd|th)?"
+MONTH_NAME = (
+    r"(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?"
+    r"|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
+)
+# A two-digit number that continues as an acuity, a decimal or a clock hour is not a year.
+NAMED_MONTH_YEAR = rf"(?:{LONG_YEAR}|['’]?{SHORT_YEAR}(?![/.:][0-9]))"
+# "OCT 20/40" and "OCT 10-12" are a scan followed by an acuity or by clock hours.
+OCT_SCAN = r"oct ?[0-9]+(?:/|[-.][0-9]{2}(?![0-9]))"
+
+
+def build_numeric_date_pattern(separator: str, year: str) -> str:
+    orders = [(DAY, MONTH, year), (MONTH, DAY, year), (year, MONTH, DAY)]
+    return "|".join(separator.join(order) for order in orders)
+
+
+NUMERIC_PATTERNS = [
+    r"[0-9]{3}-[0-9]{2,3}-[0-9]{4}",
+    *(build_numeric_date_pattern(separator, LONG_YEAR) for separator in ("[-/.]", " ")),
+    *(build_numeric_date_pattern(separator, SHORT_YEAR) for separator in ("/", "-", "[.]")),
+    rf"(?<![0-9][/.:]){ORDINAL_DAY}(?: of)?[-/. ]*{MONTH_NAME}[-/., ]*{NAMED_MONTH_YEAR}",
+]
+IDENTIFIER = re.compile(
+    r"\d{6}"
+    rf"|(?<![0-9])(?:{'|'.join(NUMERIC_PATTERNS)})(?![0-9])"
+    rf"|(?<![a-z])(?!{OCT_SCAN}){MONTH_NAME}[-/. ]*{ORDINAL_DAY}[-/., ]+{NAMED_MONTH_YEAR}(?![0-9])"
+)
+# Every identifier contains two adjacent digits, and most text does not.
+DIGIT_PAIR = re.compile(r"\d\d")
+INVISIBLE_CHARACTER = re.compile("[\u00ad\u200b-\u200f\u2060\ufeff]")
+DASH = re.compile("[\u2010-\u2015\u2212]")
+PADDED_SEPARATOR = re.compile(r" ?([-/]) ?")
+
+
+def contains_identifier(text: str) -> bool:
+    normalized = INVISIBLE_CHARACTER.sub("", unicodedata.normalize("NFKC", text))
+    if not DIGIT_PAIR.search(normalized):
+        return False
+    single_spaced = " ".join(DASH.sub("-", normalized).lower().split())
+    return IDENTIFIER.search(PADDED_SEPARATOR.sub(r"\1", single_spaced)) is not None
+
+
+def check_deidentified(text: str) -> str:
+    if contains_identifier(text):
+        raise PydanticCustomError(USER_MESSAGE_ERROR_TYPE, "De-identified data only.")
+    return text
+
+
+# Annotation for a schema field: Annotated[Text, Field(max_length=80), Deidentified].
+Deidentified = AfterValidator(check_deidentified)

@@ -1,0 +1,1 @@
+"""The models of users, programs, memberships and faculty names."""

@@ -1,0 +1,52 @@
+"""The periods in which a user is or was a fellow."""
+
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from plana.core.database import db
+from plana.core.dates import EARLIEST_TIME_ZONE, get_today
+from plana.core.errors import FieldError
+from plana.core.schemas import Schema
+from plana.directory.memberships import Membership
+from plana.directory.programs import Program
+
+LAST_FELLOWSHIP_DATE = func.least(Membership.fellowship_end, Membership.fellowship_exit_date)
+
+
+class Fellowship(Schema):
+    program_id: UUID
+    program_name: str
+    requirements_confirmed: bool
+    start: date
+    end: date
+    # The latest date that a record may have: `end`, or the exit date of a fellow who left early.
+    last_date: date
+
+
+def list_fellowships(user_id: UUID) -> list[Fellowship]:
+    """Return the fellowships of `user_id`, with the current or most recent one first."""
+    rows = db.session.execute(
+        select(
+            Membership.program_id,
+            Program.name.label("program_name"),
+            Program.requirements_confirmed,
+            Membership.fellowship_start.label("start"),
+            Membership.fellowship_end.label("end"),
+            LAST_FELLOWSHIP_DATE.label("last_date"),
+        )
+        .join(Program)
+        .where(Membership.user_id == user_id, Membership.fellowship_start.is_not(None))
+        .order_by(Membership.is_current.desc(), Membership.fellowship_start.desc())
+    )
+    return [Fellowship.model_validate(row) for row in rows]
+
+
+def check_record_date(record_date: date, fellowship: Fellowship, field: str) -> None:
+    if record_date > get_today(EARLIEST_TIME_ZONE):
+        raise FieldError(field, "The date can’t be in the future.")
+    if record_date < fellowship.start:
+        raise FieldError(field, "The date is before your fellowship started.")
+    if record_date > fellowship.last_date:
+        raise FieldError(field, "The date is after your fellowship ended.")

@@ -1,0 +1,37 @@
+from datetime import datetime
+from secrets import token_urlsafe
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Mapped, mapped_column
+
+from plana.core.database import Entity, db
+from plana.core.dates import get_now
+from plana.core.errors import NotFoundError
+
+
+class User(Entity):
+    __tablename__ = "users"
+
+    # Stored in lowercase.
+    email: Mapped[str] = mapped_column(unique=True)
+    # The `sub` claim of this user's tokens.
+    auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: token_urlsafe(16))
+    display_name: Mapped[str]
+    password_hash: Mapped[str]
+    is_admin: Mapped[bool] = mapped_column(default=False)
+    biometric_enabled: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+def find_user(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email == email))
+
+
+def lock_user(user_id: UUID | None) -> User:
+    """Reload the user, and block other changes to the row until the transaction ends."""
+    query = select(User).where(User.id == user_id).with_for_update(key_share=True)
+    user = db.session.scalar(query.execution_options(populate_existing=True))
+    if user is None:
+        raise NotFoundError("This account has been deleted.")
+    return user

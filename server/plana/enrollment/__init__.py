@@ -1,0 +1,1 @@
+"""Registration, invitations, join requests, member changes and program administration."""

@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from plana.core.mail.addresses import Email
+from plana.core.schemas import Schema, SingleLineName
+from plana.enrollment.invitations.schemas import OpenInvitation
+from plana.enrollment.programs.schemas import TimeZoneName
+
+
+class DirectorInvitationBody(Schema):
+    director_name: SingleLineName
+    director_email: Email
+
+
+class NewProgramBody(DirectorInvitationBody):
+    name: SingleLineName
+    time_zone: TimeZoneName
+
+
+class ProgramPath(Schema):
+    program_id: UUID
+
+
+class DirectorContact(Schema):
+    name: str
+    email: str
+
+
+class AdminProgram(Schema):
+    id: UUID
+    name: str
+    time_zone: str
+    member_count: int
+    directors: list[DirectorContact]
+    needs_director: bool
+    invitation: OpenInvitation | None = Field(description="The admin's open invitation, while `needsDirector` is true.")
+
+
+class AdminProgramList(Schema):
+    items: list[AdminProgram]

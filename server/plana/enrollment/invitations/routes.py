@@ -1,0 +1,75 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from plana.auth.access import require_permission
+from plana.auth.caller import get_caller
+from plana.auth.permissions import Permission
+from plana.core.blueprint import create_blueprint
+from plana.core.database import db
+from plana.core.dates import get_now
+from plana.core.errors import NotFoundError
+from plana.core.rate_limits.service import check_rate_limit
+from plana.enrollment.invitations.schemas import InvitationBody, InvitationPath, OpenInvitation, OpenInvitationList
+from plana.enrollment.invitations.sending import INVITATION_MAIL_LIMIT, check_invitee, create_invitation, send_new_code
+from plana.enrollment.members.authorization import check_assignment, check_role_access
+from plana.enrollment.models import IS_OPEN_INVITATION, Invitation
+from plana.logbook.caller_lock import lock_caller_program
+
+blueprint = create_blueprint("invitations")
+
+
+def lock_invitation(invitation_id: UUID) -> Invitation:
+    """Take the program lock, and return the open invitation `invitation_id` if the caller may manage it."""
+    caller = get_caller()
+    program = lock_caller_program(caller)
+    invitation = db.session.scalar(
+        select(Invitation).where(
+            Invitation.id == invitation_id, Invitation.program_id == program.id, IS_OPEN_INVITATION
+        )
+    )
+    if invitation is None:
+        raise NotFoundError("This invitation has already been accepted or revoked.")
+    check_role_access(caller, invitation.role)
+    return invitation
+
+
+@blueprint.get("/program/invitations", responses={200: OpenInvitationList})
+@require_permission(Permission.MANAGE_PROGRAM)
+def list_invitations() -> OpenInvitationList:
+    """List the invitations that are neither used nor revoked, most recently sent first."""
+    invitations = db.session.scalars(
+        select(Invitation)
+        .where(Invitation.program_id == get_caller().program.id, IS_OPEN_INVITATION)
+        .order_by(Invitation.expires_at.desc())
+    )
+    return OpenInvitationList(items=invitations.all())
+
+
+@blueprint.post("/program/invitations", responses={200: OpenInvitation})
+@require_permission(Permission.MANAGE_PROGRAM)
+def invite_member(body: InvitationBody) -> OpenInvitation:
+    """Mail an invitation code. Only a director can invite a director."""
+    caller = get_caller()
+    check_rate_limit(INVITATION_MAIL_LIMIT, caller.user.id)
+    program = lock_caller_program(caller)
+    check_assignment(caller, body)
+    check_invitee(program.id, body.email)
+    return OpenInvitation.model_validate(create_invitation(program, body, caller.user, caller.active_membership.role))
+
+
+@blueprint.post("/program/invitations/<invitationId>/resend", responses={200: OpenInvitation})
+@require_permission(Permission.MANAGE_PROGRAM)
+def resend_invitation(path: InvitationPath) -> OpenInvitation:
+    """Mail a new code, which replaces the previous one."""
+    check_rate_limit(INVITATION_MAIL_LIMIT, get_caller().user.id)
+    invitation = lock_invitation(path.invitation_id)
+    send_new_code(invitation)
+    return OpenInvitation.model_validate(invitation)
+
+
+@blueprint.delete("/program/invitations/<invitationId>", responses={204: None})
+@require_permission(Permission.MANAGE_PROGRAM)
+def revoke_invitation(path: InvitationPath) -> None:
+    """Invalidate an invitation's code."""
+    lock_invitation(path.invitation_id).revoked_at = get_now()

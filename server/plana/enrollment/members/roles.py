@@ -1,0 +1,59 @@
+"""Admission, role changes and removal. Callers hold the program lock and have checked permissions."""
+
+from sqlalchemy import select
+
+from plana.core.dates import get_now, get_today
+from plana.directory.memberships import FACULTY_ROLES, MemberRole, Membership, MemberStatus
+from plana.directory.users import User
+from plana.enrollment.members.schemas import RoleAssignment
+from plana.enrollment.models import Invitation
+from plana.enrollment.revocation import revoke_invitations
+from plana.feedback.attendings.service import admit_faculty, release_faculty
+
+
+def end_role(member: Membership, next_role: MemberRole | None) -> None:
+    """Withdraw what the current role of `member` grants and `next_role` does not. None means removal."""
+    if member.role == MemberRole.FELLOW:
+        member.fellowship_exit_date = get_today(member.program.time_zone)
+    if member.role in FACULTY_ROLES and next_role not in FACULTY_ROLES:
+        release_faculty(member)
+    if next_role != MemberRole.DIRECTOR:
+        # An invitation to a second address of their own would give them back the access that they are losing.
+        revoke_invitations(
+            member.program_id, Invitation.inviter_id == member.user_id, Invitation.role != MemberRole.FELLOW
+        )
+
+
+def revoke_received_invitations(member: Membership) -> None:
+    """A leftover code would let `member` back in after a removal."""
+    email = select(User.email).where(User.id == member.user_id).scalar_subquery()
+    revoke_invitations(member.program_id, Invitation.email == email)
+
+
+def activate_member(member: Membership) -> None:
+    member.status = MemberStatus.ACTIVE
+    member.joined_at = get_now()
+    revoke_received_invitations(member)
+
+
+def assign_role(member: Membership, assignment: RoleAssignment | Invitation, is_confirmed: bool) -> None:
+    """Admit a pending `member` or update an active one. Unless `is_confirmed`, new faculty wait for the director."""
+    was_faculty = member.status == MemberStatus.ACTIVE and member.role in FACULTY_ROLES
+    if member.status != MemberStatus.ACTIVE:
+        activate_member(member)
+    elif member.role != assignment.role:
+        end_role(member, assignment.role)
+    member.role = assignment.role
+    if assignment.role == MemberRole.FELLOW:
+        member.fellowship_start = assignment.fellowship_start
+        member.fellowship_end = assignment.fellowship_end
+        member.fellowship_exit_date = None
+    if assignment.faculty_name and (is_confirmed or not was_faculty):
+        admit_faculty(member, assignment.faculty_name, is_confirmed, assignment.claimed_member_id)
+
+
+def remove_member(member: Membership) -> None:
+    end_role(member, next_role=None)
+    member.status = MemberStatus.REMOVED
+    member.former_role = member.role
+    revoke_received_invitations(member)

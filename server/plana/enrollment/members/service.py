@@ -1,0 +1,72 @@
+"""Lookups and changes of members on behalf of staff."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, false, func, select
+
+from plana.auth.caller import Caller
+from plana.auth.permissions import Permission
+from plana.core.database import db
+from plana.core.dates import get_today
+from plana.core.errors import ForbiddenError, NotFoundError
+from plana.directory.faculty import FacultyAdmission
+from plana.directory.memberships import MemberRole, Membership, MemberStatus
+from plana.directory.programs import Program
+from plana.directory.users import User
+from plana.enrollment.members.authorization import check_assignment, check_role_access
+from plana.enrollment.members.roles import assign_role
+from plana.enrollment.members.schemas import ClaimableAttendingList, ProgramMemberList, RoleAssignment
+from plana.logbook.caller_lock import lock_caller_program
+
+NOT_FOUND_MESSAGES = {
+    MemberStatus.ACTIVE: "This person is no longer in your program.",
+    MemberStatus.PENDING: "This request has already been answered or canceled.",
+}
+
+
+def load_members(program: Program, *conditions: ColumnElement[bool]) -> ProgramMemberList:
+    """Return the members of `program` who have an account and match `conditions`, ordered by name."""
+    is_graduate = (Membership.role == MemberRole.FELLOW) & (Membership.fellowship_end < get_today(program.time_zone))
+    rows = db.session.execute(
+        select(
+            *Membership.__table__.columns,
+            User.display_name,
+            User.email,
+            func.coalesce(is_graduate, false()).label("is_graduate"),
+            exists().where(FacultyAdmission.member_id == Membership.id).label("needs_confirmation"),
+        )
+        .join(User, User.id == Membership.user_id)
+        .where(Membership.program_id == program.id, *conditions)
+        .order_by(func.lower(User.display_name), User.email)
+    )
+    return ProgramMemberList(items=rows.mappings().all())
+
+
+def load_claimable_attendings(program_id: UUID) -> ClaimableAttendingList:
+    rows = db.session.execute(
+        select(Membership.id, Membership.faculty_name.label("name"))
+        .filter_by(program_id=program_id, user_id=None, status=MemberStatus.ACTIVE)
+        .order_by(Membership.faculty_name)
+    )
+    return ClaimableAttendingList(items=rows.all())
+
+
+def lock_member(caller: Caller, member_id: UUID, status: MemberStatus) -> Membership:
+    """Take the program lock, and return member `member_id` if it has `status` and `caller` may change it."""
+    program = lock_caller_program(caller)
+    member = db.session.scalar(
+        select(Membership)
+        .filter_by(id=member_id, program_id=program.id, status=status)
+        .where(Membership.user_id.is_not(None))
+    )
+    if member is None:
+        raise NotFoundError(NOT_FOUND_MESSAGES[status])
+    if member.user_id == caller.user.id:
+        raise ForbiddenError("You can’t change your own role or remove yourself.")
+    check_role_access(caller, member.role)
+    return member
+
+
+def grant_role(caller: Caller, member: Membership, assignment: RoleAssignment) -> None:
+    check_assignment(caller, assignment)
+    assign_role(member, assignment, is_confirmed=Permission.LINK_ATTENDINGS in caller.permissions)

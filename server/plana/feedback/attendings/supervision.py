@@ -1,0 +1,84 @@
+"""The cases that are attached to a faculty member."""
+
+from uuid import UUID
+
+from sqlalchemy import and_, func, select
+
+from plana.core.database import Query, db
+from plana.core.errors import NotFoundError
+from plana.core.pagination import load_page
+from plana.directory.programs import Location
+from plana.directory.users import User
+from plana.feedback.attendings.schemas import (
+    SupervisedCase,
+    SupervisedCasePage,
+    SupervisedCaseQuery,
+    SupervisedFellowList,
+)
+from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.logbook.cases.models import Case, CaseRole
+from plana.logbook.cases.ordering import CASE_SORT_COLUMNS
+from plana.logbook.procedures.models import Procedure
+
+
+def build_cases_query(member_id: UUID) -> Query:
+    is_sent_to_member = and_(
+        FeedbackRequest.case_id == Case.id,
+        FeedbackRequest.attending_member_id == member_id,
+        FeedbackRequest.status != FeedbackStatus.WITHDRAWN,
+    )
+    return (
+        select(
+            Case.id,
+            Case.diagnosis,
+            Case.role,
+            Case.attending_name,
+            Case.surgery_date,
+            Case.patient_code,
+            User.display_name.label("fellow_name"),
+            Procedure.name.label("procedure_name"),
+            Procedure.category.label("procedure_category"),
+            Location.name.label("location_name"),
+            FeedbackRequest.id.label("request_id"),
+            FeedbackRequest.note,
+            FeedbackRequest.zwisch_level,
+            FeedbackRequest.comment,
+        )
+        .select_from(Case)
+        .join(User, User.id == Case.fellow_id)
+        .join(Procedure, Procedure.id == Case.procedure_id)
+        .join(Location, Location.id == Case.location_id)
+        .outerjoin(FeedbackRequest, is_sent_to_member)
+        .where(Case.attending_member_id == member_id, Case.deleted_at.is_(None))
+    )
+
+
+def load_supervised_cases(member_id: UUID, case_query: SupervisedCaseQuery) -> SupervisedCasePage:
+    query = build_cases_query(member_id)
+    if case_query.fellow_id:
+        query = query.where(Case.fellow_id == case_query.fellow_id)
+    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, case_query.cursor)
+    return SupervisedCasePage(items=items, next_cursor=next_cursor)
+
+
+def load_supervised_case(member_id: UUID, case_id: UUID) -> SupervisedCase:
+    row = db.session.execute(build_cases_query(member_id).where(Case.id == case_id)).first()
+    if row is None:
+        raise NotFoundError("This case was deleted or is no longer linked to you.")
+    return SupervisedCase.model_validate(row)
+
+
+def load_supervised_fellows(member_id: UUID) -> SupervisedFellowList:
+    rows = db.session.execute(
+        select(
+            User.id,
+            User.display_name.label("name"),
+            func.count().label("case_count"),
+            func.count().filter(Case.role == CaseRole.PRIMARY).label("primary_count"),
+        )
+        .join(Case, Case.fellow_id == User.id)
+        .where(Case.attending_member_id == member_id, Case.deleted_at.is_(None))
+        .group_by(User.id)
+        .order_by(User.display_name)
+    )
+    return SupervisedFellowList(items=rows.all())

@@ -1,0 +1,1 @@
+"""A fellow's cases, activities and procedures, and the clock that orders writes to synced rows."""

@@ -1,0 +1,60 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from plana.logbook.models import SyncedEntity
+
+
+class CaseRole(StrEnum):
+    PRIMARY = "primary"
+    ASSISTING = "assisting"
+
+
+class Case(SyncedEntity):
+    __tablename__ = "cases"
+    __table_args__ = (
+        Index(None, "fellow_id", "synced_at"),
+        Index(None, "program_id", "surgery_date"),
+        Index(None, "attending_member_id", "surgery_date"),
+        # All programs' cases share the table's pages. This index holds every column that the staff views' counts
+        # read, so their cost depends only on the size of one program.
+        Index(
+            "ix_cases_counts",
+            "program_id",
+            "fellow_id",
+            "surgery_date",
+            postgresql_include=[
+                "procedure_id",
+                "role",
+                "attending_member_id",
+                "normalized_attending_name",
+                "attending_name",
+                "logged_local_date",
+                "import_batch_id",
+            ],
+            postgresql_where=text("deleted_at IS NULL"),
+        ),
+    )
+    owner_column = "fellow_id"
+
+    fellow_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    program_id: Mapped[UUID] = mapped_column(ForeignKey("programs.id"))
+    # Deferred, because deleting a user cascades to both the cases and the custom procedures that they reference.
+    procedure_id: Mapped[UUID] = mapped_column(ForeignKey("procedures.id", deferrable=True, initially="DEFERRED"))
+    diagnosis: Mapped[str]
+    role: Mapped[CaseRole]
+    location_id: Mapped[UUID] = mapped_column(ForeignKey("locations.id"))
+    attending_name: Mapped[str]
+    normalized_attending_name: Mapped[str]
+    attending_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id", ondelete="SET NULL"))
+    # True when routing or "Not my case" set attending_member_id. Name matching then skips the case.
+    has_attending_override: Mapped[bool] = mapped_column(default=False)
+    surgery_date: Mapped[date]
+    patient_code: Mapped[str | None]
+    logged_at: Mapped[datetime]
+    # The device's calendar date at logged_at.
+    logged_local_date: Mapped[date]
+    import_batch_id: Mapped[UUID | None]

@@ -1,0 +1,1 @@
+"""The sync rules of each synced resource."""

@@ -1,0 +1,75 @@
+"""The interface between the sync protocol and each synced resource."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from typing import Any, ClassVar, Generic, TypeVar
+from uuid import UUID
+
+from sqlalchemy import BindParameter, ColumnElement, select
+
+from plana.core.database import load_dicts
+from plana.directory.fellowships import Fellowship
+from plana.logbook.clock import SyncClock
+from plana.logbook.models import SyncedEntity
+from plana.logbook.schemas import SyncItem
+
+# Column values by column name.
+RowValues = Mapping[str, Any]
+
+
+ItemT = TypeVar("ItemT", bound=SyncItem)
+
+
+@dataclass(frozen=True)
+class PushContext:
+    user_id: UUID
+    # The current or most recent fellowship is first.
+    fellowships: list[Fellowship]
+    clock: SyncClock
+
+
+class Collection(Generic[ItemT]):
+    """A synced resource. One instance processes that resource's items in one push, under the program lock."""
+
+    # The field of the push body and of the pull page.
+    name: ClassVar[str]
+    model: ClassVar[type[SyncedEntity]]
+    # What a device pushes, and what it receives: the same fields plus the server-owned ones.
+    item_schema: ClassVar[type[SyncItem]]
+    record_schema: ClassVar[type[SyncItem]]
+    # Whether an accepted item's result includes the stored record. A superseded item's result always does.
+    returns_accepted_records: ClassVar[bool] = False
+
+    def __init__(self, context: PushContext, items: list[ItemT]) -> None:
+        self.context = context
+        self.items = items
+
+    def resolve_columns(self, item: ItemT, stored: RowValues | None) -> RowValues:
+        """Return the server-owned column values of `item`, which override its fields. Raise ApiError to refuse it."""
+        raise NotImplementedError
+
+    def handle_written_rows(self, rows: list[RowValues]) -> None:
+        """Apply the side effects of the accepted `rows`, in the same transaction."""
+
+    @classmethod
+    def build_owner_condition(cls, user_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
+        return cls.model.__table__.c[cls.model.owner_column] == user_id
+
+    @classmethod
+    def load_rows(cls, *conditions: ColumnElement[bool]) -> Sequence[RowValues]:
+        return load_dicts(select(cls.model.__table__).where(*conditions).order_by(cls.model.synced_at))
+
+    @classmethod
+    def load_records(cls, user_id: UUID, *conditions: ColumnElement[bool]) -> list[SyncItem]:
+        rows = cls.load_rows(cls.build_owner_condition(user_id), *conditions)
+        return [cls.record_schema.model_validate(row) for row in rows]
+
+
+def is_date_changed(item: SyncItem, stored: RowValues | None, column: str) -> bool:
+    """Whether `item` adds the date in `column` to the log.
+
+    Only such a date is checked against the fellowship, so moving a fellowship's start never locks old records.
+    """
+    if item.deleted_at:
+        return False
+    return stored is None or stored["deleted_at"] is not None or stored[column] != getattr(item, column)

@@ -1,0 +1,80 @@
+"""Sync rules of cases."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from plana.core.database import db, match_any_id
+from plana.core.errors import FieldError
+from plana.directory.faculty import NameVariation
+from plana.directory.fellowships import Fellowship, check_record_date
+from plana.directory.names import normalize_name
+from plana.directory.programs import Location
+from plana.feedback.models import FeedbackRequest, WithdrawalReason
+from plana.feedback.routing import reroute_requests, withdraw_requests
+from plana.logbook.cases.models import Case
+from plana.logbook.cases.schemas import CaseItem, CaseRecord
+from plana.sync.collections.base import Collection, PushContext, RowValues, is_date_changed
+from plana.sync.collections.procedures import check_procedure_id, load_procedure_ids
+
+IMMUTABLE_COLUMNS = ("logged_at", "logged_local_date", "import_batch_id")
+
+
+class CaseCollection(Collection[CaseItem]):
+    name = "cases"
+    model = Case
+    item_schema = CaseItem
+    record_schema = CaseRecord
+
+    def __init__(self, context: PushContext, items: list[CaseItem]) -> None:
+        super().__init__(context, items)
+        fellowships = {fellowship.program_id: fellowship for fellowship in context.fellowships}
+        locations = db.session.scalars(select(Location).where(Location.program_id.in_(fellowships)))
+        self.fellowships_by_location = {location.id: fellowships[location.program_id] for location in locations}
+        variations = db.session.scalars(select(NameVariation).where(NameVariation.program_id.in_(fellowships)))
+        self.member_ids = {(variation.program_id, variation.variant): variation.member_id for variation in variations}
+        self.normalized_names = {name: normalize_name(name) for name in {item.attending_name for item in items}}
+        self.procedure_ids = load_procedure_ids(context.user_id)
+        # A new case cannot have a feedback request yet, so only these have side effects.
+        self.edited_case_ids: set[UUID] = set()
+
+    def resolve_columns(self, item: CaseItem, stored: RowValues | None) -> RowValues:
+        check_procedure_id(item.procedure_id, self.procedure_ids)
+        fellowship = self.get_fellowship(item, stored)
+        if is_date_changed(item, stored, "surgery_date"):
+            check_record_date(item.surgery_date, fellowship, "surgeryDate")
+        if stored:
+            self.edited_case_ids.add(item.id)
+        return {
+            "program_id": fellowship.program_id,
+            "logged_local_date": item.logged_local_date or item.logged_at.date(),
+            **self.match_attending(item, stored, fellowship.program_id),
+            **({column: stored[column] for column in IMMUTABLE_COLUMNS} if stored else {}),
+        }
+
+    def handle_written_rows(self, rows: list[RowValues]) -> None:
+        if not self.edited_case_ids:
+            return
+        clock = self.context.clock
+        if deleted_ids := [row["id"] for row in rows if row["deleted_at"]]:
+            withdraw_requests(clock, match_any_id(FeedbackRequest.case_id, deleted_ids), WithdrawalReason.CASE_DELETED)
+        reroute_requests(clock, match_any_id(FeedbackRequest.case_id, self.edited_case_ids))
+
+    def get_fellowship(self, item: CaseItem, stored: RowValues | None) -> Fellowship:
+        """A case belongs to the program of its location, and never moves to another program."""
+        fellowship = self.fellowships_by_location.get(item.location_id)
+        if fellowship is None or (stored and stored["program_id"] != fellowship.program_id):
+            raise FieldError("locationId", "This location isn’t in your program. Choose another one.")
+        return fellowship
+
+    def match_attending(self, item: CaseItem, stored: RowValues | None, program_id: UUID) -> RowValues:
+        name = self.normalized_names[item.attending_name]
+        if stored and stored["has_attending_override"] and stored["normalized_attending_name"] == name:
+            member_id, has_override = stored["attending_member_id"], True
+        else:
+            member_id, has_override = self.member_ids.get((program_id, name)), False
+        return {
+            "normalized_attending_name": name,
+            "attending_member_id": member_id,
+            "has_attending_override": has_override,
+        }

@@ -1,0 +1,56 @@
+"""Sync rules of custom procedures and favorites."""
+
+from functools import cached_property
+from uuid import UUID
+
+from sqlalchemy import or_, select
+
+from plana.core.database import db
+from plana.core.errors import FieldError
+from plana.logbook.procedures.models import Favorite, Procedure, ProcedureCategory
+from plana.logbook.procedures.schemas import FavoriteItem, FavoriteRecord, ProcedureItem, ProcedureRecord
+from plana.sync.collections.base import Collection, RowValues
+
+CATEGORY_REQUIREMENT_KEYS = {
+    ProcedureCategory.PPV: ["vitrectomy"],
+    ProcedureCategory.SB: ["scleral_buckle"],
+    ProcedureCategory.INJECTION: ["injection"],
+    ProcedureCategory.LASER: ["laser"],
+    ProcedureCategory.OTHER: [],
+}
+
+
+def load_procedure_ids(user_id: UUID) -> set[UUID]:
+    """Return the ids of the catalog and of the custom procedures of `user_id`, deleted ones included."""
+    is_available = or_(Procedure.owner_id.is_(None), Procedure.owner_id == user_id)
+    return set(db.session.scalars(select(Procedure.id).where(is_available)))
+
+
+def check_procedure_id(procedure_id: UUID, available_ids: set[UUID]) -> None:
+    if procedure_id not in available_ids:
+        raise FieldError("procedureId", "This procedure isn’t available. Choose another one.")
+
+
+class ProcedureCollection(Collection[ProcedureItem]):
+    name = "procedures"
+    model = Procedure
+    item_schema = ProcedureItem
+    record_schema = ProcedureRecord
+
+    def resolve_columns(self, item: ProcedureItem, stored: RowValues | None) -> RowValues:
+        return {"custom": True, "requirement_keys": CATEGORY_REQUIREMENT_KEYS[item.category]}
+
+
+class FavoriteCollection(Collection[FavoriteItem]):
+    name = "favorites"
+    model = Favorite
+    item_schema = FavoriteItem
+    record_schema = FavoriteRecord
+
+    @cached_property
+    def procedure_ids(self) -> set[UUID]:
+        return load_procedure_ids(self.context.user_id)
+
+    def resolve_columns(self, item: FavoriteItem, stored: RowValues | None) -> RowValues:
+        check_procedure_id(item.procedure_id, self.procedure_ids)
+        return {}
