@@ -1,5 +1,44 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
 // Each layer of js/ may import only the layers after it.
 const LAYERS = ['navigation', 'features', 'components', 'session', 'sync', 'api', 'storage', 'state', 'domain'];
+// Each feature may import only the features after it, so features have no cycle.
+const FEATURES = [
+  'oversight',
+  'dashboard',
+  'more',
+  'stats',
+  'recents',
+  'account',
+  'cases',
+  'join',
+  'lock',
+  'activity',
+  'caseImport',
+  'signOut',
+  'attendings',
+  'caseForm',
+  'adminPrograms',
+  'feedback',
+  'privacy',
+  'program',
+  'signIn',
+  'procedures',
+  'notifications',
+  'exports',
+  'breakRoom',
+  'announcements',
+  'syncStatus',
+];
+
+const unlistedFeatures = fs
+  .readdirSync(path.join(__dirname, 'js/features'), {withFileTypes: true})
+  .filter((entry) => entry.isDirectory() && !FEATURES.includes(entry.name));
+if (unlistedFeatures.length > 0) {
+  throw new Error(`FEATURES in .eslintrc.js does not list js/features/${unlistedFeatures[0].name}`);
+}
+
 const TEST_FILES = ['**/*.test.js', 'testing/**/*.js'];
 
 const NATIVE_ONLY_LIBRARIES = [
@@ -24,10 +63,12 @@ const MISSING_PROPERTIES = [
   {object: 'AbortSignal', property: 'timeout'},
 ];
 
-const layerZones = LAYERS.slice(1).map((layer, index) => ({
-  target: `js/${layer}`,
-  from: LAYERS.slice(0, index + 1).map((higherLayer) => `js/${higherLayer}`),
-}));
+/** Forbids each of `names`, the subdirectories of `directory`, to import an earlier one. */
+const buildLayerZones = (directory, names) =>
+  names.slice(1).map((name, index) => ({
+    target: `${directory}/${name}`,
+    from: names.slice(0, index + 1).map((earlierName) => `${directory}/${earlierName}`),
+  }));
 
 module.exports = {
   root: true,
@@ -53,7 +94,8 @@ module.exports = {
           {
             basePath: __dirname,
             zones: [
-              ...layerZones,
+              ...buildLayerZones('js', LAYERS),
+              ...buildLayerZones('js/features', FEATURES),
               {target: LAYERS.map((layer) => `js/${layer}`), from: 'js/platform'},
               {target: '.', from: ['dev', 'testing']},
             ],

@@ -1,4 +1,4 @@
-import {ALL_DATES} from '../js/domain/dateRanges';
+import {ALL_DATES} from '../js/domain/calendar/dateRanges';
 import {buildCohortReport} from '../js/domain/reports/cohortReport';
 import {buildReviewReport} from '../js/domain/reports/reviewReport';
 import {buildFellowLog, PROGRESS_CONTEXT} from './oversightFixtures';

@@ -1,4 +1,4 @@
-import {NOTIFICATION_TYPES} from '../../js/domain/notificationTypes';
+import {NOTIFICATION_TYPES} from '../../js/domain/account/notificationTypes';
 
 /** A stand-in for one user's notification routes. `reminders` are returned while that type is enabled. */
 export function createFakeNotificationStore({

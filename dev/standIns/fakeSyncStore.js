@@ -1,4 +1,4 @@
-import {CATEGORY_REQUIREMENT_KEYS} from '../../js/domain/procedures';
+import {CATEGORY_REQUIREMENT_KEYS} from '../../js/domain/operations/procedures';
 import {COLLECTION_NAMES, groupEntries, listEntries} from '../../js/sync/collections';
 
 const EMPTY_PAGE = Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, []]));

@@ -1,4 +1,4 @@
-import {useCallback, useMemo} from 'react';
+import {useMemo} from 'react';
 import {queryCache} from './queryCache';
 
 /**
@@ -32,20 +32,4 @@ export function useApiPages(path, params, {body, ...options} = {}) {
   }
 
   return {...query, items, loadNextPage};
-}
-
-/**
- * Returns `[sendMutation, {isLoading, error}]`. `sendMutation({params, body})` resolves to the response body, and
- * rejects with `{status, code, message, field}`.
- *
- * @param {'POST' | 'PUT' | 'PATCH' | 'DELETE'} method
- * @param {keyof import('./types').Paths} path
- */
-export function useApiMutation(method, path, {isAnonymous} = {}) {
-  const [trigger, state] = queryCache.useWriteResourceMutation();
-  const sendMutation = useCallback(
-    ({params, body} = {}) => trigger({method, path, params, body, isAnonymous}).unwrap(),
-    [trigger, method, path, isAnonymous],
-  );
-  return [sendMutation, state];
 }

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
-import {ErrorBoundary} from '../components/ErrorBoundary';
-import {Stack} from '../components/Layout';
+import {Stack} from '../components/layout/Layout';
+import {ErrorBoundary} from '../components/status/ErrorBoundary';
 
 function ScreenBoundary({children}) {
   // An inactive screen stays mounted. On the website, `inert` removes its controls from the tab order.

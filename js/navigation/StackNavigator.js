@@ -1,7 +1,7 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {TABS_ROUTE_NAME} from '../components/useOpenScreen';
+import {TABS_ROUTE_NAME} from '../components/hooks/useOpenScreen';
 import {useIsMotionReduced, useIsWideLayout} from '../theme/theme';
 import {renderScreenBoundary} from './ScreenBoundary';
 import {SideMenu} from './SideMenu';

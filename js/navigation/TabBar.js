@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import {Icon} from '../components/Icon';
-import {Text} from '../components/Text';
-import {Touchable} from '../components/Touchable';
+import {Icon} from '../components/content/Icon';
+import {Text} from '../components/content/Text';
+import {Touchable} from '../components/controls/Touchable';
 import {createStyleHook} from '../theme/theme';
 import {RADII, SPACING} from '../theme/tokens';
 

@@ -1,4 +1,4 @@
-import {TABS_ROUTE_NAME} from '../components/useOpenScreen';
+import {TABS_ROUTE_NAME} from '../components/hooks/useOpenScreen';
 import {listMenuItems} from './menus';
 import {listRoutes} from './routes';
 

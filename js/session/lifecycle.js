@@ -1,7 +1,7 @@
 // Connects the store to the events of the device.
 import {AppState} from 'react-native';
 import {invalidateQueries} from '../api/queryCache';
-import {getToday} from '../domain/dates';
+import {getToday} from '../domain/calendar/dates';
 import {connectivityChanged, dateChanged, selectIsOnline, selectToday} from '../state/deviceSlice';
 import {selectUserId} from '../state/sessionSlice';
 import {closeSession, restoreSession} from './sessionActions';

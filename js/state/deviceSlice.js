@@ -1,5 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {getToday} from '../domain/dates';
+import {getToday} from '../domain/calendar/dates';
 
 export const deviceSlice = createSlice({
   name: 'device',

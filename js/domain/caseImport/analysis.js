@@ -1,7 +1,7 @@
 // The first pass over a table: it finds the distinct values, so that the user resolves each one once.
-import {REQUIRED_FIELD_LABELS} from '../caseValidation';
+import {REQUIRED_FIELD_LABELS} from '../cases/caseValidation';
 import {memoizeByArgument} from '../collections';
-import {joinDetails} from '../formatting';
+import {joinDetails} from '../text/formatting';
 import {isPlanaExport, readMappedCells} from './columns';
 import {hasDate, inferDateOrder, parseDateCell} from './dateCells';
 import {mapInChunks} from './iteration';

@@ -1,5 +1,5 @@
-import {FORMULA_PREFIX} from '../caseCsv';
-import {foldText} from '../text';
+import {FORMULA_PREFIX} from '../cases/caseCsv';
+import {foldText} from '../text/text';
 
 /** The columns that an import reads. `headers` are the recognized names, most specific first. */
 export const COLUMNS = {

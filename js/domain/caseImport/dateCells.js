@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {addDays, toCalendarDate} from '../dates';
+import {addDays, toCalendarDate} from '../calendar/dates';
 
 /**
  * The calendar date that a cell means in each day/month order, or null if it has none in that order.

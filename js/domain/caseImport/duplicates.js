@@ -1,5 +1,5 @@
-import {matchAttending, normalizeName} from '../attendingNames';
 import {memoizeByArgument} from '../collections';
+import {matchAttending, normalizeName} from '../text/attendingNames';
 import {getTextKey} from './textKeys';
 
 /** Removes one occurrence of `code` from the Map `codeCounts`, and returns whether it had one. */

@@ -1,6 +1,6 @@
 import {groupItems} from '../collections';
-import {CATEGORY_LABELS} from '../labels';
-import {validateProcedureName} from '../procedures';
+import {validateProcedureName} from '../operations/procedures';
+import {CATEGORY_LABELS} from '../text/labels';
 import {getTextKey, listWords} from './textKeys';
 
 const CPT_NUMBER = /\b\d{5}\b/g;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {CATALOG} from '../../../testing/fixtures';
 import {previewCsv} from '../../../testing/spreadsheets';
-import {buildCaseCsv} from '../caseCsv';
+import {buildCaseCsv} from '../cases/caseCsv';
 
 const PROPERTY_OPTIONS = {seed: 9, numRuns: 150};
 const CUSTOM_PROCEDURES = [

@@ -1,5 +1,5 @@
-import {REQUIRED_FIELD_LABELS, validateCase} from '../caseValidation';
-import {DEIDENTIFICATION_MESSAGE} from '../deidentification';
+import {REQUIRED_FIELD_LABELS, validateCase} from '../cases/caseValidation';
+import {DEIDENTIFICATION_MESSAGE} from '../text/deidentification';
 import {resolveGroup} from './analysis';
 import {resolveDate} from './dateCells';
 

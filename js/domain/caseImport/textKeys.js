@@ -1,4 +1,4 @@
-import {splitSearchTerms} from '../text';
+import {splitSearchTerms} from '../text/text';
 
 /** Returns a key that ignores letter case, accents and spacing. */
 export function getTextKey(text) {

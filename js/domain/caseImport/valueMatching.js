@@ -1,4 +1,4 @@
-import {CASE_ROLE_LABELS, listOptions} from '../labels';
+import {CASE_ROLE_LABELS, listOptions} from '../text/labels';
 import {listWords} from './textKeys';
 
 // Initials are omitted: "S" can mean surgeon or secondary, and "A" assistant or attending.

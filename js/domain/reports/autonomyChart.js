@@ -1,7 +1,7 @@
-import {getLevelScore, ZWISCH_LEVELS} from '../autonomy';
-import {ZWISCH_LEVEL_LABELS} from '../labels';
-import {formatMonth} from '../months';
-import {listLabeledPoints, positionTrendPoints} from '../trendLayout';
+import {getLevelScore, ZWISCH_LEVELS} from '../feedback/autonomy';
+import {listLabeledPoints, positionTrendPoints} from '../feedback/trendLayout';
+import {formatMonth} from '../progress/months';
+import {ZWISCH_LEVEL_LABELS} from '../text/labels';
 import {html} from './html';
 
 // In units of the SVG view box.

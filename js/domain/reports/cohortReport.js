@@ -1,8 +1,8 @@
 import {splitIntoChunks} from '../collections';
-import {formatDate, formatNumber} from '../formatting';
-import {computeInsights, formatPrimaryShare, formatShare, listInsightTotals} from '../insights';
-import {countBothRoles} from '../logSummary';
-import {buildRosterEntries} from '../roster';
+import {computeInsights, formatPrimaryShare, formatShare, listInsightTotals} from '../progress/insights';
+import {countBothRoles} from '../progress/logSummary';
+import {buildRosterEntries} from '../progress/roster';
+import {formatDate, formatNumber} from '../text/formatting';
 import {html} from './html';
 import {
   listNumericColumns,

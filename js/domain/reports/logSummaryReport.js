@@ -1,6 +1,6 @@
-import {ACTIVITY_LABELS} from '../activities';
-import {formatDate} from '../formatting';
-import {countActivityType} from '../requirements';
+import {ACTIVITY_LABELS} from '../activities/activities';
+import {countActivityType} from '../progress/requirements';
+import {formatDate} from '../text/formatting';
 import {
   listNumericColumns,
   NO_REQUIREMENTS_MESSAGE,

@@ -1,8 +1,8 @@
 // The building blocks of PDF reports. All text is escaped, because the phone's converter runs scripts.
-import {formatNumber} from '../formatting';
-import {DISCLAIMER} from '../labels';
-import {countBothRoles, sumRoleCounts} from '../logSummary';
-import {STARTER_TARGETS_NOTICE} from '../requirements';
+import {countBothRoles, sumRoleCounts} from '../progress/logSummary';
+import {STARTER_TARGETS_NOTICE} from '../progress/requirements';
+import {formatNumber} from '../text/formatting';
+import {DISCLAIMER} from '../text/labels';
 import {html} from './html';
 import {REPORT_STYLE} from './reportStyle';
 

@@ -1,6 +1,6 @@
 // The date range that a staff report covers.
-import {formatRange, listRangePresets} from '../dateRanges';
-import {clampDate, parseDate, toCalendarDate} from '../dates';
+import {formatRange, listRangePresets} from '../calendar/dateRanges';
+import {clampDate, parseDate, toCalendarDate} from '../calendar/dates';
 
 export function getPresetRange(label, today) {
   return listRangePresets(today).find((preset) => preset.label === label).range;

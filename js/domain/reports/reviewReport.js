@@ -1,13 +1,13 @@
-import {DELETED_AUTHOR_NAME} from '../attendingNames';
-import {computeAutonomyTrend, getNearestLevel} from '../autonomy';
-import {isInRange} from '../dateRanges';
-import {computeFigures} from '../figures';
-import {formatCount, formatDate, formatNumber, joinDetails} from '../formatting';
-import {computeInsights} from '../insights';
-import {ZWISCH_LEVEL_LABELS} from '../labels';
-import {countBothRoles} from '../logSummary';
-import {formatMonth} from '../months';
-import {describeProjection} from '../requirements';
+import {isInRange} from '../calendar/dateRanges';
+import {computeAutonomyTrend, getNearestLevel} from '../feedback/autonomy';
+import {computeFigures} from '../progress/figures';
+import {computeInsights} from '../progress/insights';
+import {countBothRoles} from '../progress/logSummary';
+import {formatMonth} from '../progress/months';
+import {describeProjection} from '../progress/requirements';
+import {DELETED_AUTHOR_NAME} from '../text/attendingNames';
+import {formatCount, formatDate, formatNumber, joinDetails} from '../text/formatting';
+import {ZWISCH_LEVEL_LABELS} from '../text/labels';
 import {renderAutonomyChart} from './autonomyChart';
 import {html} from './html';
 import {

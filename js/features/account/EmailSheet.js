@@ -1,12 +1,11 @@
 import {useState} from 'react';
-import {useApiMutation} from '../../api/hooks';
-import {FormSheet} from '../../components/FormSheet';
-import {Text} from '../../components/Text';
-import {useToast} from '../../components/Toast';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {AccountEmailField, buildNextKeyProps, CurrentPasswordField} from './AccountFields';
-import {ResendableCodeField} from './ResendableCodeField';
-import {useAccountMutation} from './useAccountMutation';
+import {Text} from '../../components/content/Text';
+import {AccountEmailField, buildNextKeyProps, CurrentPasswordField} from '../../components/forms/AccountFields';
+import {ResendableCodeField} from '../../components/forms/ResendableCodeField';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {FormSheet} from '../../components/sheets/FormSheet';
+import {useToast} from '../../components/status/Toast';
 
 function NewEmailSheet({onSubmit, onDismiss}) {
   const form = useSubmitForm({defaultValues: {email: '', password: ''}, onSubmit});
@@ -25,11 +24,11 @@ function NewEmailSheet({onSubmit, onDismiss}) {
 
 function EmailCodeSheet({email, onResend, onDismiss}) {
   const showToast = useToast();
-  const changeEmail = useAccountMutation('PUT', '/me/email');
+  const changeEmail = useApiMutation('PUT', '/me/email', {waitsForSync: true});
   const form = useSubmitForm({
     defaultValues: {code: ''},
     async onSubmit({code}) {
-      await changeEmail({email, code});
+      await changeEmail({body: {email, code}});
       onDismiss();
       showToast({message: 'Email changed'});
     },
@@ -48,7 +47,7 @@ function EmailCodeSheet({email, onResend, onDismiss}) {
 }
 
 export function EmailSheet({onDismiss}) {
-  const [requestCode] = useApiMutation('POST', '/me/email/code');
+  const requestCode = useApiMutation('POST', '/me/email/code');
   const [sentRequest, setSentRequest] = useState(null);
 
   async function sendCode(body) {

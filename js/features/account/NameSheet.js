@@ -1,16 +1,16 @@
-import {FormSheet} from '../../components/FormSheet';
-import {useToast} from '../../components/Toast';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {NameField} from './AccountFields';
-import {useAccountMutation} from './useAccountMutation';
+import {NameField} from '../../components/forms/AccountFields';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {FormSheet} from '../../components/sheets/FormSheet';
+import {useToast} from '../../components/status/Toast';
 
 export function NameSheet({displayName, onDismiss}) {
   const showToast = useToast();
-  const updateProfile = useAccountMutation('PATCH', '/me');
+  const updateProfile = useApiMutation('PATCH', '/me', {waitsForSync: true});
   const form = useSubmitForm({
     defaultValues: {displayName},
     async onSubmit(values) {
-      await updateProfile(values);
+      await updateProfile({body: values});
       onDismiss();
       showToast({message: 'Name saved'});
     },

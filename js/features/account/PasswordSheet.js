@@ -1,13 +1,13 @@
-import {useApiMutation} from '../../api/hooks';
-import {FormSheet} from '../../components/FormSheet';
-import {Text} from '../../components/Text';
-import {useToast} from '../../components/Toast';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {buildNextKeyProps, CurrentPasswordField, NewPasswordField} from './AccountFields';
+import {Text} from '../../components/content/Text';
+import {buildNextKeyProps, CurrentPasswordField, NewPasswordField} from '../../components/forms/AccountFields';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {FormSheet} from '../../components/sheets/FormSheet';
+import {useToast} from '../../components/status/Toast';
 
 export function PasswordSheet({onDismiss}) {
   const showToast = useToast();
-  const [changePassword] = useApiMutation('PUT', '/me/password');
+  const changePassword = useApiMutation('PUT', '/me/password');
   const form = useSubmitForm({
     defaultValues: {currentPassword: '', newPassword: ''},
     async onSubmit(body) {

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {DayGroupedList} from '../../components/DayGroupedList';
-import {Screen} from '../../components/Screen';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {groupActivities} from '../../domain/activities';
+import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Screen} from '../../components/layout/Screen';
+import {DayGroupedList} from '../../components/lists/DayGroupedList';
+import {groupActivities} from '../../domain/activities/activities';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectActivities} from '../../sync/recordSelectors';

@@ -1,10 +1,10 @@
-import {Card} from '../../components/Card';
-import {Row} from '../../components/Layout';
-import {SkeletonBlock} from '../../components/Skeleton';
-import {Text} from '../../components/Text';
-import {Thumbnail} from '../../components/Thumbnail';
-import {ACTIVITY_LABELS} from '../../domain/activities';
-import {formatNumber} from '../../domain/formatting';
+import {Text} from '../../components/content/Text';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {Card} from '../../components/layout/Card';
+import {Row} from '../../components/layout/Layout';
+import {SkeletonBlock} from '../../components/status/Skeleton';
+import {ACTIVITY_LABELS} from '../../domain/activities/activities';
+import {formatNumber} from '../../domain/text/formatting';
 import {createStyleHook} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
 

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {Stepper} from '../../components/Stepper';
-import {formatActivityCount} from '../../domain/activities';
-import {formatDate} from '../../domain/formatting';
+import {Stepper} from '../../components/controls/Stepper';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {formatActivityCount} from '../../domain/activities/activities';
+import {formatDate} from '../../domain/text/formatting';
 import {deleteRecords} from '../../sync/recordActions';
 
 export function DeleteActivitiesSheet({group: {type, date, records}, onDismiss}) {

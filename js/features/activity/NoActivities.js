@@ -1,4 +1,4 @@
-import {EmptyState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/status/EmptyState';
 
 export function NoActivities(props) {
   return (

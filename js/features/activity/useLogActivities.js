@@ -1,8 +1,8 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
-import {useToast} from '../../components/Toast';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {formatActivityCount} from '../../domain/activities';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {useToast} from '../../components/status/Toast';
+import {formatActivityCount} from '../../domain/activities/activities';
 import {selectFellowship} from '../../sync/accountSelectors';
 import {deleteRecords, saveRecords} from '../../sync/recordActions';
 

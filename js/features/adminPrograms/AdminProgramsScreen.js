@@ -1,21 +1,22 @@
 import {useState} from 'react';
-import {useApiMutation, useApiQuery} from '../../api/hooks';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {useToast} from '../../components/Toast';
-import {RevokeInvitationSheet} from '../program/RevokeInvitationSheet';
+import {useApiQuery} from '../../api/hooks';
+import {Button} from '../../components/controls/Button';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {Screen} from '../../components/layout/Screen';
+import {EmptyState} from '../../components/status/EmptyState';
+import {QueryContent} from '../../components/status/QueryContent';
+import {useToast} from '../../components/status/Toast';
+import {RevokeInvitationSheet} from '../program/invitations/RevokeInvitationSheet';
 import {DirectorInvitationSheet} from './DirectorInvitationSheet';
 import {NewProgramSheet} from './NewProgramSheet';
 import {ProgramList, ProgramListSkeleton} from './ProgramList';
 
 function RevokeDirectorSheet({program, onDismiss}) {
   const showToast = useToast();
-  const [deleteInvitation] = useApiMutation('DELETE', '/admin/programs/{programId}/director-invitation');
+  const deleteInvitation = useApiMutation('DELETE', '/admin/programs/{programId}/director-invitation');
 
   async function revokeInvitation() {
-    await deleteInvitation({params: {path: {programId: program.id}}});
+    await deleteInvitation({path: {programId: program.id}});
     showToast({message: 'Invitation revoked'});
   }
 

@@ -1,18 +1,18 @@
-import {useApiMutation} from '../../api/hooks';
-import {Banner} from '../../components/Banner';
-import {FormSheet} from '../../components/FormSheet';
-import {Text} from '../../components/Text';
-import {useToast} from '../../components/Toast';
-import {useSubmitForm} from '../../components/useSubmitForm';
+import {Text} from '../../components/content/Text';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {FormSheet} from '../../components/sheets/FormSheet';
+import {Banner} from '../../components/status/Banner';
+import {useToast} from '../../components/status/Toast';
 import {DirectorFields} from './DirectorFields';
 
 export function DirectorInvitationSheet({program: {id, name, invitation, memberCount}, onDismiss}) {
   const showToast = useToast();
-  const [inviteDirector] = useApiMutation('POST', '/admin/programs/{programId}/director-invitation');
+  const inviteDirector = useApiMutation('POST', '/admin/programs/{programId}/director-invitation');
   const form = useSubmitForm({
     defaultValues: {directorName: invitation?.facultyName ?? '', directorEmail: invitation?.email ?? ''},
     async onSubmit(body) {
-      await inviteDirector({params: {path: {programId: id}}, body});
+      await inviteDirector({path: {programId: id}, body});
       onDismiss();
       showToast({message: 'Invitation sent'});
     },

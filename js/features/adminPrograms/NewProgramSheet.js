@@ -1,22 +1,22 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {useApiMutation} from '../../api/hooks';
-import {Field} from '../../components/Field';
-import {FormSheet} from '../../components/FormSheet';
-import {SelectBox} from '../../components/SelectBox';
-import {useToast} from '../../components/Toast';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {formatTimeZone} from '../../domain/timeZones';
-import {buildNextKeyProps} from '../account/AccountFields';
-import {ProgramNameField} from '../program/ProgramNameField';
-import {TimeZoneSheet} from '../program/TimeZoneSheet';
+import {SelectBox} from '../../components/controls/SelectBox';
+import {buildNextKeyProps} from '../../components/forms/AccountFields';
+import {Field} from '../../components/forms/Field';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {FormSheet} from '../../components/sheets/FormSheet';
+import {useToast} from '../../components/status/Toast';
+import {formatTimeZone} from '../../domain/calendar/timeZones';
+import {ProgramNameField} from '../program/settings/ProgramNameField';
+import {TimeZoneSheet} from '../program/settings/TimeZoneSheet';
 import {DirectorFields} from './DirectorFields';
 
 const getDeviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export function NewProgramSheet({onDismiss}) {
   const showToast = useToast();
-  const [createProgram] = useApiMutation('POST', '/admin/programs');
+  const createProgram = useApiMutation('POST', '/admin/programs');
   const [isTimeZoneOpen, setIsTimeZoneOpen] = useState(false);
   const form = useSubmitForm({
     defaultValues: {name: '', timeZone: getDeviceTimeZone(), directorName: '', directorEmail: ''},

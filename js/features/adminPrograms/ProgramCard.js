@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
-import {Badge} from '../../components/Badge';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {Row, Stack} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {Avatar} from '../../components/Thumbnail';
-import {formatCount, joinDetails} from '../../domain/formatting';
-import {formatTimeZone} from '../../domain/timeZones';
-import {describeExpiry} from '../program/invitationExpiry';
+import {Text} from '../../components/content/Text';
+import {Avatar} from '../../components/content/Thumbnail';
+import {Button} from '../../components/controls/Button';
+import {Card} from '../../components/layout/Card';
+import {Row, Stack} from '../../components/layout/Layout';
+import {Badge} from '../../components/status/Badge';
+import {formatTimeZone} from '../../domain/calendar/timeZones';
+import {formatCount, joinDetails} from '../../domain/text/formatting';
+import {describeExpiry} from '../program/invitations/invitationExpiry';
 
 function getBadgeProps({needsDirector, invitation}) {
   if (!needsDirector) {

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {EmptyState} from '../../components/EmptyState';
-import {Columns, Grid} from '../../components/Layout';
-import {SkeletonBlock, SkeletonCard} from '../../components/Skeleton';
-import {StatTile} from '../../components/StatTile';
-import {SearchField} from '../../components/TextField';
-import {formatNumber} from '../../domain/formatting';
-import {searchItems} from '../../domain/text';
+import {StatTile} from '../../components/charts/StatTile';
+import {SearchField} from '../../components/forms/TextField';
+import {Columns, Grid} from '../../components/layout/Layout';
+import {EmptyState} from '../../components/status/EmptyState';
+import {SkeletonBlock, SkeletonCard} from '../../components/status/Skeleton';
+import {formatNumber} from '../../domain/text/formatting';
+import {searchItems} from '../../domain/text/text';
 import {useIsWideLayout} from '../../theme/theme';
 import {ProgramCard} from './ProgramCard';
 

@@ -1,9 +1,9 @@
 import {useApiPages} from '../../api/hooks';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {NextPageButton} from '../../components/NextPageButton';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
+import {Button} from '../../components/controls/Button';
+import {Screen} from '../../components/layout/Screen';
+import {NextPageButton} from '../../components/lists/NextPageButton';
+import {EmptyState} from '../../components/status/EmptyState';
+import {QueryContent} from '../../components/status/QueryContent';
 import {PostList} from './PostList';
 
 export function AdminAnnouncementsScreen({navigation}) {

@@ -1,9 +1,9 @@
-import {Badge} from '../../components/Badge';
-import {Card} from '../../components/Card';
-import {Row, Stack} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {Thumbnail} from '../../components/Thumbnail';
-import {formatLocalDate} from '../../domain/formatting';
+import {Text} from '../../components/content/Text';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {Card} from '../../components/layout/Card';
+import {Row, Stack} from '../../components/layout/Layout';
+import {Badge} from '../../components/status/Badge';
+import {formatLocalDate} from '../../domain/text/formatting';
 import {KIND_ICONS} from './announcementKinds';
 
 export function AnnouncementCard({announcement: {kind, title, body, publishedAt}, isUnread}) {

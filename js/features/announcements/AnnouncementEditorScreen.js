@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useApiQuery} from '../../api/hooks';
-import {Columns} from '../../components/Layout';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {SkeletonCard} from '../../components/Skeleton';
+import {Columns} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {QueryContent} from '../../components/status/QueryContent';
+import {SkeletonCard} from '../../components/status/Skeleton';
 import {POST_PATH, PostEditor} from './PostEditor';
 
 const NEW_POST = {kind: 'announcement', title: '', body: '', publishedAt: null};

@@ -1,11 +1,12 @@
 import {useEffect, useState} from 'react';
-import {useApiMutation, useApiPages} from '../../api/hooks';
-import {EmptyState} from '../../components/EmptyState';
-import {NextPageButton} from '../../components/NextPageButton';
-import {PillGroup} from '../../components/Pill';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {SkeletonCard} from '../../components/Skeleton';
+import {useApiPages} from '../../api/hooks';
+import {PillGroup} from '../../components/controls/Pill';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {Screen} from '../../components/layout/Screen';
+import {NextPageButton} from '../../components/lists/NextPageButton';
+import {EmptyState} from '../../components/status/EmptyState';
+import {QueryContent} from '../../components/status/QueryContent';
+import {SkeletonCard} from '../../components/status/Skeleton';
 import {AnnouncementCard} from './AnnouncementCard';
 import {KIND_ICONS, KIND_OPTIONS} from './announcementKinds';
 
@@ -25,7 +26,7 @@ const SKELETON = (
 const ignoreFailure = () => {};
 
 function AnnouncementList({query, kind}) {
-  const [markRead] = useApiMutation('POST', '/announcements/{announcementId}/read');
+  const markRead = useApiMutation('POST', '/announcements/{announcementId}/read');
   // A post keeps its New badge for this visit, although the server already counts it as read.
   const [badgedIds, setBadgedIds] = useState([]);
 
@@ -33,7 +34,7 @@ function AnnouncementList({query, kind}) {
     const unreadIds = query.items.filter((item) => item.isUnread).map((item) => item.id);
     if (unreadIds.length > 0) {
       setBadgedIds((ids) => [...ids, ...unreadIds]);
-      markRead({params: {path: {announcementId: unreadIds[0]}}}).catch(ignoreFailure);
+      markRead({path: {announcementId: unreadIds[0]}}).catch(ignoreFailure);
     }
   }, [query.items, markRead]);
 

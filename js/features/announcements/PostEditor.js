@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useApiMutation} from '../../api/hooks';
-import {Banner} from '../../components/Banner';
-import {Button, IconButton} from '../../components/Button';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {Row, Stack} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
-import {useToast} from '../../components/Toast';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {useSubmitForm} from '../../components/useSubmitForm';
+import {Button, IconButton} from '../../components/controls/Button';
+import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Row, Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {Banner} from '../../components/status/Banner';
+import {useToast} from '../../components/status/Toast';
 import {useIsWideLayout} from '../../theme/theme';
 import {PostFields} from './PostFields';
 
@@ -28,14 +28,14 @@ export function PostEditor({post}) {
   const showToast = useToast();
   const isWide = useIsWideLayout();
   const params = {path: {announcementId: post.id}};
-  const [savePost] = useApiMutation(post.id ? 'PUT' : 'POST', post.id ? POST_PATH : '/admin/announcements');
-  const [deletePost] = useApiMutation('DELETE', POST_PATH);
+  const savePost = useApiMutation(post.id ? 'PUT' : 'POST', post.id ? POST_PATH : '/admin/announcements');
+  const deletePost = useApiMutation('DELETE', POST_PATH);
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
   const wasPublished = post.publishedAt !== null;
   const form = useSubmitForm({
     defaultValues: {kind: post.kind, title: post.title, body: post.body, isPublished: wasPublished},
     async onSubmit(body) {
-      await savePost({params, body});
+      await savePost({...params, body});
       closeEditor(describeSave({wasPublished, isPublished: body.isPublished}));
     },
   });
@@ -47,7 +47,7 @@ export function PostEditor({post}) {
   }
 
   async function removePost() {
-    await deletePost({params});
+    await deletePost(params);
     closeEditor('Post removed');
   }
 

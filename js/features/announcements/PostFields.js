@@ -1,8 +1,8 @@
-import {Field} from '../../components/Field';
-import {FormField} from '../../components/FormField';
-import {requireText} from '../../components/formRules';
-import {Columns, Stack} from '../../components/Layout';
-import {PillField} from '../../components/PillField';
+import {Field} from '../../components/forms/Field';
+import {FormField} from '../../components/forms/FormField';
+import {requireText} from '../../components/forms/formRules';
+import {PillField} from '../../components/forms/PillField';
+import {Columns, Stack} from '../../components/layout/Layout';
 import {AnnouncementCard} from './AnnouncementCard';
 import {KIND_OPTIONS} from './announcementKinds';
 

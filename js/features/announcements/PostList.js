@@ -1,10 +1,10 @@
-import {Badge} from '../../components/Badge';
-import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {RecordTable, TitleCell} from '../../components/RecordTable';
-import {Thumbnail} from '../../components/Thumbnail';
-import {formatLocalDate} from '../../domain/formatting';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {Button} from '../../components/controls/Button';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
+import {Badge} from '../../components/status/Badge';
+import {RecordTable, TitleCell} from '../../components/tables/RecordTable';
+import {formatLocalDate} from '../../domain/text/formatting';
 import {useIsWideLayout} from '../../theme/theme';
 import {KIND_ICONS, KIND_LABELS} from './announcementKinds';
 

@@ -1,14 +1,14 @@
 import {useWatch} from 'react-hook-form';
-import {Text} from '../../components/Text';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {useProgramMutation} from '../program/useProgramMutation';
+import {Text} from '../../components/content/Text';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {describeLink} from './changePreviews';
 import {ChangeSheet} from './ChangeSheet';
 import {validateUnlinkedName} from './directoryNames';
 import {NameField} from './NameField';
 
 export function AddAttendingSheet({initialName = '', directory, onDismiss}) {
-  const postAttending = useProgramMutation('POST', '/attendings');
+  const postAttending = useApiMutation('POST', '/attendings');
   const form = useSubmitForm({
     defaultValues: {fullName: initialName},
     async onSubmit(body) {

@@ -1,13 +1,13 @@
 import {useWatch} from 'react-hook-form';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {useProgramMutation} from '../program/useProgramMutation';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {describeLink} from './changePreviews';
 import {ChangeSheet} from './ChangeSheet';
 import {validateUnlinkedName} from './directoryNames';
 import {NameField} from './NameField';
 
 export function AddVariationSheet({member, directory, onDismiss}) {
-  const postVariation = useProgramMutation('POST', '/attendings/{id}/variations');
+  const postVariation = useApiMutation('POST', '/attendings/{id}/variations');
   const form = useSubmitForm({
     defaultValues: {name: ''},
     async onSubmit(body) {

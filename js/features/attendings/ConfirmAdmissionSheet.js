@@ -1,11 +1,11 @@
 import {useController, useWatch} from 'react-hook-form';
-import {RowGroup} from '../../components/Card';
-import {Field} from '../../components/Field';
-import {OptionRow} from '../../components/OptionSheet';
-import {Text} from '../../components/Text';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {formatCount} from '../../domain/formatting';
-import {useProgramMutation} from '../program/useProgramMutation';
+import {Text} from '../../components/content/Text';
+import {Field} from '../../components/forms/Field';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {RowGroup} from '../../components/layout/Card';
+import {OptionRow} from '../../components/sheets/OptionSheet';
+import {formatCount} from '../../domain/text/formatting';
 import {describeAdmission} from './changePreviews';
 import {ChangeSheet} from './ChangeSheet';
 import {validateName} from './directoryNames';
@@ -33,7 +33,7 @@ function ClaimField({control, attendings}) {
 }
 
 export function ConfirmAdmissionSheet({admission, directory, onDismiss}) {
-  const postConfirmation = useProgramMutation('POST', '/attendings/{id}/confirmation');
+  const postConfirmation = useApiMutation('POST', '/attendings/{id}/confirmation');
   const form = useSubmitForm({
     defaultValues: {fullName: admission.fullName, claimedMemberId: admission.claimedMemberId},
     async onSubmit(body) {

@@ -1,10 +1,10 @@
 // The sections of Attendings that list the director's open tasks. A coordinator sees them without their buttons.
-import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
-import {Thumbnail} from '../../components/Thumbnail';
-import {formatCount, formatRelativeDate, joinDetails} from '../../domain/formatting';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {Button} from '../../components/controls/Button';
+import {RowGroup} from '../../components/layout/Card';
+import {Section} from '../../components/layout/Section';
+import {ListRow} from '../../components/lists/ListRow';
+import {formatCount, formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {usePermission} from '../../session/usePermission';
 import {ExpandableRows} from './ExpandableRows';
 import {describeUnroutedReason} from './unroutedReasons';

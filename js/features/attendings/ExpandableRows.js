@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {formatNumber} from '../../domain/formatting';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
+import {formatNumber} from '../../domain/text/formatting';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_STEP = 50;

@@ -1,10 +1,10 @@
 import {useController} from 'react-hook-form';
-import {RowGroup} from '../../components/Card';
-import {Field} from '../../components/Field';
-import {OptionRow} from '../../components/OptionSheet';
-import {Avatar} from '../../components/Thumbnail';
+import {Avatar} from '../../components/content/Thumbnail';
+import {Field} from '../../components/forms/Field';
+import {RowGroup} from '../../components/layout/Card';
+import {OptionRow} from '../../components/sheets/OptionSheet';
 import {removeDuplicates} from '../../domain/collections';
-import {joinDetails} from '../../domain/formatting';
+import {joinDetails} from '../../domain/text/formatting';
 
 export const FACULTY_STATUS_LABELS = {no_account: 'No account', inactive: 'Inactive'};
 

@@ -1,9 +1,9 @@
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
-import {Avatar, Thumbnail} from '../../components/Thumbnail';
-import {normalizeName} from '../../domain/attendingNames';
-import {formatCount, joinDetails} from '../../domain/formatting';
+import {Avatar, Thumbnail} from '../../components/content/Thumbnail';
+import {RowGroup} from '../../components/layout/Card';
+import {Section} from '../../components/layout/Section';
+import {ListRow} from '../../components/lists/ListRow';
+import {normalizeName} from '../../domain/text/attendingNames';
+import {formatCount, joinDetails} from '../../domain/text/formatting';
 import {FACULTY_STATUS_LABELS} from './FacultyPicker';
 
 function describeMember(member) {

@@ -1,10 +1,10 @@
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {Field} from '../../components/Field';
-import {ListRow} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
-import {formatCount} from '../../domain/formatting';
+import {Button} from '../../components/controls/Button';
+import {Field} from '../../components/forms/Field';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
+import {Sheet} from '../../components/sheets/Sheet';
+import {Banner} from '../../components/status/Banner';
+import {formatCount} from '../../domain/text/formatting';
 import {usePermission} from '../../session/usePermission';
 
 const STATUS_NOTICES = {

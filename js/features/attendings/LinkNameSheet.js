@@ -1,12 +1,12 @@
 import {useWatch} from 'react-hook-form';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {useProgramMutation} from '../program/useProgramMutation';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {describeLink} from './changePreviews';
 import {ChangeSheet} from './ChangeSheet';
 import {FacultyPicker} from './FacultyPicker';
 
 export function LinkNameSheet({unlinkedName: {name, suggestedMemberIds}, directory, openSheet, onDismiss}) {
-  const postVariation = useProgramMutation('POST', '/attendings/{id}/variations');
+  const postVariation = useApiMutation('POST', '/attendings/{id}/variations');
   const getMemberName = (memberId) => directory.faculty.find(({id}) => id === memberId)?.name;
   const form = useSubmitForm({
     defaultValues: {memberId: suggestedMemberIds[0] ?? null},

@@ -1,5 +1,5 @@
-import {FormField} from '../../components/FormField';
-import {MAX_LENGTHS} from '../../domain/caseValidation';
+import {FormField} from '../../components/forms/FormField';
+import {MAX_LENGTHS} from '../../domain/cases/caseValidation';
 
 export function NameField({form, validate, ...props}) {
   return (

@@ -1,9 +1,9 @@
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {useProgramMutation} from '../program/useProgramMutation';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {describeRemoval} from './changePreviews';
 
 export function RemoveAttendingSheet({member, onDismiss}) {
-  const deleteAttending = useProgramMutation('DELETE', '/attendings/{id}');
+  const deleteAttending = useApiMutation('DELETE', '/attendings/{id}');
   return (
     <ConfirmSheet
       title={`Remove ${member.name}?`}

@@ -1,14 +1,14 @@
 import {useWatch} from 'react-hook-form';
-import {Banner} from '../../components/Banner';
-import {useSubmitForm} from '../../components/useSubmitForm';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {Banner} from '../../components/status/Banner';
 import {RequestCard} from '../feedback/RequestCard';
-import {useProgramMutation} from '../program/useProgramMutation';
 import {ChangeSheet} from './ChangeSheet';
 import {FacultyPicker} from './FacultyPicker';
 import {describeUnroutedReason} from './unroutedReasons';
 
 export function RouteRequestSheet({request, today, directory, openSheet, onDismiss}) {
-  const postRouting = useProgramMutation('POST', '/feedback/requests/{id}/route');
+  const postRouting = useApiMutation('POST', '/feedback/requests/{id}/route');
   const recipients = directory.faculty.filter(({status}) => status === 'active');
   const getRecipientName = (memberId) => recipients.find(({id}) => id === memberId)?.name;
   const unlinkedName =

@@ -1,13 +1,13 @@
 import {useSelector} from 'react-redux';
 import {useApiQuery} from '../../api/hooks';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {CaseSummary} from '../../components/cases/CaseSummary';
+import {Text} from '../../components/content/Text';
+import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Card} from '../../components/layout/Card';
+import {Screen} from '../../components/layout/Screen';
+import {QueryContent} from '../../components/status/QueryContent';
 import {selectToday} from '../../state/deviceSlice';
-import {CaseSummary} from '../cases/CaseSummary';
 import {CaseSkeleton} from '../feedback/CaseSkeleton';
 import {AnsweredBadge, FeedbackContent, WaitingBadge} from '../feedback/FeedbackContent';
 

@@ -3,23 +3,23 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {combineQueries} from '../../api/combineQueries';
 import {useApiPages, useApiQuery} from '../../api/hooks';
-import {EmptyState} from '../../components/EmptyState';
-import {FilterPill} from '../../components/FilterPill';
-import {Row} from '../../components/Layout';
-import {LevelBars} from '../../components/LevelBars';
-import {PagedDayList} from '../../components/PagedDayList';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {getSurname} from '../../domain/attendingNames';
-import {getSurgeryDate} from '../../domain/caseFields';
-import {formatCount, formatNumber, joinDetails} from '../../domain/formatting';
-import {CASE_ROLE_LABELS} from '../../domain/labels';
+import {CaseRow} from '../../components/cases/CaseRow';
+import {StaffCaseRow} from '../../components/cases/StaffCaseRow';
+import {LevelBars} from '../../components/charts/LevelBars';
+import {Text} from '../../components/content/Text';
+import {FilterPill} from '../../components/controls/FilterPill';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Row} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {PagedDayList} from '../../components/lists/PagedDayList';
+import {EmptyState} from '../../components/status/EmptyState';
+import {getSurgeryDate} from '../../domain/cases/caseFields';
+import {getSurname} from '../../domain/text/attendingNames';
+import {formatCount, formatNumber, joinDetails} from '../../domain/text/formatting';
+import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {selectToday} from '../../state/deviceSlice';
 import {useIsStaffTableLayout} from '../../theme/layout';
-import {CaseRow} from '../cases/CaseRow';
 import {WaitingBadge} from '../feedback/FeedbackContent';
-import {StaffCaseRow} from '../oversight/StaffCaseRow';
 
 function FeedbackIndicator({record}) {
   if (record.zwischLevel) {

@@ -1,9 +1,9 @@
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {useProgramMutation} from '../program/useProgramMutation';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {describeUnlink} from './changePreviews';
 
 export function UnlinkNameSheet({member, variation, onDismiss}) {
-  const deleteVariation = useProgramMutation('DELETE', '/name-variations/{id}');
+  const deleteVariation = useApiMutation('DELETE', '/name-variations/{id}');
   return (
     <ConfirmSheet
       title={`Unlink “${variation.name}”?`}

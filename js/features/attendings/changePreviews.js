@@ -1,5 +1,5 @@
 // The sentences that tell staff what a change will move, before they confirm it.
-import {formatCount} from '../../domain/formatting';
+import {formatCount} from '../../domain/text/formatting';
 import {findNameOwner, findUnlinkedName} from './directoryNames';
 
 /** "No past case", "12 cases", or "12 cases and 1 open request". */

@@ -1,5 +1,5 @@
 // Lookups of a typed name in `directory`, a GET /attendings response.
-import {normalizeName} from '../../domain/attendingNames';
+import {normalizeName} from '../../domain/text/attendingNames';
 
 export function findUnlinkedName(name, directory) {
   const variant = normalizeName(name);

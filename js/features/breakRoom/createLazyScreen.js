@@ -1,8 +1,8 @@
 import {lazy, Suspense, useState} from 'react';
-import {ErrorState} from '../../components/EmptyState';
-import {Columns} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
-import {Skeleton, SkeletonCard} from '../../components/Skeleton';
+import {Columns} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {ErrorState} from '../../components/status/EmptyState';
+import {Skeleton, SkeletonCard} from '../../components/status/Skeleton';
 import {loadScreens} from './loadScreens';
 
 const LOAD_ERROR = {

@@ -1,17 +1,17 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {OptionRow} from '../../components/OptionSheet';
-import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
-import {SearchField} from '../../components/TextField';
-import {Avatar, Thumbnail} from '../../components/Thumbnail';
-import {normalizeName} from '../../domain/attendingNames';
-import {MAX_LENGTHS} from '../../domain/caseValidation';
-import {listAttendingNames} from '../../domain/suggestions';
-import {searchItems} from '../../domain/text';
+import {Text} from '../../components/content/Text';
+import {Avatar, Thumbnail} from '../../components/content/Thumbnail';
+import {SearchField} from '../../components/forms/TextField';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
+import {OptionRow} from '../../components/sheets/OptionSheet';
+import {Sheet} from '../../components/sheets/Sheet';
+import {MAX_LENGTHS} from '../../domain/cases/caseValidation';
+import {listAttendingNames} from '../../domain/cases/suggestions';
+import {normalizeName} from '../../domain/text/attendingNames';
+import {searchItems} from '../../domain/text/text';
 import {selectAttendings} from '../../sync/accountSelectors';
 import {selectCases} from '../../sync/recordSelectors';
 

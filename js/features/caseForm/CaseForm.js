@@ -1,12 +1,12 @@
 import {useRef, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {listEmptyFields, REQUIRED_FIELD_LABELS, validateCase} from '../../domain/caseValidation';
-import {DEIDENTIFICATION_MESSAGE} from '../../domain/deidentification';
+import {Text} from '../../components/content/Text';
+import {Button} from '../../components/controls/Button';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {Screen} from '../../components/layout/Screen';
+import {listEmptyFields, REQUIRED_FIELD_LABELS, validateCase} from '../../domain/cases/caseValidation';
+import {DEIDENTIFICATION_MESSAGE} from '../../domain/text/deidentification';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProgramFellowship} from '../../sync/accountSelectors';
 import {SPACING} from '../../theme/tokens';

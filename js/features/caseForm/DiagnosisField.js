@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Stack} from '../../components/Layout';
-import {Pill, PillScroller} from '../../components/Pill';
-import {TextField} from '../../components/TextField';
-import {MAX_LENGTHS} from '../../domain/caseValidation';
-import {listDiagnoses} from '../../domain/suggestions';
+import {Pill, PillScroller} from '../../components/controls/Pill';
+import {TextField} from '../../components/forms/TextField';
+import {Stack} from '../../components/layout/Layout';
+import {MAX_LENGTHS} from '../../domain/cases/caseValidation';
+import {listDiagnoses} from '../../domain/cases/suggestions';
 import {selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
 
 export function DiagnosisField({values: {procedureId, diagnosis}, errors, inputRefs, setField}) {

@@ -1,11 +1,11 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {IconButton} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {Thumbnail} from '../../components/Thumbnail';
-import {useToast} from '../../components/Toast';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {formatRelativeDate, joinDetails} from '../../domain/formatting';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {IconButton} from '../../components/controls/Button';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
+import {useToast} from '../../components/status/Toast';
+import {formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {removeDraft, saveDraft, selectDrafts} from './drafts';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
+import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
 import {selectCase} from '../../sync/recordSelectors';
-import {MissingCaseScreen} from '../cases/MissingCaseScreen';
-import {RefusalBanner} from '../cases/RefusalBanner';
+import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
+import {RefusalBanner} from '../syncStatus/RefusalBanner';
 import {updateCase} from './caseActions';
 import {CaseForm} from './CaseForm';
 

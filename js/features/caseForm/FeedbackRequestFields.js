@@ -1,9 +1,9 @@
 import {useSelector} from 'react-redux';
-import {RowGroup} from '../../components/Card';
-import {SwitchRow} from '../../components/SwitchRow';
-import {matchAttending} from '../../domain/attendingNames';
+import {SwitchRow} from '../../components/controls/SwitchRow';
+import {RowGroup} from '../../components/layout/Card';
+import {matchAttending} from '../../domain/text/attendingNames';
 import {selectAttendings, selectFellowship} from '../../sync/accountSelectors';
-import {NoteField} from '../feedback/NoteField';
+import {NoteField} from '../feedback/fellow/NoteField';
 
 export function FeedbackRequestFields({values, errors, inputRefs, setField}) {
   const {programId} = useSelector(selectFellowship);

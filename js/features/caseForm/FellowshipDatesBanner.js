@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
-import {Banner} from '../../components/Banner';
-import {formatDate} from '../../domain/formatting';
+import {Banner} from '../../components/status/Banner';
+import {formatDate} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectFellowship} from '../../sync/accountSelectors';
 

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {OptionSheet} from '../../components/OptionSheet';
+import {OptionSheet} from '../../components/sheets/OptionSheet';
 import {selectActiveLocations} from '../../sync/accountSelectors';
 import {ProcedureSheet} from '../procedures/ProcedureSheet';
 import {AttendingSheet} from './AttendingSheet';

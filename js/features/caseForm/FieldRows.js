@@ -1,15 +1,15 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {RowGroup} from '../../components/Card';
-import {ValueRow} from '../../components/ListRow';
-import {PlainTextInput} from '../../components/TextField';
-import {REQUIRED_FIELD_LABELS} from '../../domain/caseValidation';
-import {formatDateWithDayName} from '../../domain/formatting';
+import {CASE_FIELD_ICONS} from '../../components/cases/fieldIcons';
+import {PlainTextInput} from '../../components/forms/TextField';
+import {RowGroup} from '../../components/layout/Card';
+import {ValueRow} from '../../components/lists/ListRow';
+import {REQUIRED_FIELD_LABELS} from '../../domain/cases/caseValidation';
+import {formatDateWithDayName} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
 import {useIsTextLarge} from '../../theme/layout';
 import {FONTS, SPACING} from '../../theme/tokens';
-import {CASE_FIELD_ICONS} from '../cases/fieldIcons';
 import {PATIENT_CODE_INPUT_PROPS} from './patientCodeInput';
 
 /** The location, attending, date and patient code of a CaseForm. */

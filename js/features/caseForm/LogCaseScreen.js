@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/controls/Button';
 import {selectFellowship, selectProgram} from '../../sync/accountSelectors';
 import {selectCase, selectCases} from '../../sync/recordSelectors';
 import {createCases} from './caseActions';

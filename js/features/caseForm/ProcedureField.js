@@ -1,8 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {useSelector} from 'react-redux';
-import {Field} from '../../components/Field';
-import {PillGroup} from '../../components/Pill';
-import {listTopProcedures} from '../../domain/suggestions';
+import {PillGroup} from '../../components/controls/Pill';
+import {Field} from '../../components/forms/Field';
+import {listTopProcedures} from '../../domain/cases/suggestions';
 import {selectToday} from '../../state/deviceSlice';
 import {selectCases, selectProcedureLookup, selectProcedures} from '../../sync/recordSelectors';
 

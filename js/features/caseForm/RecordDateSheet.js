@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {DateField} from '../../components/DateField';
-import {PillGroup} from '../../components/Pill';
-import {Sheet} from '../../components/Sheet';
-import {getDateBounds, validateRecordDate} from '../../domain/caseValidation';
-import {addDays, parseDate} from '../../domain/dates';
-import {formatRelativeDate} from '../../domain/formatting';
+import {Button} from '../../components/controls/Button';
+import {PillGroup} from '../../components/controls/Pill';
+import {DateField} from '../../components/forms/DateField';
+import {Sheet} from '../../components/sheets/Sheet';
+import {addDays, parseDate} from '../../domain/calendar/dates';
+import {getDateBounds, validateRecordDate} from '../../domain/cases/caseValidation';
+import {formatRelativeDate} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProgramFellowship} from '../../sync/accountSelectors';
 

@@ -1,9 +1,9 @@
 import {useEffect, useRef} from 'react';
 import {View} from 'react-native';
-import {Field} from '../../components/Field';
-import {Grid} from '../../components/Layout';
-import {Pill} from '../../components/Pill';
-import {CASE_ROLE_LABELS, listOptions} from '../../domain/labels';
+import {Pill} from '../../components/controls/Pill';
+import {Field} from '../../components/forms/Field';
+import {Grid} from '../../components/layout/Layout';
+import {CASE_ROLE_LABELS, listOptions} from '../../domain/text/labels';
 import {useTheme} from '../../theme/theme';
 
 const ROLE_DEFINITION = 'Primary: you were there for all critical portions and performed at least half.';

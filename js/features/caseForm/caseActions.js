@@ -1,8 +1,8 @@
-import {matchAttending, normalizeName} from '../../domain/attendingNames';
-import {toCalendarDate} from '../../domain/dates';
+import {toCalendarDate} from '../../domain/calendar/dates';
+import {matchAttending, normalizeName} from '../../domain/text/attendingNames';
 import {selectAttendings, selectFellowship} from '../../sync/accountSelectors';
 import {saveRecords} from '../../sync/recordActions';
-import {buildFeedbackRequest} from '../feedback/feedbackActions';
+import {buildFeedbackRequest} from '../feedback/fellow/feedbackActions';
 
 function pickCaseFields(values) {
   return {

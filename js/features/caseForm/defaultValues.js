@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {getDateBounds} from '../../domain/caseValidation';
-import {copyCaseContext, getCarryOver} from '../../domain/suggestions';
+import {getDateBounds} from '../../domain/cases/caseValidation';
+import {copyCaseContext, getCarryOver} from '../../domain/cases/suggestions';
 import {selectToday} from '../../state/deviceSlice';
 import {selectActiveLocations, selectFellowship} from '../../sync/accountSelectors';
 import {selectCase, selectCases} from '../../sync/recordSelectors';

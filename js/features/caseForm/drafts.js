@@ -1,6 +1,6 @@
 // A draft is the values of an unsaved form, stored under the id that its case will have.
 import {createSelector} from '@reduxjs/toolkit';
-import {containsIdentifier} from '../../domain/deidentification';
+import {containsIdentifier} from '../../domain/text/deidentification';
 import {saveUserValue, selectUserValues} from '../../storage/userValues';
 
 const DRAFT_KEY_PREFIX = 'local/drafts/';

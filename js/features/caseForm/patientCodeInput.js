@@ -1,4 +1,4 @@
-import {MAX_LENGTHS} from '../../domain/caseValidation';
+import {MAX_LENGTHS} from '../../domain/cases/caseValidation';
 
 export const PATIENT_CODE_INPUT_PROPS = {
   placeholder: 'Optional',

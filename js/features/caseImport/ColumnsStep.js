@@ -1,16 +1,16 @@
 import {useState} from 'react';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {Field} from '../../components/Field';
-import {Stack} from '../../components/Layout';
-import {ValueRow} from '../../components/ListRow';
-import {OptionSheet} from '../../components/OptionSheet';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/content/Text';
+import {Button} from '../../components/controls/Button';
+import {Field} from '../../components/forms/Field';
+import {RowGroup} from '../../components/layout/Card';
+import {Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {ValueRow} from '../../components/lists/ListRow';
+import {OptionSheet} from '../../components/sheets/OptionSheet';
+import {Banner} from '../../components/status/Banner';
 import {cleanCell, COLUMNS} from '../../domain/caseImport/columns';
 import {quoteCell} from '../../domain/caseImport/rowValidation';
-import {formatCount} from '../../domain/formatting';
+import {formatCount} from '../../domain/text/formatting';
 import {StepHeading} from './StepHeading';
 
 const SAMPLE_ROW_COUNT = 50;

@@ -1,8 +1,8 @@
-import {RowGroup} from '../../components/Card';
-import {Field} from '../../components/Field';
-import {Icon} from '../../components/Icon';
-import {OptionRow} from '../../components/OptionSheet';
-import {formatDate} from '../../domain/formatting';
+import {Icon} from '../../components/content/Icon';
+import {Field} from '../../components/forms/Field';
+import {RowGroup} from '../../components/layout/Card';
+import {OptionRow} from '../../components/sheets/OptionSheet';
+import {formatDate} from '../../domain/text/formatting';
 
 const DATE_ORDER_LABELS = {monthFirst: 'Month first', dayFirst: 'Day first'};
 

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import {GradientBackground} from '../../components/GradientBackground';
-import {Row, Stack} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/content/Text';
+import {GradientBackground} from '../../components/layout/GradientBackground';
+import {Row, Stack} from '../../components/layout/Layout';
 import {createStyleHook} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
 

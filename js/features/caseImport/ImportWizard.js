@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {ColumnsStep} from './ColumnsStep';
 import {ProgressStep} from './ProgressStep';
 import {ResultStep} from './ResultStep';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
-import {formatCount, formatDate, formatRelativeDate, joinDetails} from '../../domain/formatting';
+import {Button} from '../../components/controls/Button';
+import {RowGroup} from '../../components/layout/Card';
+import {Section} from '../../components/layout/Section';
+import {ListRow} from '../../components/lists/ListRow';
+import {formatCount, formatDate, formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectImportBatches} from './importSelectors';
 import {UndoImportSheet} from './UndoImportSheet';

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import {Grid} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {formatNumber} from '../../domain/formatting';
+import {Text} from '../../components/content/Text';
+import {Touchable} from '../../components/controls/Touchable';
+import {Grid} from '../../components/layout/Layout';
+import {formatNumber} from '../../domain/text/formatting';
 import {createStyleHook} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
 

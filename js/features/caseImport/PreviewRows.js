@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {FieldError} from '../../components/Field';
-import {Row, Stack} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {formatDate, joinDetails} from '../../domain/formatting';
+import {Text} from '../../components/content/Text';
+import {FieldError} from '../../components/forms/Field';
+import {Row, Stack} from '../../components/layout/Layout';
+import {formatDate, joinDetails} from '../../domain/text/formatting';
 import {SPACING} from '../../theme/tokens';
 
 const TABLE_COLUMNS = [

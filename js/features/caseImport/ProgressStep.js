@@ -1,8 +1,8 @@
-import {EmptyState} from '../../components/EmptyState';
-import {Stack} from '../../components/Layout';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {ProgressBar} from '../../components/charts/ProgressBar';
+import {Text} from '../../components/content/Text';
+import {Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {EmptyState} from '../../components/status/EmptyState';
 
 export function ProgressStep({wizard: {progress}}) {
   const percentage = Math.round(progress.fraction * 100);

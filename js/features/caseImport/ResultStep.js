@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {formatCount, formatNumber} from '../../domain/formatting';
+import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Screen} from '../../components/layout/Screen';
+import {EmptyState} from '../../components/status/EmptyState';
+import {formatCount, formatNumber} from '../../domain/text/formatting';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {selectImportedCaseCount} from './importSelectors';
 import {UndoImportSheet} from './UndoImportSheet';

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {Row, Stack} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/content/Text';
+import {Row, Stack} from '../../components/layout/Layout';
 import {createStyleHook} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
 

@@ -1,7 +1,7 @@
 import {useDispatch} from 'react-redux';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {useToast} from '../../components/Toast';
-import {formatCount} from '../../domain/formatting';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {useToast} from '../../components/status/Toast';
+import {formatCount} from '../../domain/text/formatting';
 import {undoImport} from './importActions';
 
 export function UndoImportSheet({importBatchId, caseCount, onUndone, onDismiss}) {

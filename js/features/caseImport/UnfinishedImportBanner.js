@@ -1,7 +1,7 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Banner} from '../../components/Banner';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {formatCount, formatNumber} from '../../domain/formatting';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {Banner} from '../../components/status/Banner';
+import {formatCount, formatNumber} from '../../domain/text/formatting';
 import {dismissUnfinishedImport} from './importActions';
 import {selectImportedCaseCount, selectUnfinishedImport} from './importSelectors';
 

@@ -1,12 +1,12 @@
-import {Badge} from '../../components/Badge';
-import {ListRow} from '../../components/ListRow';
-import {CategoryThumbnail, Thumbnail} from '../../components/Thumbnail';
+import {CASE_FIELD_ICONS} from '../../components/cases/fieldIcons';
+import {CategoryThumbnail, Thumbnail} from '../../components/content/Thumbnail';
+import {ListRow} from '../../components/lists/ListRow';
+import {Badge} from '../../components/status/Badge';
 import {resolveGroup} from '../../domain/caseImport/analysis';
 import {quoteCell} from '../../domain/caseImport/rowValidation';
-import {REQUIRED_FIELD_LABELS} from '../../domain/caseValidation';
-import {formatCount, joinDetails} from '../../domain/formatting';
+import {REQUIRED_FIELD_LABELS} from '../../domain/cases/caseValidation';
+import {formatCount, joinDetails} from '../../domain/text/formatting';
 import {useIsNarrowLayout} from '../../theme/layout';
-import {CASE_FIELD_ICONS} from '../cases/fieldIcons';
 
 /** "Role “Observer”", or "Missing role" for blank cells. */
 export function describeGroup({field, text}) {

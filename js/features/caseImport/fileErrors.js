@@ -1,5 +1,5 @@
 import {MAX_FILE_SIZE_MB, MAX_ROW_COUNT} from '../../domain/caseImport/table';
-import {formatNumber} from '../../domain/formatting';
+import {formatNumber} from '../../domain/text/formatting';
 
 const SAVE_INSTRUCTIONS =
   'In Excel, choose File, Save As, then “CSV UTF-8”. In Google Sheets or Numbers, download or export it as CSV.';

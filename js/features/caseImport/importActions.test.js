@@ -3,7 +3,7 @@ import {buildCase, buildRecord} from '../../../testing/fixtures';
 import {launchApp, pressButton, runAndFlush} from '../../../testing/renderApp';
 import {buildCsv} from '../../../testing/spreadsheets';
 import {chooseFile, continueToReview, openImport, pressAndWait} from '../../../testing/spreadsheets/openImport';
-import {buildCaseCsv} from '../../domain/caseCsv';
+import {buildCaseCsv} from '../../domain/cases/caseCsv';
 
 const CUSTOM_PROCEDURE = {name: 'Retinal graft', category: 'PPV'};
 const EXPORTED_CASE = {...buildCase({diagnosis: '+PVD'}), procedure: CUSTOM_PROCEDURE, locationName: 'Closed clinic'};

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useStore} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
-import {useAsyncAction} from '../../components/useAsyncAction';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {analyzeTable, hasUnresolvedValues} from '../../domain/caseImport/analysis';
 import {isPlanaExport, mapColumns} from '../../domain/caseImport/columns';
 import {buildPreview} from '../../domain/caseImport/preview';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {RowGroup} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {ListRow} from '../../components/ListRow';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {selectFellowship} from '../../sync/accountSelectors';
 
 export function CaseActionRows({record, onEdit, onDelete}) {

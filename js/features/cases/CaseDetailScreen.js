@@ -1,21 +1,21 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {Columns, Stack} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
-import {useToast} from '../../components/Toast';
+import {CaseSummary} from '../../components/cases/CaseSummary';
+import {Button} from '../../components/controls/Button';
+import {Columns, Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {useToast} from '../../components/status/Toast';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
 import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsWideLayout} from '../../theme/theme';
-import {CaseFeedbackCard} from '../feedback/CaseFeedbackCard';
-import {deleteCaseWithRequests} from '../feedback/feedbackActions';
+import {CaseFeedbackCard} from '../feedback/fellow/CaseFeedbackCard';
+import {deleteCaseWithRequests} from '../feedback/fellow/feedbackActions';
+import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
 import {CaseActionRows} from './CaseActionRows';
-import {CaseSummary} from './CaseSummary';
 import {CaseSyncState} from './CaseSyncState';
-import {MissingCaseScreen} from './MissingCaseScreen';
 
 export function CaseDetailScreen({navigation, route}) {
   const {caseId} = route.params;

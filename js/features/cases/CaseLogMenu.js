@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {MenuSheet} from '../../components/MenuSheet';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {formatCount} from '../../domain/formatting';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {MenuSheet} from '../../components/sheets/MenuSheet';
+import {formatCount} from '../../domain/text/formatting';
 import {usePermission} from '../../session/usePermission';
 import {selectCases} from '../../sync/recordSelectors';
 import {shareLogSummary, shareOwnCases} from '../exports/exportActions';

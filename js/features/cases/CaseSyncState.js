@@ -1,8 +1,8 @@
-import {Button} from '../../components/Button';
-import {Grid, Row} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/content/Text';
+import {Button} from '../../components/controls/Button';
+import {Grid, Row} from '../../components/layout/Layout';
+import {RefusalBanner} from '../syncStatus/RefusalBanner';
 import {SyncStateBadge} from '../syncStatus/SyncStateBadge';
-import {RefusalBanner} from './RefusalBanner';
 import {RetryButton} from './RetryButton';
 
 const SAVED_STATES = {

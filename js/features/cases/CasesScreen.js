@@ -1,9 +1,9 @@
 import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Banner} from '../../components/Banner';
-import {Screen} from '../../components/Screen';
-import {SkeletonBlock, SkeletonRows} from '../../components/Skeleton';
-import {EMPTY_CASE_FILTER, filterCases, isFilterActive} from '../../domain/caseFilter';
+import {Screen} from '../../components/layout/Screen';
+import {Banner} from '../../components/status/Banner';
+import {SkeletonBlock, SkeletonRows} from '../../components/status/Skeleton';
+import {EMPTY_CASE_FILTER, filterCases, isFilterActive} from '../../domain/cases/caseFilter';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectCases, selectProcedureLookup} from '../../sync/recordSelectors';

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 
 /** It floats above a phone's screen, and is a header action in the wide layout, where it would cover a column. */
 export function LogButton({isFloating = false}) {

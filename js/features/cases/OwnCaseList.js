@@ -1,8 +1,8 @@
 import {memo, useEffect, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {DayGroupedList} from '../../components/DayGroupedList';
-import {getSurgeryDate} from '../../domain/caseFields';
-import {formatCount} from '../../domain/formatting';
+import {DayGroupedList} from '../../components/lists/DayGroupedList';
+import {getSurgeryDate} from '../../domain/cases/caseFields';
+import {formatCount} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsTableLayout} from '../../theme/layout';

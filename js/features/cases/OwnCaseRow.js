@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {useSelector} from 'react-redux';
-import {LevelBars} from '../../components/LevelBars';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {CaseRow} from '../../components/cases/CaseRow';
+import {LevelBars} from '../../components/charts/LevelBars';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {SyncStateBadge} from '../syncStatus/SyncStateBadge';
-import {CaseRow} from './CaseRow';
 import {selectZwischLevel} from './caseSelectors';
 import {RetryButton} from './RetryButton';
 

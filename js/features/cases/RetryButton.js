@@ -1,6 +1,6 @@
 import {useDispatch} from 'react-redux';
-import {Button} from '../../components/Button';
-import {useAsyncAction} from '../../components/useAsyncAction';
+import {Button} from '../../components/controls/Button';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {retryEntries} from '../../sync/recordActions';
 
 /** Uploads the refused case `record` again. */

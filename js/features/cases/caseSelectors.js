@@ -1,8 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {summarizeCases} from '../../domain/logSummary';
+import {summarizeCases} from '../../domain/progress/logSummary';
 import {selectAttendingsById} from '../../sync/accountSelectors';
+import {selectCaseSummary, selectFellowshipCases} from '../../sync/figureSelectors';
 import {selectCases, selectFeedbackRequests, selectProcedureLookup} from '../../sync/recordSelectors';
-import {selectCaseSummary, selectFellowshipCases} from '../stats/figureSelectors';
 
 const selectLevelsByCaseId = createSelector([selectFeedbackRequests], (requests) => {
   const answeredOldestFirst = requests.filter((request) => request.zwischLevel).reverse();

@@ -1,15 +1,15 @@
 import {useSelector} from 'react-redux';
-import {RowGroup} from '../../components/Card';
-import {Columns, Stack} from '../../components/Layout';
-import {Section} from '../../components/Section';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {RowGroup} from '../../components/layout/Card';
+import {Columns, Stack} from '../../components/layout/Layout';
+import {Section} from '../../components/layout/Section';
 import {selectFellowship} from '../../sync/accountSelectors';
+import {selectFigures} from '../../sync/figureSelectors';
 import {selectCases} from '../../sync/recordSelectors';
 import {useIsWideLayout} from '../../theme/theme';
 import {EmptyLog} from '../cases/EmptyLog';
-import {LatestFeedbackCard} from '../feedback/LatestFeedbackCard';
+import {LatestFeedbackCard} from '../feedback/fellow/LatestFeedbackCard';
 import {RecentCases} from '../recents/RecentCases';
-import {selectFigures} from '../stats/figureSelectors';
 import {MonthlyCard} from '../stats/MonthlyCard';
 import {FigureTiles} from './FigureTiles';
 

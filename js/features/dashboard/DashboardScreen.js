@@ -1,9 +1,9 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Columns, Grid, Stack} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
-import {SkeletonCard, SkeletonRows} from '../../components/Skeleton';
-import {getGivenName} from '../../domain/attendingNames';
-import {parseDate} from '../../domain/dates';
+import {Columns, Grid, Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {SkeletonCard, SkeletonRows} from '../../components/status/Skeleton';
+import {parseDate} from '../../domain/calendar/dates';
+import {getGivenName} from '../../domain/text/attendingNames';
 import {selectToday} from '../../state/deviceSlice';
 import {selectAccount} from '../../sync/accountSelectors';
 import {requestSync} from '../../sync/syncEngine';

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
-import {Grid, Stack} from '../../components/Layout';
-import {StatTile} from '../../components/StatTile';
-import {Text} from '../../components/Text';
-import {Thumbnail} from '../../components/Thumbnail';
-import {formatCount, formatNumber} from '../../domain/formatting';
+import {StatTile} from '../../components/charts/StatTile';
+import {Icon} from '../../components/content/Icon';
+import {Text} from '../../components/content/Text';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {Card} from '../../components/layout/Card';
+import {Grid, Stack} from '../../components/layout/Layout';
+import {formatCount, formatNumber} from '../../domain/text/formatting';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {RADII, SPACING, TONES} from '../../theme/tokens';
 import {TotalCard} from './TotalCard';

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {Card} from '../../components/Card';
-import {GradientBackground} from '../../components/GradientBackground';
-import {Row, Stack} from '../../components/Layout';
-import {ProgressRing} from '../../components/ProgressRing';
-import {Text} from '../../components/Text';
-import {formatNumber} from '../../domain/formatting';
-import {formatMonth} from '../../domain/months';
+import {ProgressRing} from '../../components/charts/ProgressRing';
+import {Text} from '../../components/content/Text';
+import {Card} from '../../components/layout/Card';
+import {GradientBackground} from '../../components/layout/GradientBackground';
+import {Row, Stack} from '../../components/layout/Layout';
+import {formatMonth} from '../../domain/progress/months';
+import {formatNumber} from '../../domain/text/formatting';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
 import {StarterTargetsNotice} from '../stats/RequirementsCard';

@@ -1,4 +1,4 @@
-import {Button, IconButton} from '../../components/Button';
+import {Button, IconButton} from '../../components/controls/Button';
 import {useIsWideLayout} from '../../theme/theme';
 
 /** A header action. Only the wide layout has room to draw its `label`. */

@@ -1,9 +1,9 @@
-import {buildCaseCsv} from '../../domain/caseCsv';
+import {buildCaseCsv} from '../../domain/cases/caseCsv';
 import {buildLogSummaryReport} from '../../domain/reports/logSummaryReport';
 import {selectToday} from '../../state/deviceSlice';
 import {selectAccount, selectLocationsById} from '../../sync/accountSelectors';
+import {selectFigures} from '../../sync/figureSelectors';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
-import {selectFigures} from '../stats/figureSelectors';
 
 export const EXPORT_FAILURE_MESSAGE = 'Couldn’t create the file. Try again.';
 

@@ -1,6 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {useToast} from '../../components/Toast';
-import {useAsyncAction} from '../../components/useAsyncAction';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {useToast} from '../../components/status/Toast';
 import {selectIsLogComplete} from '../../sync/statusSelectors';
 import {EXPORT_FAILURE_MESSAGE} from './exportActions';
 

@@ -1,8 +1,8 @@
-import {Badge} from '../../components/Badge';
-import {Row, Stack} from '../../components/Layout';
-import {LevelBars} from '../../components/LevelBars';
-import {Text} from '../../components/Text';
-import {ZWISCH_LEVEL_LABELS} from '../../domain/labels';
+import {LevelBars} from '../../components/charts/LevelBars';
+import {Text} from '../../components/content/Text';
+import {Row, Stack} from '../../components/layout/Layout';
+import {Badge} from '../../components/status/Badge';
+import {ZWISCH_LEVEL_LABELS} from '../../domain/text/labels';
 
 export function WaitingBadge() {
   return <Badge label="Waiting" tone="warning" icon="clock-outline" />;

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon} from '../../components/Icon';
-import {Row, Stack} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {Avatar} from '../../components/Thumbnail';
-import {Touchable} from '../../components/Touchable';
-import {joinDetails} from '../../domain/formatting';
-import {CASE_ROLE_LABELS} from '../../domain/labels';
+import {Icon} from '../../components/content/Icon';
+import {Text} from '../../components/content/Text';
+import {Avatar} from '../../components/content/Thumbnail';
+import {Touchable} from '../../components/controls/Touchable';
+import {Row, Stack} from '../../components/layout/Layout';
+import {joinDetails} from '../../domain/text/formatting';
+import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {FeedbackContent} from './FeedbackContent';

@@ -1,5 +1,5 @@
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
+import {Button} from '../../components/controls/Button';
+import {EmptyState} from '../../components/status/EmptyState';
 
 export function NoMatchingFeedback({message, onClearFilters}) {
   return (

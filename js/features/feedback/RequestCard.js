@@ -1,10 +1,10 @@
 import {Divider} from 'react-native-paper';
-import {Card} from '../../components/Card';
-import {Row, Stack} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {Avatar} from '../../components/Thumbnail';
-import {formatRelativeDate, joinDetails} from '../../domain/formatting';
-import {CASE_ROLE_LABELS} from '../../domain/labels';
+import {Text} from '../../components/content/Text';
+import {Avatar} from '../../components/content/Thumbnail';
+import {Card} from '../../components/layout/Card';
+import {Row, Stack} from '../../components/layout/Layout';
+import {formatRelativeDate, joinDetails} from '../../domain/text/formatting';
+import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 
 /** Reminds an attending of the case. The request of an answer link has no diagnosis or patient code. */
 export function RequestCard({request, today}) {

@@ -1,8 +1,8 @@
-import {AnswerLinkScreen} from './AnswerLinkScreen';
-import {AnswerRequestScreen} from './AnswerRequestScreen';
-import {CaseFeedbackScreen} from './CaseFeedbackScreen';
-import {FeedbackReviewScreen} from './FeedbackReviewScreen';
-import {InboxScreen} from './InboxScreen';
+import {AnswerLinkScreen} from './answer/AnswerLinkScreen';
+import {AnswerRequestScreen} from './answer/AnswerRequestScreen';
+import {CaseFeedbackScreen} from './fellow/CaseFeedbackScreen';
+import {InboxScreen} from './inbox/InboxScreen';
+import {FeedbackReviewScreen} from './review/FeedbackReviewScreen';
 
 export const feedbackRoutes = [
   {

@@ -1,8 +1,8 @@
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {MessageCard} from '../../components/MessageCard';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {CodeField} from '../account/AccountFields';
+import {Button} from '../../components/controls/Button';
+import {CodeField} from '../../components/forms/AccountFields';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {Banner} from '../../components/status/Banner';
+import {MessageCard} from '../../components/status/MessageCard';
 import {useInvitationRedemption} from './useInvitationRedemption';
 
 export function InvitationCodeCard({email}) {

@@ -1,9 +1,9 @@
 import {useSelector} from 'react-redux';
-import {FormSheet} from '../../components/FormSheet';
-import {Text} from '../../components/Text';
-import {useSubmitForm} from '../../components/useSubmitForm';
+import {Text} from '../../components/content/Text';
+import {CodeField} from '../../components/forms/AccountFields';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {FormSheet} from '../../components/sheets/FormSheet';
 import {selectAccount} from '../../sync/accountSelectors';
-import {CodeField} from '../account/AccountFields';
 import {useInvitationRedemption} from './useInvitationRedemption';
 
 export function InvitationCodeSheet({onDismiss}) {

@@ -1,9 +1,9 @@
 import {useSelector} from 'react-redux';
-import {BrandScreen} from '../../components/BrandScreen';
-import {Button} from '../../components/Button';
-import {EmptyState, ErrorState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
-import {Skeleton, SkeletonCard} from '../../components/Skeleton';
+import {Button} from '../../components/controls/Button';
+import {BrandScreen} from '../../components/layout/BrandScreen';
+import {Screen} from '../../components/layout/Screen';
+import {EmptyState, ErrorState} from '../../components/status/EmptyState';
+import {Skeleton, SkeletonCard} from '../../components/status/Skeleton';
 import {selectAccount} from '../../sync/accountSelectors';
 import {useIsWideLayout} from '../../theme/theme';
 import {HomeRedirect} from './HomeRedirect';

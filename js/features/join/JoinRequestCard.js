@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
-import {MessageCard} from '../../components/MessageCard';
+import {Button} from '../../components/controls/Button';
+import {MessageCard} from '../../components/status/MessageCard';
 import {JoinRequestSheet} from './JoinRequestSheet';
 import {ProgramSearchSheet} from './ProgramSearchSheet';
 

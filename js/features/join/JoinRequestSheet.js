@@ -1,18 +1,18 @@
-import {FormSheet} from '../../components/FormSheet';
-import {MessageCard} from '../../components/MessageCard';
-import {PillField} from '../../components/PillField';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {listOptions, MEMBER_ROLE_LABELS} from '../../domain/labels';
-import {useAccountMutation} from '../account/useAccountMutation';
+import {PillField} from '../../components/forms/PillField';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {FormSheet} from '../../components/sheets/FormSheet';
+import {MessageCard} from '../../components/status/MessageCard';
+import {listOptions, MEMBER_ROLE_LABELS} from '../../domain/text/labels';
 
 const ROLE_OPTIONS = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => value !== 'director');
 
 export function JoinRequestSheet({program, onDismiss}) {
-  const sendRequest = useAccountMutation('POST', '/join');
+  const sendRequest = useApiMutation('POST', '/join', {waitsForSync: true});
   const form = useSubmitForm({
     defaultValues: {role: 'fellow'},
     async onSubmit({role}) {
-      await sendRequest({programId: program.id, role});
+      await sendRequest({body: {programId: program.id, role}});
       onDismiss();
     },
   });

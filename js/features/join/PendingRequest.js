@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useApiQuery} from '../../api/hooks';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {EmptyState} from '../../components/EmptyState';
+import {Button} from '../../components/controls/Button';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {Banner} from '../../components/status/Banner';
+import {EmptyState} from '../../components/status/EmptyState';
 import {requestSync} from '../../sync/syncEngine';
-import {useAccountMutation} from '../account/useAccountMutation';
 import {InvitationCodeSheet} from './InvitationCodeSheet';
 import {ROLE_PHRASES} from './rolePhrases';
 
@@ -15,7 +15,7 @@ const POLL_INTERVAL_MS = 5000;
 export function PendingRequest({account: {membership, program}}) {
   const dispatch = useDispatch();
   const [sheetName, setSheetName] = useState(null);
-  const cancelRequest = useAccountMutation('DELETE', '/join');
+  const cancelRequest = useApiMutation('DELETE', '/join', {waitsForSync: true});
   const {currentData, error} = useApiQuery('/me', undefined, {pollingInterval: POLL_INTERVAL_MS});
   const isAnswered = currentData !== undefined && currentData.membership?.status !== 'pending';
   const closeSheet = () => setSheetName(null);

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useApiQuery} from '../../api/hooks';
-import {RowGroup} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
-import {ListRow} from '../../components/ListRow';
-import {QueryContent} from '../../components/QueryContent';
-import {Sheet} from '../../components/Sheet';
-import {SearchField} from '../../components/TextField';
-import {Thumbnail} from '../../components/Thumbnail';
-import {useDebouncedValue} from '../../components/useDebouncedValue';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {SearchField} from '../../components/forms/TextField';
+import {useDebouncedValue} from '../../components/hooks/useDebouncedValue';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
+import {Sheet} from '../../components/sheets/Sheet';
+import {EmptyState} from '../../components/status/EmptyState';
+import {QueryContent} from '../../components/status/QueryContent';
 
 function ProgramResults({programs, onSelect}) {
   if (programs.length === 0) {

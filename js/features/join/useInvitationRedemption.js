@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {useToast} from '../../components/Toast';
-import {useAccountMutation} from '../account/useAccountMutation';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
+import {useToast} from '../../components/status/Toast';
 
 /**
  * Returns `redeemCode(code)`, which joins a program and then calls `onJoin`. If joining would end another membership,
@@ -9,11 +9,11 @@ import {useAccountMutation} from '../account/useAccountMutation';
  */
 export function useInvitationRedemption(onJoin) {
   const showToast = useToast();
-  const sendJoin = useAccountMutation('POST', '/join');
+  const sendJoin = useApiMutation('POST', '/join', {waitsForSync: true});
   const [leavePrompt, setLeavePrompt] = useState(null);
 
   async function joinProgram(body) {
-    await sendJoin(body);
+    await sendJoin({body});
     showToast({message: 'Invitation accepted'});
     onJoin?.();
   }

@@ -1,13 +1,13 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
-import {useApiMutation} from '../../api/hooks';
-import {useLinkFragment} from '../../components/useLinkFragment';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {useLinkFragment} from '../../components/hooks/useLinkFragment';
 import {selectIsOnline} from '../../state/deviceSlice';
 
 /** Returns the `invitation` that the opened link names, or an `error`. Both are undefined while it loads. */
 export function useLinkedInvitation() {
   const fragment = useLinkFragment();
-  const [requestPreview] = useApiMutation('POST', '/auth/invitation', {isAnonymous: true});
+  const requestPreview = useApiMutation('POST', '/auth/invitation', {isAnonymous: true});
   const [result, setResult] = useState({});
   const isOnline = useSelector(selectIsOnline);
   const hasReconnected = isOnline && result.error?.code === 'offline';

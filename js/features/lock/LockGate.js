@@ -1,8 +1,8 @@
 import {useEffect, useMemo, useState} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
-import {GradientBackground} from '../../components/GradientBackground';
-import {Logo} from '../../components/Logo';
+import {Logo} from '../../components/content/Logo';
+import {GradientBackground} from '../../components/layout/GradientBackground';
 import {useServices} from '../../state/services';
 import {LockContext} from './LockContext';
 import {LockScreen} from './LockScreen';

@@ -6,7 +6,7 @@ import {advanceTime, leaveAndReturn, setAppState} from '../../../testing/appStat
 import {buildCase} from '../../../testing/fixtures';
 import {buildNotification, renderWithNotifications} from '../../../testing/notifications';
 import {fillField, launchApp, pressButton, runAndFlush} from '../../../testing/renderApp';
-import {LOCK_TIMEOUT_MS} from '../../domain/lockTimeout';
+import {LOCK_TIMEOUT_MS} from '../../domain/account/lockTimeout';
 
 const DIAGNOSIS = /Giant tear/;
 const CASE_PATH = 'cases/private-case';

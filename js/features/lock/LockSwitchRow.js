@@ -1,6 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {SwitchRow} from '../../components/SwitchRow';
-import {useAsyncAction} from '../../components/useAsyncAction';
+import {SwitchRow} from '../../components/controls/SwitchRow';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {describeMethod} from './biometricMethods';
 import {useLock} from './LockContext';
 import {disableLock, selectIsLockEnabled} from './lockSetting';

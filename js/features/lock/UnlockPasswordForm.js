@@ -1,13 +1,13 @@
-import {useApiMutation} from '../../api/hooks';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {CurrentPasswordField} from '../account/AccountFields';
+import {Button} from '../../components/controls/Button';
+import {CurrentPasswordField} from '../../components/forms/AccountFields';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {Banner} from '../../components/status/Banner';
 
 const CONNECTION_MESSAGE = 'Checking your password needs a connection. The button below works without one.';
 
 export function UnlockPasswordForm({onUnlock}) {
-  const [checkPassword] = useApiMutation('POST', '/lock/password-check');
+  const checkPassword = useApiMutation('POST', '/lock/password-check');
   const {control, submitForm, submitError, isSubmitting} = useSubmitForm({
     defaultValues: {password: ''},
     async onSubmit(body) {

@@ -2,7 +2,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import {useSelector} from 'react-redux';
-import {hasLockTimedOut} from '../../domain/lockTimeout';
+import {hasLockTimedOut} from '../../domain/account/lockTimeout';
 import {selectSessionStatus} from '../../state/sessionSlice';
 import {selectIsLockEnabled} from './lockSetting';
 

@@ -1,7 +1,7 @@
-import {Badge} from '../../components/Badge';
-import {ListRow} from '../../components/ListRow';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {formatNumber} from '../../domain/formatting';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {ListRow} from '../../components/lists/ListRow';
+import {Badge} from '../../components/status/Badge';
+import {formatNumber} from '../../domain/text/formatting';
 
 /** A row that opens `screenName`, with a badge if `unreadCount` is positive. */
 export function LinkRow({title, icon, screenName, params, unreadCount = 0}) {

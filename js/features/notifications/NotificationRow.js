@@ -1,9 +1,9 @@
 import moment from 'moment';
-import {Icon} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
-import {Thumbnail} from '../../components/Thumbnail';
-import {joinDetails} from '../../domain/formatting';
-import {NOTIFICATION_TYPES} from '../../domain/notificationTypes';
+import {Icon} from '../../components/content/Icon';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {ListRow} from '../../components/lists/ListRow';
+import {NOTIFICATION_TYPES} from '../../domain/account/notificationTypes';
+import {joinDetails} from '../../domain/text/formatting';
 
 /** @param {{notification: import('../../api/types').Schemas['NotificationItem']}} props */
 export function NotificationRow({notification: {id, type, title, body, screenPath, createdAt, readAt}, onOpen}) {

@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
-import {SwitchRow} from '../../components/SwitchRow';
-import {describeNotificationType, NOTIFICATION_TYPES} from '../../domain/notificationTypes';
+import {SwitchRow} from '../../components/controls/SwitchRow';
+import {describeNotificationType, NOTIFICATION_TYPES} from '../../domain/account/notificationTypes';
 import {selectProgram} from '../../sync/accountSelectors';
 
 /** The switch of one notification `type`. Other props go to SwitchRow. */

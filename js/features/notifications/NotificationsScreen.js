@@ -2,17 +2,18 @@ import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {combineQueries} from '../../api/combineQueries';
-import {useApiMutation, useApiPages, useApiQuery} from '../../api/hooks';
-import {Button, IconButton} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Row, Stack} from '../../components/Layout';
-import {PagedDayList} from '../../components/PagedDayList';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {toCalendarDate} from '../../domain/dates';
-import {formatNumber} from '../../domain/formatting';
+import {useApiPages, useApiQuery} from '../../api/hooks';
+import {Text} from '../../components/content/Text';
+import {Button, IconButton} from '../../components/controls/Button';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Row, Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {PagedDayList} from '../../components/lists/PagedDayList';
+import {EmptyState} from '../../components/status/EmptyState';
+import {toCalendarDate} from '../../domain/calendar/dates';
+import {formatNumber} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {SPACING} from '../../theme/tokens';
 import {NotificationRow} from './NotificationRow';
@@ -35,8 +36,8 @@ function EmptyList({onOpenSettings}) {
 }
 
 function UnreadSummary({unreadCount}) {
-  const [sendMarkAllRead] = useApiMutation('POST', '/notifications/read');
-  const [markAllRead, isMarking] = useAsyncAction(sendMarkAllRead);
+  const sendMarkAllRead = useApiMutation('POST', '/notifications/read');
+  const [markAllRead, isMarking] = useAsyncAction(() => sendMarkAllRead());
   return (
     <Row spread wrap>
       <Text variant="heading">{formatNumber(unreadCount)} unread</Text>

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Banner} from '../../components/Banner';
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {Sheet} from '../../components/Sheet';
-import {Thumbnail} from '../../components/Thumbnail';
-import {useAsyncAction} from '../../components/useAsyncAction';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
+import {Sheet} from '../../components/sheets/Sheet';
+import {Banner} from '../../components/status/Banner';
 import {selectHasEnabledType, selectPreferences} from './preferences';
 import {usePush} from './PushContext';
 

@@ -2,7 +2,7 @@ import {useCallback, useEffect, useMemo, useState} from 'react';
 import {AppState} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {invalidateQueries} from '../../api/queryCache';
-import {useToast} from '../../components/Toast';
+import {useToast} from '../../components/status/Toast';
 import {selectSessionStatus} from '../../state/sessionSlice';
 import {requestSync} from '../../sync/syncEngine';
 import {selectSyncProgress} from '../../sync/syncSlice';

@@ -1,20 +1,20 @@
 import {getStateFromPath, LinkingContext, useLinkTo} from '@react-navigation/native';
 import {useCallback, useContext} from 'react';
-import {useApiMutation} from '../../api/hooks';
-import {useToast} from '../../components/Toast';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {useToast} from '../../components/status/Toast';
 
 /** Returns `openNotification({screenPath, notificationId?})`, which opens the screen and marks the entry as read. */
 export function useOpenNotification() {
   const linkTo = useLinkTo();
   const {config} = useContext(LinkingContext).options;
   const showToast = useToast();
-  const [markRead] = useApiMutation('POST', '/notifications/{id}/read');
+  const markRead = useApiMutation('POST', '/notifications/{id}/read');
 
   return useCallback(
     ({screenPath, notificationId}) => {
       if (notificationId) {
         // Offline, the screen still opens and the entry stays unread.
-        markRead({params: {path: {id: notificationId}}}).catch(() => {});
+        markRead({path: {id: notificationId}}).catch(() => {});
       }
       const href = `/${config.path}/${screenPath}`;
       // The user's role may have changed since the notification was sent.

@@ -1,5 +1,5 @@
-import {Sheet} from '../../components/Sheet';
-import {CaseSummary} from '../cases/CaseSummary';
+import {CaseSummary} from '../../components/cases/CaseSummary';
+import {Sheet} from '../../components/sheets/Sheet';
 
 /** All fields of a fellow's case, read-only. */
 export function CaseSheet({record, today, footer, onDismiss}) {

@@ -1,6 +1,6 @@
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {EmptyState} from '../../components/status/EmptyState';
 
 export function NoFellows({isCompact}) {
   const openScreen = useOpenScreen();

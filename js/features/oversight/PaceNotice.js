@@ -1,5 +1,5 @@
-import {Stack} from '../../components/Layout';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/content/Text';
+import {Stack} from '../../components/layout/Layout';
 import {StarterTargetsNotice} from '../stats/RequirementsCard';
 
 export function PaceNotice({fellowship}) {

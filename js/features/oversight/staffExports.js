@@ -1,10 +1,10 @@
 // Each export requests its own data, so that a file is current and the server checks access again.
 import {useDispatch} from 'react-redux';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {buildCaseCsv} from '../../domain/caseCsv';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {buildCaseCsv} from '../../domain/cases/caseCsv';
 import {buildCohortReport} from '../../domain/reports/cohortReport';
 import {buildReviewReport} from '../../domain/reports/reviewReport';
-import {foldText} from '../../domain/text';
+import {foldText} from '../../domain/text/text';
 import {EXPORT_FAILURE_MESSAGE} from '../exports/exportActions';
 
 /** ('review', 'Tomás Bianchi') → "plana-review-tomas-bianchi". A name is user text, so only [a-z0-9] is kept. */
@@ -47,5 +47,6 @@ export const shareFellowCases =
 
 /** Returns `[runExport, isExporting]`. `runExport` takes one of the thunks above, and shows a failure as a toast. */
 export function useStaffExport() {
-  return useAsyncAction(useDispatch(), EXPORT_FAILURE_MESSAGE);
+  const dispatch = useDispatch();
+  return useAsyncAction((exportThunk) => dispatch(exportThunk), EXPORT_FAILURE_MESSAGE);
 }

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {DateRangeSheet} from '../../components/DateRangeSheet';
-import {Pill} from '../../components/Pill';
-import {formatRange} from '../../domain/dateRanges';
+import {Pill} from '../../components/controls/Pill';
+import {DateRangeSheet} from '../../components/sheets/DateRangeSheet';
+import {formatRange} from '../../domain/calendar/dateRanges';
 
 /**
  * Returns `periodPill`, which shows the exact dates that a screen's figures cover, and the `periodSheet` that it opens.

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useApiPages} from '../../api/hooks';
-import {EmptyState} from '../../components/EmptyState';
-import {NextPageButton} from '../../components/NextPageButton';
-import {PillGroup} from '../../components/Pill';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
+import {PillGroup} from '../../components/controls/Pill';
+import {Screen} from '../../components/layout/Screen';
+import {NextPageButton} from '../../components/lists/NextPageButton';
+import {EmptyState} from '../../components/status/EmptyState';
+import {QueryContent} from '../../components/status/QueryContent';
 import {PrivacyRequestList} from './PrivacyRequestList';
 
 const GROUP_OPTIONS = [

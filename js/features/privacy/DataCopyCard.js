@@ -1,10 +1,10 @@
 import {useDispatch} from 'react-redux';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {MessageCard} from '../../components/MessageCard';
-import {Text} from '../../components/Text';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {formatLocalDate} from '../../domain/formatting';
+import {Text} from '../../components/content/Text';
+import {Button} from '../../components/controls/Button';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {Banner} from '../../components/status/Banner';
+import {MessageCard} from '../../components/status/MessageCard';
+import {formatLocalDate} from '../../domain/text/formatting';
 import {EXPORT_FAILURE_MESSAGE} from '../exports/exportActions';
 import {UnsyncedNotice} from './UnsyncedNotice';
 

@@ -1,21 +1,21 @@
 import moment from 'moment';
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {useApiMutation} from '../../api/hooks';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {MessageCard} from '../../components/MessageCard';
-import {Text} from '../../components/Text';
-import {useToast} from '../../components/Toast';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {formatLocalDate} from '../../domain/formatting';
+import {Text} from '../../components/content/Text';
+import {Button} from '../../components/controls/Button';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {Banner} from '../../components/status/Banner';
+import {MessageCard} from '../../components/status/MessageCard';
+import {useToast} from '../../components/status/Toast';
+import {formatLocalDate} from '../../domain/text/formatting';
 import {selectAccount} from '../../sync/accountSelectors';
-import {isFacultyRole} from '../program/roleAssignment';
+import {isFacultyRole} from '../program/members/roleAssignment';
 import {DeletionSheet} from './DeletionSheet';
 
 function DeletionProgress({request}) {
   const showToast = useToast();
-  const [sendCancellation] = useApiMutation('DELETE', '/privacy/deletion');
+  const sendCancellation = useApiMutation('DELETE', '/privacy/deletion');
   const [cancelDeletion, isCancelling] = useAsyncAction(async () => {
     await sendCancellation();
     showToast({message: 'Deletion canceled. Your account stays.'});

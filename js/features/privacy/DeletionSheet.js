@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import {useApiMutation} from '../../api/hooks';
-import {Button} from '../../components/Button';
-import {FormSheet} from '../../components/FormSheet';
-import {Sheet} from '../../components/Sheet';
-import {Text} from '../../components/Text';
-import {useSubmitForm} from '../../components/useSubmitForm';
+import {Text} from '../../components/content/Text';
+import {Button} from '../../components/controls/Button';
+import {CurrentPasswordField} from '../../components/forms/AccountFields';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {FormSheet} from '../../components/sheets/FormSheet';
+import {Sheet} from '../../components/sheets/Sheet';
 import {usePermission} from '../../session/usePermission';
-import {CurrentPasswordField} from '../account/AccountFields';
 
 function CopyOfferSheet({onRequestCopy, onContinue, onDismiss}) {
   const hasOwnLog = usePermission('sync_own_log');
@@ -27,7 +27,7 @@ function CopyOfferSheet({onRequestCopy, onContinue, onDismiss}) {
 }
 
 function PasswordConfirmationSheet({onDismiss}) {
-  const [requestDeletion] = useApiMutation('POST', '/privacy/deletion');
+  const requestDeletion = useApiMutation('POST', '/privacy/deletion');
   const form = useSubmitForm({
     defaultValues: {password: ''},
     async onSubmit(body) {

@@ -1,6 +1,6 @@
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {Thumbnail} from '../../components/Thumbnail';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
 
 const PRACTICES = [
   {

@@ -1,9 +1,9 @@
-import {Row, Stack} from '../../components/Layout';
-import {MessageCard} from '../../components/MessageCard';
-import {RecordTable, TitleCell} from '../../components/RecordTable';
-import {Text} from '../../components/Text';
-import {Thumbnail} from '../../components/Thumbnail';
-import {formatLocalDate} from '../../domain/formatting';
+import {Text} from '../../components/content/Text';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {Row, Stack} from '../../components/layout/Layout';
+import {MessageCard} from '../../components/status/MessageCard';
+import {RecordTable, TitleCell} from '../../components/tables/RecordTable';
+import {formatLocalDate} from '../../domain/text/formatting';
 import {useIsWideLayout} from '../../theme/theme';
 import {RequestStatusBadge} from './RequestStatusBadge';
 

@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useApiQuery} from '../../api/hooks';
-import {Columns, Stack} from '../../components/Layout';
-import {QueryContent} from '../../components/QueryContent';
-import {Screen} from '../../components/Screen';
-import {SkeletonCard, SkeletonRows} from '../../components/Skeleton';
+import {Columns, Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {QueryContent} from '../../components/status/QueryContent';
+import {SkeletonCard, SkeletonRows} from '../../components/status/Skeleton';
 import {DataCopyCard} from './DataCopyCard';
 import {DeletionCard} from './DeletionCard';
 import {PrivacyPractices} from './PrivacyPractices';

@@ -1,4 +1,4 @@
-import {Badge} from '../../components/Badge';
+import {Badge} from '../../components/status/Badge';
 
 const STATUS_BADGES = {
   received: {label: 'Received', tone: 'warning'},

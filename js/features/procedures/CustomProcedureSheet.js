@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {RowGroup} from '../../components/Card';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {ListRow} from '../../components/ListRow';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
+import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {deleteRecords, saveRecords} from '../../sync/recordActions';
 import {buildCustomProcedure} from './procedureActions';
 import {ProcedureFormSheet} from './ProcedureFormSheet';

@@ -1,11 +1,11 @@
 import {useSelector} from 'react-redux';
-import {FormField} from '../../components/FormField';
-import {FormSheet} from '../../components/FormSheet';
-import {PillField} from '../../components/PillField';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {MAX_LENGTHS} from '../../domain/caseValidation';
-import {CATEGORY_LABELS, listOptions} from '../../domain/labels';
-import {validateProcedureName} from '../../domain/procedures';
+import {FormField} from '../../components/forms/FormField';
+import {PillField} from '../../components/forms/PillField';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {FormSheet} from '../../components/sheets/FormSheet';
+import {MAX_LENGTHS} from '../../domain/cases/caseValidation';
+import {validateProcedureName} from '../../domain/operations/procedures';
+import {CATEGORY_LABELS, listOptions} from '../../domain/text/labels';
 import {selectProcedures} from '../../sync/recordSelectors';
 
 /** The fields of a custom procedure. `onSubmit` receives a valid `{name, category}`, and `children` follow the fields. */

@@ -1,9 +1,9 @@
 import {useDispatch} from 'react-redux';
-import {IconButton} from '../../components/Button';
-import {OptionRow} from '../../components/OptionSheet';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {joinDetails} from '../../domain/formatting';
-import {CATEGORY_LABELS} from '../../domain/labels';
+import {IconButton} from '../../components/controls/Button';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {OptionRow} from '../../components/sheets/OptionSheet';
+import {joinDetails} from '../../domain/text/formatting';
+import {CATEGORY_LABELS} from '../../domain/text/labels';
 import {toggleFavorite} from './procedureActions';
 
 function describeProcedure({custom, category, cptCode, diagnoses}) {

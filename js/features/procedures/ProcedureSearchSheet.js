@@ -1,8 +1,8 @@
-import {RowGroup} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
-import {Field} from '../../components/Field';
-import {Sheet} from '../../components/Sheet';
-import {SearchField} from '../../components/TextField';
+import {Field} from '../../components/forms/Field';
+import {SearchField} from '../../components/forms/TextField';
+import {RowGroup} from '../../components/layout/Card';
+import {Sheet} from '../../components/sheets/Sheet';
+import {EmptyState} from '../../components/status/EmptyState';
 
 /** A search box above `sections`, which are `{title, items}`. An empty section is omitted. Other props go to Sheet. */
 export function ProcedureSearchSheet({query, autoFocus = false, sections, renderRow, onChangeQuery, ...props}) {

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {CATEGORY_LABELS} from '../../domain/labels';
-import {searchProcedures} from '../../domain/procedures';
+import {Button} from '../../components/controls/Button';
+import {searchProcedures} from '../../domain/operations/procedures';
+import {CATEGORY_LABELS} from '../../domain/text/labels';
 import {selectFavorites, selectProcedures} from '../../sync/recordSelectors';
 import {CustomProcedureSheet} from './CustomProcedureSheet';
 import {ProcedureRow} from './ProcedureRow';

@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-import {CATEGORY_REQUIREMENT_KEYS} from '../../domain/procedures';
+import {CATEGORY_REQUIREMENT_KEYS} from '../../domain/operations/procedures';
 import {deleteRecords, saveRecords} from '../../sync/recordActions';
 import {selectFavorites} from '../../sync/recordSelectors';
 

@@ -1,5 +1,5 @@
-import {Columns} from '../../components/Layout';
-import {SkeletonRows} from '../../components/Skeleton';
+import {Columns} from '../../components/layout/Layout';
+import {SkeletonRows} from '../../components/status/Skeleton';
 
 /** The placeholder of a screen with two groups of rows. */
 export function ColumnsSkeleton({rowCount}) {

@@ -1,9 +1,9 @@
-import {InvitationsScreen} from './InvitationsScreen';
-import {JoinRequestsScreen} from './JoinRequestsScreen';
-import {LocationsScreen} from './LocationsScreen';
-import {MembersScreen} from './MembersScreen';
-import {ProgramScreen} from './ProgramScreen';
-import {RequirementsScreen} from './RequirementsScreen';
+import {InvitationsScreen} from './invitations/InvitationsScreen';
+import {JoinRequestsScreen} from './joinRequests/JoinRequestsScreen';
+import {LocationsScreen} from './locations/LocationsScreen';
+import {MembersScreen} from './members/MembersScreen';
+import {ProgramScreen} from './overview/ProgramScreen';
+import {RequirementsScreen} from './requirements/RequirementsScreen';
 
 const access = 'manage_program';
 

@@ -1,24 +1,24 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
-import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {Stack} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
-import {Stepper} from '../../components/Stepper';
-import {useToast} from '../../components/Toast';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {useDiscardGuard} from '../../components/useDiscardGuard';
-import {MAX_COPY_COUNT, validateCopies} from '../../domain/bulkDuplicate';
-import {getDateBounds} from '../../domain/caseValidation';
-import {formatCount} from '../../domain/formatting';
+import {CaseRow} from '../../components/cases/CaseRow';
+import {Button} from '../../components/controls/Button';
+import {Stepper} from '../../components/controls/Stepper';
+import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {RowGroup} from '../../components/layout/Card';
+import {Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {useToast} from '../../components/status/Toast';
+import {MAX_COPY_COUNT, validateCopies} from '../../domain/cases/bulkDuplicate';
+import {getDateBounds} from '../../domain/cases/caseValidation';
+import {formatCount} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectFellowship} from '../../sync/accountSelectors';
 import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {createCases} from '../caseForm/caseActions';
 import {FellowshipDatesBanner} from '../caseForm/FellowshipDatesBanner';
-import {CaseRow} from '../cases/CaseRow';
-import {MissingCaseScreen} from '../cases/MissingCaseScreen';
+import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
 import {CopyFields} from './CopyFields';
 
 function BulkDuplicateForm({navigation, record}) {

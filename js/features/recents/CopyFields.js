@@ -1,7 +1,7 @@
-import {Card} from '../../components/Card';
-import {DateField} from '../../components/DateField';
-import {Grid} from '../../components/Layout';
-import {TextField} from '../../components/TextField';
+import {DateField} from '../../components/forms/DateField';
+import {TextField} from '../../components/forms/TextField';
+import {Card} from '../../components/layout/Card';
+import {Grid} from '../../components/layout/Layout';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {PATIENT_CODE_INPUT_PROPS} from '../caseForm/patientCodeInput';
 

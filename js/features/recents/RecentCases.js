@@ -1,10 +1,10 @@
 import {useSelector} from 'react-redux';
-import {RowGroup} from '../../components/Card';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {formatRelativeDate, joinDetails} from '../../domain/formatting';
+import {CaseRow} from '../../components/cases/CaseRow';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {RowGroup} from '../../components/layout/Card';
+import {formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
-import {CaseRow} from '../cases/CaseRow';
 import {RepeatButton} from './RepeatButton';
 
 /** A card of `cases`, each with a Repeat button. */

@@ -1,6 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Screen} from '../../components/Screen';
-import {Text} from '../../components/Text';
+import {Text} from '../../components/content/Text';
+import {Screen} from '../../components/layout/Screen';
 import {selectCases} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsTableLayout} from '../../theme/layout';

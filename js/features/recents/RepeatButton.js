@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/controls/Button';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {useIsNarrowLayout} from '../../theme/layout';
 

@@ -1,7 +1,7 @@
 import {useDispatch} from 'react-redux';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {buildNextKeyProps, CodeField} from '../account/AccountFields';
-import {ResendableCodeField} from '../account/ResendableCodeField';
+import {buildNextKeyProps, CodeField} from '../../components/forms/AccountFields';
+import {ResendableCodeField} from '../../components/forms/ResendableCodeField';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {NewAccountFields} from './NewAccountFields';

@@ -1,5 +1,5 @@
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {AccountEmailField} from '../account/AccountFields';
+import {AccountEmailField} from '../../components/forms/AccountFields';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {StepLink} from './StepLink';
 import {StepScreen} from './StepScreen';
 

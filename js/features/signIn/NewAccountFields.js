@@ -1,4 +1,4 @@
-import {buildNextKeyProps, NameField, NewPasswordField} from '../account/AccountFields';
+import {buildNextKeyProps, NameField, NewPasswordField} from '../../components/forms/AccountFields';
 
 export function NewAccountFields({form}) {
   return (

@@ -1,8 +1,8 @@
 import {useDispatch} from 'react-redux';
-import {useToast} from '../../components/Toast';
-import {useSubmitForm} from '../../components/useSubmitForm';
-import {buildNextKeyProps, NewPasswordField} from '../account/AccountFields';
-import {ResendableCodeField} from '../account/ResendableCodeField';
+import {buildNextKeyProps, NewPasswordField} from '../../components/forms/AccountFields';
+import {ResendableCodeField} from '../../components/forms/ResendableCodeField';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useToast} from '../../components/status/Toast';
 import {CodeStep} from './CodeStep';
 import {EmailStep} from './EmailStep';
 import {resetPassword} from './signInActions';

@@ -1,11 +1,11 @@
 import {useDispatch} from 'react-redux';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {Stack} from '../../components/Layout';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {useSubmitForm} from '../../components/useSubmitForm';
+import {Button} from '../../components/controls/Button';
+import {AccountEmailField, buildNextKeyProps, CurrentPasswordField} from '../../components/forms/AccountFields';
+import {useSubmitForm} from '../../components/forms/useSubmitForm';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Stack} from '../../components/layout/Layout';
+import {Banner} from '../../components/status/Banner';
 import {signIn} from '../../session/sessionActions';
-import {AccountEmailField, buildNextKeyProps, CurrentPasswordField} from '../account/AccountFields';
 
 /** `children` are further buttons below Sign in. */
 export function SignInForm({email = '', children}) {

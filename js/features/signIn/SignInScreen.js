@@ -1,8 +1,8 @@
 import {useSelector} from 'react-redux';
-import {Banner} from '../../components/Banner';
-import {BrandScreen} from '../../components/BrandScreen';
-import {Button} from '../../components/Button';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {BrandScreen} from '../../components/layout/BrandScreen';
+import {Banner} from '../../components/status/Banner';
 import {selectSessionEndReason} from '../../state/sessionSlice';
 import {SignInForm} from './SignInForm';
 

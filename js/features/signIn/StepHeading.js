@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Stack} from '../../components/Layout';
-import {Text} from '../../components/Text';
-import {Thumbnail} from '../../components/Thumbnail';
+import {Text} from '../../components/content/Text';
+import {Thumbnail} from '../../components/content/Thumbnail';
+import {Stack} from '../../components/layout/Layout';
 import {SPACING} from '../../theme/tokens';
 
 export function StepHeading({icon, heading, message}) {

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Button} from '../../components/Button';
+import {Button} from '../../components/controls/Button';
 import {SPACING} from '../../theme/tokens';
 
 /** A text button that lines up with the fields of a StepScreen. */

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {Banner} from '../../components/Banner';
-import {BrandScreen} from '../../components/BrandScreen';
-import {Button} from '../../components/Button';
-import {Stack} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
+import {Button} from '../../components/controls/Button';
+import {BrandScreen} from '../../components/layout/BrandScreen';
+import {Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {Banner} from '../../components/status/Banner';
 import {useIsWideLayout} from '../../theme/theme';
 import {StepHeading} from './StepHeading';
 

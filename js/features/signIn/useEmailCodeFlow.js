@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {useApiMutation} from '../../api/hooks';
+import {useApiMutation} from '../../components/hooks/useApiMutation';
 
 /**
  * The state of a signed-out flow that mails a code with a POST to `codePath`. It starts on the email step.
@@ -8,7 +8,7 @@ import {useApiMutation} from '../../api/hooks';
  */
 export function useEmailCodeFlow(codePath, initialEmail = '') {
   const navigation = useNavigation();
-  const [requestCode] = useApiMutation('POST', codePath, {isAnonymous: true});
+  const requestCode = useApiMutation('POST', codePath, {isAnonymous: true});
   const [state, setState] = useState({email: initialEmail, isEmailStep: true, hasSentCode: false});
   const openEmailStep = () => setState({...state, isEmailStep: true});
 

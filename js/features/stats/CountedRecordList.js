@@ -1,16 +1,16 @@
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {DayGroupedList} from '../../components/DayGroupedList';
-import {EmptyState} from '../../components/EmptyState';
-import {groupActivities} from '../../domain/activities';
+import {DayGroupedList} from '../../components/lists/DayGroupedList';
+import {EmptyState} from '../../components/status/EmptyState';
+import {groupActivities} from '../../domain/activities/activities';
 import {mergeSorted} from '../../domain/collections';
-import {isCaseCounted} from '../../domain/requirements';
+import {isCaseCounted} from '../../domain/progress/requirements';
 import {selectToday} from '../../state/deviceSlice';
+import {selectFellowshipActivities, selectFellowshipCases} from '../../sync/figureSelectors';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {ActivityGroupRow} from '../activity/ActivityGroupRow';
 import {OwnCaseRow} from '../cases/OwnCaseRow';
-import {selectFellowshipActivities, selectFellowshipCases} from './figureSelectors';
 
 // An item is a case or a group of activities.
 const getDate = (item) => item.surgeryDate ?? item.date;

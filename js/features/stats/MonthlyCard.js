@@ -1,8 +1,8 @@
-import {Card} from '../../components/Card';
-import {Row, Stack} from '../../components/Layout';
-import {LegendItem} from '../../components/LegendItem';
-import {Text} from '../../components/Text';
-import {formatNumber} from '../../domain/formatting';
+import {LegendItem} from '../../components/charts/LegendItem';
+import {Text} from '../../components/content/Text';
+import {Card} from '../../components/layout/Card';
+import {Row, Stack} from '../../components/layout/Layout';
+import {formatNumber} from '../../domain/text/formatting';
 import {MonthlyChart} from './MonthlyChart';
 
 export function MonthlyCard({figures: {monthlyAverages, months}}) {

@@ -2,8 +2,8 @@ import {scaleBand, scaleLinear} from 'd3-scale';
 import {useRef, useState} from 'react';
 import {ScrollView} from 'react-native';
 import Svg, {G, Path, Text as SvgText} from 'react-native-svg';
-import {countBothRoles} from '../../domain/logSummary';
-import {formatMonth} from '../../domain/months';
+import {countBothRoles} from '../../domain/progress/logSummary';
+import {formatMonth} from '../../domain/progress/months';
 import {useTheme} from '../../theme/theme';
 import {FONTS} from '../../theme/tokens';
 

@@ -1,11 +1,11 @@
 import {StyleSheet} from 'react-native';
-import {Badge} from '../../components/Badge';
-import {Icon} from '../../components/Icon';
-import {Row, Stack} from '../../components/Layout';
-import {ProgressBar} from '../../components/ProgressBar';
-import {Text} from '../../components/Text';
-import {formatNumber, joinDetails} from '../../domain/formatting';
-import {describeProjection} from '../../domain/requirements';
+import {ProgressBar} from '../../components/charts/ProgressBar';
+import {Icon} from '../../components/content/Icon';
+import {Text} from '../../components/content/Text';
+import {Row, Stack} from '../../components/layout/Layout';
+import {Badge} from '../../components/status/Badge';
+import {describeProjection} from '../../domain/progress/requirements';
+import {formatNumber, joinDetails} from '../../domain/text/formatting';
 
 /** Pace uses the primary count, so a requirement that also accepts assisting cases shows that count. */
 function describeRole({role, count, primaryCount}) {

@@ -1,18 +1,18 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
-import {Columns, Row, Stack} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
-import {SkeletonCard, SkeletonRows} from '../../components/Skeleton';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Card} from '../../components/layout/Card';
+import {Columns, Row, Stack} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {EmptyState} from '../../components/status/EmptyState';
+import {SkeletonCard, SkeletonRows} from '../../components/status/Skeleton';
 import {selectFellowship} from '../../sync/accountSelectors';
+import {selectFigures} from '../../sync/figureSelectors';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {CountedRecordList} from './CountedRecordList';
-import {selectFigures} from './figureSelectors';
 import {RequirementBar} from './RequirementBar';
 import {RequirementNotes} from './RequirementsCard';
 

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../components/Card';
-import {PillGroup} from '../../components/Pill';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
-import {REQUIREMENT_BODIES, STARTER_TARGETS_NOTICE} from '../../domain/requirements';
+import {Text} from '../../components/content/Text';
+import {PillGroup} from '../../components/controls/Pill';
+import {Touchable} from '../../components/controls/Touchable';
+import {Card} from '../../components/layout/Card';
+import {REQUIREMENT_BODIES, STARTER_TARGETS_NOTICE} from '../../domain/progress/requirements';
 import {RADII, SPACING} from '../../theme/tokens';
 import {RequirementBar} from './RequirementBar';
 

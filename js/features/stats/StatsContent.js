@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {CountTable} from '../../components/CountTable';
-import {Columns, Stack} from '../../components/Layout';
-import {formatNumber} from '../../domain/formatting';
+import {Columns, Stack} from '../../components/layout/Layout';
+import {CountTable} from '../../components/tables/CountTable';
+import {formatNumber} from '../../domain/text/formatting';
 import {useIsWideLayout} from '../../theme/theme';
 import {MonthlyCard} from './MonthlyCard';
 import {RequirementsCard} from './RequirementsCard';

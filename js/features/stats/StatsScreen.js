@@ -1,19 +1,19 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Columns} from '../../components/Layout';
-import {Screen} from '../../components/Screen';
-import {SkeletonCard} from '../../components/Skeleton';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Columns} from '../../components/layout/Layout';
+import {Screen} from '../../components/layout/Screen';
+import {EmptyState} from '../../components/status/EmptyState';
+import {SkeletonCard} from '../../components/status/Skeleton';
 import {usePermission} from '../../session/usePermission';
 import {selectFellowship} from '../../sync/accountSelectors';
+import {selectFigures} from '../../sync/figureSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {shareLogSummary} from '../exports/exportActions';
 import {ExportButton} from '../exports/ExportButton';
 import {useExport} from '../exports/useExport';
 import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {SyncBanner} from '../syncStatus/SyncBanner';
-import {selectFigures} from './figureSelectors';
 import {StatsContent} from './StatsContent';
 
 const SKELETON = (

@@ -1,8 +1,8 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
-import {Skeleton, SkeletonRows} from '../../components/Skeleton';
-import {useAsyncAction} from '../../components/useAsyncAction';
+import {Button} from '../../components/controls/Button';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {EmptyState} from '../../components/status/EmptyState';
+import {Skeleton, SkeletonRows} from '../../components/status/Skeleton';
 import {selectIsOnline} from '../../state/deviceSlice';
 import {selectIsLogComplete, selectIsLogLoading} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';

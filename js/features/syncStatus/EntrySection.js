@@ -1,10 +1,10 @@
 import {useSelector} from 'react-redux';
-import {RowGroup} from '../../components/Card';
-import {ListRow} from '../../components/ListRow';
-import {Section} from '../../components/Section';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {RowGroup} from '../../components/layout/Card';
+import {Section} from '../../components/layout/Section';
+import {ListRow} from '../../components/lists/ListRow';
 import {groupItems} from '../../domain/collections';
-import {formatNumber} from '../../domain/formatting';
+import {formatNumber} from '../../domain/text/formatting';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {describeEntryGroup} from './entryDescriptions';
 

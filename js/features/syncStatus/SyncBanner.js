@@ -1,7 +1,7 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {Banner} from '../../components/Banner';
-import {useOpenScreen} from '../../components/useOpenScreen';
-import {formatCount} from '../../domain/formatting';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Banner} from '../../components/status/Banner';
+import {formatCount} from '../../domain/text/formatting';
 import {
   selectIsLogComplete,
   selectPendingEntries,

@@ -1,4 +1,4 @@
-import {Badge} from '../../components/Badge';
+import {Badge} from '../../components/status/Badge';
 
 export const SYNC_STATE_LABELS = {synced: 'Synced', pending: 'Pending', error: 'Couldn’t sync'};
 

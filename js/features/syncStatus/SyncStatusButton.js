@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Badge} from '../../components/Badge';
-import {Touchable} from '../../components/Touchable';
-import {useOpenScreen} from '../../components/useOpenScreen';
+import {Touchable} from '../../components/controls/Touchable';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Badge} from '../../components/status/Badge';
 import {selectSyncStatus} from '../../sync/statusSelectors';
 import {MIN_TOUCH_SIZE, RADII} from '../../theme/tokens';
 

@@ -1,12 +1,12 @@
 import moment from 'moment';
 import {useDispatch, useSelector} from 'react-redux';
-import {Button} from '../../components/Button';
-import {RowGroup} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {joinDetails} from '../../domain/formatting';
-import {CASE_ROLE_LABELS} from '../../domain/labels';
+import {Button} from '../../components/controls/Button';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {RowGroup} from '../../components/layout/Card';
+import {Screen} from '../../components/layout/Screen';
+import {EmptyState} from '../../components/status/EmptyState';
+import {joinDetails} from '../../domain/text/formatting';
+import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {saveUserValue} from '../../storage/userValues';
 import {retryEntries} from '../../sync/recordActions';
 import {

@@ -1,5 +1,5 @@
-import {formatActivityCount} from '../../domain/activities';
-import {formatCount, formatDate, joinDetails} from '../../domain/formatting';
+import {formatActivityCount} from '../../domain/activities/activities';
+import {formatCount, formatDate, joinDetails} from '../../domain/text/formatting';
 
 /** Counts the cases among `entries`, which are what a fellow worries about, or else all changes. */
 export function formatEntryCount(entries) {

@@ -2,12 +2,12 @@ import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/dat
 import moment from 'moment';
 import {useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
-import {Button} from '../../components/Button';
-import {SelectBox} from '../../components/SelectBox';
-import {Sheet} from '../../components/Sheet';
-import {useToast} from '../../components/Toast';
-import {clampDate, getToday, toCalendarDate} from '../../domain/dates';
-import {formatDate} from '../../domain/formatting';
+import {Button} from '../../components/controls/Button';
+import {SelectBox} from '../../components/controls/SelectBox';
+import {Sheet} from '../../components/sheets/Sheet';
+import {useToast} from '../../components/status/Toast';
+import {clampDate, getToday, toCalendarDate} from '../../domain/calendar/dates';
+import {formatDate} from '../../domain/text/formatting';
 import {useTheme} from '../../theme/theme';
 
 // Local noon exists on every date, including one whose daylight saving change skips midnight.

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {FieldBox} from '../../components/Field';
+import {FieldBox} from '../../components/forms/Field';
 import {useTheme} from '../../theme/theme';
 import {FONTS} from '../../theme/tokens';
 

@@ -1,5 +1,5 @@
-import {IconButton} from '../../../components/Button';
-import {Screen} from '../../../components/Screen';
+import {IconButton} from '../../../components/controls/Button';
+import {Screen} from '../../../components/layout/Screen';
 import {GameResult} from './GameResult';
 import {GameStage} from './GameStage';
 import {Countdown, EndMessage, IntroOverlay, PauseOverlay} from './StageOverlays';

@@ -1,7 +1,7 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Text} from '../../../components/Text';
+import {Text} from '../../../components/content/Text';
 import {RADII, SPACING} from '../../../theme/tokens';
 import {EyeField} from '../scenes/EyeField';
 import {GameLoopContext} from '../scenes/GameLoopContext';

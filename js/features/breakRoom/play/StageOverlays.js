@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
-import {Icon} from '../../../components/Icon';
-import {Grid, Row} from '../../../components/Layout';
-import {Text} from '../../../components/Text';
+import {Icon} from '../../../components/content/Icon';
+import {Text} from '../../../components/content/Text';
+import {Button} from '../../../components/controls/Button';
+import {Card} from '../../../components/layout/Card';
+import {Grid, Row} from '../../../components/layout/Layout';
 import {createStyleHook, useIsWideLayout} from '../../../theme/theme';
 import {RADII, SPACING} from '../../../theme/tokens';
 import {useTimeout} from '../useTimeout';

@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
-import {Card} from '../../../components/Card';
-import {Row} from '../../../components/Layout';
-import {Text} from '../../../components/Text';
-import {formatNumber} from '../../../domain/formatting';
+import {Text} from '../../../components/content/Text';
+import {Card} from '../../../components/layout/Card';
+import {Row} from '../../../components/layout/Layout';
 import {getRemainingSeconds} from '../../../domain/games/gameState';
+import {formatNumber} from '../../../domain/text/formatting';
 import {RADII, SPACING} from '../../../theme/tokens';
 import {useGameSelector} from '../scenes/GameLoopContext';
 

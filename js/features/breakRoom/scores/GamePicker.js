@@ -1,6 +1,6 @@
-import {Row} from '../../../components/Layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
+import {Text} from '../../../components/content/Text';
+import {Touchable} from '../../../components/controls/Touchable';
+import {Row} from '../../../components/layout/Layout';
 import {createStyleHook, useIsWideLayout} from '../../../theme/theme';
 import {RADII, SPACING} from '../../../theme/tokens';
 import {GAMES} from '../games';

@@ -1,7 +1,7 @@
 import {useApiQuery} from '../../../api/hooks';
-import {ListRow} from '../../../components/ListRow';
-import {Thumbnail} from '../../../components/Thumbnail';
-import {useOpenScreen} from '../../../components/useOpenScreen';
+import {Thumbnail} from '../../../components/content/Thumbnail';
+import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
+import {ListRow} from '../../../components/lists/ListRow';
 
 /** Opens the leaderboards. With `gameId`, it also shows the user's rank in their program, if they have one. */
 export function HighScoresRow({gameId}) {

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {invalidateQueries} from '../../../api/queryCache';
-import {RowGroup} from '../../../components/Card';
-import {Columns} from '../../../components/Layout';
-import {PillGroup} from '../../../components/Pill';
-import {Screen} from '../../../components/Screen';
-import {Section} from '../../../components/Section';
+import {PillGroup} from '../../../components/controls/Pill';
+import {RowGroup} from '../../../components/layout/Card';
+import {Columns} from '../../../components/layout/Layout';
+import {Screen} from '../../../components/layout/Screen';
+import {Section} from '../../../components/layout/Section';
 import {useIsWideLayout} from '../../../theme/theme';
 import {findGame, GAMES} from '../games';
 import {ConsentSwitch} from './ConsentControls';

@@ -1,13 +1,13 @@
 import {View} from 'react-native';
 import {useApiQuery} from '../../../api/hooks';
-import {Button} from '../../../components/Button';
-import {Card, RowGroup} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
-import {ListRow} from '../../../components/ListRow';
-import {QueryContent} from '../../../components/QueryContent';
-import {Text} from '../../../components/Text';
-import {Thumbnail} from '../../../components/Thumbnail';
-import {formatNumber, joinDetails} from '../../../domain/formatting';
+import {Text} from '../../../components/content/Text';
+import {Thumbnail} from '../../../components/content/Thumbnail';
+import {Button} from '../../../components/controls/Button';
+import {Card, RowGroup} from '../../../components/layout/Card';
+import {ListRow} from '../../../components/lists/ListRow';
+import {EmptyState} from '../../../components/status/EmptyState';
+import {QueryContent} from '../../../components/status/QueryContent';
+import {formatNumber, joinDetails} from '../../../domain/text/formatting';
 import {createStyleHook} from '../../../theme/theme';
 import {RADII} from '../../../theme/tokens';
 

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Banner} from '../../../components/Banner';
+import {Banner} from '../../../components/status/Banner';
 import {useTimeout} from '../useTimeout';
 import {selectHasPendingUpload, selectPendingConsent} from './scoreSelectors';
 

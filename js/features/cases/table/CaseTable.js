@@ -1,8 +1,8 @@
 import {useImperativeHandle, useMemo, useRef} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {RowGroupItem} from '../../../components/Card';
-import {Stack} from '../../../components/Layout';
-import {VirtualList} from '../../../components/VirtualList';
+import {RowGroupItem} from '../../../components/layout/Card';
+import {Stack} from '../../../components/layout/Layout';
+import {VirtualList} from '../../../components/lists/VirtualList';
 import {SPACING} from '../../../theme/tokens';
 import {CaseTableHeader, CaseTableRow} from './CaseTableRow';
 import {CASE_COLUMNS} from './columns';

@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Row} from '../../../components/Layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {useOpenScreen} from '../../../components/useOpenScreen';
+import {Text} from '../../../components/content/Text';
+import {Touchable} from '../../../components/controls/Touchable';
+import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
+import {Row} from '../../../components/layout/Layout';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/tokens';
 
 export function CaseTableHeader({columns}) {

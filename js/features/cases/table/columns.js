@@ -1,17 +1,17 @@
 import {useSelector} from 'react-redux';
-import {Icon} from '../../../components/Icon';
-import {Row, Stack} from '../../../components/Layout';
-import {LevelBars} from '../../../components/LevelBars';
-import {Text} from '../../../components/Text';
-import {CategoryThumbnail} from '../../../components/Thumbnail';
-import {parseDate} from '../../../domain/dates';
-import {formatDate} from '../../../domain/formatting';
+import {RoleBadge} from '../../../components/cases/RoleBadge';
+import {LevelBars} from '../../../components/charts/LevelBars';
+import {Icon} from '../../../components/content/Icon';
+import {Text} from '../../../components/content/Text';
+import {CategoryThumbnail} from '../../../components/content/Thumbnail';
+import {Row, Stack} from '../../../components/layout/Layout';
+import {parseDate} from '../../../domain/calendar/dates';
+import {formatDate} from '../../../domain/text/formatting';
 import {selectLocationsById} from '../../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../../sync/recordSelectors';
 import {SYNC_STATE_LABELS, SyncStateBadge} from '../../syncStatus/SyncStateBadge';
 import {selectZwischLevel} from '../caseSelectors';
 import {RetryButton} from '../RetryButton';
-import {RoleBadge} from '../RoleBadge';
 
 /**
  * @typedef {object} Column

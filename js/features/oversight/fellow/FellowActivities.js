@@ -1,14 +1,14 @@
 import {combineQueries} from '../../../api/combineQueries';
 import {useApiPages} from '../../../api/hooks';
-import {EmptyState} from '../../../components/EmptyState';
-import {Grid} from '../../../components/Layout';
-import {ListRow} from '../../../components/ListRow';
-import {PagedDayList} from '../../../components/PagedDayList';
-import {StatTile} from '../../../components/StatTile';
-import {Thumbnail} from '../../../components/Thumbnail';
-import {ACTIVITY_LABELS, formatActivityCount} from '../../../domain/activities';
-import {countCasesAndActivities} from '../../../domain/figures';
-import {formatNumber} from '../../../domain/formatting';
+import {StatTile} from '../../../components/charts/StatTile';
+import {Thumbnail} from '../../../components/content/Thumbnail';
+import {Grid} from '../../../components/layout/Layout';
+import {ListRow} from '../../../components/lists/ListRow';
+import {PagedDayList} from '../../../components/lists/PagedDayList';
+import {EmptyState} from '../../../components/status/EmptyState';
+import {ACTIVITY_LABELS, formatActivityCount} from '../../../domain/activities/activities';
+import {countCasesAndActivities} from '../../../domain/progress/figures';
+import {formatNumber} from '../../../domain/text/formatting';
 import {ACTIVITY_ICONS} from '../../activity/ActivityTile';
 
 const getDate = (group) => group.date;

@@ -1,15 +1,15 @@
 import {useCallback, useState} from 'react';
 import {combineQueries} from '../../../api/combineQueries';
 import {useApiPages} from '../../../api/hooks';
-import {EmptyState} from '../../../components/EmptyState';
-import {PagedDayList} from '../../../components/PagedDayList';
-import {useDebouncedValue} from '../../../components/useDebouncedValue';
-import {getSurgeryDate} from '../../../domain/caseFields';
+import {CaseRow} from '../../../components/cases/CaseRow';
+import {StaffCaseRow} from '../../../components/cases/StaffCaseRow';
+import {useDebouncedValue} from '../../../components/hooks/useDebouncedValue';
+import {PagedDayList} from '../../../components/lists/PagedDayList';
+import {EmptyState} from '../../../components/status/EmptyState';
+import {getSurgeryDate} from '../../../domain/cases/caseFields';
 import {useIsStaffTableLayout} from '../../../theme/layout';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
-import {CaseRow} from '../../cases/CaseRow';
 import {CaseSheet} from '../CaseSheet';
-import {StaffCaseRow} from '../StaffCaseRow';
 
 export const hasCases = (log) => log.summary.procedureCounts.length > 0;
 

@@ -1,13 +1,13 @@
 import {scaleQuantize} from 'd3-scale';
 import {Fragment, useState} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {Stack} from '../../../components/Layout';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {shortenNames} from '../../../domain/attendingNames';
-import {formatCount, formatNumber} from '../../../domain/formatting';
-import {countBothRoles} from '../../../domain/logSummary';
+import {Text} from '../../../components/content/Text';
+import {Touchable} from '../../../components/controls/Touchable';
+import {Card} from '../../../components/layout/Card';
+import {Stack} from '../../../components/layout/Layout';
+import {countBothRoles} from '../../../domain/progress/logSummary';
+import {shortenNames} from '../../../domain/text/attendingNames';
+import {formatCount, formatNumber} from '../../../domain/text/formatting';
 import {useIsWideLayout, useTheme} from '../../../theme/theme';
 import {SPACING} from '../../../theme/tokens';
 

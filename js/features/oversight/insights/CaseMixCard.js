@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {Row} from '../../../components/Layout';
-import {LegendItem} from '../../../components/LegendItem';
-import {formatNumber} from '../../../domain/formatting';
-import {formatShare} from '../../../domain/insights';
-import {countBothRoles} from '../../../domain/logSummary';
+import {LegendItem} from '../../../components/charts/LegendItem';
+import {Card} from '../../../components/layout/Card';
+import {Row} from '../../../components/layout/Layout';
+import {formatShare} from '../../../domain/progress/insights';
+import {countBothRoles} from '../../../domain/progress/logSummary';
+import {formatNumber} from '../../../domain/text/formatting';
 import {useTheme} from '../../../theme/theme';
 
 const CATEGORY_COLORS = {

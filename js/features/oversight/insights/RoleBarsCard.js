@@ -1,13 +1,13 @@
 import {scaleLinear} from 'd3-scale';
 import {View} from 'react-native';
-import {Card} from '../../../components/Card';
-import {Row, Stack} from '../../../components/Layout';
-import {LegendItem} from '../../../components/LegendItem';
-import {Text} from '../../../components/Text';
-import {Touchable} from '../../../components/Touchable';
-import {formatCount, formatNumber} from '../../../domain/formatting';
-import {formatPrimaryShare} from '../../../domain/insights';
-import {countBothRoles} from '../../../domain/logSummary';
+import {LegendItem} from '../../../components/charts/LegendItem';
+import {Text} from '../../../components/content/Text';
+import {Touchable} from '../../../components/controls/Touchable';
+import {Card} from '../../../components/layout/Card';
+import {Row, Stack} from '../../../components/layout/Layout';
+import {formatPrimaryShare} from '../../../domain/progress/insights';
+import {countBothRoles} from '../../../domain/progress/logSummary';
+import {formatCount, formatNumber} from '../../../domain/text/formatting';
 import {createStyleHook} from '../../../theme/theme';
 import {RADII, SPACING} from '../../../theme/tokens';
 

@@ -1,5 +1,5 @@
-import {Button} from '../../../components/Button';
-import {useOpenScreen} from '../../../components/useOpenScreen';
+import {Button} from '../../../components/controls/Button';
+import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
 
 export function ReportsButton() {
   const openScreen = useOpenScreen();

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
-import {Card} from '../../../components/Card';
-import {Row} from '../../../components/Layout';
-import {ProgressRing} from '../../../components/ProgressRing';
-import {formatCount, joinDetails} from '../../../domain/formatting';
-import {describeStanding} from '../../../domain/roster';
+import {ProgressRing} from '../../../components/charts/ProgressRing';
+import {Card} from '../../../components/layout/Card';
+import {Row} from '../../../components/layout/Layout';
+import {describeStanding} from '../../../domain/progress/roster';
+import {formatCount, joinDetails} from '../../../domain/text/formatting';
 import {FellowIdentity, PaceStatus, Streak} from './RosterCells';
 
 export function RosterCard({entry, today, onOpen}) {

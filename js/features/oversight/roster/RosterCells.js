@@ -1,10 +1,10 @@
 // The parts that the roster's cards and its table share.
-import {Badge} from '../../../components/Badge';
-import {Icon} from '../../../components/Icon';
-import {Row, Stack} from '../../../components/Layout';
-import {Text} from '../../../components/Text';
-import {Avatar} from '../../../components/Thumbnail';
-import {formatCount, formatNumber} from '../../../domain/formatting';
+import {Icon} from '../../../components/content/Icon';
+import {Text} from '../../../components/content/Text';
+import {Avatar} from '../../../components/content/Thumbnail';
+import {Row, Stack} from '../../../components/layout/Layout';
+import {Badge} from '../../../components/status/Badge';
+import {formatCount, formatNumber} from '../../../domain/text/formatting';
 
 export function FellowIdentity({name, subtitle}) {
   return (

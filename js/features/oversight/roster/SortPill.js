@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {OptionSheet} from '../../../components/OptionSheet';
-import {Pill} from '../../../components/Pill';
+import {Pill} from '../../../components/controls/Pill';
+import {OptionSheet} from '../../../components/sheets/OptionSheet';
 import {SORT_OPTIONS} from './sortOptions';
 
 export function SortPill({sort, onChange}) {

@@ -1,13 +1,13 @@
-import {Badge} from '../../../components/Badge';
-import {Card, RowGroup} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
-import {ListRow} from '../../../components/ListRow';
-import {Section} from '../../../components/Section';
-import {Avatar} from '../../../components/Thumbnail';
-import {useOpenScreen} from '../../../components/useOpenScreen';
-import {formatCount, formatNumber, formatRelativeDate, joinDetails} from '../../../domain/formatting';
-import {listFellowsBehindPace, listStoppedFellows} from '../../../domain/roster';
-import {STOPPED_LOGGING_DAY_COUNT} from '../../../domain/stoppedLogging';
+import {Avatar} from '../../../components/content/Thumbnail';
+import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
+import {Card, RowGroup} from '../../../components/layout/Card';
+import {Section} from '../../../components/layout/Section';
+import {ListRow} from '../../../components/lists/ListRow';
+import {Badge} from '../../../components/status/Badge';
+import {EmptyState} from '../../../components/status/EmptyState';
+import {listFellowsBehindPace, listStoppedFellows} from '../../../domain/progress/roster';
+import {STOPPED_LOGGING_DAY_COUNT} from '../../../domain/progress/stoppedLogging';
+import {formatCount, formatNumber, formatRelativeDate, joinDetails} from '../../../domain/text/formatting';
 import {PaceNotice} from '../PaceNotice';
 
 const NO_BREAK_SPACE = '\u00a0';

@@ -1,13 +1,13 @@
 import {useState} from 'react';
-import {Button} from '../../../components/Button';
-import {RowGroup} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
-import {Section} from '../../../components/Section';
-import {useOpenScreen} from '../../../components/useOpenScreen';
-import {getSurname} from '../../../domain/attendingNames';
-import {formatRelativeDate, joinDetails} from '../../../domain/formatting';
-import {CaseRow} from '../../cases/CaseRow';
-import {RoleBadge} from '../../cases/RoleBadge';
+import {CaseRow} from '../../../components/cases/CaseRow';
+import {RoleBadge} from '../../../components/cases/RoleBadge';
+import {Button} from '../../../components/controls/Button';
+import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
+import {RowGroup} from '../../../components/layout/Card';
+import {Section} from '../../../components/layout/Section';
+import {EmptyState} from '../../../components/status/EmptyState';
+import {getSurname} from '../../../domain/text/attendingNames';
+import {formatRelativeDate, joinDetails} from '../../../domain/text/formatting';
 import {CaseSheet} from '../CaseSheet';
 
 /** "Raman with Okafor · Today". */

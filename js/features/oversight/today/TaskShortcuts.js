@@ -1,13 +1,13 @@
 import {StyleSheet} from 'react-native';
-import {Card, RowGroup} from '../../../components/Card';
-import {GradientBackground} from '../../../components/GradientBackground';
-import {Icon} from '../../../components/Icon';
-import {Stack} from '../../../components/Layout';
-import {ListRow} from '../../../components/ListRow';
-import {Section} from '../../../components/Section';
-import {Text} from '../../../components/Text';
-import {useOpenScreen} from '../../../components/useOpenScreen';
-import {formatCount} from '../../../domain/formatting';
+import {Icon} from '../../../components/content/Icon';
+import {Text} from '../../../components/content/Text';
+import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
+import {Card, RowGroup} from '../../../components/layout/Card';
+import {GradientBackground} from '../../../components/layout/GradientBackground';
+import {Stack} from '../../../components/layout/Layout';
+import {Section} from '../../../components/layout/Section';
+import {ListRow} from '../../../components/lists/ListRow';
+import {formatCount} from '../../../domain/text/formatting';
 import {usePermission} from '../../../session/usePermission';
 import {useIsWideLayout} from '../../../theme/theme';
 

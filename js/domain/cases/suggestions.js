@@ -1,0 +1,55 @@
+// What the case form offers. Each `cases` parameter is the undeleted cases, latest surgery date first.
+import {addDays} from '../calendar/dates';
+import {indexById, rankByFrequency, removeDuplicates} from '../collections';
+import {normalizeName} from '../text/attendingNames';
+import {foldText} from '../text/text';
+
+const TOP_PROCEDURE_COUNT = 6;
+const FREQUENCY_WINDOW_DAYS = 90;
+const DIAGNOSIS_COUNT = 8;
+
+/** Returns the most frequent procedures of the last 90 days, filled up from the start of `procedures`. */
+export function listTopProcedures(cases, procedures, today) {
+  const firstDate = addDays(today, 1 - FREQUENCY_WINDOW_DAYS);
+  const recentCases = cases.filter((record) => record.surgeryDate >= firstDate);
+  const proceduresById = indexById(procedures);
+  const frequent = rankByFrequency(recentCases, (record) => record.procedureId)
+    .map((id) => proceduresById.get(id))
+    .filter(Boolean);
+  return Array.from(new Set([...frequent, ...procedures])).slice(0, TOP_PROCEDURE_COUNT);
+}
+
+/** Returns the fellow's own diagnoses for `procedure` by frequency, then its typical ones. */
+export function listDiagnoses(cases, procedure) {
+  const procedureCases = cases.filter((record) => record.procedureId === procedure.id);
+  const ownDiagnoses = rankByFrequency(procedureCases, (record) => record.diagnosis);
+  return removeDuplicates([...ownDiagnoses, ...(procedure.diagnoses ?? [])], foldText).slice(0, DIAGNOSIS_COUNT);
+}
+
+/** Returns active faculty and the unlinked names that the fellow has typed, most used first. */
+export function listAttendingNames(cases, attendings) {
+  const activeAttendings = attendings.filter((attending) => attending.isActive);
+  const attendingsById = indexById(activeAttendings);
+  const usedNames = rankByFrequency(cases, (record) =>
+    record.attendingMemberId ? attendingsById.get(record.attendingMemberId)?.name : record.attendingName,
+  );
+  const names = [...usedNames.filter(Boolean), ...activeAttendings.map((attending) => attending.name)];
+  return removeDuplicates(names, normalizeName);
+}
+
+/** Returns the role, location and attending of the most recently created, non-imported case, or null. */
+export function getCarryOver(cases, activeLocations) {
+  let latest = null;
+  for (const record of cases) {
+    if (!record.importBatchId && (!latest || record.loggedAt > latest.loggedAt)) {
+      latest = record;
+    }
+  }
+  return latest && copyCaseContext(latest, activeLocations);
+}
+
+/** Returns the role, location and attending of `record` for a new case. An archived location is left empty. */
+export function copyCaseContext({role, locationId, attendingName}, activeLocations) {
+  const isLocationActive = activeLocations.some((location) => location.id === locationId);
+  return {role, locationId: isLocationActive ? locationId : null, attendingName};
+}

@@ -1,0 +1,51 @@
+import {buildCase, CATALOG, TODAY} from '../../../testing/fixtures';
+import {getCarryOver, listAttendingNames, listDiagnoses, listTopProcedures} from './suggestions';
+
+const listTopNames = (cases) => listTopProcedures(cases, CATALOG.procedures, TODAY).map(({name}) => name);
+const activeLocations = CATALOG.locations.filter((location) => !location.archived);
+
+test('a new fellow gets the six most common procedures', () => {
+  expect(listTopNames([])).toEqual([
+    'PPV + ERM peel',
+    'PPV for RD',
+    'PPV + ILM peel',
+    'PPV',
+    'PPV + PRP',
+    'Scleral buckle',
+  ]);
+});
+
+test('procedures are ranked by their frequency in the last 90 days', () => {
+  const cases = [
+    buildCase({procedureId: 'PDT'}),
+    ...['2026-10-18', '2026-10-17'].map((surgeryDate) => buildCase({procedureId: 'Plaque', surgeryDate})),
+    buildCase({procedureId: 'Cryopexy', surgeryDate: '2026-10-16'}),
+  ];
+  expect(listTopNames(cases).slice(0, 3)).toEqual(['Plaque', 'PDT', 'PPV + ERM peel']);
+});
+
+test('the diagnoses that the fellow has used precede the typical ones', () => {
+  const cases = ['mac-on rrd', 'Giant tear', 'Giant tear'].map((diagnosis) => buildCase({diagnosis}));
+  const procedure = CATALOG.procedures.find(({name}) => name === 'PPV for RD');
+  expect(listDiagnoses(cases, procedure)).toEqual(['Giant tear', 'mac-on rrd', 'Mac-off RRD']);
+});
+
+test('a linked misspelling is suggested under the confirmed name', () => {
+  const cases = [buildCase({attendingName: 'JL'}), buildCase({attendingName: 'Okafer', attendingMemberId: 'okafor'})];
+  expect(listAttendingNames(cases, CATALOG.attendings)).toEqual(['JL', 'Ada Okafor', 'Luis Muñoz']);
+});
+
+describe('carry-over', () => {
+  test('uses the most recently created case, not the latest surgery', () => {
+    const backdated = buildCase({surgeryDate: '2026-12-01', loggedAt: '2027-01-14T00:00:00.000Z', role: 'assisting'});
+    expect(getCarryOver([buildCase(), backdated], activeLocations).role).toBe('assisting');
+  });
+
+  test('ignores imported cases', () => {
+    expect(getCarryOver([buildCase({importBatchId: 'batch'})], activeLocations)).toBeNull();
+  });
+
+  test('omits an archived location', () => {
+    expect(getCarryOver([buildCase({locationId: 'Closed clinic'})], activeLocations).locationId).toBeNull();
+  });
+});

@@ -1,0 +1,57 @@
+import {buildFellowLog} from '../../../testing/oversightFixtures';
+import {computeInsights, formatShare, listInsightTotals} from './insights';
+
+const insights = computeInsights([
+  buildFellowLog('Hana Cho', {
+    procedures: {'PPV + SB': [1, 1], 'Scleral buckle': [1]},
+    attendingCounts: [{key: 'okafer', name: 'okafer', primary: 2, assisting: 1}],
+  }),
+  buildFellowLog('Maya Raman', {
+    procedures: {PPV: [4, 2]},
+    attendingCounts: [
+      {key: 'okafer', name: 'Dr Okafer', primary: 1, assisting: 0},
+      {key: 'munoz', name: 'Luis Muñoz', primary: 3, assisting: 2},
+    ],
+  }),
+]);
+
+test('the totals cover all fellows', () => {
+  expect(Object.fromEntries(listInsightTotals(insights))).toEqual({
+    Cases: '9',
+    'Primary share': '67%',
+    Fellows: '2',
+    Attendings: '2',
+  });
+});
+
+test('a combined procedure is in one category of the case mix', () => {
+  expect(insights.categories).toEqual([
+    {key: 'PPV', name: 'PPV', primary: 5, assisting: 3},
+    {key: 'SB', name: 'SB', primary: 1, assisting: 0},
+  ]);
+});
+
+test('the fellows’ spellings of one attending are one row', () => {
+  expect(insights.attendings).toEqual([
+    {key: 'munoz', name: 'Luis Muñoz', primary: 3, assisting: 2},
+    {key: 'okafer', name: 'Dr Okafer', primary: 3, assisting: 1},
+  ]);
+});
+
+test('the grid has 0 for a fellow who never operated with an attending', () => {
+  expect(insights.fellows.map((fellow) => fellow.attendingCaseCounts)).toEqual([
+    [0, 3],
+    [5, 1],
+  ]);
+});
+
+test.each([
+  [0, 0, '–'],
+  [0, 5, '0%'],
+  [1, 1000, '<1%'],
+  [2, 3, '67%'],
+  [999, 1000, '>99%'],
+  [5, 5, '100%'],
+])('%i of %i is the share %s', (count, total, expected) => {
+  expect(formatShare(count, total)).toBe(expected);
+});

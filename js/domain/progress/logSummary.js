@@ -1,0 +1,103 @@
+// Reduces a log to grouped counts. The server returns the same shape for staff, so both compute the same figures.
+import {getNextDate} from '../calendar/dates';
+import {groupItems, memoizeByArgument} from '../collections';
+import {normalizeName} from '../text/attendingNames';
+
+/** @typedef {{primary: number, assisting: number}} RoleCounts */
+
+/**
+ * @typedef {object} LogSummary
+ * @property {({procedureId, name, category, requirementKeys: string[]} & RoleCounts)[]} procedureCounts
+ * @property {({month: string} & RoleCounts)[]} monthCounts `month` is 'YYYY-MM'.
+ * @property {({key: string, name: string} & RoleCounts)[]} attendingCounts
+ * @property {{type: string, count: number}[]} activityCounts
+ * @property {string[]} surgeryDates The distinct surgery dates, latest first.
+ * @property {string[]} timelyDates The surgery dates with a non-imported case logged that day or the next, latest first.
+ */
+
+export const countBothRoles = ({primary, assisting}) => primary + assisting;
+
+export function sumRoleCounts(rows) {
+  return {
+    primary: rows.reduce((sum, row) => sum + row.primary, 0),
+    assisting: rows.reduce((sum, row) => sum + row.assisting, 0),
+  };
+}
+
+/** Sorts rows with a `name` by their number of cases, largest first. */
+export function sortByCaseCount(rows) {
+  return [...rows].sort(
+    (first, second) => countBothRoles(second) - countBothRoles(first) || first.name.localeCompare(second.name),
+  );
+}
+
+/** Returns `getAttendingKey(record)`: the linked member's id, or else the normalized typed name. */
+export function createAttendingKeyGetter() {
+  const getNormalizedName = memoizeByArgument(normalizeName);
+  return (record) => record.attendingMemberId ?? getNormalizedName(record.attendingName);
+}
+
+/** Counts `record` in the RoleCounts that `countsByKey` holds for `key`. */
+function incrementRoleCount(countsByKey, key, record) {
+  const counts = countsByKey.get(key) ?? countsByKey.set(key, {primary: 0, assisting: 0}).get(key);
+  counts[record.role] += 1;
+}
+
+const isTimely = ({surgeryDate, loggedLocalDate, importBatchId}) =>
+  !importBatchId && (loggedLocalDate === surgeryDate || loggedLocalDate === getNextDate(surgeryDate));
+
+function sumByMonth(countsByDate) {
+  const months = groupItems(countsByDate, ([date]) => date.slice(0, 7));
+  return Array.from(months, ([month, days]) => ({month, ...sumRoleCounts(days.map(([, counts]) => counts))}));
+}
+
+/**
+ * Returns every field of a LogSummary except `activityCounts`. `cases` are undeleted, latest surgery date first.
+ * It reads them in one pass, because it runs on every save.
+ */
+export function summarizeCases(cases, getProcedure, attendingsById) {
+  const getAttendingKey = createAttendingKeyGetter();
+  const countsByProcedure = new Map();
+  const countsByDate = new Map();
+  const countsByAttending = new Map();
+  const spellings = new Map();
+  const timelyDates = [];
+
+  for (const record of cases) {
+    const attendingKey = getAttendingKey(record);
+    incrementRoleCount(countsByProcedure, record.procedureId, record);
+    incrementRoleCount(countsByDate, record.surgeryDate, record);
+    incrementRoleCount(countsByAttending, attendingKey, record);
+    const spelling = spellings.get(attendingKey);
+    if (spelling === undefined || record.attendingName < spelling) {
+      spellings.set(attendingKey, record.attendingName);
+    }
+    if (timelyDates.at(-1) !== record.surgeryDate && isTimely(record)) {
+      timelyDates.push(record.surgeryDate);
+    }
+  }
+
+  return {
+    procedureCounts: Array.from(countsByProcedure, ([procedureId, counts]) => {
+      const {name, category, requirementKeys} = getProcedure(procedureId);
+      return {procedureId, name, category, requirementKeys, ...counts};
+    }),
+    monthCounts: sumByMonth(countsByDate),
+    // A linked attending has the confirmed name. An unlinked one has the spelling that sorts first.
+    attendingCounts: Array.from(countsByAttending, ([key, counts]) => ({
+      key,
+      name: attendingsById.get(key)?.name ?? spellings.get(key),
+      ...counts,
+    })),
+    surgeryDates: Array.from(countsByDate.keys()),
+    timelyDates,
+  };
+}
+
+export function countActivities(activities) {
+  const counts = new Map();
+  for (const {type} of activities) {
+    counts.set(type, (counts.get(type) ?? 0) + 1);
+  }
+  return Array.from(counts, ([type, count]) => ({type, count}));
+}

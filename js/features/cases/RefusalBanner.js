@@ -1,5 +1,0 @@
-import {Banner} from '../../components/Banner';
-
-export function RefusalBanner({syncError}) {
-  return <Banner tone="error" message={`Couldn’t sync. ${syncError.message}`} />;
-}

@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useApiQuery} from '../../../api/hooks';
+import {Logo} from '../../../components/content/Logo';
+import {Text} from '../../../components/content/Text';
+import {Button} from '../../../components/controls/Button';
+import {useApiMutation} from '../../../components/hooks/useApiMutation';
+import {useLinkFragment} from '../../../components/hooks/useLinkFragment';
+import {Row} from '../../../components/layout/Layout';
+import {Screen} from '../../../components/layout/Screen';
+import {EmptyState} from '../../../components/status/EmptyState';
+import {QueryContent} from '../../../components/status/QueryContent';
+import {SPACING} from '../../../theme/tokens';
+import {CaseSkeleton} from '../CaseSkeleton';
+import {AnswerForm, isRequestClosed} from './AnswerForm';
+
+const DECLINED_STATE = {
+  icon: 'call-split',
+  title: 'Request returned',
+  message: 'The program director will find the right attending.',
+};
+const ANSWERED_STATE = {
+  icon: 'check-all',
+  tone: 'success',
+  title: 'Already answered',
+  message: 'This request has its feedback. There’s nothing left to do.',
+};
+
+const describeRefusal = ({code, message}) =>
+  code === 'already_answered'
+    ? ANSWERED_STATE
+    : {icon: 'link-variant-off', tone: 'warning', title: 'This link no longer works', message};
+
+function Wordmark() {
+  return (
+    <Row gap="xs" style={styles.wordmark}>
+      <Logo size={24} color="brand" />
+      <Text weight="bold" color="primary" maxFontSizeMultiplier={1.2}>
+        Plana
+      </Text>
+    </Row>
+  );
+}
+
+/** The page of a mailed answer link, which needs no sign-in. */
+export function AnswerLinkScreen({navigation}) {
+  const token = useLinkFragment();
+  const params = {header: {'X-Answer-Token': token}};
+  const [outcome, setOutcome] = useState(null);
+  const query = useApiQuery('/feedback/link', params, {
+    isAnonymous: true,
+    skip: token === undefined || outcome !== null,
+  });
+  const postAnswer = useApiMutation('POST', '/feedback/link/answer', {isAnonymous: true});
+  const postDecline = useApiMutation('POST', '/feedback/link/decline', {isAnonymous: true});
+  const request = query.currentData;
+  const finalState = outcome ?? (isRequestClosed(query.error) ? describeRefusal(query.error) : null);
+
+  async function sendAnswer(body) {
+    await postAnswer({...params, body});
+    const message = `${request.fellowName} has your feedback. You can close this page.`;
+    setOutcome({icon: 'check', tone: 'success', title: 'Thank you', message});
+  }
+
+  async function declineRequest() {
+    await postDecline(params);
+    setOutcome(DECLINED_STATE);
+  }
+
+  if (request && !finalState) {
+    return <AnswerForm request={request} actions={<Wordmark />} onSend={sendAnswer} onDecline={declineRequest} />;
+  }
+  return (
+    <Screen title="Feedback" actions={<Wordmark />}>
+      {finalState ? (
+        <EmptyState {...finalState}>
+          <Button label="Open Plana" variant="outlined" onPress={navigation.goBack} />
+        </EmptyState>
+      ) : (
+        <QueryContent query={query} skeleton={<CaseSkeleton />} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({wordmark: {paddingRight: SPACING.sm}});

@@ -1,0 +1,31 @@
+import {screen} from '@testing-library/react-native';
+import {buildErrorResponse} from '../../../../dev/standIns/fakeServer';
+import {buildListedRequest} from '../../../../testing/feedbackFixtures';
+import {chooseOption, pressButton, renderApp} from '../../../../testing/renderApp';
+
+const renderLink = (getRequest = () => buildListedRequest('request-1')) =>
+  renderApp({
+    path: 'answer/request-1#token',
+    isSignedIn: false,
+    routes: {'GET /feedback/link': getRequest, 'POST /feedback/link/answer': () => undefined},
+  });
+
+test('opening a link sends no write', async () => {
+  const {server} = await renderLink();
+  expect(server.requests.map(({route}) => route)).toEqual(['GET /feedback/link']);
+});
+
+test('a signed-out attending can answer', async () => {
+  await renderLink();
+  await chooseOption('Active help');
+  await pressButton('Send');
+  expect(screen.getByText('Maya Raman has your feedback. You can close this page.')).toBeOnTheScreen();
+});
+
+test.each([
+  [409, 'already_answered', 'Already answered'],
+  [404, 'link_inactive', 'This link no longer works'],
+])('a link refused with %d %s says so', async (status, code, expectedTitle) => {
+  await renderLink(() => buildErrorResponse(status, {code}));
+  expect(await screen.findByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
+});

@@ -1,0 +1,38 @@
+import {useEffect, useState} from 'react';
+import {useApiPages} from '../../../api/hooks';
+
+/**
+ * Steps through the inbox, starting at `firstRequestId`. `request` stays the same until `openNextRequest` is called,
+ * even if a refetch drops it, so that a typed comment is never lost. It is undefined when there is none to show.
+ */
+export function useInboxQueue(firstRequestId) {
+  const query = useApiPages('/feedback/inbox');
+  const [closedIds, setClosedIds] = useState([]);
+  const [request, setRequest] = useState();
+  const openRequests = query.items.filter(({id}) => !closedIds.includes(id));
+  const nextRequest = closedIds.length === 0 ? openRequests.find(({id}) => id === firstRequestId) : openRequests[0];
+  if (!request && nextRequest) {
+    setRequest(nextRequest);
+  }
+
+  const isInLaterPage = !request && query.hasNextPage && !query.error;
+  useEffect(() => {
+    if (isInLaterPage) {
+      query.loadNextPage();
+    }
+  });
+
+  const unloadedCount = (query.currentData?.pages[0].totalCount ?? 0) - query.items.length;
+  const position = closedIds.length + 1;
+  return {
+    query,
+    request,
+    position,
+    totalCount: position + openRequests.filter(({id}) => id !== request?.id).length + unloadedCount,
+    isLoading: query.isFetching || isInLaterPage,
+    openNextRequest() {
+      setClosedIds([...closedIds, request.id]);
+      setRequest(undefined);
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import {AccountEmailField} from '../../../components/forms/AccountFields';
+import {useSubmitForm} from '../../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../../components/hooks/useApiMutation';
+import {FormSheet} from '../../../components/sheets/FormSheet';
+import {buildAssignmentValues} from '../members/roleAssignment';
+import {RoleFields} from '../members/RoleFields';
+
+/** The form is prefilled from `attending`, the `{id, name}` of an attending without an account, or from `person`. */
+export function InviteSheet({attending, person = {}, onDismiss}) {
+  const sendInvitation = useApiMutation('POST', '/program/invitations');
+  const invitee = attending ? {role: 'attending', facultyName: attending.name, claimedMemberId: attending.id} : person;
+  const form = useSubmitForm({
+    defaultValues: {email: person.email ?? '', ...buildAssignmentValues(invitee)},
+    async onSubmit(body) {
+      await sendInvitation({body}, `Invitation sent to ${body.email.trim()}`);
+      onDismiss();
+    },
+  });
+  return (
+    <FormSheet title="Invite to the program" submitLabel="Send invitation" form={form} onDismiss={onDismiss}>
+      <AccountEmailField
+        control={form.control}
+        hint="They get a code that works only for this address."
+        autoComplete="off"
+      />
+      <RoleFields form={form} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,38 @@
+import {Text} from '../../../components/content/Text';
+import {useSubmitForm} from '../../../components/forms/useSubmitForm';
+import {useApiMutation} from '../../../components/hooks/useApiMutation';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {FormSheet} from '../../../components/sheets/FormSheet';
+import {buildAssignmentValues} from '../members/roleAssignment';
+import {RoleFields} from '../members/RoleFields';
+
+export function ApprovalSheet({request, onDismiss}) {
+  const approveRequest = useApiMutation('POST', '/program/join-requests/{memberId}/approve');
+  const form = useSubmitForm({
+    defaultValues: buildAssignmentValues(request),
+    async onSubmit(body) {
+      await approveRequest({path: {memberId: request.id}, body}, `${request.displayName} joined the program`);
+      onDismiss();
+    },
+  });
+  return (
+    <FormSheet title={`Approve ${request.displayName}`} submitLabel="Add to program" form={form} onDismiss={onDismiss}>
+      <Text color="textMuted">{request.email}</Text>
+      <RoleFields form={form} />
+    </FormSheet>
+  );
+}
+
+export function DeclineSheet({request, onDismiss}) {
+  const declineRequest = useApiMutation('POST', '/program/join-requests/{memberId}/decline');
+  return (
+    <ConfirmSheet
+      title={`Decline ${request.displayName}?`}
+      message="They’ll see that the request was declined. You can still invite them later."
+      confirmLabel="Decline request"
+      isDestructive
+      onConfirm={() => declineRequest({path: {memberId: request.id}}, 'Request declined')}
+      onDismiss={onDismiss}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import {useController} from 'react-hook-form';
+import {useApiQuery} from '../../../api/hooks';
+import {PillGroup} from '../../../components/controls/Pill';
+import {Field} from '../../../components/forms/Field';
+import {FormField} from '../../../components/forms/FormField';
+import {requireText} from '../../../components/forms/formRules';
+import {Banner} from '../../../components/status/Banner';
+import {usePermission} from '../../../session/usePermission';
+
+const NO_CLAIM_OPTION = {value: null, label: 'Someone new'};
+
+export function FacultyFields({form: {control, setValue}}) {
+  const canLinkAttendings = usePermission('link_attendings');
+  const query = useApiQuery('/program/claimable-attendings');
+  const attendings = query.currentData?.items ?? [];
+  const claim = useController({control, name: 'claimedMemberId'});
+
+  function claimAttending(memberId) {
+    if (memberId) {
+      setValue('facultyName', attendings.find(({id}) => id === memberId).name, {shouldValidate: true});
+    } else if (claim.field.value) {
+      // The server also claims an attending by name, so their name must not outlast the choice.
+      setValue('facultyName', '');
+    }
+    claim.field.onChange(memberId);
+  }
+
+  return (
+    <>
+      {query.error && !query.currentData && (
+        <Banner
+          tone="warning"
+          message="Couldn’t check who is already listed on Attendings."
+          action={{label: 'Retry', onPress: query.refetch}}
+        />
+      )}
+      {attendings.length > 0 && (
+        <Field label="Already listed on Attendings?" hint="Choose them so that their cases carry over.">
+          <PillGroup
+            label="Already listed on Attendings?"
+            options={[NO_CLAIM_OPTION, ...attendings.map(({id, name}) => ({value: id, label: name}))]}
+            value={claim.field.value}
+            onChange={claimAttending}
+          />
+        </Field>
+      )}
+      <FormField
+        control={control}
+        name="facultyName"
+        label="Full name"
+        hint="Cases and feedback requests with this name go to them."
+        maxLength={80}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        rules={requireText('Enter their full name.')}
+      />
+      {!canLinkAttendings && (
+        <Banner message="The program director confirms this name on Attendings before anything goes to them." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import {getToday, parseDate} from '../../../domain/calendar/dates';
+import {getFellowshipClasses} from '../../../domain/progress/fellowshipClasses';
+import {usePermission} from '../../../session/usePermission';
+
+export const isFacultyRole = (role) => role === 'attending' || role === 'director';
+
+/** Returns `canManageRole(role)`: whether the user may grant, change or remove that role. */
+export function useRoleAccess() {
+  const canManageDirectors = usePermission('manage_directors');
+  return (role) => role !== 'director' || canManageDirectors;
+}
+
+/** Returns the initial values of RoleFields for `person`, whose fields are all optional. */
+export function buildAssignmentValues(person) {
+  const {firstYear} = getFellowshipClasses(getToday());
+  return {
+    role: person.role ?? 'fellow',
+    fellowshipStart: person.fellowshipStart ?? firstYear.start,
+    fellowshipEnd: person.fellowshipEnd ?? firstYear.end,
+    facultyName: person.facultyName ?? person.displayName ?? '',
+    claimedMemberId: person.claimedMemberId ?? null,
+  };
+}
+
+/** "Jul 2026 – Jun 2028". */
+export function formatFellowshipDates({fellowshipStart, fellowshipEnd}) {
+  return [fellowshipStart, fellowshipEnd].map((date) => parseDate(date).format('MMM YYYY')).join(' – ');
+}

@@ -1,0 +1,78 @@
+import {screen} from '@testing-library/react-native';
+import {buildErrorResponse} from '../../../../dev/standIns/fakeServer';
+import {renderProgram} from '../../../../testing/programFixtures';
+import {fillField, pressButton, pressRole} from '../../../../testing/renderApp';
+
+const renderRequirements = (options) =>
+  renderProgram('program/requirements', {mutationRoute: 'PUT /program/requirements', ...options});
+
+async function changeVitrectomyMinimum(minimum) {
+  await pressButton(/Vitrectomy/);
+  await fillField('Minimum', minimum);
+  await pressButton('Done');
+}
+
+async function stopTracking(label) {
+  await pressButton(label);
+  await pressRole('switch', 'Track this requirement');
+  await pressButton('Done');
+}
+
+test('confirmation sends the edited and the unchanged targets', async () => {
+  const {listBodies} = await renderRequirements();
+  await changeVitrectomyMinimum('150');
+  await pressButton('Confirm targets');
+  expect(listBodies()[0].items).toEqual([
+    {key: 'vitrectomy', body: 'AUPO', minimum: 150, role: 'primary'},
+    {key: 'scleral_buckle', body: 'AUPO', minimum: 20, role: 'primary'},
+  ]);
+});
+
+test('an untracked requirement is not sent', async () => {
+  const {listBodies} = await renderRequirements();
+  await stopTracking(/Vitrectomy/);
+  await pressButton('Confirm targets');
+  expect(listBodies()[0].items).toMatchObject([{key: 'scleral_buckle'}]);
+});
+
+test('confirmation is disabled when no requirement is tracked', async () => {
+  await renderRequirements();
+  await stopTracking(/Vitrectomy/);
+  await stopTracking(/Scleral buckle/);
+  expect(screen.getByRole('button', {name: 'Confirm targets'})).toBeDisabled();
+});
+
+test('a failed save keeps the edit', async () => {
+  await renderRequirements({routes: {'PUT /program/requirements': () => buildErrorResponse(503)}});
+  await changeVitrectomyMinimum('150');
+  await pressButton('Confirm targets');
+  expect(screen.getByText('150')).toBeOnTheScreen();
+});
+
+test('Back asks before discarding an edit', async () => {
+  await renderRequirements();
+  await changeVitrectomyMinimum('150');
+  await pressButton('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a coordinator reads the targets and has no controls', async () => {
+  await renderRequirements({role: 'coordinator'});
+  expect(screen.getByText('Vitrectomy')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Vitrectomy|Confirm targets/})).toBeNull();
+});
+
+test('closing the sheet asks first, and Keep editing restores the typed minimum', async () => {
+  await renderRequirements();
+  await pressButton(/Vitrectomy/);
+  await fillField('Minimum', '150');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText('Minimum')).toHaveDisplayValue('150');
+});
+
+test('Done without an edit counts as no change', async () => {
+  await renderRequirements();
+  await changeVitrectomyMinimum('100');
+  expect(screen.getByText('2 targets')).toBeOnTheScreen();
+});

@@ -1,0 +1,65 @@
+import {useController} from 'react-hook-form';
+import {Text} from '../../../components/content/Text';
+import {IconButton} from '../../../components/controls/Button';
+import {Pill, PillGroup} from '../../../components/controls/Pill';
+import {Field, FieldBox} from '../../../components/forms/Field';
+import {Row, Stack} from '../../../components/layout/Layout';
+import {FormSheet} from '../../../components/sheets/FormSheet';
+import {addMinutes, formatTimeOfDay, SHORT_WEEKDAY_NAMES, WEEKDAY_NAMES} from '../../../domain/calendar/weeklySchedule';
+import {toggleItem} from '../../../domain/collections';
+import {useSettingsForm} from './useSettingsForm';
+
+const STEP_MINUTES = 15;
+const TIME_OPTIONS = ['07:00', '12:00', '16:00', '18:00', '20:00', '22:00'].map((value) => ({
+  value,
+  label: formatTimeOfDay(value),
+}));
+
+function DaysField({control}) {
+  const {value, onChange} = useController({control, name: 'reminderDays'}).field;
+  return (
+    <Field label="Days" hint={value.length === 0 && 'With no days chosen, reminders are off.'}>
+      <Row wrap>
+        {WEEKDAY_NAMES.map((name, weekday) => (
+          <Pill
+            key={name}
+            role="checkbox"
+            label={SHORT_WEEKDAY_NAMES[weekday]}
+            accessibilityLabel={name}
+            isSelected={value.includes(weekday)}
+            onPress={() => onChange(toggleItem(value, weekday))}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+function TimeField({control}) {
+  const {value, onChange} = useController({control, name: 'reminderTime'}).field;
+  return (
+    <Field label="Time">
+      <FieldBox>
+        <IconButton label="Earlier" icon="minus" onPress={() => onChange(addMinutes(value, -STEP_MINUTES))} />
+        <Stack fill>
+          <Text variant="subtitle" weight="bold" align="center" aria-live="polite">
+            {formatTimeOfDay(value)}
+          </Text>
+        </Stack>
+        <IconButton label="Later" icon="plus" onPress={() => onChange(addMinutes(value, STEP_MINUTES))} />
+      </FieldBox>
+      <PillGroup label="Common times" options={TIME_OPTIONS} value={value} onChange={onChange} />
+    </Field>
+  );
+}
+
+export function ReminderSheet({program: {reminderDays, reminderTime}, onDismiss}) {
+  const form = useSettingsForm({reminderDays, reminderTime}, onDismiss);
+  return (
+    <FormSheet title="Logging reminders" submitLabel="Save" form={form} onDismiss={onDismiss}>
+      <Text color="textMuted">Fellows who turn reminders on get one on these days, unless they’ve logged a case.</Text>
+      <DaysField control={form.control} />
+      <TimeField control={form.control} />
+    </FormSheet>
+  );
+}
