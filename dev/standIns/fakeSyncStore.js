@@ -1,3 +1,4 @@
+import {pickFields} from '../../js/domain/collections';
 import {CATEGORY_REQUIREMENT_KEYS} from '../../js/domain/operations/procedures';
 import {COLLECTION_NAMES, groupEntries, listEntries} from '../../js/sync/collections';
 
@@ -20,7 +21,7 @@ export function createFakeSyncStore(programId) {
   let sequence = 0;
 
   const syncStore = {
-    epoch: 'initial',
+    epoch: `initial:${programId}`,
     pageSize: 1000,
     /** Returns `{status, message, field}` to refuse a pushed record. */
     validateRecord: () => null,
@@ -39,24 +40,31 @@ export function createFakeSyncStore(programId) {
 
     restoreEmptyBackup() {
       rows.clear();
-      syncStore.epoch = `restored after ${sequence}`;
+      syncStore.epoch = `restored after ${sequence}:${programId}`;
     },
 
     pushRecords(body) {
-      const results = listEntries(body).map(({collection, record}) => {
-        const stored = rows.get(record.id)?.record;
-        if (stored && stored.updatedAt >= record.updatedAt) {
-          return {id: record.id, status: 200, record: stored};
+      const results = listEntries(body).map(({collection, record: item}) => {
+        const {changedFields, priorValues, pullCursor, ...pushed} = item;
+        const {id} = pushed;
+        const stored = rows.get(id)?.record;
+        if (stored && stored.updatedAt >= pushed.updatedAt) {
+          return {id, status: 200, record: stored};
         }
+        const isPartial = stored && changedFields && body.syncEpoch === syncStore.epoch;
+        const record = {
+          ...stored,
+          ...(isPartial ? pickFields(pushed, ['updatedAt', 'deletedAt', ...changedFields]) : pushed),
+        };
         const refusal = syncStore.validateRecord(record);
         if (!refusal) {
           syncStore.writeRecords({
             [collection]: [{...record, ...getServerFields(collection, record, stored?.programId ?? programId)}],
           });
         }
-        return {id: record.id, status: 200, ...refusal};
+        return {id, status: 200, ...refusal};
       });
-      return {results};
+      return {results, syncEpoch: syncStore.epoch};
     },
 
     pullRecords(since = formatCursor(0)) {

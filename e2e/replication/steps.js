@@ -55,7 +55,7 @@ function editCase(simulation, device, step) {
 async function deleteCase(simulation, device, {caseIndex}) {
   const id = findCaseId(device, caseIndex);
   if (id) {
-    await recordSave(simulation, device, id, deleteRecords('cases', [id]));
+    await recordSave(simulation, device, id, deleteRecords({cases: [id]}));
   }
 }
 

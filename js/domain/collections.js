@@ -64,3 +64,12 @@ export function memoizeByArgument(computeResult) {
 export function toggleItem(items, item) {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+export function pickFields(record, fields) {
+  return Object.fromEntries(fields.map((field) => [field, record[field]]));
+}
+
+/** Compares JSON values. An absent value equals null. */
+export function isSameValue(first, second) {
+  return first === second || JSON.stringify(first ?? null) === JSON.stringify(second ?? null);
+}

@@ -11,7 +11,7 @@ const getOwnerKey = (email) => `retainedUserIds/${email}`;
 export const retainUserData =
   (userId) =>
   async (dispatch, _getState, {services: {storage}}) => {
-    await dispatch(markAllRecordsPending(userId));
+    await dispatch(markAllRecordsPending(userId, {isServerRestored: true}));
     const [account] = await createUserStorage(storage, userId).readValues([ACCOUNT_KEY]);
     if (account?.fellowship) {
       await storage.setItem(getOwnerKey(account.user.email), userId);

@@ -4,6 +4,7 @@ import {applyStoredChange, STORAGE_LOCK, userValueStored} from '../storage/userV
 import {groupEntries} from '../sync/collections';
 import {recordsStored} from '../sync/recordsSlice';
 import {getRecordKey, isRecordKey, listRecordEntries} from '../sync/recordStorage';
+import {PULL_STATE_KEY} from '../sync/valueKeys';
 
 function splitUserData(storageEntries) {
   return {
@@ -35,9 +36,17 @@ export const reloadUserData =
 export async function removeSyncedData(storage, userId) {
   const userStorage = createUserStorage(storage, userId);
   const storageEntries = await userStorage.readAllEntries();
-  // The cache holds the pull cursor. It goes first, because a cursor without its records would hide them for good.
-  await userStorage.removeKeys(storageEntries.map(([key]) => key).filter((key) => key.startsWith('cache/')));
   const entries = listRecordEntries(storageEntries);
+  const cacheKeys = storageEntries.map(([key]) => key).filter((key) => key.startsWith('cache/'));
+  const [pullState] = await userStorage.readValues([PULL_STATE_KEY]);
+  // The pull cursor goes before the records, because a cursor without its records would never download them again.
+  if (pullState && entries.some(({record}) => record.changedFields?.length > 0)) {
+    // The epoch of an unsynced edit tells the server whether a backup was restored before the next sign-in.
+    await userStorage.writeEntries([[PULL_STATE_KEY, {epoch: pullState.epoch}]]);
+    await userStorage.removeKeys(cacheKeys.filter((key) => key !== PULL_STATE_KEY));
+  } else {
+    await userStorage.removeKeys(cacheKeys);
+  }
   await userStorage.removeKeys(entries.filter(({record}) => record.syncState === 'synced').map(getRecordKey));
 }
 

@@ -1,24 +1,58 @@
 /**
  * The synced collections, in upload order: a record's references are uploaded no later than the record.
  *
- * - `editableFields` are what the user can change.
+ * - `editableFields` are what the user can change. A concurrent change that replaces one creates a conflict.
  * - `otherPushedFields` are also uploaded, but are set once or merged by the server.
+ * - `serverFields` are only downloaded.
  * - `sortFields` order the collection in the Redux store, descending.
+ *
+ * Any change to this table makes each device download its log once more.
  */
 export const COLLECTIONS = {
-  procedures: {editableFields: ['name', 'category'], otherPushedFields: [], sortFields: ['updatedAt']},
-  favorites: {editableFields: ['procedureId'], otherPushedFields: [], sortFields: ['updatedAt']},
+  procedures: {
+    editableFields: ['name', 'category'],
+    otherPushedFields: [],
+    serverFields: ['custom', 'ownerId', 'requirementKeys'],
+    sortFields: ['updatedAt'],
+  },
+  favorites: {
+    editableFields: [],
+    otherPushedFields: ['procedureId'],
+    serverFields: ['userId'],
+    sortFields: ['updatedAt'],
+  },
   cases: {
     editableFields: ['procedureId', 'diagnosis', 'role', 'locationId', 'attendingName', 'surgeryDate', 'patientCode'],
     otherPushedFields: ['loggedAt', 'loggedLocalDate', 'importBatchId'],
+    serverFields: ['fellowId', 'programId', 'attendingMemberId'],
     sortFields: ['surgeryDate', 'loggedAt'],
   },
   feedbackRequests: {
-    editableFields: ['note'],
-    otherPushedFields: ['caseId', 'status', 'createdAt'],
+    editableFields: [],
+    otherPushedFields: ['caseId', 'note', 'status', 'createdAt'],
+    serverFields: [
+      'fellowId',
+      'attendingMemberId',
+      'withdrawalReason',
+      'zwischLevel',
+      'comment',
+      'answeredAt',
+      'answeredVia',
+    ],
     sortFields: ['createdAt'],
   },
-  activities: {editableFields: ['type', 'date'], otherPushedFields: ['createdAt'], sortFields: ['date', 'createdAt']},
+  activities: {
+    editableFields: ['type', 'date'],
+    otherPushedFields: ['createdAt'],
+    serverFields: ['fellowId', 'programId'],
+    sortFields: ['date', 'createdAt'],
+  },
+  conflicts: {
+    editableFields: [],
+    otherPushedFields: ['collection', 'recordId', 'lostValues'],
+    serverFields: ['userId'],
+    sortFields: ['updatedAt'],
+  },
 };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);

@@ -4,7 +4,7 @@ import {listEntries} from './collections';
 import {selectFeedbackRequests} from './recordSelectors';
 import {updateStoredRecords} from './recordStorage';
 import {requestSync} from './syncEngine';
-import {createVersion, PENDING} from './versions';
+import {createVersion, retryVersion} from './versions';
 
 const updateAndSync = (entries, mergeRecord) => async (dispatch, getState) => {
   const userId = selectUserId(getState());
@@ -22,20 +22,33 @@ const updateAndSync = (entries, mergeRecord) => async (dispatch, getState) => {
 export const saveRecords = (changesByCollection) =>
   updateAndSync(listEntries(changesByCollection), (stored, {record}) => createVersion(stored, record, Date.now()));
 
-/** Also deletes the unsynced feedback requests of deleted cases, which could wait for their case forever. */
-export const deleteRecords = (collection, ids) => (dispatch, getState) => {
+/** Only the server sets `fellowId`. */
+export const isAcceptedByServer = (request) => request.fellowId !== undefined;
+
+/**
+ * Deletes records, all or none: `deleteRecords({cases: [id]})`. The server withdraws the feedback requests that it has
+ * for a deleted case. Any other is deleted here, because it could wait indefinitely for a case that was refused.
+ */
+export const deleteRecords = (idsByCollection) => (dispatch, getState) => {
   const deletedAt = new Date().toISOString();
-  const orphanedRequests = selectFeedbackRequests(getState()).filter(
-    (request) => request.syncState !== 'synced' && ids.includes(request.caseId),
-  );
-  return dispatch(
-    saveRecords({
-      feedbackRequests: orphanedRequests.map(({id}) => ({id, deletedAt})),
-      [collection]: ids.map((id) => ({id, deletedAt})),
-    }),
-  );
+  const caseIds = new Set(idsByCollection.cases);
+  const feedbackRequests = selectFeedbackRequests(getState())
+    .filter((request) => caseIds.has(request.caseId) && !isAcceptedByServer(request))
+    .map(({id}) => ({id, deletedAt}));
+  const deletions = Object.entries(idsByCollection).map(([name, ids]) => [name, ids.map((id) => ({id, deletedAt}))]);
+  return dispatch(saveRecords({feedbackRequests, ...Object.fromEntries(deletions)}));
 };
 
 /** Queues refused records for another upload. */
-export const retryEntries = (entries) =>
-  updateAndSync(entries, (stored) => (stored?.syncState === 'error' ? {...stored, ...PENDING} : stored));
+export const retryEntries = (entries) => updateAndSync(entries, retryVersion);
+
+const buildDismissal = ({id}) => ({id, lostValues: {}, deletedAt: new Date().toISOString()});
+
+export const dismissConflicts = (conflicts) => saveRecords({conflicts: conflicts.map(buildDismissal)});
+
+/** Saves the lost values of `conflict` as a new edit of its record. */
+export const restoreConflict = (conflict) =>
+  saveRecords({
+    [conflict.collection]: [{...conflict.lostValues, id: conflict.recordId}],
+    conflicts: [buildDismissal(conflict)],
+  });

@@ -18,6 +18,7 @@ export const selectActivities = createUndeletedSelector('activities');
 export const selectFeedbackRequests = createUndeletedSelector('feedbackRequests');
 export const selectCustomProcedures = createUndeletedSelector('procedures');
 export const selectFavorites = createUndeletedSelector('favorites');
+export const selectConflicts = createUndeletedSelector('conflicts');
 
 export const selectCase = createSelector([selectCases, (_state, caseId) => caseId], (cases, caseId) =>
   cases.find((record) => record.id === caseId),

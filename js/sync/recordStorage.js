@@ -3,7 +3,9 @@ import {createUserStorage} from '../storage/userStorage';
 import {publishStoredChange, STORAGE_LOCK} from '../storage/userValues';
 import {groupEntries} from './collections';
 import {recordsStored} from './recordsSlice';
-import {requeueVersion} from './versions';
+import {upgradeRecord} from './storedFormats';
+import {PULL_STATE_KEY} from './valueKeys';
+import {requeueAllFields, requeueVersion} from './versions';
 
 export const isRecordKey = (key) => key.startsWith('records/');
 
@@ -17,22 +19,26 @@ export const getRecordKey = ({collection, record}) => `records/${collection}/${r
 export function listRecordEntries(storageEntries) {
   return storageEntries
     .filter(([key, value]) => isRecordKey(key) && value !== null)
-    .map(([key, record]) => ({collection: key.split('/')[1], record}));
+    .map(([key, record]) => {
+      const collection = key.split('/')[1];
+      return {collection, record: upgradeRecord(collection, record)};
+    });
 }
 
 /**
- * Replaces the stored record of each entry with `mergeRecord(stored, entry)`, in one atomic write.
- * `stored` is null for a new record. Returning `stored` leaves the record unchanged.
+ * Writes the entries that `listWrites(stored, entry)` returns for each of `entries`, all or none.
+ * `stored` is the stored version of the entry's record, or null. An entry that holds `stored` itself is not written.
  */
-export const updateStoredRecords =
-  (userId, entries, mergeRecord) =>
+export const writeMergedEntries =
+  (userId, entries, listWrites) =>
   (dispatch, _getState, {services}) =>
     services.instanceChannel.runExclusive(STORAGE_LOCK, async () => {
       const userStorage = createUserStorage(services.storage, userId);
       const storedRecords = await userStorage.readValues(entries.map(getRecordKey));
-      const changedEntries = entries
-        .map((entry, index) => ({collection: entry.collection, record: mergeRecord(storedRecords[index], entry)}))
-        .filter((entry, index) => entry.record !== storedRecords[index]);
+      const changedEntries = entries.flatMap((entry, index) => {
+        const stored = storedRecords[index] && upgradeRecord(entry.collection, storedRecords[index]);
+        return listWrites(stored, entry).filter(({record}) => record !== stored);
+      });
       if (changedEntries.length > 0) {
         await userStorage.writeEntries(changedEntries.map((entry) => [getRecordKey(entry), entry.record]));
         dispatch(
@@ -41,10 +47,18 @@ export const updateStoredRecords =
       }
     });
 
+/** Replaces the stored record of each entry with `updateRecord(stored, entry)`, all or none. */
+export const updateStoredRecords = (userId, entries, updateRecord) =>
+  writeMergedEntries(userId, entries, (stored, entry) => [{...entry, record: updateRecord(stored, entry)}]);
+
 /** Queues every record of `userId` for upload, because the server may no longer have it. */
 export const markAllRecordsPending =
-  (userId) =>
+  (userId, {isServerRestored}) =>
   async (dispatch, _getState, {services}) => {
-    const entries = listRecordEntries(await createUserStorage(services.storage, userId).readAllEntries());
-    await dispatch(updateStoredRecords(userId, entries, requeueVersion));
+    const userStorage = createUserStorage(services.storage, userId);
+    const [pullState] = await userStorage.readValues([PULL_STATE_KEY]);
+    const entries = listRecordEntries(await userStorage.readAllEntries());
+    const requeueRecord = (stored) =>
+      isServerRestored ? requeueAllFields(stored, pullState?.cursor ?? null) : requeueVersion(stored);
+    await dispatch(updateStoredRecords(userId, entries, requeueRecord));
   };

@@ -3,9 +3,7 @@ import {selectIsOnline} from '../state/deviceSlice';
 import {selectUserValue} from '../storage/userValues';
 import {COLLECTION_NAMES} from './collections';
 import {selectSyncProgress} from './syncSlice';
-import {PULL_STATE_KEY, REPLACED_EDITS_KEY} from './valueKeys';
-
-const NO_ENTRIES = [];
+import {PULL_STATE_KEY} from './valueKeys';
 
 /** The records that the server has not accepted, in upload order. */
 export const selectUnsyncedEntries = createSelector([(state) => state.records], (records) =>
@@ -18,11 +16,10 @@ export const selectPendingEntries = createSelector([selectUnsyncedEntries], (ent
   entries.filter(({record}) => record.syncState === 'pending'),
 );
 
+/** A refused conflict is omitted, because its own notice stays until the user resolves it. */
 export const selectRefusedEntries = createSelector([selectUnsyncedEntries], (entries) =>
-  entries.filter(({record}) => record.syncState === 'error'),
+  entries.filter(({collection, record}) => record.syncState === 'error' && collection !== 'conflicts'),
 );
-
-export const selectReplacedEdits = (state) => selectUserValue(state, REPLACED_EDITS_KEY) ?? NO_ENTRIES;
 
 /** Whether this device has downloaded the whole log at least once since sign-in. */
 export const selectIsLogComplete = (state) => selectUserValue(state, PULL_STATE_KEY)?.isComplete ?? false;

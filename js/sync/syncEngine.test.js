@@ -3,8 +3,7 @@ import {flushPromises, startDevice, startSignedInDevice} from '../../testing/dev
 import {buildCase, NOW} from '../../testing/fixtures';
 import {REQUEST_TIMEOUT_MS} from '../api/httpClient';
 import {deleteRecords, saveRecords} from './recordActions';
-import {selectCases, selectFeedbackRequests} from './recordSelectors';
-import {selectReplacedEdits} from './statusSelectors';
+import {selectCases, selectConflicts, selectFeedbackRequests} from './recordSelectors';
 
 const PUSH = 'POST /sync/push';
 
@@ -24,7 +23,7 @@ test('a response that is lost after the commit leaves one synced case', async ()
   await device.sync();
   expect(syncStore.listRecords('cases')).toHaveLength(1);
   expect(device.select(selectCases)).toMatchObject([{syncState: 'synced'}]);
-  expect(device.select(selectReplacedEdits)).toEqual([]);
+  expect(device.select(selectConflicts)).toEqual([]);
 });
 
 test('an edit during the upload reaches the server', async () => {
@@ -72,7 +71,7 @@ test('deleting a case deletes its unsynced feedback request', async () => {
   device.services.connectivity.setOnline(false);
   const feedbackRequests = [{id: 'request-1', caseId: 'case-1'}];
   await device.dispatch(saveRecords({cases: [buildCase({id: 'case-1'})], feedbackRequests}));
-  await device.dispatch(deleteRecords('cases', ['case-1']));
+  await device.dispatch(deleteRecords({cases: ['case-1']}));
   expect(device.select(selectFeedbackRequests)).toEqual([]);
 });
 
@@ -154,7 +153,7 @@ test('a later version from another device replaces an unsynced edit and reports 
   syncStore.writeRecords({cases: [{id: 'case-1', diagnosis: 'Remote', updatedAt: '2027-02-01T00:00:00.000Z'}]});
   await saveCases(device, {id: 'case-1', diagnosis: 'Local'});
   expect(device.select(selectCases)).toMatchObject([{diagnosis: 'Remote', syncState: 'synced'}]);
-  expect(device.select(selectReplacedEdits)).toMatchObject([{record: {diagnosis: 'Local'}}]);
+  expect(device.select(selectConflicts)).toMatchObject([{lostValues: {diagnosis: 'Local'}}]);
 });
 
 test('a new sync epoch uploads the synced cases again', async () => {
@@ -167,8 +166,8 @@ test('a new sync epoch uploads the synced cases again', async () => {
 test('an outdated synced case that is uploaded again is not reported as a replaced edit', async () => {
   const {device, syncStore} = await startSignedInDevice({records: {cases: [buildCase({id: 'case-1'})]}});
   syncStore.writeRecords({cases: [{id: 'case-1', diagnosis: 'Remote', updatedAt: '2027-02-01T00:00:00.000Z'}]});
-  syncStore.epoch = 'another program';
+  syncStore.epoch = 'initial:another program';
   await device.sync();
   expect(device.select(selectCases)).toMatchObject([{diagnosis: 'Remote'}]);
-  expect(device.select(selectReplacedEdits)).toEqual([]);
+  expect(device.select(selectConflicts)).toEqual([]);
 });

@@ -1,58 +1,71 @@
-// The rules that decide which version of a record a device keeps. Timestamps are toISOString() strings.
+// The versions of a record that a device creates and uploads. Timestamps are toISOString() strings.
+import {isSameValue, pickFields} from '../domain/collections';
 import {COLLECTIONS} from './collections';
+
+/**
+ * What an unsynced record has besides its fields.
+ *
+ * @typedef {object} Edit
+ * @property {?string[]} changedFields The fields that replace the server's values, or null for all of them.
+ * @property {Object<string, any[]>} priorValues For each changed field, the values that the user replaced.
+ * @property {?string} [pullCursor] Set when `changedFields` becomes null, because pulls then stop merging into it.
+ */
 
 export const PENDING = {syncState: 'pending', syncError: null};
 export const SYNCED = {syncState: 'synced', syncError: null};
 
-// The item status of a feedback request whose case was refused. It stays pending and uploads with the corrected case.
-const FAILED_DEPENDENCY = 424;
+const EMPTY_EDIT = {changedFields: [], priorValues: {}};
 
-/** Returns `stored` with `changes` as a pending version that is later than `stored`, whatever the clock says. */
+/** Queues `stored` for another upload if the server refused it. */
+export function retryVersion(stored) {
+  return stored?.syncState === 'error' ? {...stored, ...PENDING} : stored;
+}
+
+/**
+ * Returns `stored` with `changes` as a pending version that is later than `stored`, whatever the clock says.
+ * `stored` is null for a new record. Changes that equal the stored values create no version.
+ */
 export function createVersion(stored, changes, now) {
-  const updatedAt = new Date(stored ? Math.max(now, Date.parse(stored.updatedAt) + 1) : now).toISOString();
-  return {deletedAt: null, ...stored, ...changes, updatedAt, ...PENDING};
+  if (!stored) {
+    return {deletedAt: null, ...changes, updatedAt: new Date(now).toISOString(), ...PENDING, ...EMPTY_EDIT};
+  }
+  const fields = Object.keys(changes).filter((field) => !isSameValue(changes[field], stored[field]));
+  if (fields.length === 0) {
+    return retryVersion(stored);
+  }
+  const {changedFields, priorValues} = {...EMPTY_EDIT, ...stored};
+  const replacedValues = fields.map((field) => [field, [...(priorValues[field] ?? []), stored[field] ?? null]]);
+  return {
+    ...stored,
+    ...changes,
+    updatedAt: new Date(Math.max(now, Date.parse(stored.updatedAt) + 1)).toISOString(),
+    ...PENDING,
+    changedFields: changedFields && [...new Set([...changedFields, ...fields])],
+    priorValues: {...priorValues, ...Object.fromEntries(replacedValues)},
+  };
 }
 
-/** Queues `stored` for another upload. `acceptedUpdatedAt` records that this version is not an unsynced edit. */
+/** Queues `stored` for another upload, in case the server lacks the record. */
 export function requeueVersion(stored) {
-  return {...stored, ...PENDING, ...(stored.syncState === 'synced' && {acceptedUpdatedAt: stored.updatedAt})};
+  return {...EMPTY_EDIT, ...stored, ...PENDING};
 }
 
-const wasAccepted = (stored) => stored.syncState === 'synced' || stored.acceptedUpdatedAt === stored.updatedAt;
-
-/** Returns the server's record if it is at least as recent as `stored`, and otherwise `stored`. */
-export function mergeServerRecord(stored, serverRecord) {
-  return !stored || serverRecord.updatedAt >= stored.updatedAt ? {...serverRecord, ...SYNCED} : stored;
+/** Queues every field of `stored`, because a restored server can lack any change up to `pullCursor`. */
+export function requeueAllFields(stored, pullCursor) {
+  return {pullCursor, ...requeueVersion(stored), changedFields: null};
 }
 
-/** Applies the server's `result` for the `pushed` version. A version that was stored during the upload stays pending. */
-export function mergePushResult(stored, pushed, result) {
-  if (result.record) {
-    return mergeServerRecord(stored, result.record);
-  }
-  if (stored?.updatedAt !== pushed.updatedAt) {
-    return stored;
-  }
-  if (result.status < 300) {
-    return {...stored, ...SYNCED};
-  }
-  if (result.status < 500 && result.status !== FAILED_DEPENDENCY) {
-    return {...stored, syncState: 'error', syncError: {message: result.message, field: result.field ?? null}};
-  }
-  return stored;
-}
-
-/** Returns whether `merged` discards a change in `stored` that the server never accepted. */
-export function isUnsyncedEditReplaced(collection, stored, merged) {
-  if (!stored || wasAccepted(stored) || (stored.deletedAt && merged.deletedAt)) {
-    return false;
-  }
-  const fields = [...COLLECTIONS[collection].editableFields, 'deletedAt'];
-  return fields.some((field) => (stored[field] ?? null) !== (merged[field] ?? null));
-}
-
-export function buildPushItem({collection, record}) {
+/** `currentCursor` is the device's pull cursor, or null. */
+export function buildPushItem({collection, record}, currentCursor) {
   const {editableFields, otherPushedFields} = COLLECTIONS[collection];
-  const fields = ['id', 'updatedAt', 'deletedAt', ...editableFields, ...otherPushedFields];
-  return Object.fromEntries(fields.map((field) => [field, record[field]]));
+  const fields = ['deletedAt', ...editableFields, ...otherPushedFields];
+  const isPushed = (field) => fields.includes(field);
+  const {changedFields, priorValues, pullCursor = currentCursor} = record;
+  return {
+    ...pickFields(record, ['id', 'updatedAt', ...fields]),
+    changedFields: changedFields?.filter(isPushed),
+    priorValues: pickFields(priorValues, Object.keys(priorValues).filter(isPushed)),
+    // A new record replaces nothing.
+    pullCursor: changedFields?.length === 0 ? undefined : pullCursor,
+  };
 }

@@ -37,11 +37,15 @@ export function listAttendingNames(cases, attendings) {
   return removeDuplicates(names, normalizeName);
 }
 
-/** Returns the role, location and attending of the most recently created, non-imported case, or null. */
-export function getCarryOver(cases, activeLocations) {
+/**
+ * Returns the role, location and attending of the most recently created, non-imported case, or null.
+ * A `loggedAt` after the timestamp `now` comes from a wrong clock, and ranks below every other.
+ */
+export function getCarryOver(cases, activeLocations, now) {
+  const getRank = ({loggedAt}) => (loggedAt > now ? '' : loggedAt);
   let latest = null;
   for (const record of cases) {
-    if (!record.importBatchId && (!latest || record.loggedAt > latest.loggedAt)) {
+    if (!record.importBatchId && (!latest || getRank(record) > getRank(latest))) {
       latest = record;
     }
   }

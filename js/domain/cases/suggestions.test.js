@@ -1,4 +1,4 @@
-import {buildCase, CATALOG, TODAY} from '../../../testing/fixtures';
+import {buildCase, CATALOG, NOW, TODAY} from '../../../testing/fixtures';
 import {getCarryOver, listAttendingNames, listDiagnoses, listTopProcedures} from './suggestions';
 
 const listTopNames = (cases) => listTopProcedures(cases, CATALOG.procedures, TODAY).map(({name}) => name);
@@ -38,14 +38,21 @@ test('a linked misspelling is suggested under the confirmed name', () => {
 describe('carry-over', () => {
   test('uses the most recently created case, not the latest surgery', () => {
     const backdated = buildCase({surgeryDate: '2026-12-01', loggedAt: '2027-01-14T00:00:00.000Z', role: 'assisting'});
-    expect(getCarryOver([buildCase(), backdated], activeLocations).role).toBe('assisting');
+    expect(getCarryOver([buildCase(), backdated], activeLocations, NOW.toISOString()).role).toBe('assisting');
   });
 
   test('ignores imported cases', () => {
-    expect(getCarryOver([buildCase({importBatchId: 'batch'})], activeLocations)).toBeNull();
+    expect(getCarryOver([buildCase({importBatchId: 'batch'})], activeLocations, NOW.toISOString())).toBeNull();
   });
 
   test('omits an archived location', () => {
-    expect(getCarryOver([buildCase({locationId: 'Closed clinic'})], activeLocations).locationId).toBeNull();
+    expect(
+      getCarryOver([buildCase({locationId: 'Closed clinic'})], activeLocations, NOW.toISOString()).locationId,
+    ).toBeNull();
   });
+});
+
+test('a case that was logged with the clock a year ahead does not outrank a later save in carry-over', () => {
+  const cases = [buildCase({loggedAt: '2028-01-14T00:00:00.000Z'}), buildCase({role: 'assisting'})];
+  expect(getCarryOver(cases, CATALOG.locations, NOW.toISOString()).role).toBe('assisting');
 });

@@ -16,7 +16,7 @@ export function DeleteActivitiesSheet({group: {type, date, records}, onDismiss})
       message={`You logged ${formatActivityCount(records.length, type)} on ${formatDate(date)}.`}
       confirmLabel={`Delete ${formatActivityCount(ids.length, type)}`}
       isDestructive
-      onConfirm={() => dispatch(deleteRecords('activities', ids))}
+      onConfirm={() => dispatch(deleteRecords({activities: ids}))}
       onDismiss={onDismiss}>
       {records.length > 1 && (
         <Stepper label="How many to delete" value={count} maximum={records.length} onChange={setCount} />

@@ -11,7 +11,7 @@ export function useLogActivities() {
   const dispatch = useDispatch();
   const showToast = useToast();
   const {programId} = useSelector(selectFellowship);
-  const [undoEntries] = useAsyncAction((ids) => dispatch(deleteRecords('activities', ids)));
+  const [undoEntries] = useAsyncAction((ids) => dispatch(deleteRecords({activities: ids})));
 
   return async function logActivities({type, date, count}) {
     const createdAt = new Date().toISOString();

@@ -27,7 +27,7 @@ export const selectDefaultValues = createSelector(
   [selectCase, selectCases, selectOwnLocations, selectFellowship, selectToday],
   (repeatedCase, cases, locations, fellowship, today) => ({
     ...EMPTY_VALUES,
-    ...(repeatedCase ? copyCase(repeatedCase, locations) : getCarryOver(cases, locations)),
+    ...(repeatedCase ? copyCase(repeatedCase, locations) : getCarryOver(cases, locations, new Date().toISOString())),
     surgeryDate: getDateBounds(fellowship, today).maximumDate,
   }),
 );

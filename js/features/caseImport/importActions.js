@@ -4,7 +4,7 @@ import {getNewProcedureKey} from '../../domain/caseImport/procedureMatching';
 import {splitIntoChunks} from '../../domain/collections';
 import {selectUserId} from '../../state/sessionSlice';
 import {saveUserValue} from '../../storage/userValues';
-import {saveRecords} from '../../sync/recordActions';
+import {deleteRecords} from '../../sync/recordActions';
 import {selectCases, selectCustomProcedures} from '../../sync/recordSelectors';
 import {SYNC_LOCK} from '../../sync/syncEngine';
 import {createCases} from '../caseForm/caseActions';
@@ -71,9 +71,6 @@ export const undoImport = (importBatchId) => (dispatch, getState) => {
       !usedProcedureIds.has(procedure.id) &&
       procedure.id === getImportedProcedureId(getNewProcedureKey(procedure), importBatchId),
   );
-  const deletedAt = new Date().toISOString();
-  const buildDeletion = ({id}) => ({id, deletedAt});
-  return dispatch(
-    saveRecords({cases: allCases.filter(isInBatch).map(buildDeletion), procedures: procedures.map(buildDeletion)}),
-  );
+  const getId = (record) => record.id;
+  return dispatch(deleteRecords({cases: allCases.filter(isInBatch).map(getId), procedures: procedures.map(getId)}));
 };

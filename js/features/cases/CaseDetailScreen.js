@@ -8,11 +8,11 @@ import {useToast} from '../../components/status/Toast';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
+import {deleteRecords} from '../../sync/recordActions';
 import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsWideLayout} from '../../theme/theme';
 import {CaseFeedbackCard} from '../feedback/fellow/CaseFeedbackCard';
-import {deleteCaseWithRequests} from '../feedback/fellow/feedbackActions';
 import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
 import {CaseActionRows} from './CaseActionRows';
 import {CaseSyncState} from './CaseSyncState';
@@ -38,7 +38,7 @@ export function CaseDetailScreen({navigation, route}) {
 
   async function deleteCase() {
     setDeletedRecord(record);
-    await dispatch(deleteCaseWithRequests(caseId));
+    await dispatch(deleteRecords({cases: [caseId]}));
     navigation.goBack();
     showToast({message: 'Case deleted'});
   }

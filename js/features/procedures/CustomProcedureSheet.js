@@ -49,7 +49,7 @@ export function CustomProcedureSheet({procedure, onCreate, onDismiss}) {
   }
 
   async function removeProcedure() {
-    await dispatch(deleteRecords('procedures', [procedure.id]));
+    await dispatch(deleteRecords({procedures: [procedure.id]}));
     onDismiss();
   }
 

@@ -14,7 +14,7 @@ export const toggleFavorite = (procedureId) => (dispatch, getState) => {
     .map((favorite) => favorite.id);
   return dispatch(
     favoriteIds.length > 0
-      ? deleteRecords('favorites', favoriteIds)
+      ? deleteRecords({favorites: favoriteIds})
       : saveRecords({favorites: [{id: createUuid(), procedureId}]}),
   );
 };

@@ -2,11 +2,11 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {Banner} from '../../components/status/Banner';
 import {formatCount} from '../../domain/text/formatting';
+import {selectConflicts} from '../../sync/recordSelectors';
 import {
   selectIsLogComplete,
   selectPendingEntries,
   selectRefusedEntries,
-  selectReplacedEdits,
   selectSyncStatus,
 } from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
@@ -27,7 +27,7 @@ export function SyncBanner() {
   const openScreen = useOpenScreen();
   const status = useSelector(selectSyncStatus);
   const refusedEntries = useSelector(selectRefusedEntries);
-  const replacedCount = useSelector(selectReplacedEdits).length;
+  const replacedCount = useSelector(selectConflicts).length;
   const localData = describeLocalData(useSelector(selectPendingEntries), useSelector(selectIsLogComplete));
   const reviewAction = {label: 'Review', onPress: () => openScreen('SyncStatus')};
 
@@ -35,7 +35,7 @@ export function SyncBanner() {
     return <Banner tone="error" message={`${formatEntryCount(refusedEntries)} couldn’t sync.`} action={reviewAction} />;
   }
   if (replacedCount > 0) {
-    const message = `A newer change from another device replaced ${formatCount(replacedCount, 'edit')} made here.`;
+    const message = `Changes on two devices overlapped and replaced ${formatCount(replacedCount, 'edit')}.`;
     return <Banner tone="warning" message={message} action={reviewAction} />;
   }
   if (status === 'offline') {

@@ -5,19 +5,12 @@ import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {RowGroup} from '../../components/layout/Card';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/status/EmptyState';
-import {joinDetails} from '../../domain/text/formatting';
-import {CASE_ROLE_LABELS} from '../../domain/text/labels';
-import {saveUserValue} from '../../storage/userValues';
 import {retryEntries} from '../../sync/recordActions';
-import {
-  selectPendingEntries,
-  selectRefusedEntries,
-  selectReplacedEdits,
-  selectSyncStatus,
-} from '../../sync/statusSelectors';
+import {selectPendingEntries, selectRefusedEntries, selectSyncStatus} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {selectSyncProgress} from '../../sync/syncSlice';
-import {REPLACED_EDITS_KEY} from '../../sync/valueKeys';
+import {ConflictSection} from './ConflictSection';
+import {summarizeRecord} from './entryDescriptions';
 import {EntrySection} from './EntrySection';
 import {SYNC_STATUS_BADGES} from './SyncStatusButton';
 
@@ -35,8 +28,6 @@ function describeStatus(status, {failureMessage, lastSyncedAt}) {
 }
 
 const getRefusalReason = (record) => record.syncError.message;
-const summarizeRecord = (record) =>
-  joinDetails(record.diagnosis, CASE_ROLE_LABELS[record.role], record.attendingName, record.patientCode, record.note);
 
 export function SyncStatusScreen() {
   const dispatch = useDispatch();
@@ -44,10 +35,8 @@ export function SyncStatusScreen() {
   const progress = useSelector(selectSyncProgress);
   const refusedEntries = useSelector(selectRefusedEntries);
   const pendingEntries = useSelector(selectPendingEntries);
-  const replacedEdits = useSelector(selectReplacedEdits);
   const [syncNow, isSyncing] = useAsyncAction(() => dispatch(requestSync()));
   const [retryAll] = useAsyncAction(() => dispatch(retryEntries(refusedEntries)));
-  const [dismissReplacedEdits] = useAsyncAction(() => dispatch(saveUserValue(REPLACED_EDITS_KEY, null)));
   const {label, tone, icon} = SYNC_STATUS_BADGES[status];
 
   return (
@@ -62,12 +51,7 @@ export function SyncStatusScreen() {
         </EmptyState>
       </RowGroup>
       <EntrySection title="Couldn’t sync" entries={refusedEntries} getSubtitle={getRefusalReason} />
-      <EntrySection
-        title="Edits that were replaced"
-        action={{label: 'Dismiss', onPress: dismissReplacedEdits}}
-        entries={replacedEdits}
-        getSubtitle={summarizeRecord}
-      />
+      <ConflictSection />
       <EntrySection title="Waiting to upload" entries={pendingEntries} getSubtitle={summarizeRecord} />
     </Screen>
   );

@@ -1,7 +1,8 @@
 import {formatActivityCount} from '../../domain/activities/activities';
 import {formatCount, formatDate, joinDetails} from '../../domain/text/formatting';
+import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 
-/** Counts the cases among `entries`, which are what a fellow worries about, or else all changes. */
+/** Counts the cases among `entries`, or all of them if none is a case. */
 export function formatEntryCount(entries) {
   const caseCount = entries.filter(({collection, record}) => collection === 'cases' && !record.deletedAt).length;
   return caseCount > 0 ? formatCount(caseCount, 'case') : formatCount(entries.length, 'change');
@@ -22,3 +23,6 @@ export function describeEntryGroup(entries, getProcedure) {
   const description = GROUP_DESCRIBERS[entries[0].collection](records, getProcedure);
   return joinDetails(description, records[0].deletedAt && 'Deleted');
 }
+
+export const summarizeRecord = (record) =>
+  joinDetails(record.diagnosis, CASE_ROLE_LABELS[record.role], record.attendingName, record.patientCode, record.note);

@@ -17,6 +17,7 @@ from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED
 from plana.logbook.activities.models import Activity
 from plana.logbook.cases.models import Case
+from plana.logbook.conflicts.models import Conflict
 from plana.logbook.procedures.models import Favorite, Procedure
 from plana.notifications.models import Device, Notification, NotificationOffer, NotificationPreference
 from plana.scores.models import GameScore, LeaderboardConsent
@@ -35,6 +36,7 @@ OMITTED_COLUMNS = {
 USER_OWNED_MODELS: list[type[Base]] = [
     AnnouncementRead,
     AuthSession,
+    Conflict,
     Device,
     GameScore,
     LeaderboardConsent,

@@ -10,9 +10,9 @@ from sqlalchemy import ColumnElement, DateTime, Select, bindparam, func, literal
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from plana.core.database import db, start_snapshot
-from plana.core.epoch import get_database_epoch
 from plana.core.schemas import format_timestamp
 from plana.sync.collections.base import Collection
+from plana.sync.epoch import build_sync_epoch
 from plana.sync.registry import COLLECTIONS
 from plana.sync.schemas import PullPage
 
@@ -69,7 +69,7 @@ def pull_records(user_id: UUID, program_id: UUID | None, since: datetime | None)
     page = PullPage(
         next_cursor=format_timestamp(page_end, "microseconds"),
         has_more=any(row.log_end > page_end for row in bounds),
-        sync_epoch=f"{get_database_epoch()}:{program_id}",
+        sync_epoch=build_sync_epoch(program_id),
     ).model_dump()
     for row in bounds:
         records_query = RECORDS_QUERIES[row.collection_name]

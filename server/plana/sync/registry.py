@@ -5,6 +5,7 @@ from typing import Any
 from plana.sync.collections.activities import ActivityCollection
 from plana.sync.collections.base import Collection
 from plana.sync.collections.cases import CaseCollection
+from plana.sync.collections.conflicts import ConflictCollection
 from plana.sync.collections.feedback_requests import FeedbackRequestCollection
 from plana.sync.collections.procedures import FavoriteCollection, ProcedureCollection
 
@@ -15,4 +16,5 @@ COLLECTIONS: list[type[Collection[Any]]] = [
     CaseCollection,
     FeedbackRequestCollection,
     ActivityCollection,
+    ConflictCollection,
 ]

@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 from plana.auth.access import require_permission
 from plana.auth.caller import get_caller
@@ -11,16 +12,20 @@ from plana.sync.schemas import PullPage, PullQuery, PushBody, PushResults
 blueprint = create_blueprint("sync")
 
 
+def get_current_program_id() -> UUID | None:
+    membership = get_caller().membership
+    return membership.program_id if membership else None
+
+
 @blueprint.post("/sync/push", responses={200: PushResults})
 @require_permission(Permission.SYNC_OWN_LOG)
 def push_changes(body: PushBody) -> PushResults:
     """Upload at most 500 of the caller's records. The later updatedAt wins."""
-    return PushResults(results=push_records(get_caller().user.id, body))
+    return push_records(get_caller().user.id, get_current_program_id(), body)
 
 
 @blueprint.get("/sync/pull", responses={200: PullPage})
 @require_permission(Permission.SYNC_OWN_LOG)
 def pull_changes(query: PullQuery) -> dict[str, Any]:
     """Download the caller's records that changed after a cursor, tombstones included."""
-    caller = get_caller()
-    return pull_records(caller.user.id, caller.membership.program_id if caller.membership else None, query.since)
+    return pull_records(get_caller().user.id, get_current_program_id(), query.since)

@@ -6,19 +6,50 @@ from plana.core.schemas import Schema, Timestamp
 from plana.feedback.schemas import FeedbackRequestItem, FeedbackRequestRecord
 from plana.logbook.activities.schemas import ActivityItem, ActivityRecord
 from plana.logbook.cases.schemas import CaseItem, CaseRecord
+from plana.logbook.conflicts.schemas import ConflictItem, ConflictRecord
 from plana.logbook.procedures.schemas import FavoriteItem, FavoriteRecord, ProcedureItem, ProcedureRecord
+from plana.sync.edits import Edit
 
 OMIT_IF_NONE = Field(exclude_if=lambda value: value is None)
+
+
+class PushedProcedure(ProcedureItem, Edit):
+    pass
+
+
+class PushedFavorite(FavoriteItem, Edit):
+    pass
+
+
+class PushedCase(CaseItem, Edit):
+    pass
+
+
+class PushedFeedbackRequest(FeedbackRequestItem, Edit):
+    pass
+
+
+class PushedActivity(ActivityItem, Edit):
+    pass
+
+
+class PushedConflict(ConflictItem, Edit):
+    pass
 
 
 class PushBody(Schema):
     """Items are validated one by one, so an invalid item does not fail its batch."""
 
-    procedures: list[SkipValidation[ProcedureItem]] = Field(default_factory=list)
-    favorites: list[SkipValidation[FavoriteItem]] = Field(default_factory=list)
-    cases: list[SkipValidation[CaseItem]] = Field(default_factory=list)
-    feedback_requests: list[SkipValidation[FeedbackRequestItem]] = Field(default_factory=list)
-    activities: list[SkipValidation[ActivityItem]] = Field(default_factory=list)
+    procedures: list[SkipValidation[PushedProcedure]] = Field(default_factory=list)
+    favorites: list[SkipValidation[PushedFavorite]] = Field(default_factory=list)
+    cases: list[SkipValidation[PushedCase]] = Field(default_factory=list)
+    feedback_requests: list[SkipValidation[PushedFeedbackRequest]] = Field(default_factory=list)
+    activities: list[SkipValidation[PushedActivity]] = Field(default_factory=list)
+    conflicts: list[SkipValidation[PushedConflict]] = Field(default_factory=list)
+    sync_epoch: str | None = Field(
+        None,
+        description="The latest one that the device received. If it predates a restore, `changedFields` is ignored.",
+    )
 
 
 class PushResult(Schema):
@@ -29,12 +60,14 @@ class PushResult(Schema):
     field: Annotated[str | None, OMIT_IF_NONE] = None
     message: Annotated[str | None, OMIT_IF_NONE] = None
     record: Annotated[
-        CaseRecord | ActivityRecord | FeedbackRequestRecord | ProcedureRecord | FavoriteRecord | None, OMIT_IF_NONE
+        CaseRecord | ActivityRecord | FeedbackRequestRecord | ProcedureRecord | FavoriteRecord | ConflictRecord | None,
+        OMIT_IF_NONE,
     ] = None
 
 
 class PushResults(Schema):
     results: list[PushResult]
+    sync_epoch: str
 
 
 class PullQuery(Schema):
@@ -47,6 +80,7 @@ class PullPage(Schema):
     cases: list[CaseRecord] = Field(default_factory=list)
     feedback_requests: list[FeedbackRequestRecord] = Field(default_factory=list)
     activities: list[ActivityRecord] = Field(default_factory=list)
+    conflicts: list[ConflictRecord] = Field(default_factory=list)
     next_cursor: str
     has_more: bool
     sync_epoch: str

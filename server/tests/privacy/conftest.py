@@ -21,6 +21,7 @@ from plana.notifications.models import (
 from plana.scores.models import GameScore, LeaderboardConsent
 from tests.factories import build_activity, build_case, build_record
 from tests.privacy.support import download_archive
+from tests.sync.support import build_conflict
 
 
 def add_account_rows(actor):
@@ -57,6 +58,7 @@ def add_log(fellow, attending):
         cases=cases,
         feedbackRequests=requests,
         activities=[build_activity()],
+        conflicts=[build_conflict(recordId=cases[0]["id"])],
     )
     response = attending.client.post(
         f"/feedback/requests/{requests[0]['id']}/answer",

@@ -6,7 +6,7 @@ from pydantic.alias_generators import to_camel
 
 from plana.sync.registry import COLLECTIONS
 from tests.factories import Actor, build_activity, build_case, build_record, get_procedure_id
-from tests.sync.support import build_procedure
+from tests.sync.support import build_conflict, build_procedure
 
 
 def build_feedback_request(fellow):
@@ -25,6 +25,7 @@ BUILDERS = {
     "cases": (build_case, lambda: {"diagnosis": "Macular hole"}),
     "feedback_requests": (build_feedback_request, lambda: {"note": "How was my closure?"}),
     "activities": (lambda _: build_activity(), lambda: {"type": "laser"}),
+    "conflicts": (lambda _: build_conflict(), lambda: {"lostValues": {"role": "assisting"}}),
 }
 
 

@@ -1,5 +1,7 @@
 """Helpers of the sync tests."""
 
+from uuid import uuid4
+
 from sqlalchemy import text
 
 from plana.core.database import db
@@ -18,6 +20,12 @@ LOCK_WAITER_QUERY = text(
 
 def build_procedure(**fields):
     return build_record(**{"name": "Macular buckle", "category": "SB"} | fields)
+
+
+def build_conflict(**fields):
+    return build_record(
+        **{"collection": "cases", "recordId": str(uuid4()), "lostValues": {"diagnosis": "ERM"}} | fields
+    )
 
 
 def pull_all_pages(actor, since=None):

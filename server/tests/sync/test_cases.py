@@ -97,7 +97,9 @@ def test_case_can_be_deleted_after_a_refused_edit(fellow, refused_change):
     case = build_case(fellow)
     fellow.push(cases=[case])
     [stored] = fellow.pull()["cases"]
-    assert fellow.push(cases=[case | refused_change | TOMBSTONE]) == [{"id": case["id"], "status": 200}]
+    assert fellow.push(cases=[case | refused_change | TOMBSTONE]) == [
+        {"id": case["id"], "status": 200, "record": stored | TOMBSTONE}
+    ]
     assert fellow.pull()["cases"] == [stored | TOMBSTONE]
 
 

@@ -12,7 +12,7 @@ def send_body(fellow, body, content_type="application/json"):
 
 
 def test_empty_push_has_no_results(fellow):
-    assert send_body(fellow, "{}") == (200, {"results": []})
+    assert send_body(fellow, "{}") == (200, {"results": [], "syncEpoch": fellow.pull()["syncEpoch"]})
 
 
 @pytest.mark.parametrize(
@@ -50,7 +50,7 @@ def test_nul_character_is_named_as_the_cause(fellow):
 
 
 def test_body_of_2_mb_is_accepted(fellow):
-    assert send_body(fellow, "{}".ljust(2_097_152)) == (200, {"results": []})
+    assert send_body(fellow, "{}".ljust(2_097_152)) == (200, {"results": [], "syncEpoch": fellow.pull()["syncEpoch"]})
 
 
 def test_body_over_2_mb_is_refused(fellow):

@@ -11,16 +11,10 @@ import {toCalendarDate} from '../../../domain/calendar/dates';
 import {DELETED_AUTHOR_NAME} from '../../../domain/text/attendingNames';
 import {formatRelativeDate, joinDetails} from '../../../domain/text/formatting';
 import {selectToday} from '../../../state/deviceSlice';
-import {retryEntries} from '../../../sync/recordActions';
+import {isAcceptedByServer, retryEntries} from '../../../sync/recordActions';
 import {AnsweredBadge, FeedbackContent, WaitingBadge} from '../FeedbackContent';
 import {withdrawRequest} from './feedbackActions';
-import {
-  isAcceptedByServer,
-  isAnswered,
-  isOpen,
-  selectCanRequestFeedback,
-  selectFeedbackOfCase,
-} from './feedbackSelectors';
+import {isAnswered, isOpen, selectCanRequestFeedback, selectFeedbackOfCase} from './feedbackSelectors';
 import {RequestFeedbackSheet} from './RequestFeedbackSheet';
 
 function AnswerCard({request}) {

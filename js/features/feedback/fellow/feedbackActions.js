@@ -1,8 +1,6 @@
 // A fellow's changes to their own requests. They work offline.
 import {v4 as createUuid} from 'uuid';
-import {saveRecords} from '../../../sync/recordActions';
-import {selectFeedbackRequests} from '../../../sync/recordSelectors';
-import {isAcceptedByServer} from './feedbackSelectors';
+import {isAcceptedByServer, saveRecords} from '../../../sync/recordActions';
 
 export function buildFeedbackRequest(caseId, note, createdAt) {
   return {id: createUuid(), caseId, note: note.trim() || null, status: 'pending', createdAt};
@@ -21,11 +19,3 @@ function buildWithdrawal(request) {
 }
 
 export const withdrawRequest = (request) => saveRecords({feedbackRequests: [buildWithdrawal(request)]});
-
-/** The server withdraws the requests that it has. Any other would wait indefinitely for a case that was refused. */
-export const deleteCaseWithRequests = (caseId) => (dispatch, getState) => {
-  const feedbackRequests = selectFeedbackRequests(getState())
-    .filter((request) => request.caseId === caseId && !isAcceptedByServer(request))
-    .map(buildWithdrawal);
-  return dispatch(saveRecords({cases: [{id: caseId, deletedAt: new Date().toISOString()}], feedbackRequests}));
-};

@@ -1,8 +1,8 @@
 import {startSignedInDevice} from '../../../../testing/device';
 import {buildCase} from '../../../../testing/fixtures';
-import {saveRecords} from '../../../sync/recordActions';
+import {deleteRecords, saveRecords} from '../../../sync/recordActions';
 import {selectUnsyncedEntries} from '../../../sync/statusSelectors';
-import {deleteCaseWithRequests, requestFeedback} from './feedbackActions';
+import {requestFeedback} from './feedbackActions';
 
 let device;
 let syncStore;
@@ -35,7 +35,7 @@ test('the request of a refused case uploads with the corrected case', async () =
 });
 
 test('deleting a refused case leaves no request waiting to upload', async () => {
-  await device.dispatch(deleteCaseWithRequests('case-1'));
+  await device.dispatch(deleteRecords({cases: ['case-1']}));
   await device.sync();
   expect(device.select(selectUnsyncedEntries)).toEqual([]);
 });

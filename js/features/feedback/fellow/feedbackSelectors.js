@@ -7,9 +7,6 @@ import {selectCases, selectFeedbackRequests, selectProcedureLookup} from '../../
 export const isAnswered = (request) => request.status === 'answered';
 export const isOpen = (request) => request.status === 'pending' || request.status === 'unrouted';
 
-/** Only the server sets `fellowId`. */
-export const isAcceptedByServer = (request) => request.fellowId !== undefined;
-
 export const selectCanRequestFeedback = (state) =>
   Boolean(selectProgram(state)?.feedbackEnabled && selectAccount(state).permissions.includes('log_cases'));
 

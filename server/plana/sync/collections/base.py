@@ -12,6 +12,7 @@ from plana.directory.fellowships import Fellowship
 from plana.logbook.clock import SyncClock
 from plana.logbook.models import SyncedEntity
 from plana.logbook.schemas import SyncItem
+from plana.sync.edits import JsonFields
 
 # Column values by column name.
 RowValues = Mapping[str, Any]
@@ -26,6 +27,8 @@ class PushContext:
     # The current or most recent fellowship is first.
     fellowships: list[Fellowship]
     clock: SyncClock
+    # Whether a backup was restored after the device last synced.
+    is_epoch_stale: bool
 
 
 class Collection(Generic[ItemT]):
@@ -37,7 +40,7 @@ class Collection(Generic[ItemT]):
     # What a device pushes, and what it receives: the same fields plus the server-owned ones.
     item_schema: ClassVar[type[SyncItem]]
     record_schema: ClassVar[type[SyncItem]]
-    # Whether an accepted item's result includes the stored record. A superseded item's result always does.
+    # Whether every result includes the stored record, and not only one that differs from the pushed item.
     returns_accepted_records: ClassVar[bool] = False
 
     def __init__(self, context: PushContext, items: list[ItemT]) -> None:
@@ -60,9 +63,14 @@ class Collection(Generic[ItemT]):
         return load_dicts(select(cls.model.__table__).where(*conditions).order_by(cls.model.synced_at))
 
     @classmethod
-    def load_records(cls, user_id: UUID, *conditions: ColumnElement[bool]) -> list[SyncItem]:
-        rows = cls.load_rows(cls.build_owner_condition(user_id), *conditions)
-        return [cls.record_schema.model_validate(row) for row in rows]
+    def dump_item_fields(cls, row: RowValues) -> JsonFields:
+        """Return `row` as a device would push it."""
+        return cls.record_schema.model_validate(row).model_dump(mode="json", include=set(cls.item_schema.model_fields))
+
+    @classmethod
+    def fill_omitted_fields(cls, pushed: JsonFields, stored: JsonFields) -> JsonFields:
+        """An earlier release of the app omits the fields that it does not know."""
+        return stored | pushed
 
 
 def is_date_changed(item: SyncItem, stored: RowValues | None, column: str) -> bool:

@@ -1,0 +1,79 @@
+// The rules that decide what a device keeps when the server sends a record or answers an upload.
+import {isSameValue, pickFields} from '../domain/collections';
+import {COLLECTIONS} from './collections';
+import {createVersion, SYNCED} from './versions';
+
+/**
+ * `record` is the version to keep. `lostValues` holds the unsynced values that it discards, if there are any.
+ *
+ * @typedef {{record: ?object, lostValues?: object}} Merge
+ */
+
+// The item status of a feedback request whose case was refused. It stays pending and uploads with the corrected case.
+const FAILED_DEPENDENCY = 424;
+
+const isChanged = (stored, field) => stored.changedFields?.includes(field) ?? true;
+
+function listDifferingFields(collection, stored, serverRecord) {
+  return COLLECTIONS[collection].editableFields.filter((field) => !isSameValue(stored[field], serverRecord[field]));
+}
+
+/** The unsynced version is the later one. It takes the server's value for each field that it has not changed. */
+function mergeEarlierRecord(collection, stored, serverRecord) {
+  const fields = listDifferingFields(collection, stored, serverRecord).filter((field) => !isChanged(stored, field));
+  return {record: fields.length > 0 ? {...stored, ...pickFields(serverRecord, fields)} : stored};
+}
+
+/** The server's version wins. An unsynced change to a field that it has not changed is applied on top of it. */
+function mergeLaterRecord(collection, stored, adopted) {
+  const isDeletionDifferent = Boolean(stored.deletedAt) !== Boolean(adopted.deletedAt);
+  const canReapply = (field) =>
+    !isDeletionDifferent &&
+    adopted.updatedAt > stored.updatedAt &&
+    stored.priorValues[field]?.some((value) => isSameValue(value, adopted[field]));
+
+  const fields = listDifferingFields(collection, stored, adopted).filter((field) => isChanged(stored, field));
+  const lostFields = fields.filter((field) => !canReapply(field));
+  if (isDeletionDifferent && (stored.deletedAt || stored.priorValues.deletedAt || lostFields.length > 0)) {
+    lostFields.push('deletedAt');
+  }
+  return {
+    record: createVersion(adopted, pickFields(stored, fields.filter(canReapply)), Date.parse(adopted.updatedAt)),
+    lostValues: lostFields.length > 0 ? pickFields(stored, lostFields) : undefined,
+  };
+}
+
+/** @returns {Merge} */
+export function mergeServerRecord(collection, stored, serverRecord) {
+  if (stored && serverRecord.updatedAt < stored.updatedAt) {
+    return mergeEarlierRecord(collection, stored, serverRecord);
+  }
+  const adopted = {...serverRecord, ...SYNCED};
+  const hasUnsyncedEdit = stored && stored.syncState !== 'synced' && COLLECTIONS[collection].editableFields.length > 0;
+  if (!hasUnsyncedEdit || (stored.deletedAt && adopted.deletedAt)) {
+    return {record: adopted};
+  }
+  return mergeLaterRecord(collection, stored, adopted);
+}
+
+/**
+ * Applies the server's `result` for the `pushed` version. A version that was stored during the upload stays pending.
+ *
+ * @returns {Merge}
+ */
+export function mergePushResult(collection, stored, pushed, result) {
+  if (result.record) {
+    return mergeServerRecord(collection, stored, result.record);
+  }
+  if (stored?.updatedAt !== pushed.updatedAt) {
+    return {record: stored};
+  }
+  if (result.status < 300) {
+    const {changedFields, priorValues, pullCursor, ...fields} = stored;
+    return {record: {...fields, ...SYNCED}};
+  }
+  if (result.status < 500 && result.status !== FAILED_DEPENDENCY) {
+    return {record: {...stored, syncState: 'error', syncError: {message: result.message, field: result.field ?? null}}};
+  }
+  return {record: stored};
+}

@@ -1,0 +1,81 @@
+import {flushPromises, startSignedInDevice} from '../../testing/device';
+import {buildCase} from '../../testing/fixtures';
+import {saveUserValue, selectUserValue} from '../storage/userValues';
+import {deleteRecords, restoreConflict, saveRecords} from './recordActions';
+import {selectCases, selectConflicts} from './recordSelectors';
+import {PULL_STATE_KEY} from './valueKeys';
+
+const BEFORE_THE_EDIT = '2027-01-02T00:00:00.000Z';
+const AFTER_THE_EDIT = '2027-02-01T00:00:00.000Z';
+const id = 'case-1';
+
+let device;
+let server;
+let syncStore;
+
+beforeEach(async () => {
+  ({device, server, syncStore} = await startSignedInDevice({records: {cases: [buildCase({id, role: 'primary'})]}}));
+});
+
+afterEach(() => device.stop());
+
+async function dispatchAndSync(thunk) {
+  await device.dispatch(thunk);
+  await flushPromises();
+  await device.sync();
+}
+
+const editCase = (fields) => dispatchAndSync(saveRecords({cases: [{id, ...fields}]}));
+const editOnOtherDevice = (fields) => syncStore.writeRecords({cases: [{id, ...fields}]});
+
+test.each([BEFORE_THE_EDIT, AFTER_THE_EDIT])('an edit keeps a change to another field from %s', async (updatedAt) => {
+  editOnOtherDevice({role: 'assisting', updatedAt});
+  await editCase({patientCode: 'A-17'});
+  expect(device.select(selectCases)).toMatchObject([{role: 'assisting', patientCode: 'A-17', syncState: 'synced'}]);
+});
+
+test('saving the stored values uploads nothing', async () => {
+  await editCase({role: 'primary'});
+  expect(server.listRequests('POST /sync/push')).toEqual([]);
+});
+
+test('a conflict holds only the replaced value', async () => {
+  editOnOtherDevice({locationId: 'Closed clinic', updatedAt: AFTER_THE_EDIT});
+  await editCase({locationId: 'Location B', patientCode: 'A-17'});
+  expect(device.select(selectConflicts)[0].lostValues).toEqual({locationId: 'Location B'});
+});
+
+test('restoring a conflict uploads the replaced value', async () => {
+  editOnOtherDevice({diagnosis: 'Remote', updatedAt: AFTER_THE_EDIT});
+  await editCase({diagnosis: 'Local'});
+  await dispatchAndSync(restoreConflict(device.select(selectConflicts)[0]));
+  expect(syncStore.listRecords('cases')).toMatchObject([{diagnosis: 'Local'}]);
+});
+
+test('a deletion that a later edit undid can be restored', async () => {
+  editOnOtherDevice({diagnosis: 'Remote', updatedAt: AFTER_THE_EDIT});
+  await dispatchAndSync(deleteRecords({cases: [id]}));
+  await dispatchAndSync(restoreConflict(device.select(selectConflicts)[0]));
+  expect(device.select(selectCases)).toEqual([]);
+});
+
+test('an edit that a later deletion replaced can be restored', async () => {
+  editOnOtherDevice({deletedAt: AFTER_THE_EDIT, updatedAt: AFTER_THE_EDIT});
+  await editCase({diagnosis: 'Local'});
+  await dispatchAndSync(restoreConflict(device.select(selectConflicts)[0]));
+  expect(device.select(selectCases)).toMatchObject([{diagnosis: 'Local'}]);
+});
+
+test('a synced value that a restore lost and a later version replaced becomes a conflict', async () => {
+  await editCase({role: 'assisting'});
+  syncStore.restoreEmptyBackup();
+  syncStore.writeRecords({cases: [buildCase({id, role: 'primary', updatedAt: AFTER_THE_EDIT})]});
+  await device.sync();
+  expect(device.select(selectConflicts)).toMatchObject([{lostValues: {role: 'assisting'}}]);
+});
+
+test('a cursor from a release that read other fields is not used', async () => {
+  const {cursor, epoch} = device.select((state) => selectUserValue(state, PULL_STATE_KEY));
+  await dispatchAndSync(saveUserValue(PULL_STATE_KEY, {cursor, epoch, isComplete: true}));
+  expect(server.listRequests('GET /sync/pull').at(-1).query).toEqual({});
+});

@@ -1,0 +1,14 @@
+"""The sync epoch: "<database epoch>:<program id>". When it changes, a device uploads and downloads everything."""
+
+from uuid import UUID
+
+from plana.core.epoch import get_database_epoch
+
+
+def build_sync_epoch(program_id: UUID | None) -> str:
+    return f"{get_database_epoch()}:{program_id}"
+
+
+def is_epoch_stale(device_epoch: str | None, sync_epoch: str) -> bool:
+    """Whether a backup was restored after the device received `device_epoch`."""
+    return device_epoch is not None and device_epoch.partition(":")[0] != sync_epoch.partition(":")[0]

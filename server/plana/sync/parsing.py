@@ -1,0 +1,49 @@
+"""Validation of pushed items. An item for a stored record is completed from that record first."""
+
+from contextlib import suppress
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from pydantic import ValidationError
+
+from plana.core.errors import FieldError, convert_validation_error
+from plana.logbook.schemas import SyncItem
+from plana.sync.collections.base import Collection, PushContext, RowValues
+from plana.sync.edits import Edit, keep_unchanged_fields
+
+
+@dataclass(frozen=True)
+class ParsedItem:
+    item: SyncItem
+    # None for a record that is not stored.
+    edit: Edit | None = None
+
+
+def get_raw_id(raw_item: object) -> str | None:
+    raw_id = raw_item.get("id") if isinstance(raw_item, dict) else None
+    return raw_id if isinstance(raw_id, str) and raw_id.isascii() else None
+
+
+def parse_id(raw_item: object) -> UUID | None:
+    with suppress(ValueError):
+        return UUID(get_raw_id(raw_item) or "")
+    return None
+
+
+def parse_item(
+    collection_class: type[Collection[Any]], context: PushContext, raw_item: object, stored: RowValues | None
+) -> ParsedItem:
+    if not isinstance(raw_item, dict):
+        raise FieldError(None, "Each item must be a JSON object")
+    try:
+        if stored is None or stored[collection_class.model.owner_column] != context.user_id:
+            return ParsedItem(collection_class.item_schema.model_validate(raw_item))
+        edit = Edit.model_validate(raw_item)
+        stored_fields = collection_class.dump_item_fields(stored)
+        # After a restore, the stored record can lack changes that the device has already uploaded.
+        pushed_fields = raw_item if context.is_epoch_stale else keep_unchanged_fields(edit, raw_item, stored_fields)
+        fields = collection_class.fill_omitted_fields(pushed_fields, stored_fields)
+        return ParsedItem(collection_class.item_schema.model_validate(fields, context=stored), edit)
+    except ValidationError as error:
+        raise convert_validation_error(error) from error

@@ -1,0 +1,119 @@
+"""Two devices that change one case."""
+
+import pytest
+
+from tests.factories import build_case
+from tests.responses import list_values
+from tests.sync.support import LATER, TOMBSTONE, build_conflict
+
+LATEST = "2026-07-14T18:00:00.002Z"
+STALE_EPOCH = "before-the-restore:program"
+
+
+@pytest.fixture
+def case(fellow):
+    """A case that both devices have."""
+    item = build_case(fellow, role="primary", diagnosis="ERM")
+    fellow.push(cases=[item])
+    return item
+
+
+def build_edit(item, updated_at, **changes):
+    prior_values = {field: [item[field]] for field in changes}
+    return item | changes | {"updatedAt": updated_at, "changedFields": list(changes), "priorValues": prior_values}
+
+
+def pull_case(fellow):
+    [record] = fellow.pull()["cases"]
+    return record
+
+
+def pull_lost_values(fellow):
+    return list_values(fellow.pull()["conflicts"], "lostValues")
+
+
+@pytest.fixture
+def changed_role(fellow, case):
+    fellow.push(cases=[build_edit(case, LATER, role="assisting")])
+
+
+@pytest.mark.usefixtures("changed_role")
+class TestAfterAnotherDeviceChangedTheRole:
+    def test_edit_of_another_field_keeps_both_changes(self, fellow, case):
+        fellow.push(cases=[build_edit(case, LATEST, patientCode="A-17")], syncEpoch=fellow.pull()["syncEpoch"])
+        record = pull_case(fellow)
+        assert (record["role"], record["patientCode"]) == ("assisting", "A-17")
+
+    def test_edit_of_another_field_returns_the_merged_record(self, fellow, case):
+        [result] = fellow.push(cases=[build_edit(case, LATEST, patientCode="A-17")])
+        assert result["record"] == pull_case(fellow)
+
+    def test_edit_of_another_field_creates_no_conflict(self, fellow, case):
+        fellow.push(cases=[build_edit(case, LATEST, patientCode="A-17")])
+        assert pull_lost_values(fellow) == []
+
+    def test_stale_epoch_replaces_every_field(self, fellow, case):
+        fellow.push(cases=[build_edit(case, LATEST, patientCode="A-17")], syncEpoch=STALE_EPOCH)
+        assert pull_case(fellow)["role"] == "primary"
+
+    def test_stale_epoch_keeps_a_value_that_the_device_had_not_pulled_as_a_conflict(self, fellow, case):
+        fellow.push(cases=[build_edit(case, LATEST, patientCode="A-17")], syncEpoch=STALE_EPOCH)
+        assert pull_lost_values(fellow) == [{"role": "assisting"}]
+
+    def test_stale_epoch_creates_no_conflict_for_a_version_that_the_device_had_pulled(self, fellow, case):
+        edit = build_edit(case, LATEST, patientCode="A-17") | {"pullCursor": fellow.pull()["nextCursor"]}
+        fellow.push(cases=[edit], syncEpoch=STALE_EPOCH)
+        assert pull_lost_values(fellow) == []
+
+    def test_epoch_of_an_earlier_program_is_not_stale(self, fellow, case):
+        database_epoch, _ = fellow.pull()["syncEpoch"].split(":")
+        fellow.push(cases=[build_edit(case, LATEST, patientCode="A-17")], syncEpoch=f"{database_epoch}:other")
+        assert pull_case(fellow)["role"] == "assisting"
+
+
+def test_concurrent_edit_of_one_field_keeps_the_replaced_value_as_a_conflict(fellow, case):
+    fellow.push(cases=[build_edit(case, LATER, diagnosis="VMT")])
+    fellow.push(cases=[build_edit(case, LATEST, diagnosis="FTMH")])
+    assert pull_lost_values(fellow) == [{"diagnosis": "VMT"}]
+
+
+def test_edit_of_a_known_value_creates_no_conflict(fellow, case):
+    fellow.push(cases=[build_edit(case, LATER, diagnosis="VMT")])
+    assert pull_lost_values(fellow) == []
+
+
+def test_repeated_push_creates_one_conflict(fellow, case):
+    fellow.push(cases=[build_edit(case, LATER, diagnosis="VMT")])
+    for _ in range(2):
+        fellow.push(cases=[build_edit(case, LATEST, diagnosis="FTMH")])
+    assert len(pull_lost_values(fellow)) == 1
+
+
+def test_edit_that_undoes_a_concurrent_deletion_creates_a_conflict(fellow, case):
+    fellow.push(cases=[case | TOMBSTONE])
+    fellow.push(cases=[build_edit(case, LATEST, diagnosis="VMT")])
+    assert pull_lost_values(fellow) == [{"deletedAt": LATER}]
+
+
+def test_undo_of_a_known_deletion_creates_no_conflict(fellow, case):
+    fellow.push(cases=[case | TOMBSTONE])
+    fellow.push(cases=[build_edit(case | TOMBSTONE, LATEST, deletedAt=None)])
+    assert pull_lost_values(fellow) == []
+
+
+def test_omitted_field_keeps_its_stored_value(fellow, case):
+    fellow.push(cases=[case | {"updatedAt": LATER, "patientCode": "A-17"}])
+    del case["patientCode"]
+    fellow.push(cases=[case | {"updatedAt": LATEST}])
+    assert pull_case(fellow)["patientCode"] == "A-17"
+
+
+def test_dismissed_conflict_keeps_no_value(fellow):
+    fellow.push(conflicts=[build_conflict() | TOMBSTONE])
+    assert pull_lost_values(fellow) == [{}]
+
+
+@pytest.mark.parametrize("lost_values", [{"diagnosis": "MRN 1234567"}, {"unknownField": "ERM"}, {"role": "chief"}])
+def test_conflict_with_a_value_that_a_case_cannot_hold_is_refused(fellow, lost_values):
+    [result] = fellow.push(conflicts=[build_conflict(lostValues=lost_values)])
+    assert (result["status"], result["field"]) == (422, "lostValues")
