@@ -13,7 +13,8 @@ export function setSignInRoute(server, route) {
 
 /** Returns a route handler after which GET /me returns `account`. */
 export function buildAccountChangeHandler(account) {
-  return ({user}) => {
+  return ({route, user}) => {
     user.account = account;
+    return {'PATCH /me': account.user, 'POST /join': account.membership}[route];
   };
 }

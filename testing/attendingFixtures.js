@@ -9,7 +9,13 @@ export const DIRECTORY = {
   faculty: [
     {id: 'okafor', name: 'Ada Okafor', status: 'active', caseCount: 40, variations: [VARIATION]},
     {id: 'munoz', name: 'Luis Muñoz', status: 'active', caseCount: 0, variations: []},
-    {id: 'lee', name: 'Pat Lee', status: 'no_account', caseCount: 7, variations: [{variant: 'pat lee'}]},
+    {
+      id: 'lee',
+      name: 'Pat Lee',
+      status: 'no_account',
+      caseCount: 7,
+      variations: [{id: 'variation-2', variant: 'pat lee', name: 'Pat Lee', caseCount: 7, requestCount: 0}],
+    },
   ],
   admissions: [{memberId: 'patricia', fullName: 'Patricia Lee', email: 'pat@example.org', claimedMemberId: 'lee'}],
 };

@@ -10,6 +10,7 @@ import {startLifecycle} from '../js/session/lifecycle';
 import {signIn} from '../js/session/sessionActions';
 import {createStore} from '../js/store';
 import {requestSync} from '../js/sync/syncEngine';
+import {checkApiContract} from './apiContract';
 import {buildAccount, CATALOG} from './fixtures';
 
 /** Resolves after all promise work that does not wait for a timer. */
@@ -34,6 +35,7 @@ export function createTestServices(server) {
 /** Returns a stand-in server with one user, who has `records`. */
 export function createTestServer({account = buildAccount(), catalog = CATALOG, records = {}} = {}) {
   const server = createFakeServer(catalog);
+  server.fetch = checkApiContract(server.fetch);
   const serverUser = server.addUser(account);
   serverUser.syncStore.writeRecords(records);
   return {server, serverUser, syncStore: serverUser.syncStore};

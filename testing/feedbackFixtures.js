@@ -1,4 +1,4 @@
-import {buildRecord} from './fixtures';
+import {buildOperationView, buildRecord} from './fixtures';
 
 /** Returns a fellow's synced request that waits for Ada Okafor. */
 export function buildRequest(caseId, fields) {
@@ -27,10 +27,11 @@ export function buildAnswer(caseId, fields) {
 export function buildListedRequest(id, fields) {
   return {
     id,
-    fellowName: 'Maya Raman',
-    procedureName: 'PPV + ERM peel',
-    role: 'primary',
+    ...buildOperationView('PPV + ERM peel'),
     surgeryDate: '2027-01-13',
+    diagnosis: 'ERM',
+    patientCode: null,
+    note: null,
     ...fields,
   };
 }

@@ -1,4 +1,6 @@
 // Test data. Catalog ids are the names, so a test can write `procedureId: 'PPV + SB'`.
+import {CATEGORY_DEFAULTS} from '../js/domain/operations/groups';
+import procedureGroups from '../server/migrations/data/procedure_groups.json';
 import procedures from '../server/migrations/data/procedures.json';
 
 export const TODAY = '2027-01-14';
@@ -17,7 +19,12 @@ export const FELLOWSHIP = {
 };
 
 export const CATALOG = {
-  procedures: procedures.map((procedure) => ({...procedure, id: procedure.name, custom: false})),
+  procedures: procedures.map((procedure) => ({
+    ...procedure,
+    id: procedure.name,
+    custom: false,
+    group: procedureGroups[procedure.name] ?? CATEGORY_DEFAULTS[procedure.category].group,
+  })),
   locations: [
     {id: 'Location A', programId, name: 'Location A', archived: false},
     {id: 'Location B', programId, name: 'Location B', archived: false},
@@ -55,7 +62,16 @@ const ROLE_PERMISSIONS = {
 export function buildAccount(role = 'fellow', {user, membership, program, ...fields} = {}) {
   return {
     user: {id: 'maya', email: 'maya@example.org', displayName: 'Maya Raman', biometricEnabled: false, ...user},
-    membership: {id: 'membership', programId, role, status: 'active', ...membership},
+    membership: {
+      id: 'membership',
+      userId: 'maya',
+      fellowshipStart: null,
+      fellowshipEnd: null,
+      programId,
+      role,
+      status: 'active',
+      ...membership,
+    },
     program: {
       id: programId,
       name: FELLOWSHIP.programName,
@@ -95,6 +111,10 @@ export function buildCase({surgeryDate = '2027-01-12', ...fields} = {}) {
     attendingMemberId: fields.attendingName ? null : 'okafor',
     surgeryDate,
     patientCode: null,
+    stepKeys: [],
+    eye: null,
+    complicationKeys: [],
+    privateNote: null,
     loggedAt: `${surgeryDate}T00:00:00.000Z`,
     loggedLocalDate: surgeryDate,
     importBatchId: null,
@@ -104,4 +124,17 @@ export function buildCase({surgeryDate = '2027-01-12', ...fields} = {}) {
 
 export function buildActivity({date = '2027-01-12', ...fields} = {}) {
   return buildRecord({programId, type: 'injection', date, createdAt: `${date}T00:00:00.000Z`, ...fields});
+}
+
+/** Returns the fields that everyone but the owner receives about an operation with a catalog procedure. */
+export function buildOperationView(procedureName) {
+  const {name, category, group, cptCode} = CATALOG.procedures.find(({id}) => id === procedureName);
+  return {
+    fellowName: 'Maya Raman',
+    procedure: {name, category, group, cptCode},
+    stepKeys: [],
+    eye: null,
+    role: 'primary',
+    surgeryDate: TODAY,
+  };
 }

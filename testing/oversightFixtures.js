@@ -1,5 +1,5 @@
 // Responses of the staff endpoints. TODAY is day 198 of FELLOWSHIP's 731.
-import {CATALOG, FELLOWSHIP, TODAY} from './fixtures';
+import {buildOperationView, CATALOG, FELLOWSHIP, TODAY} from './fixtures';
 
 /** Vitrectomy, of which 28 are expected by TODAY, and scleral buckle, of which 6 are. */
 export const PROGRESS_CONTEXT = {today: TODAY, requirements: CATALOG.requirements.slice(0, 2)};
@@ -7,8 +7,18 @@ export const PROGRESS_CONTEXT = {today: TODAY, requirements: CATALOG.requirement
 /** `counts` maps catalog procedure names to `[primary, assisting]`. */
 function buildProcedureCounts(counts) {
   return Object.entries(counts).map(([name, [primary, assisting = 0]]) => {
-    const {category, requirementKeys} = CATALOG.procedures.find((procedure) => procedure.name === name);
-    return {procedureId: name, name, category, requirementKeys, primary, assisting};
+    const {category, group, cptCode, requirementKeys} = CATALOG.procedures.find((procedure) => procedure.name === name);
+    return {
+      procedureId: name,
+      name,
+      category,
+      group,
+      cptCode,
+      requirementKeys,
+      primary,
+      assisting,
+      stepCounts: [{stepKeys: [], primary, assisting}],
+    };
   });
 }
 
@@ -36,13 +46,10 @@ export function buildProgramCase(fields) {
   return {
     id: 'case-1',
     fellowId: 'maya',
-    fellowName: 'Maya Raman',
-    procedure: {name: 'PPV for RD', category: 'PPV', cptCode: '67108'},
+    ...buildOperationView('PPV for RD'),
     diagnosis: 'Mac-off RRD',
-    role: 'primary',
     locationName: 'Location A',
     attendingName: 'Ada Okafor',
-    surgeryDate: TODAY,
     patientCode: 'K-41',
     ...fields,
   };

@@ -14,11 +14,38 @@ export function buildMember(displayName, role, fields) {
     role,
     status: 'active',
     isGraduate: false,
+    facultyName: null,
+    fellowshipStart: null,
+    fellowshipEnd: null,
+    needsConfirmation: false,
     requestedAt: '2027-01-13T18:00:00.000Z',
     ...(role === 'fellow' && FELLOWSHIP_DATES),
     ...fields,
   };
 }
+
+export function buildInvitation(fields) {
+  return {
+    id: 'invitation',
+    email: 'ruth@example.org',
+    role: 'attending',
+    facultyName: null,
+    fellowshipStart: null,
+    fellowshipEnd: null,
+    expiresAt: '2027-01-20T12:00:00.000Z',
+    isExpired: false,
+    ...fields,
+  };
+}
+
+const MUTATION_RESPONSES = [
+  {routePattern: /^PATCH .program.locations/, body: CATALOG.locations[0]},
+  {routePattern: /^PATCH .program.settings$/, body: buildAccount().program},
+  {routePattern: /^POST .program.invitations/, body: buildInvitation()},
+];
+
+/** Returns undefined for a route that answers 204. */
+const getMutationResponse = ({route}) => MUTATION_RESPONSES.find(({routePattern}) => routePattern.test(route))?.body;
 
 const MEMBERS = [
   buildMember('Ada Okafor', 'director'),
@@ -38,7 +65,7 @@ export const COMPLETE_SETUP = {
 };
 
 /**
- * Renders `path` for Ada, the director, or Grace, the coordinator. `mutationRoute` answers 204, and the returned
+ * Renders `path` for Ada, the director, or Grace, the coordinator. `mutationRoute` succeeds, and the returned
  * `listBodies()` gives the bodies that it received.
  */
 export async function renderProgram(path, {role = 'director', mutationRoute, routes} = {}) {
@@ -56,7 +83,7 @@ export async function renderProgram(path, {role = 'director', mutationRoute, rou
       'GET /program/invitations': () => ({items: []}),
       'GET /program/locations': () => ({items: CATALOG.locations}),
       'GET /program/requirements': () => ({isConfirmed: false, items: requirements.slice(0, 2)}),
-      ...(mutationRoute && {[mutationRoute]: () => undefined}),
+      ...(mutationRoute && {[mutationRoute]: getMutationResponse}),
       ...routes,
     },
   });

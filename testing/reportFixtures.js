@@ -1,12 +1,13 @@
 import {ALL_DATES} from '../js/domain/calendar/dateRanges';
 import {buildCohortReport} from '../js/domain/reports/cohortReport';
 import {buildReviewReport} from '../js/domain/reports/reviewReport';
+import {buildOperationView} from './fixtures';
 import {buildFellowLog, PROGRESS_CONTEXT} from './oversightFixtures';
 
 const MAYA_LOG = buildFellowLog('Maya Raman', {procedures: {PPV: [25], 'Scleral buckle': [20]}});
 export const ANSWER = {
+  ...buildOperationView('PPV'),
   surgeryDate: '2026-12-10',
-  procedureName: 'PPV',
   attendingName: 'Luis Muñoz',
   zwischLevel: 'passive_help',
   comment: 'Controlled peel.',

@@ -1,5 +1,6 @@
 import {configure} from '@testing-library/react-native';
 import {Dimensions, NativeModules} from 'react-native';
+import {takeContractViolations} from './apiContract';
 import {NOW} from './fixtures';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -22,4 +23,8 @@ Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
 // Each test starts at NOW. The clock moves only when a test or a Testing Library wait advances it.
 beforeEach(() => {
   jest.useFakeTimers({now: NOW, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+});
+
+afterEach(() => {
+  expect(takeContractViolations()).toEqual([]);
 });

@@ -51,7 +51,7 @@ export function createFakeServer(catalog) {
 
     /** Returns `{account, syncStore}`, both of which a test may change. */
     addUser(account) {
-      users.push({account, syncStore: createFakeSyncStore(account.fellowship?.programId)});
+      users.push({account, syncStore: createFakeSyncStore(account)});
       return users.at(-1);
     },
 

@@ -1,22 +1,28 @@
 import {pickFields} from '../../js/domain/collections';
-import {CATEGORY_REQUIREMENT_KEYS} from '../../js/domain/operations/procedures';
-import {COLLECTION_NAMES, groupEntries, listEntries} from '../../js/sync/collections';
+import {COLLECTION_NAMES, COLLECTIONS, groupEntries, listEntries} from '../../js/sync/collections';
 
 const EMPTY_PAGE = Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, []]));
 
 /** Cursors differ only in their microseconds, so a client that parses them with Date stalls. */
 const formatCursor = (sequence) => `2027-01-01T00:00:00.${String(sequence).padStart(6, '0')}Z`;
 
-/** Returns the fields that the server adds to a new record. */
-function getServerFields(collection, record, programId) {
-  if (collection === 'procedures') {
-    return {custom: true, requirementKeys: CATEGORY_REQUIREMENT_KEYS[record.category]};
-  }
-  return collection === 'cases' || collection === 'activities' ? {programId} : {};
+/** Returns a record of `collection` with every field that a pushed or written record can omit. */
+function buildDefaultRecord(collection, {user, fellowship}) {
+  const {editableFields, otherPushedFields, serverFields} = COLLECTIONS[collection];
+  const defaults = {
+    custom: true,
+    fellowId: user.id,
+    ownerId: user.id,
+    userId: user.id,
+    programId: fellowship?.programId,
+  };
+  const fields = [...editableFields, ...otherPushedFields, ...serverFields];
+  return Object.fromEntries(fields.map((field) => [field, defaults[field] ?? null]));
 }
 
 /** The server's side of the sync protocol, in memory, for one user. */
-export function createFakeSyncStore(programId) {
+export function createFakeSyncStore(account) {
+  const programId = account.fellowship?.programId;
   const rows = new Map();
   let sequence = 0;
 
@@ -31,7 +37,7 @@ export function createFakeSyncStore(programId) {
     /** Stores `{cases: [...], ...}` without any check, as another device or the server itself would. */
     writeRecords(recordsByCollection) {
       for (const {collection, record} of listEntries(recordsByCollection)) {
-        const merged = {...rows.get(record.id)?.record, ...record};
+        const merged = {...buildDefaultRecord(collection, account), ...rows.get(record.id)?.record, ...record};
         // Deleting first keeps the Map in cursor order.
         rows.delete(record.id);
         rows.set(record.id, {collection, record: merged, cursor: formatCursor(++sequence)});
@@ -58,9 +64,7 @@ export function createFakeSyncStore(programId) {
         };
         const refusal = syncStore.validateRecord(record);
         if (!refusal) {
-          syncStore.writeRecords({
-            [collection]: [{...record, ...getServerFields(collection, record, stored?.programId ?? programId)}],
-          });
+          syncStore.writeRecords({[collection]: [record]});
         }
         return {id, status: 200, ...refusal};
       });

@@ -2,6 +2,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {indexById} from '../domain/collections';
 import {selectUserValue} from '../storage/userValues';
+import {upgradeProcedure} from './storedFormats';
 import {ACCOUNT_KEY, CATALOG_KEY} from './valueKeys';
 
 const EMPTY_CATALOG = {procedures: [], locations: [], attendings: [], requirements: []};
@@ -19,7 +20,10 @@ export const selectProgramFellowship = (state, programId) =>
   selectFellowship(state);
 
 /** @returns {import('../api/types').Schemas['Catalog']} */
-export const selectCatalog = (state) => selectUserValue(state, CATALOG_KEY) ?? EMPTY_CATALOG;
+export const selectCatalog = createSelector(
+  [(state) => selectUserValue(state, CATALOG_KEY) ?? EMPTY_CATALOG],
+  (catalog) => ({...catalog, procedures: catalog.procedures.map(upgradeProcedure)}),
+);
 
 export const selectLocationsById = createSelector([selectCatalog], (catalog) => indexById(catalog.locations));
 

@@ -1,3 +1,5 @@
+import {CASE_FIELD_NAMES} from '../domain/cases/caseFields';
+
 /**
  * The synced collections, in upload order: a record's references are uploaded no later than the record.
  *
@@ -10,9 +12,9 @@
  */
 export const COLLECTIONS = {
   procedures: {
-    editableFields: ['name', 'category'],
+    editableFields: ['name', 'category', 'group', 'requirementKeys'],
     otherPushedFields: [],
-    serverFields: ['custom', 'ownerId', 'requirementKeys'],
+    serverFields: ['custom', 'ownerId'],
     sortFields: ['updatedAt'],
   },
   favorites: {
@@ -22,7 +24,7 @@ export const COLLECTIONS = {
     sortFields: ['updatedAt'],
   },
   cases: {
-    editableFields: ['procedureId', 'diagnosis', 'role', 'locationId', 'attendingName', 'surgeryDate', 'patientCode'],
+    editableFields: CASE_FIELD_NAMES,
     otherPushedFields: ['loggedAt', 'loggedLocalDate', 'importBatchId'],
     serverFields: ['fellowId', 'programId', 'attendingMemberId'],
     sortFields: ['surgeryDate', 'loggedAt'],
@@ -42,8 +44,8 @@ export const COLLECTIONS = {
     sortFields: ['createdAt'],
   },
   activities: {
-    editableFields: ['type', 'date'],
-    otherPushedFields: ['createdAt'],
+    editableFields: ['type', 'date', 'title', 'venue', 'laserType'],
+    otherPushedFields: ['createdAt', 'importBatchId'],
     serverFields: ['fellowId', 'programId'],
     sortFields: ['date', 'createdAt'],
   },

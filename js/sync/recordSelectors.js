@@ -7,7 +7,7 @@ import {selectCatalog} from './accountSelectors';
 /** @typedef {import('../api/types').Schemas['CaseRecord'] & SyncFields} Case */
 
 /** A page of the first download can hold a case whose custom procedure is in a later page. */
-const UNKNOWN_PROCEDURE = {name: 'Custom procedure', category: 'other', requirementKeys: []};
+const UNKNOWN_PROCEDURE = {name: 'Custom procedure', category: 'other', group: 'other', requirementKeys: []};
 
 const createUndeletedSelector = (collection) =>
   createSelector([(state) => state.records[collection]], (records) => records.filter((record) => !record.deletedAt));

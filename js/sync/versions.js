@@ -16,18 +16,23 @@ export const SYNCED = {syncState: 'synced', syncError: null};
 
 const EMPTY_EDIT = {changedFields: [], priorValues: {}};
 
+/** Returns a timestamp that is later than that of `stored`, if there is one, whatever the clock says. */
+export function getNextUpdatedAt(stored, now) {
+  return new Date(stored ? Math.max(now, Date.parse(stored.updatedAt) + 1) : now).toISOString();
+}
+
 /** Queues `stored` for another upload if the server refused it. */
 export function retryVersion(stored) {
   return stored?.syncState === 'error' ? {...stored, ...PENDING} : stored;
 }
 
 /**
- * Returns `stored` with `changes` as a pending version that is later than `stored`, whatever the clock says.
+ * Returns `stored` with `changes` as a later, pending version.
  * `stored` is null for a new record. Changes that equal the stored values create no version.
  */
 export function createVersion(stored, changes, now) {
   if (!stored) {
-    return {deletedAt: null, ...changes, updatedAt: new Date(now).toISOString(), ...PENDING, ...EMPTY_EDIT};
+    return {deletedAt: null, ...changes, updatedAt: getNextUpdatedAt(null, now), ...PENDING, ...EMPTY_EDIT};
   }
   const fields = Object.keys(changes).filter((field) => !isSameValue(changes[field], stored[field]));
   if (fields.length === 0) {
@@ -38,7 +43,7 @@ export function createVersion(stored, changes, now) {
   return {
     ...stored,
     ...changes,
-    updatedAt: new Date(Math.max(now, Date.parse(stored.updatedAt) + 1)).toISOString(),
+    updatedAt: getNextUpdatedAt(stored, now),
     ...PENDING,
     changedFields: changedFields && [...new Set([...changedFields, ...fields])],
     priorValues: {...priorValues, ...Object.fromEntries(replacedValues)},

@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {configureFonts, MD3DarkTheme, MD3LightTheme, useTheme as usePaperTheme} from 'react-native-paper';
-import {DARK_COLORS, FONTS, LIGHT_COLORS, WIDE_LAYOUT_MIN_WIDTH} from './tokens';
+import {DARK_COLORS, FONTS, GROUP_COLORS, LIGHT_COLORS, WIDE_LAYOUT_MIN_WIDTH} from './tokens';
 
 /** Adds Plana's tokens to a Paper theme, and maps each of Paper's color roles to one of them. */
 function createTheme(paperTheme, colors, inverseColors) {
@@ -34,6 +34,9 @@ function createTheme(paperTheme, colors, inverseColors) {
       inversePrimary: inverseColors.primary,
       elevation: {level0: 'transparent', ...Object.fromEntries(surfaceLevels)},
     },
+    groupColors: Object.fromEntries(
+      Object.entries(GROUP_COLORS).map(([group, {light, dark}]) => [group, paperTheme.dark ? dark : light]),
+    ),
     cardShadow: `0 2px 10px ${colors.shadow}`,
   };
 }

@@ -56,6 +56,19 @@ export const DARK_COLORS = {
   shadow: 'rgba(0, 0, 0, 0.2)',
 };
 
+/** The color of each procedure group's drawing and bars. */
+export const GROUP_COLORS = {
+  detachment: {light: '#2166c4', dark: '#82b5ff'},
+  complex_detachment: {light: '#6b46c1', dark: '#bda4ff'},
+  buckle_alone: {light: '#8a5a2b', dark: '#d6a97a'},
+  macula: {light: '#b26a00', dark: '#ffbd59'},
+  vitreous: {light: '#c0362c', dark: '#ff9a90'},
+  lens: {light: '#17803d', dark: '#6fd694'},
+  laser: {light: '#b8327f', dark: '#ff9bd2'},
+  injection: {light: '#0b7285', dark: '#66d3e8'},
+  other: {light: '#546b6c', dark: '#a9bfbf'},
+};
+
 /** The foreground and background color names of each status tone. */
 export const TONES = {
   brand: {foreground: 'primary', background: 'selectedBackground'},

@@ -1,19 +1,20 @@
+import {describeOperation} from '../../domain/operations/steps';
 import {getSurname} from '../../domain/text/attendingNames';
 import {joinDetails} from '../../domain/text/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {useIsNarrowLayout} from '../../theme/layout';
-import {CategoryThumbnail} from '../content/Thumbnail';
 import {ListRow} from '../lists/ListRow';
+import {GroupThumbnail} from './GroupThumbnail';
 
-/** A case in a list. `procedure` is `{name, category}`. Other props go to ListRow, and can replace the subtitle. */
+/** A case in a list. `procedure` is `{name, group}`. Other props go to ListRow, and can replace the subtitle. */
 export function CaseRow({record, procedure, ...props}) {
   const isNarrow = useIsNarrowLayout();
   // A narrow row has no room for both a thumbnail and an action.
   const hasThumbnail = !isNarrow || !props.action;
   return (
     <ListRow
-      leading={hasThumbnail && <CategoryThumbnail category={procedure.category} />}
-      title={procedure.name}
+      leading={hasThumbnail && <GroupThumbnail group={procedure.group} />}
+      title={describeOperation(procedure, record.stepKeys)}
       subtitle={joinDetails(record.diagnosis, CASE_ROLE_LABELS[record.role], getSurname(record.attendingName))}
       subtitleLineCount={1}
       {...props}

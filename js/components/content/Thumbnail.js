@@ -5,14 +5,6 @@ import {RADII, TONES} from '../../theme/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-const CATEGORY_CONTENT = {
-  PPV: {text: 'PPV'},
-  SB: {text: 'SB'},
-  injection: {icon: 'needle'},
-  laser: {icon: 'flare'},
-  other: {icon: 'eye-outline'},
-};
-
 /** The decorative square that leads a row. It holds an `icon`, a short `text` or `children`. */
 export function Thumbnail({icon, text, tone = 'brand', style, children}) {
   const {colors} = useTheme();
@@ -32,10 +24,6 @@ export function Thumbnail({icon, text, tone = 'brand', style, children}) {
 
 export function Avatar({name}) {
   return <Thumbnail text={getInitials(name)} style={styles.round} />;
-}
-
-export function CategoryThumbnail({category}) {
-  return <Thumbnail {...CATEGORY_CONTENT[category]} />;
 }
 
 const styles = StyleSheet.create({

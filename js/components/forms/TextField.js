@@ -21,7 +21,7 @@ export function PlainTextInput({style, ...props}) {
 }
 
 /**
- * A labelled text input. A multiline field with `maxLength` shows its character count.
+ * A labelled text input. `maxLength` never cuts text: the form validates it, and a multiline field shows the count.
  * `button` holds the props of an IconButton at the end of the box. Other props go to the TextInput.
  */
 export function TextField({
@@ -32,12 +32,13 @@ export function TextField({
   error,
   icon,
   button,
+  maxLength,
   onBlur,
   onFocus,
   ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = props.multiline && props.maxLength && `${props.value.length} / ${props.maxLength}`;
+  const characterCount = props.multiline && maxLength && `${props.value.length} / ${maxLength}`;
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -115,7 +116,6 @@ export function SearchField({label, value, onChangeText, ...props}) {
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}
-      maxLength={80}
       value={value}
       onChangeText={onChangeText}
       button={value ? clearButton : undefined}

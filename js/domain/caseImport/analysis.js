@@ -1,5 +1,5 @@
 // The first pass over a table: it finds the distinct values, so that the user resolves each one once.
-import {REQUIRED_FIELD_LABELS} from '../cases/caseValidation';
+import {REQUIRED_FIELDS} from '../cases/caseFields';
 import {memoizeByArgument} from '../collections';
 import {joinDetails} from '../text/formatting';
 import {isPlanaExport, readMappedCells} from './columns';
@@ -20,7 +20,7 @@ import {listLocationCandidates, listRoleCandidates} from './valueMatching';
  *
  * @typedef {object} ValueGroup
  * @property {string} key
- * @property {keyof REQUIRED_FIELD_LABELS} field
+ * @property {string} field
  * @property {string} text
  * @property {object} cells The mapped cells of the group's first row.
  * @property {number} rowCount
@@ -54,7 +54,7 @@ function listGroupedTexts(cells, mapping) {
 }
 
 function compareGroups(first, second) {
-  const fields = Object.keys(REQUIRED_FIELD_LABELS);
+  const fields = REQUIRED_FIELDS;
   return fields.indexOf(first.field) - fields.indexOf(second.field) || second.rowCount - first.rowCount;
 }
 

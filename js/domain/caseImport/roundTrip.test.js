@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {CATALOG} from '../../../testing/fixtures';
 import {previewCsv} from '../../../testing/spreadsheets';
 import {buildCaseCsv} from '../cases/caseCsv';
+import {containsIdentifier} from '../text/deidentification';
 
 const PROPERTY_OPTIONS = {seed: 9, numRuns: 150};
 const CUSTOM_PROCEDURES = [
@@ -17,7 +18,7 @@ const textArbitrary = fc
     maxLength: 6,
   })
   .map((parts) => parts.join('').slice(0, 12).trim())
-  .filter(Boolean);
+  .filter((text) => text && !containsIdentifier(text));
 
 const logArbitrary = fc.array(
   fc.record({
@@ -27,12 +28,13 @@ const logArbitrary = fc.array(
     role: fc.constantFrom('primary', 'assisting'),
     locationName: fc.constantFrom('Location A', 'Closed clinic'),
     attendingName: textArbitrary,
+    stepKeys: fc.constant([]),
     patientCode: fc.option(textArbitrary),
   }),
   {minLength: 1},
 );
 
-function toCaseFields({procedure, locationName, patientCode, ...fields}) {
+function toCaseFields({procedure, locationName, patientCode, stepKeys, ...fields}) {
   return {
     ...fields,
     procedureId: procedure.name,

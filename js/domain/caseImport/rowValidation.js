@@ -1,4 +1,5 @@
-import {REQUIRED_FIELD_LABELS, validateCase} from '../cases/caseValidation';
+import {CASE_FIELDS} from '../cases/caseFields';
+import {validateCase} from '../cases/caseValidation';
 import {DEIDENTIFICATION_MESSAGE} from '../text/deidentification';
 import {resolveGroup} from './analysis';
 import {resolveDate} from './dateCells';
@@ -37,8 +38,8 @@ function getMalformedRowErrors({cells, hasExtraCells}) {
 
 /** The form shows `message` under its field. A row lists all its messages together, so each names its field. */
 function describeTextError(label, message) {
-  return message === DEIDENTIFICATION_MESSAGE
-    ? `${label} looks like it has a date or record number. ${message}`
+  return message.startsWith(DEIDENTIFICATION_MESSAGE)
+    ? `${label} looks like it has a date or record number. ${DEIDENTIFICATION_MESSAGE}`
     : `${label} is too long. ${message}`;
 }
 
@@ -75,9 +76,9 @@ export function checkRow(row, {dateOrder, choices}, {fellowship, today}) {
   for (const {field, text} of row.groups) {
     const option = options[field];
     if (text && !option) {
-      errors[field] = `${REQUIRED_FIELD_LABELS[field]} ${quoteCell(text)} isn’t matched.`;
+      errors[field] = `${CASE_FIELDS[field].label} ${quoteCell(text)} isn’t matched.`;
     } else if (option?.isNew && isDamaged(option.label)) {
-      errors[field] = describeDamage(REQUIRED_FIELD_LABELS[field], option.label);
+      errors[field] = describeDamage(CASE_FIELDS[field].label, option.label);
     }
   }
   return {rowNumber, cells, values, options, errors};

@@ -15,5 +15,5 @@ test('patient codes that differ only in letter case and spacing are equal', () =
 });
 
 test('a patient code with a record number is refused', () => {
-  expect(listErrors(['00482913'])).toEqual([{patientCode: 'De-identified data only.'}]);
+  expect(listErrors(['00482913'])).toEqual([{patientCode: 'De-identified data only. Remove “00482913”.'}]);
 });

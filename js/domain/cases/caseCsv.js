@@ -1,7 +1,27 @@
 import Papa from 'papaparse';
-import {CASE_ROLE_LABELS, CATEGORY_LABELS} from '../text/labels';
+import {CATEGORY_LABELS} from '../text/labels';
+import {CASE_FIELD_NAMES, CASE_FIELDS, formatFieldValue} from './caseFields';
 
-const HEADERS = ['Date', 'Procedure', 'Category', 'CPT', 'Diagnosis', 'Role', 'Location', 'Attending', 'Patient code'];
+const buildColumn = (field, getText = (row) => formatFieldValue(field, row[field])) => ({
+  ...CASE_FIELDS[field],
+  field,
+  getText,
+});
+
+// The columns of release 1.1.0 keep their positions, and every other field follows them.
+const LEADING_COLUMNS = [
+  buildColumn('surgeryDate'),
+  buildColumn('procedureId', (row) => row.procedure.name),
+  {label: 'Category', getText: (row) => CATEGORY_LABELS[row.procedure.category]},
+  {label: 'CPT', getText: (row) => row.procedure.cptCode},
+  buildColumn('diagnosis'),
+  buildColumn('role'),
+  buildColumn('locationId', (row) => row.locationName),
+  buildColumn('attendingName'),
+  buildColumn('patientCode'),
+];
+const otherFields = CASE_FIELD_NAMES.filter((field) => !LEADING_COLUMNS.some((column) => column.field === field));
+const COLUMNS = [...LEADING_COLUMNS, ...otherFields.map((field) => buildColumn(field))];
 
 /**
  * A cell that starts with one of these gets a leading apostrophe, so that a spreadsheet does not evaluate it.
@@ -10,18 +30,10 @@ const HEADERS = ['Date', 'Procedure', 'Category', 'CPT', 'Diagnosis', 'Role', 'L
 export const FORMULA_PREFIX = /^[=+\-@\t\r']/;
 
 /** Each row is a case with its `procedure` (`{name, category, cptCode}`) and `locationName`. */
-export function buildCaseCsv(rows) {
-  const data = rows.map((row) => [
-    row.surgeryDate,
-    row.procedure.name,
-    CATEGORY_LABELS[row.procedure.category],
-    row.procedure.cptCode,
-    row.diagnosis,
-    CASE_ROLE_LABELS[row.role],
-    row.locationName,
-    row.attendingName,
-    row.patientCode,
-  ]);
+export function buildCaseCsv(rows, {hasPrivateFields = false} = {}) {
+  const columns = COLUMNS.filter(({isPrivate}) => hasPrivateFields || !isPrivate);
+  const headers = columns.map(({label}) => label);
+  const data = rows.map((row) => columns.map(({getText}) => getText(row)));
   // Without the byte order mark, Excel does not read the file as UTF-8.
-  return Papa.BYTE_ORDER_MARK + Papa.unparse([HEADERS, ...data], {escapeFormulae: FORMULA_PREFIX});
+  return Papa.BYTE_ORDER_MARK + Papa.unparse([headers, ...data], {escapeFormulae: FORMULA_PREFIX});
 }

@@ -10,8 +10,8 @@ const buildRow = (fields) => ({
 
 test('the file has a byte order mark, readable headers and labels', () => {
   expect(buildCaseCsv([buildRow({attendingName: 'Muñoz, "Luis"'})])).toBe(
-    '\ufeffDate,Procedure,Category,CPT,Diagnosis,Role,Location,Attending,Patient code\r\n' +
-      '2027-01-12,PPV,PPV,67036,Mac-off RRD,Primary,Main OR,"Muñoz, ""Luis""",',
+    '\ufeffDate,Procedure,Category,CPT,Diagnosis,Role,Location,Attending,Patient code,Steps,Eye\r\n' +
+      '2027-01-12,PPV,PPV,67036,Mac-off RRD,Primary,Main OR,"Muñoz, ""Luis""",,,',
   );
 });
 
@@ -22,3 +22,13 @@ test.each(['+PVD', '=1+1', '-2', '@SUM(A1)', '=1\n+1'])(
     expect(row.Diagnosis).toBe(`'${diagnosis}`);
   },
 );
+
+test('the owner’s file ends with the steps, eye, complications and private note', () => {
+  const row = buildRow({
+    stepKeys: ['sf6', 'endolaser'],
+    eye: 'left',
+    complicationKeys: ['lens_touch'],
+    privateNote: 'Go slower',
+  });
+  expect(buildCaseCsv([row], {hasPrivateFields: true})).toMatch(/,Endolaser; SF6,Left eye,Lens touch,Go slower$/);
+});

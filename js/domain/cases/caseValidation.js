@@ -1,21 +1,16 @@
 import {isCalendarDate} from '../calendar/dates';
-import {validateFreeText, validateLength} from '../text/deidentification';
+import {validateFreeText} from '../text/deidentification';
 import {formatDate} from '../text/formatting';
+import {CASE_FIELDS, FREE_TEXT_FIELDS, REQUIRED_FIELDS} from './caseFields';
 
-export const MAX_LENGTHS = {diagnosis: 80, attendingName: 80, patientCode: 12, note: 280, procedureName: 80};
-
-/** The required fields in form order, which is also the order that Next follows. */
-export const REQUIRED_FIELD_LABELS = {
-  procedureId: 'Procedure',
-  diagnosis: 'Diagnosis',
-  role: 'Role',
-  locationId: 'Location',
-  attendingName: 'Attending',
-  surgeryDate: 'Date',
+export const MAX_LENGTHS = {
+  ...Object.fromEntries(FREE_TEXT_FIELDS.map((field) => [field, CASE_FIELDS[field].maxLength])),
+  note: 280,
+  procedureName: 80,
 };
 
 export function listEmptyFields(values) {
-  return Object.keys(REQUIRED_FIELD_LABELS).filter((field) => !values[field]?.trim());
+  return REQUIRED_FIELDS.filter((field) => !values[field]?.trim());
 }
 
 /**
@@ -46,19 +41,22 @@ export function validateRecordDate(date, fellowship, today) {
 
 /**
  * Returns error messages by field name; an empty object means that `values` is valid.
- * `acceptedDate` is the current date of an edited case. It stays valid after the fellowship's dates move.
+ * `acceptedValues` are the stored fields of an edited case. They stay valid after the fellowship's dates move or a
+ * rule becomes stricter.
  */
-export function validateCase(values, {fellowship, today, acceptedDate}) {
-  const isDateAccepted = values.surgeryDate === acceptedDate;
+export function validateCase(values, {fellowship, today, acceptedValues = {}}) {
+  const isChanged = (field) => values[field] !== acceptedValues[field];
+  const textErrors = FREE_TEXT_FIELDS.filter((field) => values[field] && isChanged(field)).map((field) => [
+    field,
+    validateFreeText(values[field], MAX_LENGTHS[field]),
+  ]);
   const errors = {
-    diagnosis: validateFreeText(values.diagnosis ?? '', MAX_LENGTHS.diagnosis),
-    attendingName: validateLength(values.attendingName ?? '', MAX_LENGTHS.attendingName),
-    surgeryDate: isDateAccepted ? undefined : validateRecordDate(values.surgeryDate, fellowship, today),
-    patientCode: validateFreeText(values.patientCode ?? '', MAX_LENGTHS.patientCode),
+    ...Object.fromEntries(textErrors),
+    surgeryDate: isChanged('surgeryDate') && validateRecordDate(values.surgeryDate, fellowship, today),
     note: values.isFeedbackRequested ? validateFreeText(values.note, MAX_LENGTHS.note) : undefined,
   };
   for (const field of listEmptyFields(values)) {
-    errors[field] = `${REQUIRED_FIELD_LABELS[field]} is required.`;
+    errors[field] = `${CASE_FIELDS[field].label} is required.`;
   }
   return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
 }

@@ -15,7 +15,7 @@ test.each([
 });
 
 test('an unchanged date stays valid after the fellowship start moves past it', () => {
-  expect(listInvalidFields({surgeryDate: '2026-06-30'}, {acceptedDate: '2026-06-30'})).toEqual([]);
+  expect(listInvalidFields({surgeryDate: '2026-06-30'}, {acceptedValues: {surgeryDate: '2026-06-30'}})).toEqual([]);
 });
 
 test('a diagnosis of only spaces is missing', () => {
@@ -39,4 +39,16 @@ test.each([
   ['after', '2028-09-01', {minimumDate: '2026-07-01', maximumDate: '2028-06-30'}],
 ])('%s the fellowship, on %s, the date bounds are %j', (_period, today, expected) => {
   expect(getDateBounds(FELLOWSHIP, today)).toEqual(expected);
+});
+
+test.each(['diagnosis', 'attendingName', 'patientCode', 'privateNote'])(
+  'a date in %s is named in the error',
+  (field) => {
+    const errors = validateCase(buildCase({[field]: 'JS 03/04/1960'}), {fellowship: FELLOWSHIP, today: TODAY});
+    expect(errors).toEqual({[field]: 'De-identified data only. Remove “03/04/1960”.'});
+  },
+);
+
+test('unchanged text that an earlier rule accepted stays valid', () => {
+  expect(listInvalidFields({patientCode: 'MRN 4471'}, {acceptedValues: {patientCode: 'MRN 4471'}})).toEqual([]);
 });

@@ -2,15 +2,6 @@ import {MAX_LENGTHS} from '../cases/caseValidation';
 import {validateFreeText} from '../text/deidentification';
 import {foldText, searchItems} from '../text/text';
 
-/** The requirements that a custom procedure counts toward. The server assigns the same keys on sync. */
-export const CATEGORY_REQUIREMENT_KEYS = {
-  PPV: ['vitrectomy'],
-  SB: ['scleral_buckle'],
-  injection: ['injection'],
-  laser: ['laser'],
-  other: [],
-};
-
 /** Returns the name, CPT number and abbreviations of `procedure`. A custom procedure has only a name. */
 function listProcedureAliases(procedure) {
   return [procedure.name, procedure.cptCode, ...(procedure.abbreviations ?? [])].filter(Boolean);

@@ -13,7 +13,7 @@ test.each([
 test.each([
   [' ', 'Enter a name.'],
   ['oil REMOVAL', 'That procedure is already in your list.'],
-  ['Graft 1234567', 'De-identified data only.'],
+  ['Graft 1234567', 'De-identified data only. Remove “1234567”.'],
 ])('the custom procedure name "%s" is refused', (name, expected) => {
   expect(validateProcedureName(name, CATALOG.procedures)).toBe(expected);
 });

@@ -1,11 +1,7 @@
-import {countBothRoles, sortByCaseCount, sumRoleCounts} from './logSummary';
+import {countBothRoles, countRequirementCases, sortByCaseCount, sumRoleCounts} from './logSummary';
 import {countElapsedMonths, getMonthDelta, listMonthlyCounts} from './months';
 import {countActivityType, getOverallPercent, getRequirementProgress, listBehindPace} from './requirements';
 import {countDailyStreak, countWeeklyStreak} from './streaks';
-
-function countPrimary(summary, requirementKey) {
-  return sumRoleCounts(summary.procedureCounts.filter((row) => row.requirementKeys.includes(requirementKey))).primary;
-}
 
 /** Injections and lasers are logged both as cases of that category and as activities of that type. */
 export function countCasesAndActivities(summary, type) {
@@ -31,8 +27,8 @@ export function computeFigures(summary, requirements, fellowship, today) {
   );
   return {
     cases: {total, primary, assisting},
-    primaryPpvCount: countPrimary(summary, 'vitrectomy'),
-    primarySbCount: countPrimary(summary, 'scleral_buckle'),
+    primaryPpvCount: countRequirementCases(summary.procedureCounts, 'vitrectomy').primary,
+    primarySbCount: countRequirementCases(summary.procedureCounts, 'scleral_buckle').primary,
     injections: countCasesAndActivities(summary, 'injection'),
     lasers: countCasesAndActivities(summary, 'laser'),
     monthDelta: getMonthDelta(summary.monthCounts, today),

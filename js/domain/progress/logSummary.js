@@ -1,13 +1,14 @@
 // Reduces a log to grouped counts. The server returns the same shape for staff, so both compute the same figures.
 import {getNextDate} from '../calendar/dates';
 import {groupItems, memoizeByArgument} from '../collections';
+import {getRequirementKeys} from '../operations/requirementKeys';
 import {normalizeName} from '../text/attendingNames';
 
 /** @typedef {{primary: number, assisting: number}} RoleCounts */
 
 /**
  * @typedef {object} LogSummary
- * @property {({procedureId, name, category, requirementKeys: string[]} & RoleCounts)[]} procedureCounts
+ * @property {import('../../api/types').Schemas['ProcedureCounts'][]} procedureCounts
  * @property {({month: string} & RoleCounts)[]} monthCounts `month` is 'YYYY-MM'.
  * @property {({key: string, name: string} & RoleCounts)[]} attendingCounts
  * @property {{type: string, count: number}[]} activityCounts
@@ -22,6 +23,15 @@ export function sumRoleCounts(rows) {
     primary: rows.reduce((sum, row) => sum + row.primary, 0),
     assisting: rows.reduce((sum, row) => sum + row.assisting, 0),
   };
+}
+
+/** Returns the RoleCounts of the cases in `procedureCounts` that count toward `requirementKey`. */
+export function countRequirementCases(procedureCounts, requirementKey) {
+  return sumRoleCounts(
+    procedureCounts.flatMap((procedure) =>
+      procedure.stepCounts.filter(({stepKeys}) => getRequirementKeys(procedure, stepKeys).includes(requirementKey)),
+    ),
+  );
 }
 
 /** Sorts rows with a `name` by their number of cases, largest first. */
@@ -46,6 +56,15 @@ function incrementRoleCount(countsByKey, key, record) {
 const isTimely = ({surgeryDate, loggedLocalDate, importBatchId}) =>
   !importBatchId && (loggedLocalDate === surgeryDate || loggedLocalDate === getNextDate(surgeryDate));
 
+/** The keys of `countsBySteps` are comma-separated step keys. */
+function buildProcedureCounts({id, name, category, group, cptCode = null, requirementKeys}, countsBySteps) {
+  const stepCounts = Array.from(countsBySteps, ([keys, counts]) => ({
+    stepKeys: keys ? keys.split(',') : [],
+    ...counts,
+  }));
+  return {procedureId: id, name, category, group, cptCode, requirementKeys, stepCounts, ...sumRoleCounts(stepCounts)};
+}
+
 function sumByMonth(countsByDate) {
   const months = groupItems(countsByDate, ([date]) => date.slice(0, 7));
   return Array.from(months, ([month, days]) => ({month, ...sumRoleCounts(days.map(([, counts]) => counts))}));
@@ -65,7 +84,10 @@ export function summarizeCases(cases, getProcedure, attendingsById) {
 
   for (const record of cases) {
     const attendingKey = getAttendingKey(record);
-    incrementRoleCount(countsByProcedure, record.procedureId, record);
+    if (!countsByProcedure.has(record.procedureId)) {
+      countsByProcedure.set(record.procedureId, new Map());
+    }
+    incrementRoleCount(countsByProcedure.get(record.procedureId), record.stepKeys.join(), record);
     incrementRoleCount(countsByDate, record.surgeryDate, record);
     incrementRoleCount(countsByAttending, attendingKey, record);
     const spelling = spellings.get(attendingKey);
@@ -78,10 +100,9 @@ export function summarizeCases(cases, getProcedure, attendingsById) {
   }
 
   return {
-    procedureCounts: Array.from(countsByProcedure, ([procedureId, counts]) => {
-      const {name, category, requirementKeys} = getProcedure(procedureId);
-      return {procedureId, name, category, requirementKeys, ...counts};
-    }),
+    procedureCounts: Array.from(countsByProcedure, ([procedureId, countsBySteps]) =>
+      buildProcedureCounts(getProcedure(procedureId), countsBySteps),
+    ),
     monthCounts: sumByMonth(countsByDate),
     // A linked attending has the confirmed name. An unlinked one has the spelling that sorts first.
     attendingCounts: Array.from(countsByAttending, ([key, counts]) => ({

@@ -1,7 +1,8 @@
 // Progress toward a program's requirements. A `fellowship` has the calendar dates `start` and `end`.
 import {addDays, countDaysBetween} from '../calendar/dates';
+import {getRequirementKeys} from '../operations/requirementKeys';
 import {formatDate} from '../text/formatting';
-import {sumRoleCounts} from './logSummary';
+import {countRequirementCases} from './logSummary';
 
 export const REQUIREMENT_BODIES = ['AUPO', 'ASRS'];
 export const STARTER_TARGETS_NOTICE = 'Starter targets, not yet confirmed by your program';
@@ -22,7 +23,8 @@ export function countActivityType(summary, type) {
 
 export function isCaseCounted(requirement, record, procedure) {
   return (
-    procedure.requirementKeys.includes(requirement.key) && (requirement.role === 'any' || record.role === 'primary')
+    getRequirementKeys(procedure, record.stepKeys).includes(requirement.key) &&
+    (requirement.role === 'any' || record.role === 'primary')
   );
 }
 
@@ -35,9 +37,7 @@ export function isCaseCounted(requirement, record, procedure) {
 export function getRequirementProgress(requirement, summary, fellowship, today) {
   const {key, minimum, role} = requirement;
   const {totalDays, elapsedDays} = countFellowshipDays(fellowship, today);
-  const {primary, assisting} = sumRoleCounts(
-    summary.procedureCounts.filter((row) => row.requirementKeys.includes(key)),
-  );
+  const {primary, assisting} = countRequirementCases(summary.procedureCounts, key);
   const activityCount = countActivityType(summary, key);
   const caseCount = role === 'any' ? primary + assisting : primary;
   const count = caseCount + activityCount;

@@ -72,12 +72,12 @@ function renderAutonomy(answers) {
   return [renderAutonomyChart(trend), renderNote(`${source}: ${endPoints.map(describeTrendPoint).join(', and ')}.`)];
 }
 
-function renderComment({comment, zwischLevel, attendingName, procedureName, surgeryDate}) {
+function renderComment({comment, zwischLevel, attendingName, procedure, surgeryDate}) {
   const author = attendingName ?? DELETED_AUTHOR_NAME;
   return html`<blockquote>
     <p>${comment}</p>
     <span class="detail">
-      ${joinDetails(author, ZWISCH_LEVEL_LABELS[zwischLevel], procedureName, formatDate(surgeryDate))}
+      ${joinDetails(author, ZWISCH_LEVEL_LABELS[zwischLevel], procedure.name, formatDate(surgeryDate))}
     </span>
   </blockquote>`;
 }

@@ -10,7 +10,9 @@ describe.each([
 ])('%s', (_name, buildHtml) => {
   test('escapes the text that users typed', () => {
     const log = buildFellowLog(MARKUP, {attendingCounts: [{key: 'typed', name: MARKUP, primary: 1, assisting: 0}]});
-    const answers = [{...ANSWER, comment: MARKUP, procedureName: MARKUP, attendingName: MARKUP}];
+    const answers = [
+      {...ANSWER, comment: MARKUP, procedure: {...ANSWER.procedure, name: MARKUP}, attendingName: MARKUP},
+    ];
     expect(buildHtml({log, answers})).not.toContain('<script');
   });
 

@@ -1,4 +1,4 @@
-// Detects dates and record numbers in free text. server/plana/core/deidentification.py implements the same rule.
+// Detects patient identifiers in free text. server/plana/core/deidentification.py implements the same rule.
 export const DEIDENTIFICATION_MESSAGE = 'De-identified data only.';
 
 const DAY = '(?:0?[1-9]|[12][0-9]|3[01])';
@@ -23,27 +23,41 @@ function buildNumericDatePattern(separator, year) {
   return orders.map((order) => order.join(separator)).join('|');
 }
 
-const NUMERIC_PATTERNS = [
-  '[0-9]{3}-[0-9]{2,3}-[0-9]{4}',
-  ...['[-/.]', ' '].map((separator) => buildNumericDatePattern(separator, LONG_YEAR)),
+const NUMERIC_DATES = [
+  ...['(?:[-/.\\\\]|, ?)', ' '].map((separator) => buildNumericDatePattern(separator, LONG_YEAR)),
   ...['/', '-', '[.]'].map((separator) => buildNumericDatePattern(separator, SHORT_YEAR)),
+];
+const NUMERIC_PATTERNS = [
+  '[(]?[0-9]{3}(?:[)][-. ]?|[-. ])[0-9]{2,3}[-. ][0-9]{4}',
+  `(?:${NUMERIC_DATES.join('|')})(?! ?(?:%|o['’ ]?clock))`,
   `(?<![0-9][/.:])${ORDINAL_DAY}(?: of)?[-/. ]*${MONTH_NAME}[-/., ]*${NAMED_MONTH_YEAR}`,
 ];
 const IDENTIFIER = new RegExp(
   `(?<![0-9])(?:${NUMERIC_PATTERNS.join('|')})(?![0-9])` +
-    `|(?<![a-z])(?!${OCT_SCAN})${MONTH_NAME}[-/. ]*${ORDINAL_DAY}[-/., ]+${NAMED_MONTH_YEAR}(?![0-9])`,
+    `|(?<![a-z])(?!${OCT_SCAN})${MONTH_NAME}[-/. ]*${ORDINAL_DAY}[-/., ]+${NAMED_MONTH_YEAR}(?![0-9])` +
+    '|(?<![a-z])(?:mrn|dob|ssn)[-:#.= ]*[0-9][-0-9/.]*' +
+    '|(?<![^ @])[^ @]+@[^ @]+[.][a-z]{2,}',
+  'i',
 );
-const DIGIT_RUN = /\p{Nd}{6}/u;
+const DIGIT_RUN = /\p{Nd}{6,}/u;
 
-export function containsIdentifier(text) {
+/** Returns the first part of `text` that can identify a patient, in normalized form, or undefined. */
+export function findIdentifier(text) {
   const normalized = text
     .normalize('NFKC')
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/ ?([-/]) ?/g, '$1');
-  return DIGIT_RUN.test(normalized) || IDENTIFIER.test(normalized);
+  return (IDENTIFIER.exec(normalized) ?? DIGIT_RUN.exec(normalized))?.[0];
+}
+
+export const containsIdentifier = (text) => findIdentifier(text) !== undefined;
+
+/** Returns the error message for an identifier in `text`, or undefined if there is none. */
+export function validateDeidentified(text) {
+  const identifier = findIdentifier(text);
+  return identifier && `${DEIDENTIFICATION_MESSAGE} Remove “${identifier}”.`;
 }
 
 export function validateLength(text, maxLength) {
@@ -52,5 +66,5 @@ export function validateLength(text, maxLength) {
 
 /** Returns the error message for a free-text field, or undefined if `text` is valid. */
 export function validateFreeText(text, maxLength) {
-  return containsIdentifier(text) ? DEIDENTIFICATION_MESSAGE : validateLength(text, maxLength);
+  return validateDeidentified(text) ?? validateLength(text, maxLength);
 }

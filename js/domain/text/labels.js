@@ -3,6 +3,31 @@ export const CASE_ROLE_LABELS = {primary: 'Primary', assisting: 'Assisting'};
 
 export const CATEGORY_LABELS = {PPV: 'PPV', SB: 'SB', injection: 'Injection', laser: 'Laser', other: 'Other'};
 
+export const EYE_LABELS = {right: 'Right eye', left: 'Left eye', both: 'Both eyes'};
+
+/** Most frequent first. */
+export const COMPLICATION_LABELS = {
+  iatrogenic_tear: 'Iatrogenic tear',
+  lens_touch: 'Lens touch',
+  capsule_rupture: 'Capsule rupture',
+  retinal_touch: 'Retinal touch',
+  choroidal_hemorrhage: 'Choroidal hemorrhage',
+  dropped_lens_fragment: 'Dropped lens fragment',
+  misplaced_infusion: 'Misplaced infusion',
+  retinal_hemorrhage: 'Retinal or subretinal hemorrhage',
+  other: 'Other complication',
+};
+
+export const LASER_TYPE_LABELS = {
+  retinopexy: 'Laser retinopexy',
+  barrier: 'Barrier laser',
+  prp: 'PRP',
+  focal: 'Focal laser',
+  rop: 'ROP laser',
+  pdt: 'PDT',
+  other: 'Other laser',
+};
+
 export const MEMBER_ROLE_LABELS = {
   fellow: 'Fellow',
   attending: 'Attending',

@@ -65,7 +65,8 @@ test('an email change sends the code with the new address', async () => {
 
 test('moving to another program leaves the current one only after confirmation', async () => {
   const {server} = await renderProfile({
-    'POST /join': ({body}) => (body.leaveCurrentProgram ? {} : buildErrorResponse(409, {code: 'leave_required'})),
+    'POST /join': ({body}) =>
+      body.leaveCurrentProgram ? buildAccount().membership : buildErrorResponse(409, {code: 'leave_required'}),
   });
   await pressButton('Move to another program');
   await fillField('Invitation code', 'ABCD2345');

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {listRequestBodies} from '../../../testing/accountRoutes';
 import {ADMIN_ACCOUNT, renderAdminPage} from '../../../testing/adminFixtures';
+import {buildInvitation} from '../../../testing/programFixtures';
 import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
 
 const LAKESIDE = {
@@ -49,7 +50,7 @@ test('a successor is invited to the one program that has no director', async () 
 });
 
 test('an invitation is revoked after confirmation', async () => {
-  const invitation = {email: 'ruth@example.org', facultyName: 'Ruth Stein', expiresAt: '2027-01-20T12:00:00.000Z'};
+  const invitation = buildInvitation({role: 'director', facultyName: 'Ruth Stein'});
   const {server} = await renderPrograms([{...SUMMIT, invitation}]);
   await pressButton('Revoke the invitation to Summit');
   await pressButton('Revoke invitation');

@@ -4,6 +4,7 @@ import {Button} from '../../components/controls/Button';
 import {RowGroup} from '../../components/layout/Card';
 import {Section} from '../../components/layout/Section';
 import {ListRow} from '../../components/lists/ListRow';
+import {describeOperation} from '../../domain/operations/steps';
 import {formatCount, formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {usePermission} from '../../session/usePermission';
 import {ExpandableRows} from './ExpandableRows';
@@ -48,7 +49,7 @@ export function UnroutedSection({query, today, openSheet}) {
       key={request.id}
       leading={<Thumbnail icon="call-split" tone="warning" />}
       title={request.fellowName}
-      subtitle={`${joinDetails(request.procedureName, formatRelativeDate(request.surgeryDate, today))}\n${describeUnroutedReason(request)}`}
+      subtitle={`${joinDetails(describeOperation(request.procedure, request.stepKeys), formatRelativeDate(request.surgeryDate, today))}\n${describeUnroutedReason(request)}`}
       actionLabel="Route"
       onAction={() => openSheet('routeRequest', {request, today})}
     />

@@ -17,11 +17,7 @@ function SupervisedCase({record}) {
   const {requestId, zwischLevel} = record;
   return (
     <>
-      <CaseSummary
-        record={record}
-        procedure={{name: record.procedureName, category: record.procedureCategory}}
-        locationName={record.locationName}
-        today={today}>
+      <CaseSummary record={record} procedure={record.procedure} locationName={record.locationName} today={today}>
         <Text color="textMuted">
           Logged by <Text weight="semibold">{record.fellowName}</Text>
         </Text>

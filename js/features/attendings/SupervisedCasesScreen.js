@@ -32,7 +32,7 @@ function SupervisedCaseRow({record}) {
   const openScreen = useOpenScreen();
   const rowProps = {
     record,
-    procedure: {name: record.procedureName, category: record.procedureCategory},
+    procedure: record.procedure,
     onPress: () => openScreen('SupervisedCase', {caseId: record.id}),
   };
   if (useIsStaffTableLayout()) {

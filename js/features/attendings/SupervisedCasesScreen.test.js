@@ -1,15 +1,18 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
 import {buildPage} from '../../../testing/feedbackFixtures';
-import {buildAccount, buildCase} from '../../../testing/fixtures';
+import {buildOperationView, buildAccount, buildCase} from '../../../testing/fixtures';
 import {pullToRefresh} from '../../../testing/pullToRefresh';
 import {chooseOption, pressButton, renderApp} from '../../../testing/renderApp';
 
 const CASE = buildCase({
   id: 'case-1',
   fellowName: 'Maya Raman',
-  procedureName: 'PPV for RD',
-  procedureCategory: 'PPV',
+  ...buildOperationView('PPV for RD'),
+  fellowId: 'maya',
+  note: null,
+  zwischLevel: null,
+  comment: null,
   locationName: 'Lakeside Main OR',
   requestId: null,
 });

@@ -5,7 +5,8 @@ import {Text} from '../../components/content/Text';
 import {Button} from '../../components/controls/Button';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Screen} from '../../components/layout/Screen';
-import {listEmptyFields, REQUIRED_FIELD_LABELS, validateCase} from '../../domain/cases/caseValidation';
+import {CASE_FIELDS} from '../../domain/cases/caseFields';
+import {listEmptyFields, validateCase} from '../../domain/cases/caseValidation';
 import {DEIDENTIFICATION_MESSAGE} from '../../domain/text/deidentification';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProgramFellowship} from '../../sync/accountSelectors';
@@ -27,7 +28,7 @@ export function CaseForm({
   notices,
   programId,
   values,
-  acceptedDate,
+  acceptedValues,
   isRoleCarriedOver,
   canRequestFeedback,
   onChange,
@@ -47,7 +48,7 @@ export function CaseForm({
   const emptyFields = listEmptyFields(values);
   const [nextField] = emptyFields;
   // Next leads to the empty fields, so only a field with a value shows an error.
-  const allErrors = validateCase(values, {fellowship, today, acceptedDate});
+  const allErrors = validateCase(values, {fellowship, today, acceptedValues});
   const errors = Object.fromEntries(Object.entries(allErrors).filter(([field]) => !emptyFields.includes(field)));
 
   function focusField(field) {
@@ -74,7 +75,7 @@ export function CaseForm({
     <>
       {nextField && (
         <Button
-          label={`Next: ${REQUIRED_FIELD_LABELS[nextField]}`}
+          label={`Next: ${CASE_FIELDS[nextField].label}`}
           trailingIcon="arrow-right"
           onPress={() => focusField(nextField)}
           style={styles.nextButton}

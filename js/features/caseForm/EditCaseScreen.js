@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
+import {toFormValues} from '../../domain/cases/caseFields';
 import {selectCase} from '../../sync/recordSelectors';
 import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
 import {RefusalBanner} from '../syncStatus/RefusalBanner';
@@ -11,7 +12,7 @@ function EditCaseForm({navigation, record}) {
   const dispatch = useDispatch();
   // Sync can change `record` while the form is open, and Save must not revert the fields that the user left alone.
   const [changes, setChanges] = useState({});
-  const storedValues = {...record, patientCode: record.patientCode ?? ''};
+  const storedValues = toFormValues(record);
   const values = {...storedValues, ...changes};
   const {discardSheet, leaveScreen} = useDiscardGuard(
     !shallowEqual(values, storedValues),
@@ -30,7 +31,7 @@ function EditCaseForm({navigation, record}) {
         notices={record.syncError && <RefusalBanner syncError={record.syncError} />}
         programId={record.programId}
         values={values}
-        acceptedDate={record.syncError?.field === 'surgeryDate' ? undefined : record.surgeryDate}
+        acceptedValues={record.syncError?.field ? {...record, [record.syncError.field]: undefined} : record}
         onChange={(change) => setChanges({...changes, ...change})}
         onSave={saveCase}
       />

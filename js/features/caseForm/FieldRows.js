@@ -4,7 +4,7 @@ import {CASE_FIELD_ICONS} from '../../components/cases/fieldIcons';
 import {PlainTextInput} from '../../components/forms/TextField';
 import {RowGroup} from '../../components/layout/Card';
 import {ValueRow} from '../../components/lists/ListRow';
-import {REQUIRED_FIELD_LABELS} from '../../domain/cases/caseValidation';
+import {CASE_FIELDS} from '../../domain/cases/caseFields';
 import {formatDateWithDayName} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
@@ -27,7 +27,7 @@ export function FieldRows({values, errors, inputRefs, setField, focusField}) {
         <ValueRow
           key={field}
           icon={CASE_FIELD_ICONS[field]}
-          label={REQUIRED_FIELD_LABELS[field]}
+          label={CASE_FIELDS[field].label}
           value={text}
           placeholder="Choose"
           error={errors[field]}

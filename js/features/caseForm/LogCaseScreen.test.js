@@ -50,7 +50,7 @@ test('acceptance check 6: a birth date as the patient code shows the error and i
   await completeForm();
   await fillField('Patient code', '03/04/1960');
   await pressButton('Save');
-  expect(screen.getByRole('alert')).toHaveTextContent('De-identified data only.');
+  expect(screen.getByRole('alert')).toHaveTextContent('De-identified data only. Remove “03/04/1960”.');
   expect(syncStore.listRecords('cases')).toHaveLength(1);
 });
 

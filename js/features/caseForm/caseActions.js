@@ -1,21 +1,10 @@
 import {toCalendarDate} from '../../domain/calendar/dates';
+import {CASE_FIELD_NAMES, toCaseFields} from '../../domain/cases/caseFields';
+import {isSameValue, pickFields} from '../../domain/collections';
 import {matchAttending, normalizeName} from '../../domain/text/attendingNames';
 import {selectAttendings, selectFellowship} from '../../sync/accountSelectors';
 import {saveRecords} from '../../sync/recordActions';
 import {buildFeedbackRequest} from '../feedback/fellow/feedbackActions';
-
-function pickCaseFields(values) {
-  return {
-    id: values.id,
-    procedureId: values.procedureId,
-    diagnosis: values.diagnosis.trim(),
-    role: values.role,
-    locationId: values.locationId,
-    attendingName: values.attendingName.trim(),
-    surgeryDate: values.surgeryDate,
-    patientCode: values.patientCode?.trim() || null,
-  };
-}
 
 /** Predicts the server's match, so that figures group an unsynced case under the right attending. */
 function predictAttendingId(attendingName, attendings) {
@@ -36,7 +25,8 @@ export const createCases =
     const loggedAt = now.toISOString();
     const creationFields = {programId, loggedAt, loggedLocalDate: toCalendarDate(now), importBatchId};
     const cases = valuesList.map((values) => ({
-      ...pickCaseFields(values),
+      id: values.id,
+      ...toCaseFields(values),
       ...creationFields,
       attendingMemberId: predictAttendingId(values.attendingName, attendings),
     }));
@@ -47,8 +37,10 @@ export const createCases =
   };
 
 export const updateCase = (record, values) => (dispatch, getState) => {
-  const changes = pickCaseFields(values);
-  if (normalizeName(changes.attendingName) !== normalizeName(record.attendingName)) {
+  const fields = toCaseFields(values);
+  const changedFields = CASE_FIELD_NAMES.filter((field) => !isSameValue(fields[field], record[field]));
+  const changes = {id: record.id, ...pickFields(fields, changedFields)};
+  if (normalizeName(fields.attendingName) !== normalizeName(record.attendingName)) {
     changes.attendingMemberId = predictAttendingId(
       changes.attendingName,
       selectAttendings(getState(), record.programId),

@@ -1,10 +1,11 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {CategoryThumbnail} from '../../components/content/Thumbnail';
+import {GroupThumbnail} from '../../components/cases/GroupThumbnail';
 import {Button} from '../../components/controls/Button';
 import {Grid} from '../../components/layout/Layout';
 import {OptionRow} from '../../components/sheets/OptionSheet';
 import {toNewProcedureOption, toProcedureOption} from '../../domain/caseImport/procedureMatching';
+import {CATEGORY_DEFAULTS} from '../../domain/operations/groups';
 import {searchProcedures} from '../../domain/operations/procedures';
 import {formatCount} from '../../domain/text/formatting';
 import {selectProcedures} from '../../sync/recordSelectors';
@@ -50,7 +51,7 @@ export function ProcedureValueSheet({group, option: currentOption, onSelect, onD
   const renderRow = (option) => (
     <OptionRow
       key={option.value}
-      leading={<CategoryThumbnail category={option.category} />}
+      leading={<GroupThumbnail group={option.group ?? CATEGORY_DEFAULTS[option.category].group} />}
       title={option.label}
       subtitle={option.description}
       isSelected={option.value === currentOption?.value}

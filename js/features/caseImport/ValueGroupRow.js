@@ -1,16 +1,18 @@
 import {CASE_FIELD_ICONS} from '../../components/cases/fieldIcons';
-import {CategoryThumbnail, Thumbnail} from '../../components/content/Thumbnail';
+import {GroupThumbnail} from '../../components/cases/GroupThumbnail';
+import {Thumbnail} from '../../components/content/Thumbnail';
 import {ListRow} from '../../components/lists/ListRow';
 import {Badge} from '../../components/status/Badge';
 import {resolveGroup} from '../../domain/caseImport/analysis';
 import {quoteCell} from '../../domain/caseImport/rowValidation';
-import {REQUIRED_FIELD_LABELS} from '../../domain/cases/caseValidation';
+import {CASE_FIELDS} from '../../domain/cases/caseFields';
+import {CATEGORY_DEFAULTS} from '../../domain/operations/groups';
 import {formatCount, joinDetails} from '../../domain/text/formatting';
 import {useIsNarrowLayout} from '../../theme/layout';
 
 /** "Role “Observer”", or "Missing role" for blank cells. */
 export function describeGroup({field, text}) {
-  const label = REQUIRED_FIELD_LABELS[field];
+  const label = CASE_FIELDS[field].label;
   return text ? `${label} ${quoteCell(text)}` : `Missing ${label.toLowerCase()}`;
 }
 
@@ -36,7 +38,11 @@ export function ValueGroupRow({group, choices, onPress}) {
       />
     );
   }
-  const thumbnail = option.category ? <CategoryThumbnail category={option.category} /> : <Thumbnail icon={icon} />;
+  const thumbnail = option.category ? (
+    <GroupThumbnail group={option.group ?? CATEGORY_DEFAULTS[option.category].group} />
+  ) : (
+    <Thumbnail icon={icon} />
+  );
   const sourceText = group.text ? `from ${quoteCell(group.text)}` : description;
   return (
     <ListRow

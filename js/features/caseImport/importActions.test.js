@@ -118,7 +118,7 @@ describe('undo', () => {
 
   test('keeps a custom procedure that existed before', async () => {
     const {listUploaded} = await importExport({
-      procedures: [buildRecord({...CUSTOM_PROCEDURE, id: 'graft', custom: true, requirementKeys: []})],
+      procedures: [buildRecord({...CUSTOM_PROCEDURE, id: 'graft', custom: true, group: 'other', requirementKeys: []})],
     });
     await pressButton('Undo import');
     await pressButton('Remove 2 cases');

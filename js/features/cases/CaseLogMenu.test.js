@@ -50,7 +50,7 @@ test('the PDF escapes markup in a profile name and a custom procedure', async ()
   const {services} = await renderCases({
     account: buildAccount('fellow', {user: {displayName: name}}),
     records: {
-      procedures: [buildRecord({id: 'custom', name, category: 'other', requirementKeys: []})],
+      procedures: [buildRecord({id: 'custom', name, category: 'other', group: 'other', requirementKeys: []})],
       cases: [buildCase({procedureId: 'custom'})],
     },
   });

@@ -20,7 +20,7 @@ export const shareOwnCases =
     return services.files.shareFile({
       fileName: `plana-cases-${selectToday(getState())}.csv`,
       mimeType: 'text/csv',
-      content: buildCaseCsv(rows),
+      content: buildCaseCsv(rows, {hasPrivateFields: true}),
     });
   };
 

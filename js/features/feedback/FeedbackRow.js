@@ -4,6 +4,7 @@ import {Text} from '../../components/content/Text';
 import {Avatar} from '../../components/content/Thumbnail';
 import {Touchable} from '../../components/controls/Touchable';
 import {Row, Stack} from '../../components/layout/Layout';
+import {describeOperation} from '../../domain/operations/steps';
 import {joinDetails} from '../../domain/text/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {useIsWideLayout} from '../../theme/theme';
@@ -30,7 +31,11 @@ export function FeedbackRow({request, personName, detail, badge, isFullWidth = f
             {badge}
           </Row>
           <Text variant="caption" color="textMuted">
-            {joinDetails(request.procedureName, CASE_ROLE_LABELS[request.role], detail)}
+            {joinDetails(
+              describeOperation(request.procedure, request.stepKeys),
+              CASE_ROLE_LABELS[request.role],
+              detail,
+            )}
           </Text>
         </Stack>
         {!hasColumns && content}

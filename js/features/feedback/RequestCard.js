@@ -3,6 +3,7 @@ import {Text} from '../../components/content/Text';
 import {Avatar} from '../../components/content/Thumbnail';
 import {Card} from '../../components/layout/Card';
 import {Row, Stack} from '../../components/layout/Layout';
+import {describeOperation} from '../../domain/operations/steps';
 import {formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 
@@ -18,7 +19,11 @@ export function RequestCard({request, today}) {
             {request.fellowName}
           </Text>
           <Text variant="caption" color="textMuted">
-            {joinDetails(request.procedureName, CASE_ROLE_LABELS[request.role], surgeryDate)}
+            {joinDetails(
+              describeOperation(request.procedure, request.stepKeys),
+              CASE_ROLE_LABELS[request.role],
+              surgeryDate,
+            )}
           </Text>
           {request.diagnosis && (
             <Text variant="caption" color="textMuted">

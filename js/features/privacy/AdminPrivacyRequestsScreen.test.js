@@ -9,6 +9,7 @@ const OPEN_DELETION = {
   status: 'received',
   email: 'maya@example.org',
   createdAt: '2026-12-01T12:00:00',
+  processAfter: '2026-12-08T12:00:00',
   dueAt: '2026-12-31T12:00:00',
   completedAt: null,
 };

@@ -4,7 +4,15 @@ import {advanceTime} from '../../../testing/appState';
 import {buildAccount, buildCase} from '../../../testing/fixtures';
 import {chooseOption, fillField, launchApp, pressButton, renderApp} from '../../../testing/renderApp';
 
-const REQUEST = {status: 'received', dueAt: '2027-02-13T12:00:00', processAfter: '2027-01-21T12:00:00'};
+const REQUEST = {
+  id: 'request',
+  kind: 'delete',
+  createdAt: '2027-01-14T12:00:00',
+  completedAt: null,
+  status: 'received',
+  dueAt: '2027-02-13T12:00:00',
+  processAfter: '2027-01-21T12:00:00',
+};
 const DATA_COPY = {createdAt: '2027-01-14T12:00:00', expiresAt: '2027-01-21T12:00:00'};
 
 function renderPrivacy(initialOverview, options) {
@@ -14,7 +22,9 @@ function renderPrivacy(initialOverview, options) {
     'GET /privacy/export': () => ({fileName: 'copy.zip', content: 'UEs='}),
     'POST /privacy/export': () => (overview.exportRequest = REQUEST),
     'POST /privacy/deletion': () => (overview.deletionRequest = REQUEST),
-    'DELETE /privacy/deletion': () => (overview.deletionRequest = undefined),
+    'DELETE /privacy/deletion': () => {
+      overview.deletionRequest = null;
+    },
   };
   return renderApp({path: 'privacy', routes, ...options});
 }

@@ -47,7 +47,13 @@ test('a custom procedure needs a category', async () => {
 
 describe('editing a custom procedure', () => {
   async function openEditor() {
-    const procedure = buildRecord({name: 'Retinal graft', category: 'other', custom: true, requirementKeys: []});
+    const procedure = buildRecord({
+      name: 'Retinal graft',
+      category: 'other',
+      custom: true,
+      group: 'other',
+      requirementKeys: [],
+    });
     const app = await openPicker({procedures: [procedure]});
     await fillField('Search procedures', 'graft');
     await pressButton('Edit Retinal graft');

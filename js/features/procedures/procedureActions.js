@@ -1,10 +1,10 @@
 import {v4 as createUuid} from 'uuid';
-import {CATEGORY_REQUIREMENT_KEYS} from '../../domain/operations/procedures';
+import {CATEGORY_DEFAULTS} from '../../domain/operations/groups';
 import {deleteRecords, saveRecords} from '../../sync/recordActions';
 import {selectFavorites} from '../../sync/recordSelectors';
 
 export function buildCustomProcedure({id = createUuid(), name, category}) {
-  return {id, name: name.trim(), category, custom: true, requirementKeys: CATEGORY_REQUIREMENT_KEYS[category]};
+  return {id, name: name.trim(), category, custom: true, ...CATEGORY_DEFAULTS[category]};
 }
 
 /** Two offline devices can each add a favorite for `procedureId`, so removal deletes all of them. */

@@ -1,9 +1,9 @@
-"""Detection of dates and record numbers in free text. js/domain/text/deidentification.js implements the same rule."""
+"""Detection of patient identifiers in free text. js/domain/text/deidentification.js implements the same rule."""
 
 import re
 import unicodedata
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, ValidationInfo
 from pydantic_core import PydanticCustomError
 
 from plana.core.errors import USER_MESSAGE_ERROR_TYPE
@@ -28,37 +28,51 @@ def build_numeric_date_pattern(separator: str, year: str) -> str:
     return "|".join(separator.join(order) for order in orders)
 
 
-NUMERIC_PATTERNS = [
-    r"[0-9]{3}-[0-9]{2,3}-[0-9]{4}",
-    *(build_numeric_date_pattern(separator, LONG_YEAR) for separator in ("[-/.]", " ")),
+NUMERIC_DATES = [
+    *(build_numeric_date_pattern(separator, LONG_YEAR) for separator in (r"(?:[-/.\\]|, ?)", " ")),
     *(build_numeric_date_pattern(separator, SHORT_YEAR) for separator in ("/", "-", "[.]")),
+]
+NUMERIC_PATTERNS = [
+    r"\(?[0-9]{3}(?:\)[-. ]?|[-. ])[0-9]{2,3}[-. ][0-9]{4}",
+    rf"(?:{'|'.join(NUMERIC_DATES)})(?! ?(?:%|o['’ ]?clock))",
     rf"(?<![0-9][/.:]){ORDINAL_DAY}(?: of)?[-/. ]*{MONTH_NAME}[-/., ]*{NAMED_MONTH_YEAR}",
 ]
 IDENTIFIER = re.compile(
-    r"\d{6}"
+    r"\d{6,}"
     rf"|(?<![0-9])(?:{'|'.join(NUMERIC_PATTERNS)})(?![0-9])"
     rf"|(?<![a-z])(?!{OCT_SCAN}){MONTH_NAME}[-/. ]*{ORDINAL_DAY}[-/., ]+{NAMED_MONTH_YEAR}(?![0-9])"
+    r"|(?<![a-z])(?:mrn|dob|ssn)[-:#.= ]*[0-9][-0-9/.]*"
+    r"|(?<![^ @])[^ @]+@[^ @]+\.[a-z]{2,}",
+    re.IGNORECASE,
 )
-# Every identifier contains two adjacent digits, and most text does not.
-DIGIT_PAIR = re.compile(r"\d\d")
+
+# Every identifier contains one of these characters, and most text does not.
+DIGIT_OR_AT_SIGN = re.compile(r"[\d@]")
 INVISIBLE_CHARACTER = re.compile("[\u00ad\u200b-\u200f\u2060\ufeff]")
 DASH = re.compile("[\u2010-\u2015\u2212]")
 PADDED_SEPARATOR = re.compile(r" ?([-/]) ?")
+# Above every field's length limit, which refuses longer text anyway.
+MAX_SEARCHED_LENGTH = 2000
 
 
-def contains_identifier(text: str) -> bool:
-    normalized = INVISIBLE_CHARACTER.sub("", unicodedata.normalize("NFKC", text))
-    if not DIGIT_PAIR.search(normalized):
-        return False
-    single_spaced = " ".join(DASH.sub("-", normalized).lower().split())
-    return IDENTIFIER.search(PADDED_SEPARATOR.sub(r"\1", single_spaced)) is not None
+def find_identifier(text: str) -> str | None:
+    """Return the first part of `text` that can identify a patient, in normalized form."""
+    normalized = INVISIBLE_CHARACTER.sub("", unicodedata.normalize("NFKC", text[:MAX_SEARCHED_LENGTH]))
+    if not DIGIT_OR_AT_SIGN.search(normalized):
+        return None
+    single_spaced = " ".join(DASH.sub("-", normalized).split())
+    match = IDENTIFIER.search(PADDED_SEPARATOR.sub(r"\1", single_spaced))
+    return match.group() if match else None
 
 
-def check_deidentified(text: str) -> str:
-    if contains_identifier(text):
-        raise PydanticCustomError(USER_MESSAGE_ERROR_TYPE, "De-identified data only.")
+def check_deidentified(text: str, info: ValidationInfo) -> str:
+    """The validation context is the stored row, if any. Text that an earlier rule accepted can stay unchanged."""
+    is_stored = info.context is not None and info.context.get(info.field_name) == text
+    if not is_stored and (identifier := find_identifier(text)):
+        message = "De-identified data only. Remove “{identifier}”."
+        raise PydanticCustomError(USER_MESSAGE_ERROR_TYPE, message, {"identifier": identifier})
     return text
 
 
-# Annotation for a schema field: Annotated[Text, Field(max_length=80), Deidentified].
+# Annotation for a schema field, before its length limit: Annotated[Text, Deidentified, Field(max_length=80)].
 Deidentified = AfterValidator(check_deidentified)

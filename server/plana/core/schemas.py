@@ -65,6 +65,10 @@ def check_timestamp(value: datetime) -> datetime:
     return value
 
 
+def remove_duplicates(values: list[str]) -> list[str]:
+    return list(dict.fromkeys(values))
+
+
 def format_timestamp(value: datetime, timespec: str = "milliseconds") -> str:
     """Format `value` like JavaScript's toISOString, so that the app can order timestamps as strings."""
     return value.astimezone(UTC).isoformat(timespec=timespec).replace("+00:00", "Z")
@@ -74,6 +78,8 @@ def format_timestamp(value: datetime, timespec: str = "milliseconds") -> str:
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
 
 SingleLineName = Annotated[Text, Field(min_length=1, max_length=80), AfterValidator(normalize_single_line)]
+# Annotation for a list of keys: Annotated[list[StepKey], Distinct].
+Distinct = AfterValidator(remove_duplicates)
 CalendarDate = Annotated[date, BeforeValidator(reject_number), AfterValidator(check_year)]
 Timestamp = Annotated[
     AwareDatetime,

@@ -30,7 +30,7 @@ def load_requests(request_ids: list[UUID]) -> Sequence[RowMapping]:
 def describe_case(request: RowMapping) -> str:
     surgery_date = request["surgery_date"]
     # Sync stores a custom procedure's name as typed, line breaks included.
-    return f"{format_single_line(request['procedure_name'])} on {surgery_date:%B} {surgery_date.day}"
+    return f"{format_single_line(request['procedure'].name)} on {surgery_date:%B} {surgery_date.day}"
 
 
 def create_request_content(request: RowMapping) -> NotificationContent:

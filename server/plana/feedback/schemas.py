@@ -10,11 +10,11 @@ from plana.core.date_range import InclusiveDateRange
 from plana.core.deidentification import Deidentified
 from plana.core.schemas import Schema, Text, Timestamp
 from plana.feedback.models import FeedbackStatus, WithdrawalReason, ZwischLevel
-from plana.logbook.cases.models import CaseRole
 from plana.logbook.cases.ordering import CaseCursorQuery
+from plana.logbook.cases.schemas import OperationView
 from plana.logbook.schemas import SyncItem
 
-FeedbackText = Annotated[Text, Field(max_length=280), Deidentified]
+FeedbackText = Annotated[Text, Deidentified, Field(max_length=280)]
 
 
 class FeedbackRequestItem(SyncItem):
@@ -57,14 +57,10 @@ class FeedbackSwitchBody(Schema):
     feedback_enabled: StrictBool
 
 
-class RequestHeading(Schema):
+class RequestHeading(OperationView):
     """Identifies a request without any note, level, comment, diagnosis or patient code."""
 
     id: UUID
-    fellow_name: str
-    procedure_name: str
-    role: CaseRole
-    surgery_date: date
 
 
 class LinkedRequest(RequestHeading):

@@ -1,27 +1,24 @@
 """Lists of a program's cases and activities."""
 
 from functools import cache
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.orm import Bundle
 
 from plana.core.database import db, load_dicts, match_any_id
 from plana.core.pagination import load_page
 from plana.core.text import fold_text
-from plana.directory.programs import Location
-from plana.directory.users import User
 from plana.logbook.activities.models import Activity
 from plana.logbook.cases.models import Case
 from plana.logbook.cases.ordering import CASE_SORT_COLUMNS
+from plana.logbook.cases.schemas import CaseView
+from plana.logbook.cases.view import CASE_VIEW_QUERY
 from plana.logbook.procedures.models import Procedure
 from plana.oversight.schemas import (
     ActivityGroupPage,
     ActivityGroupQuery,
     FellowCaseFilter,
     FellowCaseSearch,
-    ProgramCase,
     ProgramCaseList,
     ProgramCasePage,
 )
@@ -29,23 +26,6 @@ from plana.oversight.scope import LogScope, build_attending_key
 
 LATEST_CASE_COUNT = 20
 
-CASES_QUERY = (
-    select(
-        Case.id,
-        Case.surgery_date,
-        Case.fellow_id,
-        User.display_name.label("fellow_name"),
-        Bundle[Any]("procedure", Procedure.name, Procedure.category, Procedure.cpt_code),
-        Case.diagnosis,
-        Case.role,
-        Location.name.label("location_name"),
-        Case.attending_name,
-        Case.patient_code,
-    )
-    .join(User, User.id == Case.fellow_id)
-    .join(Procedure, Procedure.id == Case.procedure_id)
-    .join(Location, Location.id == Case.location_id)
-)
 SEARCHED_TEXT_QUERY = select(
     Case.id, Procedure.name, Case.diagnosis, Case.attending_name, func.coalesce(Case.patient_code, "")
 ).join(Procedure, Procedure.id == Case.procedure_id)
@@ -82,20 +62,20 @@ def match_filter(scope: LogScope, case_filter: FellowCaseFilter) -> ColumnElemen
 
 def search_cases(scope: LogScope, search: FellowCaseSearch) -> ProgramCasePage:
     condition = match_filter(scope, search)
-    rows, next_cursor = load_page(CASES_QUERY.where(condition), CASE_SORT_COLUMNS, search.cursor)
+    rows, next_cursor = load_page(CASE_VIEW_QUERY.where(condition), CASE_SORT_COLUMNS, search.cursor)
     total_count = db.session.scalar(select(func.count()).select_from(Case).where(condition))
     return ProgramCasePage(items=rows, next_cursor=next_cursor, total_count=total_count)
 
 
 def list_all_cases(scope: LogScope, case_filter: FellowCaseFilter) -> ProgramCaseList:
     latest_first = [column.desc() for column in CASE_SORT_COLUMNS]
-    query = CASES_QUERY.where(match_filter(scope, case_filter)).order_by(*latest_first)
+    query = CASE_VIEW_QUERY.where(match_filter(scope, case_filter)).order_by(*latest_first)
     return ProgramCaseList(items=load_dicts(query))
 
 
-def list_latest_cases(scope: LogScope) -> list[ProgramCase]:
-    rows, _ = load_page(CASES_QUERY.where(scope.match_cases()), CASE_SORT_COLUMNS, None, LATEST_CASE_COUNT)
-    return [ProgramCase.model_validate(row) for row in rows]
+def list_latest_cases(scope: LogScope) -> list[CaseView]:
+    rows, _ = load_page(CASE_VIEW_QUERY.where(scope.match_cases()), CASE_SORT_COLUMNS, None, LATEST_CASE_COUNT)
+    return [CaseView.model_validate(row) for row in rows]
 
 
 def list_activity_groups(scope: LogScope, query: ActivityGroupQuery) -> ActivityGroupPage:

@@ -10,10 +10,12 @@ from plana.core.schemas import CalendarDate, Schema, Text
 from plana.directory.fellowships import Fellowship
 from plana.feedback.models import ZwischLevel
 from plana.logbook.activities.models import ActivityType
-from plana.logbook.cases.models import CaseRole
+from plana.logbook.cases.models import CaseRole, StepKey
 from plana.logbook.cases.ordering import CaseCursor
+from plana.logbook.cases.schemas import CaseView, OperationView
 from plana.logbook.catalog.schemas import CatalogRequirement
 from plana.logbook.procedures.models import ProcedureCategory
+from plana.logbook.procedures.schemas import ProcedureView
 
 # Normalization can expand each of a name's 80 characters to 18.
 MAX_ATTENDING_KEY_LENGTH = 80 * 18
@@ -50,11 +52,14 @@ class RoleCounts(Schema):
     assisting: int
 
 
-class ProcedureCounts(RoleCounts):
+class StepCounts(RoleCounts):
+    step_keys: list[StepKey]
+
+
+class ProcedureCounts(RoleCounts, ProcedureView):
     procedure_id: UUID
-    name: str
-    category: ProcedureCategory
     requirement_keys: list[str]
+    step_counts: list[StepCounts] = Field(description="The same cases, by their combination of steps.")
 
 
 class MonthCounts(RoleCounts):
@@ -108,27 +113,8 @@ class ReportedLog(FellowPeriod):
     summary: LogSummary = Field(description="Cumulative to the end of the date range.")
 
 
-class ProgramCaseProcedure(Schema):
-    name: str
-    category: ProcedureCategory
-    cpt_code: str | None
-
-
-class ProgramCase(Schema):
-    id: UUID
-    fellow_id: UUID
-    fellow_name: str
-    procedure: ProgramCaseProcedure
-    diagnosis: str
-    role: CaseRole
-    location_name: str
-    attending_name: str
-    surgery_date: datetime.date
-    patient_code: str | None
-
-
 class ProgramCaseList(Schema):
-    items: list[ProgramCase]
+    items: list[CaseView]
 
 
 class ProgramCasePage(ProgramCaseList):
@@ -156,9 +142,7 @@ class StaffTasks(Schema):
     inbox_count: int
 
 
-class ReviewAnswer(Schema):
-    surgery_date: datetime.date
-    procedure_name: str
+class ReviewAnswer(OperationView):
     attending_name: str | None = Field(description="Null if the author's account was deleted.")
     zwisch_level: ZwischLevel
     comment: str | None
@@ -179,7 +163,7 @@ class Roster(ProgressContext):
 
 
 class TodayOverview(Roster):
-    latest_cases: list[ProgramCase]
+    latest_cases: list[CaseView]
     tasks: StaffTasks
 
 

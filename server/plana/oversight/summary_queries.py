@@ -34,9 +34,24 @@ def aggregate_by_fellow(query: Query) -> Query:
 
 
 def build_procedure_query() -> Query:
-    groups = group_cases(Case.procedure_id).subquery()
-    return select(groups, Procedure.name, Procedure.category, Procedure.requirement_keys).join(
-        Procedure, Procedure.id == groups.c.procedure_id
+    groups = group_cases(Case.procedure_id, Case.step_keys).subquery()
+    step_counts = func.json_build_object(
+        "step_keys", groups.c.step_keys, "primary", groups.c.primary, "assisting", groups.c.assisting
+    )
+    return (
+        select(
+            groups.c.fellow_id,
+            *(func.sum(groups.c[role]).label(role.value) for role in CaseRole),
+            func.json_agg(step_counts).label("step_counts"),
+            Procedure.id.label("procedure_id"),
+            Procedure.name,
+            Procedure.category,
+            Procedure.group,
+            Procedure.cpt_code,
+            Procedure.requirement_keys,
+        )
+        .join(Procedure, Procedure.id == groups.c.procedure_id)
+        .group_by(groups.c.fellow_id, Procedure.id)
     )
 
 

@@ -34,12 +34,12 @@ def test_text_is_accepted_up_to_its_maximum_length(fellow, field, max_length):
     assert list_values(fellow.push(cases=cases), "status") == [200, 422]
 
 
-@pytest.mark.parametrize("field", ["patientCode", "diagnosis"])
+@pytest.mark.parametrize("field", ["patientCode", "diagnosis", "attendingName", "privateNote"])
 @pytest.mark.parametrize("text", ["03/04/1960", "MRN 123456"])
 def test_identifier_is_refused_with_the_field_name(fellow, field, text):
     case = build_case(fellow, **{field: text})
     assert fellow.push(cases=[case]) == [
-        {"id": case["id"], "status": 422, "field": field, "message": "De-identified data only."}
+        {"id": case["id"], "status": 422, "field": field, "message": f"De-identified data only. Remove “{text}”."}
     ]
     assert fellow.pull()["cases"] == []
 

@@ -1,7 +1,10 @@
 """Two devices that change one case."""
 
 import pytest
+from sqlalchemy import update
 
+from plana.core.database import db
+from plana.logbook.cases.models import Case
 from tests.factories import build_case
 from tests.responses import list_values
 from tests.sync.support import LATER, TOMBSTONE, build_conflict
@@ -117,3 +120,17 @@ def test_dismissed_conflict_keeps_no_value(fellow):
 def test_conflict_with_a_value_that_a_case_cannot_hold_is_refused(fellow, lost_values):
     [result] = fellow.push(conflicts=[build_conflict(lostValues=lost_values)])
     assert (result["status"], result["field"]) == (422, "lostValues")
+
+
+def test_push_in_the_format_of_release_1_1_0_keeps_the_fields_that_it_lacks(fellow, case):
+    details = {"stepKeys": ["sf6"], "eye": "left", "complicationKeys": ["lens_touch"], "privateNote": "Go slower"}
+    fellow.push(cases=[build_edit(case, LATER, **details)])
+    released_item = {field: value for field, value in case.items() if field not in details}
+    fellow.push(cases=[released_item | {"updatedAt": LATEST, "role": "assisting"}])
+    assert pull_case(fellow).items() >= (details | {"role": "assisting"}).items()
+
+
+def test_case_with_stored_text_that_the_current_rule_refuses_stays_editable(fellow, case):
+    db.session.execute(update(Case).values(patient_code="MRN 4471"))
+    fellow.push(cases=[case | {"updatedAt": LATER, "patientCode": "MRN 4471", "role": "assisting"}])
+    assert pull_case(fellow)["role"] == "assisting"

@@ -4,7 +4,7 @@ import {invalidateQueries} from '../../../api/queryCache';
 import {saveUserValue} from '../../../storage/userValues';
 import {selectAccount} from '../../../sync/accountSelectors';
 import {syncSucceeded} from '../../../sync/syncSlice';
-import {createVersion} from '../../../sync/versions';
+import {getNextUpdatedAt} from '../../../sync/versions';
 import {
   LOCAL_CONSENT_KEY,
   LOCAL_SCORES_KEY,
@@ -53,7 +53,7 @@ export const saveScore = (gameId, score) => async (dispatch, getState) => {
 
 /** Stores whether the user's scores may appear on leaderboards, and starts a sync. Rejects if the write fails. */
 export const saveConsent = (isGranted) => async (dispatch, getState) => {
-  const {updatedAt} = createVersion(selectConsent(getState()), {}, Date.now());
+  const updatedAt = getNextUpdatedAt(selectConsent(getState()), Date.now());
   await dispatch(saveUserValue(LOCAL_CONSENT_KEY, {isGranted, updatedAt}));
   dispatch(syncScores());
 };

@@ -1,11 +1,12 @@
 import {useSelector} from 'react-redux';
+import {GroupThumbnail} from '../../../components/cases/GroupThumbnail';
 import {RoleBadge} from '../../../components/cases/RoleBadge';
 import {LevelBars} from '../../../components/charts/LevelBars';
 import {Icon} from '../../../components/content/Icon';
 import {Text} from '../../../components/content/Text';
-import {CategoryThumbnail} from '../../../components/content/Thumbnail';
 import {Row, Stack} from '../../../components/layout/Layout';
 import {parseDate} from '../../../domain/calendar/dates';
+import {describeOperation} from '../../../domain/operations/steps';
 import {formatDate} from '../../../domain/text/formatting';
 import {selectLocationsById} from '../../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../../sync/recordSelectors';
@@ -42,11 +43,11 @@ function DateCell({record: {surgeryDate}}) {
 
 function ProcedureCell({record, isCompact}) {
   const getProcedure = useSelector(selectProcedureLookup);
-  const {name, category} = getProcedure(record.procedureId);
+  const procedure = getProcedure(record.procedureId);
   return (
     <Row fill gap="md">
-      {!isCompact && <CategoryThumbnail category={category} />}
-      <TitledText title={name} subtitle={record.diagnosis} weight="semibold" />
+      {!isCompact && <GroupThumbnail group={procedure.group} />}
+      <TitledText title={describeOperation(procedure, record.stepKeys)} subtitle={record.diagnosis} weight="semibold" />
     </Row>
   );
 }

@@ -73,7 +73,7 @@ test('a failed Send keeps the level and the comment', async () => {
 test('a comment with a date is not sent', async () => {
   const {server} = await renderInbox();
   await sendAnswer('Born 03/04/1960');
-  expect(screen.getByRole('alert')).toHaveTextContent('De-identified data only.');
+  expect(screen.getByRole('alert')).toHaveTextContent('De-identified data only. Remove “03/04/1960”.');
   expect(server.listRequests(ANSWER_ROUTE)).toEqual([]);
 });
 

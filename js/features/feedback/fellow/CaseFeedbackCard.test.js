@@ -29,10 +29,17 @@ test('a request made offline is saved on the device', async () => {
   expect(screen.getByText('Saved on this device. It goes to Ada Okafor with the next sync.')).toBeOnTheScreen();
 });
 
+test('a request made online is not described as saved on the device', async () => {
+  await renderCase();
+  await sendRequest('');
+  expect(screen.getByRole('button', {name: /^Withdraw/})).toBeOnTheScreen();
+  expect(screen.queryByText(/Saved on this device/)).not.toBeOnTheScreen();
+});
+
 test('a note with a date is not sent', async () => {
   const {syncStore} = await renderCase();
   await sendRequest('Born 03/04/1960');
-  expect(screen.getByRole('alert')).toHaveTextContent('De-identified data only.');
+  expect(screen.getByRole('alert')).toHaveTextContent('De-identified data only. Remove “03/04/1960”.');
   expect(syncStore.listRecords('feedbackRequests')).toEqual([]);
 });
 

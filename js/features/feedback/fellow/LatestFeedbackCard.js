@@ -9,7 +9,7 @@ import {formatCount} from '../../../domain/text/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../../../domain/text/labels';
 import {selectCanRequestFeedback, selectLatestAnswer, selectOpenRequests} from './feedbackSelectors';
 
-function describeAnswer({attendingName, zwischLevel, comment, procedureName}) {
+function describeAnswer({attendingName, zwischLevel, comment, procedure}) {
   const levelLabel = ZWISCH_LEVEL_LABELS[zwischLevel];
   return {
     leading: (
@@ -18,7 +18,7 @@ function describeAnswer({attendingName, zwischLevel, comment, procedureName}) {
       </Thumbnail>
     ),
     title: attendingName ? `Dr. ${getSurname(attendingName)}: ${levelLabel}` : levelLabel,
-    subtitle: comment ?? procedureName,
+    subtitle: comment ?? procedure.name,
   };
 }
 

@@ -33,7 +33,9 @@ const selectCaseFeedback = createSelector(
           surgeryDate: record.surgeryDate,
           role: record.role,
           procedureId: record.procedureId,
-          procedureName: getProcedure(record.procedureId).name,
+          procedure: getProcedure(record.procedureId),
+          stepKeys: record.stepKeys,
+          eye: record.eye,
           attendingName: getAttendingName(request, record, attendingsById),
         };
       });

@@ -26,7 +26,12 @@ test('an empty inbox can be pulled to refresh', async () => {
 });
 
 test('the Answered list shows what the attending sent', async () => {
-  const answer = buildListedRequest('old', {zwischLevel: 'active_help', comment: 'Keep the eye centered.'});
+  const answer = buildListedRequest('old', {
+    status: 'answered',
+    attendingName: 'Ada Okafor',
+    zwischLevel: 'active_help',
+    comment: 'Keep the eye centered.',
+  });
   await renderInbox({'GET /feedback/answers': () => buildPage([answer])});
   await chooseOption('Answered');
   expect(await screen.findByText('Keep the eye centered.')).toBeOnTheScreen();

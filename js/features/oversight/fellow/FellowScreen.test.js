@@ -47,7 +47,7 @@ test('Export CSV shares the fellow’s cases', async () => {
   await pressButton('Export CSV');
   const [{content}] = services.files.shareFile.mock.lastCall;
   expect(content.split('\r\n')[1]).toBe(
-    '2027-01-14,PPV for RD,PPV,67108,Mac-off RRD,Primary,Location A,Ada Okafor,K-41',
+    '2027-01-14,PPV for RD,PPV,67108,Mac-off RRD,Primary,Location A,Ada Okafor,K-41,,',
   );
 });
 

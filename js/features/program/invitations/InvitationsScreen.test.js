@@ -6,6 +6,8 @@ import {chooseOption, fillField, pressButton} from '../../../../testing/renderAp
 
 const DIRECTOR_INVITATION = {
   id: 'imani',
+  fellowshipStart: null,
+  fellowshipEnd: null,
   email: 'imani@example.org',
   role: 'director',
   facultyName: 'Imani Cole',

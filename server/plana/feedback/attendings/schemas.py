@@ -1,4 +1,3 @@
-from datetime import date
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -7,9 +6,8 @@ from pydantic import Field
 
 from plana.core.schemas import Schema, SingleLineName, Text
 from plana.feedback.models import ZwischLevel
-from plana.logbook.cases.models import CaseRole
 from plana.logbook.cases.ordering import CaseCursorQuery
-from plana.logbook.procedures.models import ProcedureCategory
+from plana.logbook.cases.schemas import CaseView
 
 
 class AttendingPath(Schema):
@@ -83,17 +81,7 @@ class SupervisedCaseQuery(CaseCursorQuery):
     fellow_id: UUID | None = None
 
 
-class SupervisedCase(Schema):
-    id: UUID
-    fellow_name: str
-    procedure_name: str
-    procedure_category: ProcedureCategory
-    diagnosis: str
-    role: CaseRole
-    location_name: str
-    attending_name: str
-    surgery_date: date
-    patient_code: str | None
+class SupervisedCase(CaseView):
     request_id: UUID | None = Field(description="The pending or answered request that was sent to the caller.")
     note: str | None
     zwisch_level: ZwischLevel | None

@@ -7,7 +7,6 @@ from sqlalchemy import and_, func, select
 from plana.core.database import Query, db
 from plana.core.errors import NotFoundError
 from plana.core.pagination import load_page
-from plana.directory.programs import Location
 from plana.directory.users import User
 from plana.feedback.attendings.schemas import (
     SupervisedCase,
@@ -18,7 +17,7 @@ from plana.feedback.attendings.schemas import (
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.logbook.cases.models import Case, CaseRole
 from plana.logbook.cases.ordering import CASE_SORT_COLUMNS
-from plana.logbook.procedures.models import Procedure
+from plana.logbook.cases.view import CASE_VIEW_QUERY
 
 
 def build_cases_query(member_id: UUID) -> Query:
@@ -28,28 +27,14 @@ def build_cases_query(member_id: UUID) -> Query:
         FeedbackRequest.status != FeedbackStatus.WITHDRAWN,
     )
     return (
-        select(
-            Case.id,
-            Case.diagnosis,
-            Case.role,
-            Case.attending_name,
-            Case.surgery_date,
-            Case.patient_code,
-            User.display_name.label("fellow_name"),
-            Procedure.name.label("procedure_name"),
-            Procedure.category.label("procedure_category"),
-            Location.name.label("location_name"),
+        CASE_VIEW_QUERY.add_columns(
             FeedbackRequest.id.label("request_id"),
             FeedbackRequest.note,
             FeedbackRequest.zwisch_level,
             FeedbackRequest.comment,
         )
-        .select_from(Case)
-        .join(User, User.id == Case.fellow_id)
-        .join(Procedure, Procedure.id == Case.procedure_id)
-        .join(Location, Location.id == Case.location_id)
         .outerjoin(FeedbackRequest, is_sent_to_member)
-        .where(Case.attending_member_id == member_id, Case.deleted_at.is_(None))
+        .where(Case.attending_member_id == member_id)
     )
 
 

@@ -20,6 +20,16 @@ class ActivityType(StrEnum):
     INJECTION = "injection"
 
 
+class LaserType(StrEnum):
+    RETINOPEXY = "retinopexy"
+    BARRIER = "barrier"
+    PRP = "prp"
+    FOCAL = "focal"
+    ROP = "rop"
+    PDT = "pdt"
+    OTHER = "other"
+
+
 class Activity(SyncedEntity):
     __tablename__ = "activities"
     __table_args__ = (Index(None, "fellow_id", "synced_at"), Index(None, "program_id", "date"))
@@ -29,4 +39,8 @@ class Activity(SyncedEntity):
     program_id: Mapped[UUID] = mapped_column(ForeignKey("programs.id"))
     type: Mapped[ActivityType]
     date: Mapped[datetime.date]
+    title: Mapped[str | None]
+    venue: Mapped[str | None]
+    laser_type: Mapped[LaserType | None]
+    import_batch_id: Mapped[UUID | None]
     created_at: Mapped[datetime.datetime]

@@ -13,6 +13,47 @@ class CaseRole(StrEnum):
     ASSISTING = "assisting"
 
 
+class StepKey(StrEnum):
+    SCLERAL_BUCKLE = "scleral_buckle"
+    ERM_PEEL = "erm_peel"
+    ILM_PEEL = "ilm_peel"
+    LENSECTOMY = "lensectomy"
+    PHACO_IOL = "phaco_iol"
+    SECONDARY_IOL = "secondary_iol"
+    IOL_EXCHANGE = "iol_exchange"
+    MEMBRANE_PEEL = "membrane_peel"
+    RETINECTOMY = "retinectomy"
+    ENDOLASER = "endolaser"
+    CRYOPEXY = "cryopexy"
+    DRAINAGE = "drainage"
+    PFO = "pfo"
+    FLUID_AIR_EXCHANGE = "fluid_air_exchange"
+    GAS = "gas"
+    SF6 = "sf6"
+    C3F8 = "c3f8"
+    SILICONE_OIL = "silicone_oil"
+    OIL_REMOVAL = "oil_removal"
+    INJECTION = "injection"
+
+
+class Eye(StrEnum):
+    RIGHT = "right"
+    LEFT = "left"
+    BOTH = "both"
+
+
+class ComplicationKey(StrEnum):
+    IATROGENIC_TEAR = "iatrogenic_tear"
+    LENS_TOUCH = "lens_touch"
+    CAPSULE_RUPTURE = "capsule_rupture"
+    RETINAL_TOUCH = "retinal_touch"
+    CHOROIDAL_HEMORRHAGE = "choroidal_hemorrhage"
+    DROPPED_LENS_FRAGMENT = "dropped_lens_fragment"
+    MISPLACED_INFUSION = "misplaced_infusion"
+    RETINAL_HEMORRHAGE = "retinal_hemorrhage"
+    OTHER = "other"
+
+
 class Case(SyncedEntity):
     __tablename__ = "cases"
     __table_args__ = (
@@ -28,6 +69,7 @@ class Case(SyncedEntity):
             "surgery_date",
             postgresql_include=[
                 "procedure_id",
+                "step_keys",
                 "role",
                 "attending_member_id",
                 "normalized_attending_name",
@@ -44,6 +86,8 @@ class Case(SyncedEntity):
     program_id: Mapped[UUID] = mapped_column(ForeignKey("programs.id"))
     # Deferred, because deleting a user cascades to both the cases and the custom procedures that they reference.
     procedure_id: Mapped[UUID] = mapped_column(ForeignKey("procedures.id", deferrable=True, initially="DEFERRED"))
+    step_keys: Mapped[list[str]] = mapped_column(server_default="{}")
+    eye: Mapped[Eye | None]
     diagnosis: Mapped[str]
     role: Mapped[CaseRole]
     location_id: Mapped[UUID] = mapped_column(ForeignKey("locations.id"))
@@ -54,6 +98,9 @@ class Case(SyncedEntity):
     has_attending_override: Mapped[bool] = mapped_column(default=False)
     surgery_date: Mapped[date]
     patient_code: Mapped[str | None]
+    # Only the fellow reads these two columns: through sync and in their data copy.
+    complication_keys: Mapped[list[str]] = mapped_column(server_default="{}")
+    private_note: Mapped[str | None]
     logged_at: Mapped[datetime]
     # The device's calendar date at logged_at.
     logged_local_date: Mapped[date]

@@ -2,16 +2,13 @@ from uuid import UUID
 
 from plana.core.schemas import Schema
 from plana.directory.programs import RequirementBody, RequirementRole
-from plana.logbook.procedures.models import ProcedureCategory
+from plana.logbook.procedures.schemas import ProcedureView
 
 
-class CatalogProcedure(Schema):
+class CatalogProcedure(ProcedureView):
     id: UUID
-    name: str
-    category: ProcedureCategory
     requirement_keys: list[str]
     custom: bool
-    cpt_code: str | None
     abbreviations: list[str]
     diagnoses: list[str]
 

@@ -15,6 +15,18 @@ class ProcedureCategory(StrEnum):
     OTHER = "other"
 
 
+class ProcedureGroup(StrEnum):
+    DETACHMENT = "detachment"
+    COMPLEX_DETACHMENT = "complex_detachment"
+    BUCKLE_ALONE = "buckle_alone"
+    MACULA = "macula"
+    VITREOUS = "vitreous"
+    LENS = "lens"
+    LASER = "laser"
+    INJECTION = "injection"
+    OTHER = "other"
+
+
 class Procedure(SyncedEntity):
     """A catalog procedure, which a migration inserts, or a fellow's custom procedure."""
 
@@ -24,6 +36,7 @@ class Procedure(SyncedEntity):
 
     name: Mapped[str]
     category: Mapped[ProcedureCategory]
+    group: Mapped[ProcedureGroup]
     requirement_keys: Mapped[list[str]]
     custom: Mapped[bool]
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))

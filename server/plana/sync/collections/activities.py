@@ -22,4 +22,5 @@ class ActivityCollection(Collection[ActivityItem]):
             # Only a new date can move an activity to another program; a change to the fellowship's dates cannot.
             "program_id": stored["program_id"] if stored and stored["date"] == item.date else fellowship.program_id,
             "created_at": stored["created_at"] if stored else item.created_at,
+            "import_batch_id": stored["import_batch_id"] if stored else item.import_batch_id,
         }

@@ -7,9 +7,10 @@ from sqlalchemy import or_, select
 
 from plana.core.database import db
 from plana.core.errors import FieldError
-from plana.logbook.procedures.models import Favorite, Procedure, ProcedureCategory
+from plana.logbook.procedures.models import Favorite, Procedure, ProcedureCategory, ProcedureGroup
 from plana.logbook.procedures.schemas import FavoriteItem, FavoriteRecord, ProcedureItem, ProcedureRecord
 from plana.sync.collections.base import Collection, RowValues
+from plana.sync.edits import JsonFields
 
 CATEGORY_REQUIREMENT_KEYS = {
     ProcedureCategory.PPV: ["vitrectomy"],
@@ -17,6 +18,13 @@ CATEGORY_REQUIREMENT_KEYS = {
     ProcedureCategory.INJECTION: ["injection"],
     ProcedureCategory.LASER: ["laser"],
     ProcedureCategory.OTHER: [],
+}
+CATEGORY_GROUPS = {
+    ProcedureCategory.PPV: ProcedureGroup.VITREOUS,
+    ProcedureCategory.SB: ProcedureGroup.BUCKLE_ALONE,
+    ProcedureCategory.INJECTION: ProcedureGroup.INJECTION,
+    ProcedureCategory.LASER: ProcedureGroup.LASER,
+    ProcedureCategory.OTHER: ProcedureGroup.OTHER,
 }
 
 
@@ -38,7 +46,14 @@ class ProcedureCollection(Collection[ProcedureItem]):
     record_schema = ProcedureRecord
 
     def resolve_columns(self, item: ProcedureItem, stored: RowValues | None) -> RowValues:
-        return {"custom": True, "requirement_keys": CATEGORY_REQUIREMENT_KEYS[item.category]}
+        keys = CATEGORY_REQUIREMENT_KEYS[item.category] if item.requirement_keys is None else item.requirement_keys
+        return {"custom": True, "group": item.group or CATEGORY_GROUPS[item.category], "requirement_keys": keys}
+
+    @classmethod
+    def fill_omitted_fields(cls, pushed: JsonFields, stored: JsonFields) -> JsonFields:
+        """A new category resets an omitted group and omitted requirement keys to its defaults."""
+        is_category_changed = pushed.get("category", stored["category"]) != stored["category"]
+        return stored | ({"group": None, "requirementKeys": None} if is_category_changed else {}) | pushed
 
 
 class FavoriteCollection(Collection[FavoriteItem]):
