@@ -1,38 +1,44 @@
-// server/plana/attendings/names.py implements the same normalization.
+// server/plana/directory/names.py implements the same normalization.
 import {groupItems} from '../collections';
 import {foldText} from './text';
 
 /** Replaces the name of an answer's author who deleted their account. */
 export const DELETED_AUTHOR_NAME = 'Former attending';
 
-const LEADING_TITLES = /^(?:(?:dr|doctor|prof|professor|mr|mrs|ms)[. ]+)+(?=[^. ])/i;
+// A staff number or a service after a name: "Ada Okafor [40217]".
+const ANNOTATION = /(?!^)(?:\([^()]*\)|\[[^[\]]*\])/g;
+const TITLES = /(^|, ?)(?:(?:dr|doctor|prof|professor|mr|mrs|ms|miss)[. ]+)+(?=[^. ])/gi;
 // "Do" is also a surname, so without periods it is a degree only after a comma.
-const TRAILING_DEGREES =
-  /(?:[, ]+(?:m\.?d|ph\.?d|d\.o|mph|mba|msc|mbbs|facs|fasrs|frcsc?|frcophth)\.?| ?, ?(?:do|ms)\.?)+$/i;
-const GENERATIONAL_SUFFIX = /[, ]+(?:[JjSs]r\.?|II|III|IV)(?=,|$)/;
+const DEGREES =
+  /(?:[, ]+(?:m\.?d|ph\.?d|d\.o|mph|mba|msc|mbbs|facs|fasrs|frcsc?|frcophth)\.?| ?, ?(?:do|ms)\.?)+(?= ?,|$)/gi;
+// Case-sensitive, because "Ii" is a surname.
+const GENERATIONAL_SUFFIX = /[, ]+(?:[JjSs][Rr]|II|III|IV|ii|iii|iv)\.?(?= ?,|$)/g;
 const PUNCTUATION = /[^\p{L}\p{N}]+/gu;
 
-function removeTitles(name) {
-  return name.trim().replace(/\s+/g, ' ').replace(LEADING_TITLES, '').replace(TRAILING_DEGREES, '');
+/** "Dr. Okafor Jr., Ada" → {words: ["Ada", "Okafor"], suffixes: [" Jr."]}. */
+function parseName(name) {
+  const singleSpaced = name.trim().replace(ANNOTATION, ' ').replace(/\s+/g, ' ').trim();
+  const withoutTitles = singleSpaced.replace(DEGREES, '').replace(TITLES, '$1');
+  const [surname, ...givenNames] = withoutTitles.replace(GENERATIONAL_SUFFIX, '').split(',');
+  return {
+    words: [...givenNames, surname].join(' ').trim().split(/ +/),
+    suffixes: withoutTitles.match(GENERATIONAL_SUFFIX) ?? [],
+  };
 }
 
+/** Returns the folded words of `name` in the order given names, surname, generational suffix. */
 export function normalizeName(name) {
-  return removeTitles(foldText(name)).replace(PUNCTUATION, ' ').trim();
+  const {words, suffixes} = parseName(foldText(name));
+  return [...words, ...suffixes].join(' ').replace(PUNCTUATION, ' ').trim();
 }
 
-/** Returns the words of `name`, given name first: "Okafor, Ada" and "Dr. Ada Okafor Jr." → ["Ada", "Okafor"]. */
-function listNameWords(name) {
-  const [firstPart, givenNames = ''] = removeTitles(name).replace(GENERATIONAL_SUFFIX, '').split(',');
-  return `${givenNames} ${firstPart}`.trim().split(/ +/);
-}
+export const getSurname = (name) => parseName(name).words.at(-1);
 
-export const getSurname = (name) => listNameWords(name).at(-1);
-
-export const getGivenName = (name) => listNameWords(name)[0];
+export const getGivenName = (name) => parseName(name).words[0];
 
 /** "Dr. Ada Okafor" → "AO". */
 export function getInitials(name) {
-  const [firstWord, ...otherWords] = listNameWords(name);
+  const [firstWord, ...otherWords] = parseName(name).words;
   return [firstWord, ...otherWords.slice(-1)]
     .map((word) => Array.from(word)[0])
     .join('')
