@@ -5,10 +5,11 @@ import {Touchable} from '../components/controls/Touchable';
 import {createStyleHook} from '../theme/theme';
 import {RADII, SPACING} from '../theme/tokens';
 
-export function TabBar({tabs, state, navigation, insets}) {
+export function TabBar({tabs, state, descriptors, navigation, insets}) {
   const styles = useStyles();
+  const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}, tabBarStyle]}>
       {tabs.map(({name, label, icon}, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textMuted';

@@ -1,9 +1,11 @@
 import {TouchableRipple} from 'react-native-paper';
+import {useDoubleTapGuard} from '../hooks/useDoubleTapGuard';
 
 const RIPPLE_COLOR = 'rgba(29, 179, 179, 0.18)';
 
 /** The base of every pressable surface. It is a button unless `role` says otherwise. */
-export function Touchable({label, role = 'button', isDisabled = false, children, ...props}) {
+export function Touchable({label, role = 'button', isDisabled = false, onPress, children, ...props}) {
+  const handlePress = useDoubleTapGuard(onPress);
   return (
     <TouchableRipple
       borderless
@@ -12,6 +14,7 @@ export function Touchable({label, role = 'button', isDisabled = false, children,
       disabled={isDisabled}
       rippleColor={RIPPLE_COLOR}
       underlayColor={RIPPLE_COLOR}
+      onPress={handlePress}
       {...props}>
       <>{children}</>
     </TouchableRipple>

@@ -44,6 +44,7 @@ export function useRefreshControl(onRefresh) {
  * @param {'form' | 'full'} [props.width] The content's maximum width in the wide layout.
  * @param {boolean} [props.isScrollable] False if `children` include their own list.
  * @param {boolean} [props.isModal] Shows Close in place of Back.
+ * @param {import('react').ReactNode} [props.header] Replaces the title, Back and `actions`.
  * @param {import('react').ReactNode} [props.footer] A row of buttons that stays above the keyboard.
  * @param {() => Promise<unknown>} [props.onRefresh] Enables pull to refresh.
  */
@@ -54,6 +55,7 @@ export function Screen({
   width = 'form',
   isScrollable = true,
   isModal = false,
+  header,
   footer,
   floatingAction,
   scrollRef,
@@ -76,7 +78,7 @@ export function Screen({
       keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={[styles.screen, safeAreaStyle]}>
       <View style={columnStyle}>
-        <ScreenHeader title={title} eyebrow={eyebrow} actions={actions} isModal={isModal} />
+        {header || <ScreenHeader title={title} eyebrow={eyebrow} actions={actions} isModal={isModal} />}
       </View>
       {isScrollable ? (
         <FormScrollView
