@@ -21,6 +21,15 @@ import {
 import {formatPeriod, getProgressDate} from './reportPeriod';
 
 const MAX_FELLOWS_PER_TABLE = 6;
+// How many characters fit across the headers of a table's fellow columns.
+const HEADER_CHARACTER_COUNT = 66;
+
+/** A header wraps only between words, so longer names leave room for fewer columns. */
+function countFellowsPerTable(entries) {
+  const wordLengths = entries.flatMap(({name}) => name.split(/[\s-]/).map((word) => word.length));
+  const fittingCount = Math.floor(HEADER_CHARACTER_COUNT / Math.max(...wordLengths, 1));
+  return Math.min(Math.max(fittingCount, 1), MAX_FELLOWS_PER_TABLE);
+}
 
 function renderFellowTotals({fellows, cases}) {
   const listCells = (row) => [row.name, row.primary, row.assisting, countBothRoles(row), formatPrimaryShare(row)];
@@ -53,7 +62,8 @@ function renderProgressCell({count, isMet, paceGap}) {
 }
 
 function renderProgressTable(entries, requirements) {
-  const table = renderTable({
+  return renderTable({
+    isDense: true,
     columns: [{label: 'Requirement'}, ...listNumericColumns('Minimum', ...entries.map((entry) => entry.name))],
     rows: requirements.map((requirement, index) => [
       renderRequirementName(requirement),
@@ -63,13 +73,12 @@ function renderProgressTable(entries, requirements) {
     totalRow: ['Overall', '', ...entries.map(({figures}) => `${figures.requirementPercent}%`)],
     emptyMessage: NO_REQUIREMENTS_MESSAGE,
   });
-  return html`<div class="matrix">${table}</div>`;
 }
 
 /** Each section holds as many fellows as fit across a page, and repeats the key, so that it can be read alone. */
 function renderProgressSections({logs, requirements}, progressDate) {
   const entries = buildRosterEntries({logs, requirements, today: progressDate});
-  return splitIntoChunks(entries, MAX_FELLOWS_PER_TABLE).map((tableEntries, index) =>
+  return splitIntoChunks(entries, countFellowsPerTable(entries)).map((tableEntries, index) =>
     renderSection(index === 0 ? 'Requirement progress' : 'Requirement progress, continued', [
       renderProgressTable(tableEntries, requirements),
       renderNote(
@@ -89,16 +98,18 @@ function renderProgressSections({logs, requirements}, progressDate) {
 export function buildCohortReport(report, range) {
   const {programName, logs, today} = report;
   const insights = computeInsights(logs);
+  const period = formatPeriod(range, today);
   return renderDocument({
     kind: 'Cohort report',
     title: programName,
+    period,
     details: [
-      ['Period', formatPeriod(range, today)],
+      ['Period', period],
       ['Prepared', formatDate(today)],
     ],
     sections: [
       renderFigures(listInsightTotals(insights)),
-      renderSection('Cases by fellow', renderFellowTotals(insights), {canBreak: true}),
+      renderSection('Cases by fellow', renderFellowTotals(insights)),
       renderSection('Case mix', renderCaseMix(insights)),
       renderProgressSections(report, getProgressDate(range, today)),
       renderSection('Cases by attending', renderRoleTable('Attending', insights.attendings, NO_CASES_MESSAGE)),

@@ -1,4 +1,5 @@
 import {ACTIVITY_LABELS} from '../activities/activities';
+import {clampDate} from '../calendar/dates';
 import {countActivityType} from '../progress/requirements';
 import {formatDate} from '../text/formatting';
 import {
@@ -14,6 +15,7 @@ import {
   renderStarterNotice,
   renderTable,
 } from './reportParts';
+import {formatPeriod} from './reportPeriod';
 
 function renderRequirements(figures, fellowship) {
   const table = renderTable({
@@ -44,7 +46,10 @@ function renderActivities(figures) {
     columns: Object.values(ACTIVITY_LABELS).map((label) => ({label})),
     rows: [Object.keys(ACTIVITY_LABELS).map((type) => countActivityType(figures, type))],
   });
-  return [table, renderNote('Activities are not cases. The injection and laser totals at the top include both.')];
+  return [
+    table,
+    renderNote('Activities are not cases. The injection and laser totals at the top include both, in either role.'),
+  ];
 }
 
 /** Returns the HTML of a fellow's summary. It has no diagnosis and no patient code. */
@@ -56,6 +61,7 @@ export function buildLogSummaryReport({fellowName, fellowship, figures, today}) 
   return renderDocument({
     kind: 'Case log summary',
     title: fellowName,
+    period: formatPeriod({from: fellowship.start, to: clampDate(today, fellowship.start, fellowship.lastDate)}),
     details: [
       ['Program', fellowship.programName],
       ['Fellowship', `${formatDate(fellowship.start)} – ${formatDate(fellowship.lastDate)}`],
@@ -70,9 +76,9 @@ export function buildLogSummaryReport({fellowName, fellowship, figures, today}) 
         ['Injections', figures.injections.total],
         ['Lasers', figures.lasers.total],
       ]),
-      renderSection('Procedures by role', procedures, {canBreak: true}),
+      renderSection('Procedures by role', procedures),
       renderSection('Requirement progress', renderRequirements(figures, fellowship)),
-      renderSignedSection('Activities', [renderActivities(figures)]),
+      renderSignedSection('Activities', renderActivities(figures)),
     ],
   });
 }

@@ -1,5 +1,17 @@
 import {html} from './html';
 
+/** Writes every character as a CSS escape, so that user text can end neither the string nor the style element. */
+const escapeCssString = (text) =>
+  Array.from(text, (character) => `\\${character.codePointAt(0).toString(16)}`).join('');
+
+/** The style that shows `caption` beside every section's heading. */
+export const renderCaptionStyle = (caption) =>
+  html`<style>
+    h2::after {
+      content: '${escapeCssString(caption)}';
+    }
+  </style>`;
+
 /** The print stylesheet of every report. */
 export const REPORT_STYLE = html`<style>
   @page {
@@ -26,7 +38,7 @@ export const REPORT_STYLE = html`<style>
       Helvetica,
       Arial,
       sans-serif;
-    overflow-wrap: anywhere;
+    overflow-wrap: break-word;
   }
   header {
     padding-bottom: 12pt;
@@ -45,9 +57,18 @@ export const REPORT_STYLE = html`<style>
     line-height: 1.15;
   }
   h2 {
+    display: flex;
+    align-items: baseline;
+    gap: 16pt;
     margin: 18pt 0 6pt;
     font-size: 12pt;
-    break-after: avoid;
+  }
+  h2::after {
+    flex: 1;
+    color: #546b6c;
+    font-size: 7pt;
+    font-weight: 400;
+    text-align: right;
   }
   dl {
     display: flex;
@@ -84,6 +105,7 @@ export const REPORT_STYLE = html`<style>
     white-space: nowrap;
   }
   .unbroken,
+  section,
   tr,
   footer {
     break-inside: avoid;
@@ -102,7 +124,6 @@ export const REPORT_STYLE = html`<style>
     border-bottom: 1pt solid #546b6c;
     color: #546b6c;
     font-size: 8.5pt;
-    overflow-wrap: normal;
   }
   .numeric {
     text-align: right;
@@ -128,9 +149,7 @@ export const REPORT_STYLE = html`<style>
   }
   .matrix th.numeric {
     width: 50pt;
-    max-width: 76pt;
     font-size: 8pt;
-    overflow-wrap: break-word;
   }
   .qualifier {
     font-size: 7pt;
@@ -187,6 +206,23 @@ export const REPORT_STYLE = html`<style>
     margin-top: 20pt;
     padding-top: 8pt;
     border-top: 0.5pt solid #dde6e6;
+  }
+  .choices {
+    display: flex;
+    gap: 20pt;
+    margin-top: 10pt;
+  }
+  .choices span::before {
+    content: '';
+    display: inline-block;
+    width: 8pt;
+    height: 8pt;
+    margin-right: 5pt;
+    border: 0.75pt solid #102a2b;
+  }
+  .writing-line {
+    height: 24pt;
+    border-bottom: 0.5pt solid #b7c6c6;
   }
   .signatures {
     display: flex;

@@ -15,6 +15,7 @@ import {
   NO_CASES_MESSAGE,
   NO_REQUIREMENTS_MESSAGE,
   renderBar,
+  renderBlocks,
   renderDocument,
   renderFigures,
   renderNote,
@@ -26,6 +27,9 @@ import {
   renderTable,
 } from './reportParts';
 import {formatPeriod, getProgressDate} from './reportPeriod';
+
+const CONCLUSIONS = ['Progressing as expected', 'Progressing, with goals below', 'Needs a focused plan'];
+const CONCLUSION_LINE_COUNT = 5;
 
 function renderGaps(figures, progressDate) {
   const table = renderTable({
@@ -87,16 +91,12 @@ function renderComments(answers, range) {
   return commented.length > 0 ? commented.map(renderComment) : [renderNote('No comments for this period.')];
 }
 
-function renderFinalSections(attendings, answers, range) {
-  const attendingsTitle = 'Attendings this period';
-  const attendingsTable = renderRoleTable('Attending', attendings, NO_CASES_MESSAGE);
-  if (!answers) {
-    return renderSignedSection(attendingsTitle, [attendingsTable]);
-  }
+/** Blank space for the committee to complete by hand. */
+function renderConclusion() {
   return [
-    renderSection(attendingsTitle, attendingsTable),
-    renderSection('Autonomy trend', renderAutonomy(answers)),
-    renderSignedSection('Comments this period', renderComments(answers, range)),
+    html`<div class="choices">${CONCLUSIONS.map((conclusion) => html`<span>${conclusion}</span>`)}</div>`,
+    renderNote('Strengths, goals and plan for the next period'),
+    Array.from({length: CONCLUSION_LINE_COUNT}, () => html`<div class="writing-line"></div>`),
   ];
 }
 
@@ -111,13 +111,15 @@ export function buildReviewReport({log, requirements, answers, today}, range) {
   const progressDate = getProgressDate(range, today);
   const figures = computeFigures(log.summary, requirements, fellowship, progressDate);
   const {cases, categories, attendings} = computeInsights([log]);
+  const period = formatPeriod(range, today);
   return renderDocument({
     kind: 'Fellow review',
     title: name,
+    period,
     details: [
       ['Program', fellowship.programName],
       ['Fellowship', formatPeriod({from: fellowship.start, to: fellowship.lastDate})],
-      ['Period', formatPeriod(range, today)],
+      ['Period', period],
       ['Prepared', formatDate(today)],
     ],
     sections: [
@@ -132,7 +134,10 @@ export function buildReviewReport({log, requirements, answers, today}, range) {
       renderSection('Gaps', renderGaps(figures, progressDate)),
       renderSection('Requirement progress', renderProgress(figures, fellowship)),
       renderSection('Case mix this period', renderRoleTable('Category', categories, NO_CASES_MESSAGE)),
-      renderFinalSections(attendings, answers, range),
+      renderSection('Attendings this period', renderRoleTable('Attending', attendings, NO_CASES_MESSAGE)),
+      answers && renderSection('Autonomy trend', renderAutonomy(answers)),
+      answers && renderSection('Comments this period', renderBlocks(renderComments(answers, range))),
+      renderSignedSection('Committee’s conclusion', renderConclusion()),
     ],
   });
 }
