@@ -17,3 +17,8 @@ test('the seventh fellow’s progress is in a second table', () => {
 test('a cohort report without fellows says so', () => {
   expect(buildCohortHtml({logs: []})).toContain('No fellow was in training during this period.');
 });
+
+test('a progress table holds only as many long names as fit without breaking a word', () => {
+  const logs = Array.from('ABCDE', (name) => buildFellowLog(`${name} Venkataraghavan`));
+  expect(removeTags(buildCohortHtml({logs}))).toContain('continued Requirement Minimum E Venkataraghavan Vitrectomy');
+});
