@@ -1,6 +1,7 @@
 // The signed-in user's own records. Lists omit deleted records and are sorted latest first.
 import {createSelector} from '@reduxjs/toolkit';
 import {indexById} from '../domain/collections';
+import {attachProgramRequirements} from '../domain/operations/requirementKeys';
 import {selectCatalog} from './accountSelectors';
 
 /** @typedef {{syncState: 'pending' | 'synced' | 'error', syncError: ?{message: string, field: ?string}}} SyncFields */
@@ -24,17 +25,17 @@ export const selectCase = createSelector([selectCases, (_state, caseId) => caseI
   cases.find((record) => record.id === caseId),
 );
 
+const listProcedures = (catalog, custom) =>
+  [...catalog.procedures, ...custom].map((procedure) => attachProgramRequirements(procedure, catalog.requirements));
+
 /** The procedures that a new case can use: the catalog, most common first, then the custom ones. */
-export const selectProcedures = createSelector([selectCatalog, selectCustomProcedures], (catalog, custom) => [
-  ...catalog.procedures,
-  ...custom,
-]);
+export const selectProcedures = createSelector([selectCatalog, selectCustomProcedures], listProcedures);
 
 /** Returns `getProcedure(procedureId)`, which also finds deleted custom procedures, because old cases keep them. */
 export const selectProcedureLookup = createSelector(
   [selectCatalog, (state) => state.records.procedures],
   (catalog, custom) => {
-    const proceduresById = indexById([...catalog.procedures, ...custom]);
+    const proceduresById = indexById(listProcedures(catalog, custom));
     return (procedureId) => proceduresById.get(procedureId) ?? {...UNKNOWN_PROCEDURE, id: procedureId};
   },
 );
