@@ -1,0 +1,51 @@
+/** The terms that each CPT number establishes. */
+export const CPT_CODE_TERMS = {
+  65260: ['foreign_body_removal'],
+  65265: ['foreign_body_removal'],
+  65280: ['open_globe', 'repair'],
+  65285: ['open_globe', 'repair'],
+  66682: ['secondary_iol'],
+  66825: ['iol_reposition'],
+  66840: ['lensectomy'],
+  66850: ['lensectomy'],
+  66852: ['lensectomy'],
+  66982: ['phaco_iol'],
+  66984: ['phaco_iol'],
+  66985: ['secondary_iol'],
+  66986: ['iol_exchange'],
+  67015: ['tap_or_drainage'],
+  67027: ['steroid_implant'],
+  67028: ['injection'],
+  67036: ['vitrectomy'],
+  67039: ['vitrectomy', 'endolaser', 'focal'],
+  67040: ['vitrectomy', 'endolaser', 'prp'],
+  67041: ['vitrectomy', 'erm_peel'],
+  67042: ['vitrectomy', 'ilm_peel'],
+  67043: ['vitrectomy', 'subretinal'],
+  67101: ['cryopexy'],
+  67105: ['barrier', 'detachment'],
+  67107: ['scleral_buckle', 'detachment', 'repair'],
+  67108: ['vitrectomy', 'detachment', 'repair'],
+  67110: ['pneumatic'],
+  67113: ['vitrectomy', 'complex', 'detachment', 'repair'],
+  67120: ['buckle_removal'],
+  67121: ['oil_removal'],
+  67141: ['cryopexy'],
+  67145: ['retinopexy'],
+  67210: ['focal'],
+  67218: ['plaque'],
+  67220: ['focal'],
+  67221: ['pdt'],
+  67225: ['pdt'],
+  67228: ['prp'],
+  67229: ['laser', 'rop'],
+  69990: [],
+  92018: ['exam'],
+  92019: ['exam'],
+};
+
+/** These numbers are the same with or without a buckle. */
+export const BUCKLE_OPTIONAL_CPT_CODES = ['67108', '67113'];
+
+/** Billing modifiers that say nothing about what was done. One for a discontinued operation is not among them. */
+export const NEUTRAL_CPT_MODIFIERS = 'gc, as, xs, xu, xe, xp, cpt';

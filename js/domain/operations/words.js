@@ -1,0 +1,42 @@
+import {foldText} from '../text/text';
+
+export const SEPARATOR = '+';
+/** A separator that also ends a history, as in "s/p PPV; ERM". */
+export const TERMINATOR = ';';
+
+// Applied in order to folded text.
+const REPLACEMENTS = [
+  // A billing description ends with what the code may include, which says nothing about this operation.
+  [/\b(with or without|w\/wo|w\/ or w\/o|(including,? )?when performed|may include)\b.*/gs, ''],
+  [/\b(s\/p|h\/o)\b/g, ' history '],
+  [/\bw\/o\b/g, ' without '],
+  [/\+\s?\/?\s?-|±|\?(?=\s?[a-z])|\br\/o\b/g, ' + possible '],
+  [/\?/g, ' or '],
+  [/\band\/or\b/g, ' or '],
+  [/\bb\/l\b/g, ' both '],
+  [/\bo\.([dsu])\b/g, 'o$1'],
+  [/\bre-(?=[a-z])/g, 're'],
+  [/\b2(°|ary|ry|nd)(?![a-z])/g, ' secondary '],
+  [/\b(\d{5})[- ]50\b/g, '$1 both'],
+  [/\b(\d{5})[- ](52|53|73|74)\b/g, '$1 discontinued'],
+  [/\b(\d{5})(rt|lt)\b/g, '$1 $2'],
+  [/\b([a-z]\d\d)\.(?=\d)/g, '$1'],
+  // Gauges, concentrations and doses.
+  [/\b2[0357]\+?[- ]?(gauge|ga|g)(?=\b|ppv)/g, ' '],
+  [/\b\d+(\.\d+)? ?(%|(mg|ml|mcg|cc|cst?|mm|percent|spots)\b)/g, ' '],
+  [/\b(and|with|w|plus|then)\b|[/,&([:|\n]/g, ' + '],
+  [/[)\]]|\.\s/g, ' ; '],
+  // UK spelling.
+  [/(h|an|isch)ae(?=m|s)/g, '$1e'],
+  [/oedema/g, 'edema'],
+  [/isation/g, 'ization'],
+];
+
+/** Splits clinical `text` into normalized words, SEPARATOR and TERMINATOR. */
+export function splitWords(text) {
+  const normalizedText = REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    foldText(text),
+  );
+  return normalizedText.match(/[\p{L}\p{N}]+|[+;]/gu) ?? [];
+}
