@@ -132,13 +132,15 @@ export function chooseOperations(reading) {
     isCertain,
   });
 
-  const otherChoice = has(...VITRECTOMY_TERMS) ? undefined : chooseOtherProcedure(facts);
+  const hasVitrectomy =
+    has(...VITRECTOMY_TERMS) ||
+    (has('repair') && has('pvr', 'traction_detachment')) ||
+    (has('complex') && has('detachment'));
+  const otherChoice = hasVitrectomy ? undefined : chooseOtherProcedure(facts);
   if (otherChoice) {
     return buildResult(otherChoice, false);
   }
-  const isImplied =
-    has(...VITRECTOMY_TERMS, 'biopsy', 'macular_hole') ||
-    (has('repair') && has('complex', 'pvr', 'traction_detachment'));
+  const isImplied = hasVitrectomy || has('biopsy', 'macular_hole');
   if (!isImplied && !has(...VITRECTOMY_HINTS, ...DETACHMENT_FINDINGS)) {
     return buildResult(choose([], false));
   }
