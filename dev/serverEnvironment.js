@@ -1,6 +1,7 @@
 // Runs the server's Python for `npm run dev` and for the browser tests.
 const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
@@ -10,6 +11,7 @@ const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 function buildEnvironment(overrides) {
   return {
     SECRET_KEY: 'development-only-secret-key-0123456789',
+    EVENT_LOG_DIRECTORY: path.join(os.tmpdir(), 'plana-dev-events'),
     ...process.env,
     PYTHONPATH: ROOT_DIRECTORY,
     PYTHONUNBUFFERED: '1',

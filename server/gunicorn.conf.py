@@ -2,8 +2,10 @@
 
 import gc
 import os
+from typing import Any
 
 from plana.core.access_log import ACCESS_LOG_FORMAT
+from plana.core.events.storage import check_event_log
 
 wsgi_app = "plana.app:create_app()"
 # Invalid settings then stop the master process with one error, before any worker starts.
@@ -17,6 +19,11 @@ control_socket_disable = True
 
 accesslog = "-"
 access_log_format = ACCESS_LOG_FORMAT
+
+
+def on_starting(server: Any) -> None:
+    with server.app.wsgi().app_context():
+        check_event_log()
 
 
 def pre_fork(_server: object, _worker: object) -> None:

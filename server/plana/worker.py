@@ -1,24 +1,23 @@
 """The background worker. Any number can run at once: each task claims its rows with FOR UPDATE SKIP LOCKED."""
 
 import signal
-import time
 from collections.abc import Callable
 from dataclasses import dataclass
-from threading import Event
+from threading import Event, Thread
 from traceback import format_tb
 
 import click
 from flask import current_app
 from flask.cli import with_appcontext
+from flask.ctx import AppContext
 
 from plana.auth.cleanup import delete_expired_auth_rows
 from plana.core.database import db
-from plana.core.mail.delivery import send_due_mail
+from plana.core.events.storage import check_event_log
+from plana.core.mail.delivery import send_due_mail, send_urgent_mail
 from plana.notifications.listing import delete_expired_notifications
 from plana.privacy.processing import delete_expired_data_copies, process_privacy_requests
 from plana.summaries.sending import send_weekly_summaries
-
-POLL_INTERVAL_SECONDS = 1
 
 
 @dataclass(frozen=True)
@@ -27,9 +26,11 @@ class Task:
 
     run: Callable[[], None]
     interval_seconds: int
+    thread_count: int = 1
 
 
 TASKS = [
+    Task(send_urgent_mail, interval_seconds=1, thread_count=4),
     Task(send_due_mail, interval_seconds=1),
     Task(process_privacy_requests, interval_seconds=5),
     Task(delete_expired_data_copies, interval_seconds=3600),
@@ -50,17 +51,32 @@ def run_task(task: Task) -> None:
         db.session.remove()
 
 
+def repeat_task(task: Task, app_context: AppContext, stop_event: Event) -> None:
+    with app_context:
+        while not stop_event.is_set():
+            run_task(task)
+            stop_event.wait(task.interval_seconds)
+
+
+def run_tasks(tasks: list[Task], stop_event: Event) -> None:
+    """Repeat `tasks` until `stop_event` is set. Each has its own threads, so one that hangs delays no other."""
+    threads = [
+        Thread(target=repeat_task, args=(task, current_app.app_context(), stop_event))
+        for task in tasks
+        for _ in range(task.thread_count)
+    ]
+    for thread in threads:
+        thread.start()
+    for thread in threads:
+        thread.join()
+
+
 @click.command("worker")
 @with_appcontext
 def run_worker() -> None:
     """Run the background tasks until SIGINT or SIGTERM."""
+    check_event_log()
     stop_event = Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: stop_event.set())
-    due_times = dict.fromkeys(TASKS, time.monotonic())
-    while not stop_event.is_set():
-        for task in TASKS:
-            if due_times[task] <= time.monotonic():
-                due_times[task] = time.monotonic() + task.interval_seconds
-                run_task(task)
-        stop_event.wait(POLL_INTERVAL_SECONDS)
+    run_tasks(TASKS, stop_event)

@@ -19,6 +19,9 @@ def run_api(settings, worker_count=1, access_log_path=os.devnull):
         "SECRET_KEY": settings.secret_key,
         "PUBLIC_URL": settings.public_url,
         "TRUSTED_PROXY_COUNT": str(settings.trusted_proxy_count),
+        "EVENT_LOG_DIRECTORY": str(settings.event_log_directory),
+        "LOCK_TIMEOUT_MS": str(settings.lock_timeout_ms),
+        "STATEMENT_TIMEOUT_MS": str(settings.statement_timeout_ms),
         "WEBSITE_DIRECTORY": str(settings.website_directory),
     }
     # gunicorn inherits the listening socket, so the first request waits until it is ready.

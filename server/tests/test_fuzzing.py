@@ -16,8 +16,8 @@ from sqlalchemy import delete
 
 from plana.core.database import db
 from plana.core.rate_limits.models import RateLimitCounter
-from tests.access.matrix import Request, Scenario
-from tests.access.routes import ENTRIES
+from tests.access.matrix import Request
+from tests.access.routes import ENTRIES, list_admitted_names
 from tests.auth.support import build_authorization
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "10"))
@@ -30,7 +30,7 @@ CHECKS = [
 
 def list_caller_names(entry):
     """A GET response depends on the caller. Input handling does not, so any other route gets one seeded caller."""
-    admitted_names = [name for name, status in entry.statuses.items() if status < 400]
+    admitted_names = list_admitted_names(entry)
     return admitted_names if entry.route.startswith("GET") else Random(entry.route).sample(admitted_names, 1)
 
 
@@ -60,8 +60,9 @@ def mix_values(data, valid_values, generated_values):
 
 
 @pytest.mark.parametrize(("entry", "caller_name"), CALLS)
-def test_generated_request_gets_neither_a_5xx_nor_a_response_outside_the_schema(api_schema, client, entry, caller_name):
-    scenario = Scenario()
+def test_generated_request_gets_neither_a_5xx_nor_a_response_outside_the_schema(
+    api_schema, client, scenario, entry, caller_name
+):
     actor = None if caller_name == "anonymous" else getattr(scenario, caller_name)
     valid = Request(**convert_to_json_types(vars(entry.build_request(scenario, actor))))
     headers = (build_authorization(actor.access_token) if actor else {}) | (valid.headers or {})

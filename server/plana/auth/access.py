@@ -14,6 +14,8 @@ from plana.core.errors import ApiError, ForbiddenError
 
 ViewT = TypeVar("ViewT", bound=Callable[..., Any])
 
+READ_METHODS = {"GET", "HEAD"}
+
 jwt_manager = JWTManager()
 
 
@@ -24,6 +26,7 @@ class AccessRule:
     is_anonymous: bool = False
     uses_refresh_token: bool = False
     permission: Permission | None = None
+    is_read_only: bool = False
 
     def __call__(self, view: ViewT) -> ViewT:
         rules_by_view[view] = self
@@ -37,13 +40,22 @@ require_user = AccessRule()
 require_refresh_token = AccessRule(uses_refresh_token=True)
 
 
-def require_permission(permission: Permission) -> AccessRule:
-    return AccessRule(permission=permission)
+def require_permission(permission: Permission, *, is_read_only: bool = False) -> AccessRule:
+    """`is_read_only` marks a POST that writes nothing, such as a search."""
+    return AccessRule(permission=permission, is_read_only=is_read_only)
 
 
 def get_access_rule(view: Callable[..., Any]) -> AccessRule | None:
     """`view` is a registered view function, which flask-openapi3 has wrapped with its input validation."""
     return rules_by_view.get(unwrap(view))
+
+
+def find_write_rule() -> AccessRule | None:
+    """Return the access rule of the current request, or None if the request only reads."""
+    if request.endpoint is None or request.method in READ_METHODS:
+        return None
+    rule = get_access_rule(current_app.view_functions[request.endpoint])
+    return None if rule is None or rule.is_read_only else rule
 
 
 def enforce_access_rule() -> None:

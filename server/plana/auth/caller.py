@@ -9,6 +9,7 @@ from flask import g
 from sqlalchemy import and_, bindparam, exists, select
 from sqlalchemy.orm import aliased, joinedload
 
+from plana.auth.erased_subjects import is_subject_erased
 from plana.auth.models import AuthSession
 from plana.auth.permissions import Permission, get_permissions
 from plana.core.database import db
@@ -55,8 +56,9 @@ CALLER_QUERY = (
 
 def build_session_error(claims: Mapping[str, Any]) -> ApiError:
     """Explain why a correctly signed token is refused. The code tells the app what to do with its local records."""
-    # A restored backup can lack the user, so a missing user means a deletion only within the same epoch.
-    if claims["epoch"] != get_database_epoch():
+    is_restored = claims["epoch"] != get_database_epoch()
+    # A restored backup can lack a user who was never erased, and whose device then holds the only copy of their log.
+    if is_restored and not is_subject_erased(claims["sub"]):
         return ApiError(401, "server_restored", "Sign in again to continue.")
     if not db.session.scalar(select(exists().where(User.auth_subject == claims["sub"]))):
         return ApiError(401, "account_deleted", "This account has been deleted.")

@@ -1,4 +1,4 @@
-"""Deletion of expired sessions, verification codes and rate limit counters."""
+"""Deletion of expired sessions, verification codes, rate limit counters and stored responses."""
 
 from typing import Any
 
@@ -10,6 +10,7 @@ from plana.auth.models import AuthSession, VerificationCode
 from plana.auth.service import ROTATION_GRACE_PERIOD
 from plana.core.database import db
 from plana.core.dates import get_now
+from plana.core.idempotency.models import StoredResponse
 from plana.core.rate_limits.models import RateLimitCounter
 
 
@@ -26,3 +27,4 @@ def delete_expired_auth_rows() -> None:
     delete_unlocked_rows(AuthSession.id, AuthSession.rotated_at < now - session_lifetime)
     delete_unlocked_rows(VerificationCode.code_hash, VerificationCode.expires_at < now)
     delete_unlocked_rows(RateLimitCounter.key_hash, RateLimitCounter.expires_at < now)
+    delete_unlocked_rows(StoredResponse.request_hash, StoredResponse.expires_at < now)

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from flask import Response, make_response
 from flask_jwt_extended import create_access_token, create_refresh_token, set_refresh_cookies
+from sqlalchemy import delete, select
 
 from plana.auth.models import AuthSession, ClientType
 from plana.auth.passwords import verify_password
@@ -17,13 +18,15 @@ from plana.directory.users import User, find_user, lock_user
 
 # A phone that loses a refresh response in the operating room may not have a signal again until the next day.
 ROTATION_GRACE_PERIOD = timedelta(hours=24)
+# A session registers at most one device, so this also limits devices.
+MAX_SESSIONS_PER_USER = 100
 
 
 def check_credentials(email: str, password: str, refusal: ApiError) -> User:
     """Return the user with a locked row, so that `password` stays current until the transaction ends."""
-    with limit_failures("password", email):
-        user = find_user(email)
-        password_hash = user.password_hash if user else None
+    user = find_user(email)
+    password_hash = user.password_hash if user else None
+    with limit_failures("password", email, version=password_hash or ""):
         if not verify_password(password_hash, password) or user is None:
             raise refusal
     # Without this check, a sign-in that overlaps a password change could create a session after the revocation.
@@ -37,11 +40,19 @@ def authenticate_user(email: str, password: str) -> User:
 
 
 def confirm_password(user: User, password: str, field: str = "password") -> None:
-    """Check the password of a signed-in user. This commits the transaction, as `check_rate_limit` does."""
+    """Check the password of a signed-in user."""
     check_credentials(user.email, password, FieldError(field, "That password isn’t right."))
 
 
 def create_session(user: User, client: ClientType) -> AuthSession:
+    """At MAX_SESSIONS_PER_USER, revoke the least recently used session. A refusal would lock the user out."""
+    surplus_ids = (
+        select(AuthSession.id)
+        .filter_by(user_id=user.id)
+        .order_by(AuthSession.rotated_at.desc())
+        .offset(MAX_SESSIONS_PER_USER - 1)
+    )
+    db.session.execute(delete(AuthSession).where(AuthSession.id.in_(surplus_ids)))
     auth_session = AuthSession(user_id=user.id, client=client)
     db.session.add(auth_session)
     db.session.flush()

@@ -5,8 +5,9 @@ from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError, OperationalError
 from werkzeug.exceptions import BadRequest, HTTPException, RequestEntityTooLarge
 
-from plana.core.schemas import NO_NUL_PATTERN, Schema
+from plana.core.schemas import Schema
 from plana.core.settings import MAX_REQUEST_BYTES
+from plana.core.validation_messages import describe_failure
 
 # The type of a PydanticCustomError whose message is written for users and is returned unchanged.
 USER_MESSAGE_ERROR_TYPE = "user_message"
@@ -50,19 +51,35 @@ class NotFoundError(ApiError):
         super().__init__(404, "not_found", message)
 
 
+class RetryLaterError(ApiError):
+    def __init__(self, status: int, code: str, message: str, retry_delay_seconds: int) -> None:
+        super().__init__(status, code, message)
+        self.retry_delay_seconds = retry_delay_seconds
+
+    def build_response(self) -> Response:
+        response = super().build_response()
+        response.headers["Retry-After"] = str(self.retry_delay_seconds)
+        return response
+
+
+class UnavailableError(RetryLaterError):
+    def __init__(self, code: str) -> None:
+        super().__init__(503, code, "Plana is unavailable. Try again shortly.", retry_delay_seconds=5)
+
+
 def convert_validation_error(error: ValidationError) -> FieldError:
     """Describe the first failure in `error` without repeating the rejected value."""
     detail = error.errors(include_input=False)[0]
     field = ".".join(str(part) for part in detail["loc"]) or None
-    if detail["type"] == USER_MESSAGE_ERROR_TYPE:
-        return FieldError(field, detail["msg"])
-    if detail.get("ctx", {}).get("pattern") == NO_NUL_PATTERN:
-        return FieldError(field, f"{field} must not contain NUL characters")
-    return FieldError(field, f"{field}: {detail['msg']}" if field else detail["msg"])
+    return FieldError(field, detail["msg"] if detail["type"] == USER_MESSAGE_ERROR_TYPE else describe_failure(detail))
 
 
 def build_validation_response(error: ValidationError) -> Response:
-    return convert_validation_error(error).build_response()
+    refusal = convert_validation_error(error)
+    # A path parameter comes from the address of a screen, and not from a form.
+    if refusal.field in (request.view_args or {}):
+        refusal = FieldError(refusal.field, "This link isn’t right. Check that you have all of it.")
+    return refusal.build_response()
 
 
 def check_json_body() -> None:
@@ -97,7 +114,7 @@ def handle_database_error(error: DBAPIError) -> Response:
     detail = str(error.orig).partition("\n")[0] if is_unavailable else error.statement
     current_app.logger.error("%s in %s: %s", type(error.orig).__name__, request.endpoint, detail)
     if is_unavailable:
-        return ApiError(503, "database_unavailable", "Plana is unavailable. Try again shortly.").build_response()
+        return UnavailableError("database_unavailable").build_response()
     return ApiError(500, "internal_server_error", "Something went wrong on our side.").build_response()
 
 

@@ -10,6 +10,8 @@ from sqlalchemy import make_url
 
 MAX_REQUEST_BYTES = 2 * 1024 * 1024
 DATABASE_CONNECT_TIMEOUT_SECONDS = 10
+# Each of gunicorn's 4 threads needs one connection for its request and one for rate limits.
+DATABASE_POOL_SIZE = 8
 
 
 class Settings(BaseSettings):
@@ -22,6 +24,11 @@ class Settings(BaseSettings):
     public_url: str = Field(pattern=r"^https?://[^/]+$")
     # The number of proxies in front of the API that append to X-Forwarded-For. At 0 that header is ignored.
     trusted_proxy_count: int = Field(0, ge=0)
+    # A request that waits longer for one lock, or for one statement, is answered with 503.
+    lock_timeout_ms: int = Field(1500, gt=0)
+    statement_timeout_ms: int = Field(10_000, gt=0)
+    # plana.core.events.storage has the default.
+    event_log_directory: Path | None = None
     website_directory: Path = Path(__file__).parents[3] / "dist" / "web"
     mail_server: str = "localhost"
     mail_port: int = 25
@@ -38,6 +45,7 @@ class Settings(BaseSettings):
             "SQLALCHEMY_DATABASE_URI": make_url(self.database_url).set(drivername="postgresql+psycopg2"),
             "SQLALCHEMY_ENGINE_OPTIONS": {
                 "pool_pre_ping": True,
+                "pool_size": DATABASE_POOL_SIZE,
                 # Keeps diagnoses and patient codes out of logged SQL errors.
                 "hide_parameters": True,
                 "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},

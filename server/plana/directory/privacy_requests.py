@@ -28,7 +28,7 @@ class PrivacyRequest(Entity):
     )
 
     # NULL after the user's erasure.
-    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
     kind: Mapped[PrivacyRequestKind]
     status: Mapped[PrivacyRequestStatus] = mapped_column(default=PrivacyRequestStatus.RECEIVED)
     created_at: Mapped[datetime]

@@ -10,6 +10,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, func, literal, select, union, update
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import aliased
 
 from plana.core.database import db
@@ -31,13 +32,18 @@ LOCKED_PROGRAM_IDS = union(
         other_membership.fellowship_start.is_not(None),
     ),
 )
-LOCK_QUERY = (
+CLOCK_QUERY = (
     select(Program.id, func.greatest(func.clock_timestamp(), Program.last_synced_at + MICROSECOND))
     .where(Program.id.in_(LOCKED_PROGRAM_IDS))
     .order_by(Program.id)
-    # FOR NO KEY UPDATE, which does not block inserts that reference the program.
-    .with_for_update(key_share=True)
 )
+# FOR NO KEY UPDATE, which does not block inserts that reference the program.
+LOCK_QUERY = CLOCK_QUERY.with_for_update(key_share=True)
+NOWAIT_LOCK_QUERY = CLOCK_QUERY.with_for_update(key_share=True, nowait=True)
+
+# The programs whose latest lock attempt in this process failed. Their next attempts do not wait, because the retries of
+# one stalled program would otherwise occupy every thread.
+stalled_program_ids: set[UUID] = set()
 
 
 @dataclass
@@ -78,5 +84,11 @@ def lock_program(program_id: UUID) -> SyncClock:
 
     A transaction can call this again, and must then write only with the latest clock.
     """
-    rows = db.session.execute(LOCK_QUERY, {"program_id": program_id}).all()
+    query = NOWAIT_LOCK_QUERY if program_id in stalled_program_ids else LOCK_QUERY
+    try:
+        rows = db.session.execute(query, {"program_id": program_id}).all()
+    except OperationalError:
+        stalled_program_ids.add(program_id)
+        raise
+    stalled_program_ids.discard(program_id)
     return SyncClock([row_id for row_id, _ in rows], max(timestamp for _, timestamp in rows))

@@ -2,11 +2,13 @@
 
 from uuid import UUID
 
-from flask import current_app
 from sqlalchemy import delete, select, update
 
+from plana.auth.erased_subjects import hash_subject, save_erased_subject
 from plana.core.database import db
 from plana.core.dates import get_now
+from plana.core.events.kinds import EventKind
+from plana.core.events.recording import record_event
 from plana.core.mail.models import QueuedMail
 from plana.directory.memberships import Membership
 from plana.directory.privacy_requests import IS_OPEN_PRIVACY_REQUEST, PrivacyRequest, PrivacyRequestStatus
@@ -31,6 +33,8 @@ def erase_user(user_id: UUID) -> None:
         .where(PrivacyRequest.user_id == user_id, IS_OPEN_PRIVACY_REQUEST)
         .values(status=PrivacyRequestStatus.DONE, completed_at=get_now())
     )
+    subject_hash = hash_subject(user.auth_subject)
     db.session.execute(delete(User).where(User.id == user_id))
-    # After restoring an older backup, the operator repeats each erasure that this line records.
-    current_app.logger.warning("Erased user %s", user_id)
+    save_erased_subject(subject_hash)
+    record_event(EventKind.USER_ERASED, user_id)
+    record_event(EventKind.TOKEN_SUBJECT_ERASED, subject_hash)

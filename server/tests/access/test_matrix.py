@@ -2,8 +2,8 @@
 
 import pytest
 
-from tests.access.matrix import CALLERS, Scenario
-from tests.access.routes import ENTRIES, call_route, get_route
+from tests.access.matrix import CALLERS
+from tests.access.routes import ENTRIES, get_route, prepare_call
 
 
 def test_every_route_has_exactly_one_entry(app):
@@ -13,7 +13,7 @@ def test_every_route_has_exactly_one_entry(app):
 
 @pytest.mark.parametrize("caller_name", CALLERS)
 @pytest.mark.parametrize("entry", ENTRIES, ids=get_route)
-def test_route_answers_the_caller_with_the_expected_status(client, entry, caller_name):
+def test_route_answers_the_caller_with_the_expected_status(client, scenario, entry, caller_name):
     expected_status = entry.statuses.get(caller_name, 401 if caller_name == "anonymous" else 403)
-    response = call_route(entry, Scenario(), caller_name, client)
+    response = prepare_call(entry, scenario, caller_name, client)()
     assert response.status_code == expected_status, response.data

@@ -16,6 +16,11 @@ TABLES_WITHOUT_USER_DATA = {
     "weekly_summary_runs",
     # Keyed hashes that expire within a day.
     "rate_limit_counters",
+    # Expire after a day, and are encrypted with keys that only the devices hold.
+    "stored_responses",
+    # Random ids, and hashes of random values.
+    "committed_events",
+    "erased_subjects",
 }
 
 

@@ -6,7 +6,7 @@ from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from flask import current_app
 from flask_mail import Mail, Message
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 
 from plana.core.database import db
 from plana.core.dates import get_now
@@ -23,11 +23,12 @@ MAX_ENCODED_LINE_LENGTH = 76
 mail = Mail()
 
 
-def claim_due_mail() -> QueuedMail | None:
+def claim_due_mail(*conditions: ColumnElement[bool]) -> QueuedMail | None:
+    """Urgent mail is first. A message that has failed can hang again, so it follows those that have not."""
     return db.session.scalar(
         select(QueuedMail)
-        .where(QueuedMail.next_attempt_at <= get_now())
-        .order_by(QueuedMail.next_attempt_at)
+        .where(QueuedMail.next_attempt_at <= get_now(), *conditions)
+        .order_by(QueuedMail.is_urgent.desc(), QueuedMail.attempt_count, QueuedMail.next_attempt_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     )
@@ -70,10 +71,10 @@ def handle_failure(queued: QueuedMail, error: Exception) -> None:
     queued.next_attempt_at = get_now() + timedelta(seconds=delay_seconds)
 
 
-def send_due_mail() -> None:
-    """Send due messages. A run ends at its first failure, so an outage delays other tasks by one timeout at most."""
+def send_due_mail(*conditions: ColumnElement[bool]) -> None:
+    """Send the due messages that match `conditions`. A run ends at its first failure, so the worker can stop."""
     for _ in range(MAX_MESSAGES_PER_RUN):
-        queued = claim_due_mail()
+        queued = claim_due_mail(*conditions)
         if queued is None:
             return
         try:
@@ -84,3 +85,7 @@ def send_due_mail() -> None:
             return
         db.session.delete(queued)
         db.session.commit()
+
+
+def send_urgent_mail() -> None:
+    send_due_mail(QueuedMail.is_urgent.is_(True))

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plana.core.database import Entity
@@ -19,6 +19,7 @@ class QueuedMail(Entity):
     html_body: Mapped[str]
     # The user whom the message is for or about. Erasing that user erases the message.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    is_urgent: Mapped[bool] = mapped_column(server_default=false())
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_now)

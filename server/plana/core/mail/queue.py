@@ -28,6 +28,8 @@ class MailContent:
     code: str | None = None
     button: MailLink | None = None
     footer_link: MailLink | None = None
+    # True if the recipient is waiting on a screen for this message.
+    is_urgent: bool = False
 
 
 def queue_mail(recipient: str, content: MailContent, user_id: UUID | None = None) -> None:
@@ -40,5 +42,6 @@ def queue_mail(recipient: str, content: MailContent, user_id: UUID | None = None
             text_body=render_template("message.txt", content=content),
             html_body=render_template("message.html", content=content),
             user_id=user_id,
+            is_urgent=content.is_urgent,
         )
     )

@@ -1,18 +1,19 @@
-"""Fixed-window counters in PostgreSQL."""
+"""Fixed-window counters in PostgreSQL. They use their own transactions, so a request that fails still counts."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from ipaddress import IPv6Address, IPv6Network
 from math import ceil
 from uuid import UUID
 
-from flask import Response, request
-from sqlalchemy import case, update
+from flask import request
+from sqlalchemy import Connection, case, update
 from sqlalchemy.dialects.postgresql import insert
 
 from plana.core.database import db
 from plana.core.dates import get_now
-from plana.core.errors import ApiError
+from plana.core.errors import RetryLaterError
 from plana.core.hashing import compute_keyed_hash
 from plana.core.rate_limits.models import RateLimitCounter
 
@@ -27,17 +28,20 @@ class RateLimit:
     window: timedelta
 
 
-class RateLimitError(ApiError):
-    def __init__(self, retry_delay: timedelta) -> None:
-        self.retry_delay_seconds = ceil(retry_delay.total_seconds())
-        minutes = ceil(self.retry_delay_seconds / 60)
-        duration = "a minute" if minutes == 1 else f"{minutes} minutes"
-        super().__init__(429, "rate_limited", f"Too many attempts. Try again in {duration}.")
+@dataclass(frozen=True)
+class Counter:
+    """A limit, applied to one key."""
 
-    def build_response(self) -> Response:
-        response = super().build_response()
-        response.headers["Retry-After"] = str(self.retry_delay_seconds)
-        return response
+    limit: RateLimit
+    key_hash: str
+
+
+class RateLimitError(RetryLaterError):
+    def __init__(self, retry_delay: timedelta) -> None:
+        seconds = ceil(retry_delay.total_seconds())
+        minutes = ceil(seconds / 60)
+        duration = "a minute" if minutes == 1 else f"{minutes} minutes"
+        super().__init__(429, "rate_limited", f"Too many attempts. Try again in {duration}.", seconds)
 
 
 def get_client_address() -> str:
@@ -50,39 +54,53 @@ def get_client_address() -> str:
     return str(address.ipv4_mapped or IPv6Network((int(address), IPV6_PREFIX_LENGTH), strict=False))
 
 
-def hash_key(limit: RateLimit, key_parts: tuple[str | UUID, ...]) -> str:
-    return compute_keyed_hash("rate_limit", limit.name, *map(str, key_parts))
+def build_counter(limit: RateLimit, *key_parts: str | UUID) -> Counter:
+    return Counter(limit, compute_keyed_hash("rate_limit", limit.name, *map(str, key_parts)))
 
 
-def check_rate_limit(limit: RateLimit, *key_parts: str | UUID) -> None:
-    """Count one attempt under `key_parts`, and raise RateLimitError if it exceeds `limit`.
-
-    This commits the transaction, so that a request that fails afterwards still counts. Call it before the view
-    writes or locks anything.
-    """
+def increment_counter(connection: Connection, counter: Counter) -> timedelta | None:
+    """Count one attempt. If that exceeds the limit, return the time until the window ends."""
     now = get_now()
+    window_end = now + counter.limit.window
     is_expired = RateLimitCounter.expires_at <= now
-    attempt_count, expires_at = db.session.execute(
+    attempt_count, expires_at = connection.execute(
         insert(RateLimitCounter)
-        .values(key_hash=hash_key(limit, key_parts), attempt_count=1, expires_at=now + limit.window)
+        .values(key_hash=counter.key_hash, attempt_count=1, expires_at=window_end)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key_hash],
             set_={
                 "attempt_count": case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1),
-                "expires_at": case((is_expired, now + limit.window), else_=RateLimitCounter.expires_at),
+                "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
             },
         )
         .returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at)
     ).one()
-    db.session.commit()
-    if attempt_count > limit.max_attempts:
-        raise RateLimitError(expires_at - now)
+    return expires_at - now if attempt_count > counter.limit.max_attempts else None
 
 
-def refund_attempt(limit: RateLimit, *key_parts: str | UUID) -> None:
-    """Subtract an attempt that succeeded, for a `limit` that applies to failures only."""
-    db.session.execute(
-        update(RateLimitCounter)
-        .where(RateLimitCounter.key_hash == hash_key(limit, key_parts), RateLimitCounter.attempt_count > 0)
-        .values(attempt_count=RateLimitCounter.attempt_count - 1)
-    )
+def count_attempt(counters: Sequence[Counter]) -> None:
+    """Increment `counters` in order, and raise RateLimitError at the first one that exceeds its limit."""
+    retry_delay = None
+    with db.engine.begin() as connection:
+        for counter in counters:
+            if retry_delay := increment_counter(connection, counter):
+                break
+    if retry_delay:
+        raise RateLimitError(retry_delay)
+
+
+def refund_attempt(counters: Sequence[Counter]) -> None:
+    """Subtract an attempt that succeeded from `counters`, whose limits apply to failures only."""
+    with db.engine.begin() as connection:
+        # One statement per counter locks the rows in the order of count_attempt, which prevents a deadlock.
+        for counter in counters:
+            connection.execute(
+                update(RateLimitCounter)
+                .where(RateLimitCounter.key_hash == counter.key_hash, RateLimitCounter.attempt_count > 0)
+                .values(attempt_count=RateLimitCounter.attempt_count - 1)
+            )
+
+
+def check_rate_limit(limit: RateLimit, *key_parts: str | UUID) -> None:
+    """Count one attempt under `key_parts`, and raise RateLimitError if it exceeds `limit`."""
+    count_attempt([build_counter(limit, *key_parts)])

@@ -11,19 +11,27 @@ def build_reset_link() -> MailLink:
     return MailLink("Reset your password", build_website_url("reset-password"))
 
 
+def build_code_mail(subject: str, instruction: str, code: str) -> MailContent:
+    return MailContent(subject, [instruction, CODE_NOTICE], code=code, is_urgent=True)
+
+
+def build_refused_code_mail(subject: str, explanation: str, button: MailLink) -> MailContent:
+    return MailContent(subject, [explanation, IGNORE_NOTICE], button=button, is_urgent=True)
+
+
 def build_registration_mail(code: str) -> MailContent:
     instruction = "Enter this code in Plana to finish creating your account."
-    return MailContent("Confirm your email for Plana", [instruction, CODE_NOTICE], code=code)
+    return build_code_mail("Confirm your email for Plana", instruction, code)
 
 
 def build_password_reset_mail(code: str) -> MailContent:
     instruction = "Enter this code in Plana to choose a new password."
-    return MailContent("Reset your Plana password", [instruction, CODE_NOTICE], code=code)
+    return build_code_mail("Reset your Plana password", instruction, code)
 
 
 def build_email_change_mail(code: str) -> MailContent:
     instruction = "Enter this code in Plana to start signing in with this address."
-    return MailContent("Confirm your new email for Plana", [instruction, CODE_NOTICE], code=code)
+    return build_code_mail("Confirm your new email for Plana", instruction, code)
 
 
 def build_existing_account_mail() -> MailContent:
@@ -31,7 +39,7 @@ def build_existing_account_mail() -> MailContent:
         "Someone asked to use this address for a Plana account, but it already has one. "
         "Sign in with your password, or reset it if you’ve forgotten it."
     )
-    return MailContent("You already have a Plana account", [explanation, IGNORE_NOTICE], button=build_reset_link())
+    return build_refused_code_mail("You already have a Plana account", explanation, build_reset_link())
 
 
 def build_missing_account_mail() -> MailContent:
@@ -40,7 +48,7 @@ def build_missing_account_mail() -> MailContent:
         "You may have signed up with a different address."
     )
     button = MailLink("Create an account", build_website_url("create-account"))
-    return MailContent("No Plana account uses this address", [explanation, IGNORE_NOTICE], button=button)
+    return build_refused_code_mail("No Plana account uses this address", explanation, button)
 
 
 def build_password_changed_mail() -> MailContent:

@@ -13,6 +13,7 @@ from plana.core.mail.queue import MailContent, queue_mail
 from tests.clock import advance_clock
 from tests.concurrency import run_concurrently
 from tests.core.mail.support import queue_message
+from tests.enrollment.accounts.support import request_registration_code
 
 
 def list_queued_mail():
@@ -137,3 +138,20 @@ def test_message_is_not_sent_unencrypted_when_tls_is_required(smtp_server, setti
     queue_message()
     send_due_mail()
     assert smtp_server.messages == []
+
+
+def test_code_is_sent_before_older_mail(client, smtp_server):
+    queue_message("maya@example.org")
+    request_registration_code(client, "sam@example.org")
+    send_due_mail()
+    assert smtp_server.list_recipients() == ["sam@example.org", "maya@example.org"]
+
+
+def test_new_message_is_sent_before_a_retry(stopped_smtp_server):
+    queue_message("retried@example.org")
+    send_due_mail()
+    stopped_smtp_server.start()
+    with advance_clock(minutes=1):
+        queue_message("new@example.org")
+        send_due_mail()
+    assert stopped_smtp_server.list_recipients() == ["new@example.org", "retried@example.org"]

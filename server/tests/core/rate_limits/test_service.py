@@ -41,6 +41,13 @@ def test_attempts_count_after_a_rollback():
     assert not is_allowed()
 
 
+def test_counting_an_attempt_does_not_commit_the_transaction_of_the_request(fellow):
+    fellow.user.display_name = "Uncommitted"
+    is_allowed()
+    db.session.rollback()
+    assert fellow.user.display_name == "Maya Raman"
+
+
 def test_limit_starts_again_after_the_window():
     exhaust_limit()
     with advance_clock(minutes=11):

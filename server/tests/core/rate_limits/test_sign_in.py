@@ -1,6 +1,7 @@
 import pytest
 
 from tests.auth.support import FELLOW_EMAIL, log_in
+from tests.enrollment.accounts.support import request_reset_code, reset_password
 from tests.factories import PASSWORD
 
 
@@ -58,3 +59,16 @@ def test_failures_of_one_client_are_limited_across_emails(client, monkeypatch):
     monkeypatch.setattr("plana.core.rate_limits.credentials.MAX_FAILURES_PER_CLIENT", 2)
     statuses = [log_in(client, f"user{index}@example.org", "incorrect").status_code for index in range(3)]
     assert statuses == [401, 401, 429]
+
+
+def test_password_reset_lifts_the_limit_of_every_client(client, fellow):
+    for index in range(10):
+        fail_logins(client, 10, remote_address=f"192.0.2.{index}")
+    reset_password(client, FELLOW_EMAIL, request_reset_code(client, FELLOW_EMAIL), PASSWORD)
+    assert log_in(client, remote_address="192.0.2.1").status_code == 200
+
+
+def test_requesting_a_reset_code_does_not_lift_the_limit(client, fellow):
+    fail_logins(client, 10)
+    request_reset_code(client, FELLOW_EMAIL)
+    assert log_in(client).status_code == 429

@@ -1,0 +1,1 @@
+"""The event log: the changes that a restored backup must not undo, kept outside the database."""

@@ -1,0 +1,1 @@
+"""Retries of a write whose response was lost."""
