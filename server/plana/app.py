@@ -21,6 +21,7 @@ from plana.core.mail.delivery import mail
 from plana.core.response_headers import add_response_headers
 from plana.core.schemas import Schema
 from plana.core.settings import Settings
+from plana.core.timeouts import register_request_timeouts
 from plana.enrollment.accounts.routes import blueprint as accounts_blueprint
 from plana.enrollment.admin_programs.commands import program_commands
 from plana.enrollment.admin_programs.routes import blueprint as admin_programs_blueprint
@@ -33,6 +34,7 @@ from plana.enrollment.requirements.routes import blueprint as requirements_bluep
 from plana.feedback.attendings.routes import blueprint as attendings_blueprint
 from plana.feedback.routes import blueprint as feedback_blueprint
 from plana.health.routes import blueprint as health_blueprint
+from plana.logbook.caller_lock import authorize_write_under_lock
 from plana.logbook.catalog.routes import blueprint as catalog_blueprint
 from plana.notifications.routes import blueprint as notifications_blueprint
 from plana.oversight.routes import blueprint as oversight_blueprint
@@ -107,13 +109,16 @@ def create_app(settings: Settings | None = None) -> Application:
     app.config.update(settings.build_flask_config(), PROVIDE_AUTOMATIC_OPTIONS=False)
 
     db.init_app(app)
+    register_request_timeouts(app)
     Migrate(app, db, directory=str(PACKAGE_DIRECTORY.parent / "migrations"), render_as_batch=False)
     jwt_manager.init_app(app)
     mail.init_app(app)
 
     app.before_request(record_route)
     app.before_request(enforce_access_rule)
+    # This hook reads the body, so a slow upload ends before the next hook takes a lock.
     app.before_request(check_json_body)
+    app.before_request(authorize_write_under_lock)
     app.after_request(add_response_headers)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:

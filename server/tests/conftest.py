@@ -1,5 +1,6 @@
 """Fixtures: an application on a temporary PostgreSQL database that the migrations build."""
 
+from shutil import rmtree
 from uuid import uuid4
 
 import pytest
@@ -12,7 +13,7 @@ from dev.database import create_database, drop_database, get_database_url
 from plana.app import create_app
 from plana.core.database import Base, db
 from plana.core.settings import Settings
-from tests import factories
+from tests.scenario import Scenario
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -41,7 +42,11 @@ def settings(tmp_path_factory):
         secret_key=uuid4().hex,
         public_url="http://localhost",
         website_directory=tmp_path_factory.mktemp("website"),
+        event_log_directory=tmp_path_factory.mktemp("events"),
         mail_use_tls=False,
+        # Tests hold locks on purpose, and a busy machine can be slow to release them.
+        lock_timeout_ms=60_000,
+        statement_timeout_ms=60_000,
     )
     drop_database(database_url)
 
@@ -58,7 +63,7 @@ def migrated_app(settings):
 
 
 @pytest.fixture
-def app(migrated_app):
+def app(migrated_app, settings):
     with migrated_app.app_context():
         yield migrated_app
         db.session.rollback()
@@ -67,6 +72,7 @@ def app(migrated_app):
         ]
         db.session.execute(text(";".join(f"DELETE FROM {table}" for table in tables)))
         db.session.commit()
+    rmtree(settings.event_log_directory, ignore_errors=True)
 
 
 @pytest.fixture
@@ -76,40 +82,55 @@ def client(app):
 
 
 @pytest.fixture
-def program(app):
-    return factories.create_test_program()
+def scenario(app):
+    return Scenario()
 
 
 @pytest.fixture
-def fellow(program):
-    return factories.create_member(program, "fellow", "Maya Raman")
+def program(scenario):
+    return scenario.program
 
 
 @pytest.fixture
-def attending(program):
-    return factories.create_member(program, "attending", "Luis Muñoz")
+def fellow(scenario):
+    return scenario.fellow
 
 
 @pytest.fixture
-def director(program):
-    return factories.create_member(program, "director", "Ada Okafor")
+def other_fellow(scenario):
+    return scenario.other_fellow
 
 
 @pytest.fixture
-def coordinator(program):
-    return factories.create_member(program, "coordinator", "Grace Whitfield")
+def attending(scenario):
+    return scenario.attending
 
 
 @pytest.fixture
-def admin(app):
-    return factories.create_user("Alex Kim", is_admin=True)
+def director(scenario):
+    return scenario.director
 
 
 @pytest.fixture
-def other_program(app):
-    return factories.create_test_program("Harborview")
+def coordinator(scenario):
+    return scenario.coordinator
 
 
 @pytest.fixture
-def other_director(other_program):
-    return factories.create_member(other_program, "director", "Ruth Stein")
+def unaffiliated(scenario):
+    return scenario.unaffiliated
+
+
+@pytest.fixture
+def admin(scenario):
+    return scenario.admin
+
+
+@pytest.fixture
+def other_program(scenario):
+    return scenario.other_program
+
+
+@pytest.fixture
+def other_director(scenario):
+    return scenario.other_director

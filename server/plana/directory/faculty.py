@@ -25,4 +25,6 @@ class FacultyAdmission(Base):
     member_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id", ondelete="CASCADE"), primary_key=True)
     full_name: Mapped[str]
     # The attending without an account whom the member replaces.
-    claimed_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id", ondelete="SET NULL"))
+    claimed_member_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("memberships.id", ondelete="SET NULL"), index=True
+    )

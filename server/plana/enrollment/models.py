@@ -39,12 +39,14 @@ class Invitation(Entity):
     fellowship_start: Mapped[date | None]
     fellowship_end: Mapped[date | None]
     faculty_name: Mapped[str | None]
-    claimed_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id", ondelete="SET NULL"))
-    inviter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    claimed_member_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("memberships.id", ondelete="SET NULL"), index=True
+    )
+    inviter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
     # NULL if the app team's admin or the operator is the inviter.
     inviter_role: Mapped[MemberRole | None]
     # The user who redeemed the code.
-    invitee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    invitee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
     used_at: Mapped[datetime | None]
     revoked_at: Mapped[datetime | None]

@@ -83,14 +83,14 @@ def get_fellow_overview(path: FellowPath) -> FellowOverview:
 
 
 @blueprint.post("/oversight/fellows/<fellowId>/cases/search", responses={200: ProgramCasePage})
-@require_staff
+@require_permission(Permission.VIEW_PROGRAM, is_read_only=True)
 def search_fellow_cases(path: FellowPath, body: FellowCaseSearch) -> ProgramCasePage:
     """Return one page of a fellow's matching cases, latest first. It is a POST so that no URL holds search text."""
     return records.search_cases(open_fellow_scope(path, body), body)
 
 
 @blueprint.post("/oversight/fellows/<fellowId>/cases/export", responses={200: ProgramCaseList})
-@require_staff
+@require_permission(Permission.VIEW_PROGRAM, is_read_only=True)
 def export_fellow_cases(path: FellowPath, body: FellowCaseFilter) -> ProgramCaseList:
     """Return all of a fellow's matching cases, latest first, for a CSV file."""
     return records.list_all_cases(open_fellow_scope(path, body), body)

@@ -85,7 +85,9 @@ class Case(SyncedEntity):
     fellow_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     program_id: Mapped[UUID] = mapped_column(ForeignKey("programs.id"))
     # Deferred, because deleting a user cascades to both the cases and the custom procedures that they reference.
-    procedure_id: Mapped[UUID] = mapped_column(ForeignKey("procedures.id", deferrable=True, initially="DEFERRED"))
+    procedure_id: Mapped[UUID] = mapped_column(
+        ForeignKey("procedures.id", deferrable=True, initially="DEFERRED"), index=True
+    )
     step_keys: Mapped[list[str]] = mapped_column(server_default="{}")
     eye: Mapped[Eye | None]
     diagnosis: Mapped[str]
