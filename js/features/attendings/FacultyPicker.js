@@ -6,7 +6,7 @@ import {OptionRow} from '../../components/sheets/OptionSheet';
 import {removeDuplicates} from '../../domain/collections';
 import {joinDetails} from '../../domain/text/formatting';
 
-export const FACULTY_STATUS_LABELS = {no_account: 'No account', inactive: 'Inactive'};
+export const FACULTY_STATUS_LABELS = {invited: 'Invited', no_account: 'No account', inactive: 'Inactive'};
 
 /** The `memberId` field of a form. The members of `suggestedIds` come first. */
 export function FacultyPicker({control, label, faculty, suggestedIds}) {

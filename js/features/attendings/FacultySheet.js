@@ -8,6 +8,7 @@ import {formatCount} from '../../domain/text/formatting';
 import {usePermission} from '../../session/usePermission';
 
 const STATUS_NOTICES = {
+  invited: 'Fellows can already choose this attending. Feedback requests wait here until they join.',
   no_account: 'Feedback requests wait here until this attending accepts an invitation.',
   inactive: 'This attending gets no new feedback requests. Their past cases keep their name.',
 };

@@ -1,9 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, exists, or_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plana.core.database import Base, Entity
+from plana.directory.invitations import IS_OPEN_INVITATION, Invitation
+from plana.directory.memberships import Membership, MemberStatus
 
 
 class NameVariation(Entity):
@@ -24,7 +26,20 @@ class FacultyAdmission(Base):
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("memberships.id", ondelete="CASCADE"), primary_key=True)
     full_name: Mapped[str]
-    # The attending without an account whom the member replaces.
+    # The claimable attending whom the member replaces.
     claimed_member_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("memberships.id", ondelete="SET NULL"), index=True
     )
+
+
+# An attending who has no account or has left. A new member who is the same person takes over their records.
+IS_CLAIMABLE = Membership.faculty_name.is_not(None) & (
+    Membership.user_id.is_(None) | (Membership.status != MemberStatus.ACTIVE)
+)
+# An attending whom an open invitation or an unconfirmed admission claims.
+IS_INVITED = or_(
+    exists().where(Invitation.claimed_member_id == Membership.id, IS_OPEN_INVITATION).correlate(Membership),
+    exists().where(FacultyAdmission.claimed_member_id == Membership.id).correlate(Membership),
+)
+# An attending whom no email address identifies, so that an equal name claims them.
+IS_NAME_ONLY = Membership.user_id.is_(None) & ~IS_INVITED

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plana.core.database import Entity
@@ -49,6 +49,10 @@ class Membership(Entity):
     is_current: Mapped[bool] = mapped_column(default=True)
     # The full name that the director confirmed for a faculty member. A profile edit does not change it.
     faculty_name: Mapped[str | None]
+    # A coordinator's correction of `faculty_name`, until the director confirms it.
+    proposed_faculty_name: Mapped[str | None]
+    # True for an attending without an account whom an invitation added. Revocation deletes them if they have no case.
+    is_provisional: Mapped[bool] = mapped_column(server_default=false())
     # Set on admission as a fellow and never cleared, because these dates grant access to one's own log.
     fellowship_start: Mapped[date | None]
     fellowship_end: Mapped[date | None]
@@ -59,3 +63,7 @@ class Membership(Entity):
 
     user: Mapped[User | None] = relationship()
     program: Mapped[Program] = relationship()
+
+    @property
+    def is_active_faculty(self) -> bool:
+        return self.status == MemberStatus.ACTIVE and self.role in FACULTY_ROLES

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, select
 from plana.auth.permissions import ROLE_PERMISSIONS, Permission
 from plana.core.database import db
 from plana.core.dates import get_today
+from plana.directory.admissions import list_admissions
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.directory.users import User
@@ -53,6 +54,13 @@ def notify_join_request(membership: Membership, user: User) -> None:
     body = f"{user.display_name} asked to join as {ROLE_PHRASES[membership.role]}."
     content = NotificationContent("New join request", body, "program/requests", subject_user_id=user.id)
     notify_members(membership.program_id, IS_STAFF, content)
+
+
+def notify_waiting_faculty(program_id: UUID) -> None:
+    waiting_count = len(list_admissions(program_id))
+    subject = "1 attending is" if waiting_count == 1 else f"{waiting_count} attendings are"
+    content = NotificationContent("Confirm your attendings", f"{subject} waiting for your confirmation.", "attendings")
+    notify_members(program_id, Membership.role == MemberRole.DIRECTOR, content)
 
 
 def notify_new_role(member: Membership, title: str) -> None:

@@ -5,6 +5,7 @@ from sqlalchemy import exists, select
 from plana.core.database import db
 from plana.core.errors import ApiError, FieldError
 from plana.core.mail.queue import MailContent, queue_mail
+from plana.directory.invitations import IS_ADMIN_INVITATION, Invitation
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.directory.users import User
@@ -12,7 +13,6 @@ from plana.enrollment.admin_programs.schemas import DirectorInvitationBody
 from plana.enrollment.invitations.schemas import InvitationBody
 from plana.enrollment.invitations.sending import create_invitation, has_active_member
 from plana.enrollment.members.directors import has_continuing_director
-from plana.enrollment.models import IS_ADMIN_INVITATION, Invitation
 from plana.enrollment.revocation import revoke_invitations
 from plana.logbook.clock import lock_program
 

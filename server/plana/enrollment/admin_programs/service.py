@@ -7,12 +7,12 @@ from sqlalchemy import func, select
 
 from plana.core.database import db
 from plana.core.errors import NotFoundError
+from plana.directory.invitations import IS_ADMIN_INVITATION, IS_OPEN_INVITATION, Invitation
 from plana.directory.memberships import Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.directory.users import User
 from plana.enrollment.admin_programs.schemas import AdminProgram, DirectorContact
 from plana.enrollment.members.directors import IS_CONTINUING_DIRECTOR
-from plana.enrollment.models import IS_ADMIN_INVITATION, IS_OPEN_INVITATION, Invitation
 
 
 def get_program(program_id: UUID) -> Program:

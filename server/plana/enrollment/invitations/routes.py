@@ -7,14 +7,21 @@ from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
 from plana.core.blueprint import create_blueprint
 from plana.core.database import db
-from plana.core.dates import get_now
-from plana.core.errors import NotFoundError
+from plana.core.errors import ApiError, NotFoundError
 from plana.core.rate_limits.service import check_rate_limit
-from plana.enrollment.invitations.schemas import InvitationBody, InvitationPath, OpenInvitation, OpenInvitationList
+from plana.directory.invitations import IS_OPEN_INVITATION, Invitation
+from plana.enrollment.invitations.schemas import (
+    InvitationBatchBody,
+    InvitationBody,
+    InvitationPath,
+    OpenInvitation,
+    OpenInvitationList,
+)
 from plana.enrollment.invitations.sending import INVITATION_MAIL_LIMIT, check_invitee, create_invitation, send_new_code
 from plana.enrollment.members.authorization import check_assignment, check_role_access
-from plana.enrollment.models import IS_OPEN_INVITATION, Invitation
+from plana.enrollment.revocation import revoke_invitations
 from plana.logbook.caller_lock import lock_caller_program
+from plana.notifications.program_updates import notify_waiting_faculty
 
 blueprint = create_blueprint("invitations")
 
@@ -34,6 +41,18 @@ def lock_invitation(invitation_id: UUID) -> Invitation:
     return invitation
 
 
+def invite_person(body: InvitationBody) -> Invitation:
+    caller = get_caller()
+    check_invitee(caller.program.id, body.email)
+    check_assignment(caller, body.email, body)
+    return create_invitation(caller.program, body, caller.user, caller.active_membership.role)
+
+
+def notify_director(invitations: list[Invitation]) -> None:
+    if any(invitation.faculty_name and not invitation.is_confirmed for invitation in invitations):
+        notify_waiting_faculty(get_caller().program.id)
+
+
 @blueprint.get("/program/invitations", responses={200: OpenInvitationList})
 @require_permission(Permission.MANAGE_PROGRAM)
 def list_invitations() -> OpenInvitationList:
@@ -50,12 +69,29 @@ def list_invitations() -> OpenInvitationList:
 @require_permission(Permission.MANAGE_PROGRAM)
 def invite_member(body: InvitationBody) -> OpenInvitation:
     """Mail an invitation code. Only a director can invite a director."""
-    caller = get_caller()
-    check_rate_limit(INVITATION_MAIL_LIMIT, caller.user.id)
-    program = lock_caller_program(caller)
-    check_assignment(caller, body)
-    check_invitee(program.id, body.email)
-    return OpenInvitation.model_validate(create_invitation(program, body, caller.user, caller.active_membership.role))
+    check_rate_limit(INVITATION_MAIL_LIMIT, get_caller().user.id)
+    lock_caller_program(get_caller())
+    invitation = invite_person(body)
+    notify_director([invitation])
+    return OpenInvitation.model_validate(invitation)
+
+
+@blueprint.post("/program/invitation-batches", responses={200: OpenInvitationList})
+@require_permission(Permission.MANAGE_PROGRAM)
+def invite_members(body: InvitationBatchBody) -> OpenInvitationList:
+    """Mail all of the invitations or none. The `field` of a refusal has the form `items.<index>.<name>`."""
+    for _ in body.items:
+        check_rate_limit(INVITATION_MAIL_LIMIT, get_caller().user.id)
+    lock_caller_program(get_caller())
+    invitations = []
+    for index, item in enumerate(body.items):
+        try:
+            invitations.append(invite_person(item))
+        except ApiError as error:
+            error.field = f"items.{index}.{error.field or 'role'}"
+            raise
+    notify_director(invitations)
+    return OpenInvitationList(items=invitations)
 
 
 @blueprint.post("/program/invitations/<invitationId>/resend", responses={200: OpenInvitation})
@@ -72,4 +108,5 @@ def resend_invitation(path: InvitationPath) -> OpenInvitation:
 @require_permission(Permission.MANAGE_PROGRAM)
 def revoke_invitation(path: InvitationPath) -> None:
     """Invalidate an invitation's code."""
-    lock_invitation(path.invitation_id).revoked_at = get_now()
+    invitation = lock_invitation(path.invitation_id)
+    revoke_invitations(invitation.program_id, Invitation.id == invitation.id)

@@ -13,11 +13,12 @@ from plana.core.errors import FieldError
 from plana.core.mail.queue import MailContent, MailLink, queue_mail
 from plana.core.rate_limits.service import RateLimit
 from plana.core.website_urls import build_website_url
+from plana.directory.invitations import IS_OPEN_INVITATION, Invitation, hash_code
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.directory.users import User
+from plana.enrollment.faculty.invited import add_invited_attending
 from plana.enrollment.invitations.schemas import InvitationBody
-from plana.enrollment.models import IS_OPEN_INVITATION, Invitation, hash_code
 from plana.notifications.program_updates import ROLE_PHRASES
 
 CODE_LIFETIME = timedelta(days=14)
@@ -73,9 +74,12 @@ def create_invitation(
         program=program,
         inviter_id=inviter.id if inviter else None,
         inviter_role=inviter_role,
+        is_confirmed=inviter_role != MemberRole.COORDINATOR,
         **body.model_dump(by_alias=False),
     )
     send_new_code(invitation)
     db.session.add(invitation)
     db.session.flush()
+    if inviter_role and body.faculty_name:
+        add_invited_attending(invitation, body.faculty_name)
     return invitation

@@ -5,13 +5,13 @@ from sqlalchemy import select
 from plana.core.database import db
 from plana.core.dates import get_now
 from plana.core.errors import ApiError
+from plana.directory.invitations import Invitation, hash_code
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.directory.users import User
 from plana.enrollment.members.directors import has_continuing_director
 from plana.enrollment.members.roles import assign_role, remove_member
 from plana.enrollment.members.transfer import lock_current_membership, switch_membership
-from plana.enrollment.models import Invitation, hash_code
 
 
 class InvitationError(ApiError):
@@ -70,5 +70,5 @@ def redeem_invitation(code: str, user: User, leave_current_program: bool = False
     invitation.used_at = get_now()
     invitation.invitee_id = user.id
     membership = switch_membership(user, current, invitation.program_id, invitation.role)
-    assign_role(membership, invitation, is_confirmed=invitation.inviter_role != MemberRole.COORDINATOR)
+    assign_role(membership, invitation, invitation.is_confirmed)
     return membership

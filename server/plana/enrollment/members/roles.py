@@ -3,10 +3,10 @@
 from sqlalchemy import select
 
 from plana.core.dates import get_now, get_today
+from plana.directory.invitations import Invitation
 from plana.directory.memberships import FACULTY_ROLES, MemberRole, Membership, MemberStatus
 from plana.directory.users import User
 from plana.enrollment.members.schemas import RoleAssignment
-from plana.enrollment.models import Invitation
 from plana.enrollment.revocation import revoke_invitations
 from plana.feedback.attendings.service import admit_faculty, release_faculty
 
@@ -27,20 +27,16 @@ def end_role(member: Membership, next_role: MemberRole | None) -> None:
 def revoke_received_invitations(member: Membership) -> None:
     """A leftover code would let `member` back in after a removal."""
     email = select(User.email).where(User.id == member.user_id).scalar_subquery()
-    revoke_invitations(member.program_id, Invitation.email == email)
-
-
-def activate_member(member: Membership) -> None:
-    member.status = MemberStatus.ACTIVE
-    member.joined_at = get_now()
-    revoke_received_invitations(member)
+    revoke_invitations(member.program_id, (Invitation.email == email) | (Invitation.claimed_member_id == member.id))
 
 
 def assign_role(member: Membership, assignment: RoleAssignment | Invitation, is_confirmed: bool) -> None:
     """Admit a pending `member` or update an active one. Unless `is_confirmed`, new faculty wait for the director."""
-    was_faculty = member.status == MemberStatus.ACTIVE and member.role in FACULTY_ROLES
-    if member.status != MemberStatus.ACTIVE:
-        activate_member(member)
+    was_faculty = member.is_active_faculty
+    is_admission = member.status != MemberStatus.ACTIVE
+    if is_admission:
+        member.status = MemberStatus.ACTIVE
+        member.joined_at = get_now()
     elif member.role != assignment.role:
         end_role(member, assignment.role)
     member.role = assignment.role
@@ -50,6 +46,9 @@ def assign_role(member: Membership, assignment: RoleAssignment | Invitation, is_
         member.fellowship_exit_date = None
     if assignment.faculty_name and (is_confirmed or not was_faculty):
         admit_faculty(member, assignment.faculty_name, is_confirmed, assignment.claimed_member_id)
+    if is_admission:
+        # After the claim, because a revocation deletes an invited attending whom nobody claims.
+        revoke_received_invitations(member)
 
 
 def remove_member(member: Membership) -> None:

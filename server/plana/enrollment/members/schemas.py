@@ -27,7 +27,9 @@ class RoleAssignment(Schema):
     fellowship_start: CalendarDate | None = None
     fellowship_end: CalendarDate | None = None
     faculty_name: Annotated[Text, Field(max_length=80), AfterValidator(format_single_line)] | None = None
-    claimed_member_id: UUID | None = Field(None, description="An attending without an account who is this person.")
+    claimed_member_id: UUID | None = Field(
+        None, description="An attending who is this person, and has no account or has left."
+    )
 
     @model_validator(mode="after")
     def check_role_fields(self) -> Self:

@@ -10,13 +10,16 @@ from plana.core.database import db
 from plana.core.dates import get_today
 from plana.core.errors import ForbiddenError, NotFoundError
 from plana.directory.faculty import FacultyAdmission
-from plana.directory.memberships import MemberRole, Membership, MemberStatus
+from plana.directory.memberships import FACULTY_ROLES, MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.directory.users import User
+from plana.enrollment.faculty.namesakes import find_attending_by_email
 from plana.enrollment.members.authorization import check_assignment, check_role_access
 from plana.enrollment.members.roles import assign_role
 from plana.enrollment.members.schemas import ClaimableAttendingList, ProgramMemberList, RoleAssignment
+from plana.feedback.attendings.service import delete_admission
 from plana.logbook.caller_lock import lock_caller_program
+from plana.notifications.program_updates import notify_waiting_faculty
 
 NOT_FOUND_MESSAGES = {
     MemberStatus.ACTIVE: "This person is no longer in your program.",
@@ -68,5 +71,15 @@ def lock_member(caller: Caller, member_id: UUID, status: MemberStatus) -> Member
 
 
 def grant_role(caller: Caller, member: Membership, assignment: RoleAssignment) -> None:
-    check_assignment(caller, assignment)
-    assign_role(member, assignment, is_confirmed=Permission.LINK_ATTENDINGS in caller.permissions)
+    is_confirmed = Permission.LINK_ATTENDINGS in caller.permissions
+    is_new_faculty = assignment.role in FACULTY_ROLES and not member.is_active_faculty
+    if is_confirmed:
+        delete_admission(member)
+    email = db.session.get_one(User, member.user_id).email
+    check_assignment(caller, email, assignment)
+    invited_attending = find_attending_by_email(member.program_id, email)
+    if invited_attending and not assignment.claimed_member_id:
+        assignment = assignment.model_copy(update={"claimed_member_id": invited_attending.id})
+    assign_role(member, assignment, is_confirmed)
+    if is_new_faculty and not is_confirmed:
+        notify_waiting_faculty(member.program_id)

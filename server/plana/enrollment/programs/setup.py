@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, or_, select
 
 from plana.core.database import db
+from plana.directory.invitations import IS_OPEN_INVITATION, Invitation
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.program_creation import DEFAULT_LOCATION_NAME
 from plana.directory.programs import Location, Program
-from plana.enrollment.models import IS_OPEN_INVITATION, Invitation
 from plana.enrollment.programs.schemas import ProgramSetup
 
 

@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import and_, case, func, select
 
 from plana.core.database import db
-from plana.directory.faculty import FacultyAdmission, NameVariation
+from plana.directory.admissions import list_admissions
+from plana.directory.faculty import IS_INVITED, NameVariation
 from plana.directory.memberships import Membership
 from plana.directory.names import normalize_name
-from plana.directory.users import User
 from plana.feedback.attendings.linking import FOLLOWS_TYPED_NAME
 from plana.feedback.attendings.schemas import (
     AttendingDirectory,
@@ -17,7 +17,6 @@ from plana.feedback.attendings.schemas import (
     FacultyStatus,
     LinkedName,
     TypedName,
-    UnconfirmedAdmission,
     UnlinkedName,
 )
 from plana.feedback.attendings.suggestions import suggest_members
@@ -30,6 +29,7 @@ MAX_NAMES_WITH_SUGGESTIONS = 100
 
 FACULTY_STATUS = case(
     (CAN_RECEIVE_REQUESTS, FacultyStatus.ACTIVE.value),
+    (IS_INVITED, FacultyStatus.INVITED.value),
     (Membership.user_id.is_(None), FacultyStatus.NO_ACCOUNT.value),
     else_=FacultyStatus.INACTIVE.value,
 )
@@ -81,17 +81,6 @@ def load_faculty(program_id: UUID, typed_names: dict[str, TypedName]) -> list[Fa
     return [FacultyMember(**row, variations=linked_names.get(row["id"], [])) for row in rows.mappings()]
 
 
-def load_admissions(program_id: UUID) -> list[UnconfirmedAdmission]:
-    rows = db.session.execute(
-        select(FacultyAdmission.member_id, FacultyAdmission.full_name, FacultyAdmission.claimed_member_id, User.email)
-        .join(Membership, Membership.id == FacultyAdmission.member_id)
-        .join(User)
-        .where(Membership.program_id == program_id)
-        .order_by(FacultyAdmission.full_name)
-    )
-    return [UnconfirmedAdmission.model_validate(row) for row in rows]
-
-
 def list_unlinked_names(typed_names: dict[str, TypedName], faculty: list[FacultyMember]) -> list[UnlinkedName]:
     linked_variants = {variation.variant for member in faculty for variation in member.variations}
     unlinked = [typed for typed in typed_names.values() if typed.variant not in linked_variants]
@@ -116,5 +105,5 @@ def load_directory(program_id: UUID) -> AttendingDirectory:
     return AttendingDirectory(
         unlinked_names=list_unlinked_names(typed_names, faculty),
         faculty=faculty,
-        admissions=load_admissions(program_id),
+        admissions=list_admissions(program_id),
     )

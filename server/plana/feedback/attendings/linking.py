@@ -22,11 +22,11 @@ def build_name_condition(program_id: UUID, variant: str) -> ColumnElement[bool]:
     return and_(Case.program_id == program_id, Case.normalized_attending_name == variant, FOLLOWS_TYPED_NAME)
 
 
-def find_variant_owner(program_id: UUID, variant: str) -> Membership | None:
+def find_variant_owner(program_id: UUID, variant: str, *conditions: ColumnElement[bool]) -> Membership | None:
     return db.session.scalar(
         select(Membership)
         .join(NameVariation)
-        .where(NameVariation.program_id == program_id, NameVariation.variant == variant)
+        .where(NameVariation.program_id == program_id, NameVariation.variant == variant, *conditions)
     )
 
 
@@ -72,7 +72,7 @@ def link_name(program_id: UUID, member_id: UUID, name: str) -> None:
     reroute_program(clock, program_id)
 
 
-def get_variation(program_id: UUID, variation_id: UUID) -> NameVariation:
+def load_variation(program_id: UUID, variation_id: UUID) -> NameVariation:
     variation = db.session.get(NameVariation, variation_id)
     if variation is None or variation.program_id != program_id:
         raise NotFoundError("This name is no longer linked.")
@@ -81,7 +81,7 @@ def get_variation(program_id: UUID, variation_id: UUID) -> NameVariation:
 
 def unlink_name(program_id: UUID, variation_id: UUID) -> None:
     clock = lock_program(program_id)
-    variation = get_variation(program_id, variation_id)
+    variation = load_variation(program_id, variation_id)
     db.session.delete(variation)
     clock.update_rows(Case, build_name_condition(program_id, variation.variant), {"attending_member_id": None})
     reroute_program(clock, program_id)

@@ -8,7 +8,6 @@ from plana.feedback.attendings.schemas import (
     AccountlessAttendingBody,
     AttendingDirectory,
     AttendingPath,
-    FacultyConfirmationBody,
     SupervisedCase,
     SupervisedCasePage,
     SupervisedCasePath,
@@ -17,7 +16,7 @@ from plana.feedback.attendings.schemas import (
     VariationBody,
     VariationPath,
 )
-from plana.feedback.attendings.service import add_accountless_attending, confirm_admission, remove_accountless_attending
+from plana.feedback.attendings.service import add_accountless_attending, remove_accountless_attending
 from plana.feedback.attendings.supervision import load_supervised_case, load_supervised_cases, load_supervised_fellows
 
 blueprint = create_blueprint("attendings")
@@ -42,13 +41,6 @@ def create_accountless_attending(body: AccountlessAttendingBody) -> None:
 def delete_accountless_attending(path: AttendingPath) -> None:
     """Remove an attending who has no account, and unlink their names."""
     remove_accountless_attending(get_caller().program.id, path.id)
-
-
-@blueprint.post("/attendings/<id>/confirmation", responses={204: None})
-@require_permission(Permission.LINK_ATTENDINGS)
-def confirm_faculty_admission(path: AttendingPath, body: FacultyConfirmationBody) -> None:
-    """Confirm a faculty member whom a coordinator admitted."""
-    confirm_admission(get_caller().program.id, path.id, body.full_name, body.claimed_member_id)
 
 
 @blueprint.post("/attendings/<id>/variations", responses={204: None})

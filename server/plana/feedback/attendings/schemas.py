@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from plana.core.schemas import Schema, SingleLineName, Text
+from plana.directory.admissions import UnconfirmedAdmission
 from plana.feedback.models import ZwischLevel
 from plana.logbook.cases.ordering import CaseCursorQuery
 from plana.logbook.cases.schemas import CaseView
@@ -31,10 +32,6 @@ class AccountlessAttendingBody(Schema):
     full_name: SingleLineName
 
 
-class FacultyConfirmationBody(AccountlessAttendingBody):
-    claimed_member_id: UUID | None = None
-
-
 class TypedName(Schema):
     variant: str
     name: str = Field(description="The most frequent spelling of `variant`.")
@@ -52,6 +49,7 @@ class LinkedName(TypedName):
 
 class FacultyStatus(StrEnum):
     ACTIVE = "active"
+    INVITED = "invited"
     NO_ACCOUNT = "no_account"
     INACTIVE = "inactive"
 
@@ -62,13 +60,6 @@ class FacultyMember(Schema):
     status: FacultyStatus
     case_count: int
     variations: list[LinkedName]
-
-
-class UnconfirmedAdmission(Schema):
-    member_id: UUID
-    full_name: str
-    email: str
-    claimed_member_id: UUID | None
 
 
 class AttendingDirectory(Schema):

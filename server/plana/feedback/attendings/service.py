@@ -5,8 +5,9 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from plana.core.database import db
-from plana.core.errors import NotFoundError
-from plana.directory.faculty import FacultyAdmission, NameVariation
+from plana.core.dates import get_now
+from plana.directory.faculty import IS_CLAIMABLE, IS_NAME_ONLY, FacultyAdmission, NameVariation
+from plana.directory.invitations import IS_OPEN_INVITATION, Invitation
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.names import normalize_name
 from plana.feedback.attendings.linking import (
@@ -22,10 +23,6 @@ from plana.logbook.cases.models import Case
 from plana.logbook.clock import SyncClock, lock_program
 
 
-def get_accountless_attending(program_id: UUID, member_id: UUID) -> Membership:
-    return get_faculty_member(program_id, member_id, Membership.user_id.is_(None))
-
-
 def add_accountless_attending(program_id: UUID, full_name: str) -> Membership:
     """Create an attending who collects cases and receives no requests until a member claims them."""
     clock = lock_program(program_id)
@@ -39,13 +36,36 @@ def add_accountless_attending(program_id: UUID, full_name: str) -> Membership:
     return member
 
 
-def claim_attending(clock: SyncClock, member: Membership, accountless: Membership) -> None:
-    """Move the variations and cases of `accountless` to `member`, and delete `accountless`."""
+def claim_attending(clock: SyncClock, member: Membership, claimed: Membership) -> None:
+    """Move the variations, cases and answers of `claimed` to `member`, who is the same person."""
+    db.session.execute(update(NameVariation).where(NameVariation.member_id == claimed.id).values(member_id=member.id))
+    for model in (Case, FeedbackRequest):
+        clock.update_rows(model, model.attending_member_id == claimed.id, {"attending_member_id": member.id})
     db.session.execute(
-        update(NameVariation).where(NameVariation.member_id == accountless.id).values(member_id=member.id)
+        update(Invitation)
+        .where(Invitation.claimed_member_id == claimed.id, IS_OPEN_INVITATION)
+        .values(revoked_at=get_now())
     )
-    clock.update_rows(Case, Case.attending_member_id == accountless.id, {"attending_member_id": member.id})
-    db.session.delete(accountless)
+    if claimed.user_id is None:
+        db.session.delete(claimed)
+    else:
+        claimed.faculty_name = claimed.proposed_faculty_name = None
+
+
+def set_faculty_name(clock: SyncClock, member: Membership, full_name: str) -> None:
+    """Apply a `full_name` that the director confirmed, and attach its cases and requests to `member`.
+
+    An attending who is known only by that name is claimed. Any other owner of the name keeps it.
+    """
+    member.faculty_name = full_name
+    member.proposed_faculty_name = None
+    variant = normalize_name(full_name)
+    name_only_owner = find_variant_owner(member.program_id, variant, IS_NAME_ONLY, Membership.id != member.id)
+    if name_only_owner:
+        claim_attending(clock, member, name_only_owner)
+    elif variant and find_variant_owner(member.program_id, variant) is None:
+        attach_variant(clock, member, variant)
+    reroute_program(clock, member.program_id)
 
 
 def delete_admission(member: Membership) -> None:
@@ -57,39 +77,24 @@ def admit_faculty(
 ) -> None:
     """Make `full_name` the first variation of the active faculty `membership`, and attach its cases and requests.
 
-    `claimed_member_id` is an attending without an account whom `membership` replaces. So is one who already has
-    `full_name` as a variation. Unless `is_confirmed`, nothing is linked until the director calls confirm_admission.
+    `membership` replaces the attending `claimed_member_id`, if that one is still claimable. Unless `is_confirmed`,
+    nothing is linked until the director confirms.
     """
-    program_id = membership.program_id
-    clock = lock_program(program_id)
+    clock = lock_program(membership.program_id)
     delete_admission(membership)
+    claimed = db.session.scalar(
+        select(Membership).filter_by(id=claimed_member_id, program_id=membership.program_id).where(IS_CLAIMABLE)
+    )
     if not is_confirmed:
         db.session.add(
-            FacultyAdmission(member_id=membership.id, full_name=full_name, claimed_member_id=claimed_member_id)
+            FacultyAdmission(
+                member_id=membership.id, full_name=full_name, claimed_member_id=claimed.id if claimed else None
+            )
         )
         return
-    membership.faculty_name = full_name
-    if claimed_member_id:
-        claim_attending(clock, membership, get_accountless_attending(program_id, claimed_member_id))
-    variant = normalize_name(full_name)
-    owner = find_variant_owner(program_id, variant)
-    if owner and owner.user_id is None:
-        claim_attending(clock, membership, owner)
-    elif owner is None and variant:
-        attach_variant(clock, membership, variant)
-    reroute_program(clock, program_id)
-
-
-def confirm_admission(program_id: UUID, member_id: UUID, full_name: str, claimed_member_id: UUID | None) -> None:
-    lock_program(program_id)
-    member = db.session.scalar(
-        select(Membership)
-        .join(FacultyAdmission, FacultyAdmission.member_id == Membership.id)
-        .where(Membership.id == member_id, Membership.program_id == program_id)
-    )
-    if member is None:
-        raise NotFoundError("This attending is no longer waiting for confirmation.")
-    admit_faculty(member, full_name, is_confirmed=True, claimed_member_id=claimed_member_id)
+    if claimed:
+        claim_attending(clock, membership, claimed)
+    set_faculty_name(clock, membership, full_name)
 
 
 def release_faculty(membership: Membership) -> None:
@@ -109,6 +114,6 @@ def detach_faculty(membership: Membership) -> None:
 
 def remove_accountless_attending(program_id: UUID, member_id: UUID) -> None:
     lock_program(program_id)
-    member = get_accountless_attending(program_id, member_id)
+    member = get_faculty_member(program_id, member_id, IS_NAME_ONLY)
     detach_faculty(member)
     db.session.delete(member)

@@ -6,7 +6,7 @@ from sqlalchemy import func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from plana.core.database import db
-from plana.directory.faculty import NameVariation
+from plana.directory.faculty import IS_INVITED, NameVariation
 from plana.directory.memberships import FACULTY_ROLES, Membership, MemberStatus
 from plana.directory.programs import Location, Requirement
 from plana.logbook.catalog.schemas import Catalog
@@ -27,7 +27,7 @@ def load_catalog(user_id: UUID) -> Catalog:
             Membership.id,
             Membership.program_id,
             Membership.faculty_name.label("name"),
-            (is_active & Membership.role.in_(FACULTY_ROLES)).label("is_active"),
+            ((is_active & Membership.role.in_(FACULTY_ROLES)) | IS_INVITED).label("is_active"),
             func.array_remove(variations, None).label("variations"),
         )
         .outerjoin(NameVariation, NameVariation.member_id == Membership.id)

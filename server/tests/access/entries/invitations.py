@@ -14,6 +14,11 @@ ENTRIES = [
         send_json(email="new.fellow@example.org", **FELLOW_ASSIGNMENT),
     ),
     Entry(
+        "POST /program/invitation-batches",
+        expect_status(200, *STAFF, "other_director"),
+        send_json(items=[{"email": "new.fellow@example.org", **FELLOW_ASSIGNMENT}]),
+    ),
+    Entry(
         "POST /program/invitations/{invitationId}/resend",
         expect_status(200, *STAFF) | expect_status(404, "other_director"),
         build_invitation_request,

@@ -5,8 +5,8 @@ from sqlalchemy import update
 
 from plana.core.database import db
 from plana.core.dates import get_now
+from plana.directory.invitations import Invitation
 from plana.enrollment.invitations.service import InvitationError, check_invitation
-from plana.enrollment.models import Invitation
 from tests.clock import advance_clock
 from tests.concurrency import run_concurrently
 from tests.core.mail.support import read_code

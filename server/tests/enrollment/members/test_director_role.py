@@ -96,7 +96,7 @@ def test_coordinator_cannot_resend_or_revoke_an_invitation_of_a_director(coordin
 
 def test_demotion_revokes_the_members_invitations_except_those_of_fellows(director, second_director):
     for role in ("director", "coordinator", "attending", "fellow"):
-        send_invitation(second_director, role, email=f"{role}@example.org")
+        send_invitation(second_director, role, email=f"{role}@example.org", facultyName=f"New {role}")
     change_role(director, second_director, "coordinator")
     assert list_field(director, "/program/invitations", "email") == ["fellow@example.org"]
 

@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from plana.core.database import Entity
@@ -45,6 +45,8 @@ class Invitation(Entity):
     inviter_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
     # NULL if the app team's admin or the operator is the inviter.
     inviter_role: Mapped[MemberRole | None]
+    # False for a coordinator's invitation until the director confirms it. Faculty who redeem it earlier must wait.
+    is_confirmed: Mapped[bool] = mapped_column(server_default=false())
     # The user who redeemed the code.
     invitee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]

@@ -1,0 +1,1 @@
+"""The identity of faculty: namesakes, invited attendings, corrected names and the director's confirmation."""
