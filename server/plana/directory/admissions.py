@@ -60,5 +60,5 @@ def list_admissions(program_id: UUID) -> list[UnconfirmedAdmission]:
         .outerjoin(Membership.user)
         .where(Membership.program_id == program_id, Membership.proposed_faculty_name.is_not(None))
     )
-    rows = db.session.execute(union_all(joined, invited, renamed).order_by("full_name"))
+    rows = db.session.execute(union_all(joined, invited, renamed).order_by("full_name")).mappings()
     return [UnconfirmedAdmission.model_validate(row) for row in rows]
