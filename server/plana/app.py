@@ -25,6 +25,7 @@ from plana.core.timeouts import register_request_timeouts
 from plana.enrollment.accounts.routes import blueprint as accounts_blueprint
 from plana.enrollment.admin_programs.commands import program_commands
 from plana.enrollment.admin_programs.routes import blueprint as admin_programs_blueprint
+from plana.enrollment.faculty.routes import blueprint as faculty_blueprint
 from plana.enrollment.invitations.routes import blueprint as invitations_blueprint
 from plana.enrollment.join_requests.routes import blueprint as join_requests_blueprint
 from plana.enrollment.locations.routes import blueprint as locations_blueprint
@@ -55,6 +56,7 @@ BLUEPRINTS = [
     attendings_blueprint,
     auth_blueprint,
     catalog_blueprint,
+    faculty_blueprint,
     feedback_blueprint,
     health_blueprint,
     invitations_blueprint,

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, func, select
 from plana.auth.caller import Caller
 from plana.auth.permissions import Permission
 from plana.core.database import db
-from plana.directory.faculty import FacultyAdmission
+from plana.directory.admissions import list_admissions
 from plana.directory.memberships import Membership, MemberStatus
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.logbook.cases.models import Case
@@ -39,9 +39,9 @@ def load_tasks(caller: Caller) -> StaffTasks:
     return StaffTasks(
         unrouted_request_count=sum(unrouted_counts.values()),
         unrouted_names=list(unrouted_counts),
-        faculty_admission_count=count_tasks(
-            caller, Permission.LINK_ATTENDINGS, is_in_program, FacultyAdmission.member_id == Membership.id
-        ),
+        faculty_admission_count=len(list_admissions(caller.program.id))
+        if Permission.LINK_ATTENDINGS in caller.permissions
+        else 0,
         join_request_count=count_tasks(
             caller, Permission.MANAGE_PROGRAM, is_in_program, Membership.status == MemberStatus.PENDING
         ),

@@ -10,10 +10,10 @@ from plana.core.dates import get_now
 from plana.core.events.kinds import EventKind
 from plana.core.events.recording import record_event
 from plana.core.mail.models import QueuedMail
+from plana.directory.invitations import Invitation
 from plana.directory.memberships import Membership
 from plana.directory.privacy_requests import IS_OPEN_PRIVACY_REQUEST, PrivacyRequest, PrivacyRequestStatus
 from plana.directory.users import User, lock_user
-from plana.enrollment.models import Invitation
 from plana.enrollment.revocation import revoke_invitations
 from plana.feedback.attendings.service import detach_faculty
 

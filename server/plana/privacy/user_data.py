@@ -8,11 +8,11 @@ from plana.announcements.models import AnnouncementRead
 from plana.auth.models import AuthSession
 from plana.core.database import Base, Query
 from plana.directory.faculty import FacultyAdmission, NameVariation
+from plana.directory.invitations import Invitation
 from plana.directory.memberships import Membership
 from plana.directory.privacy_requests import PrivacyRequest
 from plana.directory.programs import Location, Program
 from plana.directory.users import User
-from plana.enrollment.models import Invitation
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED
 from plana.logbook.activities.models import Activity

@@ -8,8 +8,8 @@ from plana.auth.models import AuthSession, VerificationPurpose
 from plana.core.database import db
 from plana.core.dates import get_now
 from plana.directory.faculty import FacultyAdmission
+from plana.directory.invitations import Invitation
 from plana.enrollment.accounts.verification import create_code
-from plana.enrollment.models import Invitation
 from plana.notifications.models import (
     Device,
     Notification,
