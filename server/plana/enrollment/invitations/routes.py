@@ -48,7 +48,10 @@ def invite_person(body: InvitationBody) -> Invitation:
     return create_invitation(caller.program, body, caller.user, caller.active_membership.role)
 
 
-def notify_director(invitations: list[Invitation]) -> None:
+def finish_invitations(invitations: list[Invitation]) -> None:
+    """Count `invitations` toward the caller's mail limit, and notify the director once if any needs confirmation."""
+    for _ in invitations:
+        check_rate_limit(INVITATION_MAIL_LIMIT, get_caller().user.id)
     if any(invitation.faculty_name and not invitation.is_confirmed for invitation in invitations):
         notify_waiting_faculty(get_caller().program.id)
 
@@ -69,10 +72,8 @@ def list_invitations() -> OpenInvitationList:
 @require_permission(Permission.MANAGE_PROGRAM)
 def invite_member(body: InvitationBody) -> OpenInvitation:
     """Mail an invitation code. Only a director can invite a director."""
-    check_rate_limit(INVITATION_MAIL_LIMIT, get_caller().user.id)
-    lock_caller_program(get_caller())
     invitation = invite_person(body)
-    notify_director([invitation])
+    finish_invitations([invitation])
     return OpenInvitation.model_validate(invitation)
 
 
@@ -80,9 +81,6 @@ def invite_member(body: InvitationBody) -> OpenInvitation:
 @require_permission(Permission.MANAGE_PROGRAM)
 def invite_members(body: InvitationBatchBody) -> OpenInvitationList:
     """Mail all of the invitations or none. The `field` of a refusal has the form `items.<index>.<name>`."""
-    for _ in body.items:
-        check_rate_limit(INVITATION_MAIL_LIMIT, get_caller().user.id)
-    lock_caller_program(get_caller())
     invitations = []
     for index, item in enumerate(body.items):
         try:
@@ -90,7 +88,7 @@ def invite_members(body: InvitationBatchBody) -> OpenInvitationList:
         except ApiError as error:
             error.field = f"items.{index}.{error.field or 'role'}"
             raise
-    notify_director(invitations)
+    finish_invitations(invitations)
     return OpenInvitationList(items=invitations)
 
 
