@@ -28,6 +28,7 @@ export function createTestServices(server) {
     files: {shareFile: jest.fn(), sharePdf: jest.fn(), clearExports: jest.fn(), pickFile: jest.fn()},
     // Without a sensor, the offer of the lock interrupts no test.
     biometrics: createFakeBiometrics(null),
+    haptics: {playEffect: jest.fn()},
     createPushService: (apiClient) => createPushService(createFakeNotifier(), apiClient),
   };
 }

@@ -1,11 +1,11 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 import {Logo} from '../components/content/Logo';
 import {MenuContext} from '../components/hooks/useOpenScreen';
 import {GradientBackground} from '../components/layout/GradientBackground';
+import {OverlayHost} from '../components/sheets/OverlayHost';
 import {ErrorState} from '../components/status/EmptyState';
 import {restoreSession} from '../session/sessionActions';
 import {useServices} from '../state/services';
@@ -50,10 +50,10 @@ function AccountNavigator() {
         linking={screenMap.linking}
         documentTitle={DOCUMENT_TITLE}
         theme={theme}>
-        <Portal.Host>
+        <OverlayHost>
           <StackNavigator screenMap={screenMap} />
           {account && <AccountPrompts />}
-        </Portal.Host>
+        </OverlayHost>
       </NavigationContainer>
     </MenuContext>
   );

@@ -11,9 +11,13 @@ import {TABS_ROUTE_NAME} from '../components/hooks/useOpenScreen';
 import {GradientBackground} from '../components/layout/GradientBackground';
 import {Row, Stack} from '../components/layout/Layout';
 import {getAccountRoleLabel} from '../domain/text/labels';
+import {useServices} from '../state/services';
 import {selectAccount} from '../sync/accountSelectors';
 import {createStyleHook} from '../theme/theme';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
+
+// React Native ignores aria-current, and ARIA does not allow aria-selected on a button.
+const CURRENT_ITEM_PROPS = {app: {'aria-selected': true}, web: {'aria-current': 'page'}};
 
 const isInSection = (path, {route, sectionPaths = []}) =>
   [route.path, ...sectionPaths].some((prefix) => `${path}/`.startsWith(`${prefix}/`));
@@ -29,6 +33,7 @@ function getCurrentItemName(items, stackRoutes, stackState) {
 
 export function SideMenu({items, stackRoutes, stackState, navigation}) {
   const styles = useStyles();
+  const {clientType} = useServices();
   const insets = useSafeAreaInsets();
   const account = useSelector(selectAccount);
   const currentName = getCurrentItemName(items, stackRoutes, stackState);
@@ -58,7 +63,7 @@ export function SideMenu({items, stackRoutes, stackState, navigation}) {
             <Touchable
               key={item.name}
               label={item.label}
-              aria-current={isCurrent ? 'page' : undefined}
+              {...(isCurrent && CURRENT_ITEM_PROPS[clientType])}
               onPress={() => openItem(item)}
               style={[styles.item, isCurrent && styles.currentItem]}>
               <Icon name={item.icon} color={color} />

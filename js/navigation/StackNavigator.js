@@ -2,8 +2,10 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {TABS_ROUTE_NAME} from '../components/hooks/useOpenScreen';
+import {useServices} from '../state/services';
 import {useIsMotionReduced, useIsWideLayout} from '../theme/theme';
 import {renderScreenBoundary} from './ScreenBoundary';
+import {buildScreenOptions, STACK_SCREEN_OPTIONS} from './screenOptions';
 import {SideMenu} from './SideMenu';
 import {TabNavigator} from './TabNavigator';
 
@@ -12,11 +14,8 @@ const {Navigator, Screen} = createStackNavigator();
 export function StackNavigator({screenMap: {menuItems, tabs, stackRoutes}}) {
   const hasSideMenu = useIsWideLayout() && menuItems.length > 0;
   const isMotionReduced = useIsMotionReduced();
-  const screenOptions = {
-    headerShown: false,
-    cardStyle: styles.fill,
-    ...((isMotionReduced || hasSideMenu) && {animation: 'none'}),
-  };
+  const isAnimated = useServices().clientType === 'app' && !isMotionReduced;
+  const isInSideMenu = (route) => hasSideMenu && menuItems.some((item) => item.name === route.name);
 
   const renderLayout = useCallback(
     ({state, navigation, children}) => (
@@ -24,17 +23,22 @@ export function StackNavigator({screenMap: {menuItems, tabs, stackRoutes}}) {
         {hasSideMenu && (
           <SideMenu items={menuItems} stackRoutes={stackRoutes} stackState={state} navigation={navigation} />
         )}
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.screens}>{children}</View>
       </View>
     ),
     [hasSideMenu, menuItems, stackRoutes],
   );
 
   return (
-    <Navigator layout={renderLayout} screenLayout={renderScreenBoundary} screenOptions={screenOptions}>
+    <Navigator layout={renderLayout} screenLayout={renderScreenBoundary} screenOptions={STACK_SCREEN_OPTIONS}>
       {tabs.length > 0 && <Screen name={TABS_ROUTE_NAME}>{() => <TabNavigator tabs={tabs} />}</Screen>}
-      {stackRoutes.map(({name, title, component, options}) => (
-        <Screen key={name} name={name} component={component} options={{title, ...options}} />
+      {stackRoutes.map((route) => (
+        <Screen
+          key={route.name}
+          name={route.name}
+          component={route.component}
+          options={buildScreenOptions(route, {isAnimated, isInSideMenu: isInSideMenu(route)})}
+        />
       ))}
     </Navigator>
   );
@@ -42,5 +46,6 @@ export function StackNavigator({screenMap: {menuItems, tabs, stackRoutes}}) {
 
 const styles = StyleSheet.create({
   layout: {flex: 1, flexDirection: 'row'},
-  fill: {flex: 1},
+  // A screen that slides out must not cover the side menu.
+  screens: {flex: 1, overflow: 'hidden'},
 });

@@ -8,6 +8,13 @@ import {RADII, SPACING} from '../theme/tokens';
 export function TabBar({tabs, state, descriptors, navigation, insets}) {
   const styles = useStyles();
   const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
+
+  function pressTab({key, name}) {
+    // The focused screen's useScrollToTop listens for this event.
+    navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
+    navigation.navigate(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}, tabBarStyle]}>
       {tabs.map(({name, label, icon}, index) => {
@@ -19,7 +26,7 @@ export function TabBar({tabs, state, descriptors, navigation, insets}) {
             role="tab"
             label={label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => pressTab(state.routes[index])}
             style={styles.tab}>
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={icon} color={color} />

@@ -13,6 +13,7 @@ import {createContext, useContext} from 'react';
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
  * @property {Files} files
  * @property {Biometrics} biometrics
+ * @property {Haptics} haptics
  * @property {(apiClient: object) => PushService} createPushService
  * @property {import('react').ComponentType} DateInput The platform's date control. Screens use DateField.
  * @property {import('react').ComponentType} MovingView A View that starts at the constant Pose `initialPose`. The
@@ -68,6 +69,8 @@ import {createContext, useContext} from 'react';
  * @property {() => Promise<'FaceID' | 'TouchID' | 'Biometrics' | null>} getMethod Null if none is enrolled.
  * @property {(promptMessage: string) => Promise<'succeeded' | 'cancelled' | 'failed'>} authenticate
  */
+
+/** @typedef {{playEffect: (effect: 'selection' | 'impact' | 'success' | 'error') => void}} Haptics */
 
 /** @typedef {'undetermined' | 'granted' | 'denied' | 'unsupported'} PushPermission */
 

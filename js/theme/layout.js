@@ -24,6 +24,11 @@ export function useIsNarrowLayout() {
   return useScaledWidth() < minWidth;
 }
 
-export const useIsTableLayout = () => useScaledWidth() >= WIDE_LAYOUT_MIN_WIDTH;
+function useHasTableWidth(minWidth) {
+  const isWide = useIsWideLayout();
+  return useScaledWidth() >= minWidth && isWide;
+}
 
-export const useIsStaffTableLayout = () => useScaledWidth() >= STAFF_TABLE_MIN_WIDTH;
+export const useIsTableLayout = () => useHasTableWidth(WIDE_LAYOUT_MIN_WIDTH);
+
+export const useIsStaffTableLayout = () => useHasTableWidth(STAFF_TABLE_MIN_WIDTH);

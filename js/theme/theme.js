@@ -1,6 +1,6 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Dimensions, StyleSheet, useWindowDimensions} from 'react-native';
 import {configureFonts, MD3DarkTheme, MD3LightTheme, useTheme as usePaperTheme} from 'react-native-paper';
-import {DARK_COLORS, FONTS, GROUP_COLORS, LIGHT_COLORS, WIDE_LAYOUT_MIN_WIDTH} from './tokens';
+import {DARK_COLORS, FONTS, GROUP_COLORS, LIGHT_COLORS, WIDE_LAYOUT_MIN_HEIGHT, WIDE_LAYOUT_MIN_WIDTH} from './tokens';
 
 /** Adds Plana's tokens to a Paper theme, and maps each of Paper's color roles to one of them. */
 function createTheme(paperTheme, colors, inverseColors) {
@@ -49,13 +49,21 @@ export function useTheme() {
   return usePaperTheme().dark ? DARK_THEME : LIGHT_THEME;
 }
 
-/** Paper sets the animation scale to 0 when the system asks for reduced motion. */
+/** SystemThemeProvider sets the animation scale to 0 when the system asks for reduced motion. */
 export function useIsMotionReduced() {
   return usePaperTheme().animation.scale === 0;
 }
 
+function getShortScreenSide() {
+  const {width, height} = Dimensions.get('screen');
+  return Math.min(width, height);
+}
+
+/** A large phone in landscape has the width of the wide layout, but not the height. */
 export function useIsWideLayout() {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  const {width, height} = useWindowDimensions();
+  // A short window on a large screen, or one that a tablet's keyboard has shortened, keeps its layout.
+  return width >= WIDE_LAYOUT_MIN_WIDTH && Math.max(height, getShortScreenSide()) >= WIDE_LAYOUT_MIN_HEIGHT;
 }
 
 /** Returns a hook for theme-dependent styles: `const useStyles = createStyleHook(({colors}) => ({...}))`. */

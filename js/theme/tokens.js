@@ -98,5 +98,6 @@ export const RADII = {field: 12, tile: 16, card: 20, pill: 999};
 export const MIN_TOUCH_SIZE = 44;
 
 export const WIDE_LAYOUT_MIN_WIDTH = 900;
+export const WIDE_LAYOUT_MIN_HEIGHT = 500;
 
 export const CONTENT_WIDTHS = {form: 640, full: 1200};

@@ -1,12 +1,25 @@
+import {Children} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {useTheme} from '../../theme/theme';
 import {FONTS, TYPOGRAPHY} from '../../theme/tokens';
+import {useAnnouncement} from './announcements';
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 
-/** `variant`, `weight` and `color` are token names. */
+/** React Native announces nothing for a live region role, and its Text ignores `aria-live`. */
+function LiveText({role, isAnnouncedOnMount = role === 'alert', ...props}) {
+  const parts = Children.toArray(props.children).filter((child) => typeof child !== 'object');
+  useAnnouncement(parts.join(''), {isAnnouncedOnMount});
+  return <NativeText {...props} role={role} />;
+}
+
+/**
+ * `variant`, `weight` and `color` are token names.
+ * A screen reader announces role "status" when the text changes, and role "alert" also when it appears.
+ */
 export function Text({variant = 'body', weight, color = 'text', align, style, ...props}) {
   const {colors} = useTheme();
+  const Component = props.role === 'alert' || props.role === 'status' ? LiveText : NativeText;
   const overrides = [weight && {fontFamily: FONTS[weight]}, align && {textAlign: align}];
-  return <NativeText {...props} style={[variantStyles[variant], {color: colors[color]}, overrides, style]} />;
+  return <Component {...props} style={[variantStyles[variant], {color: colors[color]}, overrides, style]} />;
 }

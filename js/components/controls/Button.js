@@ -1,4 +1,4 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../theme/theme';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme/tokens';
 import {Icon} from '../content/Icon';
@@ -44,7 +44,11 @@ export function Button({
       isDisabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[styles.button, isCompact && styles.compact, variant === 'text' && styles.text, colorStyle, style]}>
-      {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[foreground]} />}
+      {isLoading && (
+        <View aria-hidden>
+          <ActivityIndicator size="small" color={colors[foreground]} />
+        </View>
+      )}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 22} color={foreground} />}
       <Text weight="semibold" color={foreground} align="center" style={[styles.label, !isCompact && styles.largeLabel]}>
         {label}

@@ -1,5 +1,8 @@
 import {useEffect, useImperativeHandle, useRef} from 'react';
-import {Keyboard, ScrollView, TextInput} from 'react-native';
+import {Keyboard, Platform, ScrollView, TextInput} from 'react-native';
+
+/** react-native-web would blur the field on every scroll event, including one that reveals the field. */
+export const KEYBOARD_DISMISS_MODE = Platform.select({web: 'none', default: 'on-drag'});
 
 // Leaves room for the field's error message.
 const FIELD_MARGIN = 36;
@@ -34,6 +37,7 @@ export function FormScrollView({ref, ...props}) {
       {...props}
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       scrollEventThrottle={50}
       onScroll={(event) => (offsetRef.current = event.nativeEvent.contentOffset.y)}
       onLayout={() => revealFocusedInput(scrollRef.current, offsetRef.current)}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useTheme} from '../../theme/theme';
 import {FONTS, SPACING} from '../../theme/tokens';
@@ -7,14 +7,26 @@ import {IconButton} from '../controls/Button';
 import {Field, FieldBox} from './Field';
 
 /** A themed TextInput without a box. */
-export function PlainTextInput({style, ...props}) {
+export function PlainTextInput({value, onChangeText, style, ...props}) {
   const {colors} = useTheme();
+  // In a sheet, `value` arrives one commit after the keystroke, and TextInput would write the stale value back to the
+  // native field. `typedText` replaces `value` for that one commit.
+  const [typedText, setTypedText] = useState(null);
+  useLayoutEffect(() => setTypedText(null), [typedText]);
+
+  function handleChangeText(text) {
+    setTypedText(text);
+    onChangeText(text);
+  }
+
   return (
     <TextInput
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       underlineColorAndroid="transparent"
       {...props}
+      value={typedText ?? value}
+      onChangeText={handleChangeText}
       style={[styles.input, props.multiline && styles.multiline, {color: colors.text}, style]}
     />
   );
@@ -58,6 +70,8 @@ export function TextField({
           {...props}
           aria-label={accessibilityLabel}
           aria-invalid={Boolean(error)}
+          // React Native ignores aria-invalid.
+          accessibilityHint={error || undefined}
           onFocus={handleFocus}
           onBlur={handleBlur}
         />

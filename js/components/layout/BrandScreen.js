@@ -7,6 +7,7 @@ import {SPACING} from '../../theme/tokens';
 import {Logo} from '../content/Logo';
 import {Text} from '../content/Text';
 import {FormScrollView} from '../forms/FormScrollView';
+import {ToastOutlet} from '../status/Toast';
 import {GradientBackground} from './GradientBackground';
 import {Stack} from './Layout';
 
@@ -34,10 +35,7 @@ export function BrandScreen({children}) {
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <FormScrollView
-        bounces={false}
-
-        contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
+      <FormScrollView bounces={false} contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
         <Stack gap="xs" style={[styles.brand, isWide && styles.wideBrand, {paddingTop: insets.top + SPACING.xl}]}>
           <GradientBackground />
           <FundusPattern size={isWide ? 620 : 360} />
@@ -58,6 +56,7 @@ export function BrandScreen({children}) {
           </Text>
         </View>
       </FormScrollView>
+      <ToastOutlet style={{paddingHorizontal: SPACING.lg, marginBottom: insets.bottom}} />
     </KeyboardAvoidingView>
   );
 }

@@ -4,11 +4,16 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, useIsWideLayout, useTheme} from '../../theme/theme';
 import {CONTENT_WIDTHS, SPACING} from '../../theme/tokens';
 import {FormScrollView} from '../forms/FormScrollView';
+import {useTabScrollRef} from '../hooks/useTabScrollRef';
+import {ToastOutlet} from '../status/Toast';
 import {Row} from './Layout';
 import {ScreenHeader} from './ScreenHeader';
 
+// A floating button with its margins.
+const FLOATING_ACTION_HEIGHT = 72;
+
 /** The space that a list leaves below its last row, so that a floating button covers nothing. */
-export const FLOATING_ACTION_CLEARANCE = 96;
+export const FLOATING_ACTION_CLEARANCE = FLOATING_ACTION_HEIGHT + SPACING.xl;
 
 /** Returns the `refreshControl` of a list. The indicator shows until the promise of `onRefresh` settles. */
 export function useRefreshControl(onRefresh) {
@@ -65,9 +70,11 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewRef = useTabScrollRef(scrollRef);
   const paddingHorizontal = useIsWideLayout() ? SPACING.xxl : SPACING.lg;
   const columnStyle = [styles.column, {maxWidth: CONTENT_WIDTHS[width] + 2 * paddingHorizontal, paddingHorizontal}];
   const paddingBottom = (floatingAction ? FLOATING_ACTION_CLEARANCE : SPACING.xl) + (footer ? 0 : insets.bottom);
+  const toastMargin = (floatingAction ? FLOATING_ACTION_HEIGHT : SPACING.xs) + (footer ? 0 : insets.bottom);
   const safeAreaStyle = {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right};
 
   return (
@@ -82,8 +89,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <FormScrollView
-          ref={scrollRef}
-
+          ref={scrollViewRef}
           refreshControl={refreshControl}
           contentContainerStyle={[columnStyle, styles.content, {paddingBottom}]}>
           {children}
@@ -91,6 +97,7 @@ export function Screen({
       ) : (
         <View style={[columnStyle, styles.content, styles.fixedContent]}>{children}</View>
       )}
+      <ToastOutlet style={{paddingHorizontal, marginBottom: toastMargin}} />
       {footer && (
         <View style={[styles.footer, {paddingBottom: insets.bottom + SPACING.md}]}>
           <Row style={columnStyle}>{footer}</Row>

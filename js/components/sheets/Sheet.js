@@ -1,57 +1,53 @@
-import {useEffect, useState} from 'react';
+import {NavigationRouteContext} from '@react-navigation/native';
+import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import {Animated, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../../state/services';
-import {createStyleHook, useIsMotionReduced, useIsWideLayout} from '../../theme/theme';
-import {SPACING} from '../../theme/tokens';
+import {createStyleHook, useIsWideLayout} from '../../theme/theme';
+import {RADII, SPACING} from '../../theme/tokens';
 import {Text} from '../content/Text';
 import {IconButton} from '../controls/Button';
 import {FormScrollView} from '../forms/FormScrollView';
+import {useDoubleTapGuard} from '../hooks/useDoubleTapGuard';
+import {useIsScreenFocused} from '../hooks/useIsScreenFocused';
 import {Row, Stack} from '../layout/Layout';
+import {ToastOutlet} from '../status/Toast';
+import {useSheetMotion} from './useSheetMotion';
 
 const SHEET_RADIUS = 28;
-const SLIDE_DISTANCE = 32;
+// The margin above a sheet holds a one-line toast, so the sheet does not move when a toast comes or goes.
+const TOAST_AREA_HEIGHT = 60;
 
-function useSlideIn() {
-  const {clientType} = useServices();
-  const initialOffset = useIsMotionReduced() ? 0 : SLIDE_DISTANCE;
-  const [offset] = useState(() => new Animated.Value(initialOffset));
-  useEffect(() => {
-    const animation = Animated.timing(offset, {toValue: 0, duration: 140, useNativeDriver: clientType === 'app'});
-    animation.start();
-    return () => animation.stop();
-  }, [offset, clientType]);
-  return {transform: [{translateY: offset}]};
-}
-
-/**
- * A bottom sheet on a phone and a dialog in the wide layout. It is open while it is mounted.
- * `header` and `footer` do not scroll. `isTall` fixes the height, for content that changes as the user types.
- */
-export function Sheet({title, header, footer, isTall = false, onDismiss, children}) {
-  const {Overlay} = useServices();
+function SheetFrame({title, header, footer, isTall = false, onDismiss, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const slideStyle = useSlideIn();
-  const shapeStyle = isWide ? styles.dialog : {paddingBottom: insets.bottom};
+  const {isClosed, motionStyles, measureSheet, dragHandlers} = useSheetMotion(onDismiss);
+  const pressBackdrop = useDoubleTapGuard(onDismiss);
+  const shapeStyle = isWide
+    ? [styles.dialog, motionStyles.dialog]
+    : [{paddingBottom: insets.bottom}, motionStyles.sheet];
   return (
-    <Overlay label={title} onDismiss={onDismiss}>
-      <View
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
+    <>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.backdrop, motionStyles.backdrop]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onDismiss}
+        onResponderRelease={pressBackdrop}
       />
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.frame, isWide && styles.wideFrame, {paddingTop: insets.top + SPACING.xl}]}>
-        <Animated.View style={[styles.sheet, shapeStyle, isTall && styles.tall, slideStyle]}>
-          <Row style={styles.titleRow}>
-            <Text variant="subtitle" role="heading" aria-level={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton label="Close" icon="close" color="textMuted" onPress={onDismiss} />
-          </Row>
+        style={[styles.frame, isWide && styles.wideFrame, {paddingTop: insets.top}]}>
+        <View style={styles.toastArea}>{!isClosed && <ToastOutlet isInSheet style={styles.toast} />}</View>
+        <Animated.View onLayout={measureSheet} style={[styles.sheet, shapeStyle, isTall && styles.tall]}>
+          <View {...(!isWide && dragHandlers)} collapsable={false} style={styles.dragArea}>
+            {!isWide && <View style={styles.handle} />}
+            <Row style={styles.titleRow}>
+              <Text variant="subtitle" role="heading" aria-level={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton label="Close" icon="close" color="textMuted" onPress={onDismiss} />
+            </Row>
+          </View>
           {header && <Stack style={styles.header}>{header}</Stack>}
           <FormScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {children}
@@ -63,7 +59,36 @@ export function Sheet({title, header, footer, isTall = false, onDismiss, childre
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Overlay>
+    </>
+  );
+}
+
+/** A link can open another record in the sheet's own screen, and the sheet's action must not apply to that one. */
+function useLinkDismissal(onDismiss) {
+  const linkPath = useContext(NavigationRouteContext)?.path;
+  const [initialLinkPath] = useState(linkPath);
+  const dismissSheet = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (linkPath !== initialLinkPath) {
+      dismissSheet();
+    }
+  }, [linkPath, initialLinkPath]);
+}
+
+/**
+ * A bottom sheet on a phone and a dialog in the wide layout. It is open while it is mounted and its screen is focused.
+ * `header` and `footer` do not scroll. `isTall` fixes the height, for content that changes as the user types.
+ */
+export function Sheet(props) {
+  const {Overlay} = useServices();
+  const isScreenFocused = useIsScreenFocused();
+  useLinkDismissal(props.onDismiss);
+  return (
+    isScreenFocused && (
+      <Overlay label={props.title} onDismiss={props.onDismiss}>
+        <SheetFrame {...props} />
+      </Overlay>
+    )
   );
 }
 
@@ -71,6 +96,8 @@ const useStyles = createStyleHook(({colors}) => ({
   backdrop: {backgroundColor: colors.backdrop},
   frame: {flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none'},
   wideFrame: {justifyContent: 'center'},
+  toastArea: {width: '100%', minHeight: TOAST_AREA_HEIGHT, pointerEvents: 'box-none'},
+  toast: {paddingHorizontal: SPACING.lg},
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -81,9 +108,20 @@ const useStyles = createStyleHook(({colors}) => ({
     backgroundColor: colors.background,
     boxShadow: `0 0 0 1px ${colors.border}`,
   },
-  dialog: {maxWidth: 480, maxHeight: 720, marginBottom: SPACING.xl, borderRadius: SHEET_RADIUS},
+  dialog: {maxWidth: 480, maxHeight: 720, marginBottom: TOAST_AREA_HEIGHT, borderRadius: SHEET_RADIUS},
   tall: {flexGrow: 1},
-  titleRow: {paddingTop: SPACING.md, paddingLeft: SPACING.lg, paddingRight: SPACING.sm},
+  // Without touchAction and userSelect, a browser would scroll or select text during a drag.
+  dragArea: {touchAction: 'none', userSelect: 'none'},
+  handle: {
+    position: 'absolute',
+    top: SPACING.sm,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.chartNeutral,
+  },
+  titleRow: {paddingTop: SPACING.lg, paddingLeft: SPACING.lg, paddingRight: SPACING.sm},
   title: {flex: 1},
   header: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
   content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm},

@@ -22,7 +22,7 @@ export function Banner({message, tone = 'brand', icon = TONE_ICONS[tone], action
       <Icon name={icon} size={18} color={foreground} />
       <Text
         role={tone === 'error' ? 'alert' : 'status'}
-        aria-live="polite"
+        isAnnouncedOnMount={tone !== 'brand'}
         variant="caption"
         weight="medium"
         color={foreground}

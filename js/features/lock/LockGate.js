@@ -1,8 +1,10 @@
 import {useEffect, useMemo, useState} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
+import {AnnouncementsMutedContext} from '../../components/content/announcements';
 import {Logo} from '../../components/content/Logo';
 import {GradientBackground} from '../../components/layout/GradientBackground';
+import {OverlayHost} from '../../components/sheets/OverlayHost';
+import {ToastProvider} from '../../components/status/Toast';
 import {useServices} from '../../state/services';
 import {LockContext} from './LockContext';
 import {LockScreen} from './LockScreen';
@@ -38,15 +40,17 @@ export function LockGate({children}) {
         aria-hidden={isCovered}
         inert={isCovered}
         style={[styles.content, isCovered && styles.coveredContent]}>
-        {children}
+        <AnnouncementsMutedContext value={isLocked}>{children}</AnnouncementsMutedContext>
       </View>
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>
           <StatusBar barStyle="light-content" />
           <GradientBackground />
-          <Portal.Host>
-            {isLocked ? <LockScreen isAppActive={isActive} onUnlock={unlockApp} /> : <AppSwitcherCover />}
-          </Portal.Host>
+          <ToastProvider>
+            <OverlayHost>
+              {isLocked ? <LockScreen isAppActive={isActive} onUnlock={unlockApp} /> : <AppSwitcherCover />}
+            </OverlayHost>
+          </ToastProvider>
         </View>
       )}
     </LockContext>

@@ -114,7 +114,18 @@ describe('locking', () => {
     store.undelivered.push(buildNotification());
     await leaveAndReturn(1000);
     expect(screen.getByText('Requirements changed', {includeHiddenElements: true})).not.toBeVisible();
-    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith('Requirements changed');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.flat()).not.toContain(
+      'Requirements changed',
+    );
+  });
+
+  test('the Back button leaves the app', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    await renderWithLock();
+    await leaveAndReturn(LOCK_TIMEOUT_MS);
+    await runAndFlush(addBackListener.mock.lastCall[1]);
+    expect(exitApp).toHaveBeenCalledTimes(1);
   });
 
   test('the Back button does not leave the hidden screen', async () => {

@@ -18,13 +18,18 @@ import {useLock} from './LockContext';
 import {UnlockPasswordForm} from './UnlockPasswordForm';
 import {useUnlockPrompt} from './useUnlockPrompt';
 
-/** Keeps the keyboard and Android's Back button from changing the hidden screens. */
+function leaveApp() {
+  BackHandler.exitApp();
+  return true;
+}
+
+/** Keeps the keyboard and Android's Back button from changing the hidden screens. Back leaves the app instead. */
 function useInputBlock() {
   // The development website also renders this screen, and has no BackHandler.
   const hasBackHandler = useServices().clientType === 'app';
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = hasBackHandler ? BackHandler.addEventListener('hardwareBackPress', () => true) : null;
+    const subscription = hasBackHandler ? BackHandler.addEventListener('hardwareBackPress', leaveApp) : null;
     return () => subscription?.remove();
   }, [hasBackHandler]);
 }

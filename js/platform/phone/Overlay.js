@@ -1,21 +1,41 @@
 import {NavigationContext, NavigationRouteContext} from '@react-navigation/native';
-import {useContext, useEffect, useEffectEvent, useLayoutEffect} from 'react';
+import {useContext, useEffect, useEffectEvent, useId, useLayoutEffect} from 'react';
 import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
-import {Portal} from 'react-native-paper';
+import {ThemeProvider, useTheme as usePaperTheme} from 'react-native-paper';
+import {OverlayHostContext} from '../../components/sheets/OverlayHost';
 
 /**
- * Draws `children` above the current screen. It is a Portal and not a native Modal, because iOS cannot present a
- * share sheet or a second modal while a native one is closing.
+ * Draws `children` above the current screen. It is a layer of OverlayHost and not a native Modal, because iOS cannot
+ * present a share sheet or a second modal while a native one is closing.
  */
 export function Overlay({onDismiss, children}) {
-  // A Portal does not inherit the screen's contexts.
+  const {showLayer, closeLayer} = useContext(OverlayHostContext);
+  const layerId = useId();
+  // A layer does not inherit the screen's contexts.
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const theme = usePaperTheme();
 
-  // A KeyboardAvoidingView that mounts under an open keyboard does not move, so the sheet would be covered.
   useLayoutEffect(() => {
+    // A KeyboardAvoidingView that mounts under an open keyboard does not move, so the sheet would be covered.
     Keyboard.dismiss();
-  }, []);
+    return () => closeLayer(layerId);
+  }, [closeLayer, layerId]);
+
+  useLayoutEffect(() => {
+    showLayer(
+      layerId,
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <ThemeProvider theme={theme}>
+            <View collapsable={false} onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+              {children}
+            </View>
+          </ThemeProvider>
+        </NavigationRouteContext>
+      </NavigationContext>,
+    );
+  });
 
   // BackHandler calls the latest listener first, so subscribing again would put this overlay above a later one.
   const handleBack = useEffectEvent(onDismiss);
@@ -27,15 +47,5 @@ export function Overlay({onDismiss, children}) {
     return () => subscription.remove();
   }, []);
 
-  return (
-    <Portal>
-      <NavigationContext value={navigation}>
-        <NavigationRouteContext value={route}>
-          <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
-            {children}
-          </View>
-        </NavigationRouteContext>
-      </NavigationContext>
-    </Portal>
-  );
+  return null;
 }

@@ -4,6 +4,7 @@ import {biometrics} from './biometrics';
 import {createConnectivity} from './connectivity';
 import {DateInput} from './DateInput';
 import {files} from './files';
+import {haptics} from './haptics';
 import {createInstanceChannel} from './instanceChannel';
 import {MovingView} from './MovingView';
 import {createNotifier} from './notifier';
@@ -24,6 +25,7 @@ export function createPhoneServices(serverUrl) {
     connectivity: createConnectivity(serverUrl),
     files,
     biometrics,
+    haptics,
     createPushService: (apiClient) => createPushService(notifier, apiClient),
     DateInput,
     MovingView,

@@ -9,8 +9,9 @@ import {Overlay} from './Overlay';
 import {storage} from './storage';
 import {tokenStorage} from './tokenStorage';
 
-// The website has no biometric lock.
+// The website has no biometric lock and no haptics.
 const biometrics = {getMethod: async () => null, authenticate: async () => 'failed'};
+const haptics = {playEffect() {}};
 
 /** @returns {import('../../state/services').Services} */
 export function createWebServices() {
@@ -24,6 +25,7 @@ export function createWebServices() {
     connectivity,
     files,
     biometrics,
+    haptics,
     createPushService: (apiClient) => createPushService(createNotifier(), apiClient),
     DateInput,
     MovingView,

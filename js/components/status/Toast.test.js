@@ -1,0 +1,32 @@
+import {screen} from '@testing-library/react-native';
+import {openTab, pressButton, renderApp} from '../../../testing/renderApp';
+
+async function showUndoToast() {
+  await renderApp({path: 'activity'});
+  await pressButton(/Lasers. Log one/);
+}
+
+test('a toast follows the user to another tab', async () => {
+  await showUndoToast();
+  await openTab('Dashboard');
+  expect(screen.getByRole('button', {name: 'Undo'})).toBeOnTheScreen();
+});
+
+test('a toast is reachable while a sheet is open', async () => {
+  await showUndoToast();
+  await pressButton('Add several');
+  expect(screen.getByRole('button', {name: 'Undo'})).toBeOnTheScreen();
+});
+
+test('a toast returns to the screen when the sheet closes', async () => {
+  await showUndoToast();
+  await pressButton('Add several');
+  await pressButton('Close');
+  expect(screen.getByRole('button', {name: 'Undo'})).toBeOnTheScreen();
+});
+
+test('only one outlet renders the toast', async () => {
+  await showUndoToast();
+  await pressButton('Add several');
+  expect(screen.getAllByText('1 laser logged', {includeHiddenElements: true})).toHaveLength(1);
+});
