@@ -44,8 +44,10 @@ const TEST_FILES = ['**/*.test.js', 'testing/**/*.js'];
 const NATIVE_ONLY_LIBRARIES = [
   '@react-native-community/*',
   '@react-native-documents/*',
+  'react-native-background-fetch',
   'react-native-biometrics',
   'react-native-fs',
+  'react-native-haptic-feedback',
   'react-native-html-to-pdf',
   'react-native-keychain',
   'react-native-notify-kit',

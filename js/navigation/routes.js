@@ -28,6 +28,7 @@ import {syncStatusRoutes} from '../features/syncStatus/routes';
  * @property {import('react').ComponentType} component
  * @property {'signedOut' | 'signedIn' | 'public' | import('../api/types').Schemas['Permission']} access
  * @property {boolean} [isWebsiteOnly]
+ * @property {boolean} [isModal] On the phone, the screen slides up from the bottom.
  * @property {object} [options] Further options of the stack screen.
  */
 

@@ -1,6 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {KEYBOARD_DISMISS_MODE} from '../forms/FormScrollView';
+import {useTabScrollRef} from '../hooks/useTabScrollRef';
 import {useRefreshControl} from '../layout/Screen';
 
 const getItemId = (item) => item.id;
@@ -13,16 +15,19 @@ function ListCell({index, ...props}) {
 }
 
 /** A FlashList of items that have an `id`. `bottomSpace` is added to the safe area below its last row. */
-export function VirtualList({bottomSpace = 0, onRefresh, ...props}) {
+export function VirtualList({ref, bottomSpace = 0, onRefresh, ...props}) {
+  const listRef = useTabScrollRef(ref);
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = bottomSpace + useSafeAreaInsets().bottom;
   return (
     <FlashList
+      ref={listRef}
       CellRendererComponent={ListCell}
       keyExtractor={getItemId}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{paddingBottom}}
       {...props}

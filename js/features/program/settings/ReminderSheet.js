@@ -42,7 +42,7 @@ function TimeField({control}) {
       <FieldBox>
         <IconButton label="Earlier" icon="minus" onPress={() => onChange(addMinutes(value, -STEP_MINUTES))} />
         <Stack fill>
-          <Text variant="subtitle" weight="bold" align="center" aria-live="polite">
+          <Text variant="subtitle" weight="bold" align="center" role="status">
             {formatTimeOfDay(value)}
           </Text>
         </Stack>
