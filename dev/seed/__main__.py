@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from dev.seed.admissions import seed_admissions
 from dev.seed.announcements import seed_announcements
+from dev.seed.feedback import seed_feedback_state
 from dev.seed.logs import LogGenerator
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import LOCATION_NAMES, PEOPLE, TIME_ZONE, Person
@@ -102,6 +103,7 @@ def seed_database() -> None:
     db.session.add_all(build_user(account) for account in ACCOUNTS if account["program"] is None)
     seed_admissions(get_today(TIME_ZONE))
     seed_notifications()
+    seed_feedback_state()
     seed_scores()
     seed_announcements()
     db.session.commit()

@@ -12,7 +12,7 @@ from plana.core.errors import ApiError
 from plana.core.hashing import compute_keyed_hash
 from plana.core.website_urls import build_website_url
 from plana.feedback.models import AnswerLink, FeedbackRequest, FeedbackStatus
-from plana.feedback.queries import REQUESTS_QUERY
+from plana.feedback.queries import NUMBERED_REQUESTS_QUERY
 from plana.feedback.schemas import LinkedRequest
 
 LINK_LIFETIME = timedelta(days=14)
@@ -20,7 +20,7 @@ LINK_LIFETIME = timedelta(days=14)
 
 class AlreadyAnsweredError(ApiError):
     def __init__(self) -> None:
-        super().__init__(409, "already_answered", "This request already has an answer.")
+        super().__init__(409, "already_answered", "This case already has feedback.")
 
 
 class InactiveLinkError(ApiError):
@@ -56,7 +56,8 @@ def load_linked_request(token: str) -> FeedbackRequest:
 
 
 def load_link_preview(token: str) -> LinkedRequest:
-    row = db.session.execute(REQUESTS_QUERY.where(FeedbackRequest.id == load_linked_request(token).id)).first()
+    request_id = load_linked_request(token).id
+    row = db.session.execute(NUMBERED_REQUESTS_QUERY.where(FeedbackRequest.id == request_id)).first()
     if row is None:
         raise InactiveLinkError()
     return LinkedRequest.model_validate(row)

@@ -1,14 +1,24 @@
-"""The inbox, an attending's answers, and the unrouted requests of a program."""
+"""The inbox, an attending's answers, and the open requests of a program."""
 
 from uuid import UUID
 
 from sqlalchemy import case
 
+from plana.core.database import db
 from plana.core.pagination import count_rows, load_page
+from plana.directory.faculty import FacultyAdmission
 from plana.directory.memberships import Membership
-from plana.feedback.models import FeedbackRequest, FeedbackStatus
-from plana.feedback.queries import IS_ANSWERED, IS_PENDING, REQUESTS_QUERY
-from plana.feedback.schemas import InboxPage, SentRequestPage, UnroutedReason, UnroutedRequestPage
+from plana.feedback.models import FeedbackRequest
+from plana.feedback.queries import (
+    IS_ANSWERED,
+    IS_PENDING,
+    IS_UNROUTED,
+    NUMBERED_REQUESTS_QUERY,
+    REQUEST_SORT_COLUMNS,
+    REQUESTS_QUERY,
+    match_confirmed_member,
+)
+from plana.feedback.schemas import InboxPage, PendingRequestPage, SentRequestPage, UnroutedReason, UnroutedRequestPage
 from plana.logbook.cases.models import Case
 from plana.logbook.cases.ordering import CASE_SORT_COLUMNS, CaseCursor
 
@@ -21,16 +31,21 @@ UNROUTED_REASON = case(
 
 
 def load_inbox(member_id: UUID, cursor: CaseCursor | None) -> InboxPage:
-    query = REQUESTS_QUERY.add_columns(Case.diagnosis, Case.patient_code).where(
-        FeedbackRequest.attending_member_id == member_id, IS_PENDING
+    query = NUMBERED_REQUESTS_QUERY.add_columns(Case.diagnosis, Case.patient_code).where(
+        match_confirmed_member(FeedbackRequest.attending_member_id, member_id), IS_PENDING
     )
     items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
-    return InboxPage(items=items, next_cursor=next_cursor, total_count=count_rows(query))
+    return InboxPage(
+        items=items,
+        next_cursor=next_cursor,
+        total_count=count_rows(query),
+        is_awaiting_confirmation=db.session.get(FacultyAdmission, member_id) is not None,
+    )
 
 
 def load_answers(member_id: UUID, cursor: CaseCursor | None) -> SentRequestPage:
-    query = REQUESTS_QUERY.where(FeedbackRequest.attending_member_id == member_id, IS_ANSWERED)
-    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
+    query = REQUESTS_QUERY.where(match_confirmed_member(FeedbackRequest.attending_member_id, member_id), IS_ANSWERED)
+    items, next_cursor = load_page(query, REQUEST_SORT_COLUMNS, cursor)
     return SentRequestPage(items=items, next_cursor=next_cursor)
 
 
@@ -42,7 +57,13 @@ def load_unrouted_requests(program_id: UUID, cursor: CaseCursor | None) -> Unrou
             UNROUTED_REASON.label("reason"),
         )
         .outerjoin(Membership, Membership.id == Case.attending_member_id)
-        .where(FeedbackRequest.program_id == program_id, FeedbackRequest.status == FeedbackStatus.UNROUTED)
+        .where(FeedbackRequest.program_id == program_id, IS_UNROUTED)
     )
     items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
     return UnroutedRequestPage(items=items, next_cursor=next_cursor, total_count=count_rows(query))
+
+
+def load_pending_requests(program_id: UUID, cursor: CaseCursor | None) -> PendingRequestPage:
+    query = REQUESTS_QUERY.where(FeedbackRequest.program_id == program_id, IS_PENDING)
+    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
+    return PendingRequestPage(items=items, next_cursor=next_cursor, total_count=count_rows(query))

@@ -1,80 +1,67 @@
 """Notifications about feedback. They reach lock screens and mail, so they contain no note, level or comment."""
 
-from collections import Counter, defaultdict
-from collections.abc import Iterator, Sequence
+from collections import defaultdict
+from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import RowMapping
+from sqlalchemy import ColumnElement, func, select
 
 from plana.core.database import db, match_any_id
-from plana.core.mail.queue import MailLink
-from plana.core.text import format_single_line
+from plana.core.dates import get_now
 from plana.directory.memberships import MemberRole, Membership
-from plana.feedback.links import create_link
-from plana.feedback.models import FeedbackRequest, FeedbackStatus
-from plana.feedback.queries import REQUESTS_QUERY
-from plana.notifications.models import NotificationType
+from plana.feedback.models import FeedbackRequest
+from plana.feedback.queries import IS_PENDING, IS_UNROUTED, NUMBERED_REQUESTS_QUERY, REQUESTS_QUERY
+from plana.feedback.request_content import create_request_content, describe_case
+from plana.logbook.cases.ordering import CASE_SORT_COLUMNS
+from plana.logbook.clock import SyncClock
+from plana.notifications.models import NotificationPreference, NotificationType
 from plana.notifications.program_updates import list_active_user_ids
 from plana.notifications.service import NotificationContent, notify_each_user, notify_users
 
-# A recipient of more requests than this in one transaction gets one summary and no answer links.
-MAX_MESSAGES_PER_RECIPIENT = 10
-
-Message = tuple[UUID, NotificationContent]
-
-
-def load_requests(request_ids: list[UUID]) -> Sequence[RowMapping]:
-    return db.session.execute(REQUESTS_QUERY.where(match_any_id(FeedbackRequest.id, request_ids))).mappings().all()
+HAS_SUBSCRIBED_RECIPIENT = FeedbackRequest.attending_member_id.in_(
+    select(Membership.id)
+    .join(NotificationPreference, NotificationPreference.user_id == Membership.user_id)
+    .where(NotificationPreference.type == NotificationType.FEEDBACK_REQUEST, NotificationPreference.enabled)
+)
 
 
-def describe_case(request: RowMapping) -> str:
-    surgery_date = request["surgery_date"]
-    # Sync stores a custom procedure's name as typed, line breaks included.
-    return f"{format_single_line(request['procedure'].name)} on {surgery_date:%B} {surgery_date.day}"
-
-
-def create_request_content(request: RowMapping) -> NotificationContent:
-    return NotificationContent(
-        title=f"{request['fellow_name']} asked for your feedback",
-        body=f"{describe_case(request)}. Choose a level and add a comment if you like.",
-        screen_path=f"inbox/{request['id']}",
-        subject_user_id=request["fellow_id"],
-        mail_button=MailLink("Give feedback", create_link(request["id"])),
-    )
-
-
-def create_recipient_messages(pending_requests: list[RowMapping]) -> Iterator[Message]:
+def notify_recipients(clock: SyncClock, condition: ColumnElement[bool], *, is_reminder: bool = False) -> None:
+    """Send each subscribed recipient one message about their pending requests that match `condition`."""
+    is_deliverable = IS_PENDING & HAS_SUBSCRIBED_RECIPIENT & condition
+    query = NUMBERED_REQUESTS_QUERY.where(is_deliverable).order_by(*CASE_SORT_COLUMNS)
     requests_by_user_id = defaultdict(list)
-    for request in pending_requests:
+    for request in db.session.execute(query).mappings():
         requests_by_user_id[request["attending_user_id"]].append(request)
-    for user_id, requests in requests_by_user_id.items():
-        if len(requests) > MAX_MESSAGES_PER_RECIPIENT:
-            title = f"You have {len(requests)} new feedback requests"
-            yield user_id, NotificationContent(title, "They are waiting in your inbox.", "inbox")
-        else:
-            yield from ((user_id, create_request_content(request)) for request in requests)
+    if not requests_by_user_id:
+        return
+    messages = [(user_id, create_request_content(requests)) for user_id, requests in requests_by_user_id.items()]
+    timestamps = {"emailed_at": get_now()}
+    if is_reminder:
+        messages = [(user_id, replace(content, title=f"Reminder: {content.title}")) for user_id, content in messages]
+        timestamps["reminded_at"] = get_now()
+    notify_each_user(messages, NotificationType.FEEDBACK_REQUEST)
+    clock.update_rows(FeedbackRequest, is_deliverable, timestamps)
 
 
-def build_director_messages(unrouted_requests: list[RowMapping]) -> Iterator[Message]:
-    for program_id, count in Counter(request["program_id"] for request in unrouted_requests).items():
+def notify_directors(condition: ColumnElement[bool]) -> None:
+    """Tell the directors of each program how many of the requests that match `condition` are unrouted."""
+    query = select(FeedbackRequest.program_id, func.count()).where(IS_UNROUTED, condition)
+    for program_id, count in db.session.execute(query.group_by(FeedbackRequest.program_id)):
         subject = "A feedback request needs" if count == 1 else f"{count} feedback requests need"
         content = NotificationContent(f"{subject} an attending", "Choose who should answer.", "attendings")
         director_ids = list_active_user_ids(program_id, Membership.role == MemberRole.DIRECTOR)
-        yield from ((user_id, content) for user_id in director_ids)
+        notify_users(director_ids, NotificationType.FEEDBACK_REQUEST, content)
 
 
-def notify_routed_requests(request_ids: list[UUID]) -> None:
+def notify_routed_requests(clock: SyncClock, request_ids: list[UUID]) -> None:
     """Notify the recipient of each pending request, and the directors of each unrouted one."""
-    requests = load_requests(request_ids)
-    messages = [
-        *build_director_messages([request for request in requests if request["status"] == FeedbackStatus.UNROUTED]),
-        *create_recipient_messages([request for request in requests if request["status"] == FeedbackStatus.PENDING]),
-    ]
-    notify_each_user(messages, NotificationType.FEEDBACK_REQUEST)
+    is_routed = match_any_id(FeedbackRequest.id, request_ids)
+    notify_directors(is_routed)
+    notify_recipients(clock, is_routed)
 
 
 def notify_answer(request_id: UUID) -> None:
-    [request] = load_requests([request_id])
+    request = db.session.execute(REQUESTS_QUERY.where(FeedbackRequest.id == request_id)).mappings().one()
     content = NotificationContent(
         title=f"{request['attending_name']} sent you feedback",
         body=f"{describe_case(request)}.",

@@ -1,8 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, false
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plana.auth.models import ClientType
@@ -55,17 +57,27 @@ class FeedbackRequest(SyncedEntity):
     status: Mapped[FeedbackStatus]
     withdrawal_reason: Mapped[WithdrawalReason | None]
     created_at: Mapped[datetime]
+    # True if the attending answered without being asked.
+    is_unrequested: Mapped[bool] = mapped_column(server_default=false())
+    # When the current recipient was last mailed this request, and reminded of it. Rerouting clears both.
+    emailed_at: Mapped[datetime | None]
+    reminded_at: Mapped[datetime | None]
     zwisch_level: Mapped[ZwischLevel | None]
     comment: Mapped[str | None]
     answered_at: Mapped[datetime | None]
     answered_via: Mapped[ClientType | None]
+    # A RatedOperation: the case at the time of the answer. A later edit of the case does not change it.
+    rated_operation: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
 
 
 class AnswerLink(Base):
-    """Lets the current recipient of one request answer it without signing in. Rerouting deletes the row."""
+    """Lets the current recipient of one request answer it without signing in. Rerouting deletes the row.
+
+    Each mail has its own link, so a reminder leaves the first mail's link valid.
+    """
 
     __tablename__ = "answer_links"
 
-    request_id: Mapped[UUID] = mapped_column(ForeignKey("feedback_requests.id", ondelete="CASCADE"), primary_key=True)
-    token_hash: Mapped[str] = mapped_column(unique=True)
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    request_id: Mapped[UUID] = mapped_column(ForeignKey("feedback_requests.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]

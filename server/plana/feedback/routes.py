@@ -3,27 +3,22 @@ from plana.auth.caller import get_caller
 from plana.auth.models import ClientType
 from plana.auth.permissions import Permission
 from plana.core.blueprint import create_blueprint
-from plana.feedback.answers import (
-    lock_linked_request,
-    lock_received_request,
-    override_attending,
-    record_answer,
-    route_request,
-)
+from plana.feedback.answers import answer_case, decline_case, lock_linked_request, lock_received_request, record_answer
 from plana.feedback.links import load_link_preview
-from plana.feedback.listing import load_answers, load_inbox, load_unrouted_requests
-from plana.feedback.review import load_review_page, load_review_summary, load_reviewed_fellows
+from plana.feedback.listing import load_answers, load_inbox, load_pending_requests, load_unrouted_requests
+from plana.feedback.reassignment import load_reassigned_cases, reassign_case, reset_case_attending, route_request
+from plana.feedback.routing import override_attending
 from plana.feedback.schemas import (
     AnswerBody,
     AnswerLinkHeader,
+    CasePath,
     FeedbackRequestPath,
     FeedbackSwitchBody,
     InboxPage,
     LinkedRequest,
-    ReviewedFellowList,
-    ReviewFilter,
-    ReviewPageQuery,
-    ReviewSummary,
+    PendingRequestPage,
+    ReassignedCasePage,
+    ReassignedCaseQuery,
     RoutingBody,
     SentRequestPage,
     UnroutedRequestPage,
@@ -62,7 +57,22 @@ def answer_feedback_request(path: FeedbackRequestPath, body: AnswerBody) -> None
 def decline_feedback_request(path: FeedbackRequestPath) -> None:
     """Detach the request's case from the caller ("Not my case"), which returns the request to the director."""
     clock, request = lock_received_request(get_caller().active_membership, path.id)
-    override_attending(clock, request, member_id=None)
+    override_attending(clock, request.case_id, member_id=None)
+
+
+@blueprint.post("/supervised-cases/<id>/answer", responses={204: None})
+@require_permission(Permission.ANSWER_FEEDBACK)
+def answer_supervised_case(path: CasePath, body: AnswerBody) -> None:
+    """Give feedback on a case that is attached to the caller. Without a request, feedback must be on."""
+    caller = get_caller()
+    answer_case(caller.active_membership, path.id, body, caller.auth_session.client)
+
+
+@blueprint.post("/supervised-cases/<id>/decline", responses={204: None})
+@require_permission(Permission.ANSWER_FEEDBACK)
+def decline_supervised_case(path: CasePath) -> None:
+    """Detach a case from the caller ("Not my case"), unless the caller has rated it."""
+    decline_case(get_caller().active_membership, path.id)
 
 
 @blueprint.get("/feedback/link", responses={200: LinkedRequest})
@@ -85,7 +95,7 @@ def answer_linked_request(header: AnswerLinkHeader, body: AnswerBody) -> None:
 def decline_linked_request(header: AnswerLinkHeader) -> None:
     """Return the request of an answer link to the director."""
     clock, request = lock_linked_request(header.token)
-    override_attending(clock, request, member_id=None)
+    override_attending(clock, request.case_id, member_id=None)
 
 
 @blueprint.get("/feedback/unrouted", responses={200: UnroutedRequestPage})
@@ -102,25 +112,32 @@ def route_feedback_request(path: FeedbackRequestPath, body: RoutingBody) -> None
     route_request(get_caller().program.id, path.id, body.member_id)
 
 
-@blueprint.get("/feedback/review", responses={200: SentRequestPage})
-@require_permission(Permission.REVIEW_FEEDBACK)
-def list_program_feedback(query: ReviewPageQuery) -> SentRequestPage:
-    """List the program's pending and answered requests."""
-    return load_review_page(get_caller().program.id, query)
+@blueprint.get("/feedback/pending", responses={200: PendingRequestPage})
+@require_permission(Permission.VIEW_PROGRAM)
+def list_pending_requests(query: CaseCursorQuery) -> PendingRequestPage:
+    """List the requests that wait for their recipient's answer, without their notes."""
+    return load_pending_requests(get_caller().program.id, query.cursor)
 
 
-@blueprint.get("/feedback/review/summary", responses={200: ReviewSummary})
-@require_permission(Permission.REVIEW_FEEDBACK)
-def get_feedback_summary(query: ReviewFilter) -> ReviewSummary:
-    """Count answers by fellow, month and level, and requests by attending."""
-    return load_review_summary(get_caller().program.id, query)
+@blueprint.get("/reassigned-cases", responses={200: ReassignedCasePage})
+@require_permission(Permission.VIEW_PROGRAM)
+def list_reassigned_cases(query: ReassignedCaseQuery) -> ReassignedCasePage:
+    """List the cases that were routed or returned individually and have no open request."""
+    return load_reassigned_cases(get_caller().program.id, query)
 
 
-@blueprint.get("/feedback/review/fellows", responses={200: ReviewedFellowList})
-@require_permission(Permission.REVIEW_FEEDBACK)
-def list_reviewed_fellows() -> ReviewedFellowList:
-    """List the fellows who have a pending or answered request."""
-    return load_reviewed_fellows(get_caller().program.id)
+@blueprint.put("/reassigned-cases/<id>", responses={204: None})
+@require_permission(Permission.LINK_ATTENDINGS)
+def update_case_assignment(path: CasePath, body: RoutingBody) -> None:
+    """Attach a routed or returned case to a faculty member."""
+    reassign_case(get_caller().program.id, path.id, body.member_id)
+
+
+@blueprint.delete("/reassigned-cases/<id>", responses={204: None})
+@require_permission(Permission.LINK_ATTENDINGS)
+def delete_case_assignment(path: CasePath) -> None:
+    """Let a routed or returned case follow its typed attending name again."""
+    reset_case_attending(get_caller().program.id, path.id)
 
 
 @blueprint.put("/feedback/switch", responses={204: None})

@@ -1,6 +1,8 @@
 """Routing of open requests. The recipient is always the case's attending, if that member can answer."""
 
-from sqlalchemy import ColumnElement, and_, case, exists, select
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, case, delete, exists, select
 
 from plana.core.database import db, match_any_id
 from plana.directory.faculty import FacultyAdmission
@@ -10,6 +12,7 @@ from plana.feedback.messages import notify_routed_requests
 from plana.feedback.models import OPEN_STATUSES, FeedbackRequest, FeedbackStatus, WithdrawalReason
 from plana.logbook.cases.models import Case
 from plana.logbook.clock import SyncClock
+from plana.notifications.models import Notification, NotificationType
 
 IS_OPEN = FeedbackRequest.status.in_(OPEN_STATUSES)
 CAN_RECEIVE_REQUESTS = and_(
@@ -31,9 +34,10 @@ RECIPIENT_ID = (
 
 def update_routing(clock: SyncClock, condition: ColumnElement[bool], values: dict[str, object]) -> None:
     if request_ids := list(db.session.scalars(select(FeedbackRequest.id).where(IS_OPEN, condition))):
-        clock.update_rows(FeedbackRequest, match_any_id(FeedbackRequest.id, request_ids), values)
+        unsent_values = values | {"emailed_at": None, "reminded_at": None}
+        clock.update_rows(FeedbackRequest, match_any_id(FeedbackRequest.id, request_ids), unsent_values)
         delete_links(request_ids)
-        notify_routed_requests(request_ids)
+        notify_routed_requests(clock, request_ids)
 
 
 def reroute_requests(clock: SyncClock, condition: ColumnElement[bool]) -> None:
@@ -43,8 +47,17 @@ def reroute_requests(clock: SyncClock, condition: ColumnElement[bool]) -> None:
     update_routing(clock, condition & is_outdated, {"attending_member_id": RECIPIENT_ID, "status": status})
 
 
+def override_attending(clock: SyncClock, case_id: UUID, member_id: UUID | None) -> None:
+    """Attach only `case_id` to `member_id`, or detach it, until its typed name changes."""
+    clock.update_rows(Case, Case.id == case_id, {"attending_member_id": member_id, "has_attending_override": True})
+    reroute_requests(clock, FeedbackRequest.case_id == case_id)
+
+
 def unroute_requests(clock: SyncClock, recipient: Membership) -> None:
-    """Return the pending requests of `recipient` to the director."""
+    """Return the pending requests of `recipient` to the director, and delete the notifications that describe cases."""
+    db.session.execute(
+        delete(Notification).filter_by(user_id=recipient.user_id, type=NotificationType.FEEDBACK_REQUEST)
+    )
     values: dict[str, object] = {"attending_member_id": None, "status": FeedbackStatus.UNROUTED}
     update_routing(clock, FeedbackRequest.attending_member_id == recipient.id, values)
 

@@ -6,12 +6,13 @@ from uuid import UUID
 from pydantic import Field, StrictBool
 
 from plana.auth.models import ClientType
-from plana.core.date_range import InclusiveDateRange
 from plana.core.deidentification import Deidentified
 from plana.core.schemas import Schema, Text, Timestamp
 from plana.feedback.models import FeedbackStatus, WithdrawalReason, ZwischLevel
+from plana.logbook.cases.models import CaseRole, Eye, StepKey
 from plana.logbook.cases.ordering import CaseCursorQuery
 from plana.logbook.cases.schemas import OperationView
+from plana.logbook.procedures.schemas import ProcedureView
 from plana.logbook.schemas import SyncItem
 
 FeedbackText = Annotated[Text, Deidentified, Field(max_length=280)]
@@ -24,6 +25,17 @@ class FeedbackRequestItem(SyncItem):
     created_at: Timestamp | None = Field(None, description="Defaults to `updatedAt`.")
 
 
+class RatedOperation(Schema):
+    """The case as it was when the attending answered."""
+
+    procedure_id: UUID
+    procedure: ProcedureView
+    step_keys: list[StepKey]
+    eye: Eye | None
+    role: CaseRole
+    surgery_date: date
+
+
 class FeedbackRequestRecord(FeedbackRequestItem):
     note: str | None
     created_at: Timestamp
@@ -34,9 +46,16 @@ class FeedbackRequestRecord(FeedbackRequestItem):
     comment: str | None
     answered_at: Timestamp | None
     answered_via: ClientType | None
+    rated_operation: RatedOperation | None = None
+    is_unrequested: bool = False
+    emailed_at: Timestamp | None = Field(None, description="When the current recipient was last mailed the request.")
 
 
 class FeedbackRequestPath(Schema):
+    id: UUID
+
+
+class CasePath(Schema):
     id: UUID
 
 
@@ -65,6 +84,8 @@ class RequestHeading(OperationView):
 
 class LinkedRequest(RequestHeading):
     note: str | None
+    day_case_number: int = Field(description="The case's position among `dayCaseCount`, in order of logging, from 1.")
+    day_case_count: int = Field(description="The fellow's cases with this attending on the surgery date.")
 
 
 class InboxRequest(LinkedRequest):
@@ -76,13 +97,18 @@ class InboxPage(Schema):
     items: list[InboxRequest]
     next_cursor: str | None
     total_count: int
+    is_awaiting_confirmation: bool = Field(False, description="The caller reads nothing until the director confirms.")
 
 
-class SentRequest(LinkedRequest):
-    """A pending or answered request. Its author may have lost access to the case, so it has no diagnosis."""
+class SentRequest(RequestHeading):
+    """An open or answered request. Its author may have lost access to the case, so it has no diagnosis."""
 
     status: FeedbackStatus
-    attending_name: str | None = Field(description="Null after the deletion of the author's account.")
+    is_unrequested: bool
+    emailed_at: Timestamp | None
+    attending_id: UUID | None
+    attending_name: str | None = Field(description="Null if unrouted, or after the deletion of the author's account.")
+    note: str | None
     zwisch_level: ZwischLevel | None
     comment: str | None
 
@@ -112,38 +138,30 @@ class UnroutedRequestPage(Schema):
     total_count: int
 
 
-class ReviewFilter(InclusiveDateRange):
-    fellow_id: UUID | None = None
-    attending_id: UUID | None = Field(None, description="A membership id.")
+class PendingRequest(RequestHeading):
+    attending_id: UUID
+    attending_name: str
+    emailed_at: Timestamp | None = Field(description="Null if the request waits only in the recipient's inbox.")
 
 
-class ReviewPageQuery(ReviewFilter, CaseCursorQuery):
-    pass
+class PendingRequestPage(Schema):
+    items: list[PendingRequest]
+    next_cursor: str | None
+    total_count: int
 
 
-class ReviewedFellow(Schema):
+class ReassignedCaseQuery(CaseCursorQuery):
+    is_unassigned: bool = Field(False, description="Selects the returned cases instead of the routed ones.")
+
+
+class ReassignedCase(OperationView):
     id: UUID
-    name: str
-
-
-class ReviewedFellowList(Schema):
-    items: list[ReviewedFellow]
-
-
-class MonthlyLevelCount(Schema):
-    fellow_id: UUID
-    surgery_date: date = Field(description="The first day of the month.")
-    zwisch_level: ZwischLevel
-    count: int
-
-
-class ResponseCount(Schema):
+    typed_name: str
     attending_id: UUID | None
     attending_name: str | None
-    answered_count: int
-    pending_count: int
 
 
-class ReviewSummary(Schema):
-    level_counts: list[MonthlyLevelCount]
-    response_counts: list[ResponseCount]
+class ReassignedCasePage(Schema):
+    items: list[ReassignedCase]
+    next_cursor: str | None
+    total_count: int

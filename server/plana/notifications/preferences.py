@@ -1,27 +1,44 @@
-"""Each user's choice of notification types, and the one-time offer of the program's defaults."""
+"""Each user's choice of notification types, and the offer of the program's defaults, made once for each role."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from plana.auth.caller import Caller
 from plana.core.database import db
-from plana.directory.memberships import MemberStatus
+from plana.directory.memberships import Membership, MemberStatus
 from plana.notifications.models import NotificationOffer, NotificationPreference, NotificationType
 from plana.notifications.reminders import list_reminders
 from plana.notifications.schemas import NotificationPreferences
 
 
-def save_preferences(user_id: UUID, notification_types: Iterable[NotificationType], *, enabled: bool) -> None:
+def save_preferences(
+    user_id: UUID, notification_types: Iterable[NotificationType], *, enabled: bool
+) -> set[NotificationType]:
+    """Return the types whose row was inserted or changed."""
     rows = [{"user_id": user_id, "type": name, "enabled": enabled} for name in sorted(set(notification_types))]
-    if rows:
-        db.session.execute(
-            insert(NotificationPreference)
-            .values(rows)
-            .on_conflict_do_update(index_elements=["user_id", "type"], set_={"enabled": enabled})
+    if not rows:
+        return set()
+    statement = (
+        insert(NotificationPreference)
+        .values(rows)
+        .on_conflict_do_update(
+            index_elements=["user_id", "type"],
+            set_={"enabled": enabled},
+            where=NotificationPreference.enabled != enabled,
         )
+    )
+    return set(db.session.scalars(statement.returning(NotificationPreference.type)))
+
+
+def list_enabled_types(user_id: UUID) -> Sequence[NotificationType]:
+    return db.session.scalars(
+        select(NotificationPreference.type)
+        .where(NotificationPreference.user_id == user_id, NotificationPreference.enabled)
+        .order_by(NotificationPreference.type)
+    ).all()
 
 
 def record_offer(user_id: UUID, program_id: UUID) -> None:
@@ -30,12 +47,12 @@ def record_offer(user_id: UUID, program_id: UUID) -> None:
     )
 
 
+def reopen_offer(member: Membership) -> None:
+    db.session.execute(delete(NotificationOffer).filter_by(user_id=member.user_id, program_id=member.program_id))
+
+
 def load_preferences(caller: Caller) -> NotificationPreferences:
-    enabled_types = db.session.scalars(
-        select(NotificationPreference.type)
-        .where(NotificationPreference.user_id == caller.user.id, NotificationPreference.enabled)
-        .order_by(NotificationPreference.type)
-    ).all()
+    enabled_types = list_enabled_types(caller.user.id)
     membership = caller.membership
     if membership is None or membership.status != MemberStatus.ACTIVE:
         return NotificationPreferences(enabled_types=enabled_types, is_offer_due=False, reminders=[])

@@ -3,16 +3,13 @@ from plana.auth.caller import get_caller
 from plana.core.blueprint import create_blueprint
 from plana.notifications.devices import claim_undelivered, save_device
 from plana.notifications.listing import count_unread, load_notifications, mark_all_read, mark_read
-from plana.notifications.preferences import load_preferences, record_offer, save_preferences
+from plana.notifications.preferences import load_preferences
 from plana.notifications.schemas import (
     DeviceBody,
     DeviceDeliveries,
-    NotificationOfferBody,
     NotificationPage,
     NotificationPageQuery,
     NotificationPath,
-    NotificationPreferenceBody,
-    NotificationPreferencePath,
     NotificationPreferences,
     UnreadNotificationCount,
 )
@@ -53,27 +50,6 @@ def mark_notification_read(path: NotificationPath) -> None:
 def get_notification_preferences() -> NotificationPreferences:
     """Return the notification types that the caller enabled."""
     return load_preferences(get_caller())
-
-
-@blueprint.put("/notification-preferences/<type>", responses={200: NotificationPreferences})
-@require_user
-def set_notification_preference(
-    path: NotificationPreferencePath, body: NotificationPreferenceBody
-) -> NotificationPreferences:
-    """Enable or disable one notification type."""
-    caller = get_caller()
-    save_preferences(caller.user.id, [path.type], enabled=body.enabled)
-    return load_preferences(caller)
-
-
-@blueprint.post("/notification-offer/answer", responses={200: NotificationPreferences})
-@require_user
-def answer_notification_offer(body: NotificationOfferBody) -> NotificationPreferences:
-    """Enable the accepted types and end the offer of the program's defaults. An empty list declines it."""
-    caller = get_caller()
-    record_offer(caller.user.id, caller.program.id)
-    save_preferences(caller.user.id, body.accepted_types, enabled=True)
-    return load_preferences(caller)
 
 
 @blueprint.post("/devices", responses={204: None})

@@ -41,7 +41,9 @@ class Reminder(Schema):
 
 class NotificationPreferences(Schema):
     enabled_types: list[NotificationType]
-    is_offer_due: bool = Field(description="True until the member answers the offer of the program's defaults.")
+    is_offer_due: bool = Field(
+        description="True until the member answers the offer of the program's defaults, and after a change of role."
+    )
     reminders: list[Reminder] = Field(description="The enabled logging reminders of the next 28 days.")
 
 
@@ -63,3 +65,7 @@ class DeviceBody(Schema):
 
 class DeviceDeliveries(Schema):
     items: list[NotificationItem]
+
+
+class LinkHeader(Schema):
+    token: str = Field(alias="X-Link-Token", max_length=200, description="The fragment of the link's URL.")

@@ -7,10 +7,11 @@ from uuid import UUID
 from sqlalchemy import select
 
 from plana.core.database import db, match_any_id
-from plana.core.mail.queue import MailContent, MailLink, queue_mail
+from plana.core.mail.queue import MailContent, MailItem, MailLink, queue_mail
 from plana.core.website_urls import build_website_url
 from plana.directory.users import User
 from plana.notifications.models import Notification, NotificationPreference, NotificationType
+from plana.notifications.unsubscribe_links import build_unsubscribe_link
 
 SETTINGS_SCREEN_PATH = "notifications/settings"
 
@@ -28,6 +29,8 @@ class NotificationContent:
     # The remaining fields appear only in the mail. The default button opens `screen_path` on the website.
     mail_button: MailLink | None = None
     mail_figures: Sequence[tuple[str, str]] = ()
+    # Rows with their own links, which replace the button.
+    mail_items: Sequence[MailItem] = ()
 
 
 def load_subscriber_emails(user_ids: Iterable[UUID], notification_type: NotificationType) -> dict[UUID, str]:
@@ -44,13 +47,22 @@ def load_subscriber_emails(user_ids: Iterable[UUID], notification_type: Notifica
     return {row.id: row.email for row in rows}
 
 
-def build_mail_content(content: NotificationContent) -> MailContent:
+def build_footer_link(notification_type: NotificationType, user_id: UUID, email: str) -> MailLink:
+    """A recipient of feedback requests may have no password, so that type's link needs no sign-in."""
+    if notification_type == NotificationType.FEEDBACK_REQUEST:
+        return build_unsubscribe_link(user_id, email)
+    return MailLink("Notification settings", build_website_url(SETTINGS_SCREEN_PATH))
+
+
+def build_mail_content(content: NotificationContent, footer_link: MailLink) -> MailContent:
+    button = content.mail_button or MailLink("Open Plana", build_website_url(content.screen_path))
     return MailContent(
         subject=content.title,
         paragraphs=[content.body],
         figures=content.mail_figures,
-        button=content.mail_button or MailLink("Open Plana", build_website_url(content.screen_path)),
-        footer_link=MailLink("Notification settings", build_website_url(SETTINGS_SCREEN_PATH)),
+        linked_items=content.mail_items,
+        button=None if content.mail_items else button,
+        footer_link=footer_link,
     )
 
 
@@ -70,7 +82,8 @@ def notify_each_user(messages: Sequence[tuple[UUID, NotificationContent]], notif
                 screen_path=content.screen_path,
             )
         )
-        queue_mail(emails[user_id], build_mail_content(content), content.subject_user_id or user_id)
+        footer_link = build_footer_link(notification_type, user_id, emails[user_id])
+        queue_mail(emails[user_id], build_mail_content(content, footer_link), content.subject_user_id or user_id)
 
 
 def notify_users(user_ids: Iterable[UUID], notification_type: NotificationType, content: NotificationContent) -> None:

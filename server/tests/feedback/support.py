@@ -59,11 +59,42 @@ def route_request(director, request, member_id):
     return director.client.post(f"/feedback/requests/{request['id']}/route", json={"memberId": member_id})
 
 
+def answer_case(attending, case, **fields):
+    return attending.client.post(f"/supervised-cases/{case['id']}/answer", json=ANSWER | fields)
+
+
+def decline_case(attending, case):
+    return attending.client.post(f"/supervised-cases/{case['id']}/decline")
+
+
+def push_case(fellow, **fields):
+    case = build_case(fellow, **fields)
+    fellow.push(cases=[case])
+    return case
+
+
+def list_link_urls(mail):
+    return re.findall(r"http\S+/answer/\S+", mail.text_body)
+
+
+def build_link_headers(url):
+    return {"X-Answer-Token": urlsplit(url).fragment}
+
+
 def read_link_url(attending):
     """Return the answer link in the only mail to `attending`."""
     [mail] = list_mail(attending)
-    return re.search(r"http\S+/answer/\S+", mail.text_body).group()
+    return list_link_urls(mail)[0]
 
 
 def read_link_headers(attending):
-    return {"X-Answer-Token": urlsplit(read_link_url(attending)).fragment}
+    return build_link_headers(read_link_url(attending))
+
+
+def read_page_headers(mail, screen_path):
+    """Return the headers that the page at `screen_path` sends when it is opened from `mail`."""
+    return {"X-Link-Token": re.search(rf"/app/{screen_path}#(\S+)", mail.text_body)[1]}
+
+
+def list_subjects(actor):
+    return [mail.subject for mail in sorted(list_mail(actor), key=lambda mail: mail.created_at)]

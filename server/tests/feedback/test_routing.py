@@ -49,12 +49,12 @@ def test_routing_attaches_only_that_case(fellow, attending, director):
     assert list_ids(attending, "/supervised-cases") == [case["id"]]
 
 
-def test_routing_outlasts_an_edit_that_keeps_the_name(fellow, attending, routed_case):
+def test_routing_persists_after_an_edit_that_keeps_the_name(fellow, attending, routed_case):
     fellow.push(cases=[edit_record(routed_case, diagnosis="Macular hole", attendingName="Dr. JL")])
     assert pull_attending_id(fellow, routed_case) == get_member_id(attending)
 
 
-def test_routing_outlasts_a_link_of_the_name(fellow, attending, director, routed_case):
+def test_routing_persists_after_a_link_of_the_name(fellow, attending, director, routed_case):
     link_name(director, get_member_id(director), "JL")
     assert pull_attending_id(fellow, routed_case) == get_member_id(attending)
 
@@ -87,12 +87,12 @@ def test_not_my_case_detaches_only_that_case(fellow, attending):
     assert list_ids(attending, "/supervised-cases") == [other_case["id"]]
 
 
-def test_not_my_case_outlasts_an_edit_that_keeps_the_name(fellow, declined_case):
+def test_not_my_case_persists_after_an_edit_that_keeps_the_name(fellow, declined_case):
     fellow.push(cases=[edit_record(declined_case, diagnosis="Macular hole")])
     assert pull_attending_id(fellow, declined_case) is None
 
 
-def test_not_my_case_outlasts_a_new_link_of_the_name(fellow, attending, director, declined_case):
+def test_not_my_case_persists_after_a_new_link_of_the_name(fellow, attending, director, declined_case):
     unlink_name(director, "luis munoz")
     link_name(director, get_member_id(attending), "Luis Muñoz")
     assert pull_attending_id(fellow, declined_case) is None

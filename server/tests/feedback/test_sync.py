@@ -30,6 +30,9 @@ def test_request_for_a_linked_name_is_returned_with_its_recipient(fellow, attend
         "fellowId": str(fellow.user.id),
         "attendingMemberId": get_member_id(attending),
         **dict.fromkeys(["withdrawalReason", "zwischLevel", "comment", "answeredAt", "answeredVia"]),
+        "ratedOperation": None,
+        "emailedAt": None,
+        "isUnrequested": False,
     }
 
 

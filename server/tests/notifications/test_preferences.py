@@ -1,5 +1,6 @@
 import pytest
 
+from tests.enrollment.members.support import change_role
 from tests.factories import create_member
 from tests.notifications.support import enable_notifications, get_preferences
 
@@ -33,6 +34,18 @@ def test_accepting_the_offer_enables_the_accepted_types(attending):
 def test_a_declined_offer_is_not_made_again(fellow):
     answer_offer(fellow)
     assert get_preferences(fellow) == {"enabledTypes": [], "isOfferDue": False, "reminders": []}
+
+
+def test_a_change_of_role_makes_the_offer_again(fellow, director):
+    answer_offer(fellow)
+    change_role(director, fellow, "attending")
+    assert get_preferences(fellow)["isOfferDue"] is True
+
+
+def test_a_change_of_fellowship_dates_does_not_make_the_offer_again(fellow, director):
+    answer_offer(fellow)
+    change_role(director, fellow, "fellow")
+    assert get_preferences(fellow)["isOfferDue"] is False
 
 
 def test_declining_the_offer_keeps_an_earlier_choice(fellow):

@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, exists, func, select
+from sqlalchemy.orm import aliased
 
 from plana.core.database import Query, db
 from plana.core.errors import NotFoundError
@@ -15,9 +16,13 @@ from plana.feedback.attendings.schemas import (
     SupervisedFellowList,
 )
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.feedback.queries import match_confirmed_member
 from plana.logbook.cases.models import Case, CaseRole
 from plana.logbook.cases.ordering import CASE_SORT_COLUMNS
 from plana.logbook.cases.view import CASE_VIEW_QUERY
+
+any_request = aliased(FeedbackRequest)
+HAS_ANSWER = exists().where(any_request.case_id == Case.id, any_request.status == FeedbackStatus.ANSWERED)
 
 
 def build_cases_query(member_id: UUID) -> Query:
@@ -32,9 +37,11 @@ def build_cases_query(member_id: UUID) -> Query:
             FeedbackRequest.note,
             FeedbackRequest.zwisch_level,
             FeedbackRequest.comment,
+            FeedbackRequest.rated_operation,
+            HAS_ANSWER.label("has_answer"),
         )
         .outerjoin(FeedbackRequest, is_sent_to_member)
-        .where(Case.attending_member_id == member_id)
+        .where(match_confirmed_member(Case.attending_member_id, member_id))
     )
 
 
@@ -62,7 +69,7 @@ def load_supervised_fellows(member_id: UUID) -> SupervisedFellowList:
             func.count().filter(Case.role == CaseRole.PRIMARY).label("primary_count"),
         )
         .join(Case, Case.fellow_id == User.id)
-        .where(Case.attending_member_id == member_id, Case.deleted_at.is_(None))
+        .where(match_confirmed_member(Case.attending_member_id, member_id), Case.deleted_at.is_(None))
         .group_by(User.id)
         .order_by(User.display_name)
     )

@@ -1,0 +1,1 @@
+"""The director's review of the program's feedback."""

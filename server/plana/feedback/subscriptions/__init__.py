@@ -1,0 +1,1 @@
+"""Changes of notification preferences. Enabling feedback requests also mails the waiting ones."""
