@@ -1,4 +1,4 @@
-import {buildOperationView, buildRecord} from './fixtures';
+import {buildCase, buildOperationView, buildRecord} from './fixtures';
 
 /** Returns a fellow's synced request that waits for Ada Okafor. */
 export function buildRequest(caseId, fields) {
@@ -23,6 +23,11 @@ export function buildAnswer(caseId, fields) {
   });
 }
 
+export function buildRatedOperation(procedureId, fields) {
+  const {procedure, stepKeys, eye, role} = buildOperationView(procedureId);
+  return {procedureId, procedure, stepKeys, eye, role, surgeryDate: buildCase().surgeryDate, ...fields};
+}
+
 /** Returns a request as the API lists it for faculty. */
 export function buildListedRequest(id, fields) {
   return {
@@ -32,6 +37,13 @@ export function buildListedRequest(id, fields) {
     diagnosis: 'ERM',
     patientCode: null,
     note: null,
+    dayCaseNumber: 1,
+    dayCaseCount: 1,
+    isUnrequested: false,
+    emailedAt: null,
+    attendingId: null,
+    zwischLevel: null,
+    comment: null,
     ...fields,
   };
 }

@@ -1,39 +1,38 @@
-// Figures from Zwisch levels. A level's score is 1 (Show and tell) to 4 (Supervision only).
+// Figures from Zwisch levels. Levels are ordinal and depend on the operation, so they are never averaged.
 import {groupItems} from '../collections';
+import {formatCount, joinDetails} from '../text/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../text/labels';
 
 /** In ascending order of autonomy. */
 export const ZWISCH_LEVELS = Object.keys(ZWISCH_LEVEL_LABELS);
 
+/** @typedef {{group: string, surgeryDate: string, zwischLevel: string}} Rating */
+
+export const buildRating = ({procedure, surgeryDate, zwischLevel}) => ({
+  group: procedure.group,
+  surgeryDate,
+  zwischLevel,
+});
+
 /**
- * One answer, or `count` answers that the server grouped.
+ * Returns each procedure group's ratings, oldest first. The group with the most ratings is first.
  *
- * @typedef {{surgeryDate: string, zwischLevel: string, count?: number}} AnswerGroup
+ * @param {Rating[]} ratings One fellow's, latest first.
+ * @returns {{group: string, ratings: Rating[]}[]}
  */
+export function groupRatings(ratings) {
+  return Array.from(
+    groupItems(ratings, (rating) => rating.group),
+    ([group, latestFirst]) => ({group, ratings: latestFirst.reverse()}),
+  ).sort((first, second) => second.ratings.length - first.ratings.length);
+}
 
-export const getLevelScore = (level) => ZWISCH_LEVELS.indexOf(level) + 1;
+/** "12 answers · Latest: Supervision only". `ratings` are oldest first. */
+export const describeRatings = (ratings) =>
+  joinDetails(formatCount(ratings.length, 'answer'), `Latest: ${ZWISCH_LEVEL_LABELS[ratings.at(-1).zwischLevel]}`);
 
-export const getNearestLevel = (score) => ZWISCH_LEVELS[Math.round(score) - 1];
-
+/** Each of `answers` is one answer, or `count` answers that the server grouped. */
 export const countAnswers = (answers) => answers.reduce((sum, {count = 1}) => sum + count, 0);
-
-/** Returns the number of `answers` and their mean score. `answers` must not be empty. */
-export function summarizeAnswers(answers) {
-  const answerCount = countAnswers(answers);
-  const totalScore = answers.reduce((sum, {zwischLevel, count = 1}) => sum + count * getLevelScore(zwischLevel), 0);
-  return {answerCount, meanScore: totalScore / answerCount};
-}
-
-/**
- * Returns one point for each month of surgery that has an answer, oldest first. `month` is 'YYYY-MM'.
- *
- * @param {AnswerGroup[]} answers
- * @returns {{month: string, answerCount: number, meanScore: number}[]}
- */
-export function computeAutonomyTrend(answers) {
-  const answersByMonth = groupItems(answers, (answer) => answer.surgeryDate.slice(0, 7));
-  return [...answersByMonth.keys()].sort().map((month) => ({month, ...summarizeAnswers(answersByMonth.get(month))}));
-}
 
 /** Returns the number of `answers` at each level, in ascending order of autonomy. */
 export function countByLevel(answers) {

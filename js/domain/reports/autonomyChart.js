@@ -1,33 +1,49 @@
-import {getLevelScore, ZWISCH_LEVELS} from '../feedback/autonomy';
-import {listLabeledPoints, positionTrendPoints} from '../feedback/trendLayout';
-import {formatMonth} from '../progress/months';
+import {buildRating, describeRatings, groupRatings, ZWISCH_LEVELS} from '../feedback/autonomy';
+import {getLevelY, layOutRatings, PLOT_HEIGHT} from '../feedback/ratingPlot';
+import {GROUP_LABELS} from '../operations/groups';
+import {formatDate, joinDetails} from '../text/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../text/labels';
 import {html} from './html';
+import {renderBlocks, renderNote} from './reportParts';
 
 // In units of the SVG view box.
-const [WIDTH, HEIGHT] = [700, 160];
-const PLOT = {left: 100, bottom: 118, levelHeight: 36, firstPointX: 120, lastPointX: 680};
-const MONTH_LABEL_WIDTH = 46;
-
-const getY = (score) => PLOT.bottom - (score - 1) * PLOT.levelHeight;
+const LABEL_WIDTH = 100;
+const PLOT_WIDTH = 600;
+const BOTTOM_MARGIN = 10;
 
 function renderLevelLine(level) {
-  const y = getY(getLevelScore(level));
-  return html`<line x1="${PLOT.left}" x2="${WIDTH}" y1="${y}" y2="${y}" />
-    <text x="0" y="${y + 4}">${ZWISCH_LEVEL_LABELS[level]}</text>`;
+  const y = getLevelY(level);
+  return html`<line x1="0" x2="${PLOT_WIDTH}" y1="${y}" y2="${y}" />
+    <text x="${-LABEL_WIDTH}" y="${y + 3}" font-size="10">${ZWISCH_LEVEL_LABELS[level]}</text>`;
 }
 
-function renderMonthLabel({month, x}) {
-  return html`<text x="${x}" y="${HEIGHT - 20}" text-anchor="middle">${formatMonth(month, 'MMM')}</text>
-    <text x="${x}" y="${HEIGHT - 6}" text-anchor="middle">${formatMonth(month, 'YYYY')}</text>`;
+function describeDates(ratings) {
+  const dates = new Set([ratings[0].surgeryDate, ratings.at(-1).surgeryDate]);
+  return Array.from(dates, (date) => formatDate(date)).join(' to ');
 }
 
-/** A line chart of `trend`, a non-empty result of computeAutonomyTrend. */
-export function renderAutonomyChart(trend) {
-  const points = positionTrendPoints(trend, PLOT.firstPointX, PLOT.lastPointX);
-  return html`<svg class="chart" viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="Average level by month">
-    ${ZWISCH_LEVELS.map(renderLevelLine)} ${listLabeledPoints(points, MONTH_LABEL_WIDTH).map(renderMonthLabel)}
-    <polyline points="${points.map(({x, meanScore}) => `${x},${getY(meanScore)}`).join(' ')}" />
-    ${points.map(({x, meanScore}) => html`<circle cx="${x}" cy="${getY(meanScore)}" r="4" />`)}
-  </svg>`;
+function renderGroup({group, ratings}) {
+  const {dots, radius, linePoints} = layOutRatings(ratings, PLOT_WIDTH);
+  const omission = dots.length < ratings.length && `The latest ${dots.length} are drawn`;
+  const viewBox = [-LABEL_WIDTH, 0, LABEL_WIDTH + PLOT_WIDTH, PLOT_HEIGHT + BOTTOM_MARGIN].join(' ');
+  return html`<div>
+    <b>${GROUP_LABELS[group]}</b>
+    <span class="detail">${joinDetails(describeRatings(ratings), describeDates(ratings), omission)}</span>
+    <svg class="chart" viewBox="${viewBox}" role="img" aria-label="The level of each answer">
+      ${ZWISCH_LEVELS.map(renderLevelLine)}
+      <polyline points="${linePoints}" stroke-opacity="0.4" />
+      ${dots.map(({x, y}) => html`<circle cx="${x}" cy="${y}" r="${radius}" />`)}
+    </svg>
+  </div>`;
+}
+
+/** One plot for each procedure group of `answers`, which are latest first. */
+export function renderAutonomy(answers) {
+  if (answers.length === 0) {
+    return renderNote('No feedback has been given yet.');
+  }
+  return [
+    renderNote('Each dot is one answer, in order of surgery, from the start of training to the end of this period.'),
+    renderBlocks(groupRatings(answers.map(buildRating)).map(renderGroup)),
+  ];
 }

@@ -11,7 +11,7 @@ import {ExpandableRows} from './ExpandableRows';
 import {describeUnroutedReason} from './unroutedReasons';
 
 /** A row with the director's button, which is named `actionLabel` and the row's title. */
-function DirectorTaskRow({actionLabel, onAction, ...props}) {
+export function DirectorTaskRow({actionLabel, onAction, ...props}) {
   const action = usePermission('link_attendings') && (
     <Button
       isCompact

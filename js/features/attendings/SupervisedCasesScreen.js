@@ -14,12 +14,12 @@ import {Screen} from '../../components/layout/Screen';
 import {PagedDayList} from '../../components/lists/PagedDayList';
 import {EmptyState} from '../../components/status/EmptyState';
 import {getSurgeryDate} from '../../domain/cases/caseFields';
-import {getSurname} from '../../domain/text/attendingNames';
 import {formatCount, formatNumber, joinDetails} from '../../domain/text/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {selectToday} from '../../state/deviceSlice';
 import {useIsStaffTableLayout} from '../../theme/layout';
 import {WaitingBadge} from '../feedback/FeedbackContent';
+import {AwaitingConfirmation, isAwaitingConfirmation} from '../feedback/inbox/AwaitingConfirmation';
 
 function FeedbackIndicator({record}) {
   if (record.zwischLevel) {
@@ -47,7 +47,7 @@ function SupervisedCaseRow({record}) {
   return (
     <CaseRow
       {...rowProps}
-      subtitle={joinDetails(getSurname(record.fellowName), CASE_ROLE_LABELS[record.role], record.diagnosis)}
+      subtitle={joinDetails(record.fellowName, CASE_ROLE_LABELS[record.role], record.diagnosis)}
       subtitleLineCount={2}
       trailing={<FeedbackIndicator record={record} />}
     />
@@ -74,6 +74,17 @@ function FellowFilter({fellows, fellowId, onChange}) {
   );
 }
 
+function NoCases() {
+  return isAwaitingConfirmation(useApiPages('/feedback/inbox')) ? (
+    <AwaitingConfirmation />
+  ) : (
+    <EmptyState
+      title="No cases yet"
+      message="Cases appear here when a fellow names you as the attending. Your program director can link other spellings of your name."
+    />
+  );
+}
+
 export function SupervisedCasesScreen() {
   const today = useSelector(selectToday);
   const [chosenFellowId, setChosenFellowId] = useState(null);
@@ -92,12 +103,7 @@ export function SupervisedCasesScreen() {
         today={today}
         getDate={getSurgeryDate}
         renderRow={renderRow}
-        emptyState={
-          <EmptyState
-            title="No cases yet"
-            message="Cases appear here when a fellow names you as the attending. Your program director can link other spellings of your name."
-          />
-        }
+        emptyState={<NoCases />}
       />
     </Screen>
   );

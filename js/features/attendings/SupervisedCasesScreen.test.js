@@ -3,7 +3,7 @@ import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
 import {buildPage} from '../../../testing/feedbackFixtures';
 import {buildOperationView, buildAccount, buildCase} from '../../../testing/fixtures';
 import {pullToRefresh} from '../../../testing/pullToRefresh';
-import {chooseOption, pressButton, renderApp} from '../../../testing/renderApp';
+import {chooseOption, fillField, pressButton, renderApp} from '../../../testing/renderApp';
 
 const CASE = buildCase({
   id: 'case-1',
@@ -21,14 +21,16 @@ const FELLOWS = [
   {id: 'maya', name: 'Maya Raman', caseCount: 1, primaryCount: 1},
 ];
 
-const renderCases = (getCase = () => CASE) =>
+const renderCases = (getCase = () => CASE, account = buildAccount('attending')) =>
   renderApp({
     path: 'supervised',
-    account: buildAccount('attending'),
+    account,
     routes: {
       'GET /supervised-cases': () => buildPage([CASE]),
       'GET /supervised-cases/case-1': getCase,
       'GET /supervised-fellows': () => ({items: FELLOWS}),
+      'POST /supervised-cases/case-1/answer': () => undefined,
+      'POST /supervised-cases/case-1/decline': () => undefined,
     },
   });
 
@@ -44,6 +46,48 @@ test('a case that was unlinked shows the reason and none of its fields', async (
   await pressButton(/PPV for RD/);
   expect(await screen.findByText('No longer linked to you.')).toBeOnTheScreen();
   expect(screen.queryByText('Mac-off RRD')).toBeNull();
+});
+
+describe('a case without a request', () => {
+  async function openCase(account) {
+    const app = await renderCases(() => CASE, account);
+    await pressButton(/PPV for RD/);
+    await screen.findByText('Lakeside Main OR');
+    return app;
+  }
+
+  async function sendFeedback() {
+    await pressButton('Give feedback');
+    await chooseOption('Passive help');
+    await fillField('Comment', 'Steady hands.');
+    await pressButton('Send');
+  }
+
+  test('takes a level and a comment', async () => {
+    const {server} = await openCase();
+    await sendFeedback();
+    expect(server.listRequests('POST /supervised-cases/case-1/answer')).toMatchObject([
+      {body: {zwischLevel: 'passive_help', comment: 'Steady hands.'}},
+    ]);
+  });
+
+  test('is shown again after its feedback is sent', async () => {
+    await openCase();
+    await sendFeedback();
+    expect(await screen.findByText('Lakeside Main OR')).toBeOnTheScreen();
+  });
+
+  test('can be returned as “Not my case”', async () => {
+    const {server} = await openCase();
+    await pressButton('Not my case');
+    await pressButton('Return case');
+    expect(server.listRequests('POST /supervised-cases/case-1/decline')).toHaveLength(1);
+  });
+
+  test('offers no feedback while the program’s switch is off', async () => {
+    await openCase(buildAccount('attending', {program: {feedbackEnabled: false}}));
+    expect(screen.queryByRole('button', {name: 'Give feedback'})).toBeNull();
+  });
 });
 
 describe('with a fellow chosen', () => {

@@ -1,3 +1,4 @@
+import {AnswerCaseScreen} from './AnswerCaseScreen';
 import {AttendingsScreen} from './AttendingsScreen';
 import {SupervisedCaseScreen} from './SupervisedCaseScreen';
 import {SupervisedCasesScreen} from './SupervisedCasesScreen';
@@ -16,6 +17,13 @@ export const attendingRoutes = [
     path: 'supervised/:caseId',
     title: 'Case',
     component: SupervisedCaseScreen,
+    access: 'answer_feedback',
+  },
+  {
+    name: 'AnswerCase',
+    path: 'supervised/:caseId/feedback',
+    title: 'Feedback',
+    component: AnswerCaseScreen,
     access: 'answer_feedback',
   },
 ];

@@ -4,9 +4,8 @@ import {Text} from '../../components/content/Text';
 import {Avatar} from '../../components/content/Thumbnail';
 import {Touchable} from '../../components/controls/Touchable';
 import {Row, Stack} from '../../components/layout/Layout';
-import {describeOperation} from '../../domain/operations/steps';
+import {describeRequestedOperation} from '../../domain/feedback/requests';
 import {joinDetails} from '../../domain/text/formatting';
-import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {FeedbackContent} from './FeedbackContent';
@@ -31,11 +30,7 @@ export function FeedbackRow({request, personName, detail, badge, isFullWidth = f
             {badge}
           </Row>
           <Text variant="caption" color="textMuted">
-            {joinDetails(
-              describeOperation(request.procedure, request.stepKeys),
-              CASE_ROLE_LABELS[request.role],
-              detail,
-            )}
+            {joinDetails(describeRequestedOperation(request), detail)}
           </Text>
         </Stack>
         {!hasColumns && content}

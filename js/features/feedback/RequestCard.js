@@ -1,11 +1,11 @@
 import {Divider} from 'react-native-paper';
+import {StepBadges} from '../../components/cases/StepBadges';
 import {Text} from '../../components/content/Text';
 import {Avatar} from '../../components/content/Thumbnail';
 import {Card} from '../../components/layout/Card';
 import {Row, Stack} from '../../components/layout/Layout';
-import {describeOperation} from '../../domain/operations/steps';
 import {formatRelativeDate, joinDetails} from '../../domain/text/formatting';
-import {CASE_ROLE_LABELS} from '../../domain/text/labels';
+import {CASE_ROLE_LABELS, EYE_LABELS} from '../../domain/text/labels';
 
 /** Reminds an attending of the case. The request of an answer link has no diagnosis or patient code. */
 export function RequestCard({request, today}) {
@@ -19,19 +19,21 @@ export function RequestCard({request, today}) {
             {request.fellowName}
           </Text>
           <Text variant="caption" color="textMuted">
-            {joinDetails(
-              describeOperation(request.procedure, request.stepKeys),
-              CASE_ROLE_LABELS[request.role],
-              surgeryDate,
-            )}
+            {joinDetails(request.procedure.name, EYE_LABELS[request.eye], CASE_ROLE_LABELS[request.role], surgeryDate)}
           </Text>
           {request.diagnosis && (
             <Text variant="caption" color="textMuted">
               {joinDetails(request.diagnosis, request.patientCode)}
             </Text>
           )}
+          {request.dayCaseCount > 1 && (
+            <Text variant="caption" weight="medium" color="primary">
+              Case {request.dayCaseNumber} of {request.dayCaseCount} logged with you that day
+            </Text>
+          )}
         </Stack>
       </Row>
+      <StepBadges stepKeys={request.stepKeys} />
       {Boolean(request.note) && (
         <>
           <Divider bold />

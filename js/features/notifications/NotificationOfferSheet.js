@@ -50,20 +50,24 @@ function OfferForm({program, offeredTypes, onDecline}) {
   );
 }
 
-/** Offers the program's defaults to a new member, and otherwise renders nothing. */
+/** Offers the program's defaults to a member who is new or has a new role, and otherwise renders nothing. */
 export function NotificationOfferSheet() {
   const dispatch = useDispatch();
   const account = useSelector(selectAccount);
   const preferences = useSelector(selectPreferences);
-  const [isDismissed, setIsDismissed] = useState(false);
+  const [dismissedRole, setDismissedRole] = useState(null);
 
   function declineOffer() {
-    setIsDismissed(true);
+    setDismissedRole(account.membership.role);
     // If the server is unreachable, the offer returns at the next start.
     dispatch(answerOffer([])).catch(() => {});
   }
 
-  if (isDismissed || !preferences?.isOfferDue || account.membership?.status !== 'active') {
+  if (
+    !preferences?.isOfferDue ||
+    account.membership?.status !== 'active' ||
+    account.membership.role === dismissedRole
+  ) {
     return null;
   }
   const offeredTypes = listReceivableTypes(account).filter((type) => !preferences.enabledTypes.includes(type));

@@ -45,6 +45,16 @@ test('a declined offer does not return after a restart', async () => {
   expect(screen.queryByText(TITLE)).toBeNull();
 });
 
+test('a declined offer returns after a change of role', async () => {
+  const {serverUser, services, store} = await renderOffer('fellow');
+  await pressButton('Not now');
+  serverUser.account = {...serverUser.account, membership: {...serverUser.account.membership, role: 'attending'}};
+  store.isOfferDue = true;
+  await runAndFlush(() => services.connectivity.setOnline(false));
+  await runAndFlush(() => services.connectivity.setOnline(true));
+  expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+});
+
 test('the offer can be closed offline', async () => {
   const {services} = await renderOffer('fellow');
   await runAndFlush(() => services.connectivity.setOnline(false));

@@ -8,11 +8,11 @@ import {useDiscardGuard} from '../../../components/forms/useDiscardGuard';
 import {useSubmitForm} from '../../../components/forms/useSubmitForm';
 import {Row, Stack} from '../../../components/layout/Layout';
 import {Screen} from '../../../components/layout/Screen';
-import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {Banner} from '../../../components/status/Banner';
 import {selectToday} from '../../../state/deviceSlice';
 import {RequestCard} from '../RequestCard';
 import {CommentField} from './CommentField';
+import {DeclineSheet} from './DeclineSheet';
 import {LevelPicker} from './LevelPicker';
 
 /** Whether `error` means that the request was answered, withdrawn or rerouted, so that a retry cannot succeed. */
@@ -30,7 +30,7 @@ function useScrollToEndOnKeyboard() {
 
 /**
  * The screen that answers `request`. If `onSend(answer)` rejects, the form keeps its values and shows the error.
- * `onSkip` leaves a request that turns out to be closed.
+ * `onSkip` leaves a request that turns out to be closed. Without `onDecline`, there is no "Not my case" button.
  */
 export function AnswerForm({request, actions, onSend, onDecline, onSkip}) {
   const today = useSelector(selectToday);
@@ -52,13 +52,15 @@ export function AnswerForm({request, actions, onSend, onDecline, onSkip}) {
         />
       )}
       <Row>
-        <Button
-          label="Not my case"
-          variant="outlined"
-          isDisabled={form.isSubmitting}
-          onPress={() => setIsDeclineOpen(true)}
-          style={styles.declineButton}
-        />
+        {onDecline && (
+          <Button
+            label="Not my case"
+            variant="outlined"
+            isDisabled={form.isSubmitting}
+            onPress={() => setIsDeclineOpen(true)}
+            style={styles.declineButton}
+          />
+        )}
         <Button
           label="Send"
           isDisabled={!level.value}
@@ -77,15 +79,7 @@ export function AnswerForm({request, actions, onSend, onDecline, onSkip}) {
         <LevelPicker value={level.value} onChange={level.onChange} />
       </Field>
       <CommentField form={form} />
-      {isDeclineOpen && (
-        <ConfirmSheet
-          title="Not your case?"
-          message="The request goes back to the program director, and the case leaves your list."
-          confirmLabel="Return request"
-          onConfirm={onDecline}
-          onDismiss={() => setIsDeclineOpen(false)}
-        />
-      )}
+      {isDeclineOpen && <DeclineSheet hasRequest onConfirm={onDecline} onDismiss={() => setIsDeclineOpen(false)} />}
       {discardSheet}
     </Screen>
   );

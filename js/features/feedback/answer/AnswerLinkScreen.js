@@ -13,6 +13,7 @@ import {QueryContent} from '../../../components/status/QueryContent';
 import {SPACING} from '../../../theme/tokens';
 import {CaseSkeleton} from '../CaseSkeleton';
 import {AnswerForm, isRequestClosed} from './AnswerForm';
+import {IncompleteLink} from './IncompleteLink';
 
 const DECLINED_STATE = {
   icon: 'call-split',
@@ -49,7 +50,7 @@ export function AnswerLinkScreen({navigation}) {
   const [outcome, setOutcome] = useState(null);
   const query = useApiQuery('/feedback/link', params, {
     isAnonymous: true,
-    skip: token === undefined || outcome !== null,
+    skip: !token || outcome !== null,
   });
   const postAnswer = useApiMutation('POST', '/feedback/link/answer', {isAnonymous: true});
   const postDecline = useApiMutation('POST', '/feedback/link/decline', {isAnonymous: true});
@@ -67,6 +68,13 @@ export function AnswerLinkScreen({navigation}) {
     setOutcome(DECLINED_STATE);
   }
 
+  if (token === '') {
+    return (
+      <Screen title="Feedback" actions={<Wordmark />}>
+        <IncompleteLink />
+      </Screen>
+    );
+  }
   if (request && !finalState) {
     return <AnswerForm request={request} actions={<Wordmark />} onSend={sendAnswer} onDecline={declineRequest} />;
   }

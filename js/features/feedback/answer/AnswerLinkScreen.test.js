@@ -29,3 +29,15 @@ test.each([
   await renderLink(() => buildErrorResponse(status, {code}));
   expect(await screen.findByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
 });
+
+test('the page says which of the day’s cases the request is about', async () => {
+  await renderLink(() => buildListedRequest('request-1', {dayCaseNumber: 2, dayCaseCount: 3}));
+  expect(await screen.findByText('Case 2 of 3 logged with you that day')).toBeOnTheScreen();
+});
+
+test('a link that lost its token leads to sign-in', async () => {
+  await renderApp({path: 'answer/request-1', isSignedIn: false});
+  expect(screen.getByRole('heading', {name: 'Part of this link is missing'})).toBeOnTheScreen();
+  await pressButton('Sign in');
+  expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+});

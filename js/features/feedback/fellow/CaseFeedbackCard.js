@@ -8,16 +8,20 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {Banner} from '../../../components/status/Banner';
 import {toCalendarDate} from '../../../domain/calendar/dates';
+import {isAnswered, isOpen} from '../../../domain/feedback/requests';
+import {isUnassigned} from '../../../domain/feedback/unassignedCases';
 import {DELETED_AUTHOR_NAME} from '../../../domain/text/attendingNames';
 import {formatRelativeDate, joinDetails} from '../../../domain/text/formatting';
 import {selectToday} from '../../../state/deviceSlice';
 import {isAcceptedByServer, retryEntries} from '../../../sync/recordActions';
-import {AnsweredBadge, FeedbackContent, WaitingBadge} from '../FeedbackContent';
+import {selectProcedureLookup} from '../../../sync/recordSelectors';
+import {AnsweredBadge, FeedbackContent, RatedOperationNotice, WaitingBadge} from '../FeedbackContent';
 import {withdrawRequest} from './feedbackActions';
-import {isAnswered, isOpen, selectCanRequestFeedback, selectFeedbackOfCase} from './feedbackSelectors';
+import {selectCanRequestFeedback, selectFeedbackOfCase, selectRecipientName} from './feedbackSelectors';
 import {RequestFeedbackSheet} from './RequestFeedbackSheet';
 
-function AnswerCard({request}) {
+function AnswerCard({request, record}) {
+  const procedure = useSelector(selectProcedureLookup)(record.procedureId);
   const today = useSelector(selectToday);
   const answerDate = formatRelativeDate(toCalendarDate(request.answeredAt), today);
   return (
@@ -26,6 +30,7 @@ function AnswerCard({request}) {
       <Text variant="caption" color="textMuted">
         {joinDetails(request.attendingName ?? DELETED_AUTHOR_NAME, answerDate)}
       </Text>
+      <RatedOperationNotice operation={{...record, procedure}} ratedOperation={request.ratedOperation} />
     </Card>
   );
 }
@@ -34,9 +39,12 @@ function describeProgress(request) {
   if (!isAcceptedByServer(request)) {
     return `Saved on this device. It goes to ${request.attendingName} with the next sync.`;
   }
-  return request.status === 'unrouted'
-    ? 'Your program director will pass this on to the right attending.'
-    : `Sent to ${request.attendingName}.`;
+  if (request.status === 'unrouted') {
+    return 'Waiting for your program director. It hasn’t reached an attending yet.';
+  }
+  return request.emailedAt
+    ? `Sent by email to ${request.attendingName}.`
+    : `Waiting in the app for ${request.attendingName}, who hasn’t been emailed.`;
 }
 
 function OpenRequestCard({request, canRequestAgain}) {
@@ -73,6 +81,7 @@ function OpenRequestCard({request, canRequestAgain}) {
 }
 
 function RequestOffer({record}) {
+  const recipientName = useSelector((state) => selectRecipientName(state, record));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -81,7 +90,7 @@ function RequestOffer({record}) {
           icon="message-text-outline"
           label="Request feedback"
           title="Request feedback"
-          subtitle={`Ask ${record.attendingName} about this case`}
+          subtitle={`Ask ${recipientName} about this case`}
           onPress={() => setIsSheetOpen(true)}
         />
       </RowGroup>
@@ -96,7 +105,7 @@ export function CaseFeedbackCard({record}) {
   // The server would route by its own version of a refused case, which can name another attending.
   const canRequest = useSelector(selectCanRequestFeedback) && record.syncState !== 'error';
   if (request && isAnswered(request)) {
-    return <AnswerCard request={request} />;
+    return <AnswerCard request={request} record={record} />;
   }
   if (request && isOpen(request)) {
     return <OpenRequestCard request={request} canRequestAgain={canRequest} />;
@@ -107,6 +116,13 @@ export function CaseFeedbackCard({record}) {
         <Banner
           tone="warning"
           message="Your feedback request wasn’t sent, because your program had turned feedback off."
+        />
+      )}
+      {isUnassigned(record) && (
+        <Banner
+          tone="warning"
+          icon="call-split"
+          message="The attending said this wasn’t their case. Correct the name, or your program director can assign it."
         />
       )}
       {canRequest && <RequestOffer record={record} />}

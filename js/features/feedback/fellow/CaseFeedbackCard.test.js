@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildAnswer, buildRequest} from '../../../../testing/feedbackFixtures';
+import {buildAnswer, buildRatedOperation, buildRequest} from '../../../../testing/feedbackFixtures';
 import {buildAccount, buildCase} from '../../../../testing/fixtures';
 import {fillField, pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
 
@@ -43,9 +43,44 @@ test('a note with a date is not sent', async () => {
   expect(syncStore.listRecords('feedbackRequests')).toEqual([]);
 });
 
-test('an unrouted request says that the director will pass it on', async () => {
-  await renderCase([buildRequest('case-1', {status: 'unrouted', attendingMemberId: null})]);
-  expect(screen.getByText('Your program director will pass this on to the right attending.')).toBeOnTheScreen();
+test.each([
+  [{emailedAt: '2027-01-12T18:00:00.000Z'}, 'Sent by email to Ada Okafor.'],
+  [{emailedAt: null}, 'Waiting in the app for Ada Okafor, who hasn’t been emailed.'],
+  [
+    {status: 'unrouted', attendingMemberId: null},
+    'Waiting for your program director. It hasn’t reached an attending yet.',
+  ],
+])('an open request with %j says “%s”', async (fields, expectedText) => {
+  await renderCase([buildRequest('case-1', fields)]);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('an answer on an edited case says what it rated', async () => {
+  const ratedOperation = buildRatedOperation('Scleral buckle', {role: 'assisting', surgeryDate: '2026-11-03'});
+  await renderCase([buildAnswer('case-1', {ratedOperation})]);
+  expect(screen.getByText(/This feedback is about Scleral buckle · Assisting · Nov 3, 2026\./)).toBeOnTheScreen();
+});
+
+test('an answer on an unchanged case mentions no edit', async () => {
+  await renderCase([buildAnswer('case-1', {ratedOperation: buildRatedOperation('PPV for RD')})]);
+  expect(screen.queryByText(/was edited later/)).toBeNull();
+});
+
+test('a request on a routed case is offered to its assigned attending', async () => {
+  const routedCase = buildCase({
+    id: 'case-1',
+    attendingName: 'JL',
+    attendingMemberId: 'munoz',
+    hasAttendingOverride: true,
+  });
+  await renderApp({path: 'cases/case-1', records: {cases: [routedCase]}});
+  expect(screen.getByText('Ask Luis Muñoz about this case')).toBeOnTheScreen();
+});
+
+test('a returned case says that the attending declined it', async () => {
+  const returnedCase = buildCase({id: 'case-1', attendingMemberId: null, hasAttendingOverride: true});
+  await renderApp({path: 'cases/case-1', records: {cases: [returnedCase]}});
+  expect(screen.getByText(/said this wasn’t their case/)).toBeOnTheScreen();
 });
 
 test('a withdrawal syncs as a status and not as a deletion', async () => {

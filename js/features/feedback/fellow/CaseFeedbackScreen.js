@@ -1,115 +1,34 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {Text} from '../../../components/content/Text';
 import {Button} from '../../../components/controls/Button';
-import {FilterPill} from '../../../components/controls/FilterPill';
-import {PillScroller} from '../../../components/controls/Pill';
+import {PillGroup} from '../../../components/controls/Pill';
 import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
-import {Card} from '../../../components/layout/Card';
 import {Screen} from '../../../components/layout/Screen';
-import {SummarizedDayList, SummarizedDayListSkeleton} from '../../../components/lists/SummarizedDayList';
+import {SummarizedDayListSkeleton} from '../../../components/lists/SummarizedDayList';
 import {Banner} from '../../../components/status/Banner';
 import {EmptyState} from '../../../components/status/EmptyState';
-import {getSurgeryDate} from '../../../domain/cases/caseFields';
-import {rankByFrequency} from '../../../domain/collections';
-import {DELETED_AUTHOR_NAME} from '../../../domain/text/attendingNames';
-import {listOptions} from '../../../domain/text/labels';
-import {selectToday} from '../../../state/deviceSlice';
+import {formatNumber, joinDetails} from '../../../domain/text/formatting';
 import {selectProgram} from '../../../sync/accountSelectors';
-import {selectProcedureLookup} from '../../../sync/recordSelectors';
 import {requestSync} from '../../../sync/syncEngine';
 import {CompleteLogGate} from '../../syncStatus/CompleteLogGate';
 import {SyncBanner} from '../../syncStatus/SyncBanner';
-import {AutonomyChart} from '../charts/AutonomyChart';
-import {Breakdown} from '../charts/Breakdown';
-import {LevelDistribution} from '../charts/LevelDistribution';
-import {WaitingBadge} from '../FeedbackContent';
-import {FeedbackRow} from '../FeedbackRow';
-import {NoMatchingFeedback} from '../NoMatchingFeedback';
-import {isAnswered, isOpen, selectActiveRequests, selectCanRequestFeedback} from './feedbackSelectors';
+import {selectActiveRequests, selectCanRequestFeedback, selectOpenRequests} from './feedbackSelectors';
+import {AnswersView, GroupsView, OpenRequestsView} from './FeedbackViews';
 
-const STATUS_OPTIONS = listOptions({answered: 'Answered', open: 'Waiting'});
-const STATUS_PREDICATES = {answered: isAnswered, open: isOpen};
-
-function OwnFeedbackRow({request}) {
-  const openScreen = useOpenScreen();
-  return (
-    <FeedbackRow
-      request={request}
-      personName={request.attendingName ?? DELETED_AUTHOR_NAME}
-      badge={isOpen(request) && <WaitingBadge />}
-      onPress={() => openScreen('CaseDetail', {caseId: request.caseId})}
-    />
-  );
-}
-
-const renderRow = (request) => <OwnFeedbackRow request={request} />;
-
-function AutonomySummary({answers, isExpanded, onChangeExpanded}) {
-  if (answers.length === 0) {
-    return (
-      <Card title="Autonomy over time">
-        <Text color="textMuted">Your chart starts with the first answer.</Text>
-      </Card>
-    );
-  }
+function FeedbackHistory() {
+  const openCount = useSelector(selectOpenRequests).length;
+  const [view, setView] = useState({name: 'groups'});
+  const options = [
+    {value: 'groups', label: 'By procedure'},
+    {value: 'answers', label: 'Answers'},
+    {value: 'open', label: joinDetails('Waiting', openCount > 0 && formatNumber(openCount))},
+  ];
   return (
     <>
-      <AutonomyChart answers={answers} />
-      <Breakdown title="Answers by level" isExpanded={isExpanded} onChangeExpanded={onChangeExpanded}>
-        <LevelDistribution answers={answers} />
-      </Breakdown>
-    </>
-  );
-}
-
-function FeedbackHistory({requests, onRefresh}) {
-  const today = useSelector(selectToday);
-  const getProcedure = useSelector(selectProcedureLookup);
-  const [chosenProcedureId, setChosenProcedureId] = useState(null);
-  const [status, setStatus] = useState(null);
-  const [isSummaryExpanded, setIsSummaryExpanded] = useState(false);
-  const procedureIds = rankByFrequency(requests, (request) => request.procedureId);
-  // A procedure stops being an option when its last request is withdrawn.
-  const procedureId = procedureIds.includes(chosenProcedureId) ? chosenProcedureId : null;
-  const procedureOptions = procedureIds.map((id) => ({value: id, label: getProcedure(id).name}));
-  const procedureRequests = requests.filter((request) => !procedureId || request.procedureId === procedureId);
-  const listedRequests = status ? procedureRequests.filter(STATUS_PREDICATES[status]) : procedureRequests;
-
-  function clearFilters() {
-    setChosenProcedureId(null);
-    setStatus(null);
-  }
-
-  return (
-    <>
-      <PillScroller>
-        <FilterPill label="Procedure" options={procedureOptions} value={procedureId} onChange={setChosenProcedureId} />
-        <FilterPill label="Status" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
-      </PillScroller>
-      {listedRequests.length > 0 ? (
-        <SummarizedDayList
-          // A new filter gets a new list, which starts at its top.
-          key={`${procedureId}/${status}`}
-          summary={
-            <AutonomySummary
-              answers={procedureRequests.filter(isAnswered)}
-              isExpanded={isSummaryExpanded}
-              onChangeExpanded={setIsSummaryExpanded}
-            />
-          }
-          items={listedRequests}
-          today={today}
-          getDate={getSurgeryDate}
-          renderRow={renderRow}
-          onRefresh={onRefresh}
-        />
-      ) : (
-        <ScrollView contentContainerStyle={styles.emptyContent}>
-          <NoMatchingFeedback message="Try another procedure or status." onClearFilters={clearFilters} />
-        </ScrollView>
-      )}
+      <PillGroup label="View" options={options} value={view.name} onChange={(name) => setView({name})} />
+      {view.name === 'groups' && <GroupsView onSelectGroup={(group) => setView({name: 'answers', group})} />}
+      {view.name === 'answers' && <AnswersView initialGroup={view.group} />}
+      {view.name === 'open' && <OpenRequestsView />}
     </>
   );
 }
@@ -122,7 +41,7 @@ function EmptyFeedback() {
       <EmptyState
         icon="message-text-outline"
         title="No feedback yet"
-        message="Answers from your attendings collect here, with a chart of your autonomy.">
+        message="Answers from your attendings collect here, with your autonomy in each kind of operation.">
         {canRequest && <Button label="Log a case and ask" onPress={() => openScreen('LogCase')} />}
       </EmptyState>
     </CompleteLogGate>
@@ -131,17 +50,13 @@ function EmptyFeedback() {
 
 export function CaseFeedbackScreen() {
   const dispatch = useDispatch();
-  const requests = useSelector(selectActiveRequests);
+  const hasRequests = useSelector(selectActiveRequests).length > 0;
   const isFeedbackOff = useSelector(selectProgram)?.feedbackEnabled === false;
-  const hasRequests = requests.length > 0;
-  const syncRequests = () => dispatch(requestSync());
   return (
-    <Screen title="Case feedback" width="full" isScrollable={!hasRequests} onRefresh={syncRequests}>
+    <Screen title="Case feedback" width="full" isScrollable={!hasRequests} onRefresh={() => dispatch(requestSync())}>
       <SyncBanner />
       {isFeedbackOff && <Banner message="Your program has turned off new feedback requests." />}
-      {hasRequests ? <FeedbackHistory requests={requests} onRefresh={syncRequests} /> : <EmptyFeedback />}
+      {hasRequests ? <FeedbackHistory /> : <EmptyFeedback />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({emptyContent: {flexGrow: 1}});

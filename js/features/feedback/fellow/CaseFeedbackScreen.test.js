@@ -1,32 +1,28 @@
 import {screen} from '@testing-library/react-native';
-import {buildAnswer, buildRequest} from '../../../../testing/feedbackFixtures';
-import {buildCase} from '../../../../testing/fixtures';
+import {buildAnswer, buildRatedOperation, buildRequest} from '../../../../testing/feedbackFixtures';
+import {buildAccount, buildCase} from '../../../../testing/fixtures';
 import {chooseOption, pressButton, renderApp} from '../../../../testing/renderApp';
 
 const RECORDS = {
   cases: [
-    buildCase({id: 'buckle', procedureId: 'Scleral buckle', surgeryDate: '2026-11-03'}),
+    buildCase({id: 'first-buckle', procedureId: 'Scleral buckle', surgeryDate: '2026-11-03'}),
+    buildCase({id: 'second-buckle', procedureId: 'Scleral buckle', surgeryDate: '2026-11-10'}),
     buildCase({id: 'vitrectomy', surgeryDate: '2026-12-01'}),
     buildCase({id: 'waiting', procedureId: 'PPV + SB'}),
-    buildCase({id: 'withdrawn'}),
+    buildCase({id: 'withdrawn', procedureId: 'PPV + ERM peel'}),
     buildCase({id: 'deleted', deletedAt: '2027-01-13T00:00:00.000Z'}),
   ],
   feedbackRequests: [
-    buildAnswer('buckle', {zwischLevel: 'show_and_tell', comment: 'Your turn next time.'}),
+    buildAnswer('first-buckle', {zwischLevel: 'show_and_tell', comment: 'Your turn next time.'}),
+    buildAnswer('second-buckle', {zwischLevel: 'active_help', comment: null}),
     buildAnswer('vitrectomy'),
-    buildRequest('waiting', {note: 'Open note'}),
+    buildRequest('waiting', {note: 'Open note', emailedAt: '2027-01-12T18:00:00.000Z'}),
     buildRequest('withdrawn', {status: 'withdrawn', note: 'Withdrawn note'}),
     buildAnswer('deleted', {note: 'Deleted note'}),
   ],
 };
 
-const renderFeedback = () => renderApp({path: 'feedback', records: RECORDS});
-const getChart = () => screen.getByLabelText(/^Average level by month/);
-
-async function chooseFilter(label, option) {
-  await pressButton(`${label} filter: All`);
-  await chooseOption(option);
-}
+const renderFeedback = (options) => renderApp({path: 'feedback', records: RECORDS, ...options});
 
 test('an answer is listed with its level and comment', async () => {
   await renderFeedback();
@@ -38,46 +34,61 @@ test('open requests are listed, and withdrawn requests and deleted cases are not
   expect(screen.getByText(/ note”$/)).toHaveTextContent('“Open note”');
 });
 
-test('the chart has a text equivalent', async () => {
+test('a group’s plot has a text equivalent with each answer', async () => {
   await renderFeedback();
-  expect(getChart()).toHaveAccessibleName(
-    'Average level by month. November 2026: Show and tell, 1 of 4, 1 answer. December 2026: Passive help, 3 of 4, 1 answer',
+  expect(screen.getByLabelText(/^Buckle alone/)).toHaveAccessibleName(
+    'Buckle alone, 2 answers · Latest: Active help. Recent levels, oldest first: Show and tell, Active help',
   );
 });
 
-test('the procedure filter narrows the chart', async () => {
+test('a group opens only its own answers', async () => {
   await renderFeedback();
-  await chooseFilter('Procedure', 'Scleral buckle');
-  expect(getChart()).toHaveAccessibleName('Average level by month. November 2026: Show and tell, 1 of 4, 1 answer');
+  await pressButton(/^Buckle alone/);
+  expect(screen.getByText('Your turn next time.')).toBeOnTheScreen();
+  expect(screen.queryByText('Controlled peel.')).toBeNull();
+});
+
+test('an answer stays in the group that it rated after the case is edited', async () => {
+  const ratedOperation = buildRatedOperation('Scleral buckle');
+  await renderFeedback({
+    records: {cases: [buildCase({id: 'edited'})], feedbackRequests: [buildAnswer('edited', {ratedOperation})]},
+  });
+  expect(screen.getByLabelText(/^Buckle alone, 1 answer/)).toBeOnTheScreen();
+});
+
+test('Ask on a group without feedback requests it for the chosen case', async () => {
+  const {syncStore} = await renderFeedback();
+  await pressButton('Ask for feedback: Macula');
+  await pressButton(/PPV \+ ERM peel/);
+  await pressButton('Send request');
+  expect(syncStore.listRecords('feedbackRequests')).toContainEqual(
+    expect.objectContaining({caseId: 'withdrawn', status: 'pending'}),
+  );
+});
+
+test('with feedback off, a group without feedback has no Ask button', async () => {
+  await renderFeedback({account: buildAccount('fellow', {program: {feedbackEnabled: false}})});
+  expect(screen.getByText('1 case, no feedback yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /^Ask/})).toBeNull();
+});
+
+test('the procedure filter narrows the answers', async () => {
+  await renderFeedback();
+  await chooseOption('Answers');
+  await pressButton('Procedure filter: All');
+  await chooseOption('PPV for RD');
+  expect(screen.getByText('Controlled peel.')).toBeOnTheScreen();
+  expect(screen.queryByText('Your turn next time.')).toBeNull();
+});
+
+test('Waiting lists an open request with its delivery state', async () => {
+  await renderFeedback();
+  await chooseOption('Waiting · 1');
+  expect(screen.getByRole('button', {name: /Ada Okafor/})).toHaveTextContent(/Sent by email/);
 });
 
 test('a request opens its case', async () => {
   await renderFeedback();
   await pressButton(/Open note/);
-  expect(screen.getByText('Sent to Ada Okafor.')).toBeOnTheScreen();
-});
-
-test('the status filter narrows the list', async () => {
-  await renderFeedback();
-  await chooseFilter('Status', 'Answered');
-  expect(screen.getByText('Controlled peel.')).toBeOnTheScreen();
-  expect(screen.queryByText('“Open note”')).toBeNull();
-});
-
-test('filters that match nothing can be cleared', async () => {
-  await renderFeedback();
-  await chooseFilter('Procedure', 'Scleral buckle');
-  await chooseFilter('Status', 'Waiting');
-  await pressButton('Clear filters');
-  expect(screen.getByText('Controlled peel.')).toBeOnTheScreen();
-});
-
-test('withdrawing the last request of the chosen procedure lists the other requests', async () => {
-  await renderFeedback();
-  await chooseFilter('Procedure', 'PPV + SB');
-  await pressButton(/Open note/);
-  await pressButton('Withdraw request');
-  await pressButton('Withdraw');
-  await pressButton('Back');
-  expect(screen.getByText('Your turn next time.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Withdraw request'})).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {Text} from '../../../components/content/Text';
 import {FormField} from '../../../components/forms/FormField';
 import {useSubmitForm} from '../../../components/forms/useSubmitForm';
@@ -6,10 +6,12 @@ import {FormSheet} from '../../../components/sheets/FormSheet';
 import {MAX_LENGTHS} from '../../../domain/cases/caseValidation';
 import {validateFreeText} from '../../../domain/text/deidentification';
 import {requestFeedback} from './feedbackActions';
+import {selectRecipientName} from './feedbackSelectors';
 import {NoteField} from './NoteField';
 
 export function RequestFeedbackSheet({record, onDismiss}) {
   const dispatch = useDispatch();
+  const recipientName = useSelector((state) => selectRecipientName(state, record));
   const form = useSubmitForm({
     defaultValues: {note: ''},
     async onSubmit({note}) {
@@ -19,7 +21,7 @@ export function RequestFeedbackSheet({record, onDismiss}) {
   });
   return (
     <FormSheet title="Request feedback" form={form} submitLabel="Send request" onDismiss={onDismiss}>
-      <Text color="textMuted">{record.attendingName} will choose an autonomy level and can add a comment.</Text>
+      <Text color="textMuted">This asks {recipientName} for an autonomy level and an optional comment.</Text>
       <FormField
         as={NoteField}
         control={form.control}

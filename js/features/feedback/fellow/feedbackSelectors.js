@@ -1,11 +1,11 @@
 // A fellow's own feedback requests, joined with their cases.
 import {createSelector} from '@reduxjs/toolkit';
 import {groupItems} from '../../../domain/collections';
+import {isAnswered, isOpen} from '../../../domain/feedback/requests';
+import {isUnassigned} from '../../../domain/feedback/unassignedCases';
 import {selectAccount, selectAttendingsById, selectProgram} from '../../../sync/accountSelectors';
+import {selectFellowshipCases} from '../../../sync/figureSelectors';
 import {selectCases, selectFeedbackRequests, selectProcedureLookup} from '../../../sync/recordSelectors';
-
-export const isAnswered = (request) => request.status === 'answered';
-export const isOpen = (request) => request.status === 'pending' || request.status === 'unrouted';
 
 export const selectCanRequestFeedback = (state) =>
   Boolean(selectProgram(state)?.feedbackEnabled && selectAccount(state).permissions.includes('log_cases'));
@@ -36,17 +36,21 @@ const selectCaseFeedback = createSelector(
           procedure: getProcedure(record.procedureId),
           stepKeys: record.stepKeys,
           eye: record.eye,
+          ...request.ratedOperation,
           attendingName: getAttendingName(request, record, attendingsById),
         };
       });
   },
 );
 
+/** Latest first. An answer has the surgery date that it rated, which can differ from its case's. */
 export const selectActiveRequests = createSelector([selectCaseFeedback], (requests) =>
-  requests.filter((request) => request.status !== 'withdrawn'),
+  requests
+    .filter((request) => request.status !== 'withdrawn')
+    .sort((first, second) => Date.parse(second.surgeryDate) - Date.parse(first.surgeryDate)),
 );
 
-const selectAnswers = createSelector([selectCaseFeedback], (requests) => requests.filter(isAnswered));
+export const selectAnswers = createSelector([selectActiveRequests], (requests) => requests.filter(isAnswered));
 
 export const selectOpenRequests = createSelector([selectCaseFeedback], (requests) => requests.filter(isOpen));
 
@@ -56,3 +60,20 @@ export const selectLatestAnswer = createSelector([selectAnswers], (answers) =>
 
 export const selectFeedbackOfCase = (state, caseId) =>
   selectCaseFeedback(state).find((request) => request.caseId === caseId);
+
+/** The procedure groups that have cases in this fellowship and no answer, largest first. */
+export const selectUnratedGroups = createSelector(
+  [selectFellowshipCases, selectAnswers, selectProcedureLookup],
+  (cases, answers, getProcedure) => {
+    const ratedGroups = new Set(answers.map((answer) => answer.procedure.group));
+    return Array.from(groupItems(cases, (record) => getProcedure(record.procedureId).group))
+      .filter(([group]) => !ratedGroups.has(group))
+      .map(([group, groupCases]) => ({group, cases: groupCases}))
+      .sort((first, second) => second.cases.length - first.cases.length);
+  },
+);
+
+/** The name of the attending who would receive a request on `record`. Routing can override the typed name. */
+export const selectRecipientName = (state, record) =>
+  selectAttendingsById(state).get(record.attendingMemberId)?.name ??
+  (isUnassigned(record) ? 'your attending' : record.attendingName);

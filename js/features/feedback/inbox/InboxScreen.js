@@ -12,6 +12,8 @@ import {formatNumber, joinDetails} from '../../../domain/text/formatting';
 import {selectToday} from '../../../state/deviceSlice';
 import {selectProgram} from '../../../sync/accountSelectors';
 import {FeedbackRow} from '../FeedbackRow';
+import {AwaitingConfirmation, isAwaitingConfirmation} from './AwaitingConfirmation';
+import {RequestEmailPrompt} from './RequestEmailPrompt';
 
 const POLLING_INTERVAL_MS = 60_000;
 
@@ -64,6 +66,7 @@ export function InboxScreen() {
   return (
     <Screen title="Inbox" eyebrow={programName} width="full" isScrollable={false}>
       <PillGroup label="Requests" options={statusOptions} value={status} onChange={setStatus} />
+      <RequestEmailPrompt />
       <PagedDayList
         key={status}
         listQuery={status === 'pending' ? pendingQuery : answeredQuery}
@@ -71,9 +74,13 @@ export function InboxScreen() {
         getDate={getSurgeryDate}
         renderRow={renderRow}
         emptyState={
-          <EmptyState {...emptyState}>
-            <Button label="See your cases" variant="outlined" onPress={() => openScreen('SupervisedCases')} />
-          </EmptyState>
+          isAwaitingConfirmation(pendingQuery) ? (
+            <AwaitingConfirmation />
+          ) : (
+            <EmptyState {...emptyState}>
+              <Button label="See your cases" variant="outlined" onPress={() => openScreen('SupervisedCases')} />
+            </EmptyState>
+          )
         }
       />
     </Screen>

@@ -1,60 +1,51 @@
-import {useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useCallback, useState} from 'react';
+import {useDispatch} from 'react-redux';
 import {combineQueries} from '../../../api/combineQueries';
 import {useApiPages, useApiQuery} from '../../../api/hooks';
-import {DateRangePill, FilterPill} from '../../../components/controls/FilterPill';
-import {PillScroller} from '../../../components/controls/Pill';
+import {Button} from '../../../components/controls/Button';
+import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
 import {Screen} from '../../../components/layout/Screen';
 import {PagedDayList} from '../../../components/lists/PagedDayList';
 import {EmptyState} from '../../../components/status/EmptyState';
-import {ALL_DATES} from '../../../domain/calendar/dateRanges';
 import {getSurgeryDate} from '../../../domain/cases/caseFields';
-import {DELETED_AUTHOR_NAME, getSurname} from '../../../domain/text/attendingNames';
-import {selectAttendings, selectProgram} from '../../../sync/accountSelectors';
-import {WaitingBadge} from '../FeedbackContent';
+import {buildFeedbackCsv} from '../../../domain/feedback/feedbackCsv';
+import {isOpen} from '../../../domain/feedback/requests';
+import {DELETED_AUTHOR_NAME} from '../../../domain/text/attendingNames';
+import {EXPORT_FAILURE_MESSAGE} from '../../exports/exportActions';
+import {ExportButton} from '../../exports/ExportButton';
+import {DeliveryBadge} from '../FeedbackContent';
 import {FeedbackRow} from '../FeedbackRow';
-import {isOpen} from '../fellow/feedbackSelectors';
-import {NoMatchingFeedback} from '../NoMatchingFeedback';
+import {RecipientSheet} from '../routing/RecipientSheet';
 import {FeedbackSwitch} from './FeedbackSwitch';
+import {FellowAutonomy} from './FellowAutonomy';
+import {EMPTY_FILTER, ReviewFilters} from './ReviewFilters';
 import {ReviewSummary} from './ReviewSummary';
 
-const EMPTY_FILTER = {fellowId: null, attendingId: null, ...ALL_DATES};
+const shareFeedbackCsv =
+  (filter, today) =>
+  async (_dispatch, _getState, {apiClient, services}) => {
+    const {items} = await apiClient.sendRequest('GET', '/feedback/review/export', {params: {query: filter}});
+    const content = buildFeedbackCsv(items);
+    await services.files.shareFile({fileName: `plana-feedback-${today}.csv`, mimeType: 'text/csv', content});
+  };
 
-const listPersonOptions = (people) => people.map(({id, name}) => ({value: id, label: name}));
-
-const renderRow = (request) => (
-  <FeedbackRow
-    request={request}
-    personName={request.fellowName}
-    detail={request.attendingName ? `Dr. ${getSurname(request.attendingName)}` : DELETED_AUTHOR_NAME}
-    badge={isOpen(request) && <WaitingBadge />}
-  />
-);
-
-function ReviewFilters({filter, fellows, today, onChange}) {
-  const attendings = useSelector((state) => selectAttendings(state, selectProgram(state)?.id));
-  const updateFilter = (changes) => onChange({...filter, ...changes});
-  return (
-    <PillScroller>
-      <FilterPill
-        label="Fellow"
-        options={listPersonOptions(fellows)}
-        value={filter.fellowId}
-        onChange={(fellowId) => updateFilter({fellowId})}
-      />
-      <FilterPill
-        label="Attending"
-        options={listPersonOptions(attendings)}
-        value={filter.attendingId}
-        onChange={(attendingId) => updateFilter({attendingId})}
-      />
-      {today && <DateRangePill value={filter} today={today} onChange={updateFilter} />}
-    </PillScroller>
-  );
+function ReviewRow({request, onRoute}) {
+  const rowProps = isOpen(request)
+    ? {detail: request.attendingName, badge: <DeliveryBadge request={request} />, onPress: () => onRoute(request)}
+    : {detail: request.attendingName ?? DELETED_AUTHOR_NAME};
+  return <FeedbackRow request={request} personName={request.fellowName} {...rowProps} />;
 }
 
-function NoFeedback() {
-  return (
+function NoFeedback({hasFilter, onClearFilters}) {
+  return hasFilter ? (
+    <EmptyState
+      isCompact
+      icon="magnify"
+      title="No feedback matches"
+      message="Try another fellow, attending, procedure or date range.">
+      <Button label="Clear filters" variant="outlined" onPress={onClearFilters} />
+    </EmptyState>
+  ) : (
     <EmptyState
       icon="message-text-outline"
       title="No feedback yet"
@@ -64,53 +55,68 @@ function NoFeedback() {
 }
 
 export function FeedbackReviewScreen() {
+  const dispatch = useDispatch();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isSummaryExpanded, setIsSummaryExpanded] = useState(false);
+  const [routedRequest, setRoutedRequest] = useState(null);
   const dateQuery = useApiQuery('/oversight/date');
   const fellowsQuery = useApiQuery('/feedback/review/fellows');
+  const proceduresQuery = useApiQuery('/feedback/review/procedures');
   const summaryQuery = useApiQuery('/feedback/review/summary', {query: filter});
   const requestsQuery = useApiPages('/feedback/review', {query: filter});
   const today = dateQuery.currentData?.today;
-  const fellows = fellowsQuery.currentData?.items ?? [];
+  const [exportCsv, isExporting] = useAsyncAction(
+    () => dispatch(shareFeedbackCsv(filter, today)),
+    EXPORT_FAILURE_MESSAGE,
+  );
+  const renderRow = useCallback((request) => <ReviewRow request={request} onRoute={setRoutedRequest} />, []);
+  const updateFilter = (changes) => setFilter({...filter, ...changes});
+
+  const renderSummary = ([summary]) => (
+    <>
+      <FeedbackSwitch />
+      <ReviewSummary summary={summary} isExpanded={isSummaryExpanded} onChangeExpanded={setIsSummaryExpanded}>
+        {summary.ratedFellows.length > 0 && (
+          <FellowAutonomy fellows={summary.ratedFellows} filter={filter} onChangeFilter={updateFilter} />
+        )}
+      </ReviewSummary>
+    </>
+  );
+  const exportButton = today && requestsQuery.items.length > 0 && (
+    <ExportButton label="Export CSV" isExporting={isExporting} onPress={exportCsv} />
+  );
 
   return (
-    <Screen title="Feedback review" width="full" isScrollable={false}>
-      <ReviewFilters filter={filter} fellows={fellows} today={today} onChange={setFilter} />
+    <Screen title="Feedback review" actions={exportButton} width="full" isScrollable={false}>
+      <ReviewFilters
+        filter={filter}
+        fellows={fellowsQuery.currentData?.items}
+        procedures={proceduresQuery.currentData?.items}
+        today={today}
+        onChange={updateFilter}
+      />
       <PagedDayList
         // A new filter gets a new list, which starts at its top.
         key={JSON.stringify(filter)}
         listQuery={requestsQuery}
-        query={combineQueries(summaryQuery, requestsQuery, fellowsQuery, dateQuery)}
+        query={combineQueries(summaryQuery, requestsQuery, fellowsQuery, proceduresQuery, dateQuery)}
         today={today}
         getDate={getSurgeryDate}
         renderRow={renderRow}
-        renderSummary={([summary]) => (
-          <>
-            <FeedbackSwitch />
-            {summary.responseCounts.length > 0 && (
-              <ReviewSummary
-                summary={summary}
-                fellows={fellows}
-                isExpanded={isSummaryExpanded}
-                onChangeExpanded={setIsSummaryExpanded}
-              />
-            )}
-          </>
-        )}
+        renderSummary={renderSummary}
         emptyState={
           <>
             <FeedbackSwitch />
-            {Object.values(filter).some(Boolean) ? (
-              <NoMatchingFeedback
-                message="Try another fellow, attending or date range."
-                onClearFilters={() => setFilter(EMPTY_FILTER)}
-              />
-            ) : (
-              <NoFeedback />
-            )}
+            <NoFeedback
+              hasFilter={Object.values(filter).some(Boolean)}
+              onClearFilters={() => setFilter(EMPTY_FILTER)}
+            />
           </>
         }
       />
+      {routedRequest && (
+        <RecipientSheet request={routedRequest} today={today} onDismiss={() => setRoutedRequest(null)} />
+      )}
     </Screen>
   );
 }

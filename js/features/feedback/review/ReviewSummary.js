@@ -1,41 +1,13 @@
 import {StatTile} from '../../../components/charts/StatTile';
+import {Text} from '../../../components/content/Text';
 import {Card} from '../../../components/layout/Card';
 import {Grid} from '../../../components/layout/Layout';
-import {groupItems} from '../../../domain/collections';
-import {
-  computeResponsePercent,
-  countAnswers,
-  getNearestLevel,
-  summarizeAnswers,
-  ZWISCH_LEVELS,
-} from '../../../domain/feedback/autonomy';
+import {computeResponsePercent, countAnswers} from '../../../domain/feedback/autonomy';
 import {DELETED_AUTHOR_NAME} from '../../../domain/text/attendingNames';
 import {formatCount, formatNumber} from '../../../domain/text/formatting';
-import {ZWISCH_LEVEL_LABELS} from '../../../domain/text/labels';
-import {AutonomyChart} from '../charts/AutonomyChart';
 import {BarRow} from '../charts/BarRow';
 import {Breakdown} from '../charts/Breakdown';
 import {LevelDistribution} from '../charts/LevelDistribution';
-
-function FellowLevels({levelCounts, fellows}) {
-  const countsByFellowId = groupItems(levelCounts, (levelCount) => levelCount.fellowId);
-  const rows = fellows
-    .filter(({id}) => countsByFellowId.has(id))
-    .map((fellow) => ({...fellow, ...summarizeAnswers(countsByFellowId.get(fellow.id))}));
-  return (
-    <Card title="Average level by fellow">
-      {rows.map(({id, name, meanScore, answerCount}) => (
-        <BarRow
-          key={id}
-          label={name}
-          value={ZWISCH_LEVEL_LABELS[getNearestLevel(meanScore)]}
-          detail={formatCount(answerCount, 'answer')}
-          fraction={meanScore / ZWISCH_LEVELS.length}
-        />
-      ))}
-    </Card>
-  );
-}
 
 function ResponseRates({responseCounts}) {
   return (
@@ -53,27 +25,48 @@ function ResponseRates({responseCounts}) {
   );
 }
 
-/** The figures of a GET /feedback/review/summary response that counts at least one request. */
-export function ReviewSummary({summary: {levelCounts, responseCounts}, fellows, isExpanded, onChangeExpanded}) {
-  const answeredCount = countAnswers(levelCounts);
-  const pendingCount = responseCounts.reduce((sum, counts) => sum + counts.pendingCount, 0);
+function Totals({summary: {levelCounts, responseCounts, unroutedCount}}) {
+  const sumCounts = (field) => responseCounts.reduce((sum, counts) => sum + counts[field], 0);
+  const answerCount = countAnswers(levelCounts);
+  const requestCounts = {
+    answeredCount: sumCounts('answeredCount'),
+    pendingCount: sumCounts('pendingCount') + unroutedCount,
+  };
+  const unrequestedCount = answerCount - requestCounts.answeredCount;
+  const hasRequests = requestCounts.answeredCount + requestCounts.pendingCount > 0;
+  const notes = [
+    unroutedCount > 0 && `Waiting includes ${formatCount(unroutedCount, 'request')} for you to route.`,
+    unrequestedCount > 0 && `The rate leaves out ${formatCount(unrequestedCount, 'answer')} given without a request.`,
+  ].filter(Boolean);
   return (
     <>
       <Grid columnCount={3}>
-        <StatTile label="Answered" value={formatNumber(answeredCount)} />
-        <StatTile label="Waiting" value={formatNumber(pendingCount)} />
-        <StatTile label="Response rate" value={`${computeResponsePercent({answeredCount, pendingCount})}%`} />
+        <StatTile label="Answered" value={formatNumber(answerCount)} />
+        <StatTile label="Waiting" value={formatNumber(requestCounts.pendingCount)} />
+        <StatTile label="Response rate" value={hasRequests ? `${computeResponsePercent(requestCounts)}%` : '–'} />
       </Grid>
-      {answeredCount > 0 && <AutonomyChart answers={levelCounts} />}
-      <Breakdown title="By level, fellow and attending" isExpanded={isExpanded} onChangeExpanded={onChangeExpanded}>
-        {answeredCount > 0 && (
-          <>
-            <LevelDistribution answers={levelCounts} />
-            <FellowLevels levelCounts={levelCounts} fellows={fellows} />
-          </>
-        )}
-        <ResponseRates responseCounts={responseCounts} />
-      </Breakdown>
+      {notes.length > 0 && (
+        <Text variant="caption" color="textMuted">
+          {notes.join(' ')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** The figures of a GET /feedback/review/summary response. `children` follow the totals. */
+export function ReviewSummary({summary, isExpanded, onChangeExpanded, children}) {
+  const {levelCounts, responseCounts} = summary;
+  return (
+    <>
+      <Totals summary={summary} />
+      {children}
+      {levelCounts.length + responseCounts.length > 0 && (
+        <Breakdown title="By level and attending" isExpanded={isExpanded} onChangeExpanded={onChangeExpanded}>
+          {levelCounts.length > 0 && <LevelDistribution answers={levelCounts} />}
+          {responseCounts.length > 0 && <ResponseRates responseCounts={responseCounts} />}
+        </Breakdown>
+      )}
     </>
   );
 }
