@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
-revision = "0015"
-down_revision = "0014"
+revision = "0017"
+down_revision = "0016"
 
 # No earlier version of a case is stored, so an existing answer keeps the case as it is now.
 COPY_RATED_OPERATIONS = """
