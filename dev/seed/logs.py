@@ -139,6 +139,7 @@ class LogGenerator:
             "note": self.random.choice(NOTES),
             "status": "pending" if case["attending_member_id"] else "unrouted",
             "created_at": case["logged_at"],
+            "is_unrequested": False,
         }
 
     def build_answer(self, case: Row) -> Row:

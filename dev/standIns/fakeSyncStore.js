@@ -11,6 +11,8 @@ function buildDefaultRecord(collection, {user, fellowship}) {
   const {editableFields, otherPushedFields, serverFields} = COLLECTIONS[collection];
   const defaults = {
     custom: true,
+    hasAttendingOverride: false,
+    isUnrequested: false,
     fellowId: user.id,
     ownerId: user.id,
     userId: user.id,

@@ -12,6 +12,7 @@ const FELLOW_MENU = [
   {name: 'Cases', label: 'Cases', icon: 'notebook-outline', sectionPaths: ['import']},
   {name: 'Activity', label: 'Activity', icon: 'gesture-tap'},
   {name: 'Stats', label: 'Stats', icon: 'chart-box-outline'},
+  {name: 'CaseFeedback', label: 'Case feedback', icon: 'message-text-outline', isSideMenuOnly: true},
   MORE,
 ];
 

@@ -26,7 +26,7 @@ export const COLLECTIONS = {
   cases: {
     editableFields: CASE_FIELD_NAMES,
     otherPushedFields: ['loggedAt', 'loggedLocalDate', 'importBatchId'],
-    serverFields: ['fellowId', 'programId', 'attendingMemberId'],
+    serverFields: ['fellowId', 'programId', 'attendingMemberId', 'hasAttendingOverride'],
     sortFields: ['surgeryDate', 'loggedAt'],
   },
   feedbackRequests: {
@@ -40,6 +40,9 @@ export const COLLECTIONS = {
       'comment',
       'answeredAt',
       'answeredVia',
+      'ratedOperation',
+      'isUnrequested',
+      'emailedAt',
     ],
     sortFields: ['createdAt'],
   },

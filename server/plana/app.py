@@ -33,7 +33,9 @@ from plana.enrollment.members.routes import blueprint as members_blueprint
 from plana.enrollment.programs.routes import blueprint as programs_blueprint
 from plana.enrollment.requirements.routes import blueprint as requirements_blueprint
 from plana.feedback.attendings.routes import blueprint as attendings_blueprint
+from plana.feedback.review.routes import blueprint as feedback_review_blueprint
 from plana.feedback.routes import blueprint as feedback_blueprint
+from plana.feedback.subscriptions.routes import blueprint as subscriptions_blueprint
 from plana.health.routes import blueprint as health_blueprint
 from plana.logbook.caller_lock import authorize_write_under_lock
 from plana.logbook.catalog.routes import blueprint as catalog_blueprint
@@ -58,6 +60,7 @@ BLUEPRINTS = [
     catalog_blueprint,
     faculty_blueprint,
     feedback_blueprint,
+    feedback_review_blueprint,
     health_blueprint,
     invitations_blueprint,
     join_requests_blueprint,
@@ -70,6 +73,7 @@ BLUEPRINTS = [
     programs_blueprint,
     requirements_blueprint,
     scores_blueprint,
+    subscriptions_blueprint,
     sync_blueprint,
     website_blueprint,
 ]

@@ -15,6 +15,7 @@ from plana.auth.cleanup import delete_expired_auth_rows
 from plana.core.database import db
 from plana.core.events.storage import check_event_log
 from plana.core.mail.delivery import send_due_mail, send_urgent_mail
+from plana.feedback.reminders import send_request_reminders
 from plana.notifications.listing import delete_expired_notifications
 from plana.privacy.processing import delete_expired_data_copies, process_privacy_requests
 from plana.summaries.sending import send_weekly_summaries
@@ -35,6 +36,7 @@ TASKS = [
     Task(process_privacy_requests, interval_seconds=5),
     Task(delete_expired_data_copies, interval_seconds=3600),
     Task(send_weekly_summaries, interval_seconds=60),
+    Task(send_request_reminders, interval_seconds=600),
     Task(delete_expired_notifications, interval_seconds=3600),
     Task(delete_expired_auth_rows, interval_seconds=3600),
 ]

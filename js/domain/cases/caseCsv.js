@@ -29,11 +29,15 @@ const COLUMNS = [...LEADING_COLUMNS, ...otherFields.map((field) => buildColumn(f
  */
 export const FORMULA_PREFIX = /^[=+\-@\t\r']/;
 
+export function buildCsv(headers, data) {
+  // Without the byte order mark, Excel does not read the file as UTF-8.
+  return Papa.BYTE_ORDER_MARK + Papa.unparse([headers, ...data], {escapeFormulae: FORMULA_PREFIX});
+}
+
 /** Each row is a case with its `procedure` (`{name, category, cptCode}`) and `locationName`. */
 export function buildCaseCsv(rows, {hasPrivateFields = false} = {}) {
   const columns = COLUMNS.filter(({isPrivate}) => hasPrivateFields || !isPrivate);
   const headers = columns.map(({label}) => label);
   const data = rows.map((row) => columns.map(({getText}) => getText(row)));
-  // Without the byte order mark, Excel does not read the file as UTF-8.
-  return Papa.BYTE_ORDER_MARK + Papa.unparse([headers, ...data], {escapeFormulae: FORMULA_PREFIX});
+  return buildCsv(headers, data);
 }

@@ -1,6 +1,7 @@
 // Reduces a log to grouped counts. The server returns the same shape for staff, so both compute the same figures.
 import {getNextDate} from '../calendar/dates';
 import {groupItems, memoizeByArgument} from '../collections';
+import {isUnassigned, UNASSIGNED_ATTENDING} from '../feedback/unassignedCases';
 import {getRequirementKeys} from '../operations/requirementKeys';
 import {normalizeName} from '../text/attendingNames';
 
@@ -44,7 +45,10 @@ export function sortByCaseCount(rows) {
 /** Returns `getAttendingKey(record)`: the linked member's id, or else the normalized typed name. */
 export function createAttendingKeyGetter() {
   const getNormalizedName = memoizeByArgument(normalizeName);
-  return (record) => record.attendingMemberId ?? getNormalizedName(record.attendingName);
+  return (record) =>
+    isUnassigned(record)
+      ? UNASSIGNED_ATTENDING.key
+      : (record.attendingMemberId ?? getNormalizedName(record.attendingName));
 }
 
 /** Counts `record` in the RoleCounts that `countsByKey` holds for `key`. */
@@ -107,7 +111,9 @@ export function summarizeCases(cases, getProcedure, attendingsById) {
     // A linked attending has the confirmed name. An unlinked one has the spelling that sorts first.
     attendingCounts: Array.from(countsByAttending, ([key, counts]) => ({
       key,
-      name: attendingsById.get(key)?.name ?? spellings.get(key),
+      name:
+        attendingsById.get(key)?.name ??
+        (key === UNASSIGNED_ATTENDING.key ? UNASSIGNED_ATTENDING.name : spellings.get(key)),
       ...counts,
     })),
     surgeryDates: Array.from(countsByDate.keys()),

@@ -1,14 +1,12 @@
 import {isInRange} from '../calendar/dateRanges';
-import {computeAutonomyTrend, getNearestLevel} from '../feedback/autonomy';
 import {computeFigures} from '../progress/figures';
 import {computeInsights} from '../progress/insights';
 import {countBothRoles} from '../progress/logSummary';
-import {formatMonth} from '../progress/months';
 import {describeProjection} from '../progress/requirements';
 import {DELETED_AUTHOR_NAME} from '../text/attendingNames';
-import {formatCount, formatDate, formatNumber, joinDetails} from '../text/formatting';
+import {formatDate, formatNumber, joinDetails} from '../text/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../text/labels';
-import {renderAutonomyChart} from './autonomyChart';
+import {renderAutonomy} from './autonomyChart';
 import {html} from './html';
 import {
   listNumericColumns,
@@ -61,19 +59,6 @@ function renderProgress(figures, fellowship) {
     renderNote('Counts are cumulative. A projection continues the average daily rate so far.'),
     renderStarterNotice(fellowship.requirementsConfirmed),
   ];
-}
-
-const describeTrendPoint = ({month, meanScore}) =>
-  `${ZWISCH_LEVEL_LABELS[getNearestLevel(meanScore)]} in ${formatMonth(month, 'MMMM YYYY')}`;
-
-function renderAutonomy(answers) {
-  const trend = computeAutonomyTrend(answers);
-  if (trend.length === 0) {
-    return renderNote('No feedback has been given yet.');
-  }
-  const endPoints = trend.length === 1 ? trend : [trend[0], trend.at(-1)];
-  const source = `Average Zwisch level by month, from ${formatCount(answers.length, 'answer')}`;
-  return [renderAutonomyChart(trend), renderNote(`${source}: ${endPoints.map(describeTrendPoint).join(', and ')}.`)];
 }
 
 function renderComment({comment, zwischLevel, attendingName, procedure, surgeryDate}) {
@@ -135,7 +120,7 @@ export function buildReviewReport({log, requirements, answers, today}, range) {
       renderSection('Requirement progress', renderProgress(figures, fellowship)),
       renderSection('Case mix this period', renderRoleTable('Category', categories, NO_CASES_MESSAGE)),
       renderSection('Attendings this period', renderRoleTable('Attending', attendings, NO_CASES_MESSAGE)),
-      answers && renderSection('Autonomy trend', renderAutonomy(answers)),
+      answers && renderSection('Autonomy by procedure group', renderAutonomy(answers)),
       answers && renderSection('Comments this period', renderBlocks(renderComments(answers, range))),
       renderSignedSection('Committee’s conclusion', renderConclusion()),
     ],

@@ -17,6 +17,7 @@ import {FacultySheet} from './FacultySheet';
 import {LinkNameSheet} from './LinkNameSheet';
 import {RemoveAttendingSheet} from './RemoveAttendingSheet';
 import {RouteRequestSheet} from './RouteRequestSheet';
+import {RoutingSections, useRoutingQueries} from './routing/RoutingSections';
 import {UnlinkNameSheet} from './UnlinkNameSheet';
 
 // One sheet is open at a time, and it can replace itself with `openSheet(name, props)`.
@@ -44,6 +45,7 @@ function DirectorySkeleton() {
 export function AttendingsScreen() {
   const canLink = usePermission('link_attendings');
   const unroutedQuery = useApiPages('/feedback/unrouted');
+  const routingQueries = useRoutingQueries();
   const query = combineQueries(useApiQuery('/attendings'), useApiQuery('/oversight/date'), unroutedQuery);
   const [sheet, setSheet] = useState(null);
   const openSheet = (name, props) => setSheet({Component: SHEETS[name], props});
@@ -60,6 +62,7 @@ export function AttendingsScreen() {
           {unroutedQuery.items.length > 0 && (
             <UnroutedSection query={unroutedQuery} today={today} openSheet={openSheet} />
           )}
+          <RoutingSections queries={routingQueries} today={today} />
         </Stack>
         <FacultySection faculty={directory.faculty} openSheet={openSheet} />
       </Columns>
@@ -75,7 +78,7 @@ export function AttendingsScreen() {
   );
 
   return (
-    <Screen title="Attendings" width="full" onRefresh={query.refetch}>
+    <Screen title="Attendings" width="full" onRefresh={combineQueries(query, routingQueries.all).refetch}>
       <QueryContent query={query} skeleton={<DirectorySkeleton />}>
         {renderDirectory}
       </QueryContent>

@@ -5,7 +5,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import BeforeValidator, WithJsonSchema
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import Label, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from plana.core.database import Query, db, load_dicts
@@ -27,7 +27,7 @@ TimestampCursor = Annotated[tuple[Timestamp, UUID], CURSOR_PARSER, CURSOR_JSON_S
 
 def load_page(
     query: Query,
-    sort_columns: Sequence[InstrumentedAttribute[Any]],
+    sort_columns: Sequence[InstrumentedAttribute[Any] | Label[Any]],
     cursor: tuple[object, ...] | None,
     page_size: int = PAGE_SIZE,
 ) -> tuple[list[dict[str, Any]], str | None]:

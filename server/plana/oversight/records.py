@@ -22,7 +22,7 @@ from plana.oversight.schemas import (
     ProgramCaseList,
     ProgramCasePage,
 )
-from plana.oversight.scope import LogScope, build_attending_key
+from plana.oversight.scope import UNLINKED_KEY, LogScope, build_attending_key
 
 LATEST_CASE_COUNT = 20
 
@@ -53,7 +53,7 @@ def match_filter(scope: LogScope, case_filter: FellowCaseFilter) -> ColumnElemen
         conditions.append(Case.procedure_id.in_(select(Procedure.id).filter_by(category=case_filter.category)))
     # A name without letters or digits has the empty key.
     if case_filter.attending_key is not None:
-        attending_key = build_attending_key(Case.attending_member_id, Case.normalized_attending_name)
+        attending_key = build_attending_key(Case.attending_member_id, UNLINKED_KEY)
         conditions.append(attending_key == case_filter.attending_key)
     if terms := fold_text(case_filter.query).split():
         conditions.append(match_any_id(Case.id, find_case_ids(and_(*conditions), terms)))

@@ -6,11 +6,16 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, bindparam, cast, func
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, and_, bindparam, case, cast, func
 
 from plana.core.date_range import InclusiveDateRange
 from plana.logbook.activities.models import Activity
 from plana.logbook.cases.models import Case
+
+# The attending key of the cases that were returned as "Not my case". A normalized name has no punctuation.
+UNASSIGNED_KEY = "(unassigned)"
+# The attending key of a case that has no linked member.
+UNLINKED_KEY = case((Case.has_attending_override, UNASSIGNED_KEY), else_=Case.normalized_attending_name)
 
 
 def build_attending_key(

@@ -10,8 +10,7 @@ from plana.core.date_range import ALL_DATES, InclusiveDateRange
 from plana.core.dates import get_today
 from plana.directory.programs import Program, Requirement
 from plana.feedback.models import FeedbackRequest
-from plana.feedback.queries import IS_ANSWERED, REQUESTS_QUERY
-from plana.logbook.cases.models import Case
+from plana.feedback.queries import IS_ANSWERED, LATEST_REQUEST_FIRST, REQUESTS_QUERY, SURGERY_DATE
 from plana.oversight.fellows import list_fellows, load_fellow
 from plana.oversight.schemas import FellowLog, FellowPeriod, FellowProfile, ReportedLog, ReviewAnswer, RosterGroup
 from plana.oversight.scope import LogScope
@@ -66,8 +65,9 @@ class ProgramReader:
 
     def list_answers(self, fellow: FellowProfile, date_range: InclusiveDateRange) -> list[ReviewAnswer]:
         query = REQUESTS_QUERY.where(
-            self.build_scope([fellow], date_range).match_cases(),
+            self.build_scope([fellow]).match_cases(),
+            date_range.match_dates(SURGERY_DATE),
             FeedbackRequest.fellow_id == fellow.id,
             IS_ANSWERED,
-        ).order_by(Case.surgery_date.desc(), FeedbackRequest.answered_at.desc())
+        ).order_by(*LATEST_REQUEST_FIRST)
         return [ReviewAnswer.model_validate(row) for row in load_dicts(query)]

@@ -15,7 +15,13 @@ from plana.directory.memberships import Membership
 from plana.logbook.activities.models import Activity
 from plana.logbook.cases.models import Case, CaseRole
 from plana.logbook.procedures.models import Procedure
-from plana.oversight.scope import IS_ACTIVITY_IN_SCOPE, IS_CASE_IN_SCOPE, build_attending_key
+from plana.oversight.scope import (
+    IS_ACTIVITY_IN_SCOPE,
+    IS_CASE_IN_SCOPE,
+    UNASSIGNED_KEY,
+    UNLINKED_KEY,
+    build_attending_key,
+)
 
 ROLE_COUNTS = [func.count().filter(Case.role == role).label(role.value) for role in CaseRole]
 IS_NOT_IMPORTED = Case.import_batch_id.is_(None)
@@ -57,14 +63,15 @@ def build_procedure_query() -> Query:
 
 def build_attending_query() -> Query:
     # All spellings that are linked to one member are one group.
-    unlinked_name = case((Case.attending_member_id.is_(None), Case.normalized_attending_name)).label("unlinked_name")
+    unlinked_name = case((Case.attending_member_id.is_(None), UNLINKED_KEY)).label("unlinked_name")
     # The "C" collation picks the same spelling as the app's string comparison.
     spelling = func.min(Case.attending_name.collate("C")).label("spelling")
     groups = group_cases(Case.attending_member_id, unlinked_name).add_columns(spelling).subquery()
+    unlinked_label = case((groups.c.unlinked_name == UNASSIGNED_KEY, "Unassigned"), else_=groups.c.spelling)
     return select(
         groups,
         build_attending_key(groups.c.attending_member_id, groups.c.unlinked_name).label("key"),
-        func.coalesce(Membership.faculty_name, groups.c.spelling).label("name"),
+        func.coalesce(Membership.faculty_name, unlinked_label).label("name"),
     ).outerjoin(Membership, Membership.id == groups.c.attending_member_id)
 
 

@@ -11,6 +11,7 @@ from plana.core.database import db
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.feedback.queries import match_confirmed_member
 from plana.logbook.activities.models import Activity
 from plana.logbook.cases.models import Case, CaseRole
 from plana.notifications.service import NotificationContent
@@ -64,9 +65,9 @@ def build_fellow_figures(week: ProgramWeek, member: Membership) -> Figures:
 
 
 def build_attending_figures(week: ProgramWeek, member: Membership) -> Figures:
-    is_own_request = FeedbackRequest.attending_member_id == member.id
+    is_own_request = match_confirmed_member(FeedbackRequest.attending_member_id, member.id)
     return {
-        "Cases you supervised": week.match_cases() & (Case.attending_member_id == member.id),
+        "Cases you supervised": week.match_cases() & match_confirmed_member(Case.attending_member_id, member.id),
         "Feedback requests you answered": week.match_answers() & is_own_request,
         "Feedback requests waiting for you": week.match_requests(FeedbackStatus.PENDING) & is_own_request,
     }

@@ -17,6 +17,7 @@ def test_pushed_case_is_pulled_with_its_server_owned_fields(fellow, attending, p
             "fellowId": str(fellow.user.id),
             "programId": str(program.id),
             "attendingMemberId": str(attending.membership.id),
+            "hasAttendingOverride": False,
         }
     ]
 

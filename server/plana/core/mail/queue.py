@@ -18,6 +18,15 @@ class MailLink:
 
 
 @dataclass(frozen=True)
+class MailItem:
+    """A row of a list, with its own button."""
+
+    title: str
+    description: str
+    link: MailLink
+
+
+@dataclass(frozen=True)
 class MailContent:
     """Plain text for the branded templates, which escape it. It must not contain a patient code or a diagnosis."""
 
@@ -25,6 +34,7 @@ class MailContent:
     paragraphs: Sequence[str]
     # Pairs of a label and a value, shown as a table.
     figures: Sequence[tuple[str, str]] = ()
+    linked_items: Sequence[MailItem] = ()
     code: str | None = None
     button: MailLink | None = None
     footer_link: MailLink | None = None

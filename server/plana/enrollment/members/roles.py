@@ -9,10 +9,12 @@ from plana.directory.users import User
 from plana.enrollment.members.schemas import RoleAssignment
 from plana.enrollment.revocation import revoke_invitations
 from plana.feedback.attendings.service import admit_faculty, release_faculty
+from plana.notifications.preferences import reopen_offer
 
 
 def end_role(member: Membership, next_role: MemberRole | None) -> None:
     """Withdraw what the current role of `member` grants and `next_role` does not. None means removal."""
+    reopen_offer(member)
     if member.role == MemberRole.FELLOW:
         member.fellowship_exit_date = get_today(member.program.time_zone)
     if member.role in FACULTY_ROLES and next_role not in FACULTY_ROLES:

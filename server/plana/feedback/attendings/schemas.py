@@ -7,6 +7,7 @@ from pydantic import Field
 from plana.core.schemas import Schema, SingleLineName, Text
 from plana.directory.admissions import UnconfirmedAdmission
 from plana.feedback.models import ZwischLevel
+from plana.feedback.schemas import RatedOperation
 from plana.logbook.cases.ordering import CaseCursorQuery
 from plana.logbook.cases.schemas import CaseView
 
@@ -77,6 +78,8 @@ class SupervisedCase(CaseView):
     note: str | None
     zwisch_level: ZwischLevel | None
     comment: str | None
+    rated_operation: RatedOperation | None = None
+    has_answer: bool = Field(False, description="Also true if a previous attending of the case answered.")
 
 
 class SupervisedCasePage(Schema):

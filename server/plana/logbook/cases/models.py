@@ -76,6 +76,7 @@ class Case(SyncedEntity):
                 "attending_name",
                 "logged_local_date",
                 "import_batch_id",
+                "has_attending_override",
             ],
             postgresql_where=text("deleted_at IS NULL"),
         ),

@@ -40,6 +40,7 @@ class CaseRecord(CaseItem):
     fellow_id: UUID
     program_id: UUID
     attending_member_id: UUID | None
+    has_attending_override: bool = Field(False, description="Routing or “Not my case” set `attendingMemberId`.")
 
 
 class OperationView(Schema):

@@ -91,6 +91,7 @@ class FeedbackRequestCollection(Collection[FeedbackRequestItem]):
             "status": status,
             "attending_member_id": recipient_id,
             "withdrawal_reason": withdrawal_reason,
+            "is_unrequested": False,
             **dict.fromkeys(("zwisch_level", "comment", "answered_at", "answered_via")),
         }
 
@@ -107,4 +108,4 @@ class FeedbackRequestCollection(Collection[FeedbackRequestItem]):
 
     def handle_written_rows(self, rows: list[RowValues]) -> None:
         if self.opened_request_ids:
-            notify_routed_requests(self.opened_request_ids)
+            notify_routed_requests(self.context.clock, self.opened_request_ids)

@@ -28,6 +28,12 @@
             {% endfor %}
           </table>
           {% endif %}
+          {% for item in content.linked_items %}
+          <p style="margin: 0; padding: 14px 0; border-top: 1px solid #dde6e6">
+            <b>{{ item.title }}</b><br>{{ item.description }}<br>
+            <a href="{{ item.link.url }}" style="display: inline-block; margin-top: 8px; padding: 11px 20px; border-radius: 22px; background: #0b7575; color: #ffffff; font-weight: 600; text-decoration: none">{{ item.link.label }}</a>
+          </p>
+          {% endfor %}
           {% if content.code %}
           <p style="margin: 16px 0; padding: 16px; border-radius: 12px; background: #dcf7f7; color: #0b7575; font-size: 28px; line-height: 34px; font-weight: 700; letter-spacing: 4px; text-align: center">{{ content.code }}</p>
           {% endif %}
