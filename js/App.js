@@ -12,19 +12,8 @@ import {ServicesContext} from './state/services';
 import {createStore} from './store';
 import {SystemThemeProvider} from './theme/SystemThemeProvider';
 
-/** Everything that the lock hides: screens, sheets and toasts. */
-function AppContent() {
-  return (
-    <ToastProvider>
-      <PushProvider>
-        <RootNavigator />
-      </PushProvider>
-    </ToastProvider>
-  );
-}
-
-/** @param {{services: import('./state/services').Services}} props */
-export function App({services}) {
+/** @param {{services: import('./state/services').Services, launchUrl?: string}} props */
+export function App({services, launchUrl}) {
   const [store] = useState(() => createStore(services));
 
   useEffect(() => store.dispatch(startLifecycle()), [store]);
@@ -37,7 +26,11 @@ export function App({services}) {
             <SystemThemeProvider>
               <ErrorBoundary>
                 <LockGate>
-                  <AppContent />
+                  <ToastProvider>
+                    <PushProvider>
+                      <RootNavigator launchUrl={launchUrl} />
+                    </PushProvider>
+                  </ToastProvider>
                 </LockGate>
               </ErrorBoundary>
             </SystemThemeProvider>

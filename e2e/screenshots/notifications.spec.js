@@ -36,6 +36,13 @@ test('notification settings', async ({openApp}) => {
   await captureWithText(page, 'Connect to change these', 'notification-settings-disabled');
 });
 
+test('notification settings in a browser without notifications', async ({openApp}) => {
+  const page = await openApp({user: 'noor', path: SETTINGS_PATH});
+  await page.addInitScript(() => delete window.Notification);
+  await page.reload();
+  await captureWithText(page, 'This browser can’t show reminders', 'notification-settings-unsupported');
+});
+
 test('notification settings before their first download', async ({openApp}) => {
   const handlePreferences = (route) => route.abort();
   const page = await openWithPermission(openApp, {user: 'luis', path: SETTINGS_PATH, handlePreferences});

@@ -1,7 +1,7 @@
 const {expect} = require('./fixtures');
 const {dropTimeouts} = require('./timers');
 
-// The value in js/components/Toast.js.
+// The value in js/components/status/Toast.js.
 const TOAST_DURATION_MS = 5000;
 
 /** Keeps each later toast of `page` open until another replaces it, because a capture can take longer than a toast. */

@@ -13,6 +13,7 @@ import {selectSessionEndReason, selectSessionStatus} from '../state/sessionSlice
 import {selectAccount} from '../sync/accountSelectors';
 import {useTheme} from '../theme/theme';
 import {AccountPrompts} from './AccountPrompts';
+import {useLatestLink, usePendingLink} from './links';
 import {buildScreenMap} from './screenMap';
 import {StackNavigator} from './StackNavigator';
 
@@ -30,12 +31,13 @@ function LaunchScreen() {
   );
 }
 
-function AccountNavigator() {
+function AccountNavigator({link}) {
   const services = useServices();
   const {dark, colors} = useTheme();
   const account = useSelector(selectAccount);
   const hasSignedOut = useSelector(selectSessionEndReason) === 'signed_out';
   const screenMap = useMemo(() => buildScreenMap(account, services), [account, services]);
+  const linking = usePendingLink(screenMap.linking, link, Boolean(account));
   const theme = useMemo(
     () => ({...DefaultTheme, dark, colors: {...colors, card: colors.surface, notification: colors.accent}}),
     [dark, colors],
@@ -47,7 +49,7 @@ function AccountNavigator() {
         // A new user or role gets a new container, which resolves the current URL against its own screens.
         key={`${account?.user.id}:${screenMap.menuNames.tabNames}`}
         initialState={hasSignedOut ? {routes: [{name: screenMap.initialRouteName}]} : undefined}
-        linking={screenMap.linking}
+        linking={linking}
         documentTitle={DOCUMENT_TITLE}
         theme={theme}>
         <OverlayHost>
@@ -59,16 +61,18 @@ function AccountNavigator() {
   );
 }
 
-export function RootNavigator() {
+export function RootNavigator({launchUrl}) {
   const dispatch = useDispatch();
   const {dark, colors} = useTheme();
-  const status = useSelector(selectSessionStatus);
+  const sessionStatus = useSelector(selectSessionStatus);
+  const link = useLatestLink(launchUrl);
+  const status = link ? sessionStatus : 'restoring';
   return (
     <View style={[styles.root, {backgroundColor: colors.background}]}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       {status === 'restoring' && <LaunchScreen />}
       {status === 'failed' && <ErrorState error={RESTORE_ERROR} onRetry={() => dispatch(restoreSession())} />}
-      {(status === 'signedIn' || status === 'signedOut') && <AccountNavigator />}
+      {(status === 'signedIn' || status === 'signedOut') && <AccountNavigator link={link} />}
     </View>
   );
 }

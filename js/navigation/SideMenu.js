@@ -15,6 +15,8 @@ import {useServices} from '../state/services';
 import {selectAccount} from '../sync/accountSelectors';
 import {createStyleHook} from '../theme/theme';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
+import {describeUnreadCount, UnreadBadge} from './UnreadBadge';
+import {useUnreadCounts} from './useUnreadCounts';
 
 // React Native ignores aria-current, and ARIA does not allow aria-selected on a button.
 const CURRENT_ITEM_PROPS = {app: {'aria-selected': true}, web: {'aria-current': 'page'}};
@@ -36,6 +38,7 @@ export function SideMenu({items, stackRoutes, stackState, navigation}) {
   const {clientType} = useServices();
   const insets = useSafeAreaInsets();
   const account = useSelector(selectAccount);
+  const unreadCounts = useUnreadCounts(items);
   const currentName = getCurrentItemName(items, stackRoutes, stackState);
 
   function openItem({name, isSideMenuOnly}) {
@@ -63,6 +66,7 @@ export function SideMenu({items, stackRoutes, stackState, navigation}) {
             <Touchable
               key={item.name}
               label={item.label}
+              accessibilityHint={describeUnreadCount(unreadCounts[item.name])}
               {...(isCurrent && CURRENT_ITEM_PROPS[clientType])}
               onPress={() => openItem(item)}
               style={[styles.item, isCurrent && styles.currentItem]}>
@@ -70,6 +74,7 @@ export function SideMenu({items, stackRoutes, stackState, navigation}) {
               <Text weight="medium" color={color}>
                 {item.label}
               </Text>
+              <UnreadBadge count={unreadCounts[item.name]} style={styles.badge} />
             </Touchable>
           );
         })}
@@ -102,5 +107,6 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADII.pill,
   },
   currentItem: {backgroundColor: colors.onGradient},
+  badge: {marginLeft: 'auto'},
   account: {padding: SPACING.xl, paddingTop: 0},
 }));

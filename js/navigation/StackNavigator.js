@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {TABS_ROUTE_NAME} from '../components/hooks/useOpenScreen';
 import {useServices} from '../state/services';
 import {useIsMotionReduced, useIsWideLayout} from '../theme/theme';
+import {getScreenId} from './links';
 import {renderScreenBoundary} from './ScreenBoundary';
 import {buildScreenOptions, STACK_SCREEN_OPTIONS} from './screenOptions';
 import {SideMenu} from './SideMenu';
@@ -37,6 +38,7 @@ export function StackNavigator({screenMap: {menuItems, tabs, stackRoutes}}) {
           key={route.name}
           name={route.name}
           component={route.component}
+          getId={getScreenId}
           options={buildScreenOptions(route, {isAnimated, isInSideMenu: isInSideMenu(route)})}
         />
       ))}

@@ -4,9 +4,12 @@ import {Text} from '../components/content/Text';
 import {Touchable} from '../components/controls/Touchable';
 import {createStyleHook} from '../theme/theme';
 import {RADII, SPACING} from '../theme/tokens';
+import {describeUnreadCount, UnreadBadge} from './UnreadBadge';
+import {useUnreadCounts} from './useUnreadCounts';
 
 export function TabBar({tabs, state, descriptors, navigation, insets}) {
   const styles = useStyles();
+  const unreadCounts = useUnreadCounts(tabs);
   const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
 
   function pressTab({key, name}) {
@@ -25,6 +28,7 @@ export function TabBar({tabs, state, descriptors, navigation, insets}) {
             key={name}
             role="tab"
             label={label}
+            accessibilityHint={describeUnreadCount(unreadCounts[name])}
             aria-selected={isSelected}
             onPress={() => pressTab(state.routes[index])}
             style={styles.tab}>
@@ -40,6 +44,7 @@ export function TabBar({tabs, state, descriptors, navigation, insets}) {
               style={styles.label}>
               {label}
             </Text>
+            <UnreadBadge count={unreadCounts[name]} style={styles.badge} />
           </Touchable>
         );
       })}
@@ -52,5 +57,6 @@ const useStyles = createStyleHook(({colors}) => ({
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm},
   indicator: {alignItems: 'center', width: 54, paddingVertical: 3, overflow: 'hidden', borderRadius: RADII.pill},
   selectedIndicator: {backgroundColor: colors.selectedBackground},
+  badge: {position: 'absolute', top: SPACING.xs, left: '50%', marginLeft: SPACING.sm},
   label: {fontSize: 11},
 }));

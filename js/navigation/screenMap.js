@@ -1,4 +1,5 @@
 import {TABS_ROUTE_NAME} from '../components/hooks/useOpenScreen';
+import {getStateFromLinkPath} from './links';
 import {listMenuItems} from './menus';
 import {listRoutes} from './routes';
 
@@ -21,6 +22,10 @@ export function buildScreenMap(account, {serverUrl, clientType}) {
     initialRouteName,
     menuNames: {tabNames: tabs.map(getName), sideMenuNames: menuItems.map(getName)},
     // With initialRouteName, a screen that is opened by its URL has a screen to go back to.
-    linking: {prefixes: ['plana://', serverUrl], config: {path: 'app', initialRouteName, screens}},
+    linking: {
+      prefixes: ['plana://', serverUrl],
+      config: {path: 'app', initialRouteName, screens},
+      getStateFromPath: getStateFromLinkPath,
+    },
   };
 }

@@ -10,16 +10,8 @@ import {
   resetStreak,
   TICK_SECONDS,
 } from './gameState';
-import {addVectors, getAngle, getDistance, subtractVectors} from './geometry';
-import {
-  classifySpacing,
-  findGuidePoint,
-  getRingPoint,
-  isOnRing,
-  isRingClosed,
-  MIN_SPOTS_PER_RING,
-  RING_RADIUS,
-} from './laserRing';
+import {addVectors, FIELD_RADIUS, getAngle, getDistance, getPolarPoint, ORIGIN, subtractVectors} from './geometry';
+import {classifySpacing, findGuidePoint, isOnRing, isRingClosed, MIN_SPOTS_PER_RING, RING_RADIUS} from './laserRing';
 import {generateRandomValues, pickItem} from './random';
 
 const DURATION_TICKS = convertToTicks(60);
@@ -37,7 +29,7 @@ const FIRST_SPREAD_SECONDS = 10;
 const MIN_SPREAD_SECONDS = 3;
 const SPREAD_RATIO_PER_LEVEL = 0.92;
 const MAX_DRIFT_AMPLITUDE = 13;
-const BEAM_DEGREES_PER_SECOND = 130;
+const BEAM_UNITS_PER_SECOND = 150;
 
 // Ordered from bare periphery to sites among the vessels and beside the macula. Each level adds one site.
 // prettier-ignore
@@ -124,21 +116,22 @@ function fireLaser(state, point) {
   return isOnRing(state.tear, point) ? addSpot(fired, point) : recordFundusEvent(resetStreak(fired), 'offRing', point);
 }
 
-/** On a keyboard, the arrow keys move an aiming beam around the ring. */
-function rotateBeam(state, {keyDirection, isActionKeyPressed}) {
-  if (keyDirection.x === 0 && !isActionKeyPressed) {
+/** On a keyboard, the arrow keys move an aiming beam across the field. Like a finger, it does not follow the tear. */
+function moveBeam(state, {keyDirection, isActionKeyPressed}) {
+  const isMoving = keyDirection.x !== 0 || keyDirection.y !== 0;
+  if (!isMoving && !isActionKeyPressed) {
     return state;
   }
-  const angle = state.beamAngle ?? getAngle(state.tear, state.tear.guidePoint);
-  return {...state, beamAngle: angle + keyDirection.x * BEAM_DEGREES_PER_SECOND * TICK_SECONDS};
+  const startPoint = state.beamPoint ?? addVectors(state.tear.guidePoint, getEyeOffset(state));
+  const distance = isMoving ? BEAM_UNITS_PER_SECOND * TICK_SECONDS : 0;
+  const endPoint = getPolarPoint(startPoint, getAngle(ORIGIN, keyDirection), distance);
+  return {...state, beamPoint: getDistance(ORIGIN, endPoint) <= FIELD_RADIUS ? endPoint : startPoint};
 }
 
 /** Returns the target of this tick's shot in fundus coordinates, or null. */
 function getShotPoint(state, input) {
-  if (input.tapPoint) {
-    return subtractVectors(input.tapPoint, getEyeOffset(state));
-  }
-  return input.isActionKeyPressed ? getRingPoint(state.tear, state.beamAngle) : null;
+  const fieldPoint = input.tapPoint ?? (input.isActionKeyPressed ? state.beamPoint : null);
+  return fieldPoint && subtractVectors(fieldPoint, getEyeOffset(state));
 }
 
 const MAX_SHOT_COUNT = Math.ceil(DURATION_TICKS / SHOT_COOLDOWN_TICKS);
@@ -151,7 +144,7 @@ export const laserTear = {
     return openTear({
       ...createBaseState(seed, DURATION_TICKS),
       closedTear: null,
-      beamAngle: null,
+      beamPoint: null,
       nextShotTick: 0,
       sealedCount: 0,
       detachedCount: 0,
@@ -159,7 +152,7 @@ export const laserTear = {
   },
 
   updateState(previousState, input) {
-    const state = rotateBeam(advanceClock(previousState), input);
+    const state = moveBeam(advanceClock(previousState), input);
     if (state.tick >= state.tear.detachTick) {
       return detachTear(state);
     }

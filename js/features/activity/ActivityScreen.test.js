@@ -14,6 +14,12 @@ test('acceptance check 11: Undo within 5 seconds leaves the count unchanged', as
   expect(getTile('0 Lasers')).toBeOnTheScreen();
 });
 
+test('a tap plays a haptic impact', async () => {
+  const {services} = await renderApp({path: 'activity'});
+  await pressButton(/Lasers. Log one/);
+  expect(services.haptics.playEffect.mock.calls).toEqual([['impact']]);
+});
+
 test('Undo disappears after 5 seconds', async () => {
   await renderApp({path: 'activity'});
   await pressButton(/Lasers. Log one/);

@@ -3,6 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {useToast} from '../../components/status/Toast';
 import {formatActivityCount} from '../../domain/activities/activities';
+import {useServices} from '../../state/services';
 import {selectFellowship} from '../../sync/accountSelectors';
 import {deleteRecords, saveRecords} from '../../sync/recordActions';
 
@@ -10,6 +11,7 @@ import {deleteRecords, saveRecords} from '../../sync/recordActions';
 export function useLogActivities() {
   const dispatch = useDispatch();
   const showToast = useToast();
+  const {haptics} = useServices();
   const {programId} = useSelector(selectFellowship);
   const [undoEntries] = useAsyncAction((ids) => dispatch(deleteRecords({activities: ids})));
 
@@ -17,6 +19,7 @@ export function useLogActivities() {
     const createdAt = new Date().toISOString();
     const ids = Array.from({length: count}, () => createUuid());
     await dispatch(saveRecords({activities: ids.map((id) => ({id, programId, type, date, createdAt}))}));
+    haptics.playEffect('impact');
     showToast({
       message: `${formatActivityCount(count, type)} logged`,
       action: {label: 'Undo', onPress: () => undoEntries(ids)},

@@ -20,7 +20,7 @@ export const GAMES = [
       controls: 'Tap the teal marker to work your way around the tear.',
       combo: 'Even spacing builds your combo.',
       penalty: 'Macula, disc and vessel hits cost you.',
-      keyboard: 'Left and right arrows aim. Space fires.',
+      keyboard: 'The arrow keys move the red beam. Space fires.',
     },
     rules: laserTear,
     Scene: LaserScene,

@@ -11,11 +11,26 @@ import {ErrorState} from '../../components/status/EmptyState';
 import {Skeleton, SkeletonRows} from '../../components/status/Skeleton';
 import {listReceivableTypes, NOTIFICATION_TYPES} from '../../domain/account/notificationTypes';
 import {selectIsOnline} from '../../state/deviceSlice';
+import {useServices} from '../../state/services';
 import {selectAccount} from '../../sync/accountSelectors';
 import {NotificationTypeRow} from './NotificationTypeRow';
 import {PermissionBanner} from './PermissionBanner';
 import {refreshPreferences, selectPreferences, setTypeEnabled} from './preferences';
 import {usePush} from './PushContext';
+
+const DELIVERY_NOTES = {
+  app: {
+    icon: 'cellphone',
+    title: 'Your phone decides when to check',
+    subtitle:
+      'While Plana is closed, feedback and updates can take a few hours to show. Reminders don’t wait for that.',
+  },
+  web: {
+    icon: 'tab',
+    title: 'Only while Plana is open',
+    subtitle: 'A browser shows no notification or reminder after you close this tab. The phone app does.',
+  },
+};
 
 /** Shows the requested value while the server saves it, and returns to `isEnabled` if that fails. */
 function PreferenceRow({type, isEnabled, isDisabled}) {
@@ -38,6 +53,7 @@ function PreferenceRow({type, isEnabled, isDisabled}) {
 }
 
 function PreferenceList({enabledTypes, isOnline}) {
+  const {clientType} = useServices();
   const receivableTypes = listReceivableTypes(useSelector(selectAccount));
   // A type that was enabled in an earlier role stays listed until the user disables it.
   const types = Object.keys(NOTIFICATION_TYPES).filter((type) => [...receivableTypes, ...enabledTypes].includes(type));
@@ -54,10 +70,11 @@ function PreferenceList({enabledTypes, isOnline}) {
       </RowGroup>
       <Section title="Good to know">
         <RowGroup>
+          <ListRow {...DELIVERY_NOTES[clientType]} />
           <ListRow
             icon="email-outline"
             title="They come by email too"
-            subtitle="Feedback and program updates show here while Plana is open, and always go to your email."
+            subtitle="Feedback and program updates always go to your email."
           />
           <ListRow
             icon="shield-check-outline"

@@ -39,3 +39,8 @@ test.each([
   await renderSettings({...DENIED, stored: {enabledTypes: [type]}});
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test('the reminder switch explains that the browser cannot show reminders', async () => {
+  await renderSettings({...DENIED, device: {permission: 'unsupported'}});
+  expect(screen.getByRole('switch', {name: /^Logging reminders, This browser can’t show reminders/})).toBeOnTheScreen();
+});

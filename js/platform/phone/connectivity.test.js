@@ -3,9 +3,9 @@ import {createConnectivity} from './connectivity';
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 
-test('reachability is checked against the Plana server', () => {
-  createConnectivity('https://plana.test');
-  expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://plana.test/health');
+test('reachability polling is disabled', () => {
+  createConnectivity();
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
 test.each([
@@ -14,7 +14,7 @@ test.each([
   [null, true],
 ])('isConnected %s is reported as isOnline %s', (isConnected, expected) => {
   const listener = jest.fn();
-  createConnectivity('https://plana.test').subscribe(listener);
+  createConnectivity().subscribe(listener);
   NetInfo.addEventListener.mock.lastCall[0]({isConnected});
   expect(listener).toHaveBeenCalledWith(expected);
 });

@@ -22,7 +22,7 @@ export function createPhoneServices(serverUrl) {
     storage: createStorage(createAsyncStorage('plana')),
     tokenStorage,
     instanceChannel: createInstanceChannel(),
-    connectivity: createConnectivity(serverUrl),
+    connectivity: createConnectivity(),
     files,
     biometrics,
     haptics,

@@ -5,5 +5,7 @@ import appConfig from '../../../app.json';
 import {App} from '../../App';
 
 export function startPhoneApp(services) {
-  AppRegistry.registerComponent(appConfig.name, () => () => <App services={services} />);
+  AppRegistry.registerComponent(appConfig.name, () => ({launchUrl}) => (
+    <App services={services} launchUrl={launchUrl} />
+  ));
 }

@@ -107,6 +107,21 @@ test('going back during play pauses the game', async () => {
   expect(screen.getByRole('heading', {name: 'Paused'})).toBeOnTheScreen();
 });
 
+test('Close during the resume countdown pauses the round again', async () => {
+  await renderRunningGame();
+  await pressButton('Pause');
+  await pressButton('Resume');
+  await pressButton('Close');
+  expect(screen.getByRole('heading', {name: 'Paused'})).toBeOnTheScreen();
+});
+
+test('a laser spot plays one haptic impact', async () => {
+  const {services} = await renderGame();
+  await startRound();
+  await tapLaserGuide();
+  expect(services.haptics.playEffect.mock.calls).toEqual([['impact']]);
+});
+
 test('Quit closes a paused game', async () => {
   await renderRunningGame();
   await pressButton('Pause');

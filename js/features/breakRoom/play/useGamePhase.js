@@ -21,7 +21,7 @@ export function useGamePhase(initialPhase) {
   }, [pauseGame]);
 
   // An app cannot disable Android's back gesture, so a drag from the edge pauses the round and does not discard it.
-  usePreventRemove(phase === 'playing', pauseGame);
+  usePreventRemove(isPausable(phase), pauseGame);
 
   return {phase, setPhase, pauseGame};
 }

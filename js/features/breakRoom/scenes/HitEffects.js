@@ -1,8 +1,9 @@
-import {memo, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {Circle, Path, Text as SvgText} from 'react-native-svg';
 import {COLLISION_PENALTY_SECONDS} from '../../../domain/games/floaterFlap';
 import {EFFECT_TICKS} from '../../../domain/games/gameState';
 import {clamp, FIELD_RADIUS, getPolarPoint, ORIGIN} from '../../../domain/games/geometry';
+import {useServices} from '../../../state/services';
 import {useIsMotionReduced} from '../../../theme/theme';
 import {FONTS} from '../../../theme/tokens';
 import {useGameSelector} from './GameLoopContext';
@@ -42,15 +43,22 @@ const FISH_EGGS = createArtwork(
   }),
 );
 
-const SUCCESS = {burst: createBurst('#8ff0e6'), burstScale: 1.3, color: '#c9fff8', fontSize: 19};
-const BONUS = {burst: createBurst('#ffd45e'), burstScale: 0.55, color: '#ffe49a', fontSize: 14};
-const WARNING = {...BONUS, burstScale: 0.35};
-const PENALTY = {burst: createBurst('#ff3b30'), burstScale: 0.9, color: '#ffd2cc', fontSize: 17};
+const SUCCESS = {burst: createBurst('#8ff0e6'), burstScale: 1.3, color: '#c9fff8', fontSize: 19, haptic: 'success'};
+const BONUS = {burst: createBurst('#ffd45e'), burstScale: 0.55, color: '#ffe49a', fontSize: 14, haptic: 'impact'};
+const WARNING = {...BONUS, burstScale: 0.35, haptic: 'selection'};
+const PENALTY = {burst: createBurst('#ff3b30'), burstScale: 0.9, color: '#ffd2cc', fontSize: 17, haptic: 'error'};
 
-/** The appearance of each event type that the rules record. */
+/** The appearance and the haptic effect of each event type that the rules record. */
 const EFFECT_STYLES = {
   // A rising label would cover the guide to the next spot.
-  spot: {burst: createBurst('#9dff8a'), burstScale: 0.45, color: '#ffffff', fontSize: 11, isLabelFixed: true},
+  spot: {
+    burst: createBurst('#9dff8a'),
+    burstScale: 0.45,
+    color: '#ffffff',
+    fontSize: 11,
+    isLabelFixed: true,
+    haptic: 'impact',
+  },
   crowded: {...WARNING, text: 'Too close'},
   wide: {...WARNING, text: 'Too far apart'},
   offRing: {...WARNING, text: 'Off the ring'},
@@ -59,7 +67,7 @@ const EFFECT_STYLES = {
   macula: {...PENALTY, text: 'Macula!'},
   sealed: {...SUCCESS, text: 'Sealed'},
   detached: {...PENALTY, burstScale: 1.4, text: 'Detached'},
-  cleared: {...SUCCESS, burstScale: 0.6},
+  cleared: {...SUCCESS, burstScale: 0.6, haptic: 'impact'},
   asteroid: BONUS,
   collision: {...PENALTY, text: `Snag! −${COLLISION_PENALTY_SECONDS} s`},
   steadySeal: {...SUCCESS, text: 'Steady'},
@@ -131,6 +139,14 @@ function EffectSlot({slotIndex}) {
   if (activeEffect && activeEffect !== effect) {
     setEffect(activeEffect);
   }
+
+  const {haptics} = useServices();
+  useEffect(() => {
+    if (effect) {
+      haptics.playEffect(EFFECT_STYLES[effect.type].haptic);
+    }
+  }, [haptics, effect]);
+
   return effect && <HitEffect slotIndex={slotIndex} type={effect.type} points={effect.points} />;
 }
 

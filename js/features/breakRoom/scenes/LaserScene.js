@@ -1,6 +1,7 @@
 import {memo, useId} from 'react';
 import {Circle} from 'react-native-svg';
 import {EFFECT_TICKS} from '../../../domain/games/gameState';
+import {subtractVectors} from '../../../domain/games/geometry';
 import {getRingPoint, RING_RADIUS} from '../../../domain/games/laserRing';
 import {getEyeOffset, getSpreadFraction} from '../../../domain/games/laserTear';
 import {DARK_COLORS} from '../../../theme/tokens';
@@ -100,7 +101,7 @@ function RingedTear({slotIndex}) {
   );
 }
 
-const selectBeamPoint = ({tear, beamAngle}) => beamAngle !== null && getRingPoint(tear, beamAngle);
+const selectBeamPoint = (state) => state.beamPoint && subtractVectors(state.beamPoint, getEyeOffset(state));
 
 export function LaserScene() {
   return (
