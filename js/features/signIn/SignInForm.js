@@ -19,7 +19,7 @@ export function SignInForm({email = '', children}) {
 
   return (
     <>
-      <AccountEmailField control={control} {...buildNextKeyProps(() => setFocus('password'))} />
+      <AccountEmailField control={control} autoComplete="username" {...buildNextKeyProps(() => setFocus('password'))} />
       <CurrentPasswordField
         control={control}
         action={{label: 'Forgot password?', onPress: () => openScreen('ResetPassword', {email: getValues('email')})}}

@@ -12,6 +12,7 @@ MAX_REQUEST_BYTES = 2 * 1024 * 1024
 DATABASE_CONNECT_TIMEOUT_SECONDS = 10
 # Each of gunicorn's 4 threads needs one connection for its request and one for rate limits.
 DATABASE_POOL_SIZE = 8
+SHA256_PATTERN = "[0-9A-F]{2}(:[0-9A-F]{2}){31}"
 
 
 class Settings(BaseSettings):
@@ -36,6 +37,9 @@ class Settings(BaseSettings):
     mail_username: str | None = None
     mail_password: str | None = None
     mail_sender: str = "Plana <plana@localhost>"
+    # The phone app's signing identities, which the /.well-known files publish. Fingerprints are comma-separated.
+    apple_team_id: str | None = Field(None, pattern=r"^[0-9A-Z]{10}$")
+    android_certificate_fingerprints: str | None = Field(None, pattern=rf"^{SHA256_PATTERN}(,{SHA256_PATTERN})*$")
 
     def build_flask_config(self) -> dict[str, object]:
         return {
