@@ -8,9 +8,10 @@ const MAX_COMPLETION_COUNT = 6;
 const MAX_FRAGMENT_WORD_COUNT = 4;
 const USUAL_SPELLING_COUNT = 3;
 
-function getPriority({term, rank}) {
+/** Usual spellings come first, and among them single words. A lower number is a higher priority. */
+function getPriority({phrase, term, rank}) {
   const isClinical = term in SURGICAL_TERMS || term in FINDING_TERMS || term in DEPENDENT_TERMS;
-  return isClinical ? Number(rank >= USUAL_SPELLING_COUNT) : 2;
+  return isClinical ? 2 * Number(rank >= USUAL_SPELLING_COUNT) + Number(phrase.includes(' ')) : 4;
 }
 
 const CONNECTIVES = ['with', 'and'].map((phrase) => ({phrase, term: 'separator'}));

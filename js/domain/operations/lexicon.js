@@ -16,7 +16,7 @@ const SPELLINGS = {
   terminator: TERMINATOR,
 };
 // The size of a band, the degrees of a laser, or "x2".
-const NEUTRAL_NUMBER = /^x?\d{1,4}$/;
+const NEUTRAL_NUMBER = /^(x|x?\d{1,4})$/;
 const MIN_LENGTH_FOR_ONE_TYPO = 6;
 const MIN_LENGTH_FOR_TWO_TYPOS = 11;
 
@@ -43,12 +43,17 @@ function countTypos(word, knownWord) {
 
 /** Returns the vocabulary word that `word` misspells, or else `word`. Abbreviations are too short to correct. */
 function correctSpelling(word) {
-  if (word.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(word) || KNOWN_WORDS.has(toSingular(word))) {
+  if (/\d/.test(word) || KNOWN_WORDS.has(toSingular(word))) {
     return word;
   }
   const maxDistance = word.length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
   const [nearest] = [...KNOWN_WORDS]
-    .filter((known) => known[0] === word[0] && Math.abs(known.length - word.length) <= maxDistance)
+    .filter(
+      (known) =>
+        known.length >= MIN_LENGTH_FOR_ONE_TYPO &&
+        known[0] === word[0] &&
+        Math.abs(known.length - word.length) <= maxDistance,
+    )
     .map((known) => ({known, distance: countTypos(word, known)}))
     .sort((first, second) => first.distance - second.distance);
   return nearest?.distance <= maxDistance ? nearest.known : word;

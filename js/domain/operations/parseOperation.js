@@ -22,6 +22,16 @@ const includesCredit = (first, second) => second.requirementKeys.every((key) => 
 const hasSameCredit = (first, second) =>
   Boolean(first && second) && includesCredit(first, second) && includesCredit(second, first);
 
+/** Two readings are consistent if they have one procedure, or if one only adds to the credit of the other. */
+function isConsistent(first, second) {
+  const [lesser, greater] = [first, second].sort(
+    (one, other) => one.requirementKeys.length - other.requirementKeys.length,
+  );
+  const addsCredit =
+    lesser.requirementKeys.length > 0 && includesCredit(greater, lesser) && !includesCredit(lesser, greater);
+  return first.procedureId === second.procedureId || addsCredit;
+}
+
 /** Returns the findings that `diagnosis` asserts, those that it only suspects, and its eye. */
 export function readDiagnosis(diagnosis) {
   const {terms, optionalTerms, eye} = readTerms(diagnosis.slice(0, MAX_TEXT_LENGTH));
@@ -62,11 +72,7 @@ function parseCatalogOperation({text, cptText, diagnosis}, procedures) {
   ).candidates;
   const [byWording] = interpretTerms(wording.terms).candidates;
   const [byCodes] = interpretTerms(codes.terms).candidates;
-  // The wording and the codes agree if one only adds to the other.
-  const extendsCredit = (first, second) =>
-    includesCredit(first, second) && (second.requirementKeys.length > 0 || hasSameCredit(first, second));
-  const hasConflict =
-    Boolean(byWording && byCodes) && !extendsCredit(byWording, byCodes) && !extendsCredit(byCodes, byWording);
+  const hasConflict = Boolean(byWording && byCodes) && !isConsistent(byWording, byCodes);
   const isTruncated = Math.max(text.length, cptText.length) > MAX_TEXT_LENGTH;
   const unknownTerms = [...new Set([...wording.unknownTerms, ...codes.unknownTerms, ...(isTruncated ? ['…'] : [])])];
   const alternatives = [withOptions, ...(hasConflict ? [byWording, byCodes] : [])].filter(Boolean);

@@ -16,7 +16,8 @@ const SEPARATE_PROCEDURES = ['pneumatic', 'plaque', 'pdt', 'anterior_vitrectomy'
 function resolveTerms({terms, indicationTerms, diagnosisTerms}) {
   const has = (...candidates) => candidates.some((term) => terms.includes(term));
   const finds = (...candidates) => candidates.some((term) => has(term) || diagnosisTerms.includes(term));
-  const isExchange = has('iol_exchange') || (has('iol_removal') && has('iol', 'secondary_iol'));
+  const removesIol = has('iol_removal') || (has('oil_or_iol_removal') && finds('dislocated_iol'));
+  const isExchange = has('iol_exchange') || (removesIol && has('iol', 'secondary_iol'));
 
   function resolvePeel() {
     if (finds('pvr', 'traction_detachment', 'giant_tear')) {
@@ -28,14 +29,17 @@ function resolveTerms({terms, indicationTerms, diagnosisTerms}) {
     if (finds('epiretinal_membrane', 'vitreomacular_traction') || has('erm_peel')) {
       return 'erm_peel';
     }
-    return finds('inner_retinal_traction', 'macular_edema') || has('ilm_peel') ? 'ilm_peel' : 'peel';
+    const isForMacula = finds('inner_retinal_traction', 'macular_edema') && !finds('proliferative_retinopathy');
+    return isForMacula || has('ilm_peel') ? 'ilm_peel' : 'peel';
   }
   const implantedLens = isExchange ? 'iol_exchange' : 'secondary_iol';
   const replacements = {
     peel: resolvePeel(),
-    iol: has('phaco_iol', 'cataract') && !has('lensectomy') ? 'phaco_iol' : implantedLens,
+    iol: finds('phaco_iol', 'cataract') && !has('lensectomy') ? 'phaco_iol' : implantedLens,
     secondary_iol: implantedLens,
+    iol_reposition: finds('aphakia') ? 'secondary_iol' : 'iol_reposition',
     steroid: has('implant') ? 'steroid_implant' : 'steroid',
+    oil_or_iol_removal: removesIol ? 'iol_removal' : 'oil_removal',
     tap_or_drainage: finds('choroidal_detachment', 'choroidal_drainage') ? 'choroidal_drainage' : 'tap',
     drainage: finds('choroidal_detachment') ? ['drainage', 'choroidal_drainage'] : 'drainage',
     // In a list of steps, as in "PPV/ERM", a finding stands for its treatment.
@@ -84,6 +88,9 @@ function chooseOtherProcedure(facts) {
       has('endolaser', 'silicone_oil', 'pfo', 'prp') || (has('scleral_buckle', 'pneumatic') && lacksDetachment);
     return choose(operations, operations.length === 1 && !isDoubtful);
   }
+  if (has('biopsy') && has('antibiotics')) {
+    return choose(['Tap and inject', 'PPV + biopsy'], false);
+  }
   if (has('biopsy', ...VITRECTOMY_HINTS)) {
     return undefined;
   }
@@ -96,18 +103,28 @@ function chooseOtherProcedure(facts) {
   // Each of these includes or outranks those after it.
   const [treatment] = listNames({
     Cryopexy: has('cryopexy'),
-    'Tap and inject': has('tap'),
+    'Tap and inject':
+      has('tap') || (has('paracentesis') && has('injection', 'antibiotics') && finds('endophthalmitis', 'uveitis')),
     'Steroid implant': has('steroid_implant'),
     'Intravitreal injection': has('injection', 'antibiotics', 'steroid', 'tpa'),
     'Exam under anesthesia': has('exam'),
   });
   // A steroid can also be injected beside the eye.
-  return treatment && choose([treatment], !has('steroid') || has('injection', 'tap', 'steroid_implant'));
+  return (
+    treatment &&
+    choose([treatment], !has('periocular') && (!has('steroid') || has('injection', 'tap', 'steroid_implant')))
+  );
 }
 
 function listStepKeys(name, terms, isVitrectomy) {
   const peelStep = {'PPV + ERM peel': 'erm_peel', 'PPV + ILM peel': 'ilm_peel'}[name] ?? 'membrane_peel';
-  const stepsByTerm = {peel: peelStep, antibiotics: 'injection', steroid_implant: 'injection'};
+  const stepsByTerm = {
+    peel: peelStep,
+    antibiotics: 'injection',
+    steroid_implant: 'injection',
+    choroidal_drainage: 'drainage',
+    gas: ['sf6', 'c3f8'].find((gas) => terms.includes(gas)),
+  };
   return sortStepKeys(
     terms.map((term) => (isVitrectomy && LASER_TERMS.includes(term) ? 'endolaser' : (stepsByTerm[term] ?? term))),
   );

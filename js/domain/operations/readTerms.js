@@ -2,8 +2,9 @@
 import {listTokens} from './lexicon';
 import {COMBINATIONS, COMPOUND_TERMS, EYE_TERMS, SCOPE_TERMS} from './vocabulary/surgicalTerms';
 
+const INVERTIBLE_TERMS = ['removal', 'exchange', 'reposition'];
 // Without a neighbor to combine with, these are not understood.
-const INCOMPLETE_TERMS = ['unknown', 'removal', 'exchange', 'reposition', 'dislocation', 'lens', 'membrane'];
+const INCOMPLETE_TERMS = ['unknown', ...INVERTIBLE_TERMS, 'dislocation', 'exposure', 'lens', 'membrane'];
 
 /** Removes history, which lasts until a terminator or a word such as "now". */
 function removeHistory(tokens) {
@@ -21,6 +22,8 @@ function splitClauses(tokens) {
     const clause = clauses[clauses.length - 1];
     if (['separator', 'terminator', 'negation', 'option', 'indication'].includes(token.term)) {
       clauses.push({scope: token.term, tokens: []});
+    } else if (token.term === 'exclusion') {
+      clause.scope = 'negation';
     } else if (token.term === 'alternative') {
       clause.scope = clause.scope === 'negation' ? 'negation' : 'option';
     } else if (token.text === 'of' && clause.tokens.length > 0) {
@@ -30,6 +33,19 @@ function splitClauses(tokens) {
     }
   }
   return clauses;
+}
+
+/** A hospital list separates a verb from its object, as in "REMOVAL, SILICONE OIL". The verb joins the next clause. */
+function joinInvertedClauses(clauses) {
+  const isInvertedVerb = (index) => {
+    const [verb, ...others] = clauses[index]?.tokens ?? [];
+    return INVERTIBLE_TERMS.includes(verb?.term) && others.length === 0 && clauses[index + 1]?.tokens.length > 0;
+  };
+  return clauses
+    .map((clause, index) =>
+      isInvertedVerb(index - 1) ? {...clause, tokens: [...clauses[index - 1].tokens, ...clause.tokens]} : clause,
+    )
+    .filter((_, index) => !isInvertedVerb(index));
 }
 
 /** Merges each dependent term with a neighbor, so "oil removal" and "removal of oil" are both `oil_removal`. */
@@ -42,7 +58,7 @@ function combineNeighbors(clauseTokens) {
       const neighborIndex = neighborIndexes.find((candidateIndex) => tokens[candidateIndex]?.term in results);
       if (neighborIndex !== undefined) {
         const term = results[tokens[neighborIndex].term];
-        tokens.splice(Math.min(index, neighborIndex), 2, ...(term ? [{term, text: token.text}] : []));
+        tokens.splice(Math.min(index, neighborIndex), 2, {term, text: token.text});
       }
     }
   }
@@ -67,7 +83,7 @@ function findEye(tokens) {
  */
 export function readTerms(text) {
   const tokens = removeHistory(listTokens(text));
-  const clauses = splitClauses(tokens).map(({scope, tokens: clauseTokens}) => ({
+  const clauses = joinInvertedClauses(splitClauses(tokens)).map(({scope, tokens: clauseTokens}) => ({
     scope,
     tokens: removeInjectionVerb(combineNeighbors(clauseTokens)),
   }));

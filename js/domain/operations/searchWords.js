@@ -21,6 +21,7 @@ const FINDING_SYNONYM_COUNTS = {
   traction_detachment: 3,
   uveitis: 1,
   tumor: 0,
+  pressure_disorder: 0,
   other_finding: 0,
   dislocated_iol: 1,
 };

@@ -3,6 +3,15 @@
 
 const TAMPONADES = ['gas', 'sf6', 'c3f8', 'silicone_oil'];
 const COMPLEX_FINDINGS = ['pvr', 'traction_detachment', 'giant_tear'];
+const OTHER_INDICATIONS = [
+  'epiretinal_membrane',
+  'macular_hole',
+  'vitreous_hemorrhage',
+  'vitreous_opacities',
+  'aphakia',
+  'dislocated_iol',
+  'retained_oil',
+];
 export const DETACHMENT_FINDINGS = ['detachment', ...COMPLEX_FINDINGS];
 export const LASER_TERMS = ['endolaser', 'laser', 'prp', 'focal', 'retinopexy', 'barrier'];
 
@@ -41,7 +50,11 @@ function chooseDetachmentRepair({has, finds, hasFinding}) {
   if (hasDissection) {
     return choose([complex, simple], has('retinectomy') && has('peel', 'membrane_peel'));
   }
-  return has('peel') ? choose([simple, complex], false) : choose([simple]);
+  // "Removal of oil and buckle" places no buckle.
+  const mayBeRemoval = has('oil_removal') && !has('repair', ...TAMPONADES);
+  // Beside another indication, and with no step of a repair, a detachment can be history.
+  const mayBeHistory = finds(...OTHER_INDICATIONS) && !has('detachment', 'repair', 'scleral_buckle', ...TAMPONADES);
+  return choose([simple, complex], !has('peel') && !mayBeRemoval && !mayBeHistory);
 }
 
 function chooseSubretinalSurgery({has, finds}) {
@@ -94,7 +107,7 @@ function chooseLensSurgery({has, finds}) {
     return choose(['PPV + IOL exchange']);
   }
   if (has('secondary_iol')) {
-    return choose(['PPV + secondary IOL', ...(finds('dislocated_iol') ? ['PPV + IOL exchange'] : [])]);
+    return choose(['PPV + secondary IOL', 'PPV + IOL exchange'], !finds('dislocated_iol'));
   }
   if (has('lensectomy')) {
     return choose(['PPV + lensectomy']);
@@ -127,7 +140,6 @@ const PROCEDURES_BY_FINDING = {
   dislocated_iol: 'PPV + IOL exchange',
   foreign_body: 'PPV + IOFB removal',
   retained_oil: 'Oil removal',
-  serous_detachment: 'PPV for RD',
 };
 
 /** The wording lacks the step that its diagnosis usually needs. */
@@ -143,6 +155,9 @@ function chooseByFinding({has, finds}) {
 
 function chooseBasicVitrectomy({has, finds, hasFinding, hasDiagnosis}) {
   const hasLaser = has(...LASER_TERMS);
+  if (finds('serous_detachment')) {
+    return choose([hasLaser ? 'PPV + focal endolaser' : 'PPV', 'PPV for RD'], false);
+  }
   if (has('focal')) {
     return choose(['PPV + focal endolaser']);
   }
@@ -152,10 +167,10 @@ function chooseBasicVitrectomy({has, finds, hasFinding, hasDiagnosis}) {
   if (!hasLaser) {
     return hasFinding || !hasDiagnosis ? choose(['PPV']) : choose(['PPV', 'PPV for RD'], false);
   }
-  if (finds('vein_occlusion')) {
-    return choose(['PPV + PRP', 'PPV + focal endolaser']);
-  }
-  return choose(['PPV + focal endolaser', 'PPV + PRP', ...(hasFinding ? [] : ['PPV for RD'])], hasFinding);
+  const lasers = finds('vein_occlusion')
+    ? ['PPV + PRP', 'PPV + focal endolaser']
+    : ['PPV + focal endolaser', 'PPV + PRP'];
+  return choose([...lasers, ...(hasFinding ? [] : ['PPV for RD'])], finds('retinal_break'));
 }
 
 /** In order of precedence. The last rule always applies. */

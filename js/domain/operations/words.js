@@ -7,9 +7,11 @@ export const TERMINATOR = ';';
 // Applied in order to folded text.
 const REPLACEMENTS = [
   // A billing description ends with what the code may include, which says nothing about this operation.
-  [/\b(with or without|w\/wo|w\/ or w\/o|(including,? )?when performed|may include)\b.*/gs, ''],
+  [/\b(with or without|w\/wo|w\/ or w\/o|(includ\w+,? )?(when|if) performed|may include)\b.*/gs, ''],
+  [/\((eg|e\.g\.),[^()]*\)/g, ' '],
   [/\b(s\/p|h\/o)\b/g, ' history '],
-  [/\bw\/o\b/g, ' without '],
+  [/\b(2\/2|d\/t)\b/g, ' for '],
+  [/\bw\/o\b|\(-\)?(?= ?[a-z])/g, ' without '],
   [/\+\s?\/?\s?-|±|\?(?=\s?[a-z])|\br\/o\b/g, ' + possible '],
   [/\?/g, ' or '],
   [/\band\/or\b/g, ' or '],
@@ -20,11 +22,13 @@ const REPLACEMENTS = [
   [/\b(\d{5})[- ]50\b/g, '$1 both'],
   [/\b(\d{5})[- ](52|53|73|74)\b/g, '$1 discontinued'],
   [/\b(\d{5})(rt|lt)\b/g, '$1 $2'],
+  // A drug's billing code, and the suffix of a biologic's generic name.
+  [/\b[jq]\d{4}\b|(?<=mab|cept)-[a-z]{4}\b/g, ' '],
   [/\b([a-z]\d\d)\.(?=\d)/g, '$1'],
-  // Gauges, concentrations and doses.
-  [/\b2[0357]\+?[- ]?(gauge|ga|g)(?=\b|ppv)/g, ' '],
+  // Gauges, degrees, concentrations and doses.
+  [/\b2[0357]\+?[- ]?(gauge|ga|g)(?=\b|ppv)|\b360(?=[a-z])/g, ' '],
   [/\b\d+(\.\d+)? ?(%|(mg|ml|mcg|cc|cst?|mm|percent|spots)\b)/g, ' '],
-  [/\b(and|with|w|plus|then)\b|[/,&([:|\n]/g, ' + '],
+  [/\b(and|with|w|plus|then|over|followed by)\b|[/,&([:|\n]/g, ' + '],
   [/[)\]]|\.\s/g, ' ; '],
   // UK spelling.
   [/(h|an|isch)ae(?=m|s)/g, '$1e'],

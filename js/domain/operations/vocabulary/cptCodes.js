@@ -29,7 +29,7 @@ export const CPT_CODE_TERMS = {
   67110: ['pneumatic'],
   67113: ['vitrectomy', 'complex', 'detachment', 'repair'],
   67120: ['buckle_removal'],
-  67121: ['oil_removal'],
+  67121: ['oil_or_iol_removal'],
   67141: ['cryopexy'],
   67145: ['retinopexy'],
   67210: ['focal'],
