@@ -1,4 +1,4 @@
-import {combineSlices, configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {combineSlices, configureStore, createListenerMiddleware, isRejectedWithValue} from '@reduxjs/toolkit';
 import {createApiClient} from './api/apiClient';
 import {queryCache} from './api/queryCache';
 import {createScoreUploadListener} from './features/breakRoom/scores/scoreActions';
@@ -6,6 +6,7 @@ import {endSession} from './session/sessionActions';
 import {deviceSlice, selectIsOnline} from './state/deviceSlice';
 import {sessionClosed, sessionSlice} from './state/sessionSlice';
 import {userValuesSlice} from './storage/userValues';
+import {createBatchSizers} from './sync/batchSizer';
 import {recordsSlice} from './sync/recordsSlice';
 import {requestSync, runSync} from './sync/syncEngine';
 import {createSyncScheduler} from './sync/syncScheduler';
@@ -18,11 +19,13 @@ function reduceState(state, action) {
   return reduceSlices(sessionClosed.match(action) ? {device: state.device} : state, action);
 }
 
-/** A mutation can change the account or the catalog, which sync refreshes. */
-function createMutationListener() {
+/** A mutation can change the account or the catalog, and a 403 shows that the account may have changed. */
+function createAccountRefreshListener() {
   const listener = createListenerMiddleware();
   listener.startListening({
-    matcher: queryCache.endpoints.writeResource.matchFulfilled,
+    predicate: (action) =>
+      queryCache.endpoints.writeResource.matchFulfilled(action) ||
+      (isRejectedWithValue(action) && action.payload.status === 403),
     effect: (_action, {dispatch}) => dispatch(requestSync()),
   });
   return listener.middleware;
@@ -37,7 +40,8 @@ export function createStore(services) {
       isOnline: () => selectIsOnline(store.getState()),
       onSessionRefused: (code) => store.dispatch(endSession(code)),
     }),
-    syncScheduler: createSyncScheduler(() => store.dispatch(runSync())),
+    syncScheduler: createSyncScheduler((options) => store.dispatch(runSync(options))),
+    batchSizers: createBatchSizers(),
   };
   const store = configureStore({
     reducer: reduceState,
@@ -46,7 +50,7 @@ export function createStore(services) {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({thunk: {extraArgument}, immutableCheck: false, serializableCheck: false}).concat(
         queryCache.middleware,
-        createMutationListener(),
+        createAccountRefreshListener(),
         createScoreUploadListener(),
       ),
   });

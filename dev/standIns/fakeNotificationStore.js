@@ -25,6 +25,10 @@ export function createFakeNotificationStore({
   }
 
   store.routes = {
+    async 'GET /sync/status'(request, getStatus) {
+      const status = await getStatus(request);
+      return status instanceof Response ? status : {...status, isDeliveryDue: store.undelivered.length > 0};
+    },
     'GET /notification-preferences': getPreferences,
     'POST /notification-offer/answer'({body}) {
       Object.assign(store, {isOfferDue: false, enabledTypes: [...store.enabledTypes, ...body.acceptedTypes]});

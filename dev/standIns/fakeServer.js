@@ -1,3 +1,4 @@
+import {buildFakeSyncStatus} from './fakeSyncStatus';
 import {createFakeSyncStore} from './fakeSyncStore';
 
 export const FAKE_PASSWORD = 'correct password';
@@ -37,7 +38,8 @@ export function createFakeServer(catalog) {
     'GET /me': requireUser(({user}) => user.account),
     'GET /catalog': requireUser(() => server.catalog),
     'POST /sync/push': requireUser(({user, body}) => user.syncStore.pushRecords(body)),
-    'GET /sync/pull': requireUser(({user, query}) => user.syncStore.pullRecords(query.since)),
+    'GET /sync/pull': requireUser(({user, query}) => user.syncStore.pullRecords(query)),
+    'GET /sync/status': requireUser((request) => buildFakeSyncStatus(routes, request)),
     'GET /notification-preferences': () => ({enabledTypes: [], isOfferDue: false, reminders: []}),
     'GET /notifications/unread-count': () => ({unreadCount: 0}),
   };

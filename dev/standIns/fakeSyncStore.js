@@ -53,11 +53,11 @@ export function createFakeSyncStore(account) {
 
     pushRecords(body) {
       const results = listEntries(body).map(({collection, record: item}) => {
-        const {changedFields, priorValues, pullCursor, ...pushed} = item;
+        const {changedFields, priorValues, changedAt, pullCursor, ...pushed} = item;
         const {id} = pushed;
         const stored = rows.get(id)?.record;
         if (stored && stored.updatedAt >= pushed.updatedAt) {
-          return {id, status: 200, record: stored};
+          return {id, status: 200, record: stored, laterFields: []};
         }
         const isPartial = stored && changedFields && body.syncEpoch === syncStore.epoch;
         const record = {
@@ -73,9 +73,11 @@ export function createFakeSyncStore(account) {
       return {results, syncEpoch: syncStore.epoch};
     },
 
-    pullRecords(since = formatCursor(0)) {
+    getLogPosition: () => ({cursor: [...rows.values()].at(-1)?.cursor ?? formatCursor(0), syncEpoch: syncStore.epoch}),
+
+    pullRecords({since = formatCursor(0), limit}) {
       const changedRows = [...rows.values()].filter((row) => row.cursor > since);
-      const pageRows = changedRows.slice(0, syncStore.pageSize);
+      const pageRows = changedRows.slice(0, Math.min(limit, syncStore.pageSize));
       return {
         ...EMPTY_PAGE,
         ...groupEntries(pageRows),

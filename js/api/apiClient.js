@@ -1,9 +1,9 @@
-import {ApiError} from './ApiError';
+import {throwReadError} from '../storage/StorageError';
+import {ApiError, SESSION_EXPIRED} from './ApiError';
 import {createHttpClient} from './httpClient';
 
 const TOKEN_LOCK = 'tokens';
 const REVOCATION_TIMEOUT_MS = 3000;
-const SESSION_EXPIRED = {status: 401, code: 'session_expired', message: 'Your session has expired. Sign in again.'};
 
 /**
  * Sends requests as the signed-in user. A 401 triggers one token refresh, which parallel requests share.
@@ -27,7 +27,7 @@ export function createApiClient({services, isOnline, onSessionRefused}) {
       throw new ApiError(SESSION_EXPIRED);
     }
     const headers = tokenStorage.getRefreshHeaders(session.tokens);
-    const tokens = await httpClient.sendRequest('POST', '/auth/refresh', {headers});
+    const tokens = await httpClient.sendRequest('POST', '/auth/refresh', {headers, requiredField: 'accessToken'});
     // Browser tabs share the refresh cookie, and another tab may have signed in as someone else.
     if (tokens.userId !== session.userId) {
       throw new ApiError(SESSION_EXPIRED);
@@ -68,7 +68,7 @@ export function createApiClient({services, isOnline, onSessionRefused}) {
     async sendRequest(method, path, options) {
       const session = currentSession;
       checkSession(session);
-      session.tokens ??= await tokenStorage.loadTokens();
+      session.tokens ??= await tokenStorage.loadTokens().catch(throwReadError);
       const usedTokens = session.tokens;
       if (usedTokens?.accessToken) {
         try {

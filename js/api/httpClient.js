@@ -7,6 +7,29 @@ const OFFLINE = {status: 0, code: 'offline', message: 'You’re offline. Connect
 const UNREACHABLE = {status: 0, code: 'unreachable', message: 'Can’t reach the server. Check your connection.'};
 const UNEXPECTED = {code: 'unexpected_response', message: 'Something went wrong on our side. Try again shortly.'};
 
+const isErrorBody = (body) => typeof body?.code === 'string' && typeof body.message === 'string';
+
+/** Retry-After holds seconds or a date. Returns 0 if it is missing or malformed. */
+function getRetryAfterMs({headers}) {
+  const value = headers.get('Retry-After');
+  const delayMs = /^\d+$/.test(value) ? value * 1000 : Date.parse(value) - Date.now();
+  return delayMs > 0 ? delayMs : 0;
+}
+
+/** Returns the body of a successful response. A response that lacks the API's shape came from a proxy. */
+function readResponse({data, error, response}, requiredField) {
+  if (!response.ok) {
+    const {status} = response;
+    const details = isErrorBody(error) ? {...(status === 500 ? UNEXPECTED : error), status} : UNREACHABLE;
+    throw new ApiError({...details, retryAfterMs: getRetryAfterMs(response)});
+  }
+  const hasExpectedBody = requiredField ? data?.[requiredField] !== undefined : data || response.status === 204;
+  if (!hasExpectedBody) {
+    throw new ApiError(UNREACHABLE);
+  }
+  return data ?? null;
+}
+
 /** Sends requests without authentication. Every failure rejects with an ApiError. */
 export function createHttpClient({serverUrl, fetch, isOnline}) {
   /** @type {import('openapi-fetch').Client<import('./types').Paths>} */
@@ -30,16 +53,12 @@ export function createHttpClient({serverUrl, fetch, isOnline}) {
   }
 
   return {
-    async sendRequest(method, path, options) {
+    /** `requiredField` guards a response that the device stores against a proxy's JSON. */
+    async sendRequest(method, path, {requiredField, ...options} = {}) {
       if (!isOnline()) {
         throw new ApiError(OFFLINE);
       }
-      const {data, error, response} = await sendWithTimeout(method, path, options);
-      if (!response.ok) {
-        const hasUserMessage = error?.code && response.status !== 500;
-        throw new ApiError({...(hasUserMessage ? error : UNEXPECTED), status: response.status});
-      }
-      return data ?? null;
+      return readResponse(await sendWithTimeout(method, path, options), requiredField);
     },
 
     abortRequests() {

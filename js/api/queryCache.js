@@ -1,4 +1,5 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
+import {getErrorMessage, logError} from './ApiError';
 
 const SERVER_DATA_TAG = 'ServerData';
 
@@ -6,10 +7,25 @@ async function sendQuery({method = 'GET', path, params, body, isAnonymous}, {ext
   const sendRequest = isAnonymous ? apiClient.sendAnonymousRequest : apiClient.sendRequest;
   try {
     return {data: await sendRequest(method, path, {params, body})};
-  } catch ({status, code, message, field}) {
-    return {error: {status, code, message, field}};
+  } catch (error) {
+    logError(error);
+    const {status = 0, code, field} = error;
+    return {error: {status, code, field, message: getErrorMessage(error)}};
   }
 }
+
+/** RTK Query keeps the latest data through an error, so a screen could still show what the user may no longer read. */
+const dropRefusedData =
+  (endpointName) =>
+  async (request, {dispatch, queryFulfilled}) => {
+    try {
+      await queryFulfilled;
+    } catch ({error}) {
+      if (error.status === 403 || error.status === 404) {
+        dispatch(queryCache.util.patchQueryData(endpointName, request, [{op: 'replace', path: [], value: undefined}]));
+      }
+    }
+  };
 
 function buildPageRequest({path, params, body}, cursor) {
   if (body) {
@@ -28,15 +44,21 @@ export const queryCache = createApi({
   tagTypes: [SERVER_DATA_TAG],
   refetchOnMountOrArgChange: true,
   endpoints: (build) => ({
-    readResource: build.query({query: (request) => request, providesTags: [SERVER_DATA_TAG]}),
+    readResource: build.query({
+      query: (request) => request,
+      providesTags: [SERVER_DATA_TAG],
+      onQueryStarted: dropRefusedData('readResource'),
+    }),
     readPages: build.infiniteQuery({
       query: ({queryArg, pageParam}) => buildPageRequest(queryArg, pageParam),
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor},
       providesTags: [SERVER_DATA_TAG],
+      onQueryStarted: dropRefusedData('readPages'),
     }),
     writeResource: build.mutation({
       query: (request) => request,
-      invalidatesTags: (_result, error) => (error ? [] : [SERVER_DATA_TAG]),
+      // A 403 can mean that the user has also lost access to what the screen shows.
+      invalidatesTags: (_result, error) => (!error || error.status === 403 ? [SERVER_DATA_TAG] : []),
     }),
   }),
 });

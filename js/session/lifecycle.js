@@ -20,8 +20,7 @@ const refreshData =
   (dispatch, _getState, {syncScheduler}) => {
     dispatch(updateDate());
     dispatch(invalidateQueries());
-    syncScheduler.resetBackoff();
-    syncScheduler.requestRun();
+    syncScheduler.requestRefresh();
   };
 
 const handleConnectivity = (isOnline) => (dispatch, getState) => {

@@ -1,3 +1,4 @@
+import {logError} from '../api/ApiError';
 import {queryCache} from '../api/queryCache';
 import {selectUserId, sessionClosed, sessionOpened, sessionRestoreFailed} from '../state/sessionSlice';
 import {
@@ -8,10 +9,11 @@ import {
 } from '../storage/deviceStorage';
 import {createUserStorage} from '../storage/userStorage';
 import {STORAGE_LOCK} from '../storage/userValues';
+import {restoreEvictedData} from '../sync/recordStorage';
 import {requestSync, SYNC_LOCK} from '../sync/syncEngine';
 import {ACCOUNT_KEY, CATALOG_KEY} from '../sync/valueKeys';
 import {claimRetainedData, RESTORE_CODES, retainUserData} from './retainedData';
-import {loadUserData, removeAllData, removeSyncedData} from './userData';
+import {loadUserData, removeAllData, removePullCursor, removeSyncedData} from './userData';
 
 /** Loads the data of `userId` into the store. Resolves to false if an interrupted sign-out has removed the account. */
 const openSession =
@@ -25,6 +27,10 @@ const openSession =
       apiClient.openSession(userId, tokens);
       dispatch(sessionOpened({userId, values, records}));
       dispatch(requestSync());
+      // Only a log has data that the server can lack.
+      if (values[ACCOUNT_KEY].fellowship) {
+        services.storage.requestPersistence().catch(logError);
+      }
       return true;
     });
 
@@ -67,7 +73,8 @@ export const restoreSession =
         await dispatch(clearDevice(userId, 'signed_out'));
         dispatch(sessionClosed(null));
       }
-    } catch {
+    } catch (error) {
+      logError(error);
       dispatch(sessionRestoreFailed());
     }
   };
@@ -82,11 +89,13 @@ export const startSession =
   async (dispatch, _getState, {services, apiClient}) => {
     const headers = {Authorization: `Bearer ${tokens.accessToken}`};
     const [account, catalog] = await Promise.all([
-      apiClient.sendAnonymousRequest('GET', '/me', {headers}),
-      apiClient.sendAnonymousRequest('GET', '/catalog', {headers}),
+      apiClient.sendAnonymousRequest('GET', '/me', {headers, requiredField: 'permissions'}),
+      apiClient.sendAnonymousRequest('GET', '/catalog', {headers, requiredField: 'procedures'}),
     ]);
     await services.instanceChannel.runExclusive(SYNC_LOCK, async () => {
       await claimRetainedData(services.storage, account.user);
+      // A cursor that was stored after an eviction would skip the evicted records.
+      await removePullCursor(services.storage, tokens.userId);
       await services.tokenStorage.saveTokens(tokens);
       await createUserStorage(services.storage, tokens.userId).writeEntries([
         [ACCOUNT_KEY, account],
@@ -109,10 +118,12 @@ export const signIn =
 export const endSession =
   (reason) =>
   async (dispatch, getState, {services}) => {
-    const userId = selectUserId(getState());
+    const state = getState();
+    const userId = selectUserId(state);
     if (userId !== null) {
       dispatch(closeSession(reason));
       services.instanceChannel.publish({type: 'sessionEnded', userId, reason});
+      await services.instanceChannel.runExclusive(STORAGE_LOCK, () => restoreEvictedData(services.storage, state));
       await dispatch(clearDevice(userId, reason));
     }
   };

@@ -79,6 +79,21 @@ test('sign-out keeps only the unsynced records', async () => {
   expect(await listUserKeys(device)).toEqual(['users/maya/records/cases/pending']);
 });
 
+test('sign-out without a refresh cookie removes the log', async () => {
+  const {device, server} = await startSignedInDevice({records: {cases: [buildCase()]}});
+  server.setRoute('POST /auth/logout', () => buildErrorResponse(401, {code: 'missing_token'}));
+  await device.dispatch(signOut());
+  expect(await listUserKeys(device)).toEqual([]);
+});
+
+test('a keychain that is locked keeps the user signed in', async () => {
+  const {device} = await startSignedInDevice();
+  device.stop();
+  jest.spyOn(device.services.tokenStorage, 'loadTokens').mockRejectedValue(new Error('Interaction not allowed'));
+  const restarted = await startDevice(device.services);
+  expect(restarted.select(selectSessionStatus)).toBe('signedIn');
+});
+
 test('sign-out removes the tokens and the exported files', async () => {
   const {device} = await startSignedInDevice();
   await device.dispatch(signOut());

@@ -32,17 +32,25 @@ export const reloadUserData =
       }
     });
 
+/** Makes the next pull download the whole log. It keeps the sync epoch. */
+export async function removePullCursor(storage, userId) {
+  const userStorage = createUserStorage(storage, userId);
+  const [pullState] = await userStorage.readValues([PULL_STATE_KEY]);
+  if (pullState) {
+    await userStorage.writeEntries([[PULL_STATE_KEY, {epoch: pullState.epoch}]]);
+  }
+}
+
 /** Removes what the server also has. Unsynced records and `local/` values stay for the user's next sign-in. */
 export async function removeSyncedData(storage, userId) {
   const userStorage = createUserStorage(storage, userId);
   const storageEntries = await userStorage.readAllEntries();
   const entries = listRecordEntries(storageEntries);
   const cacheKeys = storageEntries.map(([key]) => key).filter((key) => key.startsWith('cache/'));
-  const [pullState] = await userStorage.readValues([PULL_STATE_KEY]);
   // The pull cursor goes before the records, because a cursor without its records would never download them again.
-  if (pullState && entries.some(({record}) => record.changedFields?.length > 0)) {
+  if (entries.some(({record}) => record.changedFields?.length > 0)) {
     // The epoch of an unsynced edit tells the server whether a backup was restored before the next sign-in.
-    await userStorage.writeEntries([[PULL_STATE_KEY, {epoch: pullState.epoch}]]);
+    await removePullCursor(storage, userId);
     await userStorage.removeKeys(cacheKeys.filter((key) => key !== PULL_STATE_KEY));
   } else {
     await userStorage.removeKeys(cacheKeys);

@@ -1,3 +1,5 @@
+import {throwReadError, throwWriteError} from './StorageError';
+
 /**
  * JSON storage under one user's id. The first segment of a key decides what sign-out does with it:
  *
@@ -8,30 +10,31 @@
 export function createUserStorage(storage, userId) {
   const prefix = `users/${userId}/`;
   const addPrefix = (key) => prefix + key;
+  const listEntries = () => storage.listEntries(prefix).catch(throwReadError);
 
   return {
     /** Returns every `[key, value]` entry. */
     async readAllEntries() {
-      const entries = await storage.listEntries(prefix);
+      const entries = await listEntries();
       return entries.map(([key, text]) => [key.slice(prefix.length), JSON.parse(text)]);
     },
 
     /** Returns the value of each key, in order, with null for a missing key. */
     async readValues(keys) {
-      return (await storage.getMany(keys.map(addPrefix))).map((text) => JSON.parse(text));
+      const texts = await storage.getMany(keys.map(addPrefix)).catch(throwReadError);
+      return texts.map((text) => JSON.parse(text));
     },
 
     /** Writes all `[key, value]` entries or none. */
     writeEntries(entries) {
-      return storage.setMany(
-        Object.fromEntries(entries.map(([key, value]) => [addPrefix(key), JSON.stringify(value)])),
-      );
+      const textEntries = entries.map(([key, value]) => [addPrefix(key), JSON.stringify(value)]);
+      return storage.setMany(Object.fromEntries(textEntries)).catch(throwWriteError);
     },
 
-    removeKeys: (keys) => storage.removeMany(keys.map(addPrefix)),
+    removeKeys: (keys) => storage.removeMany(keys.map(addPrefix)).catch(throwWriteError),
 
     async removeAllKeys() {
-      await storage.removeMany((await storage.listEntries(prefix)).map(([key]) => key));
+      await storage.removeMany((await listEntries()).map(([key]) => key)).catch(throwWriteError);
     },
   };
 }

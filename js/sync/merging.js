@@ -1,7 +1,7 @@
 // The rules that decide what a device keeps when the server sends a record or answers an upload.
 import {isSameValue, pickFields} from '../domain/collections';
 import {COLLECTIONS} from './collections';
-import {createVersion, SYNCED} from './versions';
+import {acknowledgeVersion, createVersion, SYNCED} from './versions';
 
 /**
  * `record` is the version to keep. `lostValues` holds the unsynced values that it discards, if there are any.
@@ -25,11 +25,11 @@ function mergeEarlierRecord(collection, stored, serverRecord) {
 }
 
 /** The server's version wins. An unsynced change to a field that it has not changed is applied on top of it. */
-function mergeLaterRecord(collection, stored, adopted) {
+function mergeLaterRecord(collection, stored, adopted, laterFields) {
   const isDeletionDifferent = Boolean(stored.deletedAt) !== Boolean(adopted.deletedAt);
   const canReapply = (field) =>
     !isDeletionDifferent &&
-    adopted.updatedAt > stored.updatedAt &&
+    !laterFields.includes(field) &&
     stored.priorValues[field]?.some((value) => isSameValue(value, adopted[field]));
 
   const fields = listDifferingFields(collection, stored, adopted).filter((field) => isChanged(stored, field));
@@ -43,8 +43,12 @@ function mergeLaterRecord(collection, stored, adopted) {
   };
 }
 
-/** @returns {Merge} */
-export function mergeServerRecord(collection, stored, serverRecord) {
+/**
+ * `laterFields` are changed fields of `stored` that another device changed afterwards, possibly back to a prior value.
+ *
+ * @returns {Merge}
+ */
+export function mergeServerRecord(collection, stored, serverRecord, laterFields = []) {
   if (stored && serverRecord.updatedAt < stored.updatedAt) {
     return mergeEarlierRecord(collection, stored, serverRecord);
   }
@@ -53,7 +57,7 @@ export function mergeServerRecord(collection, stored, serverRecord) {
   if (!hasUnsyncedEdit || (stored.deletedAt && adopted.deletedAt)) {
     return {record: adopted};
   }
-  return mergeLaterRecord(collection, stored, adopted);
+  return mergeLaterRecord(collection, stored, adopted, laterFields);
 }
 
 /**
@@ -62,15 +66,21 @@ export function mergeServerRecord(collection, stored, serverRecord) {
  * @returns {Merge}
  */
 export function mergePushResult(collection, stored, pushed, result) {
+  const isPushedVersion = stored?.updatedAt === pushed.updatedAt;
   if (result.record) {
-    return mergeServerRecord(collection, stored, result.record);
+    const isAccepted = isPushedVersion && result.laterFields === undefined;
+    return mergeServerRecord(
+      collection,
+      isAccepted ? acknowledgeVersion(stored) : stored,
+      result.record,
+      result.laterFields,
+    );
   }
-  if (stored?.updatedAt !== pushed.updatedAt) {
+  if (!isPushedVersion) {
     return {record: stored};
   }
   if (result.status < 300) {
-    const {changedFields, priorValues, pullCursor, ...fields} = stored;
-    return {record: {...fields, ...SYNCED}};
+    return {record: acknowledgeVersion(stored)};
   }
   if (result.status < 500 && result.status !== FAILED_DEPENDENCY) {
     return {record: {...stored, syncState: 'error', syncError: {message: result.message, field: result.field ?? null}}};

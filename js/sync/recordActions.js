@@ -1,19 +1,22 @@
 // How features change synced records. Each thunk resolves after the storage write, and rejects if that fails.
+import {ApiError, SESSION_EXPIRED} from '../api/ApiError';
+import {pickFields} from '../domain/collections';
 import {selectUserId} from '../state/sessionSlice';
 import {listEntries} from './collections';
-import {selectFeedbackRequests} from './recordSelectors';
+import {selectConflicts, selectFeedbackRequests} from './recordSelectors';
 import {updateStoredRecords} from './recordStorage';
-import {requestSync} from './syncEngine';
 import {createVersion, retryVersion} from './versions';
 
-const updateAndSync = (entries, mergeRecord) => async (dispatch, getState) => {
-  const userId = selectUserId(getState());
-  if (userId === null) {
-    throw new Error('Cannot change records: no user is signed in');
-  }
-  await dispatch(updateStoredRecords(userId, entries, mergeRecord));
-  dispatch(requestSync());
-};
+const updateAndSync =
+  (entries, mergeRecord) =>
+  async (dispatch, getState, {syncScheduler}) => {
+    const userId = selectUserId(getState());
+    if (userId === null) {
+      throw new ApiError(SESSION_EXPIRED);
+    }
+    await dispatch(updateStoredRecords(userId, entries, mergeRecord));
+    syncScheduler.requestUpload();
+  };
 
 /**
  * Creates or edits records, all or none: `saveRecords({cases: [{id, ...fields}]})`.
@@ -22,12 +25,15 @@ const updateAndSync = (entries, mergeRecord) => async (dispatch, getState) => {
 export const saveRecords = (changesByCollection) =>
   updateAndSync(listEntries(changesByCollection), (stored, {record}) => createVersion(stored, record, Date.now()));
 
+const buildDismissal = ({id}) => ({id, lostValues: {}, deletedAt: new Date().toISOString()});
+
 /** Only the server sets `fellowId`. */
 export const isAcceptedByServer = (request) => request.fellowId !== undefined;
 
 /**
  * Deletes records, all or none: `deleteRecords({cases: [id]})`. The server withdraws the feedback requests that it has
  * for a deleted case. Any other is deleted here, because it could wait indefinitely for a case that was refused.
+ * The conflicts of a deleted record are dismissed.
  */
 export const deleteRecords = (idsByCollection) => (dispatch, getState) => {
   const deletedAt = new Date().toISOString();
@@ -35,20 +41,38 @@ export const deleteRecords = (idsByCollection) => (dispatch, getState) => {
   const feedbackRequests = selectFeedbackRequests(getState())
     .filter((request) => caseIds.has(request.caseId) && !isAcceptedByServer(request))
     .map(({id}) => ({id, deletedAt}));
+  const recordIds = new Set(Object.values(idsByCollection).flat());
+  const conflicts = selectConflicts(getState())
+    .filter(({recordId}) => recordIds.has(recordId))
+    .map(buildDismissal);
   const deletions = Object.entries(idsByCollection).map(([name, ids]) => [name, ids.map((id) => ({id, deletedAt}))]);
-  return dispatch(saveRecords({feedbackRequests, ...Object.fromEntries(deletions)}));
+  return dispatch(saveRecords({feedbackRequests, conflicts, ...Object.fromEntries(deletions)}));
 };
 
 /** Queues refused records for another upload. */
 export const retryEntries = (entries) => updateAndSync(entries, retryVersion);
 
-const buildDismissal = ({id}) => ({id, lostValues: {}, deletedAt: new Date().toISOString()});
-
 export const dismissConflicts = (conflicts) => saveRecords({conflicts: conflicts.map(buildDismissal)});
 
-/** Saves the lost values of `conflict` as a new edit of its record. */
-export const restoreConflict = (conflict) =>
+/**
+ * Saves the lost values of `notice` as a new edit of its record.
+ *
+ * @param {import('./conflictSelectors').ConflictNotice} notice
+ */
+export const restoreConflict = (notice) =>
   saveRecords({
-    [conflict.collection]: [{...conflict.lostValues, id: conflict.recordId}],
-    conflicts: [buildDismissal(conflict)],
+    [notice.collection]: [{...notice.lostValues, id: notice.record.id}],
+    conflicts: [buildDismissal(notice)],
+  });
+
+const buildReopening = ({id, lostValues}) => ({id, lostValues, deletedAt: null});
+
+/** Undoes the dismissal of `notice`. */
+export const reopenConflict = (notice) => saveRecords({conflicts: [buildReopening(notice)]});
+
+/** Undoes `restoreConflict(notice)`. */
+export const undoConflictRestore = (notice) =>
+  saveRecords({
+    [notice.collection]: [pickFields(notice.record, ['id', ...Object.keys(notice.lostValues)])],
+    conflicts: [buildReopening(notice)],
   });

@@ -1,7 +1,9 @@
 // Storage is the source of truth for records. The Redux store changes only after a write has succeeded.
+import {selectUserId} from '../state/sessionSlice';
+import {isStorageEvicted, saveSignedInUserId} from '../storage/deviceStorage';
 import {createUserStorage} from '../storage/userStorage';
-import {publishStoredChange, STORAGE_LOCK} from '../storage/userValues';
-import {groupEntries} from './collections';
+import {publishStoredChange, selectUserValues, STORAGE_LOCK} from '../storage/userValues';
+import {groupEntries, listEntries} from './collections';
 import {recordsStored} from './recordsSlice';
 import {upgradeRecord} from './storedFormats';
 import {PULL_STATE_KEY} from './valueKeys';
@@ -25,14 +27,33 @@ export function listRecordEntries(storageEntries) {
     });
 }
 
+const buildStorageEntry = (entry) => [getRecordKey(entry), entry.record];
+
+/**
+ * If the browser has evicted `storage`, writes the signed-in user's data from the Redux `state` again.
+ * The caller holds STORAGE_LOCK.
+ */
+export async function restoreEvictedData(storage, state) {
+  const userId = selectUserId(state);
+  if (userId !== null && (await isStorageEvicted(storage))) {
+    const recordEntries = listEntries(state.records).map(buildStorageEntry);
+    await createUserStorage(storage, userId).writeEntries([
+      ...Object.entries(selectUserValues(state)),
+      ...recordEntries,
+    ]);
+    await saveSignedInUserId(storage, userId);
+  }
+}
+
 /**
  * Writes the entries that `listWrites(stored, entry)` returns for each of `entries`, all or none.
  * `stored` is the stored version of the entry's record, or null. An entry that holds `stored` itself is not written.
  */
 export const writeMergedEntries =
   (userId, entries, listWrites) =>
-  (dispatch, _getState, {services}) =>
+  (dispatch, getState, {services}) =>
     services.instanceChannel.runExclusive(STORAGE_LOCK, async () => {
+      await restoreEvictedData(services.storage, getState());
       const userStorage = createUserStorage(services.storage, userId);
       const storedRecords = await userStorage.readValues(entries.map(getRecordKey));
       const changedEntries = entries.flatMap((entry, index) => {
@@ -40,7 +61,7 @@ export const writeMergedEntries =
         return listWrites(stored, entry).filter(({record}) => record !== stored);
       });
       if (changedEntries.length > 0) {
-        await userStorage.writeEntries(changedEntries.map((entry) => [getRecordKey(entry), entry.record]));
+        await userStorage.writeEntries(changedEntries.map(buildStorageEntry));
         dispatch(
           publishStoredChange(userId, changedEntries.map(getRecordKey), recordsStored(groupEntries(changedEntries))),
         );

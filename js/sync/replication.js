@@ -1,23 +1,15 @@
 // The push and pull phases. Each tolerates being interrupted and repeated.
 import {v4 as createUuid} from 'uuid';
-import {indexById, splitIntoChunks} from '../domain/collections';
-import {saveUserValue, selectUserValue} from '../storage/userValues';
-import {COLLECTIONS, groupEntries, listEntries} from './collections';
+import {ApiError, isTransientError} from '../api/ApiError';
+import {indexById} from '../domain/collections';
+import {groupEntries, listEntries} from './collections';
 import {mergePushResult, mergeServerRecord} from './merging';
-import {markAllRecordsPending, writeMergedEntries} from './recordStorage';
+import {adoptEpoch, savePageCursor, selectPullState, selectValidCursor} from './pullState';
+import {writeMergedEntries} from './recordStorage';
 import {selectPendingEntries} from './statusSelectors';
-import {PULL_STATE_KEY} from './valueKeys';
 import {buildPushItem, createVersion} from './versions';
 
-const PUSH_BATCH_SIZE = 500;
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
-// A cursor is valid only for the collections and fields that were read up to it.
-const PULL_FORMAT = JSON.stringify(COLLECTIONS);
-
-const isRefusal = ({status}) => status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
-const selectPullState = (state) => selectUserValue(state, PULL_STATE_KEY) ?? {};
-/** A sync epoch is `<database epoch>:<program id>`. */
-const getDatabaseEpoch = (syncEpoch) => syncEpoch.split(':')[0];
+const isRefusal = (error) => error instanceof ApiError && error.status !== 401 && !isTransientError(error);
 
 /** Stores the Merge that `mergeEntry(stored, entry)` returns for each entry, with a conflict for its lost values. */
 const storeServerChanges = (userId, entries, mergeEntry) =>
@@ -32,42 +24,43 @@ const storeServerChanges = (userId, entries, mergeEntry) =>
     return writes;
   });
 
-/** Stores `syncEpoch`. If it replaces another one, queues every record, resets the cursor and resolves to true. */
-const adoptEpoch = (userId, syncEpoch) => async (dispatch, getState) => {
-  const {epoch, isComplete} = selectPullState(getState());
-  if (epoch === syncEpoch) {
-    return false;
-  }
-  if (epoch) {
-    const isServerRestored = getDatabaseEpoch(epoch) !== getDatabaseEpoch(syncEpoch);
-    await dispatch(markAllRecordsPending(userId, {isServerRestored}));
-  }
-  await dispatch(saveUserValue(PULL_STATE_KEY, {epoch: syncEpoch, isComplete}));
-  return Boolean(epoch);
-};
-
-/** Returns a result for each entry of `batch`. A refusal of the whole request is the result of every entry. */
-async function uploadBatch(apiClient, batch, {epoch, cursor = null}) {
-  const items = groupEntries(batch.map((entry) => ({...entry, record: buildPushItem(entry, cursor)})));
-  try {
-    return await apiClient.sendRequest('POST', '/sync/push', {body: {...items, syncEpoch: epoch}});
-  } catch (error) {
-    if (!isRefusal(error)) {
-      throw error;
-    }
-    const results = batch.map(({record}) => ({id: record.id, status: error.status, message: error.message}));
-    return {results, syncEpoch: epoch};
-  }
+/** Feedback requests go oldest first, so that a withdrawal is in no later batch than the next request for its case. */
+function selectUploadQueue(state) {
+  const {feedbackRequests = [], ...otherRecords} = groupEntries(selectPendingEntries(state));
+  return listEntries({...otherRecords, feedbackRequests: feedbackRequests.reverse()});
 }
+
+/** Resolves to a result for each entry of `batch`. A refusal of the whole request is the result of every entry. */
+const uploadBatch =
+  (batch) =>
+  async (_dispatch, getState, {apiClient, batchSizers}) => {
+    const {epoch, cursor = null} = selectPullState(getState());
+    const items = groupEntries(batch.map((entry) => ({...entry, record: buildPushItem(entry, cursor)})));
+    const options = {body: {...items, syncEpoch: epoch}, requiredField: 'syncEpoch'};
+    try {
+      return await batchSizers.push.measureRequest(
+        () => apiClient.sendRequest('POST', '/sync/push', options),
+        () => batch.length,
+      );
+    } catch (error) {
+      if (!isRefusal(error)) {
+        throw error;
+      }
+      const results = batch.map(({record}) => ({id: record.id, status: error.status, message: error.message}));
+      return {results, syncEpoch: epoch};
+    }
+  };
 
 export const pushRecords =
   (userId) =>
-  async (dispatch, getState, {apiClient}) => {
-    for (const batch of splitIntoChunks(selectPendingEntries(getState()), PUSH_BATCH_SIZE)) {
-      const response = await uploadBatch(apiClient, batch, selectPullState(getState()));
+  async (dispatch, getState, {batchSizers}) => {
+    let queue = selectUploadQueue(getState());
+    while (queue.length > 0) {
+      const batch = queue.splice(0, batchSizers.push.getSize());
+      const response = await dispatch(uploadBatch(batch));
       if (await dispatch(adoptEpoch(userId, response.syncEpoch))) {
-        await dispatch(pushRecords(userId));
-        return;
+        queue = selectUploadQueue(getState());
+        continue;
       }
       const results = indexById(response.results);
       const answeredEntries = batch.filter(({record}) => results.has(record.id));
@@ -77,26 +70,30 @@ export const pushRecords =
     }
   };
 
+const downloadPage =
+  () =>
+  (_dispatch, getState, {apiClient, batchSizers}) => {
+    const query = {since: selectValidCursor(getState()), limit: batchSizers.pull.getSize()};
+    return batchSizers.pull.measureRequest(
+      () => apiClient.sendRequest('GET', '/sync/pull', {params: {query}, requiredField: 'syncEpoch'}),
+      (page) => listEntries(page).length,
+    );
+  };
+
 const mergePulledEntry = (stored, {collection, record}) => mergeServerRecord(collection, stored, record);
 
-export const pullRecords =
-  (userId) =>
-  async (dispatch, getState, {apiClient}) => {
-    let hasMore = true;
-    while (hasMore) {
-      // The cursor stays a string: a Date would drop its microseconds.
-      const {cursor, format, isComplete = false} = selectPullState(getState());
-      const since = format === PULL_FORMAT ? cursor : undefined;
-      /** @type {import('../api/types').Schemas['PullPage']} */
-      const page = await apiClient.sendRequest('GET', '/sync/pull', {params: {query: {since}}});
-      if (await dispatch(adoptEpoch(userId, page.syncEpoch))) {
-        await dispatch(pushRecords(userId));
-        continue;
-      }
-      // The page is stored before its cursor, so an interruption repeats a page and never skips one.
-      await dispatch(storeServerChanges(userId, listEntries(page), mergePulledEntry));
-      hasMore = page.hasMore;
-      const pullState = {cursor: page.nextCursor, format: PULL_FORMAT, epoch: page.syncEpoch};
-      await dispatch(saveUserValue(PULL_STATE_KEY, {...pullState, isComplete: isComplete || !hasMore}));
+export const pullRecords = (userId) => async (dispatch) => {
+  let hasMore = true;
+  while (hasMore) {
+    /** @type {import('../api/types').Schemas['PullPage']} */
+    const page = await dispatch(downloadPage());
+    if (await dispatch(adoptEpoch(userId, page.syncEpoch))) {
+      await dispatch(pushRecords(userId));
+      continue;
     }
-  };
+    // The page is stored before its cursor, so an interruption repeats a page and never skips one.
+    await dispatch(storeServerChanges(userId, listEntries(page), mergePulledEntry));
+    await dispatch(savePageCursor(page));
+    hasMore = page.hasMore;
+  }
+};

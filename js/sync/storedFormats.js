@@ -3,7 +3,7 @@ import {CATEGORY_DEFAULTS} from '../domain/operations/groups';
 
 // Its unsynced records do not say which of these fields changed.
 const FIELDS_OF_UNSYNCED_RECORDS = {
-  procedures: ['name', 'category'],
+  procedures: ['name', 'category', 'group', 'requirementKeys'],
   favorites: [],
   cases: ['procedureId', 'diagnosis', 'role', 'locationId', 'attendingName', 'surgeryDate', 'patientCode'],
   feedbackRequests: ['note', 'status'],

@@ -1,11 +1,15 @@
-import {getErrorMessage} from '../api/ApiError';
+import {getErrorMessage, logError} from '../api/ApiError';
 import {selectUserId} from '../state/sessionSlice';
 import {loadSignedInUserId} from '../storage/deviceStorage';
-import {saveUserValue} from '../storage/userValues';
+import {STORAGE_LOCK} from '../storage/userValues';
 import {selectAccount} from './accountSelectors';
+import {selectIsLogCurrent} from './pullState';
+import {restoreEvictedData} from './recordStorage';
+import {convertReplacedEdits} from './replacedEdits';
 import {pullRecords, pushRecords} from './replication';
+import {refreshServerStatus} from './serverStatus';
+import {selectPendingEntries} from './statusSelectors';
 import {syncFailed, syncSucceeded} from './syncSlice';
-import {ACCOUNT_KEY, CATALOG_KEY} from './valueKeys';
 
 /** Held for a whole sync, and while a session opens or closes. */
 export const SYNC_LOCK = 'sync';
@@ -13,39 +17,56 @@ export const SYNC_LOCK = 'sync';
 // After a restore, a fellow can hold records while they wait to be admitted again.
 const canSyncLog = (state) => selectAccount(state)?.permissions.includes('sync_own_log');
 
-const exchangeData =
-  (userId) =>
-  async (dispatch, getState, {apiClient}) => {
-    // The push is first, so that a brief signal is spent on the user's unsynced work.
-    if (canSyncLog(getState())) {
-      await dispatch(pushRecords(userId));
-    }
-    const account = await apiClient.sendRequest('GET', '/me');
-    await dispatch(saveUserValue(CATALOG_KEY, await apiClient.sendRequest('GET', '/catalog')));
-    await dispatch(saveUserValue(ACCOUNT_KEY, account));
-    if (canSyncLog(getState())) {
-      await dispatch(pullRecords(userId));
-    }
-  };
+const exchangeData = (userId, isUploadOnly) => async (dispatch, getState) => {
+  // A feedback request stays pending while its case is refused, so each version is pushed once per sync.
+  const pushedRecords = new Set();
 
-/** Runs one sync, and resolves to false if it should be retried. Only the scheduler dispatches it. */
+  async function pushNewVersions() {
+    const records = selectPendingEntries(getState()).map(({record}) => record);
+    if (!canSyncLog(getState()) || records.every((record) => pushedRecords.has(record))) {
+      return false;
+    }
+    records.forEach((record) => pushedRecords.add(record));
+    await dispatch(pushRecords(userId));
+    return true;
+  }
+
+  // The push is first, so that a short connection uploads the user's unsynced work.
+  await pushNewVersions();
+  const status = isUploadOnly ? null : await dispatch(refreshServerStatus());
+  if (canSyncLog(getState()) && !selectIsLogCurrent(getState(), status?.log)) {
+    await dispatch(pullRecords(userId));
+  }
+  // A merge can reapply an edit or create a conflict.
+  while (await pushNewVersions()) {
+    await dispatch(pullRecords(userId));
+  }
+};
+
+/**
+ * Runs one sync, and resolves to the error that stopped it, or null. It needs no scheduler.
+ * With `isUploadOnly`, it exchanges records and does not request the server's status.
+ */
 export const runSync =
-  () =>
-  (dispatch, getState, {services}) =>
-    services.instanceChannel.runExclusive(SYNC_LOCK, async () => {
+  ({isUploadOnly = false} = {}) =>
+  (dispatch, getState, {services: {instanceChannel, storage}}) =>
+    instanceChannel.runExclusive(SYNC_LOCK, async () => {
       const userId = selectUserId(getState());
       try {
+        await instanceChannel.runExclusive(STORAGE_LOCK, () => restoreEvictedData(storage, getState()));
         // Another instance of the app may have closed the session while this one waited for the lock.
-        if (userId !== null && userId === (await loadSignedInUserId(services.storage))) {
-          await dispatch(exchangeData(userId));
+        if (userId !== null && userId === (await loadSignedInUserId(storage))) {
+          await dispatch(convertReplacedEdits(userId));
+          await dispatch(exchangeData(userId, isUploadOnly));
           dispatch(syncSucceeded(new Date().toISOString()));
         }
-        return true;
+        return null;
       } catch (error) {
+        logError(error);
         if (selectUserId(getState()) === userId) {
           dispatch(syncFailed(getErrorMessage(error)));
         }
-        return false;
+        return error;
       }
     });
 

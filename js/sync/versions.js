@@ -8,13 +8,14 @@ import {COLLECTIONS} from './collections';
  * @typedef {object} Edit
  * @property {?string[]} changedFields The fields that replace the server's values, or null for all of them.
  * @property {Object<string, any[]>} priorValues For each changed field, the values that the user replaced.
+ * @property {Object<string, string>} changedAt For each changed field, the `updatedAt` of its latest change.
  * @property {?string} [pullCursor] Set when `changedFields` becomes null, because pulls then stop merging into it.
  */
 
 export const PENDING = {syncState: 'pending', syncError: null};
 export const SYNCED = {syncState: 'synced', syncError: null};
 
-const EMPTY_EDIT = {changedFields: [], priorValues: {}};
+const EMPTY_EDIT = {changedFields: [], priorValues: {}, changedAt: {}};
 
 /** Returns a timestamp that is later than that of `stored`, if there is one, whatever the clock says. */
 export function getNextUpdatedAt(stored, now) {
@@ -38,16 +39,24 @@ export function createVersion(stored, changes, now) {
   if (fields.length === 0) {
     return retryVersion(stored);
   }
-  const {changedFields, priorValues} = {...EMPTY_EDIT, ...stored};
+  const {changedFields, priorValues, changedAt} = {...EMPTY_EDIT, ...stored};
+  const updatedAt = getNextUpdatedAt(stored, now);
   const replacedValues = fields.map((field) => [field, [...(priorValues[field] ?? []), stored[field] ?? null]]);
   return {
     ...stored,
     ...changes,
-    updatedAt: getNextUpdatedAt(stored, now),
+    updatedAt,
     ...PENDING,
     changedFields: changedFields && [...new Set([...changedFields, ...fields])],
     priorValues: {...priorValues, ...Object.fromEntries(replacedValues)},
+    changedAt: {...changedAt, ...Object.fromEntries(fields.map((field) => [field, updatedAt]))},
   };
+}
+
+/** Returns `stored` as the version that the server has accepted. */
+export function acknowledgeVersion(stored) {
+  const {changedFields, priorValues, changedAt, pullCursor, ...fields} = stored;
+  return {...fields, ...SYNCED};
 }
 
 /** Queues `stored` for another upload, in case the server lacks the record. */
@@ -64,13 +73,19 @@ export function requeueAllFields(stored, pullCursor) {
 export function buildPushItem({collection, record}, currentCursor) {
   const {editableFields, otherPushedFields} = COLLECTIONS[collection];
   const fields = ['deletedAt', ...editableFields, ...otherPushedFields];
+  const item = pickFields(record, ['id', 'updatedAt', ...fields]);
+  const {changedFields, priorValues, changedAt = {}, pullCursor = currentCursor} = record;
+  // A new record replaces nothing.
+  if (changedFields?.length === 0) {
+    return {...item, changedFields, priorValues};
+  }
   const isPushed = (field) => fields.includes(field);
-  const {changedFields, priorValues, pullCursor = currentCursor} = record;
+  const pickPushed = (valuesByField) => pickFields(valuesByField, Object.keys(valuesByField).filter(isPushed));
   return {
-    ...pickFields(record, ['id', 'updatedAt', ...fields]),
+    ...item,
     changedFields: changedFields?.filter(isPushed),
-    priorValues: pickFields(priorValues, Object.keys(priorValues).filter(isPushed)),
-    // A new record replaces nothing.
-    pullCursor: changedFields?.length === 0 ? undefined : pullCursor,
+    priorValues: pickPushed(priorValues),
+    changedAt: pickPushed(changedAt),
+    pullCursor,
   };
 }

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {getErrorMessage} from '../../api/ApiError';
+import {getErrorMessage, logError} from '../../api/ApiError';
 
 /**
  * React Hook Form's useForm, plus `submitForm`, which validates and calls `onSubmit(values)` once at a time.
@@ -18,6 +18,7 @@ export function useSubmitForm({defaultValues, onSubmit}) {
       if (error.field in defaultValues) {
         form.setError(error.field, {message: error.message}, {shouldFocus: true});
       } else {
+        logError(error);
         setSubmitError({status: error.status, code: error.code, message: getErrorMessage(error)});
       }
     }

@@ -4,11 +4,11 @@ import {useExclusiveAction} from './useExclusiveAction';
 
 /**
  * Returns `[runAction, isRunning]` for a control. `runAction` ignores calls while `action` runs, and shows a
- * rejection as an error toast. `deviceMessage` describes a failure that did not come from the server.
+ * rejection as an error toast. `fallbackMessage` describes a failure of neither a request nor the storage.
  */
-export function useAsyncAction(action, deviceMessage) {
+export function useAsyncAction(action, fallbackMessage) {
   const showToast = useToast();
   return useExclusiveAction(action, (error) =>
-    showToast({message: getErrorMessage(error, deviceMessage), isError: true}),
+    showToast({message: getErrorMessage(error, fallbackMessage), isError: true}),
   );
 }

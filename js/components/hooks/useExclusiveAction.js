@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {logError} from '../../api/ApiError';
 
 /** Returns `[runAction, isRunning]`. `runAction` ignores calls while `action` runs, and passes a rejection to `onError`. */
 export function useExclusiveAction(action, onError) {
@@ -15,6 +16,7 @@ export function useExclusiveAction(action, onError) {
     try {
       await action(...actionArguments);
     } catch (error) {
+      logError(error);
       onError(error);
     } finally {
       isRunningRef.current = false;

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
+import {isTransientError} from '../../api/ApiError';
 import {Banner} from './Banner';
 import {ErrorState} from './EmptyState';
 import {Skeleton, SkeletonRows} from './Skeleton';
-
-const isTransient = (error) => error.status === 0 || error.status >= 500;
 
 /**
  * Renders the loading, offline and error states of a useApiQuery or useApiPages result, and otherwise
@@ -20,7 +19,7 @@ export function QueryContent({query, skeleton = <SkeletonRows />, children}) {
     [navigation, isUninitialized, refetch],
   );
 
-  if (currentData === undefined || (error && !isTransient(error))) {
+  if (currentData === undefined || (error && !isTransientError(error))) {
     return error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton>{skeleton}</Skeleton>;
   }
   return (

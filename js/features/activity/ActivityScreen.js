@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import {getErrorMessage} from '../../api/ApiError';
+import {getErrorMessage, logError} from '../../api/ApiError';
 import {Text} from '../../components/content/Text';
 import {Button} from '../../components/controls/Button';
 import {Pill} from '../../components/controls/Pill';
@@ -62,6 +62,7 @@ export function ActivityScreen({navigation}) {
       await logActivities({type, date, count: 1});
       setLastType(type);
     } catch (error) {
+      logError(error);
       showToast({message: getErrorMessage(error), isError: true});
     }
   }

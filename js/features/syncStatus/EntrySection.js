@@ -6,7 +6,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {groupItems} from '../../domain/collections';
 import {formatNumber} from '../../domain/text/formatting';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
-import {describeEntryGroup} from './entryDescriptions';
+import {describeEntryGroup, getEntryScreen} from './entryDescriptions';
 
 const MAX_ROW_COUNT = 20;
 
@@ -15,16 +15,6 @@ function getGroupKey({collection, record}) {
   const fields =
     collection === 'activities' ? [record.date, record.type, Boolean(record.deletedAt)] : [record.id, record.updatedAt];
   return fields.join('/');
-}
-
-/** Returns the `{name, params}` of the screen on which the user can correct an entry, or undefined. */
-function getEntryScreen({collection, record}) {
-  const screens = {
-    cases: {name: 'CaseDetail', params: {caseId: record.id}},
-    feedbackRequests: {name: 'CaseDetail', params: {caseId: record.caseId}},
-    activities: {name: 'ActivityHistory'},
-  };
-  return record.deletedAt ? undefined : screens[collection];
 }
 
 function EntryGroupRow({entries, getSubtitle}) {

@@ -2,7 +2,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {Banner} from '../../components/status/Banner';
 import {formatCount} from '../../domain/text/formatting';
-import {selectConflicts} from '../../sync/recordSelectors';
+import {selectConflictNotices} from '../../sync/conflictSelectors';
 import {
   selectIsLogComplete,
   selectPendingEntries,
@@ -10,6 +10,7 @@ import {
   selectSyncStatus,
 } from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
+import {ClockBanner} from './ClockBanner';
 import {formatEntryCount} from './entryDescriptions';
 
 function describeLocalData(pendingEntries, isLogComplete) {
@@ -27,7 +28,7 @@ export function SyncBanner() {
   const openScreen = useOpenScreen();
   const status = useSelector(selectSyncStatus);
   const refusedEntries = useSelector(selectRefusedEntries);
-  const replacedCount = useSelector(selectConflicts).length;
+  const replacedCount = useSelector((state) => selectConflictNotices(state).length);
   const localData = describeLocalData(useSelector(selectPendingEntries), useSelector(selectIsLogComplete));
   const reviewAction = {label: 'Review', onPress: () => openScreen('SyncStatus')};
 
@@ -52,5 +53,5 @@ export function SyncBanner() {
       />
     );
   }
-  return null;
+  return <ClockBanner />;
 }

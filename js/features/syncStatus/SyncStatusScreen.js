@@ -9,7 +9,8 @@ import {retryEntries} from '../../sync/recordActions';
 import {selectPendingEntries, selectRefusedEntries, selectSyncStatus} from '../../sync/statusSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {selectSyncProgress} from '../../sync/syncSlice';
-import {ConflictSection} from './ConflictSection';
+import {ClockBanner} from './ClockBanner';
+import {ConflictSection} from './conflicts/ConflictSection';
 import {summarizeRecord} from './entryDescriptions';
 import {EntrySection} from './EntrySection';
 import {SYNC_STATUS_BADGES} from './SyncStatusButton';
@@ -41,6 +42,7 @@ export function SyncStatusScreen() {
 
   return (
     <Screen title="Sync" onRefresh={syncNow}>
+      <ClockBanner />
       <RowGroup>
         <EmptyState isCompact icon={icon} tone={tone} title={label} message={describeStatus(status, progress)}>
           {status === 'refused' ? (

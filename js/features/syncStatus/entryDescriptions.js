@@ -27,3 +27,13 @@ export function describeEntryGroup(entries, getProcedure) {
 
 export const summarizeRecord = (record) =>
   joinDetails(record.diagnosis, CASE_ROLE_LABELS[record.role], record.attendingName, record.patientCode, record.note);
+
+/** Returns the `{name, params}` of the screen on which the user can correct an entry, or undefined. */
+export function getEntryScreen({collection, record}) {
+  const screens = {
+    cases: {name: 'CaseDetail', params: {caseId: record.id}},
+    feedbackRequests: {name: 'CaseDetail', params: {caseId: record.caseId}},
+    activities: {name: 'ActivityHistory'},
+  };
+  return record.deletedAt ? undefined : screens[collection];
+}

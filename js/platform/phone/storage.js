@@ -23,6 +23,8 @@ export function createStorage(asyncStorage) {
     removeItem: (key) => asyncStorage.removeItem(key),
     getMany,
     setMany: (valuesByKey) => asyncStorage.setMany(valuesByKey),
+    // A phone never evicts an app's database.
+    requestPersistence: async () => true,
 
     async removeMany(keys) {
       for (const chunk of splitIntoChunks(keys, KEYS_PER_CALL)) {

@@ -2,11 +2,6 @@ import {createStore, delMany, get, getMany, promisifyRequest, setMany} from 'idb
 
 const runTransaction = createStore('plana', 'entries');
 
-/** The library rejects with null when a request fails before its transaction aborts. */
-function throwWriteError(cause) {
-  throw new Error('The IndexedDB write transaction failed', {cause});
-}
-
 /**
  * AsyncStorage's browser version sends one request per key, which takes seconds for a large log.
  *
@@ -17,8 +12,9 @@ export const storage = {
   setItem: (key, value) => storage.setMany({[key]: value}),
   removeItem: (key) => storage.removeMany([key]),
   getMany: async (keys) => (await getMany(keys, runTransaction)).map((value) => value ?? null),
-  setMany: (valuesByKey) => setMany(Object.entries(valuesByKey), runTransaction).catch(throwWriteError),
-  removeMany: (keys) => delMany(keys, runTransaction).catch(throwWriteError),
+  setMany: (valuesByKey) => setMany(Object.entries(valuesByKey), runTransaction),
+  removeMany: (keys) => delMany(keys, runTransaction),
+  requestPersistence: () => navigator.storage.persist(),
 
   async listEntries(prefix) {
     const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);

@@ -1,11 +1,11 @@
 """The sync epoch: "<database epoch>:<program id>". When it changes, a device uploads and downloads everything."""
 
-from uuid import UUID
-
+from plana.auth.caller import Caller
 from plana.core.epoch import get_database_epoch
 
 
-def build_sync_epoch(program_id: UUID | None) -> str:
+def build_sync_epoch(caller: Caller) -> str:
+    program_id = caller.membership.program_id if caller.membership else None
     return f"{get_database_epoch()}:{program_id}"
 
 

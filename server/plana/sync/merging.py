@@ -7,8 +7,10 @@ from uuid import UUID, uuid4
 from plana.core.errors import ForbiddenError
 from plana.logbook.conflicts.models import Conflict, EditableCollection
 from plana.sync.collections.base import Collection, RowValues
-from plana.sync.edits import Edit, find_lost_values
-from plana.sync.parsing import ParsedItem
+from plana.sync.collections.conflicts import ConflictCollection
+from plana.sync.edits import JsonFields, build_field_changed_at, find_lost_values
+from plana.sync.limits import RecordQuota
+from plana.sync.parsing import ParsedEdit, ParsedItem
 from plana.sync.upsert import upsert_rows
 
 
@@ -27,6 +29,9 @@ class BatchWriter:
         self.stored_rows = stored_rows
         self.changed_rows: dict[UUID, RowValues] = {}
         self.conflict_rows: list[RowValues] = []
+        user_id = collection.context.user_id
+        self.quota = RecordQuota(collection.model, collection.record_limit, user_id)
+        self.conflict_quota = RecordQuota(Conflict, ConflictCollection.record_limit, user_id)
 
     def merge_item(self, parsed: ParsedItem) -> tuple[MergeOutcome, RowValues]:
         """Return the outcome and the row to keep. Raise ApiError to refuse the item."""
@@ -39,22 +44,25 @@ class BatchWriter:
         if current and current["updated_at"] >= item.updated_at:
             return MergeOutcome.SUPERSEDED, current
         row = {**vars(item), owner_column: user_id, **self.collection.resolve_columns(item, current)}
+        if current is None:
+            self.quota.reserve_row()
+        elif isinstance(parsed, ParsedEdit) and self.collection.name in list(EditableCollection):
+            merged_fields = self.collection.dump_item_fields(row)
+            row["field_changed_at"] = build_field_changed_at(parsed.stored, merged_fields)
+            self.record_conflict(parsed, merged_fields)
         self.changed_rows[item.id] = row
-        if parsed.edit and self.collection.name in list(EditableCollection):
-            self.record_conflict(parsed.edit, row)
         return MergeOutcome.UPDATED if current else MergeOutcome.CREATED, row
 
-    def record_conflict(self, edit: Edit, row: RowValues) -> None:
-        stored = self.stored_rows[edit.id]
-        stored_fields, merged_fields = map(self.collection.dump_item_fields, (stored, row))
-        if lost_values := find_lost_values(edit, stored_fields, merged_fields, stored["synced_at"]):
+    def record_conflict(self, parsed: ParsedEdit, merged_fields: JsonFields) -> None:
+        if lost_values := find_lost_values(parsed.edit, parsed.stored, parsed.pushed_fields, merged_fields):
+            self.conflict_quota.reserve_row()
             conflict_row = {
                 "id": uuid4(),
                 "user_id": self.collection.context.user_id,
                 "collection": self.collection.name,
-                "record_id": edit.id,
+                "record_id": parsed.item.id,
                 "lost_values": lost_values,
-                "updated_at": edit.updated_at,
+                "updated_at": parsed.item.updated_at,
             }
             self.conflict_rows.append(conflict_row)
 

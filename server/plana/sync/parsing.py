@@ -10,14 +10,21 @@ from pydantic import ValidationError
 from plana.core.errors import FieldError, convert_validation_error
 from plana.logbook.schemas import SyncItem
 from plana.sync.collections.base import Collection, PushContext, RowValues
-from plana.sync.edits import Edit, keep_unchanged_fields
+from plana.sync.edits import Edit, JsonFields, StoredVersion, keep_unchanged_fields
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class ParsedItem:
     item: SyncItem
-    # None for a record that is not stored.
-    edit: Edit | None = None
+
+
+@dataclass(slots=True)
+class ParsedEdit(ParsedItem):
+    """An item for a stored record of the caller."""
+
+    pushed_fields: JsonFields
+    edit: Edit
+    stored: StoredVersion
 
 
 def get_raw_id(raw_item: object) -> str | None:
@@ -44,6 +51,7 @@ def parse_item(
         # After a restore, the stored record can lack changes that the device has already uploaded.
         pushed_fields = raw_item if context.is_epoch_stale else keep_unchanged_fields(edit, raw_item, stored_fields)
         fields = collection_class.fill_omitted_fields(pushed_fields, stored_fields)
-        return ParsedItem(collection_class.item_schema.model_validate(fields, context=stored), edit)
+        version = StoredVersion(stored_fields, stored["field_changed_at"] or {}, stored["synced_at"])
+        return ParsedEdit(collection_class.item_schema.model_validate(fields, context=stored), raw_item, edit, version)
     except ValidationError as error:
         raise convert_validation_error(error) from error

@@ -9,12 +9,13 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, DateTime, Select, bindparam, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
+from plana.auth.caller import Caller
 from plana.core.database import db, start_snapshot
 from plana.core.schemas import format_timestamp
 from plana.sync.collections.base import Collection
 from plana.sync.epoch import build_sync_epoch
 from plana.sync.registry import COLLECTIONS
-from plana.sync.schemas import PullPage
+from plana.sync.schemas import PullPage, PullQuery
 
 PAGE_SIZE = 1000
 INITIAL_CURSOR = datetime(1970, 1, 1, tzinfo=UTC)
@@ -35,6 +36,11 @@ PAGE_BOUNDS_QUERY = select(
     func.max(page_changes.c.synced_at).label("page_end"),
     select(func.max(changes.c.synced_at)).scalar_subquery().label("log_end"),
 ).group_by(page_changes.c.collection_name)
+collection_ends = (
+    select(func.max(collection.model.synced_at)).where(collection.build_owner_condition(bindparam("user_id")))
+    for collection in COLLECTIONS
+)
+LOG_END_QUERY = select(func.greatest(*(query.scalar_subquery() for query in collection_ends)))
 
 
 def format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
@@ -59,17 +65,28 @@ def build_records_query(collection: type[Collection[Any]]) -> Select[Any]:
 RECORDS_QUERIES = {collection.name: build_records_query(collection) for collection in COLLECTIONS}
 
 
-def pull_records(user_id: UUID, program_id: UUID | None, since: datetime | None) -> dict[str, Any]:
-    """Return a PullPage as JSON data. `program_id`, the caller's current program, is part of the sync epoch."""
+def format_cursor(synced_at: datetime) -> str:
+    return format_timestamp(synced_at, "microseconds")
+
+
+def load_latest_cursor(user_id: UUID) -> str:
+    """Return the `nextCursor` of the last page of the records of `user_id`."""
+    return format_cursor(db.session.scalar(LOG_END_QUERY, {"user_id": user_id}) or INITIAL_CURSOR)
+
+
+def pull_records(caller: Caller, query: PullQuery) -> dict[str, Any]:
+    """Return a PullPage as JSON data."""
     start_snapshot()
-    cursor = since or INITIAL_CURSOR
-    parameters = {"user_id": user_id, "since": cursor}
-    bounds = db.session.execute(PAGE_BOUNDS_QUERY, parameters | {"page_size": PAGE_SIZE}).all()
+    cursor = query.since or INITIAL_CURSOR
+    parameters = {"user_id": caller.user.id, "since": cursor}
+    bounds = db.session.execute(
+        PAGE_BOUNDS_QUERY, parameters | {"page_size": min(query.limit or PAGE_SIZE, PAGE_SIZE)}
+    ).all()
     page_end = max((row.page_end for row in bounds), default=cursor)
     page = PullPage(
-        next_cursor=format_timestamp(page_end, "microseconds"),
+        next_cursor=format_cursor(page_end),
         has_more=any(row.log_end > page_end for row in bounds),
-        sync_epoch=build_sync_epoch(program_id),
+        sync_epoch=build_sync_epoch(caller),
     ).model_dump()
     for row in bounds:
         records_query = RECORDS_QUERIES[row.collection_name]

@@ -6,16 +6,17 @@ from uuid import UUID
 
 from pydantic import ValidationError
 
+from plana.auth.caller import Caller
 from plana.core.database import match_any_id
 from plana.core.errors import ApiError
 from plana.directory.fellowships import list_fellowships
 from plana.logbook.clock import lock_program
 from plana.logbook.schemas import SyncItem
 from plana.sync.collections.base import Collection, PushContext, RowValues
-from plana.sync.edits import JsonFields
+from plana.sync.edits import list_later_fields
 from plana.sync.epoch import build_sync_epoch, is_epoch_stale
 from plana.sync.merging import BatchWriter, MergeOutcome
-from plana.sync.parsing import ParsedItem, get_raw_id, parse_id, parse_item
+from plana.sync.parsing import ParsedEdit, ParsedItem, get_raw_id, parse_id, parse_item
 from plana.sync.registry import COLLECTIONS
 from plana.sync.schemas import PushBody, PushResult, PushResults
 
@@ -23,16 +24,15 @@ MAX_PUSH_ITEMS = 500
 CONTENT_REFUSAL_STATUSES = {HTTPStatus.UNPROCESSABLE_ENTITY, HTTPStatus.FAILED_DEPENDENCY}
 
 
-def push_records(user_id: UUID, program_id: UUID | None, body: PushBody) -> PushResults:
-    """`program_id`, the caller's current program, is part of the sync epoch."""
+def push_records(caller: Caller, body: PushBody) -> PushResults:
     batches = [(collection_class, getattr(body, collection_class.name)) for collection_class in COLLECTIONS]
     item_count = sum(len(raw_items) for _, raw_items in batches)
     if item_count > MAX_PUSH_ITEMS:
         raise ApiError(413, "too_many_items", f"The push has {item_count} items; the limit is {MAX_PUSH_ITEMS}")
-    sync_epoch = build_sync_epoch(program_id)
-    fellowships = list_fellowships(user_id)
+    sync_epoch = build_sync_epoch(caller)
+    fellowships = list_fellowships(caller.user.id)
     clock = lock_program(fellowships[0].program_id)
-    context = PushContext(user_id, fellowships, clock, is_epoch_stale(body.sync_epoch, sync_epoch))
+    context = PushContext(caller.user.id, fellowships, clock, is_epoch_stale(body.sync_epoch, sync_epoch))
     results = []
     for collection_class, raw_items in batches:
         if raw_items:
@@ -98,7 +98,7 @@ def write_items(
     for index, parsed in parsed_items.items():
         try:
             outcome, row = writer.merge_item(parsed)
-            results[index] = build_acceptance(collection_class, raw_items[index], outcome, row)
+            results[index] = build_acceptance(collection_class, parsed, outcome, row)
         except ApiError as error:
             results[index] = build_refusal(str(parsed.item.id), error)
     writer.write_rows()
@@ -110,12 +110,20 @@ def build_refusal(item_id: str | None, error: ApiError) -> PushResult:
 
 
 def build_acceptance(
-    collection_class: type[Collection[Any]], raw_item: JsonFields, outcome: MergeOutcome, row: RowValues
+    collection_class: type[Collection[Any]], parsed: ParsedItem, outcome: MergeOutcome, row: RowValues
 ) -> PushResult:
     """The result includes the stored record if that is not the pushed version."""
-    is_merged = outcome is MergeOutcome.UPDATED and any(
-        value != raw_item.get(field) for field, value in collection_class.dump_item_fields(row).items()
-    )
-    has_record = is_merged or outcome is MergeOutcome.SUPERSEDED or collection_class.returns_accepted_records
+    is_superseded = outcome is MergeOutcome.SUPERSEDED
+    has_record = is_superseded or collection_class.returns_accepted_records or is_merged(collection_class, parsed, row)
     record = collection_class.record_schema.model_validate(row) if has_record else None
-    return PushResult(id=str(row["id"]), status=200, record=record)
+    result = PushResult(id=str(row["id"]), status=200, record=record)
+    if is_superseded:
+        result.later_fields = list_later_fields(parsed.edit, parsed.stored) if isinstance(parsed, ParsedEdit) else []
+    return result
+
+
+def is_merged(collection_class: type[Collection[Any]], parsed: ParsedItem, row: RowValues) -> bool:
+    """Whether `row` holds a stored value that the pushed item lacks."""
+    return isinstance(parsed, ParsedEdit) and any(
+        value != parsed.pushed_fields.get(field) for field, value in collection_class.dump_item_fields(row).items()
+    )

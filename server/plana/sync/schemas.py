@@ -63,6 +63,10 @@ class PushResult(Schema):
         CaseRecord | ActivityRecord | FeedbackRequestRecord | ProcedureRecord | FavoriteRecord | ConflictRecord | None,
         OMIT_IF_NONE,
     ] = None
+    later_fields: Annotated[list[str] | None, OMIT_IF_NONE] = Field(
+        None,
+        description="Present only if `record` supersedes the item: its changed fields that were changed again later.",
+    )
 
 
 class PushResults(Schema):
@@ -72,6 +76,7 @@ class PushResults(Schema):
 
 class PullQuery(Schema):
     since: Timestamp | None = Field(None, description="The `nextCursor` of the previous page.")
+    limit: int | None = Field(None, ge=1, description="The largest number of records. A page never exceeds 1,000.")
 
 
 class PullPage(Schema):

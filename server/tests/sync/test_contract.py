@@ -39,7 +39,7 @@ def test_later_version_replaces_the_record(collection, fellow, item, stored):
 @pytest.mark.parametrize("version", [{"updatedAt": EARLIER}, {}], ids=["earlier", "equal"])
 def test_version_that_is_not_later_loses_and_returns_the_stored_record(collection, fellow, item, stored, version):
     results = collection.push_items(fellow, item | collection.build_change() | version)
-    assert results == [{"id": item["id"], "status": 200, "record": stored}]
+    assert results == [{"id": item["id"], "status": 200, "record": stored, "laterFields": []}]
     assert collection.pull_records(fellow) == [stored]
 
 

@@ -10,6 +10,7 @@ from tests.responses import list_values
 from tests.sync.support import LATER, TOMBSTONE, build_conflict
 
 LATEST = "2026-07-14T18:00:00.002Z"
+FINAL = "2026-07-14T18:00:00.003Z"
 STALE_EPOCH = "before-the-restore:program"
 
 
@@ -23,7 +24,12 @@ def case(fellow):
 
 def build_edit(item, updated_at, **changes):
     prior_values = {field: [item[field]] for field in changes}
-    return item | changes | {"updatedAt": updated_at, "changedFields": list(changes), "priorValues": prior_values}
+    edit = {
+        "changedFields": list(changes),
+        "priorValues": prior_values,
+        "changedAt": dict.fromkeys(changes, updated_at),
+    }
+    return item | changes | edit | {"updatedAt": updated_at}
 
 
 def pull_case(fellow):
@@ -96,6 +102,38 @@ def test_edit_that_undoes_a_concurrent_deletion_creates_a_conflict(fellow, case)
     fellow.push(cases=[case | TOMBSTONE])
     fellow.push(cases=[build_edit(case, LATEST, diagnosis="VMT")])
     assert pull_lost_values(fellow) == [{"deletedAt": LATER}]
+
+
+def test_deletion_of_a_concurrently_edited_case_creates_a_conflict(fellow, case):
+    fellow.push(cases=[build_edit(case, LATER, diagnosis="VMT")])
+    fellow.push(cases=[build_edit(case, LATEST, deletedAt=LATEST)])
+    assert pull_lost_values(fellow) == [{"deletedAt": None}]
+
+
+def test_deletion_of_a_known_version_creates_no_conflict(fellow, case):
+    fellow.push(cases=[build_edit(case, LATER, deletedAt=LATER)])
+    assert pull_lost_values(fellow) == []
+
+
+class TestAfterAnotherDeviceRevertedAnUnacknowledgedEdit:
+    @pytest.fixture
+    def edit(self, fellow, case):
+        item = build_edit(case, LATER, role="assisting")
+        fellow.push(cases=[item])
+        fellow.push(cases=[build_edit(item, LATEST, role="primary")])
+        return item
+
+    def test_repeated_push_names_the_reverted_field(self, fellow, edit):
+        assert list_values(fellow.push(cases=[edit]), "laterFields") == [["role"]]
+
+    def test_later_version_keeps_the_reverted_value_as_a_conflict(self, fellow, edit):
+        fellow.push(cases=[edit | {"updatedAt": FINAL}])
+        assert pull_lost_values(fellow) == [{"role": "primary"}]
+
+
+def test_superseded_edit_of_another_field_has_no_later_fields(fellow, case):
+    fellow.push(cases=[build_edit(case, LATEST, role="assisting")])
+    assert list_values(fellow.push(cases=[build_edit(case, LATER, diagnosis="VMT")]), "laterFields") == [[]]
 
 
 def test_undo_of_a_known_deletion_creates_no_conflict(fellow, case):

@@ -33,6 +33,14 @@ def test_page_holds_at_most_1000_records(fellow):
 
 
 @pytest.mark.usefixtures("small_pages")
+@pytest.mark.parametrize(("limit", "record_count"), [(2, 2), (4, 3)])
+def test_limit_only_reduces_the_page_size(fellow, limit, record_count):
+    fellow.push(activities=[build_activity() for _ in range(5)])
+    page = fellow.client.get("/sync/pull", query_string={"limit": limit}).json
+    assert len(page["activities"]) == record_count
+
+
+@pytest.mark.usefixtures("small_pages")
 def test_pages_follow_the_write_order_across_collections(fellow):
     fellow.push(activities=[build_activity(), build_activity()])
     fellow.push(cases=[build_case(fellow) for _ in range(3)], activities=[build_activity()])

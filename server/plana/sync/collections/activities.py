@@ -4,6 +4,7 @@ from plana.directory.fellowships import check_record_date
 from plana.logbook.activities.models import Activity
 from plana.logbook.activities.schemas import ActivityItem, ActivityRecord
 from plana.sync.collections.base import Collection, RowValues, is_date_changed
+from plana.sync.limits import RecordLimit
 
 
 class ActivityCollection(Collection[ActivityItem]):
@@ -11,6 +12,7 @@ class ActivityCollection(Collection[ActivityItem]):
     model = Activity
     item_schema = ActivityItem
     record_schema = ActivityRecord
+    record_limit = RecordLimit(200_000, "activities")
 
     def resolve_columns(self, item: ActivityItem, stored: RowValues | None) -> RowValues:
         fellowships = self.context.fellowships

@@ -2,17 +2,20 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy import BindParameter, ColumnElement, select
 
-from plana.core.database import load_dicts
+from plana.core.database import db, load_dicts
 from plana.directory.fellowships import Fellowship
+from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.logbook.clock import SyncClock
 from plana.logbook.models import SyncedEntity
 from plana.logbook.schemas import SyncItem
 from plana.sync.edits import JsonFields
+from plana.sync.limits import RecordLimit
 
 # Column values by column name.
 RowValues = Mapping[str, Any]
@@ -30,6 +33,13 @@ class PushContext:
     # Whether a backup was restored after the device last synced.
     is_epoch_stale: bool
 
+    @cached_property
+    def active_program_id(self) -> UUID | None:
+        """The program in which the user is an active fellow. It is read under the program lock."""
+        is_active_fellow = (Membership.status == MemberStatus.ACTIVE) & (Membership.role == MemberRole.FELLOW)
+        is_current = (Membership.user_id == self.user_id) & Membership.is_current
+        return db.session.scalar(select(Membership.program_id).where(is_current, is_active_fellow))
+
 
 class Collection(Generic[ItemT]):
     """A synced resource. One instance processes that resource's items in one push, under the program lock."""
@@ -40,6 +50,7 @@ class Collection(Generic[ItemT]):
     # What a device pushes, and what it receives: the same fields plus the server-owned ones.
     item_schema: ClassVar[type[SyncItem]]
     record_schema: ClassVar[type[SyncItem]]
+    record_limit: ClassVar[RecordLimit]
     # Whether every result includes the stored record, and not only one that differs from the pushed item.
     returns_accepted_records: ClassVar[bool] = False
 

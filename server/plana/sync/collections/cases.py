@@ -16,6 +16,7 @@ from plana.logbook.cases.models import Case
 from plana.logbook.cases.schemas import CaseItem, CaseRecord
 from plana.sync.collections.base import Collection, PushContext, RowValues, is_date_changed
 from plana.sync.collections.procedures import check_procedure_id, load_procedure_ids
+from plana.sync.limits import RecordLimit
 
 IMMUTABLE_COLUMNS = ("logged_at", "logged_local_date", "import_batch_id")
 
@@ -25,6 +26,7 @@ class CaseCollection(Collection[CaseItem]):
     model = Case
     item_schema = CaseItem
     record_schema = CaseRecord
+    record_limit = RecordLimit(100_000, "cases")
 
     def __init__(self, context: PushContext, items: list[CaseItem]) -> None:
         super().__init__(context, items)
@@ -37,18 +39,24 @@ class CaseCollection(Collection[CaseItem]):
         self.procedure_ids = load_procedure_ids(context.user_id)
         # A new case cannot have a feedback request yet, so only these have side effects.
         self.edited_case_ids: set[UUID] = set()
+        # Cases with a new attending in a program that the fellow has left. Rerouting would send a new request.
+        self.unroutable_case_ids: set[UUID] = set()
 
     def resolve_columns(self, item: CaseItem, stored: RowValues | None) -> RowValues:
         check_procedure_id(item.procedure_id, self.procedure_ids)
         fellowship = self.get_fellowship(item, stored)
         if is_date_changed(item, stored, "surgery_date"):
             check_record_date(item.surgery_date, fellowship, "surgeryDate")
+        attending_columns = self.match_attending(item, stored, fellowship.program_id)
         if stored:
             self.edited_case_ids.add(item.id)
+            is_attending_changed = attending_columns["attending_member_id"] != stored["attending_member_id"]
+            if is_attending_changed and fellowship.program_id != self.context.active_program_id:
+                self.unroutable_case_ids.add(item.id)
         return {
             "program_id": fellowship.program_id,
             "logged_local_date": item.logged_local_date or item.logged_at.date(),
-            **self.match_attending(item, stored, fellowship.program_id),
+            **attending_columns,
             **({column: stored[column] for column in IMMUTABLE_COLUMNS} if stored else {}),
         }
 
@@ -58,6 +66,9 @@ class CaseCollection(Collection[CaseItem]):
         clock = self.context.clock
         if deleted_ids := [row["id"] for row in rows if row["deleted_at"]]:
             withdraw_requests(clock, match_any_id(FeedbackRequest.case_id, deleted_ids), WithdrawalReason.CASE_DELETED)
+        if self.unroutable_case_ids:
+            is_unroutable = match_any_id(FeedbackRequest.case_id, self.unroutable_case_ids)
+            withdraw_requests(clock, is_unroutable, WithdrawalReason.LEFT_PROGRAM)
         reroute_requests(clock, match_any_id(FeedbackRequest.case_id, self.edited_case_ids))
 
     def get_fellowship(self, item: CaseItem, stored: RowValues | None) -> Fellowship:

@@ -12,6 +12,7 @@ from plana.logbook.conflicts.schemas import ConflictItem, ConflictRecord
 from plana.logbook.procedures.schemas import ProcedureItem
 from plana.logbook.schemas import SyncItem
 from plana.sync.collections.base import Collection, RowValues
+from plana.sync.limits import RecordLimit
 
 
 def build_field_adapters(schema: type[SyncItem]) -> dict[str | None, TypeAdapter[Any]]:
@@ -39,6 +40,7 @@ class ConflictCollection(Collection[ConflictItem]):
     model = Conflict
     item_schema = ConflictItem
     record_schema = ConflictRecord
+    record_limit = RecordLimit(100_000, "replaced edits")
 
     def resolve_columns(self, item: ConflictItem, stored: RowValues | None) -> RowValues:
         if item.deleted_at:

@@ -15,15 +15,16 @@ from plana.feedback.routing import IS_CASE_RECIPIENT
 from plana.feedback.schemas import FeedbackRequestItem, FeedbackRequestRecord
 from plana.logbook.cases.models import Case
 from plana.sync.collections.base import Collection, PushContext, RowValues
+from plana.sync.limits import RecordLimit
 
 
 def is_withdrawal(item: FeedbackRequestItem) -> bool:
     return item.status == FeedbackStatus.WITHDRAWN or item.deleted_at is not None
 
 
-def merge_with_stored(item: FeedbackRequestItem, stored: RowValues) -> RowValues:
+def merge_with_stored(item: FeedbackRequestItem, stored: RowValues, *, can_change_note: bool) -> RowValues:
     """Apply the note and the withdrawal of `item`. An answer and a withdrawal are both final."""
-    merged = {**stored, "note": item.note, "updated_at": item.updated_at}
+    merged = {**stored, "note": item.note if can_change_note else stored["note"], "updated_at": item.updated_at}
     if stored["status"] == FeedbackStatus.ANSWERED:
         return merged
     if stored["status"] in OPEN_STATUSES and is_withdrawal(item):
@@ -36,6 +37,7 @@ class FeedbackRequestCollection(Collection[FeedbackRequestItem]):
     model = FeedbackRequest
     item_schema = FeedbackRequestItem
     record_schema = FeedbackRequestRecord
+    record_limit = RecordLimit(50_000, "feedback requests")
     returns_accepted_records = True
 
     def __init__(self, context: PushContext, items: list[FeedbackRequestItem]) -> None:
@@ -70,7 +72,8 @@ class FeedbackRequestCollection(Collection[FeedbackRequestItem]):
 
     def resolve_columns(self, item: FeedbackRequestItem, stored: RowValues | None) -> RowValues:
         if stored:
-            return merge_with_stored(item, stored)
+            is_active_fellow = stored["program_id"] == self.context.active_program_id
+            return merge_with_stored(item, stored, can_change_note=is_active_fellow)
         case = self.cases.get(item.case_id)
         if case is None:
             # The device keeps the request pending, so it uploads with the corrected case.
@@ -102,6 +105,8 @@ class FeedbackRequestCollection(Collection[FeedbackRequestItem]):
             return WithdrawalReason.FELLOW
         if new_item.case_id in self.requested_case_ids:
             return WithdrawalReason.DUPLICATE
+        if case["program_id"] != self.context.active_program_id:
+            return WithdrawalReason.LEFT_PROGRAM
         if not case["feedback_enabled"]:
             return WithdrawalReason.FEEDBACK_OFF
         return None

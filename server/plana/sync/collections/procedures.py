@@ -11,6 +11,7 @@ from plana.logbook.procedures.models import Favorite, Procedure, ProcedureCatego
 from plana.logbook.procedures.schemas import FavoriteItem, FavoriteRecord, ProcedureItem, ProcedureRecord
 from plana.sync.collections.base import Collection, RowValues
 from plana.sync.edits import JsonFields
+from plana.sync.limits import RecordLimit
 
 CATEGORY_REQUIREMENT_KEYS = {
     ProcedureCategory.PPV: ["vitrectomy"],
@@ -44,6 +45,7 @@ class ProcedureCollection(Collection[ProcedureItem]):
     model = Procedure
     item_schema = ProcedureItem
     record_schema = ProcedureRecord
+    record_limit = RecordLimit(20_000, "custom procedures")
 
     def resolve_columns(self, item: ProcedureItem, stored: RowValues | None) -> RowValues:
         keys = CATEGORY_REQUIREMENT_KEYS[item.category] if item.requirement_keys is None else item.requirement_keys
@@ -61,6 +63,7 @@ class FavoriteCollection(Collection[FavoriteItem]):
     model = Favorite
     item_schema = FavoriteItem
     record_schema = FavoriteRecord
+    record_limit = RecordLimit(20_000, "favorites")
 
     @cached_property
     def procedure_ids(self) -> set[UUID]:

@@ -1,4 +1,4 @@
-from tests.access.matrix import Entry, Request, expect_status
+from tests.access.matrix import USERS, Entry, Request, expect_status
 from tests.factories import build_case
 
 
@@ -9,4 +9,5 @@ def build_push_request(scenario, _actor):
 ENTRIES = [
     Entry("POST /sync/push", expect_status(200, "fellow"), build_push_request),
     Entry("GET /sync/pull", expect_status(200, "fellow")),
+    Entry("GET /sync/status", expect_status(200, *USERS)),
 ]

@@ -1,0 +1,41 @@
+"""Per-account limits on synced records. Tombstones count, because they are stored indefinitely."""
+
+from dataclasses import dataclass
+from functools import cached_property
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from plana.core.database import db
+from plana.core.errors import ApiError
+from plana.logbook.models import SyncedEntity
+
+
+@dataclass(frozen=True)
+class RecordLimit:
+    max_row_count: int
+    # What users call the records.
+    plural_noun: str
+
+
+@dataclass
+class RecordQuota:
+    """Counts the rows that one push adds to `model`. The program lock excludes concurrent pushes of the account."""
+
+    model: type[SyncedEntity]
+    limit: RecordLimit
+    user_id: UUID
+    reserved_count: int = 0
+
+    @cached_property
+    def stored_count(self) -> int:
+        owner_id = self.model.__table__.c[self.model.owner_column]
+        return db.session.scalars(select(func.count()).where(owner_id == self.user_id)).one()
+
+    def reserve_row(self) -> None:
+        """Raise ApiError if one more row would exceed the limit."""
+        if self.stored_count + self.reserved_count >= self.limit.max_row_count:
+            records = f"{self.limit.max_row_count:,} {self.limit.plural_noun}"
+            message = f"Your account has reached its limit of {records}, deleted ones included."
+            raise ApiError(422, "record_limit_reached", message)
+        self.reserved_count += 1
