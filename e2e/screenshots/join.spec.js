@@ -96,7 +96,9 @@ test('invitation link of a member of another program', async ({inbox, openApp, s
 test('invitation link that does not open', async ({openApp}) => {
   const page = await openApp({path: 'invitation#email=sam%40example.org&code=ABCD2345'});
   await captureWithText(page, 'This link doesn’t work', 'invitation-invalid');
-  await page.route('**/auth/invitation', (route) => route.fulfill({status: 422, json: {code: 'invitation_expired'}}));
+  await page.route('**/auth/invitation', (route) =>
+    route.fulfill({status: 422, json: {code: 'invitation_expired', message: 'Expired.'}}),
+  );
   await page.reload();
   await captureWithText(page, 'has expired', 'invitation-expired');
   await captureQueryStates(page, 'invitation', '/auth/invitation');

@@ -1,8 +1,7 @@
-// The PushService of the phone and the website. There is no push vendor, so it polls the server.
+// The PushService of the phone and the website. There is no push vendor, so it fetches messages from the server.
 import {Mutex} from 'async-mutex';
-import {AppState, Platform} from 'react-native';
+import {Platform} from 'react-native';
 
-export const POLL_INTERVAL_MS = 30_000;
 const MAX_SEPARATE_MESSAGES = 3;
 
 /** @typedef {import('../state/services').PushMessage} PushMessage */
@@ -30,18 +29,6 @@ function buildMessages(notifications) {
   return notifications.map(({id, title, body, screenPath}) => ({id, notificationId: id, title, body, screenPath}));
 }
 
-/** Runs `task` now, at each interval and on each return, but only while the app is active. Returns a stop function. */
-function pollWhileActive(task) {
-  const runIfActive = () => AppState.currentState === 'active' && task();
-  const timer = setInterval(runIfActive, POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', runIfActive);
-  runIfActive();
-  return () => {
-    clearInterval(timer);
-    subscription.remove();
-  };
-}
-
 /**
  * @param {Notifier} notifier
  * @returns {import('../state/services').PushService}
@@ -49,8 +36,9 @@ function pollWhileActive(task) {
 export function createPushService(notifier, apiClient) {
   // Replacing a schedule takes many native calls, which must not interleave with another replacement or a sign-out.
   const scheduleMutex = new Mutex();
+  const messageListeners = new Set();
 
-  /** A failure is ignored: the server then answers the next poll with 404, which repeats the registration. */
+  /** A failure is ignored: the server then answers the next fetch with 404, which repeats the registration. */
   function registerDevice() {
     return apiClient.sendRequest('POST', '/devices', {body: {platform: Platform.OS}}).catch(() => {});
   }
@@ -79,9 +67,14 @@ export function createPushService(notifier, apiClient) {
     },
 
     onMessage(listener) {
-      return pollWhileActive(async () => {
-        buildMessages(await fetchNotifications()).forEach((message) => listener(message));
-      });
+      messageListeners.add(listener);
+      return () => messageListeners.delete(listener);
+    },
+
+    async checkMessages() {
+      for (const message of buildMessages(await fetchNotifications())) {
+        await Promise.all(Array.from(messageListeners, (listener) => listener(message)));
+      }
     },
 
     setEnabled(type, enabled) {

@@ -34,6 +34,7 @@ import {createContext, useContext} from 'react';
  * @property {(valuesByKey: Record<string, string>) => Promise<void>} setMany Writes all values or none.
  * @property {(keys: string[]) => Promise<void>} removeMany
  * @property {(prefix: string) => Promise<Array<[string, string]>>} listEntries The keys with `prefix`, and their values.
+ * @property {() => Promise<boolean>} requestPersistence Asks the platform never to evict the stored data.
  */
 
 /**
@@ -84,6 +85,7 @@ import {createContext, useContext} from 'react';
  * @typedef {object} PushService
  * @property {() => Promise<PushPermission>} register Asks for permission once, and registers the device.
  * @property {(listener: (message: PushMessage) => void) => () => void} onMessage
+ * @property {() => Promise<void>} checkMessages Fetches the due messages, and waits for the `onMessage` listeners.
  * @property {(type: string, isEnabled: boolean) => Promise<object>} setEnabled Resolves to the new preferences.
  * @property {() => Promise<PushPermission>} getPermission
  * @property {?() => Promise<void>} openSettings Null if the platform does not let the app open its settings.

@@ -13,6 +13,7 @@ import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsWideLayout} from '../../theme/theme';
 import {CaseFeedbackCard} from '../feedback/fellow/CaseFeedbackCard';
+import {RecordConflicts} from '../syncStatus/conflicts/RecordConflicts';
 import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
 import {CaseActionRows} from './CaseActionRows';
 import {CaseSyncState} from './CaseSyncState';
@@ -56,6 +57,7 @@ export function CaseDetailScreen({navigation, route}) {
     <Screen title="Case" width="full" footer={canLog && footer} onRefresh={() => dispatch(requestSync())}>
       <Columns>
         <Stack>
+          <RecordConflicts recordId={record.id} />
           <CaseSummary
             record={record}
             procedure={getProcedure(record.procedureId)}

@@ -1,12 +1,12 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {AppState} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
+import {logError} from '../../api/ApiError';
 import {invalidateQueries} from '../../api/queryCache';
 import {useToast} from '../../components/status/Toast';
 import {selectSessionStatus} from '../../state/sessionSlice';
-import {requestSync} from '../../sync/syncEngine';
-import {selectSyncProgress} from '../../sync/syncSlice';
-import {refreshPreferences, selectHasEnabledType} from './preferences';
+import {selectServerStatus} from '../../sync/syncSlice';
+import {refreshOutdatedPreferences, selectHasEnabledType} from './preferences';
 import {PushContext} from './PushContext';
 import {useReminderSchedule} from './useReminderSchedule';
 
@@ -15,15 +15,15 @@ const createPushService =
   (_dispatch, _getState, {services, apiClient}) =>
     services.createPushService(apiClient);
 
-/** Refreshes after each sync, which also retries a failed refresh. */
+/** Each status also retries a failed refresh. */
 function usePreferenceRefresh() {
   const dispatch = useDispatch();
-  const lastSyncedAt = useSelector((state) => selectSyncProgress(state).lastSyncedAt);
+  const serverStatus = useSelector(selectServerStatus);
   useEffect(() => {
-    if (lastSyncedAt) {
-      dispatch(refreshPreferences()).catch(() => {});
+    if (serverStatus) {
+      dispatch(refreshOutdatedPreferences(serverStatus.preferencesVersion)).catch(logError);
     }
-  }, [dispatch, lastSyncedAt]);
+  }, [dispatch, serverStatus]);
 }
 
 /** Registers once the user has enabled a type, so nobody else sees the system's permission prompt. */
@@ -55,7 +55,6 @@ function useIncomingMessages(pushService, hasEnabledType, onPress) {
   useEffect(() => {
     async function handleMessage(message) {
       dispatch(invalidateQueries());
-      dispatch(requestSync());
       if ((await pushService.getPermission()) === 'granted') {
         await pushService.displayMessage(message);
       } else {
@@ -65,6 +64,13 @@ function useIncomingMessages(pushService, hasEnabledType, onPress) {
 
     return hasEnabledType ? pushService.onMessage(handleMessage) : undefined;
   }, [dispatch, showToast, pushService, hasEnabledType, onPress]);
+
+  const serverStatus = useSelector(selectServerStatus);
+  useEffect(() => {
+    if (hasEnabledType && serverStatus?.isDeliveryDue && AppState.currentState === 'active') {
+      pushService.checkMessages().catch(logError);
+    }
+  }, [pushService, hasEnabledType, serverStatus]);
 }
 
 /** Connects the PushService to the session. A pressed message waits here until PressedMessageHandler can open it. */

@@ -4,7 +4,7 @@ import {addScriptedPush, SCRIPT_DELAY_MS} from '../../../dev/standIns/scriptedPu
 import {advanceTime, leaveAndReturn, setAppState} from '../../../testing/appState';
 import {buildNotification, renderWithNotifications} from '../../../testing/notifications';
 import {launchApp, pressButton, pressRole, runAndFlush} from '../../../testing/renderApp';
-import {POLL_INTERVAL_MS} from '../../platform/pushService';
+import {POLL_INTERVAL_MS} from '../../sync/syncScheduler';
 
 const DELIVERIES_ROUTE = 'POST /devices/current/deliveries';
 
@@ -18,7 +18,7 @@ async function renderWithDueMessage(permission = 'granted') {
   return app;
 }
 
-test('a user who enabled nothing does not poll', async () => {
+test('a user who enabled nothing fetches no notifications', async () => {
   const {server} = await renderWithNotifications();
   await advanceTime(POLL_INTERVAL_MS);
   expect(server.listRequests(DELIVERIES_ROUTE)).toEqual([]);

@@ -17,8 +17,17 @@ const updatePreferences =
       await dispatch(saveUserValue(PREFERENCES_KEY, await sendRequest(apiClient)));
     });
 
-export const refreshPreferences = () =>
-  updatePreferences((apiClient) => apiClient.sendRequest('GET', '/notification-preferences'));
+const fetchPreferences = (apiClient) =>
+  apiClient.sendRequest('GET', '/notification-preferences', {requiredField: 'enabledTypes'});
+
+export const refreshPreferences = () => updatePreferences(fetchPreferences);
+
+/** Refreshes the preferences unless the stored ones have `version`, which the server's status names. */
+export const refreshOutdatedPreferences = (version) => async (dispatch, getState) => {
+  if (selectPreferences(getState())?.version !== version) {
+    await dispatch(updatePreferences(async (apiClient) => ({...(await fetchPreferences(apiClient)), version})));
+  }
+};
 
 export const setTypeEnabled = (pushService, type, isEnabled) =>
   updatePreferences(() => pushService.setEnabled(type, isEnabled));

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import {tokenStorage} from './tokenStorage';
 
@@ -23,7 +24,14 @@ test('an empty keychain loads as null', async () => {
   expect(await tokenStorage.loadTokens()).toBeNull();
 });
 
-test('a locked keychain rejects, so that it is not mistaken for an empty one', async () => {
+test('an entry that Android cannot decrypt loads as null', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  Keychain.getGenericPassword.mockRejectedValue(new Error('Decryption failed'));
+  expect(await tokenStorage.loadTokens()).toBeNull();
+});
+
+test('a locked iOS keychain rejects, so that it is not mistaken for an empty one', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   Keychain.getGenericPassword.mockRejectedValue(new Error('User interaction is not allowed.'));
   await expect(tokenStorage.loadTokens()).rejects.toThrow('User interaction is not allowed.');
 });

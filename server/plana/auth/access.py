@@ -74,6 +74,11 @@ def enforce_access_rule() -> None:
 
 
 @jwt_manager.unauthorized_loader
+def handle_missing_token(_reason: str) -> Response:
+    """The code is not `invalid_token`, for which the app keeps its records because the server may be restored."""
+    return ApiError(401, "missing_token", "Sign in to continue.").build_response()
+
+
 @jwt_manager.invalid_token_loader
 def handle_invalid_token(_reason: str) -> Response:
     """Answer 401. The library's default for a malformed token is 422, which sync would read as a refused record."""

@@ -28,6 +28,8 @@ class WithdrawalReason(StrEnum):
     FEEDBACK_OFF = "feedback_off"
     # The case already has another open or answered request.
     DUPLICATE = "duplicate"
+    # The owner is no longer a fellow in the program of the case.
+    LEFT_PROGRAM = "left_program"
 
 
 class ZwischLevel(StrEnum):

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {getErrorMessage} from '../../../api/ApiError';
+import {getErrorMessage, logError} from '../../../api/ApiError';
 import {saveScore} from '../scores/scoreActions';
 import {selectBestScore} from '../scores/scoreSelectors';
 
@@ -16,6 +16,7 @@ export function useGameResult(gameId) {
     try {
       await dispatch(saveScore(gameId, finalState.score));
     } catch (error) {
+      logError(error);
       setResult({...outcome, saveError: getErrorMessage(error)});
     }
   }

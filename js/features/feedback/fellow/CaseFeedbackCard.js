@@ -125,6 +125,12 @@ export function CaseFeedbackCard({record}) {
           message="The attending said this wasn’t their case. Correct the name, or your program director can assign it."
         />
       )}
+      {request?.withdrawalReason === 'left_program' && (
+        <Banner
+          tone="warning"
+          message="Your feedback request was withdrawn, because you’re no longer a fellow in this program."
+        />
+      )}
       {canRequest && <RequestOffer record={record} />}
     </>
   );

@@ -15,8 +15,6 @@ import {FeedbackRow} from '../FeedbackRow';
 import {AwaitingConfirmation, isAwaitingConfirmation} from './AwaitingConfirmation';
 import {RequestEmailPrompt} from './RequestEmailPrompt';
 
-const POLLING_INTERVAL_MS = 60_000;
-
 function PendingRow({request}) {
   const openScreen = useOpenScreen();
   return (
@@ -54,7 +52,7 @@ export function InboxScreen() {
   const programName = useSelector(selectProgram)?.name;
   const today = useSelector(selectToday);
   const [status, setStatus] = useState('pending');
-  const pendingQuery = useApiPages('/feedback/inbox', undefined, {pollingInterval: POLLING_INTERVAL_MS});
+  const pendingQuery = useApiPages('/feedback/inbox');
   const answeredQuery = useApiPages('/feedback/answers', undefined, {skip: status !== 'answered'});
   const pendingCount = pendingQuery.currentData?.pages[0].totalCount;
   const statusOptions = [
