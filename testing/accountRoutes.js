@@ -5,9 +5,9 @@ export function listRequestBodies(server, route) {
   return server.listRequests(route).map((request) => request.body);
 }
 
-/** Makes `route` of the stand-in `server` issue tokens for the default user. */
-export function setSignInRoute(server, route) {
-  const body = JSON.stringify({email: buildAccount().user.email, password: FAKE_PASSWORD});
+/** Makes `route` of the stand-in `server` issue tokens for the user `email`. */
+export function setSignInRoute(server, route, email = buildAccount().user.email) {
+  const body = JSON.stringify({email, password: FAKE_PASSWORD});
   server.setRoute(route, () => server.fetch(new Request('https://plana.test/auth/login', {method: 'POST', body})));
 }
 

@@ -17,5 +17,7 @@ export const DIRECTORY = {
       variations: [{id: 'variation-2', variant: 'pat lee', name: 'Pat Lee', caseCount: 7, requestCount: 0}],
     },
   ],
-  admissions: [{memberId: 'patricia', fullName: 'Patricia Lee', email: 'pat@example.org', claimedMemberId: 'lee'}],
+  admissions: [
+    {kind: 'joined', memberId: 'patricia', fullName: 'Patricia Lee', email: 'pat@example.org', claimedMemberId: 'lee'},
+  ],
 };

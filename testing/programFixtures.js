@@ -14,6 +14,9 @@ export function buildMember(displayName, role, fields) {
     role,
     status: 'active',
     isGraduate: false,
+    isAlumnus: false,
+    firstCaseDate: null,
+    lastCaseDate: null,
     facultyName: null,
     fellowshipStart: null,
     fellowshipEnd: null,
@@ -42,6 +45,7 @@ const MUTATION_RESPONSES = [
   {routePattern: /^PATCH .program.locations/, body: CATALOG.locations[0]},
   {routePattern: /^PATCH .program.settings$/, body: buildAccount().program},
   {routePattern: /^POST .program.invitations/, body: buildInvitation()},
+  {routePattern: /-batches$/, body: {items: []}},
 ];
 
 /** Returns undefined for a route that answers 204. */
@@ -49,11 +53,15 @@ const getMutationResponse = ({route}) => MUTATION_RESPONSES.find(({routePattern}
 
 const MEMBERS = [
   buildMember('Ada Okafor', 'director'),
-  buildMember('Elena Petrova', 'fellow', {isGraduate: true}),
+  buildMember('Elena Petrova', 'fellow', {isGraduate: true, isAlumnus: true}),
   buildMember('Grace Whitfield', 'coordinator'),
   buildMember('Luis Muñoz', 'attending'),
-  buildMember('Maya Raman', 'fellow'),
-  buildMember('Ravi Menon', 'fellow', {status: 'removed', fellowshipStart: '2026-08-01'}),
+  buildMember('Maya Raman', 'fellow', {firstCaseDate: '2026-07-06', lastCaseDate: '2026-12-18'}),
+  buildMember('Ravi Menon', 'fellow', {status: 'removed', isAlumnus: true, fellowshipStart: '2026-08-01'}),
+];
+const IDENTIFIED_ATTENDINGS = [
+  {id: 'luis', name: 'Luis Muñoz', email: 'luis@example.org', standing: 'member', variants: ['luis munoz']},
+  {id: 'lee', name: 'Pat Lee', email: 'pat@example.org', standing: 'former', variants: ['pat lee']},
 ];
 const STAFF_MEMBER_IDS = {director: 'ada', coordinator: 'grace'};
 
@@ -78,7 +86,10 @@ export async function renderProgram(path, {role = 'director', mutationRoute, rou
       'GET /program/settings': () => account.program,
       'GET /program/setup': () => COMPLETE_SETUP,
       'GET /program/members': () => ({items: MEMBERS}),
-      'GET /program/claimable-attendings': () => ({items: [{id: 'lindqvist', name: 'Johan Lindqvist'}]}),
+      'GET /program/claimable-attendings': () => ({
+        items: [{id: 'lindqvist', name: 'Johan Lindqvist'}],
+        identifiedAttendings: IDENTIFIED_ATTENDINGS,
+      }),
       'GET /program/join-requests': () => ({items: []}),
       'GET /program/invitations': () => ({items: []}),
       'GET /program/locations': () => ({items: CATALOG.locations}),

@@ -6,7 +6,13 @@ const {requestFeedbackAsNoor} = require('../support/feedback');
 const {test} = require('../support/fixtures');
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
-const ADMISSION = {memberId: 'new', fullName: 'Patricia Lee', email: 'patricia.lee@example.org', claimedMemberId: null};
+const ADMISSION = {
+  kind: 'joined',
+  memberId: 'new',
+  fullName: 'Patricia Lee',
+  email: 'patricia.lee@example.org',
+  claimedMemberId: null,
+};
 const UNKNOWN_CASE_ID = '00000000-0000-4000-8000-000000000000';
 
 /** Presses each of `buttonNames`, then captures and closes the sheet that is open. */

@@ -1,17 +1,12 @@
 const path = require('node:path');
 const {createAccount, LONG_PROGRAM_NAME, NEW_PASSWORD, NEW_USER} = require('../support/accounts');
-const {fillField, openTab, pressButton} = require('../support/actions');
-const {createApiSession} = require('../support/api');
+const {chooseOption, fillField, openTab, pressButton} = require('../support/actions');
+const {createApiSession, findMember} = require('../support/api');
 const {captureSheet, captureSubmitStates, captureWithText} = require('../support/captureFormStates');
 const {captureQueryStates} = require('../support/captureQueryStates');
 const {captureScreen, OUTPUT_DIRECTORY} = require('../support/captureScreen');
 const {getAccount} = require('../support/fixtures');
 const {test} = require('../support/mail');
-
-async function findMemberId(sendRequest, listPath, user) {
-  const {items} = await sendRequest('GET', listPath);
-  return items.find((member) => member.email === getAccount(user).email).id;
-}
 
 test('join request', async ({inbox, openApp}) => {
   const page = await openApp();
@@ -23,6 +18,7 @@ test('join request', async ({inbox, openApp}) => {
   await captureWithText(page, 'No programs found', 'join-search-no-results');
   await fillField(page, 'Search programs', 'lake');
   await pressButton(page, 'Lakeside Retina Fellowship');
+  await chooseOption(page, 'Fellow');
   await captureScreen(page, 'join-request');
   await captureSubmitStates(page, {name: 'join-request', buttonName: 'Send request', apiPath: '/join'});
   await pressButton(page, 'Send request');
@@ -46,15 +42,15 @@ test('pending member', async ({openApp}) => {
 
 test('declined and removed members', async ({openApp, server}) => {
   const sendRequest = await createApiSession(server, 'ada');
-  const applicantId = await findMemberId(sendRequest, '/program/join-requests', 'priya');
-  await sendRequest('POST', `/program/join-requests/${applicantId}/decline`);
+  const applicant = await findMember(sendRequest, '/program/join-requests', 'priya');
+  await sendRequest('POST', `/program/join-requests/${applicant.id}/decline`);
   const page = await openApp({user: 'priya'});
   await fillField(page, 'Invitation code', 'ABCD2345');
   await pressButton(page, 'Join program');
   await captureWithText(page, 'isn’t right', 'join-declined');
 
-  const fellowId = await findMemberId(sendRequest, '/program/members', 'hana');
-  await sendRequest('DELETE', `/program/members/${fellowId}`);
+  const fellow = await findMember(sendRequest, '/program/members', 'hana');
+  await sendRequest('DELETE', `/program/members/${fellow.id}`);
   await captureWithText(await openApp({user: 'hana'}), 'Your membership has ended', 'join-removed');
 });
 

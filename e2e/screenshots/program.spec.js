@@ -68,6 +68,8 @@ test('program members', async ({openApp}) => {
 test('program invitation form', async ({openApp}) => {
   const page = await openApp({user: 'grace', path: 'program/invitations'});
   await pressButton(page, 'Invite');
+  await captureScreen(page, 'program-invite');
+  await chooseOption(page, 'Fellow');
   await page.getByLabel('Fellowship end').fill('2020-06-30');
   await pressButton(page, 'Send invitation');
   await captureScreen(page, 'program-invite-error');

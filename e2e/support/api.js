@@ -6,4 +6,10 @@ async function createApiSession(server, user) {
   return (method, path, body) => server.sendRequest(accessToken, method, path, body);
 }
 
-module.exports = {createApiSession};
+/** Returns the demo `user` from the member list at `listPath`. */
+async function findMember(sendRequest, listPath, user) {
+  const {items} = await sendRequest('GET', listPath);
+  return items.find(({email}) => email === getAccount(user).email);
+}
+
+module.exports = {createApiSession, findMember};

@@ -1,6 +1,6 @@
 const {runPythonModule} = require('../../dev/serverEnvironment');
 const {createAccount, fillProgramForm, NEW_PASSWORD} = require('../support/accounts');
-const {fillCaseForm, fillField, getButton, getText, pressButton} = require('../support/actions');
+const {chooseOption, fillCaseForm, fillField, getButton, getText, pressButton} = require('../support/actions');
 const {createApiSession} = require('../support/api');
 const {getAccount, signIn, WIDE_VIEWPORT} = require('../support/fixtures');
 const {expect, test} = require('../support/mail');
@@ -44,6 +44,7 @@ test.describe('on an empty database', () => {
       await pressButton(page, 'Program');
       await pressButton(page, 'Invite');
       await fillField(page, 'Email', FELLOW.email);
+      await chooseOption(page, 'Fellow');
       await pressButton(page, 'Send invitation');
     });
 
@@ -86,6 +87,16 @@ test('an invitation link leads an existing user through sign-in into the program
   expect(loggedValues.join()).not.toContain(code);
 });
 
+test('a password reset from an invitation link keeps the invitation', async ({inbox, openApp, server}) => {
+  const {email} = getAccount('priya');
+  const sendRequest = await createApiSession(server, 'ada');
+  await sendRequest('POST', '/program/invitations', {email, role: 'coordinator'});
+  const page = await openApp({path: (await inbox.waitForMessage(email, /invited/)).links[0]});
+  await resetPassword(page, inbox, email);
+  await pressButton(page, 'Accept invitation');
+  await expect(page).toHaveURL(`${server.url}/app/today`);
+});
+
 test('a password reset signs in', async ({inbox, openApp}) => {
   const page = await openApp();
   await resetPassword(page, inbox, getAccount('noor').email);
@@ -114,6 +125,13 @@ test.describe('on the second step of Create an account', () => {
     await page.goBack();
     await expect(page.getByRole('textbox', {name: 'Email'})).toHaveValue(FELLOW.email);
     await expect(page).toHaveURL(/create-account$/);
+  });
+
+  test('a reload keeps the input', async ({openApp}) => {
+    const page = await openCodeStep(openApp);
+    await fillField(page, 'Full name', FELLOW.name);
+    await page.reload();
+    await expect(page.getByRole('textbox', {name: 'Full name'})).toHaveValue(FELLOW.name);
   });
 
   test('"Back to sign in" leaves both steps', async ({openApp}) => {

@@ -28,8 +28,13 @@ function parseName(name) {
 
 /** Returns the folded words of `name` in the order given names, surname, generational suffix. */
 export function normalizeName(name) {
-  const {words, suffixes} = parseName(foldText(name));
-  return [...words, ...suffixes].join(' ').replace(PUNCTUATION, ' ').trim();
+  return formatPlainName(foldText(name)).replace(PUNCTUATION, ' ').trim();
+}
+
+/** "Okafor, Dr. Ada [40217]" → "Ada Okafor". */
+export function formatPlainName(name) {
+  const {words, suffixes} = parseName(name);
+  return words.join(' ') + suffixes.join('');
 }
 
 export const getSurname = (name) => parseName(name).words.at(-1);

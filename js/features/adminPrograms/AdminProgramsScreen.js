@@ -1,34 +1,48 @@
 import {useState} from 'react';
+import {combineQueries} from '../../api/combineQueries';
 import {useApiQuery} from '../../api/hooks';
 import {Button} from '../../components/controls/Button';
-import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/status/EmptyState';
 import {QueryContent} from '../../components/status/QueryContent';
-import {useToast} from '../../components/status/Toast';
-import {RevokeInvitationSheet} from '../program/invitations/RevokeInvitationSheet';
+import {DeclineRequestSheet, DeleteProgramSheet, RevokeDirectorSheet} from './ConfirmationSheets';
 import {DirectorInvitationSheet} from './DirectorInvitationSheet';
 import {NewProgramSheet} from './NewProgramSheet';
 import {ProgramList, ProgramListSkeleton} from './ProgramList';
+import {ProgramRequests} from './ProgramRequests';
+import {RenameProgramSheet} from './RenameProgramSheet';
 
-function RevokeDirectorSheet({program, onDismiss}) {
-  const showToast = useToast();
-  const deleteInvitation = useApiMutation('DELETE', '/admin/programs/{programId}/director-invitation');
-
-  async function revokeInvitation() {
-    await deleteInvitation({path: {programId: program.id}});
-    showToast({message: 'Invitation revoked'});
-  }
-
-  return <RevokeInvitationSheet email={program.invitation.email} onConfirm={revokeInvitation} onDismiss={onDismiss} />;
-}
+const SHEETS = {
+  create: NewProgramSheet,
+  decline: DeclineRequestSheet,
+  delete: DeleteProgramSheet,
+  invite: DirectorInvitationSheet,
+  rename: RenameProgramSheet,
+  revoke: RevokeDirectorSheet,
+};
 
 export function AdminProgramsScreen() {
-  const query = useApiQuery('/admin/programs');
-  const [isCreationOpen, setIsCreationOpen] = useState(false);
-  const [programToInvite, setProgramToInvite] = useState(null);
-  const [programToRevoke, setProgramToRevoke] = useState(null);
-  const openCreation = () => setIsCreationOpen(true);
+  const query = combineQueries(useApiQuery('/admin/programs'), useApiQuery('/admin/program-requests'));
+  const [sheet, setSheet] = useState(null);
+  const openSheet = (name, {program, request} = {}) => setSheet({Component: SHEETS[name], program, request});
+  const openCreation = () => openSheet('create');
+  const currentProgram = query.currentData?.[0].items.find(({id}) => id === sheet?.program?.id) ?? sheet?.program;
+
+  const renderPrograms = ([programs, requests]) => (
+    <>
+      {requests.items.length > 0 && <ProgramRequests requests={requests.items} openSheet={openSheet} />}
+      {programs.items.length > 0 ? (
+        <ProgramList programs={programs.items} openSheet={openSheet} />
+      ) : (
+        <EmptyState
+          icon="hospital-building"
+          title="No programs yet"
+          message="Create a program and invite its director, who invites everyone else.">
+          <Button label="Create the first program" onPress={openCreation} />
+        </EmptyState>
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -37,24 +51,9 @@ export function AdminProgramsScreen() {
       actions={<Button isCompact label="New program" icon="plus" onPress={openCreation} />}
       onRefresh={query.refetch}>
       <QueryContent query={query} skeleton={<ProgramListSkeleton />}>
-        {({items}) =>
-          items.length > 0 ? (
-            <ProgramList programs={items} onInvite={setProgramToInvite} onRevoke={setProgramToRevoke} />
-          ) : (
-            <EmptyState
-              icon="hospital-building"
-              title="No programs yet"
-              message="Create a program and invite its director, who invites everyone else.">
-              <Button label="Create the first program" onPress={openCreation} />
-            </EmptyState>
-          )
-        }
+        {renderPrograms}
       </QueryContent>
-      {isCreationOpen && <NewProgramSheet onDismiss={() => setIsCreationOpen(false)} />}
-      {programToInvite && (
-        <DirectorInvitationSheet program={programToInvite} onDismiss={() => setProgramToInvite(null)} />
-      )}
-      {programToRevoke && <RevokeDirectorSheet program={programToRevoke} onDismiss={() => setProgramToRevoke(null)} />}
+      {sheet && <sheet.Component program={currentProgram} request={sheet.request} onDismiss={() => setSheet(null)} />}
     </Screen>
   );
 }

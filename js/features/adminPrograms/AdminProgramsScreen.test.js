@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {listRequestBodies} from '../../../testing/accountRoutes';
-import {ADMIN_ACCOUNT, renderAdminPage} from '../../../testing/adminFixtures';
+import {ADMIN_ACCOUNT, PROGRAM_REQUEST, renderAdminPage} from '../../../testing/adminFixtures';
 import {buildInvitation} from '../../../testing/programFixtures';
 import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
 
@@ -11,11 +11,16 @@ const LAKESIDE = {
   memberCount: 12,
   directors: [{name: 'Ada Okafor', email: 'ada@example.org'}],
   needsDirector: false,
+  isDeletable: false,
   invitation: null,
 };
 const SUMMIT = {...LAKESIDE, id: 'summit', name: 'Summit', directors: [], needsDirector: true};
 
-const renderPrograms = (items) => renderAdminPage('admin/programs', {'GET /admin/programs': () => ({items})});
+const renderPrograms = (items, requests = []) =>
+  renderAdminPage('admin/programs', {
+    'GET /admin/programs': () => ({items}),
+    'GET /admin/program-requests': () => ({items: requests}),
+  });
 
 async function fillDirector() {
   await fillField('Director’s full name', 'Ruth Stein');
@@ -71,4 +76,30 @@ test('closing New program asks first, and Keep editing restores the typed name',
   await pressButton('Close');
   await pressButton('Keep editing');
   expect(screen.getByLabelText('Program name')).toHaveDisplayValue('Summit');
+});
+
+test('a requested program is created with the request’s details', async () => {
+  const {server} = await renderPrograms([], [PROGRAM_REQUEST]);
+  await pressButton('Review Summit');
+  await pressButton('Create and invite');
+  expect(listRequestBodies(server, 'POST /admin/program-requests/request/approve')).toEqual([
+    {name: 'Summit', timeZone: 'America/Denver', directorName: 'Ruth Stein', directorEmail: 'ruth@example.org'},
+  ]);
+});
+
+test('a new name is sent with the name that it replaces', async () => {
+  const {server} = await renderPrograms([LAKESIDE]);
+  await pressButton('Rename Lakeside');
+  await fillField('Program name', 'Lakeside Retina');
+  await pressButton('Save');
+  expect(listRequestBodies(server, 'PATCH /admin/programs/lakeside')).toEqual([
+    {name: 'Lakeside Retina', original: {name: 'Lakeside'}},
+  ]);
+});
+
+test('only a program that never had a member can be deleted', async () => {
+  const {server} = await renderPrograms([LAKESIDE, {...SUMMIT, isDeletable: true}]);
+  await pressButton(/^Delete/);
+  await pressButton('Delete program');
+  expect(server.listRequests('DELETE /admin/programs/summit')).toHaveLength(1);
 });

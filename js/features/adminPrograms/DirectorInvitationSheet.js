@@ -3,18 +3,15 @@ import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {FormSheet} from '../../components/sheets/FormSheet';
 import {Banner} from '../../components/status/Banner';
-import {useToast} from '../../components/status/Toast';
-import {DirectorFields} from './DirectorFields';
+import {DirectorFields} from '../program/creation/DirectorFields';
 
 export function DirectorInvitationSheet({program: {id, name, invitation, memberCount}, onDismiss}) {
-  const showToast = useToast();
   const inviteDirector = useApiMutation('POST', '/admin/programs/{programId}/director-invitation');
   const form = useSubmitForm({
     defaultValues: {directorName: invitation?.facultyName ?? '', directorEmail: invitation?.email ?? ''},
     async onSubmit(body) {
-      await inviteDirector({path: {programId: id}, body});
+      await inviteDirector({path: {programId: id}, body}, 'Invitation sent');
       onDismiss();
-      showToast({message: 'Invitation sent'});
     },
   });
   return (

@@ -1,54 +1,24 @@
-import {useState} from 'react';
-import {useController} from 'react-hook-form';
-import {SelectBox} from '../../components/controls/SelectBox';
-import {buildNextKeyProps} from '../../components/forms/AccountFields';
-import {Field} from '../../components/forms/Field';
-import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
-import {FormSheet} from '../../components/sheets/FormSheet';
-import {useToast} from '../../components/status/Toast';
-import {formatTimeZone} from '../../domain/calendar/timeZones';
-import {ProgramNameField} from '../program/settings/ProgramNameField';
-import {TimeZoneSheet} from '../program/settings/TimeZoneSheet';
-import {DirectorFields} from './DirectorFields';
+import {pickFields} from '../../domain/collections';
+import {ProgramFormSheet} from '../program/creation/ProgramFormSheet';
 
-const getDeviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+const SUCCESS_MESSAGE = 'Program created, and its director invited';
 
-export function NewProgramSheet({onDismiss}) {
-  const showToast = useToast();
+/** With `request`, an OpenProgramRequest, the form is prefilled and its submission answers that request. */
+export function NewProgramSheet({request, onDismiss}) {
   const createProgram = useApiMutation('POST', '/admin/programs');
-  const [isTimeZoneOpen, setIsTimeZoneOpen] = useState(false);
-  const form = useSubmitForm({
-    defaultValues: {name: '', timeZone: getDeviceTimeZone(), directorName: '', directorEmail: ''},
-    async onSubmit(body) {
-      await createProgram({body});
-      onDismiss();
-      showToast({message: 'Program created, and its director invited'});
-    },
-  });
-  const {field: timeZone, fieldState} = useController({control: form.control, name: 'timeZone'});
-
-  if (isTimeZoneOpen) {
-    return (
-      <TimeZoneSheet value={timeZone.value} onSelect={timeZone.onChange} onDismiss={() => setIsTimeZoneOpen(false)} />
-    );
-  }
+  const approveRequest = useApiMutation('POST', '/admin/program-requests/{requestId}/approve');
+  const saveProgram = (body) =>
+    request
+      ? approveRequest({path: {requestId: request.id}, body}, SUCCESS_MESSAGE)
+      : createProgram({body}, SUCCESS_MESSAGE);
   return (
-    <FormSheet title="New program" form={form} submitLabel="Create and invite" onDismiss={onDismiss}>
-      <ProgramNameField
-        control={form.control}
-        label="Program name"
-        {...buildNextKeyProps(() => form.setFocus('directorName'))}
-      />
-      <Field label="Time zone" error={fieldState.error?.message}>
-        <SelectBox
-          label="Time zone"
-          value={formatTimeZone(timeZone.value)}
-          hasError={fieldState.invalid}
-          onPress={() => setIsTimeZoneOpen(true)}
-        />
-      </Field>
-      <DirectorFields form={form} />
-    </FormSheet>
+    <ProgramFormSheet
+      title="New program"
+      submitLabel="Create and invite"
+      initialValues={request && pickFields(request, ['name', 'timeZone', 'directorName', 'directorEmail'])}
+      onSubmit={saveProgram}
+      onDismiss={onDismiss}
+    />
   );
 }

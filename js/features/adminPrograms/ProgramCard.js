@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Text} from '../../components/content/Text';
 import {Avatar} from '../../components/content/Thumbnail';
-import {Button} from '../../components/controls/Button';
+import {Button, IconButton} from '../../components/controls/Button';
 import {Card} from '../../components/layout/Card';
 import {Row, Stack} from '../../components/layout/Layout';
 import {Badge} from '../../components/status/Badge';
@@ -21,7 +21,7 @@ function getBadgeProps({needsDirector, invitation}) {
     : {label: 'Director invited', tone: 'warning'};
 }
 
-function DirectorRow({name, details}) {
+export function DirectorRow({name, details}) {
   return (
     <Row gap="md">
       <Avatar name={name} />
@@ -59,15 +59,35 @@ function InvitedDirector({program, onResend, onRevoke}) {
   );
 }
 
-/** `program` is an AdminProgram. `onInvite` and `onRevoke` act on its director's invitation. */
-export function ProgramCard({program, onInvite, onRevoke}) {
+/** `program` is an AdminProgram. `onOpenSheet(name)` opens a sheet of AdminProgramsScreen for it. */
+export function ProgramCard({program, onOpenSheet}) {
   const inviteLabel = program.memberCount > 0 ? 'Invite a successor' : 'Invite a director';
   return (
     <Card style={styles.card}>
       <Stack gap="xs">
-        <Text variant="heading" role="heading" aria-level={2}>
-          {program.name}
-        </Text>
+        <Row style={styles.titleRow}>
+          <Stack fill>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {program.name}
+            </Text>
+          </Stack>
+          <Row gap="none" style={styles.titleActions}>
+            {program.isDeletable && (
+              <IconButton
+                label={`Delete ${program.name}`}
+                icon="delete-outline"
+                color="textMuted"
+                onPress={() => onOpenSheet('delete')}
+              />
+            )}
+            <IconButton
+              label={`Rename ${program.name}`}
+              icon="pencil-outline"
+              color="textMuted"
+              onPress={() => onOpenSheet('rename')}
+            />
+          </Row>
+        </Row>
         <Row spread wrap>
           <Text variant="caption" color="textMuted" style={styles.details}>
             {joinDetails(formatCount(program.memberCount, 'member'), formatTimeZone(program.timeZone))}
@@ -78,7 +98,13 @@ export function ProgramCard({program, onInvite, onRevoke}) {
       {program.directors.map(({name, email}) => (
         <DirectorRow key={email} name={name} details={joinDetails('Director', email)} />
       ))}
-      {program.invitation && <InvitedDirector program={program} onResend={onInvite} onRevoke={onRevoke} />}
+      {program.invitation && (
+        <InvitedDirector
+          program={program}
+          onResend={() => onOpenSheet('invite')}
+          onRevoke={() => onOpenSheet('revoke')}
+        />
+      )}
       {program.needsDirector && !program.invitation && (
         <Row>
           <Button
@@ -87,7 +113,7 @@ export function ProgramCard({program, onInvite, onRevoke}) {
             accessibilityLabel={`${inviteLabel} to ${program.name}`}
             icon="account-plus-outline"
             variant="outlined"
-            onPress={onInvite}
+            onPress={() => onOpenSheet('invite')}
           />
         </Row>
       )}
@@ -95,4 +121,9 @@ export function ProgramCard({program, onInvite, onRevoke}) {
   );
 }
 
-const styles = StyleSheet.create({card: {flexGrow: 1}, details: {flexShrink: 1}});
+const styles = StyleSheet.create({
+  card: {flexGrow: 1},
+  details: {flexShrink: 1},
+  titleRow: {alignItems: 'flex-start'},
+  titleActions: {margin: -10},
+});

@@ -14,7 +14,7 @@ function getSearchText({name, directors, invitation}) {
   return [name, ...directorTexts, invitation?.facultyName, invitation?.email].join(' ');
 }
 
-export function ProgramList({programs, onInvite, onRevoke}) {
+export function ProgramList({programs, openSheet}) {
   const isWide = useIsWideLayout();
   const [search, setSearch] = useState('');
   const gap = isWide ? 'lg' : 'md';
@@ -34,12 +34,7 @@ export function ProgramList({programs, onInvite, onRevoke}) {
       <SearchField label="Search programs" placeholder="Program or director" value={search} onChangeText={setSearch} />
       <Grid columnCount={isWide ? 2 : 1} gap={gap}>
         {matches.map((program) => (
-          <ProgramCard
-            key={program.id}
-            program={program}
-            onInvite={() => onInvite(program)}
-            onRevoke={() => onRevoke(program)}
-          />
+          <ProgramCard key={program.id} program={program} onOpenSheet={(name) => openSheet(name, {program})} />
         ))}
       </Grid>
       {matches.length === 0 && (

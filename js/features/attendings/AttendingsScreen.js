@@ -11,10 +11,12 @@ import {InviteSheet} from '../program/invitations/InviteSheet';
 import {AddAttendingSheet} from './AddAttendingSheet';
 import {AddVariationSheet} from './AddVariationSheet';
 import {ConfirmAdmissionSheet} from './ConfirmAdmissionSheet';
-import {AdmissionsSection, UnlinkedNamesSection, UnroutedSection} from './DirectorTasks';
+import {ConfirmationSection} from './ConfirmationSection';
+import {UnlinkedNamesSection, UnroutedSection} from './DirectorTasks';
 import {FacultySection} from './FacultySection';
 import {FacultySheet} from './FacultySheet';
 import {LinkNameSheet} from './LinkNameSheet';
+import {NameCorrectionSheet} from './NameCorrectionSheet';
 import {RemoveAttendingSheet} from './RemoveAttendingSheet';
 import {RouteRequestSheet} from './RouteRequestSheet';
 import {RoutingSections, useRoutingQueries} from './routing/RoutingSections';
@@ -25,6 +27,7 @@ const SHEETS = {
   addAttending: AddAttendingSheet,
   addVariation: AddVariationSheet,
   confirmAdmission: ConfirmAdmissionSheet,
+  correctName: NameCorrectionSheet,
   faculty: FacultySheet,
   invite: InviteSheet,
   linkName: LinkNameSheet,
@@ -55,9 +58,7 @@ export function AttendingsScreen() {
       {!canLink && <Banner message="Your program director links names, routes requests and confirms new attendings." />}
       <Columns>
         <Stack>
-          {directory.admissions.length > 0 && (
-            <AdmissionsSection admissions={directory.admissions} openSheet={openSheet} />
-          )}
+          {directory.admissions.length > 0 && <ConfirmationSection directory={directory} openSheet={openSheet} />}
           <UnlinkedNamesSection directory={directory} openSheet={openSheet} />
           {unroutedQuery.items.length > 0 && (
             <UnroutedSection query={unroutedQuery} today={today} openSheet={openSheet} />

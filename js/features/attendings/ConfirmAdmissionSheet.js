@@ -11,9 +11,11 @@ import {ChangeSheet} from './ChangeSheet';
 import {validateName} from './directoryNames';
 import {NameField} from './NameField';
 
+const COORDINATOR_ACTIONS = {joined: 'admitted', invited: 'invited', renamed: 'corrected the name of'};
+
 function ClaimField({control, attendings}) {
   const {field} = useController({control, name: 'claimedMemberId'});
-  const label = 'Already listed without an account?';
+  const label = 'Already listed?';
   return (
     <Field label={label} role="radiogroup" aria-label={label}>
       <RowGroup>
@@ -37,20 +39,41 @@ export function ConfirmAdmissionSheet({admission, directory, onDismiss}) {
   const form = useSubmitForm({
     defaultValues: {fullName: admission.fullName, claimedMemberId: admission.claimedMemberId},
     async onSubmit(body) {
-      await postConfirmation({path: {id: admission.memberId}, body}, 'Attending confirmed');
+      await postConfirmation(
+        {path: {id: admission.memberId}, body: {...body, email: admission.email}},
+        'Attending confirmed',
+      );
       onDismiss();
     },
   });
   const preview = describeAdmission(useWatch({control: form.control}), directory);
-  const accountless = directory.faculty.filter(({status}) => status === 'no_account');
+  const claimable = directory.faculty.filter(
+    ({id, status}) => status === 'no_account' || id === admission.claimedMemberId,
+  );
+  const currentName = directory.faculty.find(({id}) => id === admission.memberId)?.name;
+
+  function keepCurrentName() {
+    form.setValue('fullName', currentName);
+    return form.submitForm();
+  }
+
   return (
-    <ChangeSheet title="Confirm attending" form={form} preview={preview} submitLabel="Confirm" onDismiss={onDismiss}>
+    <ChangeSheet
+      title="Confirm attending"
+      form={form}
+      preview={preview}
+      submitLabel="Confirm"
+      alternative={admission.kind === 'renamed' && {label: 'Keep the current name', onPress: keepCurrentName}}
+      onDismiss={onDismiss}>
       <Text color="textMuted">
-        A coordinator admitted <Text weight="semibold">{admission.email}</Text>. Once you confirm, they see the cases
-        and feedback requests that carry this name.
+        A coordinator {COORDINATOR_ACTIONS[admission.kind]}{' '}
+        <Text weight="semibold">{admission.kind === 'renamed' ? currentName : admission.email}</Text>. Once you confirm,
+        they see the cases and feedback requests that carry this name.
       </Text>
       <NameField form={form} name="fullName" label="Full name" validate={validateName} />
-      {accountless.length > 0 && <ClaimField control={form.control} attendings={accountless} />}
+      {admission.kind === 'joined' && claimable.length > 0 && (
+        <ClaimField control={form.control} attendings={claimable} />
+      )}
     </ChangeSheet>
   );
 }

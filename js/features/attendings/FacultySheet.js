@@ -58,6 +58,13 @@ export function FacultySheet({member, openSheet, onDismiss}) {
           )}
         </RowGroup>
       </Field>
+      <Button
+        isCompact
+        label="Correct name"
+        icon="pencil-outline"
+        variant="subtle"
+        onPress={() => openSheet('correctName', {member})}
+      />
     </Sheet>
   );
 }

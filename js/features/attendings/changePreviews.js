@@ -1,5 +1,6 @@
 // The sentences that tell staff what a change will move, before they confirm it.
-import {formatCount} from '../../domain/text/formatting';
+import {normalizeName} from '../../domain/text/attendingNames';
+import {formatCount, joinDetails} from '../../domain/text/formatting';
 import {findNameOwner, findUnlinkedName} from './directoryNames';
 
 /** "No past case", "12 cases", or "12 cases and 1 open request". */
@@ -27,14 +28,26 @@ export const describeRemoval = (member) =>
     ? `${formatRecordCounts(member)} will be unlinked. Each keeps the name that the fellow typed.`
     : 'No case is linked to this attending.';
 
-/** A confirmation moves the cases of `fullName`, and of each attending without an account whom it claims. */
-export function describeAdmission({fullName, claimedMemberId}, directory) {
+/** Counts the cases of `fullName`, of the claimed attending, and of an attending without an account who has that name. */
+function countGrantedCases({fullName, claimedMemberId}, directory) {
   const owner = findNameOwner(fullName, directory);
-  const caseCount = directory.faculty
-    .filter(({id, status}) => status === 'no_account' && [claimedMemberId, owner?.id].includes(id))
+  return directory.faculty
+    .filter((member) => member.id === claimedMemberId || (member === owner && member.status === 'no_account'))
     .reduce((sum, member) => sum + member.caseCount, findUnlinkedName(fullName, directory)?.caseCount ?? 0);
-  if (owner && owner.status !== 'no_account') {
-    return `${formatRecordCounts({caseCount})} will move. Cases with this name stay with ${owner.name}, who already has it.`;
-  }
-  return describeMove({caseCount}, 'this attending');
+}
+
+export const describeAdmission = (admission, directory) =>
+  describeMove({caseCount: countGrantedCases(admission, directory)}, 'this attending');
+
+/** "Invited · Replaces Pat Lee · 7 cases". */
+export function summarizeAdmission(admission, directory) {
+  const findMember = (memberId) => directory.faculty.find(({id}) => id === memberId);
+  const claimed = findMember(admission.claimedMemberId);
+  const caseCount = countGrantedCases(admission, directory);
+  const states = {joined: 'Joined', invited: 'Invited', renamed: `Was ${findMember(admission.memberId)?.name}`};
+  return joinDetails(
+    states[admission.kind],
+    claimed && normalizeName(claimed.name) !== normalizeName(admission.fullName) && `Replaces ${claimed.name}`,
+    caseCount > 0 && formatCount(caseCount, 'case'),
+  );
 }

@@ -7,6 +7,7 @@ import {BrandScreen} from '../../components/layout/BrandScreen';
 import {Banner} from '../../components/status/Banner';
 import {EmptyState} from '../../components/status/EmptyState';
 import {NewAccountFields} from '../signIn/NewAccountFields';
+import {PasswordResetFlow} from '../signIn/ResetPasswordScreen';
 import {registerAccount} from '../signIn/signInActions';
 import {SignInForm} from '../signIn/SignInForm';
 import {StepHeading} from '../signIn/StepHeading';
@@ -36,13 +37,18 @@ export function InvitedRegistration({invitation: {email, code, programName, role
 }
 
 export function InvitedSignIn({invitation: {email, programName, role}}) {
+  const [resetEmail, setResetEmail] = useState(null);
+  // The reset stays at the invitation's URL, which the new session then opens.
+  if (resetEmail !== null) {
+    return <PasswordResetFlow initialEmail={resetEmail} onExit={() => setResetEmail(null)} />;
+  }
   return (
     <BrandScreen>
       <StepHeading
         heading={`Join ${programName}`}
         message={`You’re invited as ${ROLE_PHRASES[role]}. Sign in to accept.`}
       />
-      <SignInForm email={email} />
+      <SignInForm email={email} onForgotPassword={setResetEmail} />
     </BrandScreen>
   );
 }

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
-import {listRequestBodies} from '../../../testing/accountRoutes';
+import {listRequestBodies, setSignInRoute} from '../../../testing/accountRoutes';
 import {buildAccount} from '../../../testing/fixtures';
 import {fillField, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
 
@@ -70,4 +70,28 @@ test('the invitation loads when the connection returns', async () => {
   server.setRoute('POST /auth/invitation', () => PREVIEW);
   await runAndFlush(() => services.connectivity.setOnline(true));
   expect(await screen.findByText('Join Harborview')).toBeOnTheScreen();
+});
+
+describe('after "Forgot password?"', () => {
+  async function startReset() {
+    const account = buildAccount('fellow', {user: {email: 'maya+retina@example.org'}});
+    const {server} = await openLink(() => ({...PREVIEW, hasAccount: true}), {account});
+    setSignInRoute(server, 'POST /auth/password-reset', account.user.email);
+    await pressButton('Forgot password?');
+  }
+
+  test('a new password leads back to the invitation', async () => {
+    await startReset();
+    await pressButton('I already have a code');
+    await fillField('Code', 'WXYZ2345');
+    await fillField('New password', 'a long password');
+    await pressButton('Save password');
+    expect(await screen.findByRole('button', {name: 'Accept invitation'})).toBeOnTheScreen();
+  });
+
+  test('Back returns to the invitation', async () => {
+    await startReset();
+    await pressButton('Back');
+    expect(screen.getByText('Join Harborview')).toBeOnTheScreen();
+  });
 });

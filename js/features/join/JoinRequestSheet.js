@@ -10,7 +10,7 @@ const ROLE_OPTIONS = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => value !
 export function JoinRequestSheet({program, onDismiss}) {
   const sendRequest = useApiMutation('POST', '/join', {waitsForSync: true});
   const form = useSubmitForm({
-    defaultValues: {role: 'fellow'},
+    defaultValues: {role: null},
     async onSubmit({role}) {
       await sendRequest({body: {programId: program.id, role}});
       onDismiss();
@@ -23,7 +23,13 @@ export function JoinRequestSheet({program, onDismiss}) {
         title={program.name}
         message="Its director and coordinators will see your name and email."
       />
-      <PillField control={form.control} name="role" label="Your role" options={ROLE_OPTIONS} />
+      <PillField
+        control={form.control}
+        name="role"
+        label="Your role"
+        options={ROLE_OPTIONS}
+        rules={{required: 'Choose your role.'}}
+      />
     </FormSheet>
   );
 }

@@ -13,6 +13,7 @@ import {HomeRedirect} from './HomeRedirect';
 import {InvitationCodeCard} from './InvitationCodeCard';
 import {JoinRequestCard} from './JoinRequestCard';
 import {PendingRequest} from './PendingRequest';
+import {ProgramRequestCard} from './ProgramRequestCard';
 
 function OwnLogLinks() {
   const openScreen = useOpenScreen();
@@ -59,6 +60,7 @@ function NonMemberContent({account: {user, membership, program}}) {
         <InvitationCodeCard email={user.email} />
         <JoinRequestCard />
       </Columns>
+      <ProgramRequestCard />
     </>
   );
 }

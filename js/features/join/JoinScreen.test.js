@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
 import {buildAccountChangeHandler, listRequestBodies} from '../../../testing/accountRoutes';
+import {PROGRAM_REQUEST} from '../../../testing/adminFixtures';
 import {advanceTime} from '../../../testing/appState';
 import {buildAccount, buildCase} from '../../../testing/fixtures';
 import {chooseOption, fillField, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
@@ -100,4 +101,24 @@ test('a removed member who was never a fellow is offered no log', async () => {
   await renderApp({account: buildNonMember('removed')});
   expect(screen.getByText('Your membership has ended')).toBeOnTheScreen();
   expect(screen.queryByText('Your case log')).toBeNull();
+});
+
+test('a search without results leads to a request for that program', async () => {
+  const {server} = await renderApp({account: NEW_ACCOUNT, routes: {'GET /programs': searchPrograms}});
+  await pressButton('Find your program');
+  await fillField('Search programs', 'Summit');
+  await runAndFlush(() => jest.advanceTimersByTimeAsync(1000));
+  await runAndFlush();
+  await pressButton('Ask for your program');
+  await fillField('Director’s full name', 'Ruth Stein');
+  await fillField('Director’s email', 'ruth@example.org');
+  await pressButton('Send to the Plana team');
+  expect(listRequestBodies(server, 'POST /program-requests')).toMatchObject([
+    {name: 'Summit', directorEmail: 'ruth@example.org'},
+  ]);
+});
+
+test('an open request for a program is shown', async () => {
+  await renderApp({account: NEW_ACCOUNT, routes: {'GET /program-requests': () => ({items: [PROGRAM_REQUEST]})}});
+  expect(screen.getByText('You asked for Summit')).toBeOnTheScreen();
 });

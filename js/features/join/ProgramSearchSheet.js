@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useApiQuery} from '../../api/hooks';
 import {Thumbnail} from '../../components/content/Thumbnail';
+import {Button} from '../../components/controls/Button';
 import {SearchField} from '../../components/forms/TextField';
 import {useDebouncedValue} from '../../components/hooks/useDebouncedValue';
 import {RowGroup} from '../../components/layout/Card';
@@ -9,15 +10,16 @@ import {Sheet} from '../../components/sheets/Sheet';
 import {EmptyState} from '../../components/status/EmptyState';
 import {QueryContent} from '../../components/status/QueryContent';
 
-function ProgramResults({programs, onSelect}) {
+function ProgramResults({programs, onSelect, onRequestProgram}) {
   if (programs.length === 0) {
     return (
       <EmptyState
         isCompact
         icon="magnify"
         title="No programs found"
-        message="Try fewer words. If your program isn’t on Plana yet, its director can ask the Plana team to add it."
-      />
+        message="Try fewer words. If your program isn’t on Plana yet, the Plana team can add it.">
+        <Button label="Ask for your program" variant="outlined" onPress={onRequestProgram} />
+      </EmptyState>
     );
   }
   return (
@@ -35,7 +37,7 @@ function ProgramResults({programs, onSelect}) {
   );
 }
 
-export function ProgramSearchSheet({onSelect, onDismiss}) {
+export function ProgramSearchSheet({onSelect, onRequestProgram, onDismiss}) {
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
   const query = useApiQuery('/programs', {query: {search: debouncedSearch}});
@@ -47,13 +49,18 @@ export function ProgramSearchSheet({onSelect, onDismiss}) {
     onSelect(program);
   }
 
+  function requestProgram() {
+    onDismiss();
+    onRequestProgram(debouncedSearch);
+  }
+
   const header = (
     <SearchField label="Search programs" placeholder="Program name" value={search} onChangeText={setSearch} />
   );
   return (
     <Sheet isTall title="Find your program" header={header} onDismiss={onDismiss}>
       <QueryContent query={{...query, currentData}}>
-        {({items}) => <ProgramResults programs={items} onSelect={selectProgram} />}
+        {({items}) => <ProgramResults programs={items} onSelect={selectProgram} onRequestProgram={requestProgram} />}
       </QueryContent>
     </Sheet>
   );

@@ -4,6 +4,7 @@ import {LocationsScreen} from './locations/LocationsScreen';
 import {MembersScreen} from './members/MembersScreen';
 import {ProgramScreen} from './overview/ProgramScreen';
 import {RequirementsScreen} from './requirements/RequirementsScreen';
+import {RosterScreen} from './roster/RosterScreen';
 
 const access = 'manage_program';
 
@@ -12,6 +13,7 @@ export const programRoutes = [
   {name: 'Members', path: 'program/members', title: 'Members', component: MembersScreen, access},
   {name: 'JoinRequests', path: 'program/requests', title: 'Join requests', component: JoinRequestsScreen, access},
   {name: 'Invitations', path: 'program/invitations', title: 'Invitations', component: InvitationsScreen, access},
+  {name: 'InvitePeople', path: 'program/invite', title: 'Invite people', component: RosterScreen, access},
   {name: 'Locations', path: 'program/locations', title: 'Locations', component: LocationsScreen, access},
   {name: 'Requirements', path: 'program/requirements', title: 'Requirements', component: RequirementsScreen, access},
 ];

@@ -12,12 +12,12 @@ const TITLE = 'Create an account';
 
 export function CreateAccountScreen() {
   const dispatch = useDispatch();
-  const flow = useEmailCodeFlow('/auth/register/code');
-  const {email, hasSentCode} = flow;
   const form = useSubmitForm({
     defaultValues: {code: '', displayName: '', password: ''},
     onSubmit: (values) => dispatch(registerAccount({email, ...values})),
   });
+  const flow = useEmailCodeFlow('/auth/register/code', {form});
+  const {email, hasSentCode} = flow;
   const codeProps = {control: form.control, ...buildNextKeyProps(() => form.setFocus('displayName'))};
 
   if (flow.isEmailStep) {

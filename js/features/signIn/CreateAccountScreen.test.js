@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
 import {listRequestBodies, setSignInRoute} from '../../../testing/accountRoutes';
-import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+import {fillField, launchApp, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
 
 async function enterEmail(email = 'maya@example.org') {
   const {server} = await renderApp({isSignedIn: false, routes: {'POST /auth/register/code': () => undefined}});
@@ -102,4 +102,41 @@ test('correcting the address keeps the typed name and password', async () => {
   expect(listRequestBodies(server, 'POST /auth/register')).toMatchObject([
     {email: 'maya@example.org', displayName: 'Maya Raman', password: 'a long password'},
   ]);
+});
+
+describe('the draft of the code step', () => {
+  async function fillCodeStep() {
+    const {server, services} = await renderApp({isSignedIn: false, path: 'create-account'});
+    setSignInRoute(server, 'POST /auth/register');
+    await fillField('Email', 'maya@example.org');
+    await pressButton('I have an invitation code');
+    await fillField('Invitation code', 'ABCD2345');
+    await fillField('Full name', 'Maya Raman');
+    await fillField('Password', 'a long password');
+    return services;
+  }
+
+  const readStorage = async (services) => JSON.stringify(await services.storage.listEntries(''));
+
+  test('restores the input after the process is terminated', async () => {
+    const services = await fillCodeStep();
+    // Unlike a termination, unmounting removes the draft.
+    const storedEntries = await services.storage.listEntries('');
+    await runAndFlush(screen.unmount);
+    await services.storage.setMany(Object.fromEntries(storedEntries));
+    await launchApp(services, 'create-account');
+    expect(screen.getByLabelText('Invitation code')).toHaveDisplayValue('ABCD2345');
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Maya Raman');
+  });
+
+  test('omits the password', async () => {
+    expect(await readStorage(await fillCodeStep())).not.toContain('a long password');
+  });
+
+  test('is removed once the account exists', async () => {
+    const services = await fillCodeStep();
+    await pressButton('Create account');
+    await screen.findByRole('tab', {name: 'More'});
+    expect(await readStorage(services)).not.toContain('ABCD2345');
+  });
 });

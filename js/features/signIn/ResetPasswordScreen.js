@@ -10,10 +10,10 @@ import {useEmailCodeFlow} from './useEmailCodeFlow';
 
 const TITLE = 'Reset password';
 
-export function ResetPasswordScreen({route}) {
+/** `onExit` is for a screen that shows the flow in place of its own content. */
+export function PasswordResetFlow({initialEmail, onExit}) {
   const dispatch = useDispatch();
   const showToast = useToast();
-  const flow = useEmailCodeFlow('/auth/password-reset/code', route.params?.email);
   const form = useSubmitForm({
     defaultValues: {code: '', password: ''},
     async onSubmit(values) {
@@ -21,6 +21,7 @@ export function ResetPasswordScreen({route}) {
       showToast({message: 'Password changed'});
     },
   });
+  const flow = useEmailCodeFlow('/auth/password-reset/code', {form, initialEmail, onExit});
   const instruction = flow.hasSentCode ? `We sent an email to ${flow.email}.` : `Enter the code sent to ${flow.email}.`;
 
   if (flow.isEmailStep) {
@@ -51,4 +52,8 @@ export function ResetPasswordScreen({route}) {
       <NewPasswordField control={form.control} label="New password" onSubmitEditing={form.submitForm} />
     </CodeStep>
   );
+}
+
+export function ResetPasswordScreen({route}) {
+  return <PasswordResetFlow initialEmail={route.params?.email} />;
 }

@@ -7,14 +7,15 @@ import {Stack} from '../../components/layout/Layout';
 import {Banner} from '../../components/status/Banner';
 import {signIn} from '../../session/sessionActions';
 
-/** `children` are further buttons below Sign in. */
-export function SignInForm({email = '', children}) {
+/** `children` are further buttons below Sign in. `onForgotPassword(email)` replaces the link to Reset password. */
+export function SignInForm({email = '', onForgotPassword, children}) {
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const {control, getValues, setFocus, submitForm, submitError, isSubmitting} = useSubmitForm({
     defaultValues: {email, password: ''},
     onSubmit: (credentials) => dispatch(signIn(credentials)),
   });
+  const startReset = onForgotPassword ?? ((typedEmail) => openScreen('ResetPassword', {email: typedEmail}));
   const canRetry = submitError?.status === 0 || submitError?.status >= 500;
 
   return (
@@ -22,7 +23,7 @@ export function SignInForm({email = '', children}) {
       <AccountEmailField control={control} autoComplete="username" {...buildNextKeyProps(() => setFocus('password'))} />
       <CurrentPasswordField
         control={control}
-        action={{label: 'Forgot password?', onPress: () => openScreen('ResetPassword', {email: getValues('email')})}}
+        action={{label: 'Forgot password?', onPress: () => startReset(getValues('email'))}}
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />

@@ -19,4 +19,4 @@ def check_unchanged(body: EditBody, stored: Schema) -> None:
     """Refuse `body` if a field of its `original` differs from `stored`. The caller holds the row's lock."""
     stored_values = stored.model_dump(mode="json")
     if any(stored_values.get(name) != value for name, value in body.original.items()):
-        raise ApiError(409, "stale_form", "Someone else has just changed this. Check the form and save again.")
+        raise ApiError(409, "stale_form", "Someone else has just changed this. Check their change, then save again.")

@@ -63,10 +63,13 @@ def notify_waiting_faculty(program_id: UUID) -> None:
     notify_members(program_id, Membership.role == MemberRole.DIRECTOR, content)
 
 
-def notify_new_role(member: Membership, title: str) -> None:
+def build_new_role_content(member: Membership, title: str) -> NotificationContent:
     body = f"You’re now {ROLE_PHRASES[member.role]} in {member.program.name}."
-    content = NotificationContent(title, body, HOME_SCREEN_PATHS[member.role])
-    notify_members(member.program_id, Membership.id == member.id, content)
+    return NotificationContent(title, body, HOME_SCREEN_PATHS[member.role])
+
+
+def notify_role_change(member: Membership) -> None:
+    notify_members(member.program_id, Membership.id == member.id, build_new_role_content(member, "Your role changed"))
 
 
 def notify_requirements_change(program: Program, editor: User) -> None:

@@ -28,8 +28,39 @@ const renderInvitation = (options) =>
     ...options,
   });
 
-test('an invitation defaults to a fellow of the first-year class', async () => {
+test('no role is preselected', async () => {
+  await startInvitation();
+  await pressButton('Send invitation');
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a role.');
+});
+
+describe('under the name of another attending', () => {
+  async function inviteNamesake(name, answer) {
+    const {listBodies} = await startInvitation();
+    await chooseOption('Attending');
+    await fillField('Full name', name);
+    await pressButton('Send invitation');
+    await chooseOption(answer);
+    await pressButton('Send invitation');
+    return listBodies();
+  }
+
+  test('the same person claims the former attending', async () => {
+    expect(await inviteNamesake('Dr. Pat Lee', 'Same person')).toMatchObject([{claimedMemberId: 'lee'}]);
+  });
+
+  test('a different person is not invited', async () => {
+    expect(await inviteNamesake('Pat Lee', 'Different person')).toEqual([]);
+  });
+
+  test('a current member is not invited again', async () => {
+    expect(await inviteNamesake('Luis Munoz', 'Same person')).toEqual([]);
+  });
+});
+
+test('a fellow defaults to the first-year class', async () => {
   const {listBodies} = await startInvitation();
+  await chooseOption('Fellow');
   await pressButton('Send invitation');
   expect(listBodies()).toMatchObject([{email: 'sam@example.org', role: 'fellow', ...FELLOWSHIP_DATES}]);
 });
@@ -44,6 +75,7 @@ test('an attending needs a full name', async () => {
 test('an error on a date, which takes no focus, is also reported above the button', async () => {
   const {server} = await startInvitation();
   server.setRoute('POST /program/invitations', () => buildErrorResponse(422, {field: 'fellowshipEnd'}));
+  await chooseOption('Fellow');
   await pressButton('Send invitation');
   expect(screen.getByText('Check the fields above.')).toBeOnTheScreen();
 });
@@ -85,6 +117,7 @@ test('Retry lists the attendings without an account after they failed to load', 
 test('a refused address stays in the form with the reason', async () => {
   const message = 'This person is already in your program.';
   await startInvitation({'POST /program/invitations': () => buildErrorResponse(422, {field: 'email', message})});
+  await chooseOption('Coordinator');
   await pressButton('Send invitation');
   expect(screen.getByRole('alert')).toHaveTextContent(message);
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.org');

@@ -1,12 +1,14 @@
 import {AccountEmailField} from '../../../components/forms/AccountFields';
 import {useSubmitForm} from '../../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
+import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
 import {FormSheet} from '../../../components/sheets/FormSheet';
 import {buildAssignmentValues} from '../members/roleAssignment';
 import {RoleFields} from '../members/RoleFields';
 
 /** The form is prefilled from `attending`, the `{id, name}` of an attending without an account, or from `person`. */
 export function InviteSheet({attending, person = {}, onDismiss}) {
+  const openScreen = useOpenScreen();
   const sendInvitation = useApiMutation('POST', '/program/invitations');
   const invitee = attending ? {role: 'attending', facultyName: attending.name, claimedMemberId: attending.id} : person;
   const form = useSubmitForm({
@@ -16,14 +18,26 @@ export function InviteSheet({attending, person = {}, onDismiss}) {
       onDismiss();
     },
   });
+
+  function openRoster() {
+    onDismiss();
+    openScreen('InvitePeople');
+  }
+
+  const isBlank = !attending && !person.email && !form.formState.isDirty;
   return (
-    <FormSheet title="Invite to the program" submitLabel="Send invitation" form={form} onDismiss={onDismiss}>
+    <FormSheet
+      title="Invite to the program"
+      submitLabel="Send invitation"
+      form={form}
+      alternative={isBlank && {label: 'Paste a list of people', icon: 'content-paste', onPress: openRoster}}
+      onDismiss={onDismiss}>
       <AccountEmailField
         control={form.control}
         hint="They get a code that works only for this address."
         autoComplete="off"
       />
-      <RoleFields form={form} />
+      <RoleFields form={form} person={{...person, email: form.watch('email')}} />
     </FormSheet>
   );
 }

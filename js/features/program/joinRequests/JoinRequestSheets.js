@@ -18,7 +18,7 @@ export function ApprovalSheet({request, onDismiss}) {
   return (
     <FormSheet title={`Approve ${request.displayName}`} submitLabel="Add to program" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">{request.email}</Text>
-      <RoleFields form={form} />
+      <RoleFields form={form} person={request} />
     </FormSheet>
   );
 }
@@ -28,7 +28,7 @@ export function DeclineSheet({request, onDismiss}) {
   return (
     <ConfirmSheet
       title={`Decline ${request.displayName}?`}
-      message="They’ll see that the request was declined. You can still invite them later."
+      message="They get an email that says so. You can still invite them later."
       confirmLabel="Decline request"
       isDestructive
       onConfirm={() => declineRequest({path: {memberId: request.id}}, 'Request declined')}

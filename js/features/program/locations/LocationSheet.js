@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {Button} from '../../../components/controls/Button';
 import {FormField} from '../../../components/forms/FormField';
 import {requireText} from '../../../components/forms/formRules';
-import {useSubmitForm} from '../../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {FormSheet} from '../../../components/sheets/FormSheet';
+import {useEditForm} from '../useEditForm';
 
 /** Renames or archives `location`, or creates it if it has no id. */
 export function LocationSheet({location, onDismiss}) {
@@ -14,10 +14,12 @@ export function LocationSheet({location, onDismiss}) {
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
   const isNew = location.id === undefined;
   const path = {locationId: location.id};
-  const form = useSubmitForm({
-    defaultValues: {name: location.name},
+  const form = useEditForm({
+    values: {name: location.name},
     async onSubmit(body) {
-      await (isNew ? createLocation({body}, 'Location added') : updateLocation({path, body}, 'Location saved'));
+      await (isNew
+        ? createLocation({body: {name: body.name}}, 'Location added')
+        : updateLocation({path, body}, 'Location saved'));
       onDismiss();
     },
   });

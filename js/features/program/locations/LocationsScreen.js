@@ -14,6 +14,7 @@ import {QueryContent} from '../../../components/status/QueryContent';
 import {joinDetails} from '../../../domain/text/formatting';
 import {ColumnsSkeleton} from '../ColumnsSkeleton';
 import {LocationSheet} from './LocationSheet';
+import {PasteLocationsSheet} from './PasteLocationsSheet';
 
 function ArchivedLocationRow({location}) {
   const updateLocation = useApiMutation('PATCH', '/program/locations/{locationId}');
@@ -39,7 +40,7 @@ function ArchivedLocationRow({location}) {
   );
 }
 
-function LocationList({locations, onEdit}) {
+function LocationList({locations, onEdit, onPaste}) {
   const activeLocations = locations.filter((location) => !location.archived);
   const archivedLocations = locations.filter((location) => location.archived);
   return (
@@ -58,6 +59,7 @@ function LocationList({locations, onEdit}) {
             ))}
           </RowGroup>
           <Button label="Add a location" icon="plus" variant="outlined" onPress={() => onEdit({name: ''})} />
+          <Button label="Paste a list" icon="content-paste" variant="subtle" onPress={onPaste} />
         </Section>
         <Section title={joinDetails('Archived', archivedLocations.length)}>
           <RowGroup>
@@ -81,12 +83,17 @@ function LocationList({locations, onEdit}) {
 export function LocationsScreen() {
   const query = useApiQuery('/program/locations');
   const [editedLocation, setEditedLocation] = useState(null);
+  const [isPasteOpen, setIsPasteOpen] = useState(false);
+  const currentLocation = query.currentData?.items.find(({id}) => id === editedLocation?.id) ?? editedLocation;
   return (
     <Screen title="Locations" width="full" onRefresh={query.refetch}>
       <QueryContent query={query} skeleton={<ColumnsSkeleton rowCount={3} />}>
-        {({items}) => <LocationList locations={items} onEdit={setEditedLocation} />}
+        {({items}) => (
+          <LocationList locations={items} onEdit={setEditedLocation} onPaste={() => setIsPasteOpen(true)} />
+        )}
       </QueryContent>
-      {editedLocation && <LocationSheet location={editedLocation} onDismiss={() => setEditedLocation(null)} />}
+      {editedLocation && <LocationSheet location={currentLocation} onDismiss={() => setEditedLocation(null)} />}
+      {isPasteOpen && <PasteLocationsSheet onDismiss={() => setIsPasteOpen(false)} />}
     </Screen>
   );
 }

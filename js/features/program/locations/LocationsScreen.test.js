@@ -34,3 +34,11 @@ test('cancelling Archive returns to the edited form', async () => {
   await pressButton('Cancel');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Main OR');
 });
+
+test('a pasted list adds only the new locations', async () => {
+  const {listBodies} = await renderLocations('POST /program/location-batches');
+  await pressButton('Paste a list');
+  await fillField('Locations', 'Main OR\nlocation a\nVA');
+  await pressButton('Add 2 locations');
+  expect(listBodies()).toEqual([{names: ['Main OR', 'VA']}]);
+});

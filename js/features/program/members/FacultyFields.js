@@ -3,17 +3,30 @@ import {useApiQuery} from '../../../api/hooks';
 import {PillGroup} from '../../../components/controls/Pill';
 import {Field} from '../../../components/forms/Field';
 import {FormField} from '../../../components/forms/FormField';
-import {requireText} from '../../../components/forms/formRules';
 import {Banner} from '../../../components/status/Banner';
+import {findNamesake} from '../../../domain/setup/rosterReview';
 import {usePermission} from '../../../session/usePermission';
+import {NamesakeField} from './NamesakeField';
 
 const NO_CLAIM_OPTION = {value: null, label: 'Someone new'};
 
-export function FacultyFields({form: {control, setValue}}) {
+export function FacultyFields({form: {control, setValue, watch}, email}) {
   const canLinkAttendings = usePermission('link_attendings');
   const query = useApiQuery('/program/claimable-attendings');
   const attendings = query.currentData?.items ?? [];
-  const claim = useController({control, name: 'claimedMemberId'});
+  const claim = useController({control, name: 'claimedMemberId', rules: {deps: 'facultyName'}});
+  const identifiedAttendings = query.currentData?.identifiedAttendings ?? [];
+  const namesake =
+    findNamesake(watch('facultyName'), email, identifiedAttendings) ??
+    identifiedAttendings.find(({id}) => id === claim.field.value);
+
+  function validateName(name, {claimedMemberId}) {
+    if (!name.trim()) {
+      return 'Enter their full name.';
+    }
+    const owner = findNamesake(name, email, identifiedAttendings);
+    return !owner || owner.id === claimedMemberId || 'Two attendings can’t share a name.';
+  }
 
   function claimAttending(memberId) {
     if (memberId) {
@@ -53,8 +66,16 @@ export function FacultyFields({form: {control, setValue}}) {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        rules={requireText('Enter their full name.')}
+        rules={{validate: validateName}}
       />
+      {namesake && (
+        <NamesakeField
+          key={namesake.id}
+          namesake={namesake}
+          isClaimed={namesake.id === claim.field.value}
+          onClaim={claim.field.onChange}
+        />
+      )}
       {!canLinkAttendings && (
         <Banner message="The program director confirms this name on Attendings before anything goes to them." />
       )}

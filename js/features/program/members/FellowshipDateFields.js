@@ -3,8 +3,10 @@ import {PillGroup} from '../../../components/controls/Pill';
 import {DateField} from '../../../components/forms/DateField';
 import {Field} from '../../../components/forms/Field';
 import {Columns} from '../../../components/layout/Layout';
+import {Banner} from '../../../components/status/Banner';
 import {getToday} from '../../../domain/calendar/dates';
 import {getFellowshipClasses} from '../../../domain/progress/fellowshipClasses';
+import {describeExcludedCases} from '../../../domain/setup/excludedCases';
 
 const EARLIEST_DATE = '1970-01-01';
 const START_RULES = {
@@ -17,10 +19,11 @@ const END_RULES = {
   validate: (end, {fellowshipStart}) => end > (fellowshipStart ?? '') || 'The end date must be after the start date.',
 };
 
-export function FellowshipDateFields({control}) {
+export function FellowshipDateFields({control, person}) {
   const start = useController({control, name: 'fellowshipStart', rules: START_RULES});
   const end = useController({control, name: 'fellowshipEnd', rules: END_RULES});
   const classes = Object.values(getFellowshipClasses(getToday()));
+  const warning = describeExcludedCases(person, {fellowshipStart: start.field.value, fellowshipEnd: end.field.value});
 
   function selectClass(index) {
     start.field.onChange(classes[index].start);
@@ -45,6 +48,7 @@ export function FellowshipDateFields({control}) {
         {renderDateField('Fellowship start', start)}
         {renderDateField('Fellowship end', end)}
       </Columns>
+      {warning && <Banner tone="warning" message={warning} />}
     </>
   );
 }

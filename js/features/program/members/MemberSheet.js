@@ -1,13 +1,15 @@
 import {useState} from 'react';
 import {Text} from '../../../components/content/Text';
 import {Button} from '../../../components/controls/Button';
-import {useSubmitForm} from '../../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {FormSheet} from '../../../components/sheets/FormSheet';
 import {Banner} from '../../../components/status/Banner';
+import {describeExcludedCases} from '../../../domain/setup/excludedCases';
+import {isFacultyRole} from '../../../domain/setup/rosterReview';
 import {usePermission} from '../../../session/usePermission';
-import {buildAssignmentValues, isFacultyRole} from './roleAssignment';
+import {useEditForm} from '../useEditForm';
+import {buildAssignmentValues} from './roleAssignment';
 import {RoleFields} from './RoleFields';
 
 const REMOVAL_EFFECTS = {
@@ -23,7 +25,9 @@ export function MemberSheet({member, onDismiss}) {
   const deleteMember = useApiMutation('DELETE', '/program/members/{memberId}');
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
   const path = {memberId: member.id};
-  const form = useSubmitForm({
+  const {fellowshipStart, fellowshipEnd, facultyName, needsConfirmation} = member;
+  const form = useEditForm({
+    values: {role: member.role, fellowshipStart, fellowshipEnd, facultyName, needsConfirmation},
     defaultValues: buildAssignmentValues(member),
     async onSubmit(body) {
       await updateMember({path, body}, `${member.displayName} updated`);
@@ -31,6 +35,7 @@ export function MemberSheet({member, onDismiss}) {
     },
   });
   const role = form.watch('role');
+  const isExcludingCases = role === 'fellow' && Boolean(describeExcludedCases(member, form.watch()));
   const isLeavingFellowship = member.role === 'fellow' && role !== 'fellow';
   const isConfirmingName = member.needsConfirmation && canLinkAttendings && isFacultyRole(role);
 
@@ -52,11 +57,19 @@ export function MemberSheet({member, onDismiss}) {
     );
   }
   return (
-    <FormSheet title={member.displayName} submitLabel="Save" form={form} onDismiss={onDismiss}>
+    <FormSheet
+      title={member.displayName}
+      submitLabel={isExcludingCases ? 'Save anyway' : 'Save'}
+      form={form}
+      onDismiss={onDismiss}>
       <Text selectable color="textMuted">
         {member.email}
       </Text>
-      <RoleFields form={form} isFacultyNameEditable={canLinkAttendings || !isFacultyRole(member.role)} />
+      <RoleFields
+        form={form}
+        person={member}
+        isFacultyNameEditable={canLinkAttendings || !isFacultyRole(member.role)}
+      />
       {isConfirmingName && (
         <Banner tone="warning" message="A coordinator added them. Saving confirms this name, so check it first." />
       )}

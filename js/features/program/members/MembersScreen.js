@@ -18,9 +18,9 @@ import {groupMembers} from './memberGroups';
 import {MemberRow} from './MemberRow';
 import {MemberSheet} from './MemberSheet';
 
-const PHONE_COLUMNS = [['Fellows', 'Faculty', 'Coordinators', 'Alumni', 'Former members']];
+const PHONE_COLUMNS = [['Fellows', 'Faculty', 'Coordinators', 'Graduates', 'Former members']];
 const WIDE_COLUMNS = [
-  ['Fellows', 'Alumni'],
+  ['Fellows', 'Graduates'],
   ['Faculty', 'Coordinators', 'Former members'],
 ];
 
@@ -56,7 +56,8 @@ function MemberGroups({members, ...rowProps}) {
 export function MembersScreen() {
   const query = useApiQuery('/program/members');
   const [search, setSearch] = useState('');
-  const [editedMember, setEditedMember] = useState(null);
+  const [editedMemberId, setEditedMemberId] = useState(null);
+  const editedMember = query.currentData?.items.find(({id}) => id === editedMemberId);
   const [invitee, setInvitee] = useState(null);
   const inviteButton = <InviteButton onPress={() => setInvitee({})} />;
   return (
@@ -66,12 +67,12 @@ export function MembersScreen() {
         {({items}) => (
           <MemberGroups
             members={searchItems(items, search, getSearchText)}
-            onEdit={setEditedMember}
+            onEdit={({id}) => setEditedMemberId(id)}
             onInvite={setInvitee}
           />
         )}
       </QueryContent>
-      {editedMember && <MemberSheet member={editedMember} onDismiss={() => setEditedMember(null)} />}
+      {editedMember && <MemberSheet member={editedMember} onDismiss={() => setEditedMemberId(null)} />}
       {invitee && <InviteSheet person={invitee} onDismiss={() => setInvitee(null)} />}
     </Screen>
   );

@@ -1,14 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../../dev/standIns/fakeServer';
 import {buildMember, renderProgram} from '../../../../testing/programFixtures';
-import {chooseOption, fillField, pressButton} from '../../../../testing/renderApp';
+import {chooseOption, fillField, pressButton, runAndFlush} from '../../../../testing/renderApp';
 
 const renderMembers = (options) => renderProgram('program/members', options);
 
 test('graduates and removed members are not counted as fellows', async () => {
   await renderMembers();
   const headings = screen.getAllByRole('heading', {name: /·/}).map((heading) => heading.props.children);
-  expect(headings).toEqual(['Fellows · 1', 'Faculty · 2', 'Coordinators · 1', 'Alumni · 1', 'Former members · 1']);
+  expect(headings).toEqual(['Fellows · 1', 'Faculty · 2', 'Coordinators · 1', 'Graduates · 1', 'Former members · 1']);
 });
 
 test('search ignores accents', async () => {
@@ -61,6 +61,7 @@ test('a refused change shows the reason and keeps the chosen role', async () => 
 test('inviting a removed fellow again keeps their address and dates', async () => {
   const {listBodies} = await renderMembers({mutationRoute: 'POST /program/invitations'});
   await pressButton('Invite Ravi Menon again');
+  await chooseOption('Fellow');
   await pressButton('Send invitation');
   expect(listBodies()).toMatchObject([{email: 'ravi@example.org', fellowshipStart: '2026-08-01'}]);
 });
@@ -79,4 +80,42 @@ test('a director is told that saving confirms an attending whom a coordinator ad
   await renderMembers({routes: {'GET /program/members': () => ({items})}});
   await pressButton(/Imani Cole/);
   expect(screen.getByText(/Saving confirms this name/)).toBeOnTheScreen();
+});
+
+test('dates that exclude a logged case show a warning before they are saved', async () => {
+  await renderMembers();
+  await pressButton(/Maya Raman/);
+  await chooseOption('2027–29');
+  expect(screen.getByText(/^Their first case, on Jul 6, 2026, is before this start/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Save anyway'})).toBeOnTheScreen();
+});
+
+describe('after a save from a stale list', () => {
+  async function saveStaleMember() {
+    const rendered = await renderMembers({mutationRoute: 'PUT /program/members/luis'});
+    const {server} = rendered;
+    await pressButton(/Luis Muñoz/);
+    await fillField('Full name', 'Luis A. Muñoz');
+    server.setRoute('GET /program/members', () => ({items: [buildMember('Luis Muñoz', 'director')]}));
+    const restoreRoute = server.setRoute('PUT /program/members/luis', () =>
+      buildErrorResponse(409, {code: 'stale_form'}),
+    );
+    await pressButton('Save');
+    await runAndFlush(restoreRoute);
+    return rendered;
+  }
+
+  test('the form shows the colleague’s change', async () => {
+    await saveStaleMember();
+    expect(screen.getByRole('radio', {name: 'Program director'})).toBeChecked();
+  });
+
+  test('the next save has both changes', async () => {
+    const {listBodies} = await saveStaleMember();
+    await pressButton('Save');
+    expect(listBodies()).toMatchObject([
+      {original: {role: 'attending'}},
+      {role: 'director', facultyName: 'Luis A. Muñoz', original: {role: 'director'}},
+    ]);
+  });
 });

@@ -6,7 +6,7 @@ function getGroupTitle(member) {
   if (member.status !== 'active') {
     return 'Former members';
   }
-  return member.isGraduate ? 'Alumni' : ROLE_GROUPS[member.role];
+  return member.isGraduate ? 'Graduates' : ROLE_GROUPS[member.role];
 }
 
 /** Returns a Map from each group's title to its `members`. An empty group has no entry. */

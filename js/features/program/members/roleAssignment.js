@@ -2,7 +2,12 @@ import {getToday, parseDate} from '../../../domain/calendar/dates';
 import {getFellowshipClasses} from '../../../domain/progress/fellowshipClasses';
 import {usePermission} from '../../../session/usePermission';
 
-export const isFacultyRole = (role) => role === 'attending' || role === 'director';
+export const ROLE_DESCRIPTIONS = {
+  fellow: 'Logs cases and sees only their own log.',
+  attending: 'Answers feedback requests and sees the cases they supervised.',
+  director: 'Sees all cases and feedback, and can change or remove any member, including you.',
+  coordinator: 'Sees all cases and manages the program. Never sees feedback.',
+};
 
 /** Returns `canManageRole(role)`: whether the user may grant, change or remove that role. */
 export function useRoleAccess() {
@@ -14,7 +19,7 @@ export function useRoleAccess() {
 export function buildAssignmentValues(person) {
   const {firstYear} = getFellowshipClasses(getToday());
   return {
-    role: person.role ?? 'fellow',
+    role: person.role ?? null,
     fellowshipStart: person.fellowshipStart ?? firstYear.start,
     fellowshipEnd: person.fellowshipEnd ?? firstYear.end,
     facultyName: person.facultyName ?? person.displayName ?? '',

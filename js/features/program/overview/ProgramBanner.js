@@ -6,12 +6,19 @@ import {GradientBackground} from '../../../components/layout/GradientBackground'
 import {Row, Stack} from '../../../components/layout/Layout';
 import {groupMembers} from '../members/memberGroups';
 
-const COUNTED_GROUPS = ['Fellows', 'Faculty', 'Alumni'];
+/** The counts can overlap: a graduate who joined the faculty is in both. */
+function countMembers(members) {
+  const groups = groupMembers(members);
+  return {
+    Fellows: groups.get('Fellows')?.length ?? 0,
+    Faculty: groups.get('Faculty')?.length ?? 0,
+    Alumni: members.filter(({isAlumnus}) => isAlumnus).length,
+  };
+}
 
 /** The program's `name` and its member counts. */
 export function ProgramBanner({name}) {
   const members = useApiQuery('/program/members').currentData?.items;
-  const groups = groupMembers(members ?? []);
   return (
     <Card style={styles.card}>
       <GradientBackground />
@@ -20,10 +27,10 @@ export function ProgramBanner({name}) {
           {name}
         </Text>
         <Row wrap gap="xxl" style={styles.counts}>
-          {COUNTED_GROUPS.map((title) => (
-            <Stack accessible key={title} gap="none">
+          {Object.entries(countMembers(members ?? [])).map(([title, count]) => (
+            <Stack accessible role="group" aria-label={members ? `${count} ${title}` : title} key={title} gap="none">
               <Text variant="title" color="onGradient">
-                {members ? (groups.get(title)?.length ?? 0) : '–'}
+                {members ? count : '–'}
               </Text>
               <Text variant="caption" color="onGradientMuted">
                 {title}

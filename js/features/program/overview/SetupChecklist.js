@@ -9,18 +9,10 @@ import {Row, Stack} from '../../../components/layout/Layout';
 import {ListRow} from '../../../components/lists/ListRow';
 import {usePermission} from '../../../session/usePermission';
 import {SPACING} from '../../../theme/tokens';
-import {InviteSheet} from '../invitations/InviteSheet';
+import {PasteLocationsSheet} from '../locations/PasteLocationsSheet';
 
-// `key` is a field of GET /program/setup. A step opens `screenName`, or an invitation for `role`.
-const STEPS = [
-  {key: 'hasLocations', title: 'Add your locations', screenName: 'Locations'},
-  {key: 'hasConfirmedRequirements', title: 'Confirm requirement targets', screenName: 'Requirements'},
-  {key: 'hasAttendings', title: 'Invite your attendings', role: 'attending'},
-  {key: 'hasFellows', title: 'Invite your fellows', role: 'fellow'},
-];
-
-function StepList({remainingSteps, onStart}) {
-  const doneCount = STEPS.length - remainingSteps.length;
+function StepList({stepCount, remainingSteps}) {
+  const doneCount = stepCount - remainingSteps.length;
   return (
     <RowGroup>
       <Stack style={styles.header}>
@@ -29,30 +21,45 @@ function StepList({remainingSteps, onStart}) {
             Set up your program
           </Text>
           <Text variant="caption" weight="semibold" color="primary">
-            {doneCount} of {STEPS.length} done
+            {doneCount} of {stepCount} done
           </Text>
         </Row>
-        <ProgressBar fraction={doneCount / STEPS.length} />
+        <ProgressBar fraction={doneCount / stepCount} />
       </Stack>
-      {remainingSteps.map((step) => (
-        <ListRow key={step.key} icon="circle-outline" title={step.title} onPress={() => onStart(step)} />
+      {remainingSteps.map(({key, ...rowProps}) => (
+        <ListRow key={key} icon="circle-outline" {...rowProps} />
       ))}
     </RowGroup>
   );
 }
 
-/** The remaining setup steps of a new program. It renders nothing once they are done, or for anyone but a director. */
+/** The remaining setup steps of a new program. It renders nothing once the user can do none of them. */
 export function SetupChecklist() {
   const openScreen = useOpenScreen();
-  const canCompleteSetup = usePermission('edit_requirements');
-  const setup = useApiQuery('/program/setup', undefined, {skip: !canCompleteSetup}).currentData;
-  const [invitedRole, setInvitedRole] = useState(null);
-  const remainingSteps = setup ? STEPS.filter(({key}) => !setup[key]) : [];
-  const startStep = (step) => (step.role ? setInvitedRole(step.role) : openScreen(step.screenName));
+  const canEditRequirements = usePermission('edit_requirements');
+  const setup = useApiQuery('/program/setup').currentData;
+  const [isLocationSheetOpen, setIsLocationSheetOpen] = useState(false);
+  const requirementProps = canEditRequirements
+    ? {onPress: () => openScreen('Requirements')}
+    : {icon: 'account-clock-outline', color: 'textMuted', subtitle: 'Your program director does this'};
+  // `key` is a field of GET /program/setup.
+  const steps = [
+    {key: 'hasLocations', title: 'Add your locations', onPress: () => setIsLocationSheetOpen(true)},
+    {key: 'hasConfirmedRequirements', title: 'Confirm requirement targets', ...requirementProps},
+    {
+      key: 'hasAttendings',
+      title: 'Invite your attendings',
+      onPress: () => openScreen('InvitePeople', {role: 'attending'}),
+    },
+    {key: 'hasFellows', title: 'Invite your fellows', onPress: () => openScreen('InvitePeople', {role: 'fellow'})},
+  ];
+  const remainingSteps = setup ? steps.filter(({key}) => !setup[key]) : [];
   return (
     <>
-      {remainingSteps.length > 0 && <StepList remainingSteps={remainingSteps} onStart={startStep} />}
-      {invitedRole && <InviteSheet person={{role: invitedRole}} onDismiss={() => setInvitedRole(null)} />}
+      {remainingSteps.some(({onPress}) => onPress) && (
+        <StepList stepCount={steps.length} remainingSteps={remainingSteps} />
+      )}
+      {isLocationSheetOpen && <PasteLocationsSheet onDismiss={() => setIsLocationSheetOpen(false)} />}
     </>
   );
 }

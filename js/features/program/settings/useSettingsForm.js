@@ -1,11 +1,11 @@
-import {useSubmitForm} from '../../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
+import {useEditForm} from '../useEditForm';
 
-/** Returns a useSubmitForm result that saves the program settings in `defaultValues` and then calls `onSaved`. */
-export function useSettingsForm(defaultValues, onSaved) {
+/** Returns a useEditForm result that saves the program settings in `values` and then calls `onSaved`. */
+export function useSettingsForm(values, onSaved) {
   const updateSettings = useApiMutation('PATCH', '/program/settings');
-  return useSubmitForm({
-    defaultValues,
+  return useEditForm({
+    values,
     async onSubmit(body) {
       await updateSettings({body}, 'Settings saved');
       onSaved();

@@ -6,6 +6,7 @@ from plana.core.mail.addresses import Email
 from plana.core.schemas import Schema, SingleLineName
 from plana.enrollment.invitations.schemas import OpenInvitation
 from plana.enrollment.programs.schemas import TimeZoneName
+from plana.enrollment.stale_forms import EditBody
 
 
 class DirectorInvitationBody(Schema):
@@ -16,6 +17,10 @@ class DirectorInvitationBody(Schema):
 class NewProgramBody(DirectorInvitationBody):
     name: SingleLineName
     time_zone: TimeZoneName
+
+
+class ProgramNameBody(EditBody):
+    name: SingleLineName
 
 
 class ProgramPath(Schema):
@@ -34,6 +39,7 @@ class AdminProgram(Schema):
     member_count: int
     directors: list[DirectorContact]
     needs_director: bool
+    is_deletable: bool = Field(description="True if the program has never had a member.")
     invitation: OpenInvitation | None = Field(description="The admin's open invitation, while `needsDirector` is true.")
 
 

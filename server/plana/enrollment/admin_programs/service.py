@@ -11,11 +11,12 @@ from plana.directory.invitations import IS_ADMIN_INVITATION, IS_OPEN_INVITATION,
 from plana.directory.memberships import Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.directory.users import User
+from plana.enrollment.admin_programs.lifecycle import HAS_HAD_MEMBER
 from plana.enrollment.admin_programs.schemas import AdminProgram, DirectorContact
 from plana.enrollment.members.directors import IS_CONTINUING_DIRECTOR
 
 
-def get_program(program_id: UUID) -> Program:
+def load_program(program_id: UUID) -> Program:
     program = db.session.get(Program, program_id)
     if program is None:
         raise NotFoundError("We couldn’t find this program.")
@@ -43,7 +44,13 @@ def load_programs() -> list[AdminProgram]:
     member_count = select(func.count(Membership.user_id)).where(
         Membership.program_id == Program.id, Membership.status == MemberStatus.ACTIVE
     )
-    programs = select(Program.id, Program.name, Program.time_zone, member_count.label("member_count"))
+    programs = select(
+        Program.id,
+        Program.name,
+        Program.time_zone,
+        member_count.label("member_count"),
+        (~HAS_HAD_MEMBER).label("is_deletable"),
+    )
     return [
         AdminProgram(
             **row._asdict(),

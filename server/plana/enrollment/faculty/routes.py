@@ -3,9 +3,11 @@ from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
 from plana.core.blueprint import create_blueprint
 from plana.enrollment.faculty.confirmation import confirm_as_listed, confirm_with_corrections
+from plana.enrollment.faculty.listing import load_claimable_attendings
 from plana.enrollment.faculty.renaming import correct_name
 from plana.enrollment.faculty.schemas import (
     BatchConfirmationBody,
+    ClaimableAttendingList,
     FacultyConfirmationBody,
     FacultyName,
     NameCorrectionBody,
@@ -15,6 +17,13 @@ from plana.feedback.attendings.linking import get_faculty_member
 from plana.feedback.attendings.schemas import AttendingPath
 
 blueprint = create_blueprint("faculty")
+
+
+@blueprint.get("/program/claimable-attendings", responses={200: ClaimableAttendingList})
+@require_permission(Permission.MANAGE_PROGRAM)
+def list_claimable_attendings() -> ClaimableAttendingList:
+    """List the attendings whom a new faculty member could be, or be mistaken for."""
+    return load_claimable_attendings(get_caller().program.id)
 
 
 @blueprint.post("/attendings/<id>/confirmation", responses={204: None})

@@ -1,3 +1,4 @@
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
@@ -38,3 +39,27 @@ class NameCorrectionBody(EditBody):
 
 class FacultyName(Schema):
     full_name: str
+
+
+class ClaimableAttending(Schema):
+    id: UUID
+    name: str
+
+
+class AttendingStanding(StrEnum):
+    MEMBER = "member"
+    INVITED = "invited"
+    FORMER = "former"
+
+
+class IdentifiedAttending(ClaimableAttending):
+    email: str
+    standing: AttendingStanding
+    variants: list[str]
+
+
+class ClaimableAttendingList(Schema):
+    items: list[ClaimableAttending] = Field(description="The attendings who are known only by name.")
+    identified_attendings: list[IdentifiedAttending] = Field(
+        description="The attendings with an email address. Only the same person can be given one of their names."
+    )

@@ -10,11 +10,11 @@ from plana.core.rate_limits.service import RateLimit, check_rate_limit
 from plana.directory.memberships import Membership, MemberStatus
 from plana.enrollment.accounts.schemas import OwnMembership
 from plana.enrollment.invitations.service import check_invitation, redeem_invitation
+from plana.enrollment.join_requests.messages import send_approval, send_refusal
 from plana.enrollment.join_requests.schemas import JoinBody
 from plana.enrollment.join_requests.service import cancel_join_request, create_join_request
 from plana.enrollment.members.schemas import MemberPath, ProgramMemberList, RoleAssignment
 from plana.enrollment.members.service import grant_role, load_members, lock_member
-from plana.notifications.program_updates import notify_new_role
 
 JOIN_REQUEST_LIMIT = RateLimit("join_request", max_attempts=10, window=timedelta(hours=1))
 
@@ -56,11 +56,13 @@ def approve_join_request(path: MemberPath, body: RoleAssignment) -> None:
     """Admit a pending member. The role can differ from the requested one."""
     member = lock_member(get_caller(), path.member_id, MemberStatus.PENDING)
     grant_role(get_caller(), member, body)
-    notify_new_role(member, title="Your request was approved")
+    send_approval(member)
 
 
 @blueprint.post("/program/join-requests/<memberId>/decline", responses={204: None})
 @require_permission(Permission.MANAGE_PROGRAM)
 def decline_join_request(path: MemberPath) -> None:
     """Decline a pending member, who can ask again."""
-    lock_member(get_caller(), path.member_id, MemberStatus.PENDING).status = MemberStatus.DECLINED
+    member = lock_member(get_caller(), path.member_id, MemberStatus.PENDING)
+    member.status = MemberStatus.DECLINED
+    send_refusal(member)

@@ -8,10 +8,9 @@ from sqlalchemy import func, select
 from plana.core.database import db
 from plana.core.errors import ApiError, FieldError, NotFoundError
 from plana.directory.programs import Location
-from plana.enrollment.locations.schemas import LocationChangeBody
-
-# Every device downloads all locations with its catalog.
-MAX_LOCATIONS = 200
+from plana.enrollment.locations.schemas import MAX_LOCATIONS, LocationChangeBody
+from plana.enrollment.stale_forms import check_unchanged
+from plana.logbook.catalog.schemas import CatalogLocation
 
 
 def load_locations(program_id: UUID) -> Sequence[Location]:
@@ -27,14 +26,22 @@ def check_location_name(name: str, other_locations: Sequence[Location]) -> None:
             raise FieldError("name", f"You already have a location with this name.{advice}")
 
 
-def create_location(program_id: UUID, name: str) -> Location:
+def create_missing_locations(program_id: UUID, names: list[str]) -> list[Location]:
+    """Create each of `names` that the program does not have yet, ignoring case."""
     locations = load_locations(program_id)
-    if len(locations) >= MAX_LOCATIONS:
+    known_names = {location.name.casefold() for location in locations}
+    new_names = {name.casefold(): name for name in names if name.casefold() not in known_names}
+    if len(locations) + len(new_names) > MAX_LOCATIONS:
         raise ApiError(409, "too_many_locations", f"A program can have up to {MAX_LOCATIONS} locations.")
-    check_location_name(name, locations)
-    location = Location(program_id=program_id, name=name)
-    db.session.add(location)
+    new_locations = [Location(program_id=program_id, name=name) for name in new_names.values()]
+    db.session.add_all(new_locations)
     db.session.flush()
+    return new_locations
+
+
+def create_location(program_id: UUID, name: str) -> Location:
+    check_location_name(name, load_locations(program_id))
+    [location] = create_missing_locations(program_id, [name])
     return location
 
 
@@ -43,6 +50,7 @@ def change_location(program_id: UUID, location_id: UUID, changes: LocationChange
     location = locations.pop(location_id, None)
     if location is None:
         raise NotFoundError("This location isn’t in your program.")
+    check_unchanged(changes, CatalogLocation.model_validate(location))
     other_locations = list(locations.values())
     if changes.name is not None:
         check_location_name(changes.name, other_locations)

@@ -4,9 +4,10 @@ from plana.auth.permissions import Permission
 from plana.core.blueprint import create_blueprint
 from plana.directory.memberships import Membership, MemberStatus
 from plana.enrollment.members.roles import remove_member
-from plana.enrollment.members.schemas import ClaimableAttendingList, MemberPath, ProgramMemberList, RoleAssignment
-from plana.enrollment.members.service import grant_role, load_claimable_attendings, load_members, lock_member
-from plana.notifications.program_updates import notify_new_role
+from plana.enrollment.members.schemas import MemberChangeBody, MemberPath, ProgramMemberList
+from plana.enrollment.members.service import grant_role, load_members, lock_member
+from plana.enrollment.stale_forms import check_unchanged
+from plana.notifications.program_updates import notify_role_change
 
 blueprint = create_blueprint("members")
 
@@ -18,22 +19,17 @@ def list_members() -> ProgramMemberList:
     return load_members(get_caller().program, Membership.joined_at.is_not(None))
 
 
-@blueprint.get("/program/claimable-attendings", responses={200: ClaimableAttendingList})
-@require_permission(Permission.MANAGE_PROGRAM)
-def list_claimable_attendings() -> ClaimableAttendingList:
-    """List the attendings without an account, whose ids are valid as `claimedMemberId`."""
-    return load_claimable_attendings(get_caller().program.id)
-
-
 @blueprint.put("/program/members/<memberId>", responses={204: None})
 @require_permission(Permission.MANAGE_PROGRAM)
-def update_member(path: MemberPath, body: RoleAssignment) -> None:
+def update_member(path: MemberPath, body: MemberChangeBody) -> None:
     """Change another member's role or fellowship dates."""
     member = lock_member(get_caller(), path.member_id, MemberStatus.ACTIVE)
+    [stored] = load_members(member.program, Membership.id == member.id).items
+    check_unchanged(body, stored)
     previous_role = member.role
     grant_role(get_caller(), member, body)
     if member.role != previous_role:
-        notify_new_role(member, title="Your role changed")
+        notify_role_change(member)
 
 
 @blueprint.delete("/program/members/<memberId>", responses={204: None})

@@ -9,6 +9,7 @@ from plana.core.schemas import CalendarDate, Schema, Text, Timestamp
 from plana.core.text import format_single_line
 from plana.directory.memberships import FACULTY_ROLES, MemberRole, MemberStatus
 from plana.directory.names import normalize_name
+from plana.enrollment.stale_forms import EditBody
 
 
 def check_fellowship_dates(start: date | None, end: date | None) -> None:
@@ -44,6 +45,10 @@ class RoleAssignment(Schema):
         return self
 
 
+class MemberChangeBody(RoleAssignment, EditBody):
+    """`original` holds fields of ProgramMember."""
+
+
 class MemberPath(Schema):
     member_id: UUID
 
@@ -58,18 +63,12 @@ class ProgramMember(Schema):
     fellowship_start: date | None
     fellowship_end: date | None
     is_graduate: bool
+    is_alumnus: bool = Field(description="A former fellow, whatever their role and status are now.")
+    first_case_date: date | None
+    last_case_date: date | None
     needs_confirmation: bool = Field(description="Faculty whom a coordinator admitted, until a director confirms them.")
     requested_at: Timestamp
 
 
 class ProgramMemberList(Schema):
     items: list[ProgramMember]
-
-
-class ClaimableAttending(Schema):
-    id: UUID
-    name: str
-
-
-class ClaimableAttendingList(Schema):
-    items: list[ClaimableAttending]

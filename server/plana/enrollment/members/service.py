@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, false, func, select
+from sqlalchemy import ColumnElement, false, func, select
 
 from plana.auth.caller import Caller
 from plana.auth.permissions import Permission
@@ -15,10 +15,12 @@ from plana.directory.programs import Program
 from plana.directory.users import User
 from plana.enrollment.faculty.namesakes import find_attending_by_email
 from plana.enrollment.members.authorization import check_assignment, check_role_access
+from plana.enrollment.members.fellows import IS_FELLOW_OR_ALUMNUS, build_log_condition
 from plana.enrollment.members.roles import assign_role
-from plana.enrollment.members.schemas import ClaimableAttendingList, ProgramMemberList, RoleAssignment
+from plana.enrollment.members.schemas import ProgramMemberList, RoleAssignment
 from plana.feedback.attendings.service import delete_admission
 from plana.logbook.caller_lock import lock_caller_program
+from plana.logbook.cases.models import Case
 from plana.notifications.program_updates import notify_waiting_faculty
 
 NOT_FOUND_MESSAGES = {
@@ -30,28 +32,28 @@ NOT_FOUND_MESSAGES = {
 def load_members(program: Program, *conditions: ColumnElement[bool]) -> ProgramMemberList:
     """Return the members of `program` who have an account and match `conditions`, ordered by name."""
     is_graduate = (Membership.role == MemberRole.FELLOW) & (Membership.fellowship_end < get_today(program.time_zone))
+    is_current_fellow = (
+        (Membership.role == MemberRole.FELLOW) & (Membership.status == MemberStatus.ACTIVE) & ~is_graduate
+    )
     rows = db.session.execute(
         select(
-            *Membership.__table__.columns,
+            *(column for column in Membership.__table__.columns if column.name != "faculty_name"),
+            func.coalesce(FacultyAdmission.full_name, Membership.faculty_name).label("faculty_name"),
             User.display_name,
             User.email,
             func.coalesce(is_graduate, false()).label("is_graduate"),
-            exists().where(FacultyAdmission.member_id == Membership.id).label("needs_confirmation"),
+            (IS_FELLOW_OR_ALUMNUS & ~is_current_fellow).label("is_alumnus"),
+            select(func.min(Case.surgery_date)).where(build_log_condition(Case)).label("first_case_date"),
+            select(func.max(Case.surgery_date)).where(build_log_condition(Case)).label("last_case_date"),
+            FacultyAdmission.member_id.is_not(None).label("needs_confirmation"),
         )
+        .select_from(Membership)
         .join(User, User.id == Membership.user_id)
+        .outerjoin(FacultyAdmission, FacultyAdmission.member_id == Membership.id)
         .where(Membership.program_id == program.id, *conditions)
         .order_by(func.lower(User.display_name), User.email)
     )
     return ProgramMemberList(items=rows.mappings().all())
-
-
-def load_claimable_attendings(program_id: UUID) -> ClaimableAttendingList:
-    rows = db.session.execute(
-        select(Membership.id, Membership.faculty_name.label("name"))
-        .filter_by(program_id=program_id, user_id=None, status=MemberStatus.ACTIVE)
-        .order_by(Membership.faculty_name)
-    )
-    return ClaimableAttendingList(items=rows.all())
 
 
 def lock_member(caller: Caller, member_id: UUID, status: MemberStatus) -> Membership:

@@ -14,6 +14,7 @@ from plana.enrollment.programs.schemas import (
 from plana.enrollment.programs.search import check_program_name, find_programs
 from plana.enrollment.programs.setup import load_setup
 from plana.enrollment.programs.time_zones import get_utc_offset_minutes, load_city_time_zones
+from plana.enrollment.stale_forms import EditBody, check_unchanged
 from plana.logbook.caller_lock import lock_caller_program
 
 blueprint = create_blueprint("programs")
@@ -38,10 +39,11 @@ def get_program_settings() -> OwnProgram:
 def update_program_settings(body: ProgramSettingsBody) -> OwnProgram:
     """Change the name, time zone, reminder schedule, weekly summary or notification defaults."""
     program = lock_caller_program(get_caller())
+    check_unchanged(body, OwnProgram.model_validate(program))
     if body.name is not None:
         check_program_name(body.name, program.id)
     for column_name, value in body:
-        if value is not None:
+        if value is not None and column_name not in EditBody.model_fields:
             setattr(program, column_name, value)
     return OwnProgram.model_validate(program)
 

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, StrictBool, StrictInt
 
 from plana.core.schemas import TIME_OF_DAY_PATTERN, Schema, SingleLineName, Text
 from plana.enrollment.programs.time_zones import check_time_zone
+from plana.enrollment.stale_forms import EditBody
 from plana.notifications.models import NotificationType
 
 ValueT = TypeVar("ValueT", int, str)
@@ -33,7 +34,7 @@ class ProgramSearchResults(Schema):
     items: list[ProgramReference]
 
 
-class ProgramSettingsBody(Schema):
+class ProgramSettingsBody(EditBody):
     """A field that is omitted or null keeps its value."""
 
     name: SingleLineName | None = None

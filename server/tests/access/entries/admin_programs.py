@@ -7,7 +7,13 @@ def build_successor_request(scenario, _actor):
     return Request(path={"programId": scenario.program.id}, json=DIRECTOR)
 
 
+def build_program_request(scenario, _actor):
+    return Request(path={"programId": scenario.program.id}, json={"name": "Summit Retina"})
+
+
 ENTRIES = [
+    Entry("PATCH /admin/programs/{programId}", expect_status(204, "admin"), build_program_request),
+    Entry("DELETE /admin/programs/{programId}", expect_status(204, "admin"), build_program_request),
     Entry("GET /admin/programs", expect_status(200, "admin")),
     Entry(
         "POST /admin/programs",

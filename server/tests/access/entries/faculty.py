@@ -13,6 +13,7 @@ def build_correction_request(scenario, _actor):
 
 
 ENTRIES = [
+    Entry("GET /program/claimable-attendings", expect_status(200, *STAFF, "other_director")),
     Entry("POST /faculty-confirmations", {"director": 204, "other_director": 409}, build_batch_request),
     Entry("PUT /attendings/{id}/name", expect_status(200, *STAFF) | {"other_director": 404}, build_correction_request),
 ]

@@ -9,6 +9,7 @@ def build_archive_request(scenario, _actor):
 ENTRIES = [
     Entry("GET /program/locations", expect_status(200, *STAFF, "other_director")),
     Entry("POST /program/locations", expect_status(200, *STAFF, "other_director"), send_json(name="Main OR")),
+    Entry("POST /program/location-batches", expect_status(200, *STAFF, "other_director"), send_json(names=["Main OR"])),
     Entry(
         "PATCH /program/locations/{locationId}",
         expect_status(200, *STAFF) | expect_status(404, "other_director"),

@@ -37,6 +37,7 @@ def test_list_shows_directors_and_the_member_count(admin, program):
             "memberCount": 2,
             "directors": [{"name": "Ada Okafor", "email": "ada.okafor@example.org"}],
             "needsDirector": False,
+            "isDeletable": False,
             "invitation": None,
         }
     ]

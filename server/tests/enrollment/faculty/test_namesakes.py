@@ -12,7 +12,7 @@ from tests.enrollment.members.support import (
 )
 from tests.feedback.attendings.support import find_faculty_member, get_directory
 from tests.feedback.support import answer_request, request_feedback
-from tests.responses import get_error, list_field, list_ids, list_values
+from tests.responses import get_error, list_field, list_ids, list_values, pick_fields
 
 
 def test_invitation_under_an_active_members_name_is_refused(director, attending):
@@ -74,3 +74,15 @@ def test_readmission_revokes_an_invitation_that_claims_the_member(program, direc
     assignment = build_assignment("attending", facultyName="Luis Muñoz")
     director.client.post(f"/program/join-requests/{member_id}/approve", json=assignment)
     assert get_error(redeem_code(invitee, code)) == (422, "invitation_revoked")
+
+
+def test_each_possible_namesake_is_listed_with_an_address(director, coordinator, former_attending, invitee):
+    send_invitation(director, "attending", "kim.lee@example.org", facultyName="Kim Lee")
+    redeem_code(invitee, send_invitation(coordinator, "attending"))
+    attendings = director.client.get("/program/claimable-attendings").json["identifiedAttendings"]
+    assert [pick_fields(attending, "variants", "email", "standing") for attending in attendings] == [
+        (["ada okafor"], "ada.okafor@example.org", "member"),
+        (["kim lee"], "kim.lee@example.org", "invited"),
+        (["luis munoz"], "luis.munoz@example.org", "former"),
+        (["sam doe"], "sam.doe@example.org", "member"),
+    ]

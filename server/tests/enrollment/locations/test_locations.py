@@ -65,3 +65,17 @@ def test_201st_location_is_refused(coordinator, program):
 
 def test_name_of_only_control_characters_is_refused(coordinator):
     assert add_location(coordinator, "\x1c\x07").json["field"] == "name"
+
+
+def test_batch_adds_each_missing_name_once(director):
+    response = director.client.post(
+        "/program/location-batches", json={"names": ["Main OR", "other LOCATION", "Main OR"]}
+    )
+    assert [location["name"] for location in response.json["items"]] == ["Main OR"]
+
+
+def test_batch_past_the_location_limit_is_refused(director):
+    response = director.client.post(
+        "/program/location-batches", json={"names": [f"OR {index}" for index in range(200)]}
+    )
+    assert response.json["code"] == "too_many_locations"

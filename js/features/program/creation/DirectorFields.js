@@ -1,4 +1,4 @@
-import {AccountEmailField, buildNextKeyProps, NameField} from '../../components/forms/AccountFields';
+import {AccountEmailField, buildNextKeyProps, NameField} from '../../../components/forms/AccountFields';
 
 export function DirectorFields({form}) {
   return (

@@ -1,0 +1,132 @@
+import {combineQueries} from '../../../api/combineQueries';
+import {useApiQuery} from '../../../api/hooks';
+import {Button} from '../../../components/controls/Button';
+import {PillGroup} from '../../../components/controls/Pill';
+import {Field} from '../../../components/forms/Field';
+import {useDiscardGuard} from '../../../components/forms/useDiscardGuard';
+import {Card, RowGroup} from '../../../components/layout/Card';
+import {Columns, Stack} from '../../../components/layout/Layout';
+import {Screen} from '../../../components/layout/Screen';
+import {Section} from '../../../components/layout/Section';
+import {Banner} from '../../../components/status/Banner';
+import {EmptyState} from '../../../components/status/EmptyState';
+import {QueryContent} from '../../../components/status/QueryContent';
+import {validatePasteLength} from '../../../domain/setup/pastedText';
+import {isFacultyRole} from '../../../domain/setup/rosterReview';
+import {formatCount, joinDetails} from '../../../domain/text/formatting';
+import {listOptions, MEMBER_ROLE_LABELS} from '../../../domain/text/labels';
+import {usePermission} from '../../../session/usePermission';
+import {useIsWideLayout} from '../../../theme/theme';
+import {PasteField} from '../PasteField';
+import {RosterRow} from './RosterRow';
+import {useRosterForm} from './useRosterForm';
+
+const DEFAULT_ROLE_LABEL = 'Role for people without one';
+const DEFAULT_ROLE_OPTIONS = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => value !== 'director');
+
+function RosterReview({roster}) {
+  const canConfirmFaculty = usePermission('link_attendings');
+  const hasFaculty = roster.rows.some(({status, invitation}) => status === 'ready' && isFacultyRole(invitation.role));
+  if (roster.rows.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          isCompact
+          icon="account-group-outline"
+          title="Everyone appears here"
+          message="Check each name and role. Nothing goes out until you send."
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      {roster.needsDefaultRole && (
+        <Field label={DEFAULT_ROLE_LABEL}>
+          <PillGroup
+            label={DEFAULT_ROLE_LABEL}
+            options={DEFAULT_ROLE_OPTIONS}
+            value={roster.defaultRole}
+            onChange={roster.setDefaultRole}
+          />
+        </Field>
+      )}
+      <RowGroup>
+        {roster.rows.map((row, index) => (
+          <RosterRow key={index} row={row} onEdit={roster.editInvitation} />
+        ))}
+      </RowGroup>
+      {hasFaculty && !canConfirmFaculty && (
+        <Banner message="The program director confirms these attendings before any case or request goes to them." />
+      )}
+    </>
+  );
+}
+
+function SendControls({roster: {form, readyCount, blockedCount}}) {
+  return (
+    <Stack fill gap="sm">
+      {form.submitError && <Banner tone="error" message={form.submitError.message} />}
+      {!form.submitError && readyCount > 0 && blockedCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(blockedCount, 'entry isn’t', 'entries aren’t')} ready and will stay here.`}
+        />
+      )}
+      <Button
+        label={readyCount > 0 ? `Send ${formatCount(readyCount, 'invitation')}` : 'Send invitations'}
+        isDisabled={readyCount === 0}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </Stack>
+  );
+}
+
+/** `route.params.role` is the role of the people whose line names none. */
+export function RosterScreen({navigation, route}) {
+  const isWide = useIsWideLayout();
+  const query = combineQueries(
+    useApiQuery('/program/members'),
+    useApiQuery('/program/invitations'),
+    useApiQuery('/program/claimable-attendings'),
+  );
+  const [members, invitations, attendings] = query.currentData ?? [];
+  const roster = useRosterForm({
+    directory: {
+      members: members?.items ?? [],
+      invitations: invitations?.items ?? [],
+      identifiedAttendings: attendings?.identifiedAttendings ?? [],
+    },
+    initialRole: DEFAULT_ROLE_OPTIONS.find(({value}) => value === route.params?.role)?.value ?? null,
+    onComplete: () => leaveScreen(navigation.goBack),
+  });
+  const hasUnsentRows = roster.readyCount + roster.blockedCount > 0;
+  const {discardSheet, leaveScreen} = useDiscardGuard(
+    hasUnsentRows,
+    'The people who are still on this list won’t be invited.',
+  );
+
+  return (
+    <Screen title="Invite people" width="full" footer={query.currentData && <SendControls roster={roster} />}>
+      <Columns>
+        <Section title="Paste your roster">
+          <PasteField
+            isTall={isWide}
+            accessibilityLabel="Roster"
+            placeholder={'Ada Okafor, ada@hospital.org, Attending\nSam Lee <sam@hospital.org>'}
+            hint="Copy rows from a spreadsheet, or the To line of an email. Roles and fellowship dates are read if they’re there."
+            error={validatePasteLength(roster.text)}
+            autoCapitalize="none"
+            value={roster.text}
+            onChangeText={roster.changeText}
+          />
+        </Section>
+        <Section title={joinDetails('Review', roster.rows.length > 0 && roster.rows.length)}>
+          <QueryContent query={query}>{() => <RosterReview roster={roster} />}</QueryContent>
+        </Section>
+      </Columns>
+      {discardSheet}
+    </Screen>
+  );
+}

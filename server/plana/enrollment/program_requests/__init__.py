@@ -1,0 +1,1 @@
+"""Requests to the app team for a program that is not listed."""
