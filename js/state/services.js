@@ -8,6 +8,7 @@ import {createContext, useContext} from 'react';
  * @property {string} serverUrl The API's origin, without a trailing slash.
  * @property {(request: Request) => Promise<Response>} fetch
  * @property {KeyValueStorage} storage
+ * @property {Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>} [tabStorage] Ends with the browser tab.
  * @property {TokenStorage} tokenStorage
  * @property {InstanceChannel} instanceChannel
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity

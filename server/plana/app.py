@@ -30,6 +30,7 @@ from plana.enrollment.invitations.routes import blueprint as invitations_bluepri
 from plana.enrollment.join_requests.routes import blueprint as join_requests_blueprint
 from plana.enrollment.locations.routes import blueprint as locations_blueprint
 from plana.enrollment.members.routes import blueprint as members_blueprint
+from plana.enrollment.program_requests.routes import blueprint as program_requests_blueprint
 from plana.enrollment.programs.routes import blueprint as programs_blueprint
 from plana.enrollment.requirements.routes import blueprint as requirements_blueprint
 from plana.feedback.attendings.routes import blueprint as attendings_blueprint
@@ -70,6 +71,7 @@ BLUEPRINTS = [
     notifications_blueprint,
     oversight_blueprint,
     privacy_blueprint,
+    program_requests_blueprint,
     programs_blueprint,
     requirements_blueprint,
     scores_blueprint,

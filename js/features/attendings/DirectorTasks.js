@@ -24,25 +24,6 @@ export function DirectorTaskRow({actionLabel, onAction, ...props}) {
   return <ListRow action={action} {...props} />;
 }
 
-export function AdmissionsSection({admissions, openSheet}) {
-  return (
-    <Section title="Waiting for confirmation">
-      <RowGroup>
-        {admissions.map((admission) => (
-          <DirectorTaskRow
-            key={admission.memberId}
-            leading={<Thumbnail icon="account-clock-outline" tone="warning" />}
-            title={admission.fullName}
-            subtitle={admission.email}
-            actionLabel="Review"
-            onAction={() => openSheet('confirmAdmission', {admission})}
-          />
-        ))}
-      </RowGroup>
-    </Section>
-  );
-}
-
 export function UnroutedSection({query, today, openSheet}) {
   const renderRow = (request) => (
     <DirectorTaskRow

@@ -12,6 +12,11 @@ import {tokenStorage} from './tokenStorage';
 // The website has no biometric lock and no haptics.
 const biometrics = {getMethod: async () => null, authenticate: async () => 'failed'};
 const haptics = {playEffect() {}};
+const tabStorage = {
+  getItem: async (key) => window.sessionStorage.getItem(key),
+  setItem: async (key, value) => window.sessionStorage.setItem(key, value),
+  removeItem: async (key) => window.sessionStorage.removeItem(key),
+};
 
 /** @returns {import('../../state/services').Services} */
 export function createWebServices() {
@@ -20,6 +25,7 @@ export function createWebServices() {
     serverUrl: window.location.origin,
     fetch: (request) => fetch(request),
     storage,
+    tabStorage,
     tokenStorage,
     instanceChannel: createInstanceChannel(),
     connectivity,

@@ -13,6 +13,7 @@ from plana.directory.fellowships import LAST_FELLOWSHIP_DATE, Fellowship
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.directory.users import User
+from plana.enrollment.members.fellows import IS_FELLOW_OR_ALUMNUS
 from plana.oversight.schemas import FellowProfile
 
 FELLOWS_QUERY = (
@@ -26,7 +27,7 @@ FELLOWS_QUERY = (
         LAST_FELLOWSHIP_DATE.label("last_date"),
     )
     .join(Membership, Membership.user_id == User.id)
-    .where(Membership.fellowship_start.is_not(None))
+    .where(IS_FELLOW_OR_ALUMNUS)
 )
 
 

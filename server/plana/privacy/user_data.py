@@ -13,6 +13,7 @@ from plana.directory.memberships import Membership
 from plana.directory.privacy_requests import PrivacyRequest
 from plana.directory.programs import Location, Program
 from plana.directory.users import User
+from plana.enrollment.program_requests.models import ProgramRequest
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED
 from plana.logbook.activities.models import Activity
@@ -44,6 +45,7 @@ USER_OWNED_MODELS: list[type[Base]] = [
     NotificationOffer,
     NotificationPreference,
     PrivacyRequest,
+    ProgramRequest,
 ]
 
 

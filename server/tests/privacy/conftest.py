@@ -10,6 +10,7 @@ from plana.core.dates import get_now
 from plana.directory.faculty import FacultyAdmission
 from plana.directory.invitations import Invitation
 from plana.enrollment.accounts.verification import create_code
+from plana.enrollment.program_requests.models import ProgramRequest
 from plana.notifications.models import (
     Device,
     Notification,
@@ -34,6 +35,13 @@ def add_account_rows(actor):
             NotificationOffer(user_id=user_id, program_id=program_id),
             Device(user_id=user_id, auth_session_id=session_id, platform="ios"),
             AnnouncementRead(user_id=user_id, kind="whats_new", read_through=get_now()),
+            ProgramRequest(
+                user_id=user_id,
+                name="Summit",
+                time_zone="UTC",
+                director_name="Imani Cole",
+                director_email="imani@example.org",
+            ),
             GameScore(user_id=user_id, game="laser_tear", score=100),
             LeaderboardConsent(user_id=user_id, is_granted=True, updated_at=get_now()),
             Invitation(
