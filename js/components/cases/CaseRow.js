@@ -15,7 +15,8 @@ export function CaseRow({record, procedure, ...props}) {
     <ListRow
       leading={hasThumbnail && <GroupThumbnail group={procedure.group} />}
       title={describeOperation(procedure, record.stepKeys)}
-      subtitle={joinDetails(record.diagnosis, CASE_ROLE_LABELS[record.role], getSurname(record.attendingName))}
+      // The diagnosis is last, because it can be too long for the line.
+      subtitle={joinDetails(CASE_ROLE_LABELS[record.role], getSurname(record.attendingName), record.diagnosis)}
       subtitleLineCount={1}
       {...props}
     />

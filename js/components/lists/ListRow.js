@@ -71,20 +71,23 @@ export function ListRow({
 /** A row with a muted label on the left and its value on the right. `children` replace the value text. */
 export function ValueRow({icon, label, value, placeholder, error, onPress, children}) {
   const isStacked = useIsTextLarge();
+  const text = value || placeholder;
+  const hasValue = Boolean(children || text);
   const content = (
     <>
       {icon && <Icon name={icon} />}
       <Row fill wrap={isStacked} style={styles.body}>
-        <Text color="textMuted" style={isStacked ? styles.stackedLabel : styles.valueLabel}>
+        <Text color="textMuted" style={isStacked || !hasValue ? styles.stackedLabel : styles.valueLabel}>
           {label}
         </Text>
-        {children ?? (
+        {children}
+        {Boolean(text) && !children && (
           <Text
             weight={value ? 'semibold' : 'regular'}
             color={value ? 'text' : 'textMuted'}
             align={isStacked ? 'left' : 'right'}
             style={styles.fill}>
-            {value || placeholder}
+            {text}
           </Text>
         )}
       </Row>
@@ -93,7 +96,7 @@ export function ValueRow({icon, label, value, placeholder, error, onPress, child
   return (
     <View>
       {onPress ? (
-        <Touchable label={`${label}: ${value || placeholder}`} onPress={onPress} style={styles.row}>
+        <Touchable label={text ? `${label}: ${text}` : label} onPress={onPress} style={styles.row}>
           {content}
           <Icon name="chevron-right" color="textMuted" style={styles.chevron} />
         </Touchable>

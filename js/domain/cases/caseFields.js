@@ -52,6 +52,18 @@ export function toCaseFields(values) {
   });
 }
 
+/** Returns the names of the fields in which form `values` differ from `record`. The order of a list is ignored. */
+export function listChangedFields(record, values) {
+  const [storedFields, fields] = [record, values].map(toCaseFields);
+  const getComparable = (value) => (Array.isArray(value) ? [...value].sort().join() : value);
+  return CASE_FIELD_NAMES.filter((field) => getComparable(fields[field]) !== getComparable(storedFields[field]));
+}
+
+/** Returns the fields that Repeat and Bulk duplicate copy. The others belong to one patient or one day. */
+export function getRepeatedFields({procedureId, stepKeys, diagnosis, role, locationId, attendingName}) {
+  return {procedureId, stepKeys, diagnosis, role, locationId, attendingName};
+}
+
 /** Returns `value` in the user's words, or '' if it is empty. An id or a date is returned unchanged. */
 export function formatFieldValue(field, value) {
   const {valueLabels, isList} = CASE_FIELDS[field];

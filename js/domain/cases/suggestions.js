@@ -1,12 +1,13 @@
 // What the case form offers. Each `cases` parameter is the undeleted cases, latest surgery date first.
 import {addDays} from '../calendar/dates';
-import {indexById, rankByFrequency, removeDuplicates} from '../collections';
+import {indexById, pickFields, rankByFrequency, removeDuplicates} from '../collections';
 import {normalizeName} from '../text/attendingNames';
 import {foldText} from '../text/text';
 
 const TOP_PROCEDURE_COUNT = 6;
 const FREQUENCY_WINDOW_DAYS = 90;
 const DIAGNOSIS_COUNT = 8;
+const CARRIED_FIELDS = ['role', 'locationId', 'attendingName'];
 
 /** Returns the most frequent procedures of the last 90 days, filled up from the start of `procedures`. */
 export function listTopProcedures(cases, procedures, today) {
@@ -49,11 +50,10 @@ export function getCarryOver(cases, activeLocations, now) {
       latest = record;
     }
   }
-  return latest && copyCaseContext(latest, activeLocations);
+  return latest && clearArchivedLocation(pickFields(latest, CARRIED_FIELDS), activeLocations);
 }
 
-/** Returns the role, location and attending of `record` for a new case. An archived location is left empty. */
-export function copyCaseContext({role, locationId, attendingName}, activeLocations) {
-  const isLocationActive = activeLocations.some((location) => location.id === locationId);
-  return {role, locationId: isLocationActive ? locationId : null, attendingName};
+/** Returns the `values` of a new case, with an empty location unless it is one of `activeLocations`. */
+export function clearArchivedLocation(values, activeLocations) {
+  return activeLocations.some(({id}) => id === values.locationId) ? values : {...values, locationId: null};
 }

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Text} from '../../components/content/Text';
@@ -13,14 +13,25 @@ import {selectProgramFellowship} from '../../sync/accountSelectors';
 import {SPACING} from '../../theme/tokens';
 import {DiagnosisField} from './DiagnosisField';
 import {FeedbackRequestFields} from './FeedbackRequestFields';
-import {FieldPicker} from './FieldPicker';
+import {FieldFocusContext} from './FieldFrame';
 import {FieldRows} from './FieldRows';
+import {FieldSheet} from './FieldSheet';
 import {ProcedureField} from './ProcedureField';
 import {RoleField} from './RoleField';
+import {StepsField} from './StepsField';
+
+const TEXT_INPUT_FIELDS = ['diagnosis', 'patientCode', 'note'];
+
+const DEIDENTIFICATION_NOTICE = (
+  <Text variant="caption" color="textMuted" align="center">
+    {DEIDENTIFICATION_MESSAGE}
+  </Text>
+);
 
 /**
- * The controlled form of Log case and Edit case. `onChange` receives only the changed values, and `onSave` is called
- * only while `values` are valid.
+ * The controlled form of Log case and Edit case. `onChange` receives only the changed values, and must keep its
+ * identity, so that a change renders only its own field. `onSave` is called only while `values` are valid.
+ * `children` follow the fields.
  */
 export function CaseForm({
   title,
@@ -33,32 +44,27 @@ export function CaseForm({
   canRequestFeedback,
   onChange,
   onSave,
+  children,
 }) {
   const fellowship = useSelector((state) => selectProgramFellowship(state, programId));
   const today = useSelector(selectToday);
   const scrollRef = useRef(null);
-  const inputRefs = {diagnosis: useRef(null), patientCode: useRef(null), note: useRef(null)};
-  // The field whose picker is open, or that Next has highlighted.
-  const [activeField, setActiveField] = useState(null);
-  const [saveCase, isSaving] = useAsyncAction(
-    onSave,
-    'Couldn’t save this case on the device. Free up space and try again.',
-  );
+  // `{field}` names the field whose sheet is open, or that Next or Save has led to. Each request is a new object.
+  const [focusRequest, setFocusRequest] = useState(null);
+  const focusField = useCallback((field) => {
+    setFocusRequest({field});
+    if (!TEXT_INPUT_FIELDS.includes(field)) {
+      Keyboard.dismiss();
+    }
+  }, []);
+  const fieldFocus = useMemo(() => ({scrollRef, focusRequest}), [focusRequest]);
+  const [saveCase, isSaving] = useAsyncAction(onSave);
 
   const emptyFields = listEmptyFields(values);
   const [nextField] = emptyFields;
   // Next leads to the empty fields, so only a field with a value shows an error.
   const allErrors = validateCase(values, {fellowship, today, acceptedValues});
   const errors = Object.fromEntries(Object.entries(allErrors).filter(([field]) => !emptyFields.includes(field)));
-
-  function focusField(field) {
-    setActiveField(field);
-    if (inputRefs[field]) {
-      inputRefs[field].current.focus();
-    } else {
-      Keyboard.dismiss();
-    }
-  }
 
   function submitForm() {
     const [invalidField] = Object.keys(errors);
@@ -69,8 +75,7 @@ export function CaseForm({
     }
   }
 
-  const setField = (field, value) => onChange({[field]: value});
-  const fieldProps = {values, errors, inputRefs, setField, focusField};
+  const {procedureId, stepKeys, diagnosis, role} = values;
   const footer = (
     <>
       {nextField && (
@@ -92,29 +97,56 @@ export function CaseForm({
   );
 
   return (
-    <Screen isModal title={title} actions={actions} footer={footer} scrollRef={scrollRef}>
-      {notices}
-      <ProcedureField {...fieldProps} />
-      <DiagnosisField {...fieldProps} />
-      <RoleField
-        {...fieldProps}
-        isActive={activeField === 'role'}
-        isCarriedOver={isRoleCarriedOver}
-        scrollRef={scrollRef}
-      />
-      <FieldRows {...fieldProps} />
-      {canRequestFeedback && <FeedbackRequestFields {...fieldProps} />}
-      <Text variant="caption" color="textMuted" align="center">
-        {DEIDENTIFICATION_MESSAGE}
-      </Text>
-      <FieldPicker
-        field={activeField}
-        programId={programId}
-        value={values[activeField]}
-        onSelect={(value) => setField(activeField, value)}
-        onDismiss={() => setActiveField(null)}
-      />
-    </Screen>
+    <FieldFocusContext value={fieldFocus}>
+      <Screen isModal title={title} actions={actions} footer={footer} scrollRef={scrollRef}>
+        {notices}
+        <ProcedureField procedureId={procedureId} onChange={onChange} onFocusField={focusField} />
+        {procedureId && (
+          <StepsField
+            key={procedureId}
+            procedureId={procedureId}
+            stepKeys={stepKeys}
+            onChange={onChange}
+            onFocusField={focusField}
+          />
+        )}
+        <DiagnosisField procedureId={procedureId} diagnosis={diagnosis} error={errors.diagnosis} onChange={onChange} />
+        <RoleField
+          role={role}
+          isActive={focusRequest?.field === 'role'}
+          isCarriedOver={isRoleCarriedOver}
+          onChange={onChange}
+        />
+        <FieldRows
+          programId={programId}
+          values={values}
+          errors={errors}
+          onChange={onChange}
+          onFocusField={focusField}
+        />
+        {canRequestFeedback && (
+          <FeedbackRequestFields
+            attendingName={values.attendingName}
+            isRequested={values.isFeedbackRequested}
+            note={values.note}
+            error={errors.note}
+            onChange={onChange}
+          />
+        )}
+        {children}
+        {DEIDENTIFICATION_NOTICE}
+        {focusRequest && (
+          <FieldSheet
+            field={focusRequest.field}
+            programId={programId}
+            values={values}
+            errors={errors}
+            onChange={onChange}
+            onDismiss={() => setFocusRequest(null)}
+          />
+        )}
+      </Screen>
+    </FieldFocusContext>
   );
 }
 

@@ -1,52 +1,59 @@
-import {useMemo} from 'react';
+import {memo, useMemo, useRef} from 'react';
 import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Pill, PillScroller} from '../../components/controls/Pill';
 import {TextField} from '../../components/forms/TextField';
 import {Stack} from '../../components/layout/Layout';
-import {MAX_LENGTHS} from '../../domain/cases/caseValidation';
 import {listDiagnoses} from '../../domain/cases/suggestions';
+import {searchItems} from '../../domain/text/text';
 import {selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
+import {FieldFrame} from './FieldFrame';
 
-export function DiagnosisField({values: {procedureId, diagnosis}, errors, inputRefs, setField}) {
+const SuggestionPill = memo(({diagnosis, onChange}) => {
+  function selectDiagnosis() {
+    Keyboard.dismiss();
+    onChange({diagnosis});
+  }
+
+  return <Pill label={diagnosis} onPress={selectDiagnosis} />;
+});
+
+/** Offers the procedure's diagnoses until one is chosen. Those that contain the typed text come first. */
+export const DiagnosisField = memo(({procedureId, diagnosis, error, onChange}) => {
   const cases = useSelector(selectCases);
   const getProcedure = useSelector(selectProcedureLookup);
-  const suggestions = useMemo(
+  const inputRef = useRef(null);
+  const diagnoses = useMemo(
     () => (procedureId ? listDiagnoses(cases, getProcedure(procedureId)) : []),
     [cases, getProcedure, procedureId],
   );
-
-  function selectSuggestion(suggestion) {
-    Keyboard.dismiss();
-    setField('diagnosis', suggestion);
-  }
+  const isChosen = diagnoses.includes(diagnosis);
+  const suggestions = isChosen ? [] : [...new Set([...searchItems(diagnoses, diagnosis, String), ...diagnoses])];
+  const clearButton = {label: 'Clear diagnosis', icon: 'close', onPress: () => onChange({diagnosis: ''})};
 
   return (
-    <Stack gap="sm">
-      <TextField
-        ref={inputRefs.diagnosis}
-        label="Diagnosis"
-        placeholder={suggestions.length > 0 ? 'Type or pick below' : 'Type a diagnosis'}
-        value={diagnosis}
-        error={errors.diagnosis}
-        maxLength={MAX_LENGTHS.diagnosis}
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onChangeText={(text) => setField('diagnosis', text)}
-      />
-      {suggestions.length > 0 && (
-        <PillScroller key={procedureId}>
-          {suggestions.map((suggestion) => (
-            <Pill
-              key={suggestion}
-              label={suggestion}
-              isSelected={suggestion === diagnosis}
-              onPress={() => selectSuggestion(suggestion)}
-            />
-          ))}
-        </PillScroller>
-      )}
-    </Stack>
+    <FieldFrame field="diagnosis" error={error} focusRef={inputRef}>
+      <Stack gap="sm">
+        <TextField
+          ref={inputRef}
+          label="Diagnosis"
+          placeholder={diagnoses.length > 0 ? 'Type or pick below' : 'Type a diagnosis'}
+          value={diagnosis}
+          error={error}
+          button={isChosen && clearButton}
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+          onChangeText={(text) => onChange({diagnosis: text})}
+        />
+        {suggestions.length > 0 && (
+          <PillScroller key={procedureId}>
+            {suggestions.map((suggestion) => (
+              <SuggestionPill key={suggestion} diagnosis={suggestion} onChange={onChange} />
+            ))}
+          </PillScroller>
+        )}
+      </Stack>
+    </FieldFrame>
   );
-}
+});

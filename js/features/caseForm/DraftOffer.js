@@ -1,46 +1,64 @@
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Thumbnail} from '../../components/content/Thumbnail';
-import {IconButton} from '../../components/controls/Button';
+import {Button, IconButton} from '../../components/controls/Button';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {RowGroup} from '../../components/layout/Card';
 import {ListRow} from '../../components/lists/ListRow';
 import {useToast} from '../../components/status/Toast';
-import {formatRelativeDate, joinDetails} from '../../domain/text/formatting';
+import {formatCount, formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {removeDraft, saveDraft, selectDrafts} from './drafts';
 
-/** Offers the latest draft. Resuming or discarding it reveals the one before. */
-export function DraftOffer({onResume}) {
+function DraftRow({values, onResume}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const today = useSelector(selectToday);
   const getProcedure = useSelector(selectProcedureLookup);
-  const [draft, ...olderDrafts] = useSelector(selectDrafts);
-  const [restoreDraft] = useAsyncAction((values) => dispatch(saveDraft(values)));
+  const [restoreDraft] = useAsyncAction(() => dispatch(saveDraft(values)));
   const [discardDraft] = useAsyncAction(async () => {
-    await dispatch(removeDraft(draft.values.id));
-    showToast({message: 'Draft discarded', action: {label: 'Undo', onPress: () => restoreDraft(draft.values)}});
+    await dispatch(removeDraft(values.id));
+    showToast({message: 'Draft discarded', action: {label: 'Undo', onPress: restoreDraft}});
   });
+  const {procedureId, diagnosis, surgeryDate} = values;
+  return (
+    <ListRow
+      leading={<Thumbnail icon="file-edit-outline" tone="warning" />}
+      title="Resume draft"
+      subtitle={joinDetails(
+        procedureId && getProcedure(procedureId).name,
+        diagnosis,
+        formatRelativeDate(surgeryDate, today),
+      )}
+      subtitleLineCount={1}
+      action={<IconButton label="Discard draft" icon="trash-can-outline" color="textMuted" onPress={discardDraft} />}
+      onPress={() => onResume(values)}
+    />
+  );
+}
 
-  if (!draft) {
+/** Offers the latest draft, and the older ones on request. `onResume` receives the draft's values. */
+export function DraftOffer({onResume}) {
+  const drafts = useSelector(selectDrafts);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (drafts.length === 0) {
     return null;
   }
-  const {procedureId, diagnosis, surgeryDate} = draft.values;
+  const listedDrafts = isExpanded ? drafts : drafts.slice(0, 1);
   return (
     <RowGroup>
-      <ListRow
-        leading={<Thumbnail icon="file-edit-outline" tone="warning" />}
-        title={olderDrafts.length > 0 ? `Resume draft (1 of ${olderDrafts.length + 1})` : 'Resume draft'}
-        subtitle={joinDetails(
-          procedureId && getProcedure(procedureId).name,
-          diagnosis,
-          formatRelativeDate(surgeryDate, today),
-        )}
-        subtitleLineCount={1}
-        action={<IconButton label="Discard draft" icon="trash-can-outline" color="textMuted" onPress={discardDraft} />}
-        onPress={() => onResume(draft)}
-      />
+      {listedDrafts.map(({values}) => (
+        <DraftRow key={values.id} values={values} onResume={onResume} />
+      ))}
+      {listedDrafts.length < drafts.length && (
+        <Button
+          label={`Show ${formatCount(drafts.length - 1, 'older draft')}`}
+          variant="text"
+          trailingIcon="chevron-down"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </RowGroup>
   );
 }

@@ -1,26 +1,26 @@
-import {useState} from 'react';
-import {shallowEqual, useDispatch, useSelector} from 'react-redux';
+import {useCallback, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
-import {toFormValues} from '../../domain/cases/caseFields';
+import {listChangedFields, toFormValues} from '../../domain/cases/caseFields';
 import {selectCase} from '../../sync/recordSelectors';
 import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
 import {RefusalBanner} from '../syncStatus/RefusalBanner';
-import {updateCase} from './caseActions';
+import {updateCases} from './caseActions';
 import {CaseForm} from './CaseForm';
 
 function EditCaseForm({navigation, record}) {
   const dispatch = useDispatch();
   // Sync can change `record` while the form is open, and Save must not revert the fields that the user left alone.
   const [changes, setChanges] = useState({});
-  const storedValues = toFormValues(record);
-  const values = {...storedValues, ...changes};
+  const changeValues = useCallback((change) => setChanges((previous) => ({...previous, ...change})), []);
+  const values = {...toFormValues(record), ...changes};
   const {discardSheet, leaveScreen} = useDiscardGuard(
-    !shallowEqual(values, storedValues),
+    listChangedFields(record, values).length > 0,
     'The case will stay as it was.',
   );
 
   async function saveCase() {
-    await dispatch(updateCase(record, values));
+    await dispatch(updateCases([record], changes));
     leaveScreen(() => navigation.popTo('CaseDetail', {caseId: record.id}));
   }
 
@@ -32,7 +32,7 @@ function EditCaseForm({navigation, record}) {
         programId={record.programId}
         values={values}
         acceptedValues={record.syncError?.field ? {...record, [record.syncError.field]: undefined} : record}
-        onChange={(change) => setChanges({...changes, ...change})}
+        onChange={changeValues}
         onSave={saveCase}
       />
       {discardSheet}

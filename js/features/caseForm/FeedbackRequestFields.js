@@ -1,32 +1,36 @@
+import {memo, useRef} from 'react';
 import {useSelector} from 'react-redux';
 import {SwitchRow} from '../../components/controls/SwitchRow';
 import {RowGroup} from '../../components/layout/Card';
 import {matchAttending} from '../../domain/text/attendingNames';
 import {selectAttendings, selectFellowship} from '../../sync/accountSelectors';
 import {NoteField} from '../feedback/fellow/NoteField';
+import {FieldFrame} from './FieldFrame';
 
-export function FeedbackRequestFields({values, errors, inputRefs, setField}) {
+export const FeedbackRequestFields = memo(({attendingName, isRequested, note, error, onChange}) => {
   const {programId} = useSelector(selectFellowship);
   const attendings = useSelector((state) => selectAttendings(state, programId));
+  const inputRef = useRef(null);
   return (
     <>
       <RowGroup>
         <SwitchRow
           title="Request feedback"
-          subtitle={`Ask ${values.attendingName || 'your attending'} about this case`}
-          value={values.isFeedbackRequested}
-          onChange={(isRequested) => setField('isFeedbackRequested', isRequested)}
+          value={isRequested}
+          onChange={(isFeedbackRequested) => onChange({isFeedbackRequested})}
         />
       </RowGroup>
-      {values.isFeedbackRequested && (
-        <NoteField
-          ref={inputRefs.note}
-          isAttendingLinked={!values.attendingName || Boolean(matchAttending(values.attendingName, attendings))}
-          value={values.note}
-          error={errors.note}
-          onChangeText={(text) => setField('note', text)}
-        />
+      {isRequested && (
+        <FieldFrame field="note" error={error} focusRef={inputRef}>
+          <NoteField
+            ref={inputRef}
+            isAttendingLinked={!attendingName || Boolean(matchAttending(attendingName, attendings))}
+            value={note}
+            error={error}
+            onChangeText={(text) => onChange({note: text})}
+          />
+        </FieldFrame>
       )}
     </>
   );
-}
+});

@@ -1,7 +1,6 @@
 import {useSelector} from 'react-redux';
 import {OptionSheet} from '../../components/sheets/OptionSheet';
 import {selectActiveLocations} from '../../sync/accountSelectors';
-import {ProcedureSheet} from '../procedures/ProcedureSheet';
 import {AttendingSheet} from './AttendingSheet';
 import {RecordDateSheet} from './RecordDateSheet';
 
@@ -13,7 +12,6 @@ function LocationSheet({programId, ...props}) {
 }
 
 const PICKERS = {
-  procedureId: ProcedureSheet,
   locationId: LocationSheet,
   attendingName: AttendingSheet,
   surgeryDate: RecordDateSheet,

@@ -1,12 +1,16 @@
-import {useEffect, useRef, useState} from 'react';
+import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {Banner} from '../../components/status/Banner';
+import {useToast} from '../../components/status/Toast';
+import {clearArchivedLocation} from '../../domain/cases/suggestions';
 import {selectFellowship, selectProgram} from '../../sync/accountSelectors';
 import {selectCase, selectCases} from '../../sync/recordSelectors';
 import {createCases} from './caseActions';
 import {CaseForm} from './CaseForm';
-import {selectDefaultValues} from './defaultValues';
+import {selectDefaultValues, selectOwnLocations} from './defaultValues';
 import {DraftOffer} from './DraftOffer';
 import {removeDraft, saveDraft} from './drafts';
 import {FellowshipDatesBanner} from './FellowshipDatesBanner';
@@ -14,21 +18,28 @@ import {FellowshipDatesBanner} from './FellowshipDatesBanner';
 // The form holds the values whether or not its draft is written, and Save reports a storage failure.
 const ignoreDraftFailure = () => {};
 
-/** The `repeat` parameter is the id of a case to copy. */
+const RecentsButton = memo(() => {
+  const openScreen = useOpenScreen();
+  const hasCases = useSelector((state) => selectCases(state).length > 0);
+  return hasCases && <Button label="Recents" variant="text" onPress={() => openScreen('Recents')} />;
+});
+
+/** The `repeat` parameter is the id of a case to copy, and `date` replaces today as the default date. */
 export function LogCaseScreen({navigation, route}) {
-  const repeatedCaseId = route.params?.repeat;
   const dispatch = useDispatch();
+  const showToast = useToast();
   const {programId} = useSelector(selectFellowship);
   const {feedbackEnabled} = useSelector(selectProgram);
-  const hasCases = useSelector((state) => selectCases(state).length > 0);
-  const defaultValues = useSelector((state) => selectDefaultValues(state, repeatedCaseId));
+  const locations = useSelector(selectOwnLocations);
+  const defaultValues = useSelector((state) => selectDefaultValues(state, route.params));
   // Null until the first change, so that a form that stays open overnight moves to the new date.
   const [draftValues, setDraftValues] = useState(null);
   const isDraftLogged = useSelector((state) => Boolean(draftValues && selectCase(state, draftValues.id)));
   const isSubmittedRef = useRef(false);
 
   const enteredValues = draftValues ?? defaultValues;
-  const values = {...enteredValues, isFeedbackRequested: feedbackEnabled && enteredValues.isFeedbackRequested};
+  const isRequestBlocked = enteredValues.isFeedbackRequested && !feedbackEnabled;
+  const values = isRequestBlocked ? {...enteredValues, isFeedbackRequested: false} : enteredValues;
 
   // Each Repeat on Recents returns here with new parameters.
   useEffect(() => {
@@ -42,11 +53,19 @@ export function LogCaseScreen({navigation, route}) {
     }
   }, [isDraftLogged]);
 
-  function changeValues(changes) {
-    const nextValues = {...values, ...changes, id: values.id ?? createUuid()};
-    setDraftValues(nextValues);
-    dispatch(saveDraft(nextValues)).catch(ignoreDraftFailure);
-  }
+  useEffect(() => {
+    if (draftValues) {
+      dispatch(saveDraft(draftValues)).catch(ignoreDraftFailure);
+    }
+  }, [dispatch, draftValues]);
+
+  const changeValues = useCallback(
+    (changes) => {
+      const newDraft = {...defaultValues, id: createUuid()};
+      setDraftValues((draft) => ({...(draft ?? newDraft), ...changes}));
+    },
+    [defaultValues],
+  );
 
   async function saveCase() {
     // A second tap can arrive after the write and before the screen is replaced.
@@ -63,25 +82,34 @@ export function LogCaseScreen({navigation, route}) {
     }
     navigation.replace('CaseDetail', {caseId});
     dispatch(removeDraft(caseId)).catch(ignoreDraftFailure);
+    if (isRequestBlocked) {
+      showToast({message: 'Case saved. Your request wasn’t sent, because feedback is turned off.'});
+    }
   }
 
   const notices = (
     <>
       <FellowshipDatesBanner />
-      {!draftValues && <DraftOffer onResume={(draft) => setDraftValues(draft.values)} />}
+      {!draftValues && <DraftOffer onResume={(draft) => setDraftValues(clearArchivedLocation(draft, locations))} />}
     </>
   );
   return (
     <CaseForm
       title="Log case"
-      actions={hasCases && <Button label="Recents" variant="text" onPress={() => navigation.navigate('Recents')} />}
+      actions={<RecentsButton />}
       notices={notices}
       programId={programId}
       values={values}
-      isRoleCarriedOver={!repeatedCaseId && values.role !== null && values.role === defaultValues.role}
+      isRoleCarriedOver={values.role !== null && values.role === defaultValues.role}
       canRequestFeedback={feedbackEnabled}
       onChange={changeValues}
-      onSave={saveCase}
-    />
+      onSave={saveCase}>
+      {isRequestBlocked && (
+        <Banner
+          tone="warning"
+          message="Your program has turned feedback off, so your request and its note won’t be sent."
+        />
+      )}
+    </CaseForm>
   );
 }

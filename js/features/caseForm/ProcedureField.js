@@ -1,27 +1,37 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {memo} from 'react';
 import {useSelector} from 'react-redux';
-import {PillGroup} from '../../components/controls/Pill';
+import {Pill} from '../../components/controls/Pill';
 import {Field} from '../../components/forms/Field';
+import {Row} from '../../components/layout/Layout';
 import {listTopProcedures} from '../../domain/cases/suggestions';
 import {selectToday} from '../../state/deviceSlice';
 import {selectCases, selectProcedureLookup, selectProcedures} from '../../sync/recordSelectors';
 
 const selectTopProcedures = createSelector([selectCases, selectProcedures, selectToday], listTopProcedures);
 
-export function ProcedureField({values, setField, focusField}) {
+// Steps belong to the procedure that they were added to, and would give another one unearned credit.
+const ProcedurePill = memo(({procedure, isSelected, onChange}) => (
+  <Pill
+    label={procedure.name}
+    isSelected={isSelected}
+    onPress={() => isSelected || onChange({procedureId: procedure.id, stepKeys: []})}
+  />
+));
+
+export const ProcedureField = memo(({procedureId, onChange, onFocusField}) => {
   const getProcedure = useSelector(selectProcedureLookup);
   const topProcedureIds = useSelector(selectTopProcedures).map((procedure) => procedure.id);
-  const procedureIds = new Set([...topProcedureIds, values.procedureId].filter(Boolean));
+  const procedureIds = new Set([...topProcedureIds, procedureId].filter(Boolean));
   return (
     <Field
       label="Procedure"
-      action={{label: 'All procedures', icon: 'magnify', onPress: () => focusField('procedureId')}}>
-      <PillGroup
-        label="Procedure"
-        options={Array.from(procedureIds, (id) => ({value: id, label: getProcedure(id).name}))}
-        value={values.procedureId}
-        onChange={(id) => setField('procedureId', id)}
-      />
+      action={{label: 'Search or type', icon: 'magnify', onPress: () => onFocusField('procedureId')}}>
+      <Row wrap role="radiogroup" aria-label="Procedure">
+        {Array.from(procedureIds, (id) => (
+          <ProcedurePill key={id} procedure={getProcedure(id)} isSelected={id === procedureId} onChange={onChange} />
+        ))}
+      </Row>
     </Field>
   );
-}
+});

@@ -1,49 +1,62 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Button} from '../../components/controls/Button';
-import {PillGroup} from '../../components/controls/Pill';
-import {DateField} from '../../components/forms/DateField';
+import {Pill, PillScroller} from '../../components/controls/Pill';
+import {Field} from '../../components/forms/Field';
 import {Sheet} from '../../components/sheets/Sheet';
-import {addDays, parseDate} from '../../domain/calendar/dates';
+import {clampDate} from '../../domain/calendar/dates';
 import {getDateBounds, validateRecordDate} from '../../domain/cases/caseValidation';
-import {formatRelativeDate} from '../../domain/text/formatting';
+import {listMonthOptions, listRecentDayOptions} from '../../domain/cases/dateOptions';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProgramFellowship} from '../../sync/accountSelectors';
+import {MonthCalendar} from './MonthCalendar';
 
-const SHORTCUT_DAY_COUNT = 7;
-
-function listRecentDays(fellowship, today) {
-  return Array.from({length: SHORTCUT_DAY_COUNT}, (_, dayOffset) => {
-    const date = addDays(today, -dayOffset);
-    return {value: date, label: dayOffset < 2 ? formatRelativeDate(date, today) : parseDate(date).format('ddd D')};
-  }).filter(({value}) => !validateRecordDate(value, fellowship, today));
+function OptionLine({label, options, value, error, onChange}) {
+  return (
+    <Field label={label} error={error}>
+      <PillScroller>
+        {options.map(({value: optionValue, ...labels}) => (
+          <Pill
+            key={optionValue}
+            {...labels}
+            isSelected={optionValue === value}
+            onPress={() => onChange(optionValue)}
+          />
+        ))}
+      </PillScroller>
+    </Field>
+  );
 }
 
-/** Chooses the date of a case or an activity. Each day of the last week takes one tap. */
+/**
+ * Chooses the date of a case or an activity: a day of the last week or the shown month in one tap, any other in two.
+ * The platform's calendar is not used, because it takes a tap to open, one for each month and one to confirm.
+ */
 export function RecordDateSheet({programId, value, onSelect, onDismiss}) {
   const today = useSelector(selectToday);
   const fellowship = useSelector((state) => selectProgramFellowship(state, programId));
-  const [date, setDate] = useState(value);
-  const error = validateRecordDate(date, fellowship, today);
+  const {minimumDate, maximumDate} = getDateBounds(fellowship, today);
+  const [month, setMonth] = useState(clampDate(value ?? today, minimumDate, maximumDate).slice(0, 7));
+  const isAllowed = (date) => date >= fellowship.start && date <= maximumDate;
+  const recentDays = listRecentDayOptions(today).filter((option) => isAllowed(option.value));
 
-  function selectDate(selectedDate) {
+  function selectDate(date) {
     onDismiss();
-    onSelect(selectedDate);
+    onSelect(date);
   }
 
   return (
-    <Sheet
-      title="Date"
-      footer={<Button label="Use this date" isDisabled={Boolean(error)} onPress={() => selectDate(date)} />}
-      onDismiss={onDismiss}>
-      <PillGroup label="Recent days" options={listRecentDays(fellowship, today)} value={date} onChange={selectDate} />
-      <DateField
-        label="Another date"
-        value={date}
-        error={error}
-        {...getDateBounds(fellowship, today)}
-        onChange={setDate}
+    <Sheet title="Date" onDismiss={onDismiss}>
+      {recentDays.length > 0 && (
+        <OptionLine label="Recent days" options={recentDays} value={value} onChange={selectDate} />
+      )}
+      <OptionLine
+        label="Month"
+        options={listMonthOptions(minimumDate, maximumDate, today)}
+        value={month}
+        error={value && validateRecordDate(value, fellowship, today)}
+        onChange={setMonth}
       />
+      <MonthCalendar month={month} value={value} today={today} isAllowed={isAllowed} onSelect={selectDate} />
     </Sheet>
   );
 }

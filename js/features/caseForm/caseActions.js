@@ -1,6 +1,6 @@
 import {toCalendarDate} from '../../domain/calendar/dates';
-import {CASE_FIELD_NAMES, toCaseFields} from '../../domain/cases/caseFields';
-import {isSameValue, pickFields} from '../../domain/collections';
+import {listChangedFields, toCaseFields} from '../../domain/cases/caseFields';
+import {pickFields} from '../../domain/collections';
 import {matchAttending, normalizeName} from '../../domain/text/attendingNames';
 import {selectAttendings, selectFellowship} from '../../sync/accountSelectors';
 import {saveRecords} from '../../sync/recordActions';
@@ -36,15 +36,22 @@ export const createCases =
     return dispatch(saveRecords({procedures, cases, feedbackRequests}));
   };
 
-export const updateCase = (record, values) => (dispatch, getState) => {
-  const fields = toCaseFields(values);
-  const changedFields = CASE_FIELD_NAMES.filter((field) => !isSameValue(fields[field], record[field]));
-  const changes = {id: record.id, ...pickFields(fields, changedFields)};
-  if (normalizeName(fields.attendingName) !== normalizeName(record.attendingName)) {
-    changes.attendingMemberId = predictAttendingId(
-      changes.attendingName,
-      selectAttendings(getState(), record.programId),
-    );
+/** Returns the id of `record` and the fields that the form values `changes` alter. */
+function buildEdit(state, record, changes) {
+  const fields = toCaseFields({...record, ...changes});
+  const edit = {id: record.id, ...pickFields(fields, listChangedFields(record, fields))};
+  if (edit.attendingName && normalizeName(edit.attendingName) !== normalizeName(record.attendingName)) {
+    edit.attendingMemberId = predictAttendingId(edit.attendingName, selectAttendings(state, record.programId));
   }
-  return dispatch(saveRecords({cases: [changes]}));
+  return edit;
+}
+
+/**
+ * Applies the validated form values `changes` to each of `records`, all or none. A case that has those values already
+ * is not written. Resolves to the action that reverts the edits.
+ */
+export const updateCases = (records, changes) => async (dispatch, getState) => {
+  const edits = records.map((record) => buildEdit(getState(), record, changes));
+  await dispatch(saveRecords({cases: edits}));
+  return saveRecords({cases: edits.map((edit, index) => pickFields(records[index], Object.keys(edit)))});
 };

@@ -1,31 +1,35 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {CaseSummary} from '../../components/cases/CaseSummary';
+import {CaseValueRows, OperationCard} from '../../components/cases/CaseSummary';
 import {Button} from '../../components/controls/Button';
-import {Columns, Stack} from '../../components/layout/Layout';
+import {Columns, Row, Stack} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
-import {useToast} from '../../components/status/Toast';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
-import {deleteRecords} from '../../sync/recordActions';
 import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
-import {useIsWideLayout} from '../../theme/theme';
 import {CaseFeedbackCard} from '../feedback/fellow/CaseFeedbackCard';
-import {RecordConflicts} from '../syncStatus/conflicts/RecordConflicts';
 import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
+import {SyncStateBadge} from '../syncStatus/SyncStateBadge';
 import {CaseActionRows} from './CaseActionRows';
-import {CaseSyncState} from './CaseSyncState';
+import {CaseRefusal} from './CaseRefusal';
+import {selectZwischLevel} from './caseSelectors';
+import {CreditCard} from './CreditCard';
+import {DeleteCasesSheet} from './DeleteCasesSheet';
+import {LogAnotherButton} from './LogAnotherButton';
+import {PrivateCard} from './PrivateCard';
 
 export function CaseDetailScreen({navigation, route}) {
   const {caseId} = route.params;
   const dispatch = useDispatch();
-  const showToast = useToast();
-  const isWide = useIsWideLayout();
+  const [isDeletionOpen, setIsDeletionOpen] = useState(false);
   // A deleted case stays visible while the screen closes, so that "Case not found" does not flash.
-  const [deletedRecord, setDeletedRecord] = useState(null);
-  const record = useSelector((state) => selectCase(state, caseId)) ?? deletedRecord;
+  const [retainedRecord, setRetainedRecord] = useState(null);
+  const [isDeleted, setIsDeleted] = useState(false);
+  const storedRecord = useSelector((state) => selectCase(state, caseId));
+  const record = isDeletionOpen || isDeleted ? retainedRecord : storedRecord;
+  const isAnswered = useSelector((state) => Boolean(selectZwischLevel(state, caseId)));
   const getProcedure = useSelector(selectProcedureLookup);
   const locationsById = useSelector(selectLocationsById);
   const today = useSelector(selectToday);
@@ -35,42 +39,57 @@ export function CaseDetailScreen({navigation, route}) {
     return <MissingCaseScreen />;
   }
 
+  const procedure = getProcedure(record.procedureId);
+  const isRefused = record.syncState === 'error';
   const editCase = () => navigation.navigate('EditCase', {caseId});
 
-  async function deleteCase() {
-    setDeletedRecord(record);
-    await dispatch(deleteRecords({cases: [caseId]}));
-    navigation.goBack();
-    showToast({message: 'Case deleted'});
+  function openDeletion() {
+    setRetainedRecord(record);
+    setIsDeletionOpen(true);
   }
 
+  function leaveDeletedCase() {
+    setIsDeleted(true);
+    navigation.goBack();
+  }
+
+  const syncBadge = (
+    <Row aria-live="polite">
+      <SyncStateBadge syncState={record.syncState} />
+    </Row>
+  );
   const footer = (
     <>
       <Button label="Done" variant="outlined" onPress={navigation.goBack} />
-      <Stack fill={!isWide}>
-        <Button label="Log another" icon="plus" onPress={() => navigation.replace('LogCase')} />
-      </Stack>
+      <LogAnotherButton date={record.surgeryDate} />
     </>
   );
 
   return (
-    <Screen title="Case" width="full" footer={canLog && footer} onRefresh={() => dispatch(requestSync())}>
+    <Screen
+      title="Case"
+      width="full"
+      actions={canLog && <Button label="Edit" accessibilityLabel="Edit case" variant="text" onPress={editCase} />}
+      footer={canLog && footer}
+      onRefresh={() => dispatch(requestSync())}>
       <Columns>
         <Stack>
-          <RecordConflicts recordId={record.id} />
-          <CaseSummary
-            record={record}
-            procedure={getProcedure(record.procedureId)}
-            locationName={locationsById.get(record.locationId)?.name}
-            today={today}>
-            <CaseSyncState record={record} onEdit={editCase} />
-          </CaseSummary>
+          <OperationCard record={record} procedure={procedure} badge={!isRefused && syncBadge}>
+            {isRefused && <CaseRefusal record={record} onEdit={editCase} />}
+          </OperationCard>
+          {isAnswered && <CaseFeedbackCard record={record} />}
+          <CreditCard record={record} procedure={procedure} />
         </Stack>
         <Stack>
-          <CaseFeedbackCard record={record} />
-          {canLog && <CaseActionRows record={record} onEdit={editCase} onDelete={deleteCase} />}
+          <CaseValueRows record={record} locationName={locationsById.get(record.locationId)?.name} today={today} />
+          <PrivateCard record={record} />
+          {!isAnswered && <CaseFeedbackCard record={record} />}
+          {canLog && <CaseActionRows record={record} onDelete={openDeletion} />}
         </Stack>
       </Columns>
+      {isDeletionOpen && (
+        <DeleteCasesSheet caseIds={[caseId]} onDeleted={leaveDeletedCase} onDismiss={() => setIsDeletionOpen(false)} />
+      )}
     </Screen>
   );
 }

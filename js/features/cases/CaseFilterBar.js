@@ -1,3 +1,4 @@
+import {memo, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from '../../components/content/Text';
 import {Button} from '../../components/controls/Button';
@@ -6,44 +7,86 @@ import {PillScroller} from '../../components/controls/Pill';
 import {SearchField} from '../../components/forms/TextField';
 import {Row} from '../../components/layout/Layout';
 import {EmptyState} from '../../components/status/EmptyState';
+import {describeRange} from '../../domain/calendar/dateRanges';
 import {EMPTY_CASE_FILTER, isFilterActive} from '../../domain/cases/caseFilter';
-import {sortByCaseCount} from '../../domain/progress/logSummary';
-import {formatCount} from '../../domain/text/formatting';
-import {CASE_ROLE_LABELS, CATEGORY_LABELS, listOptions} from '../../domain/text/labels';
+import {formatCount, joinDetails} from '../../domain/text/formatting';
 import {useIsNarrowLayout} from '../../theme/layout';
+import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
-import {SYNC_STATE_LABELS} from '../syncStatus/SyncStateBadge';
 
-/** The search box and filters of a case log. `attendingCounts` are those of the log's LogSummary. */
-export function CaseFilterBar({filter, today, attendingCounts, resultCount, hasSyncFilter = false, onChange}) {
+/** On a phone the line scrolls, so the active pills are at its start. `choices` are a filter without its query. */
+const FilterPills = memo(({menus, today, onChange, ...choices}) => {
+  const isWide = useIsWideLayout();
+  const isActive = ({key}) => (key === 'dates' ? Boolean(choices.from || choices.to) : choices[key] !== null);
+  const pills = [
+    <DateRangePill key="dates" value={choices} today={today} onChange={onChange} />,
+    ...menus
+      .filter(({field, isLinkOnly}) => !isLinkOnly || choices[field] !== null)
+      .map(({field, label, options}) => (
+        <FilterPill
+          key={field}
+          label={label}
+          options={options}
+          value={choices[field]}
+          onChange={(value) => onChange({[field]: value})}
+        />
+      )),
+  ];
+  const leadingPills = isWide ? [] : pills.filter(isActive);
+  return (
+    // A new key returns the line to its start.
+    <PillScroller key={leadingPills.map(({key}) => key).join()}>
+      {[...leadingPills, ...pills.filter((pill) => !leadingPills.includes(pill))]}
+    </PillScroller>
+  );
+});
+
+function listChoiceLabels(filter, menus, today) {
+  const labels = menus.map(({field, options}) => options.find(({value}) => value === filter[field])?.label);
+  return [(filter.from || filter.to) && describeRange(filter, today), ...labels].filter(Boolean);
+}
+
+/** Two active pills can be wider than a phone, so this line then names them all. */
+function ResultLine({resultCount, choiceLabels, onClear}) {
+  const hasSummary = !useIsWideLayout() && choiceLabels.length > 1;
+  return (
+    <Row style={styles.results}>
+      <Text role="status" weight="semibold">
+        {resultCount === undefined ? 'Searching…' : formatCount(resultCount, 'result')}
+      </Text>
+      <Text variant="caption" color="textMuted" style={styles.summary}>
+        {hasSummary && joinDetails(...choiceLabels)}
+      </Text>
+      <Button label="Clear" variant="text" onPress={onClear} />
+    </Row>
+  );
+}
+
+/**
+ * The search box and filters of a case log. `menus` come from filterMenus.js.
+ * `onChange` receives a function from the current filter to the next, like a state setter.
+ */
+export function CaseFilterBar({filter, today, menus, resultCount, queryError, hasPills = true, onChange}) {
   const isNarrow = useIsNarrowLayout();
-  const getPillProps = (field) => ({value: filter[field], onChange: (value) => onChange({...filter, [field]: value})});
-  const attendingOptions = sortByCaseCount(attendingCounts).map(({key, name}) => ({value: key, label: name}));
+  const {query, ...choices} = filter;
+  const applyChanges = useCallback((changes) => onChange((current) => ({...current, ...changes})), [onChange]);
   return (
     <>
       <SearchField
         label="Search cases"
         placeholder={isNarrow ? 'Search cases' : 'Procedure, diagnosis, attending or code'}
-        value={filter.query}
-        onChangeText={(query) => onChange({...filter, query})}
+        value={query}
+        error={queryError}
+        onChangeText={(text) => applyChanges({query: text})}
         style={styles.search}
       />
-      <PillScroller>
-        <DateRangePill value={filter} today={today} onChange={(range) => onChange({...filter, ...range})} />
-        <FilterPill label="Role" options={listOptions(CASE_ROLE_LABELS)} {...getPillProps('role')} />
-        <FilterPill label="Category" options={listOptions(CATEGORY_LABELS)} {...getPillProps('category')} />
-        <FilterPill label="Attending" options={attendingOptions} {...getPillProps('attendingKey')} />
-        {hasSyncFilter && (
-          <FilterPill label="Sync" options={listOptions(SYNC_STATE_LABELS)} {...getPillProps('syncState')} />
-        )}
-      </PillScroller>
-      {isFilterActive(filter) && (
-        <Row spread style={styles.results}>
-          <Text role="status" weight="semibold">
-            {resultCount === undefined ? 'Searching…' : formatCount(resultCount, 'result')}
-          </Text>
-          <Button label="Clear" variant="text" onPress={() => onChange(EMPTY_CASE_FILTER)} />
-        </Row>
+      {hasPills && <FilterPills {...choices} menus={menus} today={today} onChange={applyChanges} />}
+      {isFilterActive(filter) && !queryError && (
+        <ResultLine
+          resultCount={resultCount}
+          choiceLabels={listChoiceLabels(filter, menus, today)}
+          onClear={() => applyChanges(EMPTY_CASE_FILTER)}
+        />
       )}
     </>
   );
@@ -58,4 +101,5 @@ export function NoMatchingCases() {
 const styles = StyleSheet.create({
   search: {fontSize: 15},
   results: {marginTop: -SPACING.sm, marginBottom: -SPACING.md, marginRight: -SPACING.sm},
+  summary: {flex: 1},
 });

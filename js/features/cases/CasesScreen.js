@@ -1,12 +1,13 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
+import {Button} from '../../components/controls/Button';
 import {Screen} from '../../components/layout/Screen';
 import {Banner} from '../../components/status/Banner';
 import {SkeletonBlock, SkeletonRows} from '../../components/status/Skeleton';
-import {EMPTY_CASE_FILTER, filterCases, isFilterActive} from '../../domain/cases/caseFilter';
+import {filterCases, isFilterActive} from '../../domain/cases/caseFilter';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
-import {selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
+import {selectCases} from '../../sync/recordSelectors';
 import {selectIsLogComplete, selectIsLogLoading} from '../../sync/statusSelectors';
 import {useIsWideLayout} from '../../theme/theme';
 import {UnfinishedImportBanner} from '../caseImport/UnfinishedImportBanner';
@@ -14,10 +15,15 @@ import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {CaseFilterBar} from './CaseFilterBar';
 import {CaseLogMenu} from './CaseLogMenu';
-import {selectAttendingCounts} from './caseSelectors';
+import {selectFilterMenus, selectSearchIndex} from './caseSelectors';
 import {EmptyLog} from './EmptyLog';
 import {LogButton} from './LogButton';
 import {OwnCaseList} from './OwnCaseList';
+import {SelectionContext} from './selection/rowSelection';
+import {SelectionFooter} from './selection/SelectionFooter';
+import {SelectionHeader} from './selection/SelectionHeader';
+import {useSelection} from './selection/useSelection';
+import {useCaseFilter} from './useCaseFilter';
 
 const SKELETON = (
   <>
@@ -26,8 +32,8 @@ const SKELETON = (
   </>
 );
 
-function FilteredLog({filter, results, onChangeFilter}) {
-  const attendingCounts = useSelector(selectAttendingCounts);
+function FilteredLog({filter, results, isSelecting, onChangeFilter}) {
+  const menus = useSelector(selectFilterMenus);
   const today = useSelector(selectToday);
   const isLoading = useSelector(selectIsLogLoading);
   return (
@@ -36,32 +42,37 @@ function FilteredLog({filter, results, onChangeFilter}) {
       <UnfinishedImportBanner />
       {isLoading && <Banner icon="cloud-download-outline" message="The rest of your log is downloading." />}
       <CaseFilterBar
-        hasSyncFilter
         filter={filter}
         today={today}
-        attendingCounts={attendingCounts}
+        menus={menus}
+        hasPills={!isSelecting || isFilterActive({...filter, query: ''})}
         resultCount={results.length}
         onChange={onChangeFilter}
       />
-      <OwnCaseList cases={results} filter={filter} />
+      <OwnCaseList cases={results} filter={filter} isSelecting={isSelecting} />
     </>
   );
 }
 
-export function CasesScreen() {
+export function CasesScreen({navigation, route}) {
   const isWide = useIsWideLayout();
   const cases = useSelector(selectCases);
-  const getProcedure = useSelector(selectProcedureLookup);
+  const searchIndex = useSelector(selectSearchIndex);
   const isLogComplete = useSelector(selectIsLogComplete);
   const canLog = usePermission('log_cases');
-  const [filter, setFilter] = useState(EMPTY_CASE_FILTER);
-  const results = useMemo(() => filterCases(cases, filter, getProcedure), [cases, filter, getProcedure]);
+  const [filter, setFilter] = useCaseFilter(navigation, route.params);
+  const results = useMemo(() => filterCases(cases, filter, searchIndex), [cases, filter, searchIndex]);
+  const selection = useSelection(navigation);
+  const {selectedIds, setSelectedIds} = selection;
+  const isSelecting = selectedIds !== null;
+  const selectedCases = useMemo(() => selectedIds && cases.filter(({id}) => selectedIds.has(id)), [cases, selectedIds]);
   const hasCases = cases.length > 0;
   // EmptyLog has its own button.
-  const hasLogButton = canLog && (hasCases || !isLogComplete);
+  const hasLogButton = canLog && !isSelecting && (hasCases || !isLogComplete);
 
   const actions = (
     <>
+      {canLog && hasCases && <Button label="Select" variant="text" onPress={() => setSelectedIds(new Set())} />}
       <CaseLogMenu filteredCases={isFilterActive(filter) ? results : null} />
       {hasLogButton && isWide && <LogButton />}
     </>
@@ -71,10 +82,18 @@ export function CasesScreen() {
       title="Cases"
       width="full"
       actions={actions}
+      header={
+        isSelecting && (
+          <SelectionHeader selection={selection} selectedCount={selectedCases.length} listedCases={results} />
+        )
+      }
+      footer={isSelecting && <SelectionFooter records={selectedCases} onComplete={() => setSelectedIds(null)} />}
       isScrollable={!hasCases}
       floatingAction={hasLogButton && !isWide && <LogButton isFloating />}>
       {hasCases ? (
-        <FilteredLog filter={filter} results={results} onChangeFilter={setFilter} />
+        <SelectionContext value={canLog ? selection : null}>
+          <FilteredLog filter={filter} results={results} isSelecting={isSelecting} onChangeFilter={setFilter} />
+        </SelectionContext>
       ) : (
         <CompleteLogGate skeleton={SKELETON}>
           <SyncBanner />

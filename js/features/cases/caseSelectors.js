@@ -1,8 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {createSearchIndex} from '../../domain/cases/caseSearch';
 import {summarizeCases} from '../../domain/progress/logSummary';
-import {selectAttendingsById} from '../../sync/accountSelectors';
+import {selectAttendingsById, selectCatalog, selectFellowship} from '../../sync/accountSelectors';
 import {selectCaseSummary, selectFellowshipCases} from '../../sync/figureSelectors';
 import {selectCases, selectFeedbackRequests, selectProcedureLookup} from '../../sync/recordSelectors';
+import {selectCaseRequirements} from '../procedures/procedureSelectors';
+import {listOwnerMenus, listSharedMenus} from './filterMenus';
 
 const selectLevelsByCaseId = createSelector([selectFeedbackRequests], (requests) => {
   const answeredOldestFirst = requests.filter((request) => request.zwischLevel).reverse();
@@ -16,9 +19,20 @@ const selectAllProgramsSummary = createSelector(
   summarizeCases,
 );
 
+export const selectHasEarlierProgram = (state) => selectFellowshipCases(state).length < selectCases(state).length;
+
 /** The attendings of the whole log. A log from one program reuses the summary that the Dashboard has computed. */
-export function selectAttendingCounts(state) {
-  const hasEarlierProgram = selectFellowshipCases(state).length < selectCases(state).length;
-  const summary = hasEarlierProgram ? selectAllProgramsSummary(state) : selectCaseSummary(state);
+function selectAttendingCounts(state) {
+  const summary = selectHasEarlierProgram(state) ? selectAllProgramsSummary(state) : selectCaseSummary(state);
   return summary.attendingCounts;
 }
+
+export const selectSearchIndex = createSelector([selectProcedureLookup, selectAttendingsById], createSearchIndex);
+
+export const selectFilterMenus = createSelector(
+  [selectAttendingCounts, selectCatalog, (state) => state.records.procedures, selectCaseRequirements, selectFellowship],
+  (attendingCounts, {locations, procedures}, customProcedures, requirements, fellowship) => [
+    ...listSharedMenus({attendingCounts, locations, procedures: [...procedures, ...customProcedures], requirements}),
+    ...listOwnerMenus(fellowship),
+  ],
+);

@@ -1,38 +1,24 @@
-import {useDispatch} from 'react-redux';
-import {IconButton} from '../../components/controls/Button';
-import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {GroupThumbnail} from '../../components/cases/GroupThumbnail';
 import {OptionRow} from '../../components/sheets/OptionSheet';
+import {GROUP_LABELS} from '../../domain/operations/groups';
+import {STEP_LABELS} from '../../domain/operations/steps';
 import {joinDetails} from '../../domain/text/formatting';
-import {CATEGORY_LABELS} from '../../domain/text/labels';
-import {toggleFavorite} from './procedureActions';
+import {ProcedureButtons} from './ProcedureButtons';
 
-function describeProcedure({custom, category, cptCode, diagnoses}) {
-  return custom ? joinDetails('Custom', CATEGORY_LABELS[category]) : joinDetails(cptCode, diagnoses.join(', '));
+function describeProcedure({custom, group, cptCode, diagnoses}) {
+  return custom ? joinDetails('Custom', GROUP_LABELS[group]) : joinDetails(cptCode, diagnoses.join(', '));
 }
 
-export function ProcedureRow({procedure, isSelected, isFavorite, onSelect, onEdit}) {
-  const dispatch = useDispatch();
-  const [toggleStar] = useAsyncAction(() => dispatch(toggleFavorite(procedure.id)));
-  const actions = (
-    <>
-      {procedure.custom && (
-        <IconButton label={`Edit ${procedure.name}`} icon="pencil-outline" color="textMuted" onPress={onEdit} />
-      )}
-      <IconButton
-        label={isFavorite ? `Remove ${procedure.name} from favorites` : `Add ${procedure.name} to favorites`}
-        icon={isFavorite ? 'star' : 'star-outline'}
-        color={isFavorite ? 'accent' : 'textMuted'}
-        onPress={toggleStar}
-      />
-    </>
-  );
+/** A procedure in the picker, with the `stepKeys` that the search adds to it. */
+export function ProcedureRow({procedure, stepKeys, isSelected, onSelect, onEdit}) {
   return (
     <OptionRow
+      leading={<GroupThumbnail group={procedure.group} />}
       title={procedure.name}
-      subtitle={describeProcedure(procedure)}
-      subtitleLineCount={1}
+      subtitle={joinDetails(...stepKeys.map((key) => STEP_LABELS[key])) || describeProcedure(procedure)}
+      subtitleLineCount={stepKeys.length > 0 ? undefined : 1}
       isSelected={isSelected}
-      action={actions}
+      action={<ProcedureButtons procedure={procedure} onEdit={onEdit} />}
       onPress={onSelect}
     />
   );

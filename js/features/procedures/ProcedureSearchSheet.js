@@ -4,21 +4,35 @@ import {RowGroup} from '../../components/layout/Card';
 import {Sheet} from '../../components/sheets/Sheet';
 import {EmptyState} from '../../components/status/EmptyState';
 
-/** A search box above `sections`, which are `{title, items}`. An empty section is omitted. Other props go to Sheet. */
-export function ProcedureSearchSheet({query, autoFocus = false, sections, renderRow, onChangeQuery, ...props}) {
+/**
+ * A search box above the element `bestMatch`, if there is one, and `sections`, which are `{title, items}`.
+ * An empty section is omitted. Other props go to Sheet.
+ */
+export function ProcedureSearchSheet({
+  query,
+  autoFocus = false,
+  bestMatch,
+  sections,
+  renderRow,
+  onChangeQuery,
+  onSubmitQuery,
+  ...props
+}) {
   const filledSections = sections.filter(({items}) => items.length > 0);
   const searchField = (
     <SearchField
       label="Search procedures"
-      placeholder="Name, abbreviation or CPT"
+      placeholder="Name, CPT or PPV/EL/SF6"
       value={query}
       autoFocus={autoFocus}
       onChangeText={onChangeQuery}
+      onSubmitEditing={onSubmitQuery}
     />
   );
   return (
     <Sheet isTall header={searchField} {...props}>
-      {filledSections.length === 0 && (
+      {bestMatch}
+      {!bestMatch && filledSections.length === 0 && (
         <EmptyState
           isCompact
           icon="magnify"

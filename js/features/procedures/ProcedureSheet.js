@@ -1,56 +1,74 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
-import {searchProcedures} from '../../domain/operations/procedures';
-import {CATEGORY_LABELS} from '../../domain/text/labels';
-import {selectFavorites, selectProcedures} from '../../sync/recordSelectors';
+import {getOperationKey, searchOperations} from '../../domain/cases/operationSearch';
+import {GROUP_LABELS} from '../../domain/operations/groups';
+import {selectProcedureLookup, selectProcedures} from '../../sync/recordSelectors';
+import {BestMatchCard} from './BestMatchCard';
 import {CustomProcedureSheet} from './CustomProcedureSheet';
 import {ProcedureRow} from './ProcedureRow';
 import {ProcedureSearchSheet} from './ProcedureSearchSheet';
+import {selectCaseCounts, selectFavoriteIds} from './procedureSelectors';
 
-function listSections(procedures, favoriteIds, query) {
-  if (query.trim()) {
-    return [{title: 'Results', items: searchProcedures(procedures, query)}];
-  }
+const NO_RESULTS = {operations: [], eye: null, unknownTerms: []};
+
+function listCatalogSections(procedures, favoriteIds) {
+  const buildSection = (title, isIncluded) => ({
+    title,
+    items: procedures.filter(isIncluded).map(({id}) => ({procedureId: id, stepKeys: []})),
+  });
   return [
-    {title: 'Favorites', items: procedures.filter((procedure) => favoriteIds.has(procedure.id))},
-    {title: 'Custom', items: procedures.filter((procedure) => procedure.custom)},
-    ...Object.entries(CATEGORY_LABELS).map(([category, title]) => ({
-      title,
-      items: procedures.filter((procedure) => !procedure.custom && procedure.category === category),
-    })),
+    buildSection('Favorites', ({id}) => favoriteIds.has(id)),
+    buildSection('Custom', ({custom}) => custom),
+    ...Object.entries(GROUP_LABELS).map(([key, title]) =>
+      buildSection(title, ({custom, group}) => !custom && group === key),
+    ),
   ];
 }
 
-/** Chooses a procedure by search or from Favorites, Custom and the catalog. `onSelect` receives its id. */
-export function ProcedureSheet({value, onSelect, onDismiss}) {
+/**
+ * Chooses an operation by name or shorthand, or a procedure from Favorites, Custom and the catalog. `value` is the
+ * current procedure's id, and `diagnosis` helps to read shorthand. `onSelect` receives `{procedureId, stepKeys, eye}`.
+ */
+export function ProcedureSheet({value, diagnosis, onSelect, onDismiss}) {
   const procedures = useSelector(selectProcedures);
-  const favoriteIds = new Set(useSelector(selectFavorites).map((favorite) => favorite.procedureId));
+  const getProcedure = useSelector(selectProcedureLookup);
+  const favoriteIds = useSelector(selectFavoriteIds);
+  const caseCounts = useSelector(selectCaseCounts);
   const [query, setQuery] = useState('');
   const [editedProcedure, setEditedProcedure] = useState(null);
+  const {operations, eye, unknownTerms} = query.trim()
+    ? searchOperations(query, {procedures, diagnosis, caseCounts})
+    : NO_RESULTS;
+  const [bestMatch, ...otherMatches] = operations;
+  // Text such as "25g" is understood, but does not yet name an operation.
+  const hasResults = Boolean(bestMatch) || unknownTerms.length > 0;
 
-  function selectProcedure(procedureId) {
+  function selectOperation({procedureId, stepKeys}) {
     onDismiss();
-    onSelect(procedureId);
+    onSelect({procedureId, stepKeys, eye});
   }
 
   if (editedProcedure) {
     return (
       <CustomProcedureSheet
         procedure={editedProcedure}
-        onCreate={selectProcedure}
+        onCreate={(procedureId) => selectOperation({procedureId, stepKeys: []})}
         onDismiss={() => setEditedProcedure(null)}
       />
     );
   }
-  const renderRow = (procedure) => (
+  const getOperationProps = (operation) => ({
+    procedure: getProcedure(operation.procedureId),
+    stepKeys: operation.stepKeys,
+    onSelect: () => selectOperation(operation),
+    onEdit: setEditedProcedure,
+  });
+  const renderRow = (operation) => (
     <ProcedureRow
-      key={procedure.id}
-      procedure={procedure}
-      isSelected={procedure.id === value}
-      isFavorite={favoriteIds.has(procedure.id)}
-      onSelect={() => selectProcedure(procedure.id)}
-      onEdit={() => setEditedProcedure(procedure)}
+      key={getOperationKey(operation)}
+      isSelected={!hasResults && operation.procedureId === value}
+      {...getOperationProps(operation)}
     />
   );
   const footer = (
@@ -58,7 +76,7 @@ export function ProcedureSheet({value, onSelect, onDismiss}) {
       isCompact
       label="New custom procedure"
       icon="plus"
-      variant="outlined"
+      variant={bestMatch ? 'text' : 'outlined'}
       onPress={() => setEditedProcedure({name: query.trim()})}
     />
   );
@@ -67,10 +85,14 @@ export function ProcedureSheet({value, onSelect, onDismiss}) {
       autoFocus
       title="Procedure"
       query={query}
-      sections={listSections(procedures, favoriteIds, query)}
+      bestMatch={bestMatch && <BestMatchCard eye={eye} unknownTerms={unknownTerms} {...getOperationProps(bestMatch)} />}
+      sections={
+        hasResults ? [{title: 'Or did you mean', items: otherMatches}] : listCatalogSections(procedures, favoriteIds)
+      }
       renderRow={renderRow}
       footer={footer}
       onChangeQuery={setQuery}
+      onSubmitQuery={() => bestMatch && unknownTerms.length === 0 && selectOperation(bestMatch)}
       onDismiss={onDismiss}
     />
   );

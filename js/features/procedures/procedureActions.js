@@ -3,8 +3,15 @@ import {CATEGORY_DEFAULTS} from '../../domain/operations/groups';
 import {deleteRecords, saveRecords} from '../../sync/recordActions';
 import {selectFavorites} from '../../sync/recordSelectors';
 
-export function buildCustomProcedure({id = createUuid(), name, category}) {
-  return {id, name: name.trim(), category, custom: true, ...CATEGORY_DEFAULTS[category]};
+/** `group` and `requirementKeys` default to those of `category`. */
+export function buildCustomProcedure({
+  id = createUuid(),
+  name,
+  category,
+  group = CATEGORY_DEFAULTS[category].group,
+  requirementKeys = CATEGORY_DEFAULTS[category].requirementKeys,
+}) {
+  return {id, name: name.trim(), category, group, requirementKeys, custom: true};
 }
 
 /** Two offline devices can each add a favorite for `procedureId`, so removal deletes all of them. */

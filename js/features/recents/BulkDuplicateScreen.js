@@ -9,8 +9,10 @@ import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {RowGroup} from '../../components/layout/Card';
 import {Stack} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
+import {Banner} from '../../components/status/Banner';
 import {useToast} from '../../components/status/Toast';
-import {MAX_COPY_COUNT, validateCopies} from '../../domain/cases/bulkDuplicate';
+import {MAX_COPY_COUNT, validateCopies, validateOriginal} from '../../domain/cases/bulkDuplicate';
+import {getRepeatedFields} from '../../domain/cases/caseFields';
 import {getDateBounds} from '../../domain/cases/caseValidation';
 import {formatCount} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
@@ -41,6 +43,7 @@ function BulkDuplicateForm({navigation, record}) {
   const {discardSheet, leaveScreen} = useDiscardGuard(rows !== initialRows, 'No copies will be saved.');
   const copies = rows.slice(0, copyCount);
   const errors = validateCopies(copies, fellowship, today);
+  const originalError = validateOriginal(record);
   const countLabel = formatCount(copyCount, 'copy', 'copies');
 
   const [saveCopies, isSaving] = useAsyncAction(async () => {
@@ -49,19 +52,25 @@ function BulkDuplicateForm({navigation, record}) {
       showToast({message: `Check copy ${invalidIndex + 1}. Nothing has been saved yet.`, isError: true});
       return;
     }
-    await dispatch(createCases(copies.map((copy) => ({...record, ...copy}))));
+    await dispatch(createCases(copies.map((copy) => ({...getRepeatedFields(record), ...copy}))));
     showToast({message: `${countLabel} saved`});
     leaveScreen(navigation.goBack);
   });
 
   const footer = (
     <Stack fill>
-      <Button label={`Save ${countLabel}`} isLoading={isSaving} onPress={saveCopies} />
+      <Button
+        label={`Save ${countLabel}`}
+        isDisabled={Boolean(originalError)}
+        isLoading={isSaving}
+        onPress={saveCopies}
+      />
     </Stack>
   );
   return (
     <Screen isModal title="Bulk duplicate" footer={footer}>
       <FellowshipDatesBanner />
+      {originalError && <Banner tone="error" message={`Edit this case before you copy it. ${originalError}`} />}
       <RowGroup>
         <CaseRow record={record} procedure={getProcedure(record.procedureId)} />
       </RowGroup>

@@ -1,22 +1,21 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {Text} from '../../components/content/Text';
 import {Screen} from '../../components/layout/Screen';
-import {selectCases} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useIsTableLayout} from '../../theme/layout';
 import {EmptyLog} from '../cases/EmptyLog';
 import {CaseTable} from '../cases/table/CaseTable';
 import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {RecentCases} from './RecentCases';
+import {selectRecentCases} from './recentSelectors';
 import {RepeatButton} from './RepeatButton';
 
-const RECENT_CASE_COUNT = 20;
 const REPEAT_COLUMN = {label: '', width: 104, renderAction: (record) => <RepeatButton record={record} />};
 
 export function RecentsScreen() {
   const dispatch = useDispatch();
   const isTable = useIsTableLayout();
-  const cases = useSelector(selectCases).slice(0, RECENT_CASE_COUNT);
+  const cases = useSelector(selectRecentCases);
   const refreshLog = () => dispatch(requestSync());
 
   if (cases.length === 0) {
@@ -31,7 +30,7 @@ export function RecentsScreen() {
   return (
     <Screen title="Recents" width="full" isScrollable={!isTable} onRefresh={refreshLog}>
       <Text variant="caption" color="textMuted">
-        Repeat copies all but the date and patient code.
+        Repeat copies all but the date, patient code, eye and private details.
       </Text>
       {isTable ? (
         <CaseTable cases={cases} lastColumn={REPEAT_COLUMN} onRefresh={refreshLog} />

@@ -5,6 +5,7 @@ import {Touchable} from '../../../components/controls/Touchable';
 import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
 import {Row} from '../../../components/layout/Layout';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/tokens';
+import {buildSelectionProps, useRowSelection} from '../selection/rowSelection';
 
 export function CaseTableHeader({columns}) {
   return (
@@ -26,14 +27,19 @@ const Cells = memo(({record, columns, isCompact}) =>
   )),
 );
 
-/** Opens Case detail. The last column's action lies above the row, because a button must not contain another. */
+/** Opens Case detail, or selects its case. The last column's action lies above the row, because a button must not contain another. */
 export function CaseTableRow({record, columns, isCompact, ...props}) {
   const openScreen = useOpenScreen();
   const lastColumn = columns.at(-1);
-  const action = lastColumn.renderAction(record);
+  const {isSelected, toggleCase} = useRowSelection(record.id);
+  const action = lastColumn.renderAction?.(record);
   return (
     <View>
-      <Touchable {...props} onPress={() => openScreen('CaseDetail', {caseId: record.id})} style={styles.row}>
+      <Touchable
+        {...props}
+        onPress={() => openScreen('CaseDetail', {caseId: record.id})}
+        {...buildSelectionProps(record.id, isSelected, toggleCase)}
+        style={styles.row}>
         <Cells record={record} columns={columns} isCompact={isCompact} />
       </Touchable>
       {action && <Row style={[styles.action, lastColumn.style]}>{action}</Row>}

@@ -13,6 +13,7 @@ import {selectProcedureLookup} from '../../../sync/recordSelectors';
 import {SYNC_STATE_LABELS, SyncStateBadge} from '../../syncStatus/SyncStateBadge';
 import {selectZwischLevel} from '../caseSelectors';
 import {RetryButton} from '../RetryButton';
+import {SelectionMark, useRowSelection} from '../selection/rowSelection';
 
 /**
  * @typedef {object} Column
@@ -106,3 +107,10 @@ export const SYNC_COLUMN = {
   Cell: SyncCell,
   renderAction: (record) => record.syncState === 'error' && <RetryButton record={record} />,
 };
+
+function SelectionCell({record}) {
+  return <SelectionMark isSelected={useRowSelection(record.id).isSelected} />;
+}
+
+/** @type {Column} */
+export const SELECTION_COLUMN = {label: 'Selected', width: SYNC_COLUMN.width, Cell: SelectionCell};

@@ -1,15 +1,23 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {combineQueries} from '../../../api/combineQueries';
-import {useApiPages} from '../../../api/hooks';
+import {useApiPages, useApiQuery} from '../../../api/hooks';
 import {CaseRow} from '../../../components/cases/CaseRow';
 import {StaffCaseRow} from '../../../components/cases/StaffCaseRow';
 import {useDebouncedValue} from '../../../components/hooks/useDebouncedValue';
 import {PagedDayList} from '../../../components/lists/PagedDayList';
 import {EmptyState} from '../../../components/status/EmptyState';
+import {QueryContent} from '../../../components/status/QueryContent';
+import {SkeletonRows} from '../../../components/status/Skeleton';
 import {getSurgeryDate} from '../../../domain/cases/caseFields';
+import {isFilterActive} from '../../../domain/cases/caseFilter';
+import {createSearchBuilder, MAX_QUERY_LENGTH} from '../../../domain/cases/staffSearch';
+import {validateLength} from '../../../domain/text/deidentification';
 import {useIsStaffTableLayout} from '../../../theme/layout';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
+import {listSharedMenus} from '../../cases/filterMenus';
 import {CaseSheet} from '../CaseSheet';
+
+const NO_VALUES = {procedures: [], diagnoses: [], locations: []};
 
 export const hasCases = (log) => log.summary.procedureCounts.length > 0;
 
@@ -18,7 +26,7 @@ function FellowCaseRow({record, onPress}) {
   return useIsStaffTableLayout() ? (
     <StaffCaseRow {...rowProps} personName={record.attendingName} />
   ) : (
-    <CaseRow {...rowProps} />
+    <CaseRow {...rowProps} subtitleLineCount={2} hasChevron={false} />
   );
 }
 
@@ -26,16 +34,26 @@ function NoCases() {
   return <EmptyState title="No cases yet" message="Cases appear here as this fellow logs them." />;
 }
 
-/** A fellow's read-only case log. `overviewQuery` has loaded. */
+/** A fellow's read-only case log. `overviewQuery` has loaded, and `onChangeFilter` is the state setter of `filter`. */
 export function FellowCases({overviewQuery, filter, onChangeFilter}) {
-  const {log, today} = overviewQuery.currentData;
+  const {log, requirements, today} = overviewQuery.currentData;
+  const params = {path: {fellowId: log.fellow.id}};
   const [openCase, setOpenCase] = useState(null);
-  const sentFilter = {...filter, query: useDebouncedValue(filter.query)};
-  const casesQuery = useApiPages(
-    '/oversight/fellows/{fellowId}/cases/search',
-    {path: {fellowId: log.fellow.id}},
-    {body: sentFilter},
+  const valuesQuery = useApiQuery('/oversight/fellows/{fellowId}/cases/values', params);
+  const logValues = valuesQuery.currentData ?? NO_VALUES;
+  const buildSearch = useMemo(() => createSearchBuilder(logValues, requirements), [logValues, requirements]);
+  const menus = useMemo(
+    () => listSharedMenus({...logValues, requirements, attendingCounts: log.summary.attendingCounts}),
+    [logValues, requirements, log],
   );
+  const queryError = validateLength(filter.query, MAX_QUERY_LENGTH);
+  const sentFilter = {...filter, query: useDebouncedValue(queryError ? '' : filter.query)};
+  // The whole log does not wait for the values, but a search without them would miss cases.
+  const isWaiting = !valuesQuery.currentData && isFilterActive(sentFilter);
+  const casesQuery = useApiPages('/oversight/fellows/{fellowId}/cases/search', params, {
+    body: buildSearch(sentFilter),
+    skip: isWaiting,
+  });
   const renderRow = useCallback((record) => <FellowCaseRow record={record} onPress={() => setOpenCase(record)} />, []);
   return (
     <>
@@ -43,21 +61,25 @@ export function FellowCases({overviewQuery, filter, onChangeFilter}) {
         <CaseFilterBar
           filter={filter}
           today={today}
-          attendingCounts={log.summary.attendingCounts}
+          menus={menus}
           resultCount={sentFilter.query === filter.query ? casesQuery.currentData?.pages[0].totalCount : undefined}
+          queryError={queryError}
           onChange={onChangeFilter}
         />
       )}
-      <PagedDayList
-        // A new filter gets a new list, which starts at its top.
-        key={JSON.stringify(sentFilter)}
-        listQuery={casesQuery}
-        query={combineQueries(casesQuery, overviewQuery)}
-        today={today}
-        getDate={getSurgeryDate}
-        renderRow={renderRow}
-        emptyState={hasCases(log) ? <NoMatchingCases /> : <NoCases />}
-      />
+      {isWaiting && <QueryContent query={valuesQuery} skeleton={<SkeletonRows />} />}
+      {!isWaiting && !queryError && (
+        <PagedDayList
+          // A new filter gets a new list, which starts at its top.
+          key={JSON.stringify(sentFilter)}
+          listQuery={casesQuery}
+          query={combineQueries(casesQuery, overviewQuery, valuesQuery)}
+          today={today}
+          getDate={getSurgeryDate}
+          renderRow={renderRow}
+          emptyState={hasCases(log) ? <NoMatchingCases /> : <NoCases />}
+        />
+      )}
       {openCase && <CaseSheet record={openCase} today={today} onDismiss={() => setOpenCase(null)} />}
     </>
   );

@@ -1,0 +1,67 @@
+// The results of the procedure picker.
+import {removeDuplicates} from '../collections';
+import {completeOperationText, listCompletions} from '../operations/completion';
+import {parseOperation} from '../operations/parseOperation';
+import {searchProcedures} from '../operations/procedures';
+import {foldText} from '../text/text';
+
+// Of two readings of ambiguous shorthand, the less likely one is first if the fellow logs it this many times as often.
+const PROMOTION_RATIO = 3;
+
+export const getOperationKey = ({procedureId, stepKeys}) => [procedureId, ...stepKeys].join();
+
+/** Returns a Map from each procedure's id to its number of `cases`. */
+export function countCasesByProcedure(cases) {
+  const caseCounts = new Map();
+  for (const {procedureId} of cases) {
+    caseCounts.set(procedureId, (caseCounts.get(procedureId) ?? 0) + 1);
+  }
+  return caseCounts;
+}
+
+/** Sorts `operations` by their case counts, each divided by `ratio` for every operation that precedes it. */
+function rankOperations(operations, caseCounts, ratio = 1) {
+  return operations
+    .map((operation, index) => ({
+      operation,
+      score: ((caseCounts.get(operation.procedureId) ?? 0) + 1) / ratio ** index,
+    }))
+    .sort((first, second) => second.score - first.score)
+    .map(({operation}) => operation);
+}
+
+/**
+ * Reads `query`, whose last term can be incomplete, both as shorthand and as part of a procedure's name.
+ * Returns `{operations, eye, unknownTerms}`. Each operation is `{procedureId, stepKeys}`, best first.
+ */
+export function searchOperations(query, {procedures, diagnosis, caseCounts}) {
+  const parseText = (text) => parseOperation({text, diagnosis}, procedures);
+  const buildOperation = ({id}) => ({procedureId: id, stepKeys: []});
+  const isIncomplete = completeOperationText(query) !== query;
+  const readings = (isIncomplete ? listCompletions(query) : [query]).map(parseText);
+  const [{candidates, isCertain, eye, unknownTerms}] = readings;
+  const matches = searchProcedures(procedures, query);
+  const exactMatches = matches.filter(({name}) => foldText(name) === foldText(query.trim())).map(buildOperation);
+  const nameMatches = rankOperations(matches.map(buildOperation), caseCounts);
+
+  function listOperations() {
+    if (isIncomplete) {
+      return [...exactMatches, ...nameMatches, ...readings.flatMap((reading) => reading.candidates.slice(0, 1))];
+    }
+    if (unknownTerms.length > 0) {
+      return [...exactMatches, ...nameMatches, ...candidates];
+    }
+    if (isCertain) {
+      return [...candidates, ...exactMatches, ...nameMatches];
+    }
+    return [...exactMatches, ...rankOperations(candidates, caseCounts, PROMOTION_RATIO), ...nameMatches];
+  }
+
+  return {
+    operations: removeDuplicates(listOperations(), getOperationKey),
+    // A completion is a guess, which must not choose the eye.
+    eye: isIncomplete ? parseText(query).eye : eye,
+    // A name that contains every word of `query` accounts for all of them.
+    unknownTerms: matches.length > 0 ? [] : unknownTerms,
+  };
+}

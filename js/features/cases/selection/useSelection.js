@@ -1,0 +1,44 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
+import {BackHandler} from 'react-native';
+import {useServices} from '../../../state/services';
+
+/**
+ * Returns `{selectedIds, setSelectedIds, toggleCase}`. `selectedIds` is a Set, or null while no selection is under way.
+ * During a selection, its actions replace the tab bar, and Android's Back ends it.
+ */
+export function useSelection(navigation) {
+  const {clientType} = useServices();
+  const [selectedIds, setSelectedIds] = useState(null);
+  const isSelecting = selectedIds !== null;
+
+  const toggleCase = useCallback((caseId) => {
+    setSelectedIds((previousIds) => {
+      const ids = new Set(previousIds);
+      return ids.delete(caseId) ? ids : ids.add(caseId);
+    });
+  }, []);
+
+  useLayoutEffect(() => {
+    if (!isSelecting) {
+      return undefined;
+    }
+    navigation.setOptions({tabBarStyle: {display: 'none'}});
+    return () => navigation.setOptions({tabBarStyle: undefined});
+  }, [navigation, isSelecting]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || clientType === 'web') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setSelectedIds(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting, clientType]),
+  );
+
+  return useMemo(() => ({selectedIds, setSelectedIds, toggleCase}), [selectedIds, toggleCase]);
+}

@@ -1,0 +1,24 @@
+import {useCallback} from 'react';
+import {useSelector} from 'react-redux';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {selectFellowship} from '../../sync/accountSelectors';
+import {selectHasEarlierProgram} from './caseSelectors';
+
+/** The figures cover only the current program, so a log with an earlier one needs that filter too. */
+const selectCountedProgramId = (state) => (selectHasEarlierProgram(state) ? selectFellowship(state).programId : null);
+
+/** Returns `openCases(params)`, which lists the cases behind one of the fellow's counts. See buildCaseFilter. */
+export function useOpenCases() {
+  const openScreen = useOpenScreen();
+  const programId = useSelector(selectCountedProgramId);
+  return useCallback(
+    (params) => {
+      // A null parameter would be the text "null" in the website's URL.
+      const entries = Object.entries({...params, programId}).filter(
+        ([, value]) => value !== null && value !== undefined,
+      );
+      openScreen('Cases', Object.fromEntries(entries));
+    },
+    [openScreen, programId],
+  );
+}
