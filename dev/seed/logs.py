@@ -8,6 +8,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from dev.seed.operations import build_operation_columns
 from dev.seed.people import TIME_ZONE
 from plana.core.dates import get_now
 from plana.directory.memberships import MemberRole, Membership
@@ -44,13 +45,40 @@ ACTIVITIES_PER_WEEK = {
 }
 # Typed names that match no faculty member.
 UNLINKED_NAMES = ["Dr Okafer", "JL"]
-NOTES = [None, None, "How was my flap initiation?", "Was my vitreous base shave adequate?", "Any tips on the drainage?"]
+GENERAL_QUESTIONS = [None, None, "What should I work on next?", "Where did I lose the most time?"]
+QUESTIONS_BY_PROCEDURE = {
+    "PPV for RD": ["Was my vitreous base shave adequate?", "Did I get the retina dry enough before the laser?"],
+    "PPV + SB": ["Was the buckle height right?", "Would you have used PFO here?"],
+    "Complex RD repair": ["When would you have gone to a retinectomy?", "How was my bimanual dissection?"],
+    "Scleral buckle": ["Any tips on the drainage?", "Were my scleral passes deep enough?"],
+    "PPV + ERM peel": ["How was my flap initiation?", "Would you have peeled the ILM too?"],
+    "PPV + ILM peel": ["Was the peel wide enough?", "Was I too close to the fovea when I regrasped?"],
+    "PPV + PRP": ["Was the laser anterior enough?", "How was my hemostasis?"],
+}
 # In ascending order of autonomy.
 COMMENTS = {
-    "show_and_tell": "Watch how I keep the light pipe steady. Your turn next time.",
-    "active_help": "Good core vitrectomy. Work on keeping the eye centered.",
-    "passive_help": "Controlled and efficient. Check the periphery sooner.",
-    "supervision_only": "Good tissue handling. Ready for more complex cases.",
+    "show_and_tell": [
+        "Watch how I keep the light pipe steady. Your turn next time.",
+        "Good questions. Review the video, and talk me through the steps before the next one.",
+        "A hard eye to learn on. Practice on the simulator this week.",
+    ],
+    "active_help": [
+        "Good start. Work on keeping the eye centered.",
+        "Fix the view before you move. You lost focus twice.",
+        "Your second hand drifts when you concentrate on the first.",
+        "Right plan, but tell me before you change it.",
+    ],
+    "passive_help": [
+        "Controlled and efficient. Check the periphery sooner.",
+        "I only had to prompt you once. Trust your judgment.",
+        "Much steadier than last month. Ask for the next instrument earlier.",
+        "Nice work. Slow down at the end, and check each wound.",
+    ],
+    "supervision_only": [
+        "Good tissue handling. Ready for more complex cases.",
+        "I had nothing to add. Teach this one to the resident.",
+        "Calm when the view got difficult. Well done.",
+    ],
 }
 WORKDAYS_PER_WEEK = 5
 FEEDBACK_PROBABILITY = 0.15
@@ -97,6 +125,7 @@ class LogGenerator:
         row = self.build_row(day)
         return row | {
             "procedure_id": procedure.id,
+            **build_operation_columns(self.random, procedure.name, procedure.category, procedure.group),
             "diagnosis": self.random.choice(procedure.diagnoses),
             "role": "primary" if self.random.random() < min(0.35 + self.get_experience(day), 0.92) else "assisting",
             "location_id": location.id,
@@ -133,10 +162,11 @@ class LogGenerator:
                 yield self.build_activity(day, activity_type)
 
     def build_request(self, case: Row) -> Row:
+        procedure = next(procedure for procedure in self.procedures if procedure.id == case["procedure_id"])
         return self.build_row(case["surgery_date"]) | {
             "case_id": case["id"],
             "attending_member_id": case["attending_member_id"],
-            "note": self.random.choice(NOTES),
+            "note": self.random.choice(GENERAL_QUESTIONS + QUESTIONS_BY_PROCEDURE.get(procedure.name, [])),
             "status": "pending" if case["attending_member_id"] else "unrouted",
             "created_at": case["logged_at"],
             "is_unrequested": False,
@@ -148,7 +178,7 @@ class LogGenerator:
         return self.build_request(case) | {
             "status": "answered",
             "zwisch_level": level,
-            "comment": COMMENTS[level],
+            "comment": self.random.choice(COMMENTS[level]),
             "answered_at": min(case["logged_at"] + timedelta(hours=2), get_now()),
             "answered_via": self.random.choice(["app", "web"]),
         }

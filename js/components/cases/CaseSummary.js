@@ -26,7 +26,7 @@ export function OperationCard({record, procedure, badge, children}) {
         {!isNarrow && badge}
       </Row>
       <StepBadges stepKeys={record.stepKeys} />
-      {isNarrow && badge}
+      {isNarrow && badge && <Row>{badge}</Row>}
       {children}
     </Card>
   );

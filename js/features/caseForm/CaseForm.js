@@ -9,6 +9,7 @@ import {CASE_FIELDS} from '../../domain/cases/caseFields';
 import {listEmptyFields, validateCase} from '../../domain/cases/caseValidation';
 import {DEIDENTIFICATION_MESSAGE} from '../../domain/text/deidentification';
 import {selectToday} from '../../state/deviceSlice';
+import {useServices} from '../../state/services';
 import {selectProgramFellowship} from '../../sync/accountSelectors';
 import {SPACING} from '../../theme/tokens';
 import {DiagnosisField} from './DiagnosisField';
@@ -47,6 +48,7 @@ export function CaseForm({
   children,
 }) {
   const fellowship = useSelector((state) => selectProgramFellowship(state, programId));
+  const {haptics} = useServices();
   const today = useSelector(selectToday);
   const scrollRef = useRef(null);
   // `{field}` names the field whose sheet is open, or that Next or Save has led to. Each request is a new object.
@@ -58,7 +60,10 @@ export function CaseForm({
     }
   }, []);
   const fieldFocus = useMemo(() => ({scrollRef, focusRequest}), [focusRequest]);
-  const [saveCase, isSaving] = useAsyncAction(onSave);
+  const [saveCase, isSaving] = useAsyncAction(async () => {
+    await onSave();
+    haptics.playEffect('success');
+  });
 
   const emptyFields = listEmptyFields(values);
   const [nextField] = emptyFields;
@@ -69,6 +74,7 @@ export function CaseForm({
   function submitForm() {
     const [invalidField] = Object.keys(errors);
     if (invalidField) {
+      haptics.playEffect('error');
       focusField(invalidField);
     } else {
       saveCase();

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {CATALOG} from '../../../testing/fixtures';
 import {completeForm, renderWithOneCase} from '../../../testing/logbook';
 import {fillField, launchApp, pressButton, renderApp} from '../../../testing/renderApp';
 
@@ -58,10 +59,32 @@ test('Undo restores a discarded draft', async () => {
 test('a form whose draft another form has saved can log the next case', async () => {
   const {syncStore} = await renderWithOneCase();
   await completeForm();
-  for (const name of ['Recents', /^Mac-off RRD/, 'Log another', 'Resume draft', 'Save', 'Done', 'Back']) {
+  for (const name of ['Recents', /^Mac-off RRD/, 'Another for Jan 12', 'Resume draft', 'Save', 'Done', 'Back']) {
     await pressButton(name);
   }
   await completeForm();
   await pressButton('Save');
   expect(syncStore.listRecords('cases')).toHaveLength(3);
+});
+
+test('an older draft can be resumed', async () => {
+  await renderWithOneCase();
+  for (const diagnosis of ['Giant tear', 'Optic pit']) {
+    await fillField('Diagnosis', diagnosis);
+    await reopenForm();
+  }
+  await pressButton('Show 1 older draft');
+  await pressButton('Giant tear · Today');
+  expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('Giant tear');
+});
+
+test('a resumed draft omits a location that has been archived', async () => {
+  const {server, services} = await renderWithOneCase();
+  await fillField('Diagnosis', 'Giant tear');
+  screen.unmount();
+  const locations = CATALOG.locations.map((location) => ({...location, archived: location.id === 'Location A'}));
+  server.setRoute('GET /catalog', () => ({...CATALOG, locations}));
+  await launchApp(services, 'log');
+  await pressButton('Resume draft');
+  expect(screen.getByRole('button', {name: 'Location: Choose'})).toBeOnTheScreen();
 });

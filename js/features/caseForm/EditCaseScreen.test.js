@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildAccount, buildCase, FELLOWSHIP} from '../../../testing/fixtures';
 import {waitForNextSync} from '../../../testing/logbook';
-import {fillField, pressButton, renderApp} from '../../../testing/renderApp';
+import {fillField, pressButton, pressRole, renderApp} from '../../../testing/renderApp';
 
 async function editDiagnosis() {
   const app = await renderApp({path: 'cases/case-1', records: {cases: [buildCase({id: 'case-1'})]}});
@@ -42,4 +42,14 @@ test('the date of a case from an earlier program is limited to that fellowship',
   await pressButton(/^Date:/);
   const shortcuts = screen.getAllByRole('radio', {name: /^(Today|Yesterday|\w{3} \d+)$/});
   expect(shortcuts.map(({props}) => props.accessibilityLabel)).toEqual(['Sat 9', 'Fri 8']);
+});
+
+test('Save after a change that was reverted uploads nothing', async () => {
+  const cases = [buildCase({id: 'case-1', stepKeys: ['sf6', 'endolaser']})];
+  const {server} = await renderApp({path: 'cases/case-1/edit', records: {cases}});
+  await pressRole('checkbox', 'SF6');
+  await pressRole('checkbox', 'SF6');
+  await fillField('Diagnosis', 'Mac-off RRD ');
+  await pressButton('Save');
+  expect(server.listRequests('POST /sync/push')).toEqual([]);
 });

@@ -83,7 +83,7 @@ test('a failed storage write keeps the form open with an error', async () => {
   await completeForm();
   jest.spyOn(services.storage, 'setMany').mockRejectedValue(new Error('Disk full'));
   await pressButton('Save');
-  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save this case/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t save on this device/);
   expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('Macular hole');
 });
 
@@ -118,4 +118,61 @@ test('a note that is hidden when feedback is turned off does not block Save', as
   await waitForNextSync();
   await pressButton('Save');
   expect(syncStore.listRecords('cases')).toHaveLength(2);
+});
+
+describe('feedback is turned off after it was requested in the form', () => {
+  async function renderBlockedRequest() {
+    const {serverUser} = await renderWithOneCase();
+    await completeForm();
+    await pressRole('switch', 'Request feedback');
+    serverUser.account = buildAccount('fellow', {program: {feedbackEnabled: false}});
+    await waitForNextSync();
+  }
+
+  test('the form says that the request will not be sent', async () => {
+    await renderBlockedRequest();
+    expect(screen.getByText(/your request and its note won’t be sent/)).toBeOnTheScreen();
+  });
+
+  test('Save says that the request was not sent', async () => {
+    await renderBlockedRequest();
+    await pressButton('Save');
+    expect(screen.getByText(/^Case saved\. Your request wasn’t sent/)).toBeOnTheScreen();
+  });
+});
+
+describe('after a case is saved for an earlier day', () => {
+  async function saveEarlierCase() {
+    await renderWithOneCase();
+    await completeForm();
+    await pressButton(/^Date:/);
+    await chooseOption('Mon 11');
+    await pressButton('Save');
+  }
+
+  test('Another for that day keeps the date', async () => {
+    await saveEarlierCase();
+    await pressButton('Another for Jan 11');
+    expect(screen.getByRole('button', {name: 'Date: Mon, Jan 11, 2027'})).toBeOnTheScreen();
+  });
+
+  test('Log defaults to today', async () => {
+    await saveEarlierCase();
+    await pressButton('Done');
+    await pressButton('Log case');
+    expect(screen.getByRole('button', {name: 'Date: Today, Jan 14'})).toBeOnTheScreen();
+  });
+});
+
+test('a double tap on Save does not press the button that replaces it', async () => {
+  await renderWithOneCase();
+  await completeForm();
+  for (const [name, timestamp] of [
+    ['Save', 1000],
+    ['Log another', 1200],
+  ]) {
+    const event = {nativeEvent: {pageX: 250, pageY: 800, timestamp}};
+    await runAndFlush(() => fireEvent.press(screen.getByRole('button', {name}), event));
+  }
+  expect(screen.getByRole('heading', {name: 'Case'})).toBeOnTheScreen();
 });

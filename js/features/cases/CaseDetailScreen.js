@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {CaseValueRows, OperationCard} from '../../components/cases/CaseSummary';
 import {Button} from '../../components/controls/Button';
-import {Columns, Row, Stack} from '../../components/layout/Layout';
+import {Columns, Stack} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
@@ -53,11 +53,6 @@ export function CaseDetailScreen({navigation, route}) {
     navigation.goBack();
   }
 
-  const syncBadge = (
-    <Row aria-live="polite">
-      <SyncStateBadge syncState={record.syncState} />
-    </Row>
-  );
   const footer = (
     <>
       <Button label="Done" variant="outlined" onPress={navigation.goBack} />
@@ -74,7 +69,10 @@ export function CaseDetailScreen({navigation, route}) {
       onRefresh={() => dispatch(requestSync())}>
       <Columns>
         <Stack>
-          <OperationCard record={record} procedure={procedure} badge={!isRefused && syncBadge}>
+          <OperationCard
+            record={record}
+            procedure={procedure}
+            badge={!isRefused && <SyncStateBadge syncState={record.syncState} />}>
             {isRefused && <CaseRefusal record={record} onEdit={editCase} />}
           </OperationCard>
           {isAnswered && <CaseFeedbackCard record={record} />}

@@ -45,3 +45,26 @@ test.each([
   await renderCase({programId});
   expect(screen.queryAllByRole('button', {name: 'Bulk duplicate'})).toHaveLength(expected);
 });
+
+test('Undo restores a deleted case', async () => {
+  const {syncStore} = await renderCase();
+  for (const name of ['Delete case', 'Delete', 'Undo']) {
+    await pressButton(name);
+  }
+  expect(syncStore.listRecords('cases')[0].deletedAt).toBeNull();
+});
+
+test('Counts toward includes the credit of a step', async () => {
+  await renderCase({stepKeys: ['scleral_buckle']});
+  expect(screen.getByRole('button', {name: 'Scleral buckle: 1 of 20'})).toBeOnTheScreen();
+});
+
+test('an assisted case says which requirements count only primary cases', async () => {
+  await renderCase({role: 'assisting'});
+  expect(screen.getByText('Only primary cases count toward vitrectomy.')).toBeOnTheScreen();
+});
+
+test('a complication is marked as private', async () => {
+  await renderCase({complicationKeys: ['lens_touch']});
+  expect(screen.getAllByText(/^(Only you can see this|Lens touch)$/)).toHaveLength(2);
+});

@@ -89,3 +89,19 @@ describe('in the wide layout', () => {
     expect(syncStore.listRecords('cases').at(-1).diagnosis).toBe('Giant tear');
   });
 });
+
+test('route parameters set the filter', async () => {
+  await renderCases({path: 'cases?requirementKey=vitrectomy&role=primary&month=2027-01'});
+  expect(screen.getByText('2 results')).toBeOnTheScreen();
+});
+
+test('Clear removes a filter that route parameters set', async () => {
+  await renderCases({path: 'cases?role=assisting'});
+  await pressButton('Clear');
+  expect(screen.getAllByText('PPV for RD')).toHaveLength(3);
+});
+
+test('an active filter is the first pill', async () => {
+  await renderCases({path: 'cases?attendingKey=okafor'});
+  expect(screen.getAllByRole('button', {name: / filter: /})[0]).toHaveAccessibleName('Attending filter: Ada Okafor');
+});

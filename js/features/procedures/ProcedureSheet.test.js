@@ -1,10 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildCase, buildRecord} from '../../../testing/fixtures';
-import {chooseOption, fillField, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
+import {chooseOption, fillField, pressButton, pressRole, renderApp, runAndFlush} from '../../../testing/renderApp';
 
 async function openPicker(records) {
   const app = await renderApp({path: 'log', records: {cases: [buildCase()], ...records}});
-  await pressButton('All procedures');
+  await pressButton('Search or type');
   return app;
 }
 
@@ -74,4 +74,59 @@ describe('editing a custom procedure', () => {
     await pressButton('Cancel');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Amniotic graft');
   });
+});
+
+describe('shorthand', () => {
+  async function typeShorthand(text = '25g PPV/SB/PPL/EL/SO OS') {
+    const app = await openPicker();
+    await fillField('Search procedures', text);
+    return app;
+  }
+
+  const submitQuery = () => runAndFlush(() => fireEvent(screen.getByLabelText('Search procedures'), 'submitEditing'));
+
+  test('the best match says what it counts toward', async () => {
+    await typeShorthand();
+    expect(screen.getByText('Counts toward vitrectomy and scleral buckle')).toBeOnTheScreen();
+  });
+
+  test('the best match sets the procedure, steps and eye', async () => {
+    const {syncStore} = await typeShorthand();
+    await submitQuery();
+    await chooseOption('Mac-off RRD');
+    await pressButton('Save');
+    expect(syncStore.listRecords('cases')[1]).toMatchObject({
+      procedureId: 'PPV + SB',
+      stepKeys: ['lensectomy', 'endolaser', 'silicone_oil'],
+      eye: 'left',
+    });
+  });
+
+  test('an unknown term stays on screen after the Search key', async () => {
+    await typeShorthand('PPV/xyzzy/EL');
+    await submitQuery();
+    expect(screen.getByText('Not recognized, and left out: “xyzzy”')).toBeOnTheScreen();
+  });
+});
+
+test('a custom procedure is saved with its group and several requirements', async () => {
+  const {syncStore} = await openPicker();
+  await fillField('Search procedures', 'Macular buckle');
+  await pressButton('New custom procedure');
+  await chooseOption('PPV');
+  await pressRole('checkbox', 'Scleral buckle');
+  await chooseOption('Macula');
+  await pressButton('Add procedure');
+  expect(syncStore.listRecords('procedures')).toMatchObject([
+    {group: 'macula', requirementKeys: ['vitrectomy', 'scleral_buckle']},
+  ]);
+});
+
+test('renaming a custom procedure keeps its requirements', async () => {
+  const fields = {name: 'Graft', category: 'other', custom: true, group: 'macula', requirementKeys: ['vitrectomy']};
+  const {syncStore} = await openPicker({procedures: [buildRecord(fields)]});
+  await pressButton('Edit Graft');
+  await fillField('Name', 'Retinal graft');
+  await pressButton('Save procedure');
+  expect(syncStore.listRecords('procedures')).toMatchObject([{name: 'Retinal graft', requirementKeys: ['vitrectomy']}]);
 });

@@ -16,6 +16,7 @@ import {getRepeatedFields} from '../../domain/cases/caseFields';
 import {getDateBounds} from '../../domain/cases/caseValidation';
 import {formatCount} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
+import {useServices} from '../../state/services';
 import {selectFellowship} from '../../sync/accountSelectors';
 import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {createCases} from '../caseForm/caseActions';
@@ -26,6 +27,7 @@ import {CopyFields} from './CopyFields';
 function BulkDuplicateForm({navigation, record}) {
   const dispatch = useDispatch();
   const showToast = useToast();
+  const {haptics} = useServices();
   const today = useSelector(selectToday);
   const fellowship = useSelector(selectFellowship);
   const getProcedure = useSelector(selectProcedureLookup);
@@ -49,10 +51,12 @@ function BulkDuplicateForm({navigation, record}) {
   const [saveCopies, isSaving] = useAsyncAction(async () => {
     const invalidIndex = errors.findIndex((error) => error.surgeryDate || error.patientCode);
     if (invalidIndex >= 0) {
+      haptics.playEffect('error');
       showToast({message: `Check copy ${invalidIndex + 1}. Nothing has been saved yet.`, isError: true});
       return;
     }
     await dispatch(createCases(copies.map((copy) => ({...getRepeatedFields(record), ...copy}))));
+    haptics.playEffect('success');
     showToast({message: `${countLabel} saved`});
     leaveScreen(navigation.goBack);
   });

@@ -54,3 +54,11 @@ test('one invalid copy saves none', async () => {
   await pressButton('Save 2 copies');
   expect(syncStore.listRecords('cases')).toHaveLength(1);
 });
+
+test('a case with text that the server would refuse in a new one cannot be copied', async () => {
+  await renderApp({
+    path: 'cases/case-1/duplicate',
+    records: {cases: [buildCase({id: 'case-1', diagnosis: 'MRN 4471'})]},
+  });
+  expect(screen.getByRole('button', {name: 'Save 1 copy'})).toBeDisabled();
+});

@@ -1,63 +1,25 @@
 """Lists of a program's cases and activities."""
 
-from functools import cache
-from uuid import UUID
+from sqlalchemy import func, select
 
-from sqlalchemy import ColumnElement, and_, func, select
-
-from plana.core.database import db, load_dicts, match_any_id
+from plana.core.database import db, load_dicts
 from plana.core.pagination import load_page
-from plana.core.text import fold_text
 from plana.logbook.activities.models import Activity
 from plana.logbook.cases.models import Case
 from plana.logbook.cases.ordering import CASE_SORT_COLUMNS
 from plana.logbook.cases.schemas import CaseView
 from plana.logbook.cases.view import CASE_VIEW_QUERY
-from plana.logbook.procedures.models import Procedure
+from plana.oversight.case_search import match_filter
+from plana.oversight.case_search_schemas import FellowCaseFilter, FellowCaseSearch
 from plana.oversight.schemas import (
     ActivityGroupPage,
     ActivityGroupQuery,
-    FellowCaseFilter,
-    FellowCaseSearch,
     ProgramCaseList,
     ProgramCasePage,
 )
-from plana.oversight.scope import UNLINKED_KEY, LogScope, build_attending_key
+from plana.oversight.scope import LogScope
 
 LATEST_CASE_COUNT = 20
-
-SEARCHED_TEXT_QUERY = select(
-    Case.id, Procedure.name, Case.diagnosis, Case.attending_name, func.coalesce(Case.patient_code, "")
-).join(Procedure, Procedure.id == Case.procedure_id)
-
-
-def find_case_ids(condition: ColumnElement[bool], terms: list[str]) -> list[UUID]:
-    """Return the ids of the cases that match `condition` and contain all folded `terms`.
-
-    The text is compared here and not in SQL, because fold_text is the folding of the fellow's own search.
-    """
-    get_folded_text = cache(fold_text)
-    case_ids = []
-    for case_id, *texts in db.session.execute(SEARCHED_TEXT_QUERY.where(condition)):
-        folded_text = "\n".join(map(get_folded_text, texts))
-        if all(term in folded_text for term in terms):
-            case_ids.append(case_id)
-    return case_ids
-
-
-def match_filter(scope: LogScope, case_filter: FellowCaseFilter) -> ColumnElement[bool]:
-    conditions = [scope.match_cases()]
-    if case_filter.role:
-        conditions.append(Case.role == case_filter.role)
-    if case_filter.category:
-        conditions.append(Case.procedure_id.in_(select(Procedure.id).filter_by(category=case_filter.category)))
-    # A name without letters or digits has the empty key.
-    if case_filter.attending_key is not None:
-        attending_key = build_attending_key(Case.attending_member_id, UNLINKED_KEY)
-        conditions.append(attending_key == case_filter.attending_key)
-    if terms := fold_text(case_filter.query).split():
-        conditions.append(match_any_id(Case.id, find_case_ids(and_(*conditions), terms)))
-    return and_(*conditions)
 
 
 def search_cases(scope: LogScope, search: FellowCaseSearch) -> ProgramCasePage:

@@ -1,5 +1,10 @@
-import pytest
+from uuid import uuid4
 
+import pytest
+from sqlalchemy import update
+
+from plana.core.database import db
+from plana.logbook.cases.models import Case
 from tests.factories import create_member, get_procedure_id
 from tests.oversight.support import DELETED_AT, get_view, log_cases, log_cases_on, push_records
 
@@ -61,6 +66,86 @@ def test_search_matches_each_word_as_text_ignoring_case_and_accents(
 )
 def test_a_filter_limits_the_cases(varied_log, director, fellow, case_filter, expected_diagnoses, action):
     assert list_diagnoses(director, fellow, case_filter, action) == expected_diagnoses
+
+
+def build_synonyms(**values):
+    return {"procedureIds": [], "stepKeys": [], "diagnoses": [], "eyes": []} | values
+
+
+@pytest.fixture
+def buckle_log(fellow):
+    log_cases(
+        fellow,
+        {"diagnosis": "By procedure", "procedureId": get_procedure_id("PPV + SB")},
+        {"diagnosis": "By step", "procedureId": get_procedure_id("PPV"), "stepKeys": ["scleral_buckle"], "eye": "left"},
+        {"diagnosis": "ERM", "procedureId": get_procedure_id("PPV + ERM peel")},
+    )
+
+
+@pytest.mark.parametrize(
+    ("values", "expected_diagnoses"),
+    [
+        ({"stepKeys": ["scleral_buckle"]}, ["By step"]),
+        ({"diagnoses": ["ERM"]}, ["ERM"]),
+        ({"eyes": ["left"]}, ["By step"]),
+        ({}, []),
+    ],
+)
+def test_a_word_matches_the_values_that_are_its_synonyms(buckle_log, director, fellow, values, expected_diagnoses):
+    body = {"query": "word", "synonyms": {"word": build_synonyms(**values)}}
+    assert list_diagnoses(director, fellow, body) == expected_diagnoses
+
+
+def test_a_word_matches_a_procedure_that_is_its_synonym(buckle_log, director, fellow):
+    body = {"query": "67108", "synonyms": {"67108": build_synonyms(procedureIds=[get_procedure_id("PPV + SB")])}}
+    assert list_diagnoses(director, fellow, body) == ["By procedure"]
+
+
+def test_a_short_word_does_not_match_inside_another(buckle_log, director, fellow):
+    assert list_diagnoses(director, fellow, {"query": "el"}) == []
+
+
+def test_an_operation_matches_by_procedure_or_step(buckle_log, director, fellow):
+    operation = {"procedureIds": [get_procedure_id("PPV + SB")], "stepKeys": ["scleral_buckle"]}
+    assert list_diagnoses(director, fellow, {"operations": [operation]}) == ["By procedure", "By step"]
+
+
+def test_an_operation_without_values_matches_no_case(buckle_log, director, fellow):
+    assert list_diagnoses(director, fellow, {"operations": [{"procedureIds": [], "stepKeys": []}]}) == []
+
+
+def test_the_sb_category_includes_combined_operations(buckle_log, director, fellow):
+    assert list_diagnoses(director, fellow, {"category": "SB"}) == ["By procedure", "By step"]
+
+
+def test_a_case_is_found_by_the_name_of_its_linked_attending(director, fellow, attending):
+    log_cases(fellow, {"diagnosis": "ERM", "attendingName": "Monyos"})
+    db.session.execute(update(Case).values(attending_member_id=attending.membership.id))
+    db.session.commit()
+    assert list_diagnoses(director, fellow, {"query": "munoz"}) == ["ERM"]
+
+
+@pytest.mark.parametrize("query", ["regrasp", "touch"])
+def test_a_private_detail_is_not_searched(director, fellow, query):
+    log_cases(fellow, {"privateNote": "Regrasp sooner", "complicationKeys": ["lens_touch"]})
+    assert list_diagnoses(director, fellow, {"query": query}) == []
+
+
+def test_the_location_filter_limits_the_cases(director, fellow):
+    [case] = log_cases(fellow, {"diagnosis": "ERM"})
+    location_ids = (case["locationId"], str(uuid4()))
+    assert [list_diagnoses(director, fellow, {"locationId": key}) for key in location_ids] == [["ERM"], []]
+
+
+def test_the_values_of_a_log_omit_deleted_cases(varied_log, director, fellow):
+    values = get_view(director, f"fellows/{fellow.user.id}/cases/values")
+    assert values["diagnoses"] == ["ERM", "Hole", "RRD, 20% SF6", "VH"]
+
+
+def test_the_values_of_a_log_omit_other_fellows(program, director, fellow):
+    log_cases(create_member(program, "fellow", "Hana Cho"), {})
+    values = get_view(director, f"fellows/{fellow.user.id}/cases/values")
+    assert values == {"procedures": [], "diagnoses": [], "locations": []}
 
 
 def test_the_key_of_a_linked_attending_is_the_member_id(varied_log, director, fellow, attending):

@@ -7,6 +7,7 @@ import {CASE_FIELDS} from '../../../domain/cases/caseFields';
 import {formatCount} from '../../../domain/text/formatting';
 import {CASE_ROLE_LABELS, listOptions} from '../../../domain/text/labels';
 import {selectToday} from '../../../state/deviceSlice';
+import {useServices} from '../../../state/services';
 import {selectProgramFellowship} from '../../../sync/accountSelectors';
 import {updateCases} from '../../caseForm/caseActions';
 import {FieldPicker} from '../../caseForm/FieldPicker';
@@ -14,6 +15,7 @@ import {useUndoToast} from '../useUndoToast';
 
 /** Chooses one value of `field` for all `records`. It changes all or none, then offers Undo and calls `onEdited`. */
 export function BulkEditSheet({field, records, onEdited, onDismiss}) {
+  const {haptics} = useServices();
   const store = useStore();
   const dispatch = useDispatch();
   const showToast = useToast();
@@ -28,6 +30,7 @@ export function BulkEditSheet({field, records, onEdited, onDismiss}) {
       return;
     }
     const undoAction = await dispatch(updateCases(records, changes));
+    haptics.playEffect('success');
     onEdited();
     showUndoToast(`${CASE_FIELDS[field].label} set for ${formatCount(records.length, 'case')}`, undoAction);
   });

@@ -8,16 +8,20 @@ import {useServices} from '../../../state/services';
  * During a selection, its actions replace the tab bar, and Android's Back ends it.
  */
 export function useSelection(navigation) {
-  const {clientType} = useServices();
+  const {clientType, haptics} = useServices();
   const [selectedIds, setSelectedIds] = useState(null);
   const isSelecting = selectedIds !== null;
 
-  const toggleCase = useCallback((caseId) => {
-    setSelectedIds((previousIds) => {
-      const ids = new Set(previousIds);
-      return ids.delete(caseId) ? ids : ids.add(caseId);
-    });
-  }, []);
+  const toggleCase = useCallback(
+    (caseId) => {
+      haptics.playEffect('selection');
+      setSelectedIds((previousIds) => {
+        const ids = new Set(previousIds);
+        return ids.delete(caseId) ? ids : ids.add(caseId);
+      });
+    },
+    [haptics],
+  );
 
   useLayoutEffect(() => {
     if (!isSelecting) {

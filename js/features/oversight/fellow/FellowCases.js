@@ -7,7 +7,6 @@ import {useDebouncedValue} from '../../../components/hooks/useDebouncedValue';
 import {PagedDayList} from '../../../components/lists/PagedDayList';
 import {EmptyState} from '../../../components/status/EmptyState';
 import {QueryContent} from '../../../components/status/QueryContent';
-import {SkeletonRows} from '../../../components/status/Skeleton';
 import {getSurgeryDate} from '../../../domain/cases/caseFields';
 import {isFilterActive} from '../../../domain/cases/caseFilter';
 import {createSearchBuilder, MAX_QUERY_LENGTH} from '../../../domain/cases/staffSearch';
@@ -67,7 +66,7 @@ export function FellowCases({overviewQuery, filter, onChangeFilter}) {
           onChange={onChangeFilter}
         />
       )}
-      {isWaiting && <QueryContent query={valuesQuery} skeleton={<SkeletonRows />} />}
+      {isWaiting && <QueryContent query={valuesQuery} />}
       {!isWaiting && !queryError && (
         <PagedDayList
           // A new filter gets a new list, which starts at its top.

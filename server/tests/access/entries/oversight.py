@@ -22,5 +22,6 @@ ENTRIES = [
     Entry("GET /oversight/fellows/{fellowId}/activities", FELLOW_STATUSES, build_fellow_request),
     Entry("GET /oversight/fellows/{fellowId}/review-report", FELLOW_STATUSES, build_fellow_request),
     Entry("POST /oversight/fellows/{fellowId}/cases/search", FELLOW_STATUSES, build_search_request),
+    Entry("GET /oversight/fellows/{fellowId}/cases/values", FELLOW_STATUSES, build_fellow_request),
     Entry("POST /oversight/fellows/{fellowId}/cases/export", FELLOW_STATUSES, build_search_request),
 ]

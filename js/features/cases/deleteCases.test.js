@@ -1,0 +1,14 @@
+import {startSignedInDevice} from '../../../testing/device';
+import {buildCase} from '../../../testing/fixtures';
+import {selectFeedbackRequests} from '../../sync/recordSelectors';
+import {requestFeedback} from '../feedback/fellow/feedbackActions';
+import {deleteCases} from './deleteCases';
+
+test('undoing a deletion renews the case’s open feedback request', async () => {
+  const {device} = await startSignedInDevice({records: {cases: [buildCase({id: 'case-1'})]}});
+  device.services.connectivity.setOnline(false);
+  await device.dispatch(requestFeedback('case-1', 'How was my peel?'));
+  const undoAction = await device.dispatch(deleteCases(['case-1']));
+  await device.dispatch(undoAction);
+  expect(device.select(selectFeedbackRequests)).toMatchObject([{note: 'How was my peel?', status: 'pending'}]);
+});
