@@ -2,7 +2,7 @@ const {chooseOption, fillField, getButton, getText, openTab, pressButton} = requ
 const {capturePdf} = require('../support/capturePdf');
 const {captureScreen, captureScrolled} = require('../support/captureScreen');
 const {expect, test} = require('../support/fixtures');
-const {captureTabs, openSyncedApp} = require('../support/logbook');
+const {captureTabs, openFellowLog, openSyncedApp, swipeLeft} = require('../support/logbook');
 const {keepToastsOpen, waitForToast} = require('../support/toasts');
 
 test('tabs of a first-year fellow', async ({openApp}) => {
@@ -78,4 +78,35 @@ test('search and export', async ({openApp}) => {
   await pressButton(page, 'Export CSV');
   await waitForToast(page, 'Couldn’t create the file');
   await captureScreen(page, 'cases-export-failed');
+});
+
+test('swiping and selecting cases', async ({openApp}) => {
+  const page = await openSyncedApp(openApp, 'maya');
+  await openTab(page, 'Cases');
+  const firstRow = getButton(page, /(Primary|Assisting) · /).first();
+  // The wide layout has a table instead.
+  await captureScreen(page, 'cases-swiped', async () => (await firstRow.isVisible()) && swipeLeft(firstRow));
+  await pressButton(page, 'Select');
+  for (const index of [0, 1, 2]) {
+    await page.getByRole('checkbox').nth(index).click();
+  }
+  await captureScreen(page, 'cases-selection');
+  await pressButton(page, 'Delete selected');
+  await captureScreen(page, 'cases-selection-delete');
+  await pressButton(page, 'Cancel');
+  await keepToastsOpen(page);
+  await pressButton(page, 'Change role');
+  await chooseOption(page, 'Assisting');
+  await waitForToast(page, 'Role set for 3 cases');
+  await captureScreen(page, 'cases-selection-changed');
+});
+
+test('a fellow’s log as staff filter it', async ({openApp}) => {
+  const page = await openFellowLog(openApp);
+  await pressButton(page, 'Attending filter: All');
+  await chooseOption(page, 'Ada Okafor');
+  await pressButton(page, 'Group filter: All');
+  await chooseOption(page, 'Vitreous and diabetic');
+  await expect(getText(page, /^\d+ results?$/)).toBeVisible();
+  await captureScreen(page, 'cases-staff-filtered');
 });

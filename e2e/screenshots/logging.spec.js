@@ -1,4 +1,4 @@
-const {chooseOption, fillField, getButton, getText, pressButton} = require('../support/actions');
+const {chooseOption, fillField, getButton, getText, pressButton, toggleCheckbox} = require('../support/actions');
 const {captureScreen, captureScrolled} = require('../support/captureScreen');
 const {expect, test} = require('../support/fixtures');
 const {openSyncedApp} = require('../support/logbook');
@@ -23,6 +23,19 @@ test('case form', async ({openApp}) => {
   await pressButton(page, 'Log case');
   await chooseOption(page, 'PPV for RD');
   await captureScreen(page, 'log-case');
+  await toggleCheckbox(page, 'Endolaser');
+  await toggleCheckbox(page, 'C3F8');
+  await chooseOption(page, 'Mac-off RRD');
+  await captureScreen(page, 'log-case-complete');
+  await pressButton(page, 'All steps');
+  await captureScreen(page, 'log-case-steps');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Eye, complications, note');
+  await chooseOption(page, 'Left eye');
+  await toggleCheckbox(page, 'Lens touch');
+  await fillField(page, 'Private note', 'Shave the inferior base before PFO next time.');
+  await captureScreen(page, 'log-case-details');
+  await pressButton(page, 'Done');
   for (const label of ['Attending', 'Date', 'Location']) {
     await pressButton(page, new RegExp(`^${label}:`));
     await captureScreen(page, `log-case-${label.toLowerCase()}`);
@@ -31,6 +44,8 @@ test('case form', async ({openApp}) => {
   await pressButton(page, /^Attending:/);
   await fillField(page, 'Attending name', 'Dr. Visiting Surgeon');
   await captureScreen(page, 'log-case-attending-no-results');
+  await fillField(page, 'Attending name', 'Dr. Okafro');
+  await captureScreen(page, 'log-case-attending-near-match');
   await page.keyboard.press('Enter');
   await page.getByRole('switch', {name: 'Request feedback'}).click();
   await captureScrolled(getText(page, /^This name isn’t linked/), 'log-case-feedback');
@@ -39,15 +54,48 @@ test('case form', async ({openApp}) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Log case');
   await captureScreen(page, 'log-case-draft');
+  await chooseOption(page, 'PPV + ILM peel');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Log case');
+  await captureScreen(page, 'log-case-drafts');
+});
+
+test('shorthand and Case detail', async ({openApp}) => {
+  const page = await openSyncedApp(openApp, 'maya');
+  await pressButton(page, 'Log case');
+  await pressButton(page, 'Search or type');
+  await fillField(page, 'Search procedures', 'PPV/MP/chandy/SF6');
+  await captureScreen(page, 'log-case-shorthand-unknown');
+  await fillField(page, 'Search procedures', '25g PPV/SB/PPL/EL/SO OS');
+  await captureScreen(page, 'log-case-shorthand');
+  await page.keyboard.press('Enter');
+  await chooseOption(page, 'Mac-off RRD');
+  await chooseOption(page, 'Primary');
+  await pressButton(page, /^Date:/);
+  await chooseOption(page, 'Yesterday');
+  await pressButton(page, /^Details:/);
+  await toggleCheckbox(page, 'Iatrogenic tear');
+  await fillField(page, 'Private note', 'Shave the inferior base before PFO next time.');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
+  await expect(getText(page, 'Synced')).toBeVisible();
+  await captureScreen(page, 'case-detail-operation');
+  await captureScrolled(getText(page, 'Only you can see this'), 'case-detail-private');
+  await pressButton(page, 'Edit case');
+  await chooseOption(page, 'Assisting');
+  await pressButton(page, 'Save');
+  await expect(getText(page, 'Your total cases')).toBeVisible();
+  await captureScreen(page, 'case-detail-assisting');
 });
 
 test('favorite and custom procedures', async ({openApp}) => {
   const page = await openSyncedApp(openApp, 'maya');
   await pressButton(page, 'Log case');
-  await pressButton(page, 'All procedures');
+  await pressButton(page, 'Search or type');
   await pressButton(page, 'Add PPV + SB to favorites');
-  await fillField(page, 'Search procedures', LONG_PROCEDURE_NAME);
+  await fillField(page, 'Search procedures', 'Keratoprosthesis');
   await captureScreen(page, 'log-case-procedures-no-results');
+  await fillField(page, 'Search procedures', LONG_PROCEDURE_NAME);
   await pressButton(page, 'New custom procedure');
   await pressButton(page, 'Add procedure');
   await captureScreen(page, 'log-case-custom-procedure');
@@ -55,8 +103,9 @@ test('favorite and custom procedures', async ({openApp}) => {
   await pressButton(page, 'Add procedure');
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'log-case-custom-procedure-chosen');
-  await pressButton(page, 'All procedures');
+  await pressButton(page, 'Search or type');
   await captureScreen(page, 'log-case-procedures');
+  await captureScrolled(page.getByRole('radio', {name: /^Intravitreal injection/}), 'log-case-procedures-clinic');
   await pressButton(page, `Edit ${LONG_PROCEDURE_NAME}`);
   await captureScreen(page, 'log-case-custom-procedure-edit');
   await pressButton(page, 'Remove from your list');
@@ -86,7 +135,7 @@ test('repeating, saving and editing', async ({openApp}) => {
   await keepToastsOpen(page);
   await failStorageWrites(page, /Optic pit/);
   await pressButton(page, 'Save');
-  await waitForToast(page, 'Couldn’t save this case');
+  await waitForToast(page, 'Couldn’t save on this device');
   await captureScreen(page, 'edit-case-save-failed');
 });
 

@@ -7,6 +7,7 @@ function matchName(name) {
 const getButton = (page, name) => page.getByRole('button', {name: matchName(name)});
 const pressButton = (page, name) => getButton(page, name).click();
 const chooseOption = (page, name) => page.getByRole('radio', {name: matchName(name)}).click();
+const toggleCheckbox = (page, name) => page.getByRole('checkbox', {name, exact: true}).click();
 const getTab = (page, name) => page.getByRole('tab', {name, exact: true});
 const openTab = (page, name) => getTab(page, name).click();
 const fillField = (page, name, text) => page.getByRole('textbox', {name, exact: true}).fill(text);
@@ -26,4 +27,14 @@ async function fillCaseForm(page, {diagnosis = 'Mac-off RRD', attendingName = 'D
   await page.keyboard.press('Enter');
 }
 
-module.exports = {chooseOption, fillCaseForm, fillField, getButton, getTab, getText, openTab, pressButton};
+module.exports = {
+  chooseOption,
+  fillCaseForm,
+  fillField,
+  getButton,
+  getTab,
+  getText,
+  openTab,
+  pressButton,
+  toggleCheckbox,
+};

@@ -10,6 +10,24 @@ async function openSyncedApp(openApp, user, options) {
   return page;
 }
 
+/** Opens the log of the demo fellow Maya as her director. */
+async function openFellowLog(openApp) {
+  const page = await openApp({user: 'ada', path: 'fellows'});
+  await pressButton(page, /Maya Raman/);
+  return page;
+}
+
+/** Drags the list row `locator` to the left, and waits until its actions appear. */
+async function swipeLeft(locator) {
+  const page = locator.page();
+  const {x, y, width, height} = await locator.boundingBox();
+  await page.mouse.move(x + width - 20, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 180, y + height / 2, {steps: 10});
+  await page.mouse.up();
+  await expect(getButton(page, 'Hide actions')).toBeVisible();
+}
+
 /** Returns the text of the whole log's CSV export. */
 async function exportLog(page) {
   await openTab(page, 'Cases');
@@ -26,4 +44,4 @@ async function captureTabs(page, state) {
   }
 }
 
-module.exports = {captureTabs, exportLog, openSyncedApp};
+module.exports = {captureTabs, exportLog, openFellowLog, openSyncedApp, swipeLeft};

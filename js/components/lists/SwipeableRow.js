@@ -1,12 +1,12 @@
 import {useEffect, useRef, useState} from 'react';
 import {Animated, Pressable, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {useServices} from '../../state/services';
-import {useIsMotionReduced, useTheme} from '../../theme/theme';
+import {useTheme} from '../../theme/theme';
 import {SPACING, TONES} from '../../theme/tokens';
 import {Icon} from '../content/Icon';
 import {Text} from '../content/Text';
 import {Touchable} from '../controls/Touchable';
+import {useTransitionTo} from '../hooks/useTransitionTo';
 
 const ACTION_WIDTH = 76;
 // A drag that leaves this range horizontally is a swipe, and one that leaves it vertically first scrolls the list.
@@ -34,9 +34,8 @@ function SwipeAction({label, icon, tone, onPress}) {
  */
 export function SwipeableRow({actions, isOpen, isEnabled, testID, onChangeOpen, children}) {
   const {colors} = useTheme();
-  const useNativeDriver = useServices().clientType === 'app';
-  const duration = useIsMotionReduced() ? 0 : SETTLE_DURATION_MS;
   const [offset] = useState(() => new Animated.Value(0));
+  const animateTo = useTransitionTo(offset, SETTLE_DURATION_MS);
   const startOffsetRef = useRef(0);
   // 'closed', 'dragged' or 'released'. A closed row does not render its actions.
   const [phase, setPhase] = useState('closed');
@@ -62,13 +61,12 @@ export function SwipeableRow({actions, isOpen, isEnabled, testID, onChangeOpen, 
   });
 
   useEffect(() => {
-    if (phase !== 'released') {
-      return undefined;
+    if (phase === 'released') {
+      // A new drag also ends the transition.
+      const removeActions = () => setPhase((current) => (current === 'released' ? 'closed' : current));
+      animateTo(restingOffset, restingOffset === 0 ? removeActions : undefined);
     }
-    const animation = Animated.timing(offset, {toValue: restingOffset, duration, useNativeDriver});
-    animation.start(({finished}) => finished && restingOffset === 0 && setPhase('closed'));
-    return () => animation.stop();
-  }, [phase, offset, restingOffset, duration, useNativeDriver]);
+  }, [phase, restingOffset, animateTo]);
 
   function runAction(action) {
     onChangeOpen(false);

@@ -42,6 +42,7 @@ function buildEdit(state, record, changes) {
   const edit = {id: record.id, ...pickFields(fields, listChangedFields(record, fields))};
   if (edit.attendingName && normalizeName(edit.attendingName) !== normalizeName(record.attendingName)) {
     edit.attendingMemberId = predictAttendingId(edit.attendingName, selectAttendings(state, record.programId));
+    edit.hasAttendingOverride = false;
   }
   return edit;
 }

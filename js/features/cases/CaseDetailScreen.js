@@ -10,6 +10,7 @@ import {selectLocationsById} from '../../sync/accountSelectors';
 import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {CaseFeedbackCard} from '../feedback/fellow/CaseFeedbackCard';
+import {RecordConflicts} from '../syncStatus/conflicts/RecordConflicts';
 import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
 import {SyncStateBadge} from '../syncStatus/SyncStateBadge';
 import {CaseActionRows} from './CaseActionRows';
@@ -69,6 +70,7 @@ export function CaseDetailScreen({navigation, route}) {
       onRefresh={() => dispatch(requestSync())}>
       <Columns>
         <Stack>
+          <RecordConflicts recordId={record.id} />
           <OperationCard
             record={record}
             procedure={procedure}
