@@ -76,6 +76,7 @@ export function buildStaffRoutes(logs, {tasks, latestCases = []} = {}) {
     [`GET ${fellowPath}`]: () => ({...PROGRESS_CONTEXT, log}),
     [`GET ${fellowPath}/review-report`]: () => ({...PROGRESS_CONTEXT, log, answers: []}),
     [`POST ${fellowPath}/cases/search`]: () => ({items: [buildProgramCase()], nextCursor: null, totalCount: 1}),
+    [`GET ${fellowPath}/cases/values`]: () => ({procedures: [], diagnoses: [], locations: []}),
     [`POST ${fellowPath}/cases/export`]: () => ({items: [buildProgramCase()]}),
   };
 }

@@ -18,7 +18,7 @@ function typeNativeText(label, text) {
 }
 
 test.each([
-  {path: 'log', buttonName: 'All procedures', label: 'Search procedures', text: 'p'},
+  {path: 'log', buttonName: 'Search or type', label: 'Search procedures', text: 'p'},
   {path: 'log', buttonName: /^Attending:/, label: 'Attending name', text: 'O'},
   {path: 'activity', buttonName: 'Add several', label: 'How many', text: '4'},
 ])('a keystroke in $label does not rewrite the native text', async ({path, buttonName, label, text}) => {

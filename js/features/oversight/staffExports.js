@@ -2,6 +2,7 @@
 import {useDispatch} from 'react-redux';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {buildCaseCsv} from '../../domain/cases/caseCsv';
+import {createSearchBuilder} from '../../domain/cases/staffSearch';
 import {buildCohortReport} from '../../domain/reports/cohortReport';
 import {buildReviewReport} from '../../domain/reports/reviewReport';
 import {foldText} from '../../domain/text/text';
@@ -34,9 +35,11 @@ export const shareReviewReport =
   };
 
 export const shareFellowCases =
-  (fellow, filter, today) =>
+  ({log: {fellow}, requirements, today}, filter) =>
   async (_dispatch, _getState, {apiClient, services}) => {
-    const options = {params: {path: {fellowId: fellow.id}}, body: filter};
+    const params = {path: {fellowId: fellow.id}};
+    const logValues = await apiClient.sendRequest('GET', '/oversight/fellows/{fellowId}/cases/values', {params});
+    const options = {params, body: createSearchBuilder(logValues, requirements)(filter)};
     const {items} = await apiClient.sendRequest('POST', '/oversight/fellows/{fellowId}/cases/export', options);
     await services.files.shareFile({
       fileName: `${buildBaseName('cases', fellow.name, today)}.csv`,

@@ -13,7 +13,7 @@ const records = {
 test('a requirement opens only the records that count toward it', async () => {
   await renderApp({path: 'stats', records});
   await pressButton(/^Scleral buckle/);
-  expect(screen.getByText(/ · Okafor$/)).toHaveTextContent('Counted · Primary · Okafor');
+  expect(screen.getByText(/ · Okafor · /)).toHaveTextContent('Primary · Okafor · Counted');
 });
 
 test.each([

@@ -5,12 +5,12 @@ from plana.core.blueprint import create_blueprint
 from plana.core.database import start_snapshot
 from plana.core.date_range import ALL_DATES, InclusiveDateRange
 from plana.oversight import records
+from plana.oversight.case_search import load_log_values
+from plana.oversight.case_search_schemas import FellowCaseFilter, FellowCaseSearch, LogValues
 from plana.oversight.schemas import (
     ActivityGroupPage,
     ActivityGroupQuery,
     CohortReport,
-    FellowCaseFilter,
-    FellowCaseSearch,
     FellowOverview,
     FellowPath,
     ProgramCaseList,
@@ -94,6 +94,13 @@ def search_fellow_cases(path: FellowPath, body: FellowCaseSearch) -> ProgramCase
 def export_fellow_cases(path: FellowPath, body: FellowCaseFilter) -> ProgramCaseList:
     """Return all of a fellow's matching cases, latest first, for a CSV file."""
     return records.list_all_cases(open_fellow_scope(path, body), body)
+
+
+@blueprint.get("/oversight/fellows/<fellowId>/cases/values", responses={200: LogValues})
+@require_staff
+def get_fellow_log_values(path: FellowPath) -> LogValues:
+    """Return the distinct procedures, diagnoses and locations of a fellow's cases, from which a search is built."""
+    return load_log_values(open_fellow_scope(path, ALL_DATES))
 
 
 @blueprint.get("/oversight/fellows/<fellowId>/activities", responses={200: ActivityGroupPage})

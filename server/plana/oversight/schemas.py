@@ -4,22 +4,15 @@ from uuid import UUID
 
 from pydantic import Field
 
-from plana.core.date_range import InclusiveDateRange
 from plana.core.pagination import CURSOR_JSON_SCHEMA, CURSOR_PARSER
-from plana.core.schemas import CalendarDate, Schema, Text
+from plana.core.schemas import CalendarDate, Schema
 from plana.directory.fellowships import Fellowship
 from plana.feedback.models import ZwischLevel
 from plana.logbook.activities.models import ActivityType
-from plana.logbook.cases.models import CaseRole, StepKey
-from plana.logbook.cases.ordering import CaseCursor
+from plana.logbook.cases.models import StepKey
 from plana.logbook.cases.schemas import CaseView, OperationView
 from plana.logbook.catalog.schemas import CatalogRequirement
-from plana.logbook.procedures.models import ProcedureCategory
 from plana.logbook.procedures.schemas import ProcedureView
-
-# Normalization can expand each of a name's 80 characters to 18.
-MAX_ATTENDING_KEY_LENGTH = 80 * 18
-
 
 RosterGroup = Literal["current", "alumni"]
 
@@ -30,17 +23,6 @@ class FellowPath(Schema):
 
 class RosterQuery(Schema):
     group: RosterGroup = "current"
-
-
-class FellowCaseFilter(InclusiveDateRange):
-    query: Annotated[Text, Field(max_length=80)] = ""
-    role: CaseRole | None = None
-    category: ProcedureCategory | None = None
-    attending_key: Annotated[Text, Field(max_length=MAX_ATTENDING_KEY_LENGTH)] | None = None
-
-
-class FellowCaseSearch(FellowCaseFilter):
-    cursor: CaseCursor | None = None
 
 
 class ActivityGroupQuery(Schema):

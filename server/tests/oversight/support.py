@@ -55,6 +55,7 @@ def build_staff_requests(fellow_id):
         "Fellow": ("GET", fellow_path, None),
         "Case page": ("POST", f"{fellow_path}/cases/search", {"query": ""}),
         "Case search": ("POST", f"{fellow_path}/cases/search", {"query": "ppv"}),
+        "Case values": ("GET", f"{fellow_path}/cases/values", None),
         "Case export": ("POST", f"{fellow_path}/cases/export", {"query": ""}),
         "Activities": ("GET", f"{fellow_path}/activities", None),
         "Review report": ("GET", f"{fellow_path}/review-report", None),

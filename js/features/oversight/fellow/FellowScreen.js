@@ -16,12 +16,12 @@ import {FellowStats} from './FellowStats';
 
 const SECTION_OPTIONS = listOptions({cases: 'Cases', stats: 'Stats', activities: 'Activities'});
 
-function ExportCsvButton({overview: {log, today}, filter}) {
+function ExportCsvButton({overview, filter}) {
   const [runExport, isExporting] = useStaffExport();
   const buttonProps = {
     label: isFilterActive(filter) ? 'Export results as CSV' : 'Export CSV',
     icon: 'export-variant',
-    onPress: () => runExport(shareFellowCases(log.fellow, filter, today)),
+    onPress: () => runExport(shareFellowCases(overview, filter)),
   };
   return useIsWideLayout() ? (
     <Button isCompact variant="outlined" isLoading={isExporting} {...buttonProps} />

@@ -30,7 +30,7 @@ test('typing a word sends one search, in the body and not in the URL', async () 
   await screen.findByText('1 result');
   expect(server.listRequests(SEARCH_ROUTE).map(({query, body}) => [query, body.query])).toEqual([
     [{}, ''],
-    [{}, 'K-41'],
+    [{}, 'k-41'],
   ]);
 });
 
@@ -38,8 +38,8 @@ test('the end of the list loads the next page', async () => {
   const firstPage = {items: [buildProgramCase()], nextCursor: 'second', totalCount: 2};
   const secondPage = {items: [buildProgramCase({id: 'case-2', diagnosis: 'ERM'})], nextCursor: null, totalCount: 2};
   await renderFellow({[SEARCH_ROUTE]: ({body}) => (body.cursor === 'second' ? secondPage : firstPage)});
-  await runAndFlush(() => fireEvent(screen.getByText(/^Mac-off RRD/), 'endReached'));
-  expect(screen.getByText('ERM · Primary · Okafor')).toBeOnTheScreen();
+  await runAndFlush(() => fireEvent(screen.getByText(/Mac-off RRD$/), 'endReached'));
+  expect(screen.getByText('Primary · Okafor · ERM')).toBeOnTheScreen();
 });
 
 test('Export CSV shares the fellow’s cases', async () => {

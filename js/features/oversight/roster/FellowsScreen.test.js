@@ -38,7 +38,7 @@ test('the Alumni filter replaces the current fellows', async () => {
 test('a fellow opens at their case log', async () => {
   await renderRoster();
   await pressButton(/Hana Cho/);
-  expect(screen.getByText('Mac-off RRD · Primary · Okafor')).toBeOnTheScreen();
+  expect(screen.getByText('Primary · Okafor · Mac-off RRD')).toBeOnTheScreen();
 });
 
 describe('in a wide window', () => {
