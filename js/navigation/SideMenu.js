@@ -1,5 +1,5 @@
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {Icon} from '../components/content/Icon';
@@ -63,19 +63,20 @@ export function SideMenu({items, stackRoutes, stackState, navigation}) {
           const isCurrent = item.name === currentName;
           const color = isCurrent ? 'gradientEnd' : 'onGradient';
           return (
-            <Touchable
-              key={item.name}
-              label={item.label}
-              accessibilityHint={describeUnreadCount(unreadCounts[item.name])}
-              {...(isCurrent && CURRENT_ITEM_PROPS[clientType])}
-              onPress={() => openItem(item)}
-              style={[styles.item, isCurrent && styles.currentItem]}>
-              <Icon name={item.icon} color={color} />
-              <Text weight="medium" color={color}>
-                {item.label}
-              </Text>
+            <View key={item.name}>
+              <Touchable
+                label={item.label}
+                accessibilityHint={describeUnreadCount(unreadCounts[item.name])}
+                {...(isCurrent && CURRENT_ITEM_PROPS[clientType])}
+                onPress={() => openItem(item)}
+                style={[styles.item, isCurrent && styles.currentItem]}>
+                <Icon name={item.icon} color={color} />
+                <Text weight="medium" color={color}>
+                  {item.label}
+                </Text>
+              </Touchable>
               <UnreadBadge count={unreadCounts[item.name]} style={styles.badge} />
-            </Touchable>
+            </View>
           );
         })}
       </ScrollView>
@@ -107,6 +108,6 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADII.pill,
   },
   currentItem: {backgroundColor: colors.onGradient},
-  badge: {marginLeft: 'auto'},
+  badge: {position: 'absolute', top: 13, right: 14},
   account: {padding: SPACING.xl, paddingTop: 0},
 }));

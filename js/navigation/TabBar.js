@@ -24,28 +24,29 @@ export function TabBar({tabs, state, descriptors, navigation, insets}) {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textMuted';
         return (
-          <Touchable
-            key={name}
-            role="tab"
-            label={label}
-            accessibilityHint={describeUnreadCount(unreadCounts[name])}
-            aria-selected={isSelected}
-            onPress={() => pressTab(state.routes[index])}
-            style={styles.tab}>
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon name={icon} color={color} />
-            </View>
-            <Text
-              variant="small"
-              weight={isSelected ? 'bold' : 'medium'}
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}>
-              {label}
-            </Text>
+          <View key={name} style={styles.cell}>
+            <Touchable
+              role="tab"
+              label={label}
+              accessibilityHint={describeUnreadCount(unreadCounts[name])}
+              aria-selected={isSelected}
+              onPress={() => pressTab(state.routes[index])}
+              style={styles.tab}>
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                <Icon name={icon} color={color} />
+              </View>
+              <Text
+                variant="small"
+                weight={isSelected ? 'bold' : 'medium'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}>
+                {label}
+              </Text>
+            </Touchable>
             <UnreadBadge count={unreadCounts[name]} style={styles.badge} />
-          </Touchable>
+          </View>
         );
       })}
     </View>
@@ -54,7 +55,8 @@ export function TabBar({tabs, state, descriptors, navigation, insets}) {
 
 const useStyles = createStyleHook(({colors}) => ({
   bar: {flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface},
-  tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm},
+  cell: {flex: 1},
+  tab: {alignItems: 'center', gap: 2, paddingVertical: SPACING.sm},
   indicator: {alignItems: 'center', width: 54, paddingVertical: 3, overflow: 'hidden', borderRadius: RADII.pill},
   selectedIndicator: {backgroundColor: colors.selectedBackground},
   badge: {position: 'absolute', top: SPACING.xs, left: '50%', marginLeft: SPACING.sm},

@@ -9,6 +9,7 @@ const MAX_DISPLAYED_COUNT = 99;
 /** Returns the `accessibilityHint` of the control that shows the badge. */
 export const describeUnreadCount = (count) => (count > 0 ? `${formatNumber(count)} new` : undefined);
 
+/** It is drawn over its control and not inside it, so the control's visible text stays equal to its name. */
 export function UnreadBadge({count, style}) {
   const styles = useStyles();
   return (
@@ -30,6 +31,7 @@ const useStyles = createStyleHook(({colors}) => ({
     paddingVertical: 1,
     borderRadius: RADII.pill,
     backgroundColor: colors.accent,
+    pointerEvents: 'none',
   },
   count: {fontSize: 11},
 }));
