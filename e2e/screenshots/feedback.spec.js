@@ -1,7 +1,8 @@
 const {chooseOption, fillField, getButton, pressButton} = require('../support/actions');
+const {createApiSession} = require('../support/api');
 const {captureSheet, captureSubmitStates, captureWithText} = require('../support/captureFormStates');
 const {captureQueryStates} = require('../support/captureQueryStates');
-const {captureScreen, captureScrolledToText} = require('../support/captureScreen');
+const {captureScreen, captureScrolled, captureScrolledToText} = require('../support/captureScreen');
 const {requestFeedbackAsNoor, waitForAnswerLink} = require('../support/feedback');
 const {getAccount, signIn} = require('../support/fixtures');
 const {expect, test} = require('../support/mail');
@@ -21,15 +22,27 @@ async function chooseFilter(page, label, option) {
 
 test('Case feedback', async ({openApp}) => {
   const page = await openApp({user: 'tomas', path: 'feedback'});
-  await captureWithText(page, 'Waiting', 'case-feedback');
+  await captureWithText(page, 'Each dot is one answer', 'case-feedback');
+  await chooseOption(page, /^Waiting/);
+  await captureWithText(page, 'Sent by email', 'case-feedback-open');
+  await chooseOption(page, 'By procedure');
+  await pressButton(page, /^Macula/);
+  await captureScreen(page, 'case-feedback-group');
   await pressButton(page, 'Answers by level');
   await captureScrolledToText(page, 'Levels', 'case-feedback-levels');
   await pressButton(page, 'Answers by level');
   await page.context().setOffline(true);
-  await chooseFilter(page, 'Status', 'Answered');
   await captureWithText(page, 'You’re offline', 'case-feedback-offline');
   await pressFirstButton(page, /Passive help|Supervision only/);
   await captureScrolledToText(page, 'Feedback', 'case-feedback-answered');
+});
+
+test('Case feedback with groups that have no answer', async ({openApp}) => {
+  const page = await openApp({user: 'maya', path: 'feedback'});
+  const askButton = getButton(page, /^Ask for feedback/).first();
+  await captureScrolled(askButton, 'case-feedback-unrated');
+  await askButton.click();
+  await captureWithText(page, 'Ask about which case?', 'case-feedback-ask');
 });
 
 test('Case feedback without answers', async ({openApp}) => {
@@ -43,9 +56,9 @@ test('Case feedback without answers', async ({openApp}) => {
   const page = await requestFeedbackAsNoor(openApp, {attendingName: 'Dr. Maximiliana Featherstonehaugh-Villanueva'});
   await captureScrolledToText(page, 'Feedback', 'case-feedback-unrouted');
   await page.goto('feedback');
-  await captureWithText(page, 'Your chart starts', 'case-feedback-unanswered');
-  await chooseFilter(page, 'Status', 'Answered');
-  await captureWithText(page, 'No feedback matches', 'case-feedback-no-results');
+  await captureWithText(page, 'no feedback yet', 'case-feedback-unanswered');
+  await chooseOption(page, 'Answers');
+  await captureWithText(page, 'No answers yet', 'case-feedback-no-results');
 });
 
 test('a request on Case detail', async ({openApp}) => {
@@ -77,6 +90,37 @@ test('the inbox', async ({openApp}) => {
   await chooseOption(page, 'Answered');
   await captureWithText(page, 'No answers yet', 'inbox-answered-empty');
   await captureQueryStates(page, 'inbox', '/feedback/inbox');
+});
+
+test('the inbox of an unconfirmed attending whose request emails are off', async ({openApp, server}) => {
+  const sendAsAttending = await createApiSession(server, 'luis');
+  await sendAsAttending('PUT', '/notification-preferences/feedback_request', {enabled: false});
+  const page = await openApp({user: 'luis', path: 'inbox'});
+  await captureWithText(page, 'Request emails are off', 'inbox-prompt');
+  const json = {items: [], nextCursor: null, totalCount: 0, isAwaitingConfirmation: true};
+  await page.route('**/feedback/inbox*', (route) => route.fulfill({json}));
+  await page.reload();
+  await captureWithText(page, 'Waiting for your director', 'inbox-unconfirmed');
+});
+
+test('a supervised case without a request, and its reassignment', async ({openApp, server}) => {
+  const sendAsAttending = await createApiSession(server, 'luis');
+  const {id} = (await sendAsAttending('GET', '/supervised-cases')).items.find(({requestId}) => !requestId);
+  const page = await openApp({user: 'luis', path: `supervised/${id}`});
+  await captureScrolled(getButton(page, 'Not my case'), 'unrequested-case');
+  await pressButton(page, 'Give feedback');
+  await captureWithText(page, 'Show and tell', 'unrequested-answer');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Not my case');
+  await captureScreen(page, 'unrequested-decline');
+  await pressButton(page, 'Return case');
+  await expect(page.getByText('Returned to the program director')).toBeVisible();
+
+  const director = await openApp({user: 'ada', path: 'attendings'});
+  await captureScrolledToText(director, 'Returned cases', 'reassignment-lists');
+  await captureSheet(director, /^Assign /, 'reassignment-case');
+  await pressFirstButton(director, /^Move /);
+  await captureWithText(director, 'Who should answer?', 'reassignment-request');
 });
 
 test('the answer form', async ({openApp}) => {
@@ -135,7 +179,7 @@ test('an answer link', async ({openApp, inbox}) => {
 
 test('Feedback review', async ({openApp}) => {
   const page = await openApp({user: 'ada', path: 'feedback-review'});
-  await captureWithText(page, 'Autonomy over time', 'feedback-review');
+  await captureWithText(page, 'Each dot is one answer', 'feedback-review');
   await chooseFilter(page, 'Fellow', 'Maya Raman');
   await page.getByRole('switch', {name: 'Feedback requests'}).click();
   await captureWithText(page, 'Feedback is off', 'feedback-review-off');
@@ -146,7 +190,7 @@ test('Feedback review', async ({openApp}) => {
   await captureScreen(page, 'feedback-review-saving');
 
   await page.reload();
-  await pressButton(page, 'By level, fellow and attending');
+  await pressButton(page, 'By level and attending');
   await captureScrolledToText(page, 'Levels', 'feedback-review-levels');
   await captureScrolledToText(page, 'Response rate by attending', 'feedback-review-rates');
   await page.route((url) => url.pathname === '/feedback/review', respondWithEmptyPage);

@@ -1,7 +1,9 @@
 const {fillCaseForm, fillField, getText, pressButton} = require('./actions');
+const {createApiSession} = require('./api');
 const {expect, getAccount} = require('./fixtures');
 
 const LUIS_NAME = 'Dr. Luis Muñoz';
+const EMAIL_ATTENDING = {name: 'Imani Castellanos', email: 'imani.castellanos@ophthalmology.example.org'};
 const NOTE = 'How was my flap initiation?';
 
 const getRequestSwitch = (page) => page.getByRole('switch', {name: 'Request feedback'});
@@ -23,4 +25,19 @@ async function waitForAnswerLink(inbox) {
   return links.find((link) => link.includes('/answer/'));
 }
 
-module.exports = {getRequestSwitch, NOTE, requestFeedbackAsNoor, waitForAnswerLink};
+/** Invites EMAIL_ATTENDING as the demo user `inviter`, and returns a signed-out page at the invitation's link. */
+async function openAttendingInvitation({openApp, server, inbox}, inviter = 'ada') {
+  const {name, email} = EMAIL_ATTENDING;
+  const sendAsInviter = await createApiSession(server, inviter);
+  await sendAsInviter('POST', '/program/invitations', {email, role: 'attending', facultyName: name});
+  return openApp({path: (await inbox.waitForMessage(email, /invited/)).links[0]});
+}
+
+module.exports = {
+  EMAIL_ATTENDING,
+  getRequestSwitch,
+  NOTE,
+  openAttendingInvitation,
+  requestFeedbackAsNoor,
+  waitForAnswerLink,
+};

@@ -1,4 +1,4 @@
-const {chooseOption, fillField, getButton, getText, pressButton} = require('../support/actions');
+const {chooseOption, fillCaseForm, fillField, getButton, getText, pressButton} = require('../support/actions');
 const {createApiSession} = require('../support/api');
 const {getRequestSwitch, NOTE, requestFeedbackAsNoor, waitForAnswerLink} = require('../support/feedback');
 const {WIDE_VIEWPORT} = require('../support/fixtures');
@@ -108,4 +108,19 @@ test('the token of an answer link is in no URL or referrer that a server could l
   await attending.reload();
   await expect(getText(attending, 'Already answered')).toBeVisible();
   expect(loggedValues.join()).not.toContain(new URL(link).hash.slice(1));
+});
+
+test('the fellow sees feedback that the attending gave without a request', async ({openApp}) => {
+  const fellow = await openApp({user: 'noor', path: 'log'});
+  await fillCaseForm(fellow, {attendingName: 'Dr. Luis Muñoz'});
+  await pressButton(fellow, 'Save');
+  await expect(getText(fellow, 'Synced')).toBeVisible();
+
+  const attending = await openApp({user: 'luis', path: fellow.url().replace('/cases/', '/supervised/')});
+  await pressButton(attending, 'Give feedback');
+  await answerWithStarter(attending);
+  await expect(getText(attending, 'Answered')).toBeVisible();
+
+  await fellow.reload();
+  await expect(getText(fellow, 'Ready for more.')).toBeVisible();
 });

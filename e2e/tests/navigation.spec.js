@@ -38,8 +38,7 @@ for (const [path, section] of [
 
 test('a second invitation link in the same tab sends its own code', async ({openApp}) => {
   const page = await openApp({path: 'invitation#email=sam%40example.org&code=AAAA2345'});
-  await expect(page.getByRole('main')).toBeVisible();
-  await expect(page.getByRole('progressbar')).toBeHidden();
+  await expect(page.getByRole('heading', {name: 'This link doesn’t work'})).toBeVisible();
   const request = page.waitForRequest('**/auth/invitation');
   await page.evaluate(() => (location.hash = 'email=sam%40example.org&code=BBBB2345'));
   expect((await request).postDataJSON().code).toBe('BBBB2345');

@@ -1,8 +1,8 @@
 const {chooseOption, fillField, getButton, getText, openTab, pressButton} = require('../support/actions');
 const {NOTE, requestFeedbackAsNoor} = require('../support/feedback');
-const {expect, test} = require('../support/fixtures');
+const {expect, test, WIDE_VIEWPORT} = require('../support/fixtures');
 
-const UNROUTED_TEXT = 'Your program director will pass this on to the right attending.';
+const UNROUTED_TEXT = 'Waiting for your program director. It hasn’t reached an attending yet.';
 
 async function returnRequestAsLuis(openApp) {
   const page = await openApp({user: 'luis', path: 'inbox'});
@@ -33,9 +33,21 @@ test('the director routes a returned request to another attending', async ({open
   await expect(getButton(attending, /^Noor Haddad/)).toContainText(NOTE);
 });
 
+test('the director moves a misrouted request from Feedback review', async ({openApp}) => {
+  await requestFeedbackAsNoor(openApp);
+  const director = await openApp({user: 'ada', path: 'feedback-review', viewport: WIDE_VIEWPORT});
+  await pressButton(director, /^Noor Haddad/);
+  await chooseOption(director, 'Linh Do');
+  await pressButton(director, 'Send request');
+  await expect(director.getByText('Sent to Linh Do')).toBeVisible();
+
+  const attending = await openApp({user: 'linh', path: 'inbox'});
+  await expect(getButton(attending, /^Noor Haddad/)).toContainText(NOTE);
+});
+
 test('unlinking a name returns its open request to the director', async ({openApp}) => {
   const fellow = await requestFeedbackAsNoor(openApp, {attendingName: 'Munoz'});
-  await expect(getText(fellow, 'Sent to Luis Muñoz.')).toBeVisible();
+  await expect(getText(fellow, 'Sent by email to Luis Muñoz.')).toBeVisible();
   const director = await openApp({user: 'ada', path: 'attendings'});
   await pressButton(director, /^Luis Muñoz/);
   await pressButton(director, 'Unlink Munoz');
@@ -75,7 +87,8 @@ test('a request to the director reaches the inbox on Today', async ({openApp}) =
 test('a withdrawn request leaves the attending’s inbox', async ({openApp}) => {
   const fellow = await requestFeedbackAsNoor(openApp);
   await pressButton(fellow, 'Withdraw request');
-  await Promise.all([fellow.waitForResponse('**/sync/push'), pressButton(fellow, 'Withdraw')]);
+  const isWithdrawalPush = (response) => response.request().postData()?.includes('"withdrawn"');
+  await Promise.all([fellow.waitForResponse(isWithdrawalPush), pressButton(fellow, 'Withdraw')]);
 
   const attending = await openApp({user: 'luis', path: 'inbox'});
   await expect(getButton(attending, /^Tomás Bianchi/).first()).toBeVisible();

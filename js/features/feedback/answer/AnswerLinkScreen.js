@@ -83,6 +83,13 @@ export function AnswerLinkScreen({navigation}) {
       {finalState ? (
         <EmptyState {...finalState}>
           <Button label="Open Plana" variant="outlined" onPress={navigation.goBack} />
+          {!outcome && query.error.code === 'link_inactive' && (
+            <Button
+              label="Get new links by email"
+              variant="text"
+              onPress={() => navigation.navigate('EmailSettingsRequest')}
+            />
+          )}
         </EmptyState>
       ) : (
         <QueryContent query={query} skeleton={<CaseSkeleton />} />

@@ -1,0 +1,1 @@
+"""Attendings who answer requests from their mail. Each is a member whose user has no password."""
