@@ -138,3 +138,12 @@ test('closing the sheet asks before it discards a note', async () => {
   await pressButton('Keep editing');
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('How was my peel?');
 });
+
+test.each([
+  ['an answer', buildAnswer('case-1'), /^The feedback goes too/],
+  ['an open request', buildRequest('case-1'), '1 open feedback request will be withdrawn.'],
+])('deleting a case with %s says what is lost', async (_description, request, expectedText) => {
+  await renderCase([request]);
+  await pressButton('Delete case');
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 """The cases that are attached to a faculty member."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import and_, exists, func, select
@@ -8,6 +9,7 @@ from sqlalchemy.orm import aliased
 from plana.core.database import Query, db
 from plana.core.errors import NotFoundError
 from plana.core.pagination import load_page
+from plana.directory.faculty import FacultyAdmission
 from plana.directory.users import User
 from plana.feedback.attendings.schemas import (
     SupervisedCase,
@@ -74,3 +76,10 @@ def load_supervised_fellows(member_id: UUID) -> SupervisedFellowList:
         .order_by(User.display_name)
     )
     return SupervisedFellowList(items=rows.all())
+
+
+def load_supervision_state(member_id: UUID) -> Sequence[object]:
+    """Return values that change when the member is confirmed, or when one of their cases is added, edited or lost."""
+    is_unconfirmed = exists().where(FacultyAdmission.member_id == member_id)
+    query = select(func.count(), func.max(Case.synced_at), is_unconfirmed).where(Case.attending_member_id == member_id)
+    return db.session.execute(query).one()

@@ -1,7 +1,9 @@
 """An attending's supervised cases."""
 
+import pytest
+
 from tests.factories import build_case, create_member
-from tests.feedback.support import COMMENT, LATER, NOTE, answer_request, edit_record, request_feedback
+from tests.feedback.support import COMMENT, LATER, NOTE, answer_request, edit_record, push_case, request_feedback
 from tests.responses import list_ids, list_items, pick_fields
 
 
@@ -51,3 +53,11 @@ def test_case_omits_the_answer_of_its_previous_attending(program, fellow, attend
     fellow.push(cases=[edit_record(case, attendingName="Linh Do")])
     [details] = list_items(next_attending, "/supervised-cases")
     assert pick_fields(details, "note", "zwischLevel", "comment") == (None, None, None)
+
+
+@pytest.mark.parametrize("changes", [{"role": "assisting"}, {"deletedAt": LATER}, {"attendingName": "Pat Lee"}])
+def test_change_of_a_supervised_case_tells_the_attendings_device_to_refresh(fellow, attending, changes):
+    case = push_case(fellow)
+    previous_version = attending.client.get("/sync/status").json["unreadVersion"]
+    fellow.push(cases=[edit_record(case, **changes)])
+    assert attending.client.get("/sync/status").json["unreadVersion"] != previous_version
