@@ -13,6 +13,7 @@ const FEATURES = [
   'account',
   'cases',
   'join',
+  'emailAttending',
   'lock',
   'activity',
   'caseImport',

@@ -8,6 +8,7 @@ import {caseFormRoutes} from '../features/caseForm/routes';
 import {caseImportRoutes} from '../features/caseImport/routes';
 import {caseRoutes} from '../features/cases/routes';
 import {dashboardRoutes} from '../features/dashboard/routes';
+import {emailAttendingRoutes} from '../features/emailAttending/routes';
 import {feedbackRoutes} from '../features/feedback/routes';
 import {joinRoutes} from '../features/join/routes';
 import {moreRoutes} from '../features/more/routes';
@@ -49,6 +50,7 @@ const ROUTES = [
   ...adminProgramRoutes,
   ...programRoutes,
   ...feedbackRoutes,
+  ...emailAttendingRoutes,
   ...attendingRoutes,
   ...oversightRoutes,
   ...notificationRoutes,

@@ -25,6 +25,7 @@ from plana.core.timeouts import register_request_timeouts
 from plana.enrollment.accounts.routes import blueprint as accounts_blueprint
 from plana.enrollment.admin_programs.commands import program_commands
 from plana.enrollment.admin_programs.routes import blueprint as admin_programs_blueprint
+from plana.enrollment.email_attendings.routes import blueprint as email_attendings_blueprint
 from plana.enrollment.faculty.routes import blueprint as faculty_blueprint
 from plana.enrollment.invitations.routes import blueprint as invitations_blueprint
 from plana.enrollment.join_requests.routes import blueprint as join_requests_blueprint
@@ -42,6 +43,7 @@ from plana.logbook.caller_lock import authorize_write_under_lock
 from plana.logbook.catalog.routes import blueprint as catalog_blueprint
 from plana.notifications.routes import blueprint as notifications_blueprint
 from plana.oversight.routes import blueprint as oversight_blueprint
+from plana.privacy.link_routes import blueprint as privacy_links_blueprint
 from plana.privacy.routes import blueprint as privacy_blueprint
 from plana.restore.commands import sync_commands
 from plana.scores.routes import blueprint as scores_blueprint
@@ -60,6 +62,7 @@ BLUEPRINTS = [
     auth_blueprint,
     catalog_blueprint,
     faculty_blueprint,
+    email_attendings_blueprint,
     feedback_blueprint,
     feedback_review_blueprint,
     health_blueprint,
@@ -72,6 +75,7 @@ BLUEPRINTS = [
     oversight_blueprint,
     privacy_blueprint,
     program_requests_blueprint,
+    privacy_links_blueprint,
     programs_blueprint,
     requirements_blueprint,
     scores_blueprint,

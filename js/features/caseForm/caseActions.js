@@ -43,6 +43,7 @@ function buildEdit(state, record, changes) {
   if (edit.attendingName && normalizeName(edit.attendingName) !== normalizeName(record.attendingName)) {
     edit.attendingMemberId = predictAttendingId(edit.attendingName, selectAttendings(state, record.programId));
     edit.hasAttendingOverride = false;
+    edit.hasAttendingOverride = false;
   }
   return edit;
 }

@@ -1,6 +1,7 @@
 import {useDispatch} from 'react-redux';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {formatCount} from '../../domain/text/formatting';
+import {FeedbackDeletionNotice} from '../feedback/fellow/FeedbackDeletionNotice';
 import {deleteCases} from './deleteCases';
 import {useUndoToast} from './useUndoToast';
 
@@ -24,7 +25,8 @@ export function DeleteCasesSheet({caseIds, onDeleted, onDismiss}) {
       confirmLabel={isSingle ? 'Delete' : `Delete ${countText}`}
       isDestructive
       onConfirm={confirmDeletion}
-      onDismiss={onDismiss}
-    />
+      onDismiss={onDismiss}>
+      <FeedbackDeletionNotice caseIds={caseIds} />
+    </ConfirmSheet>
   );
 }

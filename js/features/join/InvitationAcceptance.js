@@ -6,6 +6,7 @@ import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {BrandScreen} from '../../components/layout/BrandScreen';
 import {Banner} from '../../components/status/Banner';
 import {EmptyState} from '../../components/status/EmptyState';
+import {EmailEnrollmentResult, EmailRequestsOffer} from '../emailAttending/EmailEnrollment';
 import {NewAccountFields} from '../signIn/NewAccountFields';
 import {PasswordResetFlow} from '../signIn/ResetPasswordScreen';
 import {registerAccount} from '../signIn/signInActions';
@@ -23,14 +24,23 @@ export function InvitedRegistration({invitation: {email, code, programName, role
     defaultValues: {displayName: facultyName ?? '', password: ''},
     onSubmit: (values) => dispatch(registerAccount({email, code, ...values})),
   });
+  const [emailSettings, setEmailSettings] = useState(null);
+  if (emailSettings) {
+    return <EmailEnrollmentResult settings={emailSettings} />;
+  }
+  const instruction =
+    role === 'attending'
+      ? `Fellows’ feedback requests can go straight to ${email}.`
+      : `Create your account to accept. You’ll sign in with ${email}.`;
   return (
     <StepScreen
       title="Invitation"
       icon="email-open-outline"
       heading={`Join ${programName}`}
-      message={`You’re invited as ${ROLE_PHRASES[role]}. Create your account to accept. You’ll sign in with ${email}.`}
+      message={`You’re invited as ${ROLE_PHRASES[role]}. ${instruction}`}
       form={form}
       submitLabel="Create account and join">
+      {role === 'attending' && <EmailRequestsOffer email={email} code={code} onEnrolled={setEmailSettings} />}
       <NewAccountFields form={form} />
     </StepScreen>
   );

@@ -30,6 +30,7 @@ class VerificationPurpose(StrEnum):
     REGISTRATION = "registration"
     PASSWORD_RESET = "password_reset"
     EMAIL_CHANGE = "email_change"
+    EMAIL_SETTINGS = "email_settings"
 
 
 class VerificationCode(Base):

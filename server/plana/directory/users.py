@@ -18,14 +18,25 @@ class User(Entity):
     # The `sub` claim of this user's tokens.
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: token_urlsafe(16))
     display_name: Mapped[str]
-    password_hash: Mapped[str]
+    # NULL for an attending who only receives requests by email, and cannot sign in.
+    password_hash: Mapped[str | None]
     is_admin: Mapped[bool] = mapped_column(default=False)
     biometric_enabled: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
 
 def find_user(email: str) -> User | None:
     return db.session.scalar(select(User).where(User.email == email))
+
+
+def find_account_holder(email: str) -> User | None:
+    """Like find_user, but only a user who can sign in."""
+    user = find_user(email)
+    return user if user and user.has_password else None
 
 
 def lock_user(user_id: UUID | None) -> User:

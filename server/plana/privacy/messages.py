@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 from plana.core.mail.queue import MailContent, MailLink
 from plana.core.website_urls import build_website_url
 from plana.directory.privacy_requests import PrivacyRequest
+from plana.directory.users import User
 from plana.privacy.models import DataCopy
 
 SCREEN_PATH = "privacy"
@@ -15,14 +16,19 @@ def format_deadline(timestamp: datetime) -> str:
     return f"{deadline:%B} {deadline.day}, {deadline:%Y at %H:%M} UTC"
 
 
-def build_deletion_mail(request: PrivacyRequest) -> MailContent:
+def build_review_url(user: User) -> str:
+    """An attending without a password cannot sign in, and asks that page for a settings link instead."""
+    return build_website_url(SCREEN_PATH if user.has_password else "email-settings")
+
+
+def build_deletion_mail(request: PrivacyRequest, user: User) -> MailContent:
     return MailContent(
         subject="We received your request to delete your account",
         paragraphs=[
             f"Your Plana account and your log will be erased by {format_deadline(request.due_at)}.",
             f"Until {format_deadline(request.process_after)}, you can still download your data or cancel the request.",
         ],
-        button=MailLink("Review the request", build_website_url(SCREEN_PATH)),
+        button=MailLink("Review the request", build_review_url(user)),
     )
 
 

@@ -55,7 +55,7 @@ def submit_request(user_id: UUID, kind: PrivacyRequestKind) -> PrivacyRequest:
 def start_cancellation_period(request: PrivacyRequest, user: User) -> None:
     request.status = PrivacyRequestStatus.RECEIVED
     request.process_after = min(get_now() + CANCELLATION_PERIOD, request.due_at)
-    queue_mail(user.email, build_deletion_mail(request), user.id)
+    queue_mail(user.email, build_deletion_mail(request, user), user.id)
 
 
 def restart_cancellation_periods() -> None:

@@ -14,6 +14,7 @@ from plana.core.dates import get_now
 from plana.core.schemas import Schema, Timestamp
 from plana.enrollment.accounts.routes import get_account
 from plana.enrollment.accounts.schemas import Account
+from plana.feedback.attendings.supervision import load_supervision_state
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.logbook.catalog.schemas import Catalog
 from plana.logbook.catalog.service import load_catalog
@@ -49,7 +50,7 @@ class SyncStatus(Schema):
     catalog_version: str
     log: LogPosition | None = Field(description="Null for a caller who has no log.")
     preferences_version: str = Field(description="The version of GET /notification-preferences.")
-    unread_version: str = Field(description="The version of the unread counts and of the feedback inbox.")
+    unread_version: str = Field(description="The version of the unread counts, the inbox and supervised cases.")
     is_delivery_due: bool = Field(description="Whether this device is unregistered or has notifications to fetch.")
     server_time: Timestamp
 
@@ -72,6 +73,7 @@ def load_unread_version(caller: Caller) -> str:
             FeedbackRequest.status == FeedbackStatus.PENDING,
         )
         content.extend(db.session.execute(inbox_summary).one())
+        content.extend(load_supervision_state(caller.active_membership.id))
     return compute_version(content)
 
 

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import {CaseRow} from '../../../components/cases/CaseRow';
 import {RoleBadge} from '../../../components/cases/RoleBadge';
 import {Button} from '../../../components/controls/Button';
@@ -6,17 +7,14 @@ import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
 import {RowGroup} from '../../../components/layout/Card';
 import {Section} from '../../../components/layout/Section';
 import {EmptyState} from '../../../components/status/EmptyState';
-import {getSurname} from '../../../domain/text/attendingNames';
 import {formatRelativeDate, joinDetails} from '../../../domain/text/formatting';
+import {describeSurgeons} from '../../../domain/text/surgeonNames';
+import {selectAttendings, selectProgram} from '../../../sync/accountSelectors';
 import {CaseSheet} from '../CaseSheet';
 
-/** "Raman with Okafor · Today". */
-function describeCase({fellowName, attendingName, surgeryDate}, today) {
-  const surgeons = `${getSurname(fellowName)} with ${getSurname(attendingName)}`;
-  return joinDetails(surgeons, formatRelativeDate(surgeryDate, today));
-}
-
-export function LatestCases({cases, today}) {
+export function LatestCases({cases, fellowNames, today}) {
+  const attendings = useSelector((state) => selectAttendings(state, selectProgram(state)?.id));
+  const surgeons = describeSurgeons(cases, fellowNames, attendings);
   const openScreen = useOpenScreen();
   const [openCase, setOpenCase] = useState(null);
 
@@ -28,12 +26,12 @@ export function LatestCases({cases, today}) {
   return (
     <Section title="Latest cases">
       <RowGroup>
-        {cases.map((record) => (
+        {cases.map((record, index) => (
           <CaseRow
             key={record.id}
             record={record}
             procedure={record.procedure}
-            subtitle={describeCase(record, today)}
+            subtitle={joinDetails(surgeons[index], formatRelativeDate(record.surgeryDate, today))}
             subtitleLineCount={2}
             trailing={<RoleBadge role={record.role} />}
             onPress={() => setOpenCase(record)}

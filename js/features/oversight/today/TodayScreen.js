@@ -40,7 +40,11 @@ function TodayContent({overview}) {
           </Card>
         )}
       </Stack>
-      <LatestCases cases={overview.latestCases} today={overview.today} />
+      <LatestCases
+        cases={overview.latestCases}
+        fellowNames={overview.logs.map(({fellow}) => fellow.name)}
+        today={overview.today}
+      />
     </Columns>
   );
 }

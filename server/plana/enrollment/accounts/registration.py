@@ -3,7 +3,7 @@
 from plana.auth.models import VerificationPurpose
 from plana.core.mail.queue import queue_mail
 from plana.core.rate_limits.credentials import limit_failures
-from plana.directory.users import User, find_user
+from plana.directory.users import User, find_account_holder
 from plana.enrollment.accounts.messages import build_existing_account_mail, build_registration_mail
 from plana.enrollment.accounts.schemas import InvitationPreview, RegistrationBody
 from plana.enrollment.accounts.users import create_account
@@ -19,7 +19,7 @@ from plana.enrollment.invitations.service import InvitationError, check_invitati
 
 def send_registration_code(email: str) -> None:
     limit_code_requests(VerificationPurpose.REGISTRATION, email)
-    if user := find_user(email):
+    if user := find_account_holder(email):
         queue_mail(email, build_existing_account_mail(), user.id)
     else:
         queue_mail(email, build_registration_mail(create_code(VerificationPurpose.REGISTRATION, email)))
@@ -56,5 +56,5 @@ def load_invitation_preview(code: str, email: str) -> InvitationPreview:
         program_name=invitation.program.name,
         role=invitation.role,
         faculty_name=invitation.faculty_name,
-        has_account=find_user(email) is not None,
+        has_account=find_account_holder(email) is not None,
     )

@@ -1,5 +1,6 @@
 """Lookup and storage of users."""
 
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from plana.auth.passwords import hash_password
@@ -19,7 +20,16 @@ def assign_email(user: User, email: str) -> None:
         raise ApiError(409, "account_exists", "This email already has an account.") from error
 
 
+def lock_passwordless_user(email: str) -> User | None:
+    query = select(User).where(User.email == email, User.password_hash.is_(None))
+    return db.session.scalar(query.with_for_update(key_share=True))
+
+
 def create_account(new_user: NewUser, is_admin: bool = False) -> User:
-    user = User(display_name=new_user.display_name, password_hash=hash_password(new_user.password), is_admin=is_admin)
+    """Create a user, or give a password to the attending who already receives requests at that address."""
+    password_hash = hash_password(new_user.password)
+    user = (None if is_admin else lock_passwordless_user(new_user.email)) or User(is_admin=is_admin)
+    user.display_name = new_user.display_name
+    user.password_hash = password_hash
     assign_email(user, new_user.email)
     return user

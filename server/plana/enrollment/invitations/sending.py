@@ -16,23 +16,29 @@ from plana.core.website_urls import build_website_url
 from plana.directory.invitations import IS_OPEN_INVITATION, Invitation, hash_code
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
-from plana.directory.users import User
+from plana.directory.users import User, find_account_holder
 from plana.enrollment.faculty.invited import add_invited_attending
 from plana.enrollment.invitations.schemas import InvitationBody
 from plana.notifications.program_updates import ROLE_PHRASES
 
 CODE_LIFETIME = timedelta(days=14)
+EMAIL_REQUESTS_OFFER = (
+    "You don’t need a password or the app. Open the invitation and press “Email me requests” to answer your "
+    "fellows’ feedback requests from your email."
+)
 INVITATION_MAIL_LIMIT = RateLimit("invitation_mail", max_attempts=100, window=timedelta(hours=1))
 
 
 def build_invitation_mail(invitation: Invitation, code: str) -> MailContent:
     # A fragment is not sent to the server, so the code stays out of access logs.
     fragment = urlencode({"email": invitation.email, "code": code})
+    offers_email_requests = invitation.role == MemberRole.ATTENDING and not find_account_holder(invitation.email)
     return MailContent(
         subject=f"You’re invited to {invitation.program.name}",
         paragraphs=[
             f"{invitation.program.name} uses Plana for case logs and feedback, and has invited you to join as "
             f"{ROLE_PHRASES[invitation.role]}.",
+            *([EMAIL_REQUESTS_OFFER] if offers_email_requests else []),
             f"Use the button, or enter this code in the Plana app. It works once, only for {invitation.email}, "
             f"and expires in {CODE_LIFETIME.days} days.",
         ],
