@@ -1,11 +1,10 @@
 // The review of a pasted roster: who can be invited, and what stops each other row.
+import {isFacultyRole} from '../account/memberRoles';
 import {normalizeName} from '../text/attendingNames';
 import {MAX_NAME_LENGTH} from './pastedText';
 
 const MAX_INVITATION_COUNT = 100;
 const EMAIL_PATTERN = /^[^@]+@[^@.]+(?:\.[^@.]+)+$/;
-
-export const isFacultyRole = (role) => role === 'attending' || role === 'director';
 
 /** Returns the one of `identifiedAttendings` who has `name` and an address other than `email`, or undefined. */
 export function findNamesake(name, email, identifiedAttendings) {

@@ -1,5 +1,5 @@
 import {PillField} from '../../../components/forms/PillField';
-import {isFacultyRole} from '../../../domain/setup/rosterReview';
+import {isFacultyRole} from '../../../domain/account/memberRoles';
 import {listOptions, MEMBER_ROLE_LABELS} from '../../../domain/text/labels';
 import {FacultyFields} from './FacultyFields';
 import {FellowshipDateFields} from './FellowshipDateFields';

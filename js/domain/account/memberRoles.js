@@ -1,0 +1,1 @@
+export const isFacultyRole = (role) => role === 'attending' || role === 'director';
