@@ -8,9 +8,9 @@ import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Banner} from '../../components/status/Banner';
 import {MessageCard} from '../../components/status/MessageCard';
 import {useToast} from '../../components/status/Toast';
+import {isFacultyRole} from '../../domain/account/memberRoles';
 import {formatLocalDate} from '../../domain/text/formatting';
 import {selectAccount} from '../../sync/accountSelectors';
-import {isFacultyRole} from '../program/members/roleAssignment';
 import {DeletionSheet} from './DeletionSheet';
 
 function DeletionProgress({request}) {
