@@ -41,4 +41,11 @@ test('account deletion', async ({openApp, inbox}) => {
   await captureScreen(page, 'privacy-deletion');
   await pressButton(page, 'Delete my account');
   await captureWithText(page, 'Cancel deletion', 'privacy-requested');
+  await page.goto('dashboard');
+  await captureWithText(page, 'Your account will be erased on', 'privacy-pending-dashboard');
+});
+
+test('the only admin', async ({openApp}) => {
+  const page = await openApp({user: 'admin', path: 'privacy'});
+  await captureWithText(page, 'You’re the only Plana admin', 'privacy-only-admin');
 });

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
 import {listRequestBodies} from '../../../testing/accountRoutes';
 import {renderAdminPage} from '../../../testing/adminFixtures';
-import {chooseOption, fillField, pressButton} from '../../../testing/renderApp';
+import {chooseOption, fillField, launchApp, pressButton} from '../../../testing/renderApp';
 
 const DRAFT = {id: 'post-1', kind: 'announcement', title: 'Maintenance', body: 'Sunday night', publishedAt: null};
 const PUBLISHED_POST = {...DRAFT, publishedAt: '2027-01-10T12:00:00'};
@@ -59,4 +59,46 @@ test('Back asks before discarding typed text', async () => {
   await fillField('Text', 'Monday night');
   await pressButton('Back');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('a new post', () => {
+  const EDITOR_PATH = 'admin/announcements/editor';
+
+  async function typePost(handleCreate = () => PUBLISHED_POST) {
+    const app = await renderAdminPage(EDITOR_PATH, {
+      'GET /admin/announcements': () => ({items: [], nextCursor: null}),
+      'POST /admin/announcements': handleCreate,
+    });
+    await fillField('Title', 'Maintenance');
+    await fillField('Text', 'Sunday night');
+    return app;
+  }
+
+  async function reloadEditor(services) {
+    screen.unmount();
+    await launchApp(services, EDITOR_PATH);
+  }
+
+  test('keeps its input through a reload', async () => {
+    const {server, services} = await typePost();
+    await chooseOption('What’s New');
+    await reloadEditor(services);
+    await pressButton('Publish');
+    expect(listRequestBodies(server, 'POST /admin/announcements')).toEqual([
+      {kind: 'whats_new', title: 'Maintenance', body: 'Sunday night', isPublished: true},
+    ]);
+  });
+
+  test.each([[['Publish']], [['Back', 'Discard changes']], [['Start over']]])(
+    'is empty again after %j',
+    async (buttonNames) => {
+      const {services} = await typePost();
+      await reloadEditor(services);
+      for (const name of buttonNames) {
+        await pressButton(name);
+      }
+      await reloadEditor(services);
+      expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+    },
+  );
 });

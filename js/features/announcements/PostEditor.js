@@ -12,6 +12,7 @@ import {Banner} from '../../components/status/Banner';
 import {useToast} from '../../components/status/Toast';
 import {useIsWideLayout} from '../../theme/theme';
 import {PostFields} from './PostFields';
+import {useUnsavedPost} from './useUnsavedPost';
 
 export const POST_PATH = '/admin/announcements/{announcementId}';
 
@@ -39,9 +40,15 @@ export function PostEditor({post}) {
       closeEditor(describeSave({wasPublished, isPublished: body.isPublished}));
     },
   });
-  const {discardSheet, leaveScreen} = useDiscardGuard(form.formState.isDirty, 'What you typed won’t be saved.');
+  const {isRestored, clearStoredChanges, discardChanges} = useUnsavedPost(post, form);
+  const {discardSheet, leaveScreen} = useDiscardGuard(
+    form.formState.isDirty,
+    'What you typed won’t be saved.',
+    clearStoredChanges,
+  );
 
   function closeEditor(message) {
+    clearStoredChanges();
     showToast({message});
     leaveScreen(() => openScreen('AdminAnnouncements'));
   }
@@ -84,6 +91,9 @@ export function PostEditor({post}) {
         )
       }
       footer={footer}>
+      {isRestored && (
+        <Banner message="We kept your unsaved changes." action={{label: 'Start over', onPress: discardChanges}} />
+      )}
       <PostFields form={form} publishedAt={post.publishedAt} />
       {isRemovalOpen && (
         <ConfirmSheet

@@ -20,22 +20,31 @@ function DeletionProgress({request}) {
     await sendCancellation();
     showToast({message: 'Deletion canceled. Your account stays.'});
   });
+  const canCancel = request.status === 'received';
+  const erasureTime = moment(request.processAfter).format('MMM D, YYYY [at] LT');
   return (
     <>
       <Banner
         tone="warning"
-        message={`We received your request. Your account will be deleted by ${formatLocalDate(request.dueAt)}.`}
+        message={
+          canCancel
+            ? `Your account will be erased on ${erasureTime}. You can cancel until then.`
+            : 'Your account is being erased now.'
+        }
       />
-      {request.status === 'received' && (
-        <>
-          <Text>
-            You can cancel until {moment(request.processAfter).format('MMM D, YYYY [at] LT')}. We erase the account
-            right after that.
-          </Text>
-          <Button label="Cancel deletion" variant="outlined" isLoading={isCancelling} onPress={cancelDeletion} />
-        </>
+      <Text color="textMuted">Every copy, backups included, will be deleted by {formatLocalDate(request.dueAt)}.</Text>
+      {canCancel && (
+        <Button label="Cancel deletion" variant="outlined" isLoading={isCancelling} onPress={cancelDeletion} />
       )}
     </>
+  );
+}
+
+function DeletionOffer({isOnlyAdmin, onPress}) {
+  return isOnlyAdmin ? (
+    <Banner message="You’re the only Plana admin. Have another admin account created before you delete this one." />
+  ) : (
+    <Button label="Request account deletion" variant="destructive" onPress={onPress} />
   );
 }
 
@@ -54,7 +63,7 @@ function describeDeletion({membership, permissions}) {
 }
 
 /** `request` is the open deletion request, if there is one. Other props go to DeletionSheet. */
-export function DeletionCard({request, ...sheetProps}) {
+export function DeletionCard({request, isOnlyAdmin, ...sheetProps}) {
   const account = useSelector(selectAccount);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -62,12 +71,12 @@ export function DeletionCard({request, ...sheetProps}) {
       icon="account-remove-outline"
       tone="error"
       title="Delete your account"
-      message="Completed within 30 days">
+      message="Erased 7 days after you ask">
       <Text color="textMuted">{describeDeletion(account)}</Text>
       {request ? (
         <DeletionProgress request={request} />
       ) : (
-        <Button label="Request account deletion" variant="destructive" onPress={() => setIsSheetOpen(true)} />
+        <DeletionOffer isOnlyAdmin={isOnlyAdmin} onPress={() => setIsSheetOpen(true)} />
       )}
       {isSheetOpen && <DeletionSheet {...sheetProps} onDismiss={() => setIsSheetOpen(false)} />}
     </MessageCard>

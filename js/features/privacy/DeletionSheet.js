@@ -43,7 +43,10 @@ function PasswordConfirmationSheet({onDismiss}) {
       hasChanges={false}
       submitLabel="Delete my account"
       onDismiss={onDismiss}>
-      <Text color="textMuted">You have 7 days to change your mind. After that, your account is erased for good.</Text>
+      <Text color="textMuted">
+        You have 7 days to change your mind. Then your account is erased and can’t be brought back. It leaves our
+        backups within 30 days of today.
+      </Text>
       <CurrentPasswordField control={form.control} enterKeyHint="done" onSubmitEditing={form.submitForm} />
     </FormSheet>
   );

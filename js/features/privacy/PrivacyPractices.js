@@ -14,6 +14,11 @@ const PRACTICES = [
     subtitle: 'Its fellow, its attending, and the program’s directors and coordinators.',
   },
   {
+    icon: 'lock-outline',
+    title: 'Who sees complications and private notes',
+    subtitle: 'Only the fellow who logged them.',
+  },
+  {
     icon: 'message-text-outline',
     title: 'Who sees feedback',
     subtitle: 'The fellow, the attending they asked, and the program’s directors.',

@@ -38,7 +38,7 @@ export function PrivacyScreen() {
   return (
     <Screen title="Privacy and data" width="full" onRefresh={query.refetch}>
       <QueryContent query={query} skeleton={SKELETON}>
-        {({exportRequest, deletionRequest, dataCopy}) => (
+        {({exportRequest, deletionRequest, dataCopy, isOnlyAdmin}) => (
           <Columns>
             <Stack>
               <DataCopyCard
@@ -49,6 +49,7 @@ export function PrivacyScreen() {
               />
               <DeletionCard
                 request={deletionRequest}
+                isOnlyAdmin={isOnlyAdmin}
                 hasRequestedCopy={Boolean(exportRequest || dataCopy)}
                 onRequestCopy={requestCopy}
               />

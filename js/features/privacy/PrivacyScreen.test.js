@@ -16,7 +16,7 @@ const REQUEST = {
 const DATA_COPY = {createdAt: '2027-01-14T12:00:00', expiresAt: '2027-01-21T12:00:00'};
 
 function renderPrivacy(initialOverview, options) {
-  const overview = {exportRequest: null, deletionRequest: null, dataCopy: null, ...initialOverview};
+  const overview = {exportRequest: null, deletionRequest: null, dataCopy: null, isOnlyAdmin: false, ...initialOverview};
   const routes = {
     'GET /privacy': () => overview,
     'GET /privacy/export': () => ({fileName: 'copy.zip', content: 'UEs='}),
@@ -43,7 +43,12 @@ test('a requested copy shows its due date', async () => {
 
 test('a finished copy appears without a refresh', async () => {
   const {server} = await renderPrivacy({exportRequest: REQUEST});
-  server.setRoute('GET /privacy', () => ({exportRequest: null, deletionRequest: null, dataCopy: DATA_COPY}));
+  server.setRoute('GET /privacy', () => ({
+    exportRequest: null,
+    deletionRequest: null,
+    dataCopy: DATA_COPY,
+    isOnlyAdmin: false,
+  }));
   await advanceTime(4000);
   expect(await screen.findByRole('button', {name: 'Download'})).toBeOnTheScreen();
 });
@@ -101,7 +106,9 @@ test('a confirmed deletion is acknowledged with its due date', async () => {
 
 test('an open deletion names the time of the erasure, which is before its due date', async () => {
   await renderPrivacy({deletionRequest: REQUEST});
-  expect(screen.getByText(/until Jan 21, 2027 at 12:00 PM\. We erase the account right after/)).toBeOnTheScreen();
+  expect(
+    screen.getByText('Your account will be erased on Jan 21, 2027 at 12:00 PM. You can cancel until then.'),
+  ).toBeOnTheScreen();
 });
 
 test('a wrong password is shown under its field', async () => {
@@ -117,4 +124,15 @@ test('a deletion can be cancelled', async () => {
   await renderPrivacy({deletionRequest: REQUEST});
   await pressButton('Cancel deletion');
   expect(await screen.findByRole('button', {name: 'Request account deletion'})).toBeOnTheScreen();
+});
+
+test('a deletion that is in progress cannot be cancelled', async () => {
+  await renderPrivacy({deletionRequest: {...REQUEST, status: 'processing'}});
+  expect(screen.queryByRole('button', {name: 'Cancel deletion'})).toBeNull();
+});
+
+test('the only admin is told why deletion is not offered', async () => {
+  await renderPrivacy({isOnlyAdmin: true});
+  expect(screen.getByText(/^You’re the only Plana admin\./)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Request account deletion'})).toBeNull();
 });

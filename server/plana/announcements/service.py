@@ -48,7 +48,7 @@ def load_admin_page(query: AdminAnnouncementQuery) -> AdminAnnouncementPage:
 
 
 def match_unread(user: User) -> ColumnElement[bool]:
-    """An announcement that is older than the account was never news to `user`."""
+    """An announcement that is older than the account of `user` counts as read."""
     read_through = select(AnnouncementRead.read_through).filter_by(user_id=user.id, kind=Announcement.kind)
     return Announcement.published_at > func.greatest(read_through.scalar_subquery(), user.created_at)
 

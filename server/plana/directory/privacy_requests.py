@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, select, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from plana.core.database import Entity
+from plana.core.database import Entity, db
 
 
 class PrivacyRequestKind(StrEnum):
@@ -40,3 +40,7 @@ class PrivacyRequest(Entity):
 
 IS_OPEN_PRIVACY_REQUEST = PrivacyRequest.status != PrivacyRequestStatus.DONE
 IS_OPEN_DELETION = IS_OPEN_PRIVACY_REQUEST & (PrivacyRequest.kind == PrivacyRequestKind.DELETE)
+
+
+def find_erasure_time(user_id: UUID) -> datetime | None:
+    return db.session.scalar(select(PrivacyRequest.process_after).filter_by(user_id=user_id).where(IS_OPEN_DELETION))

@@ -3,6 +3,7 @@
 import csv
 from collections.abc import Iterable
 from io import BytesIO, StringIO
+from pathlib import Path
 from typing import Any
 from zipfile import ZIP_DEFLATED, ZipFile
 
@@ -10,10 +11,12 @@ from pydantic_core import to_json, to_jsonable_python
 
 from plana.core.database import db
 from plana.directory.users import User
+from plana.privacy.case_table import build_case_tables
 from plana.privacy.user_data import build_user_queries
 
 # The same prefixes as in js/domain/cases/caseCsv.js.
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "'")
+README_PATH = Path(__file__).with_name("archive_readme.txt")
 
 
 def escape_formula(value: object) -> object:
@@ -27,7 +30,7 @@ def build_csv(column_names: Iterable[str], rows: list[dict[str, Any]]) -> bytes:
 
 
 def build_archive(user: User) -> bytes:
-    """Return a ZIP file with all data sets in data.json, and each non-empty one also as a CSV file."""
+    """Return a ZIP file with all data sets in data.json, each non-empty one also as CSV, and an explanation."""
     data_sets = {
         name: to_jsonable_python([dict(row) for row in db.session.execute(query).mappings()])
         for name, query in build_user_queries(user).items()
@@ -35,7 +38,8 @@ def build_archive(user: User) -> bytes:
     output = BytesIO()
     with ZipFile(output, "w", ZIP_DEFLATED) as archive:
         archive.writestr("data.json", to_json(data_sets, indent=2))
-        for name, rows in data_sets.items():
+        archive.writestr("README.txt", README_PATH.read_bytes())
+        for name, rows in (data_sets | build_case_tables(data_sets["cases"])).items():
             if rows:
                 archive.writestr(f"{name}.csv", build_csv(rows[0], rows))
     return output.getvalue()

@@ -14,7 +14,7 @@ from plana.privacy.erasure import erase_user
 @click.argument("user_id", type=click.UUID)
 @with_appcontext
 def run_erase_user(user_id: UUID) -> None:
-    """Erase USER_ID now, to repeat an erasure that a restored backup has undone."""
+    """Erase USER_ID now, without a cancellation period or a mail."""
     try:
         erase_user(user_id)
     except NotFoundError as error:

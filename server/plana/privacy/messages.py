@@ -1,4 +1,4 @@
-"""The mail that acknowledges a privacy request. It is sent regardless of notification preferences."""
+"""The mail about a privacy request. It is sent regardless of notification preferences."""
 
 from datetime import UTC, datetime
 
@@ -25,10 +25,32 @@ def build_deletion_mail(request: PrivacyRequest, user: User) -> MailContent:
     return MailContent(
         subject="We received your request to delete your account",
         paragraphs=[
-            f"Your Plana account and your log will be erased by {format_deadline(request.due_at)}.",
-            f"Until {format_deadline(request.process_after)}, you can still download your data or cancel the request.",
+            f"Your Plana account and its data will be erased on {format_deadline(request.process_after)}. "
+            "Until then, you can still download your data or cancel the request.",
+            f"Deletion is complete, backups included, by {format_deadline(request.due_at)}.",
         ],
         button=MailLink("Review the request", build_review_url(user)),
+    )
+
+
+def build_cancellation_mail(user: User) -> MailContent:
+    return MailContent(
+        subject="Your account will not be deleted",
+        paragraphs=[
+            "Your deletion request is canceled. Your Plana account and its data stay as they are.",
+            "If you didn’t cancel it, you can request the deletion again.",
+        ],
+        button=MailLink("Review your account", build_review_url(user)),
+    )
+
+
+def build_erasure_mail(request: PrivacyRequest) -> MailContent:
+    return MailContent(
+        subject="Your account has been deleted",
+        paragraphs=[
+            "We have erased your Plana account and its data, as you asked.",
+            f"It is also gone from our backups by {format_deadline(request.due_at)}.",
+        ],
     )
 
 

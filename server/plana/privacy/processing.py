@@ -8,16 +8,17 @@ from sqlalchemy import delete, select
 from plana.core.database import db
 from plana.core.dates import get_now
 from plana.core.mail.queue import queue_mail
+from plana.core.timeouts import set_transaction_lock_timeout
 from plana.directory.privacy_requests import (
     IS_OPEN_PRIVACY_REQUEST,
     PrivacyRequest,
     PrivacyRequestKind,
     PrivacyRequestStatus,
 )
-from plana.directory.users import User
+from plana.directory.users import User, lock_user
 from plana.privacy.archive import build_archive
 from plana.privacy.erasure import erase_user
-from plana.privacy.messages import build_data_copy_mail
+from plana.privacy.messages import build_data_copy_mail, build_erasure_mail
 from plana.privacy.models import DataCopy
 
 RETRY_DELAY = timedelta(minutes=10)
@@ -50,11 +51,20 @@ def create_data_copy(user_id: UUID) -> None:
     queue_mail(user.email, build_data_copy_mail(data_copy), user_id)
 
 
+def fulfil_deletion(request: PrivacyRequest, user_id: UUID) -> None:
+    # If the user's program is stalled, the request fails and is retried, and the other requests continue.
+    set_transaction_lock_timeout()
+    email = lock_user(user_id).email
+    erase_user(user_id)
+    queue_mail(email, build_erasure_mail(request))
+
+
 def process_privacy_requests() -> None:
     while request := claim_due_request():
-        fulfil_request = create_data_copy if request.kind == PrivacyRequestKind.EXPORT else erase_user
-        if request.user_id:
-            fulfil_request(request.user_id)
+        if request.user_id and request.kind == PrivacyRequestKind.EXPORT:
+            create_data_copy(request.user_id)
+        elif request.user_id:
+            fulfil_deletion(request, request.user_id)
         request.status = PrivacyRequestStatus.DONE
         request.completed_at = get_now()
         db.session.commit()

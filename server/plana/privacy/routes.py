@@ -16,7 +16,14 @@ from plana.privacy.schemas import (
     PrivacyOverview,
     PrivacyRequestDetails,
 )
-from plana.privacy.service import cancel_deletion, find_data_copy, find_open_request, list_requests, submit_request
+from plana.privacy.service import (
+    cancel_deletion,
+    find_data_copy,
+    find_open_request,
+    is_only_admin,
+    list_requests,
+    submit_request,
+)
 
 blueprint = create_blueprint("privacy")
 blueprint.cli.add_command(run_erase_user)
@@ -31,6 +38,7 @@ def get_privacy_overview() -> PrivacyOverview:
         export_request=find_open_request(user_id, PrivacyRequestKind.EXPORT),
         deletion_request=find_open_request(user_id, PrivacyRequestKind.DELETE),
         data_copy=find_data_copy(user_id),
+        is_only_admin=is_only_admin(get_caller().user),
     )
 
 

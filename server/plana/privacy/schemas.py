@@ -34,6 +34,7 @@ class PrivacyOverview(Schema):
     export_request: PrivacyRequestDetails | None
     deletion_request: PrivacyRequestDetails | None
     data_copy: DataCopyDetails | None
+    is_only_admin: bool = Field(description="If true, the caller cannot request deletion.")
 
 
 class DataCopyFile(Schema):

@@ -6,17 +6,9 @@ from flask_migrate import downgrade, upgrade
 from plana.core.database import Base, db
 from tests.enrollment.members.support import remove_member
 from tests.factories import build_case
+from tests.tables import load_all_rows
 
 FIRST_RELEASE_REVISION = "0010"
-
-
-def load_all_rows():
-    rows = {
-        table.name: db.session.execute(table.select().order_by(*table.primary_key)).all()
-        for table in Base.metadata.sorted_tables
-    }
-    db.session.commit()
-    return rows
 
 
 def test_migrations_have_a_single_head(app):

@@ -1,7 +1,10 @@
 from base64 import b64decode
 from io import BytesIO
+from unittest.mock import patch
 from zipfile import ZipFile
 
+from plana.core.mail.delivery import send_due_mail
+from plana.core.mail.models import QueuedMail
 from plana.privacy.processing import process_privacy_requests
 from tests.clock import advance_clock
 from tests.factories import PASSWORD
@@ -34,8 +37,11 @@ def request_deletion(actor):
 
 
 def delete_account(actor):
+    """Request the deletion, let the worker erase the account, and deliver the mail that confirms it."""
     request_deletion(actor)
     run_worker_after(days=7)
+    with advance_clock(days=8), patch("plana.core.mail.delivery.send_message"):
+        send_due_mail(QueuedMail.subject == "Your account has been deleted")
 
 
 def download_archive(actor):

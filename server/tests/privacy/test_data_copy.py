@@ -47,7 +47,7 @@ def test_copy_has_no_credentials(fellow):
 
 def test_csv_cell_that_looks_like_a_formula_stays_text(fellow):
     lines = download_archive(fellow).read("cases.csv").decode("utf-8-sig").splitlines()
-    assert [row["diagnosis"] for row in csv.DictReader(lines)] == ["'+PVD", "'+PVD"]
+    assert [row["Diagnosis"] for row in csv.DictReader(lines)] == ["'+PVD", "'+PVD"]
 
 
 def test_copy_is_deleted_after_7_days(fellow):

@@ -7,7 +7,6 @@ from plana.core.database import db
 from plana.core.mail.models import QueuedMail
 from plana.privacy.service import restart_cancellation_periods
 from tests.clock import advance_clock
-from tests.factories import create_user
 from tests.privacy.support import delete_account, request_deletion, run_worker_after
 
 
@@ -65,21 +64,21 @@ def test_failing_request_does_not_block_the_next_one(fellow, attending, monkeypa
     assert not is_signed_in(attending)
 
 
-def test_admin_sees_who_has_an_open_request(fellow):
+def test_admin_sees_who_has_an_open_request(fellow, admin):
     request_deletion(fellow)
-    [item] = create_user(is_admin=True).client.get("/admin/privacy-requests").json["items"]
+    [item] = admin.client.get("/admin/privacy-requests").json["items"]
     assert (item["kind"], item["status"], item["email"]) == ("delete", "received", "maya.raman@example.org")
 
 
-def test_finished_deletion_is_kept_without_its_user(fellow):
+def test_finished_deletion_is_kept_without_its_user(fellow, admin):
     delete_account(fellow)
-    [item] = create_user(is_admin=True).client.get("/admin/privacy-requests?isDone=true").json["items"]
+    [item] = admin.client.get("/admin/privacy-requests?isDone=true").json["items"]
     assert (item["kind"], item["status"], item["email"]) == ("delete", "done", None)
 
 
-def test_program_needs_a_director_once_the_last_one_requests_deletion(director):
+def test_program_needs_a_director_once_the_last_one_requests_deletion(director, admin):
     request_deletion(director)
-    [item] = create_user(is_admin=True).client.get("/admin/programs").json["items"]
+    [item] = admin.client.get("/admin/programs").json["items"]
     assert item["needsDirector"]
 
 

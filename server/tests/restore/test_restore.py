@@ -14,6 +14,7 @@ from plana.core.mail.queue import MailContent, queue_mail
 from tests.auth.support import build_authorization
 from tests.factories import PASSWORD, build_case, create_user
 from tests.responses import list_values
+from tests.restore.support import finish_restore
 
 
 @pytest.fixture
@@ -32,11 +33,6 @@ def restore_copy(settings):
     drop_database(restored_url)
 
 
-def finish_restore(app):
-    result = app.test_cli_runner().invoke(args=["sync", "finish-restore"])
-    assert result.exit_code == 0, result.output
-
-
 def test_restored_backup_has_the_cases(fellow, restore_copy):
     fellow.push(cases=[build_case(fellow, diagnosis="Macular hole")])
     response = restore_copy().get("/sync/pull", headers=build_authorization(fellow.access_token))
@@ -50,14 +46,14 @@ def test_account_that_the_backup_lacks_is_not_reported_as_deleted_even_before_fi
 
 
 def test_finish_restore_revokes_every_session(app, fellow):
-    finish_restore(app)
+    finish_restore()
     response = fellow.client.get("/me")
     assert (response.status_code, response.json["code"]) == (401, "server_restored")
 
 
 def test_finish_restore_changes_the_sync_epoch(app, client, fellow):
     previous_epoch = fellow.pull()["syncEpoch"]
-    finish_restore(app)
+    finish_restore()
     tokens = client.post("/auth/login", json={"email": fellow.user.email, "password": PASSWORD}).json
     assert (
         client.get("/sync/pull", headers=build_authorization(tokens["accessToken"])).json["syncEpoch"] != previous_epoch
@@ -67,11 +63,11 @@ def test_finish_restore_changes_the_sync_epoch(app, client, fellow):
 def test_finish_restore_discards_the_queued_mail_of_the_backup(app):
     queue_mail("maya@example.org", MailContent("Your code", ["It expires soon."]))
     db.session.commit()
-    finish_restore(app)
+    finish_restore()
     assert db.session.scalar(select(func.count(QueuedMail.id))) == 0
 
 
 def test_finishing_a_restore_collects_planner_statistics(app, fellow):
     fellow.push(cases=[build_case(fellow) for _ in range(7)])
-    finish_restore(app)
+    finish_restore()
     assert db.session.scalar(text("SELECT reltuples FROM pg_class WHERE relname = 'cases'")) == 7

@@ -56,6 +56,14 @@ def build_password_changed_mail() -> MailContent:
     return MailContent("Your Plana password was changed", paragraphs, button=build_reset_link())
 
 
+def build_lost_password_mail() -> MailContent:
+    explanation = (
+        "We had to restore Plana from a backup that is older than your last password change. "
+        "To keep your account safe, neither password works now."
+    )
+    return MailContent("Choose a new Plana password", [explanation], button=build_reset_link())
+
+
 def build_email_changed_mail(new_email: str) -> MailContent:
     paragraphs = [
         f"You now sign in to Plana with {new_email}.",

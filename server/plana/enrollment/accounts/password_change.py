@@ -7,6 +7,8 @@ from sqlalchemy import delete
 from plana.auth.models import AuthSession, VerificationPurpose
 from plana.auth.passwords import hash_password
 from plana.core.database import db
+from plana.core.events.kinds import EventKind
+from plana.core.events.recording import record_event
 from plana.core.mail.queue import queue_mail
 from plana.directory.users import User, find_user, lock_user
 from plana.enrollment.accounts.messages import (
@@ -31,6 +33,7 @@ def replace_password(user: User, password: str, kept_session_id: UUID | None = N
         delete(AuthSession).where(AuthSession.user_id == user.id, AuthSession.id.is_distinct_from(kept_session_id))
     )
     revoke_codes(user.id)
+    record_event(EventKind.PASSWORD_CHANGED, user.id)
     queue_mail(user.email, build_password_changed_mail(), user.id)
 
 

@@ -19,7 +19,7 @@ ENTRIES = [
     Entry("GET /privacy", expect_status(200, *USERS)),
     Entry("POST /privacy/export", expect_status(200, *USERS)),
     Entry("GET /privacy/export", expect_status(404, *USERS) | {"fellow": 200}, build_download_request),
-    Entry("POST /privacy/deletion", expect_status(200, *USERS), send_json(password=PASSWORD)),
+    Entry("POST /privacy/deletion", expect_status(200, *USERS) | {"admin": 409}, send_json(password=PASSWORD)),
     Entry("DELETE /privacy/deletion", expect_status(404, *USERS) | {"fellow": 204}, build_cancellation_request),
     Entry("GET /admin/privacy-requests", expect_status(200, "admin")),
 ]
