@@ -1,6 +1,7 @@
 import {throwReadError} from '../storage/StorageError';
 import {ApiError, SESSION_EXPIRED} from './ApiError';
 import {createHttpClient} from './httpClient';
+import {createWriteRunner} from './idempotency';
 
 const TOKEN_LOCK = 'tokens';
 const REVOCATION_TIMEOUT_MS = 3000;
@@ -59,6 +60,7 @@ export function createApiClient({services, isOnline, onSessionRefused}) {
 
   return {
     sendAnonymousRequest: httpClient.sendRequest,
+    runWrite: createWriteRunner(),
 
     /**
      * @param {string} method

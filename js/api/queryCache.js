@@ -3,10 +3,15 @@ import {getErrorMessage, logError} from './ApiError';
 
 const SERVER_DATA_TAG = 'ServerData';
 
-async function sendQuery({method = 'GET', path, params, body, isAnonymous}, {extra: {apiClient}}) {
+async function sendQuery({method = 'GET', path, params, body, isAnonymous}, {type, extra: {apiClient}}) {
   const sendRequest = isAnonymous ? apiClient.sendAnonymousRequest : apiClient.sendRequest;
+  const sendWithOptions = (options) => sendRequest(method, path, options);
   try {
-    return {data: await sendRequest(method, path, {params, body})};
+    const response =
+      type === 'mutation'
+        ? apiClient.runWrite({method, path, params, body}, sendWithOptions)
+        : sendWithOptions({params, body});
+    return {data: await response};
   } catch (error) {
     logError(error);
     const {status = 0, code, field} = error;

@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useCallback, useMemo} from 'react';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {DeletionNoticeProvider} from '../features/privacy/DeletionNoticeProvider';
 import {useIsWideLayout} from '../theme/theme';
 import {renderScreenBoundary} from './ScreenBoundary';
 import {TabBar} from './TabBar';
@@ -17,6 +18,7 @@ function TabInsetsProvider({children}) {
 }
 
 const renderTabScreen = (props) => <TabInsetsProvider>{renderScreenBoundary(props)}</TabInsetsProvider>;
+const renderHomeScreen = (props) => <DeletionNoticeProvider>{renderTabScreen(props)}</DeletionNoticeProvider>;
 
 export function TabNavigator({tabs}) {
   const isWide = useIsWideLayout();
@@ -27,8 +29,14 @@ export function TabNavigator({tabs}) {
       tabBar={renderTabBar}
       screenLayout={renderTabScreen}
       screenOptions={SCREEN_OPTIONS}>
-      {tabs.map(({name, route}) => (
-        <Screen key={name} name={name} component={route.component} options={{title: route.title}} />
+      {tabs.map(({name, route}, index) => (
+        <Screen
+          key={name}
+          name={name}
+          component={route.component}
+          layout={index === 0 ? renderHomeScreen : undefined}
+          options={{title: route.title}}
+        />
       ))}
     </Navigator>
   );

@@ -10,13 +10,15 @@ from flask_openapi3 import Info, OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from plana.announcements.routes import blueprint as announcements_blueprint
-from plana.auth.access import enforce_access_rule, jwt_manager
+from plana.auth.access import enforce_access_rule, find_write_rule, jwt_manager
+from plana.auth.caller import get_caller
 from plana.auth.lock.routes import blueprint as lock_blueprint
 from plana.auth.routes import blueprint as auth_blueprint
 from plana.core.access_log import record_route
 from plana.core.blueprint import BEARER_SCHEME
 from plana.core.database import db
 from plana.core.errors import ErrorBody, build_validation_response, check_json_body, register_error_handlers
+from plana.core.idempotency.service import IDEMPOTENCY_HEADER, run_view_once
 from plana.core.mail.delivery import mail
 from plana.core.response_headers import add_response_headers
 from plana.core.schemas import Schema
@@ -53,6 +55,10 @@ from plana.website.routes import serve_assets
 from plana.worker import run_worker
 
 PACKAGE_DIRECTORY = Path(__file__).parent
+API_DESCRIPTION = (
+    f"Any write accepts a random UUID in the `{IDEMPOTENCY_HEADER}` header. "
+    "For a day, repeating a successful request with the same key returns its response and changes nothing."
+)
 
 BLUEPRINTS = [
     accounts_blueprint,
@@ -94,9 +100,16 @@ class Application(OpenAPI):
             return Response(status=204)
         return super().make_response(rv)
 
+    def run_view(self) -> Response:
+        return self.make_response(super().dispatch_request())
+
     def dispatch_request(self) -> Response:
         """Commit after the view returns and before the response is sent. An exception discards the transaction."""
-        response = self.make_response(super().dispatch_request())
+        write_rule = find_write_rule()
+        if write_rule and IDEMPOTENCY_HEADER in request.headers:
+            response = run_view_once(self.run_view, None if write_rule.is_anonymous else get_caller().user.id)
+        else:
+            response = self.run_view()
         db.session.commit()
         return response
 
@@ -110,7 +123,7 @@ def create_app(settings: Settings | None = None) -> Application:
     settings = settings or Settings()
     app = Application(
         "plana",
-        info=Info(title="Plana API", version="1.1.0"),
+        info=Info(title="Plana API", description=API_DESCRIPTION, version="1.1.0"),
         security_schemes={BEARER_SCHEME: {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}},
         validation_error_model=ErrorBody,
         validation_error_callback=build_validation_response,

@@ -64,6 +64,7 @@ def migrated_app(settings):
 
 @pytest.fixture
 def app(migrated_app, settings):
+    rmtree(settings.event_log_directory, ignore_errors=True)
     with migrated_app.app_context():
         yield migrated_app
         db.session.rollback()
@@ -72,7 +73,6 @@ def app(migrated_app, settings):
         ]
         db.session.execute(text(";".join(f"DELETE FROM {table}" for table in tables)))
         db.session.commit()
-    rmtree(settings.event_log_directory, ignore_errors=True)
 
 
 @pytest.fixture

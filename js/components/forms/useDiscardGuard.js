@@ -6,7 +6,7 @@ import {DiscardSheet} from '../sheets/DiscardSheet';
  * Asks before the user leaves a screen while it `hasChanges`. The screen renders `discardSheet`, and after a save
  * calls `leaveScreen(navigate)`, which runs `navigate` once the guard is off.
  */
-export function useDiscardGuard(hasChanges, message) {
+export function useDiscardGuard(hasChanges, message, onDiscard) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const [exit, setExit] = useState(null);
@@ -16,12 +16,13 @@ export function useDiscardGuard(hasChanges, message) {
     exit?.navigate();
   }, [exit]);
 
+  function discardChanges() {
+    onDiscard?.();
+    navigation.dispatch(blockedAction);
+  }
+
   const discardSheet = blockedAction && (
-    <DiscardSheet
-      message={message}
-      onDiscard={() => navigation.dispatch(blockedAction)}
-      onKeepEditing={() => setBlockedAction(null)}
-    />
+    <DiscardSheet message={message} onDiscard={discardChanges} onKeepEditing={() => setBlockedAction(null)} />
   );
   return {discardSheet, leaveScreen: (navigate) => setExit((current) => current ?? {navigate})};
 }

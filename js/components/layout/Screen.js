@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {KeyboardAvoidingView, RefreshControl, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, useIsWideLayout, useTheme} from '../../theme/theme';
@@ -8,6 +8,7 @@ import {useTabScrollRef} from '../hooks/useTabScrollRef';
 import {ToastOutlet} from '../status/Toast';
 import {Row} from './Layout';
 import {ScreenHeader} from './ScreenHeader';
+import {ScreenNoticeContext} from './ScreenNoticeContext';
 
 // A floating button with its margins.
 const FLOATING_ACTION_HEIGHT = 72;
@@ -69,6 +70,7 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const notice = useContext(ScreenNoticeContext);
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useTabScrollRef(scrollRef);
   const paddingHorizontal = useIsWideLayout() ? SPACING.xxl : SPACING.lg;
@@ -86,6 +88,7 @@ export function Screen({
       style={[styles.screen, safeAreaStyle]}>
       <View style={columnStyle}>
         {header || <ScreenHeader title={title} eyebrow={eyebrow} actions={actions} isModal={isModal} />}
+        {notice}
       </View>
       {isScrollable ? (
         <FormScrollView

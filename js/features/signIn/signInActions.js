@@ -4,7 +4,10 @@ const requestSession =
   (path, values) =>
   async (dispatch, _getState, {services, apiClient}) => {
     const body = {...values, client: services.clientType};
-    await dispatch(startSession(await apiClient.sendAnonymousRequest('POST', path, {body})));
+    // The request uses up the code, so a retry must also be safe if only starting the session has failed.
+    await apiClient.runWrite({method: 'POST', path, body}, async (options) => {
+      await dispatch(startSession(await apiClient.sendAnonymousRequest('POST', path, options)));
+    });
   };
 
 /** @param {import('../../api/types').Schemas['RegistrationBody']} values */

@@ -6,6 +6,8 @@ from sqlalchemy import exists, select
 
 from plana.core.database import db
 from plana.core.errors import NotFoundError
+from plana.core.events.kinds import EventKind
+from plana.core.events.recording import record_event
 from plana.core.pagination import count_rows, load_page
 from plana.directory.faculty import NameVariation
 from plana.directory.memberships import Membership
@@ -53,6 +55,7 @@ def reset_case_attending(program_id: UUID, case_id: UUID) -> None:
     clock = lock_reassigned_case(program_id, case_id)
     values = {"attending_member_id": TYPED_NAME_OWNER_ID, "has_attending_override": False}
     clock.update_rows(Case, Case.id == case_id, values)
+    record_event(EventKind.CASE_REASSIGNED, case_id)
     reroute_requests(clock, FeedbackRequest.case_id == case_id)
 
 

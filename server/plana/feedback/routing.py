@@ -5,6 +5,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, case, delete, exists, select
 
 from plana.core.database import db, match_any_id
+from plana.core.events.kinds import EventKind
+from plana.core.events.recording import record_event
 from plana.directory.faculty import FacultyAdmission
 from plana.directory.memberships import FACULTY_ROLES, Membership, MemberStatus
 from plana.feedback.links import delete_links
@@ -50,6 +52,7 @@ def reroute_requests(clock: SyncClock, condition: ColumnElement[bool]) -> None:
 def override_attending(clock: SyncClock, case_id: UUID, member_id: UUID | None) -> None:
     """Attach only `case_id` to `member_id`, or detach it, until its typed name changes."""
     clock.update_rows(Case, Case.id == case_id, {"attending_member_id": member_id, "has_attending_override": True})
+    record_event(EventKind.CASE_REASSIGNED, case_id)
     reroute_requests(clock, FeedbackRequest.case_id == case_id)
 
 

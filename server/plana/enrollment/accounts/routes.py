@@ -6,6 +6,7 @@ from plana.auth.schemas import Tokens
 from plana.auth.service import confirm_password, start_session
 from plana.core.blueprint import create_blueprint
 from plana.directory.fellowships import list_fellowships
+from plana.directory.privacy_requests import find_erasure_time
 from plana.enrollment.accounts.commands import run_create_admin
 from plana.enrollment.accounts.email_change import complete_email_change, send_email_change_code
 from plana.enrollment.accounts.password_change import (
@@ -44,6 +45,7 @@ def get_account() -> Account:
         fellowship=next(iter(fellowships), None),
         earlier_fellowships=fellowships[1:],
         permissions=sorted(caller.permissions),
+        erasure_at=find_erasure_time(caller.user.id),
     )
 
 

@@ -11,7 +11,7 @@ from plana.auth.schemas import NewPassword, Password
 from plana.core.codes import Code
 from plana.core.errors import USER_MESSAGE_ERROR_TYPE
 from plana.core.mail.addresses import Email
-from plana.core.schemas import TIME_OF_DAY_PATTERN, Schema, Text
+from plana.core.schemas import TIME_OF_DAY_PATTERN, Schema, Text, Timestamp
 from plana.core.text import format_single_line
 from plana.directory.fellowships import Fellowship
 from plana.directory.memberships import MemberRole, MemberStatus
@@ -68,6 +68,7 @@ class Account(Schema):
     fellowship: Fellowship | None = Field(description="The user's current or most recent time as a fellow.")
     earlier_fellowships: list[Fellowship] = Field(description="The user's time as a fellow in other programs.")
     permissions: list[Permission]
+    erasure_at: Timestamp | None = Field(None, description="Set while the user has an open deletion request.")
 
 
 class ProfileBody(Schema):

@@ -3,6 +3,8 @@
 from sqlalchemy import select
 
 from plana.core.dates import get_now, get_today
+from plana.core.events.kinds import EventKind
+from plana.core.events.recording import record_event
 from plana.directory.invitations import Invitation
 from plana.directory.memberships import FACULTY_ROLES, MemberRole, Membership, MemberStatus
 from plana.directory.users import User
@@ -10,6 +12,14 @@ from plana.enrollment.members.schemas import RoleAssignment
 from plana.enrollment.revocation import revoke_invitations
 from plana.feedback.attendings.service import admit_faculty, release_faculty
 from plana.notifications.preferences import reopen_offer
+
+# By the next role. A promotion to director has no event, because a restore repeats only losses of access.
+ROLE_END_EVENT_KINDS = {
+    None: EventKind.MEMBER_REMOVED,
+    MemberRole.FELLOW: EventKind.ROLE_CHANGED_TO_FELLOW,
+    MemberRole.ATTENDING: EventKind.ROLE_CHANGED_TO_ATTENDING,
+    MemberRole.COORDINATOR: EventKind.ROLE_CHANGED_TO_COORDINATOR,
+}
 
 
 def end_role(member: Membership, next_role: MemberRole | None) -> None:
@@ -20,6 +30,7 @@ def end_role(member: Membership, next_role: MemberRole | None) -> None:
     if member.role in FACULTY_ROLES and next_role not in FACULTY_ROLES:
         release_faculty(member)
     if next_role != MemberRole.DIRECTOR:
+        record_event(ROLE_END_EVENT_KINDS[next_role], member.id)
         # An invitation to a second address of their own would give them back the access that they are losing.
         revoke_invitations(
             member.program_id, Invitation.inviter_id == member.user_id, Invitation.role != MemberRole.FELLOW

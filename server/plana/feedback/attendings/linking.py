@@ -6,6 +6,8 @@ from sqlalchemy import ColumnElement, and_, select
 
 from plana.core.database import db
 from plana.core.errors import ApiError, FieldError, NotFoundError
+from plana.core.events.kinds import EventKind
+from plana.core.events.recording import record_event
 from plana.directory.faculty import NameVariation
 from plana.directory.memberships import Membership
 from plana.directory.names import normalize_name
@@ -83,5 +85,6 @@ def unlink_name(program_id: UUID, variation_id: UUID) -> None:
     clock = lock_program(program_id)
     variation = load_variation(program_id, variation_id)
     db.session.delete(variation)
+    record_event(EventKind.NAME_UNLINKED, variation_id)
     clock.update_rows(Case, build_name_condition(program_id, variation.variant), {"attending_member_id": None})
     reroute_program(clock, program_id)

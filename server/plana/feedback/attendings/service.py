@@ -6,6 +6,8 @@ from sqlalchemy import delete, select, update
 
 from plana.core.database import db
 from plana.core.dates import get_now
+from plana.core.events.kinds import EventKind
+from plana.core.events.recording import record_event
 from plana.directory.faculty import IS_CLAIMABLE, IS_NAME_ONLY, FacultyAdmission, NameVariation
 from plana.directory.invitations import IS_OPEN_INVITATION, Invitation
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
@@ -117,3 +119,4 @@ def remove_accountless_attending(program_id: UUID, member_id: UUID) -> None:
     member = get_faculty_member(program_id, member_id, IS_NAME_ONLY)
     detach_faculty(member)
     db.session.delete(member)
+    record_event(EventKind.MEMBER_REMOVED, member_id)
