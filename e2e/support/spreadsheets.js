@@ -1,5 +1,6 @@
 const moment = require('moment');
 const Papa = require('papaparse');
+const {buildWorkbook} = require('../../testing/spreadsheets/workbook');
 const {pressButton} = require('./actions');
 
 const DEMO_TIME_ZONE = 'America/Chicago';
@@ -37,10 +38,19 @@ function buildSpreadsheet(rowCount, firstRows = []) {
   return Papa.unparse(rows);
 }
 
-/** Chooses a file on Import cases. `content` is a string or a Buffer. */
+/** Returns an .xlsx file with a sheet for each CSV text in `textsBySheetName`. */
+const convertToWorkbook = (textsBySheetName) =>
+  buildWorkbook(
+    Object.fromEntries(Object.entries(textsBySheetName).map(([name, text]) => [name, Papa.parse(text).data])),
+  );
+
+/** Chooses a file on Import cases. `content` is a string or bytes. */
 async function chooseFile(page, content, name = 'Fellowship log.csv') {
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose a CSV file')]);
-  await fileChooser.setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(content)});
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, 'Choose a spreadsheet'),
+  ]);
+  await fileChooser.setFiles({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
 }
 
-module.exports = {buildSpreadsheet, chooseFile, listFellowshipDates};
+module.exports = {buildSpreadsheet, chooseFile, convertToWorkbook, listFellowshipDates};

@@ -17,7 +17,7 @@ export async function pressAndWait(name) {
 export async function chooseFile(services, text, fileFields) {
   const file = buildPickedFile(text, fileFields);
   services.files.pickFile.mockResolvedValue(file);
-  await pressAndWait('Choose a CSV file');
+  await pressAndWait('Choose a spreadsheet');
   return file;
 }
 

@@ -3,15 +3,24 @@ import {addDays, toCalendarDate} from '../calendar/dates';
 
 /**
  * The calendar date that a cell means in each day/month order, or null if it has none in that order.
- * `separator` is set if the cell is numeric with the year last, which is the only form that depends on the order.
+ * `separator` is set if the cell is numeric and does not start with the year, the only form that depends on the order.
+ * With `lacksYear`, the dates are in PLACEHOLDER_YEAR.
  *
- * @typedef {{text: string, monthFirst: ?string, dayFirst: ?string, separator?: string}} DateCell
+ * @typedef {{text: string, monthFirst: ?string, dayFirst: ?string, separator?: string, lacksYear?: boolean}} DateCell
  */
 
-const MAX_DATE_LENGTH = 64;
+const MAX_DATE_LENGTH = 80;
 const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+/;
 const TIME_SUFFIX =
-  /(?:t|,? (?:at )?)\d{1,2}(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[ap]\.?m\.?)?| ?[ap]m)(?: ?(?:z|utc|gmt|[a-z]{2,3}t))?(?: ?[+-]\d\d(?::?\d\d)?)?$/;
+  /(?:t|,? (?:at )?)\d{1,2}(?::\d\d(?::\d\d(?:[.,]\d+)?)?(?: ?[ap]\.?m\.?)?| ?[ap]m)(?: ?(?:z|utc|[a-z]{1,3}t))?(?: ?[+-]\d\d?(?::?\d\d)?)?$/;
+// "(CDT)", "[America/Chicago]", "America/Chicago", "Central Daylight Time", "CDT" or "GMT-5".
+const ZONE_SUFFIX =
+  /(?: ?[([][a-z][^()[\]]*[)\]]| [a-z]+\/[a-z_]+| [a-z]+(?: standard| daylight| summer)? time| (?:[ecmp][sd]?t|bst|utc|gmt)(?:[+-][\d:]+)?)$/;
+// "Jul-26" is omitted, because a spreadsheet writes July 2026 that way.
+const WITHOUT_YEAR =
+  /^(?:\d{1,2}([-/])\d{1,2}|\d{1,2}(?:st|nd|rd|th)?[- ]?[a-z]+|[a-z]+\.? \d{1,2}(?:st|nd|rd|th)?|\d{1,2}\.\d{1,2}\.)$/;
+// A leap year, so that February 29 is valid.
+const PLACEHOLDER_YEAR = '2000';
 const YEAR_FIRST = /^(\d{4})[-/. ]+(\d{1,2}|[a-z]+)[-/. ]+(\d{1,2})\.?$/;
 const COMPACT = /^(20\d\d)(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d{1,2}) ?([-/. ]) ?(\d{1,2}) ?\2 ?(\d{4}|\d\d)$/;
@@ -51,6 +60,16 @@ function parseUnambiguousDate(dateText) {
   return null;
 }
 
+function parseFullDate(dateText) {
+  const match = dateText.match(YEAR_LAST);
+  if (match) {
+    const [, first, separator, second, year] = match;
+    return {monthFirst: buildDate(year, first, second), dayFirst: buildDate(year, second, first), separator};
+  }
+  const date = parseUnambiguousDate(dateText);
+  return {monthFirst: date, dayFirst: date};
+}
+
 /**
  * Reads the date as it is written. A time or time zone never moves it to another day.
  *
@@ -67,14 +86,12 @@ export function parseDateCell(text) {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
     .replace(WEEKDAY_PREFIX, '')
+    .replace(ZONE_SUFFIX, '')
     .replace(TIME_SUFFIX, '');
-  const match = dateText.match(YEAR_LAST);
-  if (match) {
-    const [, first, separator, second, year] = match;
-    return {text, monthFirst: buildDate(year, first, second), dayFirst: buildDate(year, second, first), separator};
-  }
-  const date = parseUnambiguousDate(dateText);
-  return {text, monthFirst: date, dayFirst: date};
+  const match = dateText.match(WITHOUT_YEAR);
+  return match
+    ? {text, ...parseFullDate(`${dateText}${match[1] ?? ' '}${PLACEHOLDER_YEAR}`), lacksYear: true}
+    : {text, ...parseFullDate(dateText)};
 }
 
 export const hasDate = ({monthFirst, dayFirst}) => monthFirst !== null || dayFirst !== null;

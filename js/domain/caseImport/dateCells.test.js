@@ -25,6 +25,12 @@ test.each([
   '14.07.2026 00:00',
   '2026-07-14T23:30:00.000Z',
   '2026-07-14 00:30:00+09:00',
+  'July 14, 2026 7:30 AM (CDT)',
+  '2026/07/14 5:41:07 PM GMT-5',
+  '2026-07-14 23:30 America/Chicago',
+  '7/14/2026 11:30 PM Central Daylight Time',
+  'Tue Jul 14 2026 23:30:00 GMT-0500 (Central Daylight Time)',
+  '7/14/2026 EST',
 ])('%s is July 14, 2026', (text) => {
   expect(readDate(text)).toBe('2026-07-14');
 });
@@ -32,7 +38,6 @@ test.each([
 test.each([
   '',
   'Total',
-  '7/14',
   'July 2026',
   'Jul-26',
   '2026',

@@ -13,3 +13,10 @@ export async function mapInChunks(items, mapItem, onProgress) {
   }
   return results;
 }
+
+/** Awaits `onProgress(fraction)` between two passes over `items`, if they are more than one chunk. */
+export const yieldBetweenPasses = (items, onProgress, fraction) =>
+  items.length > CHUNK_SIZE ? onProgress?.(fraction) : undefined;
+
+/** Returns the `onProgress` of a pass that covers the fractions from `start` to `end` of the whole task. */
+export const scaleProgress = (onProgress, start, end) => (fraction) => onProgress?.(start + fraction * (end - start));

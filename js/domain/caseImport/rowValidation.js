@@ -1,85 +1,110 @@
-import {CASE_FIELDS} from '../cases/caseFields';
-import {validateCase} from '../cases/caseValidation';
-import {DEIDENTIFICATION_MESSAGE} from '../text/deidentification';
-import {resolveGroup} from './analysis';
-import {resolveDate} from './dateCells';
+import {CASE_FIELDS, FREE_TEXT_FIELDS} from '../cases/caseFields';
+import {listEmptyFields, MAX_LENGTHS, validateRecordDate} from '../cases/caseValidation';
+import {memoizeByArgument, pickFields} from '../collections';
+import {findRowActivity, isTreatmentType} from './matching/activities';
+import {resolveGroup} from './matching/match';
+import {describeMissingDate, findRowError, parseCount, validateImportedText} from './rowErrors';
+import {quoteCell} from './textKeys';
 
 /**
- * A row after validation. If `errors` is empty, `values` are valid form values, and `options` hold their labels.
+ * A row after validation. If `errors` is empty, the row stands for `count` records: activities if it has `activity`,
+ * and otherwise cases with the form `values`. `options` hold the labels of the values.
  *
- * @typedef {{rowNumber: number, cells: object, values?: object, options?: object, errors: Record<string, string>}} CheckedRow
+ * @typedef {object} CheckedRow
+ * @property {string} key
+ * @property {object} source The row of analyzeTable.
+ * @property {object} values
+ * @property {Record<string, ?import('./matching/match').Option>} options
+ * @property {{type: string, laserType: ?string}} [activity]
+ * @property {number} count
+ * @property {Record<string, string>} errors
  */
 
-const TEXT_FIELD_LABELS = {diagnosis: 'Diagnosis', attendingName: 'Attending', patientCode: 'Patient code'};
-const EXTRA_CELLS_MESSAGE = 'This row has more cells than the others. Put quotes around text that has a comma.';
-// A control character, the replacement character, or UTF-8 that another program decoded as Windows-1252 ("MuÃ±oz").
-const ENCODING_DAMAGE = /(?!\t)\p{Cc}|\ufffd|[ÂÃ][\u0080-\u00bf]|â€/u;
-// A spreadsheet turns an unescaped "+PVD" into "#NAME?", and a long record number into "1.23457E+11".
-const SPREADSHEET_DAMAGE = /^(?:#(?:NAME\?|REF!|VALUE!|ERROR!|DIV\/0!|N\/A)|\d[.,]\d+E\+\d+)$/;
-const MAX_QUOTED_LENGTH = 60;
+const ACTIVITY_TEXT_FIELDS = ['title', 'venue'];
+/** The fields that the user can correct in a row. */
+export const ROW_FIELDS = {
+  ...CASE_FIELDS,
+  title: {label: 'Title', maxLength: 200},
+  venue: {label: 'Venue', maxLength: 200},
+};
+/** The record is complete without these, so the user can drop those that are invalid. */
+export const NOTE_FIELDS = ['privateNote', ...ACTIVITY_TEXT_FIELDS];
 
-const isDamaged = (text) => ENCODING_DAMAGE.test(text) || SPREADSHEET_DAMAGE.test(text);
-
-/** Quotes a cell for a message, and truncates a long one. */
-export function quoteCell(text) {
-  return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH).trimEnd()}…` : text}”`;
-}
-
-const describeDamage = (label, text) => `${label} ${quoteCell(text)} is garbled. Retype it in your spreadsheet.`;
-
-function getMalformedRowErrors({cells, hasExtraCells}) {
-  if (hasExtraCells) {
-    return {row: EXTRA_CELLS_MESSAGE};
-  }
-  return {
-    surgeryDate: cells.date ? `${quoteCell(cells.date)} isn’t a date. Write it like 2026-07-14.` : 'Date is required.',
-  };
-}
-
-/** The form shows `message` under its field. A row lists all its messages together, so each names its field. */
-function describeTextError(label, message) {
-  return message.startsWith(DEIDENTIFICATION_MESSAGE)
-    ? `${label} looks like it has a date or record number. ${DEIDENTIFICATION_MESSAGE}`
-    : `${label} is too long. ${message}`;
-}
-
-/**
- * Validates a row of analyzeTable with the user's answers.
- *
- * @returns {CheckedRow}
- */
-export function checkRow(row, {dateOrder, choices}, {fellowship, today}) {
-  const {rowNumber, cells} = row;
-  if (row.isMalformed) {
-    return {rowNumber, cells, errors: getMalformedRowErrors(row)};
-  }
-  const options = {};
+function buildValues({cells, date, eye}, options) {
   const values = {
-    surgeryDate: resolveDate(row.dateCell, dateOrder),
-    diagnosis: cells.diagnosis,
+    ...pickFields(cells, ['diagnosis', 'patientCode', ...ACTIVITY_TEXT_FIELDS]),
+    surgeryDate: date,
+    stepKeys: options.procedureId?.stepKeys ?? [],
     attendingName: cells.attending,
-    patientCode: cells.patientCode,
+    eye,
+    complicationKeys: [],
+    privateNote: cells.note,
   };
-  for (const group of row.groups) {
-    options[group.field] = resolveGroup(group, choices);
-    values[group.field] = options[group.field]?.value ?? null;
+  for (const field of Object.keys(options)) {
+    values[field] = options[field]?.value ?? null;
+  }
+  return values;
+}
+
+function describeEmptyField(field, row, choices) {
+  const {label} = CASE_FIELDS[field];
+  const group = row.groups[field];
+  if (!group?.text) {
+    return `${label} is required.`;
+  }
+  return `${label} ${quoteCell(group.text)} ${group.key in choices ? 'is skipped' : 'isn’t matched'}.`;
+}
+
+/**
+ * Returns `checkRow(row)`, which validates a row of analyzeTable and returns a CheckedRow. `choices` are options by
+ * group key. `rowEdits` are `{options, isExcluded}` by row key, and take precedence.
+ */
+export function createRowChecker({choices, rowEdits, dropsInvalidNotes}, {fellowship, today}) {
+  const validateDate = memoizeByArgument((date) => validateRecordDate(date, fellowship, today));
+  const getTextValidator = memoizeByArgument((field) =>
+    memoizeByArgument((text) => validateImportedText(text, ROW_FIELDS[field])),
+  );
+
+  function listErrors(row, {values, options, activity}) {
+    // A row without a date is often a heading or a total, so its other empty cells are not worth a message.
+    if (!values.surgeryDate) {
+      return [['surgeryDate', describeMissingDate(row)]];
+    }
+    const hasRole = !activity || (isTreatmentType(activity.type) && Boolean(row.cells.role));
+    const emptyFields = listEmptyFields(values).filter((field) => !activity || (field === 'role' && hasRole));
+    const textFields = (activity ? ACTIVITY_TEXT_FIELDS : FREE_TEXT_FIELDS).filter((field) => values[field]);
+    const newName = options.procedureId?.isNew && options.procedureId.procedure.name;
+    const isAssistedActivity = activity && hasRole && values.role === 'assisting';
+    return [
+      ...emptyFields.map((field) => [field, describeEmptyField(field, row, choices)]),
+      ...textFields.map((field) => [field, getTextValidator(field)(values[field])]),
+      ['surgeryDate', validateDate(values.surgeryDate)],
+      [
+        'procedureId',
+        newName && validateImportedText(newName, {label: 'Procedure', maxLength: MAX_LENGTHS.procedureName}),
+      ],
+      [
+        'procedureId',
+        isAssistedActivity && 'An activity counts as primary. Choose a procedure to import this as assisting.',
+      ],
+    ].filter(([, message]) => message);
   }
 
-  const errors = validateCase(values, {fellowship, today});
-  for (const [field, label] of Object.entries(TEXT_FIELD_LABELS)) {
-    if (values[field] && errors[field]) {
-      errors[field] = describeTextError(label, errors[field]);
-    } else if (values[field] && isDamaged(values[field])) {
-      errors[field] = describeDamage(label, values[field]);
+  return function checkRow(row) {
+    const edit = rowEdits[row.key];
+    const options = {};
+    for (const group of Object.values(row.groups)) {
+      options[group.field] = resolveGroup(group, choices);
     }
-  }
-  for (const {field, text} of row.groups) {
-    const option = options[field];
-    if (text && !option) {
-      errors[field] = `${CASE_FIELDS[field].label} ${quoteCell(text)} isn’t matched.`;
-    } else if (option?.isNew && isDamaged(option.label)) {
-      errors[field] = describeDamage(CASE_FIELDS[field].label, option.label);
+    Object.assign(options, edit?.options);
+    const values = buildValues(row, options);
+    for (const field of dropsInvalidNotes ? NOTE_FIELDS : []) {
+      values[field] = getTextValidator(field)(values[field]) ? '' : values[field];
     }
-  }
-  return {rowNumber, cells, values, options, errors};
+    const count = parseCount(row.cells, options.procedureId);
+    const activity = findRowActivity({cells: row.cells, operation: options.procedureId, role: values.role, count});
+    const rowError = edit?.isExcluded ? 'You left this row out.' : findRowError(row);
+    const errors = rowError ? {row: rowError} : Object.fromEntries(listErrors(row, {values, options, activity}));
+    return {key: row.key, source: row, values, options, activity, count, errors};
+  };
 }

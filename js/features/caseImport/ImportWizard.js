@@ -4,23 +4,24 @@ import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {ColumnsStep} from './ColumnsStep';
 import {ProgressStep} from './ProgressStep';
 import {ResultStep} from './ResultStep';
-import {ReviewStep} from './ReviewStep';
+import {BucklesStep} from './review/BucklesStep';
+import {ReviewStep} from './review/ReviewStep';
 import {useImportWizard} from './useImportWizard';
-import {ValuesStep} from './ValuesStep';
+import {ValuesStep} from './values/ValuesStep';
 
 const STEP_COMPONENTS = {
   columns: ColumnsStep,
   values: ValuesStep,
   review: ReviewStep,
-  saved: ResultStep,
-  failed: ResultStep,
+  buckles: BucklesStep,
+  result: ResultStep,
 };
-const PREVIOUS_STEPS = {values: 'columns', review: 'values'};
+const PREVIOUS_STEPS = {values: 'columns', review: 'values', buckles: 'review'};
 // The header and Android's Back button dispatch GO_BACK, and the iOS swipe dispatches POP.
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-/** Leads from a parsed `table` to saved cases. `onClose` returns to choosing a file. */
-export function ImportWizard({fileName, table, onClose}) {
+/** Leads from a parsed `table` to saved cases. `onClose` returns to choosing a `sourceType`: 'file' or 'sheet'. */
+export function ImportWizard({fileName, table, sourceType, onClose}) {
   const navigation = useNavigation();
   const wizard = useImportWizard(table);
   const [exitAction, setExitAction] = useState(null);
@@ -33,7 +34,7 @@ export function ImportWizard({fileName, table, onClose}) {
       return;
     }
     if (BACK_ACTION_TYPES.includes(action.type) && wizard.step in PREVIOUS_STEPS) {
-      wizard.returnToStep(PREVIOUS_STEPS[wizard.step]);
+      wizard.openStep(PREVIOUS_STEPS[wizard.step]);
     } else if (wizard.hasAnswers) {
       setExitAction(action);
     } else {
@@ -43,7 +44,7 @@ export function ImportWizard({fileName, table, onClose}) {
 
   return (
     <>
-      <Step fileName={fileName} table={table} wizard={wizard} onClose={onClose} />
+      <Step fileName={fileName} table={table} sourceType={sourceType} wizard={wizard} onClose={onClose} />
       {exitAction && (
         <ConfirmSheet
           title="Discard this import?"

@@ -1,57 +1,63 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {getErrorMessage} from '../../api/ApiError';
 import {Button} from '../../components/controls/Button';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/status/EmptyState';
+import {countRecords} from '../../domain/caseImport/preview';
 import {formatCount, formatNumber} from '../../domain/text/formatting';
 import {SyncBanner} from '../syncStatus/SyncBanner';
-import {selectImportedCaseCount} from './importSelectors';
+import {selectImportedCounts} from './importSelectors';
+import {formatRecordCounts, sumRecordCounts} from './recordCounts';
 import {UndoImportSheet} from './UndoImportSheet';
 
-function describeSuccess({ready, duplicates, problems}, savedCount) {
-  // Sync can add a ready row to the log between the preview and the confirmation.
-  const duplicateCount = duplicates.length + ready.length - savedCount;
+function describeSuccess({duplicates, problems}, savedCounts) {
   const sentences = [
     'Your totals and requirements are up to date.',
-    duplicateCount > 0 && `${formatCount(duplicateCount, 'row was', 'rows were')} already in your log.`,
-    problems.length > 0 &&
-      `${formatCount(problems.length, 'row with a problem was', 'rows with problems were')} skipped.`,
+    duplicates.length > 0 && `${formatCount(duplicates.length, 'row was', 'rows were')} already in your log.`,
+    problems.length > 0 && `${formatCount(problems.length, 'row was', 'rows were')} skipped.`,
   ];
   return {
     icon: 'check',
     tone: 'success',
-    title: `${formatCount(savedCount, 'case')} imported`,
+    title: `${formatRecordCounts(savedCounts)} imported`,
     message: sentences.filter(Boolean).join(' '),
   };
 }
 
-function describeFailure({ready}, savedCount) {
+function describeFailure({ready}, savedCount, error) {
   return {
     icon: 'alert-circle-outline',
     tone: 'error',
     title:
-      savedCount > 0 ? `${formatNumber(savedCount)} of ${formatCount(ready.length, 'case')} saved` : 'No cases saved',
-    message: 'The import couldn’t finish on this device. Free up space and try again. No case is added twice.',
+      savedCount > 0
+        ? `${formatNumber(savedCount)} of ${formatRecordCounts(countRecords(ready))} saved`
+        : 'Nothing saved',
+    message: `${getErrorMessage(error)} Nothing is added twice.`,
   };
 }
 
-export function ResultStep({wizard: {step, preview, importBatchId, confirmImport}, onClose}) {
+export function ResultStep({sourceType, wizard: {preview, batch, saveError, confirmImport}, onClose}) {
   const openScreen = useOpenScreen();
-  const savedCount = useSelector((state) => selectImportedCaseCount(state, importBatchId));
+  const savedCounts = useSelector((state) => selectImportedCounts(state, batch.id));
+  const savedCount = sumRecordCounts(savedCounts);
   const [isUndoOpen, setIsUndoOpen] = useState(false);
-  const hasFailed = step === 'failed';
-  const content = hasFailed ? describeFailure(preview, savedCount) : describeSuccess(preview, savedCount);
+  const content = saveError ? describeFailure(preview, savedCount, saveError) : describeSuccess(preview, savedCounts);
+  const destination =
+    savedCounts.caseCount === 0 && savedCount > 0
+      ? {label: 'View activities', name: 'Activity'}
+      : {label: 'View cases', name: 'Cases'};
   return (
     <Screen title="Import cases">
       <SyncBanner />
       <EmptyState {...content}>
-        {hasFailed ? (
+        {saveError ? (
           <Button label="Try again" icon="refresh" onPress={confirmImport} />
         ) : (
           <>
-            <Button label="View cases" onPress={() => openScreen('Cases')} />
-            <Button label="Import another file" variant="outlined" onPress={onClose} />
+            <Button label={destination.label} onPress={() => openScreen(destination.name)} />
+            <Button label={`Import another ${sourceType}`} variant="outlined" onPress={onClose} />
           </>
         )}
         {savedCount > 0 && (
@@ -60,8 +66,7 @@ export function ResultStep({wizard: {step, preview, importBatchId, confirmImport
       </EmptyState>
       {isUndoOpen && (
         <UndoImportSheet
-          importBatchId={importBatchId}
-          caseCount={savedCount}
+          batch={{...savedCounts, id: batch.id}}
           onUndone={onClose}
           onDismiss={() => setIsUndoOpen(false)}
         />

@@ -1,27 +1,27 @@
 import {useDispatch} from 'react-redux';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {useToast} from '../../components/status/Toast';
-import {formatCount} from '../../domain/text/formatting';
 import {undoImport} from './importActions';
+import {formatRecordCounts} from './recordCounts';
 
-export function UndoImportSheet({importBatchId, caseCount, onUndone, onDismiss}) {
+export function UndoImportSheet({batch, onUndone, onDismiss}) {
   const dispatch = useDispatch();
   const showToast = useToast();
-  const caseCountText = formatCount(caseCount, 'case');
+  const countText = formatRecordCounts(batch);
 
-  async function removeCases() {
-    await dispatch(undoImport(importBatchId));
-    showToast({message: `${caseCountText} removed`});
+  async function removeRecords() {
+    await dispatch(undoImport(batch.id));
+    showToast({message: `${countText} removed`});
     onUndone?.();
   }
 
   return (
     <ConfirmSheet
       title="Undo this import?"
-      message="Its cases leave your log, with any edits or feedback added since. Your other cases stay."
-      confirmLabel={`Remove ${caseCountText}`}
+      message="Everything it added leaves your log, with any edits or feedback added since. The rest of your log stays."
+      confirmLabel={`Remove ${countText}`}
       isDestructive
-      onConfirm={removeCases}
+      onConfirm={removeRecords}
       onDismiss={onDismiss}
     />
   );

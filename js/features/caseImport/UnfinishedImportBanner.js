@@ -1,22 +1,23 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Banner} from '../../components/status/Banner';
-import {formatCount, formatNumber} from '../../domain/text/formatting';
+import {formatNumber} from '../../domain/text/formatting';
 import {dismissUnfinishedImport} from './importActions';
-import {selectImportedCaseCount, selectUnfinishedImport} from './importSelectors';
+import {selectImportedCounts, selectUnfinishedImport} from './importSelectors';
+import {formatRecordCounts, sumRecordCounts} from './recordCounts';
 
 /** Reports an import that saved only some of its cases, such as when the app was terminated during it. */
 export function UnfinishedImportBanner() {
   const dispatch = useDispatch();
   const unfinishedImport = useSelector(selectUnfinishedImport);
   const savedCount = useSelector((state) =>
-    unfinishedImport ? selectImportedCaseCount(state, unfinishedImport.importBatchId) : 0,
+    unfinishedImport ? sumRecordCounts(selectImportedCounts(state, unfinishedImport.importBatchId)) : 0,
   );
   const [dismissBanner] = useAsyncAction(() => dispatch(dismissUnfinishedImport()));
-  if (savedCount === 0 || savedCount >= unfinishedImport.caseCount) {
+  if (savedCount === 0 || savedCount >= sumRecordCounts(unfinishedImport)) {
     return null;
   }
-  const countText = `${formatNumber(savedCount)} of ${formatCount(unfinishedImport.caseCount, 'case')}`;
+  const countText = `${formatNumber(savedCount)} of ${formatRecordCounts(unfinishedImport)}`;
   return (
     <Banner
       tone="warning"

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildCase, buildRecord} from '../../../testing/fixtures';
+import {buildActivity, buildCase, buildRecord} from '../../../testing/fixtures';
 import {launchApp, pressButton, runAndFlush} from '../../../testing/renderApp';
 import {buildCsv} from '../../../testing/spreadsheets';
 import {chooseFile, continueToReview, openImport, pressAndWait} from '../../../testing/spreadsheets/openImport';
@@ -63,6 +63,16 @@ describe('saving', () => {
     expect(writesBeforeUpload).toContain('Last row');
   });
 
+  test('a case that syncs after the review is not saved again', async () => {
+    const {services, syncStore, listUploaded} = await openImport(buildCsv([{}, {}]));
+    await continueToReview();
+    await runAndFlush(() => services.connectivity.setOnline(false));
+    syncStore.writeRecords({cases: [buildCase()]});
+    await runAndFlush(() => services.connectivity.setOnline(true));
+    await pressAndWait('Import 2 cases');
+    expect(listUploaded('cases')).toHaveLength(2);
+  });
+
   test('an offline import uploads on reconnection', async () => {
     const {services, listUploaded} = await openImport(EXPORT_TEXT);
     await runAndFlush(() => services.connectivity.setOnline(false));
@@ -77,6 +87,29 @@ describe('saving', () => {
     screen.unmount();
     await launchApp(services, 'log');
     expect(screen.getByRole('radio', {name: 'Primary'})).not.toBeChecked();
+  });
+});
+
+describe('activities', () => {
+  async function importLasers(records) {
+    const app = await openImport('Date,Procedure,Count\n2026-07-14,PRP,2', {records});
+    await continueToReview();
+    await pressAndWait('Import 2 activities');
+    return app;
+  }
+
+  test('a count becomes that many activities', async () => {
+    const {listUploaded} = await importLasers();
+    expect(listUploaded('activities')).toMatchObject(
+      Array(2).fill({type: 'laser', laserType: 'prp', date: '2026-07-14'}),
+    );
+  });
+
+  test('undo removes them, and leaves other activities', async () => {
+    const {listUploaded} = await importLasers({activities: [buildActivity({id: 'logged'})]});
+    await pressButton('Undo import');
+    await pressButton('Remove 2 activities');
+    expect(listUploaded('activities')).toMatchObject([{id: 'logged'}]);
   });
 });
 

@@ -3,9 +3,9 @@ import {groupItems} from '../../domain/collections';
 import {selectToday} from '../../state/deviceSlice';
 import {selectUserValue} from '../../storage/userValues';
 import {selectAttendings, selectCatalog, selectFellowship} from '../../sync/accountSelectors';
-import {selectCases, selectProcedureLookup, selectProcedures} from '../../sync/recordSelectors';
+import {selectActivities, selectCases, selectProcedureLookup, selectProcedures} from '../../sync/recordSelectors';
 
-/** Holds `{importBatchId, caseCount}` from before an import's first write until after its last. */
+/** Holds `{importBatchId, caseCount, activityCount}` from before an import's first write until after its last. */
 export const UNFINISHED_IMPORT_KEY = 'local/unfinishedImport';
 
 /** Includes archived locations, because past cases took place there. */
@@ -24,22 +24,37 @@ export function getImportContext(state) {
     locations: selectProgramLocations(state),
     attendings: selectAttendings(state, fellowship.programId),
     cases: selectCases(state),
+    activities: selectActivities(state),
   };
 }
 
-/** `{id, cases}` for each import that still has cases in the log, latest first. */
-export const selectImportBatches = createSelector([selectCases], (allCases) => {
-  const importedCases = allCases.filter((record) => record.importBatchId);
+function summarizeBatch(id, records) {
+  const dates = records.map((record) => record.surgeryDate ?? record.date).sort();
+  const caseCount = records.filter((record) => record.surgeryDate).length;
+  const importedAt = records[0].loggedAt ?? records[0].createdAt;
+  return {
+    id,
+    caseCount,
+    activityCount: records.length - caseCount,
+    importedAt,
+    firstDate: dates[0],
+    lastDate: dates.at(-1),
+  };
+}
+
+/** A summary of each import that still has cases or activities in the log, latest first. */
+export const selectImportBatches = createSelector([selectCases, selectActivities], (cases, activities) => {
+  const importedRecords = [...cases, ...activities].filter((record) => record.importBatchId);
   return Array.from(
-    groupItems(importedCases, (record) => record.importBatchId),
-    ([id, cases]) => ({id, cases}),
-  ).sort((first, second) => Date.parse(second.cases[0].loggedAt) - Date.parse(first.cases[0].loggedAt));
+    groupItems(importedRecords, (record) => record.importBatchId),
+    ([id, records]) => summarizeBatch(id, records),
+  ).sort((first, second) => Date.parse(second.importedAt) - Date.parse(first.importedAt));
 });
 
-const selectImportBatch = (state, importBatchId) =>
-  selectImportBatches(state).find((batch) => batch.id === importBatchId);
+const EMPTY_BATCH = {caseCount: 0, activityCount: 0};
 
-export const selectImportedCaseCount = (state, importBatchId) =>
-  selectImportBatch(state, importBatchId)?.cases.length ?? 0;
+/** Returns `{caseCount, activityCount}` for the records of an import that are in the log. */
+export const selectImportedCounts = (state, importBatchId) =>
+  selectImportBatches(state).find((batch) => batch.id === importBatchId) ?? EMPTY_BATCH;
 
 export const selectUnfinishedImport = (state) => selectUserValue(state, UNFINISHED_IMPORT_KEY);

@@ -1,25 +1,27 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useStore} from 'react-redux';
-import {v4 as createUuid} from 'uuid';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
-import {analyzeTable, hasUnresolvedValues} from '../../domain/caseImport/analysis';
-import {isPlanaExport, mapColumns} from '../../domain/caseImport/columns';
-import {buildPreview} from '../../domain/caseImport/preview';
-import {importCases} from './importActions';
+import {analyzeTable, countDecisions} from '../../domain/caseImport/analysis';
+import {isPlanaExport, mapColumns} from '../../domain/caseImport/columnMapping';
+import {buildPreview, updatePreview} from '../../domain/caseImport/preview';
+import {buildImportBatch, importRows} from './importActions';
 import {getImportContext} from './importSelectors';
 
 const waitForNextTask = () => new Promise((resolve) => setTimeout(resolve));
 
 function buildInitialState(table) {
   return {
-    /** @type {'columns' | 'values' | 'review' | 'saved' | 'failed'} */
+    /** @type {'columns' | 'values' | 'review' | 'buckles' | 'result'} */
     step: 'columns',
-    importBatchId: createUuid(),
-    mapping: mapColumns(table.headers),
+    batch: buildImportBatch(),
+    mapping: mapColumns(table),
+    answers: {},
     choices: {},
-    chosenDateOrder: null,
+    rowEdits: {},
+    dropsInvalidNotes: false,
     analysis: null,
     preview: null,
+    saveError: null,
     hasAnswers: false,
   };
 }
@@ -30,70 +32,89 @@ export function useImportWizard(table) {
   const [state, setState] = useState(() => buildInitialState(table));
   const [progress, setProgress] = useState(null);
   const updateState = (changes) => setState((current) => ({...current, ...changes}));
+  const getContext = () => getImportContext(store.getState());
 
-  const [runTransition] = useAsyncAction(async (computeChanges) => {
+  /** Applies `changes`, then each of `passes`, which resolves to the next state. */
+  const [runTransition] = useAsyncAction(async (changes, ...passes) => {
     try {
-      updateState(await computeChanges());
+      let nextState = {...state, ...changes};
+      for (const runPass of passes) {
+        nextState = await runPass(nextState);
+      }
+      setState(nextState);
     } finally {
       setProgress(null);
     }
   }, 'Couldn’t check this file. Choose it again.');
+  const applyAnswer = (changes, ...passes) => runTransition({...changes, hasAnswers: true}, ...passes);
 
   const createProgressReporter = (label) => (fraction) => {
     setProgress({label, fraction});
     return waitForNextTask();
   };
-  const getDateOrder = (analysis) => state.chosenDateOrder ?? analysis?.dateOrder;
 
-  async function matchValues(mapping) {
-    const context = getImportContext(store.getState());
-    const analysis = await analyzeTable(table, mapping, context, createProgressReporter('Reading rows'));
-    return {step: 'values', mapping, analysis};
+  async function readRows(current) {
+    return {
+      ...current,
+      analysis: await analyzeTable(table, current, getContext(), createProgressReporter('Reading rows')),
+    };
   }
 
-  async function checkRows({mapping, analysis}) {
-    const answers = {dateOrder: getDateOrder(analysis), choices: state.choices};
-    const context = getImportContext(store.getState());
-    const preview = await buildPreview(analysis, answers, context, createProgressReporter('Checking rows'));
-    return {step: 'review', mapping, analysis, preview};
+  async function checkRows(current) {
+    const preview = await buildPreview(
+      current.analysis,
+      current,
+      getContext(),
+      createProgressReporter('Checking rows'),
+    );
+    return {...current, step: 'review', preview};
   }
 
-  async function skipAnsweredSteps() {
-    const changes = await matchValues(state.mapping);
-    return hasUnresolvedValues(changes.analysis) ? changes : checkRows(changes);
+  async function checkEditedRows(current) {
+    return {...current, preview: await updatePreview(current.preview, current, getContext())};
   }
 
-  async function saveRows() {
+  async function saveRows(current) {
     try {
-      await store.dispatch(importCases(state.preview, state.importBatchId, createProgressReporter('Saving cases')));
-      return {step: 'saved'};
-    } catch {
-      return {step: 'failed'};
+      await store.dispatch(importRows(current, createProgressReporter('Saving cases')));
+      return {...current, saveError: null};
+    } catch (saveError) {
+      return {...current, saveError};
     }
   }
 
-  const openTable = useEffectEvent(() => isPlanaExport(table.headers) && runTransition(skipAnsweredSteps));
+  const skipMatchedValues = (current) => (countDecisions(current.analysis) > 0 ? current : checkRows(current));
+  const openTable = useEffectEvent(
+    () => isPlanaExport(table.headers) && runTransition({step: 'values'}, readRows, skipMatchedValues),
+  );
   useEffect(() => {
     openTable();
   }, []);
 
+  function separateRows({key, rowNumbers}) {
+    const separateRowNumbers = [...(state.answers.separateRowNumbers ?? []), ...rowNumbers];
+    const changes = {answers: {...state.answers, separateRowNumbers}, rowEdits: {...state.rowEdits, [key]: {}}};
+    return applyAnswer(changes, readRows, checkRows);
+  }
+
   return {
     ...state,
     progress,
-    dateOrder: getDateOrder(state.analysis),
     setColumn: (column, index) =>
       updateState({
         mapping: {...state.mapping, [column]: index},
-        chosenDateOrder: column === 'date' ? null : state.chosenDateOrder,
+        answers: column === 'date' ? {} : state.answers,
         hasAnswers: true,
       }),
+    setAnswer: (key, answer) => applyAnswer({answers: {...state.answers, [key]: answer}}, readRows),
     setChoice: (group, option) => updateState({choices: {...state.choices, [group.key]: option}, hasAnswers: true}),
-    setDateOrder: (chosenDateOrder) => updateState({chosenDateOrder, hasAnswers: true}),
-    returnToStep: (step) => updateState({step}),
-    confirmColumns: () => runTransition(() => matchValues(state.mapping)),
-    confirmValues: () => runTransition(() => checkRows(state)),
-    dropPatientCodes: () =>
-      runTransition(async () => checkRows(await matchValues({...state.mapping, patientCode: null}))),
-    confirmImport: () => runTransition(saveRows),
+    editRows: (editsByKey) => applyAnswer({rowEdits: {...state.rowEdits, ...editsByKey}}, checkEditedRows),
+    separateRows,
+    dropPatientCodes: () => applyAnswer({mapping: {...state.mapping, patientCode: null}}, readRows, checkRows),
+    dropInvalidNotes: () => applyAnswer({dropsInvalidNotes: true}, checkRows),
+    openStep: (step) => updateState({step}),
+    confirmColumns: () => runTransition({step: 'values'}, readRows),
+    confirmValues: () => runTransition({}, checkRows),
+    confirmImport: () => runTransition({step: 'result'}, saveRows),
   };
 }

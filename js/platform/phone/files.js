@@ -1,3 +1,4 @@
+/* global atob */
 import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {Mutex} from 'async-mutex';
 import {Platform} from 'react-native';
@@ -59,6 +60,13 @@ async function copyToCache(uri) {
   throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
 }
 
+async function readWorkbook(path) {
+  const bytes = Uint8Array.from(atob(await RNFS.readFile(path, 'base64')), (character) => character.charCodeAt(0));
+  // Required here, so that the workbook libraries are not evaluated at startup.
+  const {parseWorkbook} = require('../../domain/caseImport/files/workbook');
+  return parseWorkbook(bytes);
+}
+
 /** The receiving app may read a file after the share sheet closes, so exports stay until clearExports runs. */
 export const files = {
   async shareFile({fileName, mimeType, content, encoding = 'utf8'}) {
@@ -92,6 +100,7 @@ export const files = {
         name: pickedDocument.name ?? 'Spreadsheet',
         byteCount: size,
         readText: () => RNFS.readFile(path, 'utf8'),
+        readWorkbook: () => readWorkbook(path),
         removeCopy,
       };
     } catch (error) {

@@ -1,5 +1,6 @@
 // The libraries' JavaScript runs unchanged. Only their native modules are stand-ins.
 import {NativeModules, Platform} from 'react-native';
+import {buildWorkbook} from '../../../testing/spreadsheets/workbook';
 
 const COPY_DIRECTORY = '/app data/cache/5f2c';
 const PICKED_URI = 'file:///inbox/My%20log.csv';
@@ -42,6 +43,12 @@ test('reads the copy as UTF-8', async () => {
   const file = await files.pickFile();
   expect(await file.readText()).toBe('Muñoz');
   expect(nativeFileSystem.readFile).toHaveBeenCalledWith('/app data/cache/5f2c/import');
+});
+
+test('reads the copy as a workbook', async () => {
+  setFileContent(buildWorkbook({Log: [['Muñoz']]}));
+  const file = await files.pickFile();
+  expect(await file.readWorkbook()).toEqual([{name: 'Log', rows: [['Muñoz']]}]);
 });
 
 test('readText rejects text in another encoding', async () => {

@@ -1,3 +1,5 @@
+import {ImportFileError} from '../../domain/caseImport/files/ImportFileError';
+
 const PRINT_FRAME_ID = 'print-frame';
 
 function removePrintFrame() {
@@ -18,6 +20,21 @@ async function openFileDialog() {
   });
   input.remove();
   return input.files[0] ?? null;
+}
+
+async function readWorkbook(file) {
+  const buffer = await file.arrayBuffer();
+  const worker = new Worker(/* webpackChunkName: "workbook" */ new URL('./filesWorker.js', import.meta.url));
+  const {sheets, errorCode} = await new Promise((resolve) => {
+    worker.addEventListener('message', ({data}) => resolve(data));
+    worker.addEventListener('error', () => resolve({errorCode: 'reader_unavailable'}));
+    worker.postMessage(buffer, [buffer]);
+  });
+  worker.terminate();
+  if (errorCode) {
+    throw new ImportFileError(errorCode);
+  }
+  return sheets;
 }
 
 export const files = {
@@ -57,6 +74,7 @@ export const files = {
         name: file.name,
         byteCount: file.size,
         readText: async () => new TextDecoder('utf-8', {fatal: true}).decode(await file.arrayBuffer()),
+        readWorkbook: () => readWorkbook(file),
         // A browser reads the original file.
         removeCopy: async () => {},
       }

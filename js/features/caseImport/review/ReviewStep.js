@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Text} from '../../../components/content/Text';
+import {Button} from '../../../components/controls/Button';
+import {RowGroupItem} from '../../../components/layout/Card';
+import {Stack} from '../../../components/layout/Layout';
+import {Screen} from '../../../components/layout/Screen';
+import {VirtualList} from '../../../components/lists/VirtualList';
+import {EmptyState} from '../../../components/status/EmptyState';
+import {countRecords} from '../../../domain/caseImport/preview';
+import {useIsWideLayout} from '../../../theme/theme';
+import {SPACING} from '../../../theme/tokens';
+import {formatRecordCounts} from '../recordCounts';
+import {StepHeading} from '../StepHeading';
+import {PreviewFilter} from './PreviewFilter';
+import {PreviewListRow, PreviewTableHeader, PreviewTableRow} from './PreviewRows';
+import {RequirementChanges} from './RequirementChanges';
+import {ReviewNotices} from './ReviewNotices';
+import {RowSheet} from './RowSheet';
+
+// In a narrower window, the table's eight columns would break words.
+const TABLE_MIN_WIDTH = 1200;
+const EMPTY_STATES = {
+  ready: {
+    icon: 'table-off',
+    tone: 'warning',
+    title: 'Nothing to import',
+    message: 'Every row is already in your log or has a problem.',
+  },
+  duplicates: {icon: 'check', title: 'No repeats', message: 'None of these rows is in your log yet.'},
+  problems: {icon: 'check', tone: 'success', title: 'No problems', message: 'Every row passed the checks.'},
+};
+const LIST_HINTS = {
+  ready: 'Select a row to correct it or leave it out.',
+  duplicates: 'These rows are left out, so nothing counts twice. Select one to import it anyway.',
+  problems: 'These rows are left out. Select one to correct it.',
+};
+const LIST_NAMES = ['ready', 'problems', 'duplicates'];
+
+const getRowKey = ({key}) => key;
+
+export function ReviewStep({fileName, sourceType, wizard, onClose}) {
+  const {preview, confirmImport} = wizard;
+  const isWide = useIsWideLayout();
+  const {width, fontScale} = useWindowDimensions();
+  const isTable = width / fontScale >= TABLE_MIN_WIDTH;
+  const [chosenListName, setChosenListName] = useState(null);
+  const [openRowKey, setOpenRowKey] = useState(null);
+  const listName = chosenListName ?? LIST_NAMES.find((name) => preview[name].length > 0) ?? 'ready';
+  const rows = preview[listName];
+  // A correction can move the open row to another list.
+  const openRow =
+    openRowKey &&
+    [listName, ...LIST_NAMES].flatMap((name) => preview[name].find(({key}) => key === openRowKey) ?? [])[0];
+  const PreviewRow = isTable ? PreviewTableRow : PreviewListRow;
+
+  const renderItem = ({item, index}) => (
+    <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
+      {isTable && index === 0 && <PreviewTableHeader />}
+      <PreviewRow row={item} onPress={() => setOpenRowKey(item.key)} />
+    </RowGroupItem>
+  );
+  const header = (
+    <Stack style={styles.header}>
+      <StepHeading stepNumber={3} title="Review the cases" message={`Nothing from ${fileName} is saved yet.`} />
+      <PreviewFilter preview={preview} listName={listName} onChange={setChosenListName} />
+      <ReviewNotices wizard={wizard} />
+      {listName === 'ready' && rows.length > 0 && <RequirementChanges rows={rows} />}
+      {rows.length > 0 && (
+        <Text variant="caption" color="textMuted">
+          {LIST_HINTS[listName]}
+        </Text>
+      )}
+    </Stack>
+  );
+  const footer = (
+    <Stack fill style={isWide && styles.wideFooter}>
+      {preview.ready.length > 0 ? (
+        <Button label={`Import ${formatRecordCounts(countRecords(preview.ready))}`} onPress={confirmImport} />
+      ) : (
+        <Button label={`Choose another ${sourceType}`} variant="outlined" onPress={onClose} />
+      )}
+    </Stack>
+  );
+  return (
+    <Screen title="Import cases" width="full" isScrollable={false} footer={footer}>
+      <VirtualList
+        data={rows}
+        renderItem={renderItem}
+        keyExtractor={getRowKey}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<EmptyState isCompact {...EMPTY_STATES[listName]} />}
+        bottomSpace={SPACING.xl}
+      />
+      {openRow && <RowSheet row={openRow} wizard={wizard} onDismiss={() => setOpenRowKey(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingBottom: SPACING.md},
+  wideFooter: {alignItems: 'flex-end'},
+});
