@@ -40,6 +40,7 @@ function resolveTerms({terms, indicationTerms, diagnosisTerms}) {
     iol_reposition: finds('aphakia') ? 'secondary_iol' : 'iol_reposition',
     steroid: has('implant') ? 'steroid_implant' : 'steroid',
     oil_or_iol_removal: removesIol ? 'iol_removal' : 'oil_removal',
+    diagnostic: has('vitrectomy') ? 'biopsy' : 'diagnostic',
     tap_or_drainage: finds('choroidal_detachment', 'choroidal_drainage') ? 'choroidal_drainage' : 'tap',
     drainage: finds('choroidal_detachment') ? ['drainage', 'choroidal_drainage'] : 'drainage',
     // In a list of steps, as in "PPV/ERM", a finding stands for its treatment.
@@ -165,5 +166,8 @@ export function chooseOperations(reading) {
   // "RD repair" does not say how.
   const otherRepairs = !isImplied && has('detachment') ? ['Scleral buckle', 'PPV + SB', 'Pneumatic retinopexy'] : [];
   const isContradicted = has(...SEPARATE_PROCEDURES) || reading.negatedTerms.includes('vitrectomy');
-  return buildResult(choose([...names, ...otherRepairs], isCertain && isImplied && !isContradicted), true);
+  const choice = isContradicted
+    ? choose(names.slice(0, 1), false)
+    : choose([...names, ...otherRepairs], isCertain && isImplied);
+  return buildResult(choice, true);
 }

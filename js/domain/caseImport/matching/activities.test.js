@@ -34,6 +34,7 @@ test.each([
   ['Poster on PPV outcomes at the annual meeting', 'presentation'],
   ['Case report', 'publication'],
   ['B-scan', 'diagnostic'],
+  ['Diagnostics', 'diagnostic'],
   ['Lasers', 'laser'],
   ['Eylea', 'injection'],
 ])('"%s" is a %s activity', async (text, type) => {

@@ -11,6 +11,8 @@ export function toOperationOption(procedure, stepKeys = []) {
   return {value: procedure.id, label: describeOperation(procedure, stepKeys), procedure, stepKeys};
 }
 
+export const addCount = (option, count) => ({...option, count, label: `${option.label} × ${count}`});
+
 /** Returns the option for a custom procedure that is created when the import is confirmed. */
 export function toNewProcedureOption({name, category, ...fields}, stepKeys) {
   const id = getNewProcedureKey({name, category});

@@ -7,7 +7,7 @@ import {quoteCell} from '../textKeys';
 import {findActivityType, isTreatmentType, toActivityOption} from './activities';
 import {matchExportedOperation} from './exportedOperations';
 import {buildCertainMatch, buildSuggestedMatch} from './match';
-import {getOptionKey, toOperationOption} from './operationOptions';
+import {addCount, getOptionKey, toOperationOption} from './operationOptions';
 
 /** Converts the `candidates` of parseOperation to options. */
 export function listOperationOptions(candidates, procedures) {
@@ -80,7 +80,7 @@ function offerCount(match, count) {
   if (!best || count < 2) {
     return match;
   }
-  const counted = {...best, count, label: `${best.label} × ${count}`};
+  const counted = addCount(best, count);
   const type = best.activityType ?? best.procedure.category;
   if (type === 'injection' || best.activityType) {
     return {...match, candidates: [counted, best, ...others]};

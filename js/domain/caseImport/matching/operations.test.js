@@ -23,6 +23,7 @@ test.each([
   [{cpt: '67036, 66850'}, 'certain', 'PPV + lensectomy'],
   [{procedure: 'PPV/EL', diagnosis: 'VH'}, 'certain', 'PPV + focal endolaser'],
   [{procedure: 'PPV/MP'}, 'suggested', 'PPV + ERM peel'],
+  [{procedure: 'Yamane without vitrectomy'}, 'suggested', 'PPV + secondary IOL'],
   [{procedure: 'PPV x3'}, 'suggested', 'PPV'],
   [{procedure: 'PRP x3'}, 'suggested', 'PRP × 3'],
   [{procedure: 'PRP x 800 spots'}, 'certain', 'PRP'],

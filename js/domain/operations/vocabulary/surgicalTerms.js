@@ -69,7 +69,8 @@ export const SURGICAL_TERMS = {
   subretinal:
     'subretinal, sub retinal, submacular, luxturna, voretigene, voretigene neparvovec, gene therapy, srtpa, sr',
   tpa: 'tpa, rtpa, alteplase, tissue plasminogen activator, t pa',
-  biopsy: 'biopsy, diagnostic, bx, vitreous sample, vitreous sampling, cytology, fnab, fna',
+  diagnostic: 'diagnostic',
+  biopsy: 'biopsy, bx, vitreous sample, vitreous sampling, cytology, fnab, fna',
   choroidal_drainage: 'choroidal drainage, scleral window, choroidal tap',
   plaque: 'plaque, brachytherapy, i 125, i125, iodine 125, ru 106, ruthenium, ruthenium 106, plaque radiotherapy',
   exam: `eua, exam under anesthesia, examination under anesthesia, examination under anesthetic, exam under anesthetic,

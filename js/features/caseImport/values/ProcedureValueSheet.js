@@ -6,6 +6,7 @@ import {OptionRow} from '../../../components/sheets/OptionSheet';
 import {ACTIVITY_LABELS} from '../../../domain/activities/activities';
 import {toActivityOption} from '../../../domain/caseImport/matching/activities';
 import {
+  addCount,
   getOptionKey,
   toNewProcedureOption,
   toOperationOption,
@@ -48,10 +49,12 @@ export function ProcedureValueSheet({title, cells, candidates, option: currentOp
   const requirements = useSelector(selectCaseRequirements);
   const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
+  const suggestions = removeDuplicates([...candidates, currentOption].filter(Boolean), getOptionKey);
 
   function selectOption(option) {
+    const keepsCount = option && currentOption?.count && !suggestions.includes(option);
     onDismiss();
-    onSelect(option);
+    onSelect(keepsCount ? addCount(option, currentOption.count) : option);
   }
 
   if (isCreating) {
@@ -82,7 +85,7 @@ export function ProcedureValueSheet({title, cells, candidates, option: currentOp
       <Button isCompact label="Add as custom" variant="outlined" onPress={() => setIsCreating(true)} />
     </Grid>
   );
-  const suggestions = removeDuplicates([...candidates, currentOption].filter(Boolean), getOptionKey);
+
   return (
     <ProcedureSearchSheet
       title={title}
