@@ -38,7 +38,7 @@ test('a slow first download', async ({openApp}) => {
   await captureTabs(page, 'loading');
   await captureStackScreens(page, 'loading', page.getByRole('progressbar', {name: 'Loading'}));
   await page.goto('import');
-  await expect(getButton(page, 'Choose a CSV file')).toBeDisabled();
+  await expect(getButton(page, 'Choose a spreadsheet')).toBeDisabled();
   await captureScreen(page, 'import-disabled');
   await page.goto('sync');
   await expect(getText(page, 'Syncing')).toBeVisible();

@@ -62,8 +62,8 @@ import {createContext, useContext} from 'react';
  * @property {(file: {fileName, mimeType, content: string, encoding?: 'utf8' | 'base64'}) => Promise<void>} shareFile
  * @property {(document: {baseName: string, html: string}) => Promise<void>} sharePdf
  * @property {() => Promise<void>} clearExports
- * @property {() => Promise<?{name, byteCount, readText: () => Promise<string>, removeCopy: () => Promise<void>}>} pickFile
- *   `readText` rejects if the file is not UTF-8. The caller must call `removeCopy`, whether or not it reads the file.
+ * @property {() => Promise<?{name, byteCount, readText, readWorkbook, removeCopy}>} pickFile `readText()` rejects if the
+ *   file is not UTF-8. `readWorkbook()` resolves to `{name, rows}` for each sheet. The caller must call `removeCopy()`.
  */
 
 /**

@@ -1,4 +1,6 @@
 import Papa from 'papaparse';
+import {formatCredits} from '../operations/creditLabels';
+import {GROUP_LABELS} from '../operations/groups';
 import {CATEGORY_LABELS} from '../text/labels';
 import {CASE_FIELD_NAMES, CASE_FIELDS, formatFieldValue} from './caseFields';
 
@@ -21,7 +23,15 @@ const LEADING_COLUMNS = [
   buildColumn('patientCode'),
 ];
 const otherFields = CASE_FIELD_NAMES.filter((field) => !LEADING_COLUMNS.some((column) => column.field === field));
-const COLUMNS = [...LEADING_COLUMNS, ...otherFields.map((field) => buildColumn(field))];
+// Only the fellow's own export has these, from which import recreates a custom procedure.
+const CUSTOM_PROCEDURE_COLUMNS = [
+  {label: 'Custom procedure group', getText: ({procedure}) => (procedure.custom ? GROUP_LABELS[procedure.group] : '')},
+  {
+    label: 'Custom procedure counts toward',
+    getText: ({procedure}) => (procedure.custom ? formatCredits(procedure.requirementKeys) : ''),
+  },
+].map((column) => ({...column, isPrivate: true}));
+const COLUMNS = [...LEADING_COLUMNS, ...otherFields.map((field) => buildColumn(field)), ...CUSTOM_PROCEDURE_COLUMNS];
 
 /**
  * A cell that starts with one of these gets a leading apostrophe, so that a spreadsheet does not evaluate it.

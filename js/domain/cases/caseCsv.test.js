@@ -23,12 +23,12 @@ test.each(['+PVD', '=1+1', '-2', '@SUM(A1)', '=1\n+1'])(
   },
 );
 
-test('the owner’s file ends with the steps, eye, complications and private note', () => {
+test('the owner’s file has the steps, eye, complications and private note', () => {
   const row = buildRow({
     stepKeys: ['sf6', 'endolaser'],
     eye: 'left',
     complicationKeys: ['lens_touch'],
     privateNote: 'Go slower',
   });
-  expect(buildCaseCsv([row], {hasPrivateFields: true})).toMatch(/,Endolaser; SF6,Left eye,Lens touch,Go slower$/);
+  expect(buildCaseCsv([row], {hasPrivateFields: true})).toMatch(/,Endolaser; SF6,Left eye,Lens touch,Go slower,,$/);
 });
