@@ -22,16 +22,15 @@ function buildProcedureCounts(counts) {
   });
 }
 
-/** Returns the log of a fellow who is on pace and logged today. The id is the lowercase first name. */
+/** Returns the log of a fellow who is on pace and has a case today. The id is the lowercase first name. */
 export function buildFellowLog(name, {procedures = {PPV: [30], 'Scleral buckle': [10]}, fellow, ...fields} = {}) {
   const summary = {
     procedureCounts: buildProcedureCounts(procedures),
     attendingCounts: [],
     monthCounts: [],
     activityCounts: [],
-    surgeryDates: [],
+    surgeryDates: [TODAY],
     timelyDates: [],
-    lastLoggedDate: TODAY,
     ...fields,
   };
   const id = name.split(' ')[0].toLowerCase();
@@ -40,6 +39,20 @@ export function buildFellowLog(name, {procedures = {PPV: [30], 'Scleral buckle':
     period: {procedureCounts: summary.procedureCounts, attendingCounts: summary.attendingCounts},
     summary,
   };
+}
+
+/** Returns the LogHistory of `log`, with every case on `date`. */
+export function buildHistory({summary}, date = TODAY) {
+  const operations = summary.procedureCounts.flatMap(({procedureId, requirementKeys, ...counts}) =>
+    ['primary', 'assisting'].map((role) => ({
+      procedureId,
+      requirementKeys,
+      stepKeys: [],
+      role,
+      dates: Array(counts[role]).fill(date),
+    })),
+  );
+  return {operations, activities: []};
 }
 
 export function buildProgramCase(fields) {
@@ -73,8 +86,8 @@ export function buildStaffRoutes(logs, {tasks, latestCases = []} = {}) {
     'GET /oversight/fellows': ({query}) => ({...PROGRESS_CONTEXT, logs: query.group === 'current' ? logs : []}),
     'GET /oversight/insights': () => ({today: TODAY, logs}),
     'GET /oversight/cohort-report': () => ({...PROGRESS_CONTEXT, programName: FELLOWSHIP.programName, logs}),
-    [`GET ${fellowPath}`]: () => ({...PROGRESS_CONTEXT, log}),
-    [`GET ${fellowPath}/review-report`]: () => ({...PROGRESS_CONTEXT, log, answers: []}),
+    [`GET ${fellowPath}`]: () => ({...PROGRESS_CONTEXT, log, history: buildHistory(log)}),
+    [`GET ${fellowPath}/review-report`]: () => ({...PROGRESS_CONTEXT, log, history: buildHistory(log), answers: []}),
     [`POST ${fellowPath}/cases/search`]: () => ({items: [buildProgramCase()], nextCursor: null, totalCount: 1}),
     [`GET ${fellowPath}/cases/values`]: () => ({procedures: [], diagnoses: [], locations: []}),
     [`POST ${fellowPath}/cases/export`]: () => ({items: [buildProgramCase()]}),

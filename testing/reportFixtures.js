@@ -2,7 +2,7 @@ import {ALL_DATES} from '../js/domain/calendar/dateRanges';
 import {buildCohortReport} from '../js/domain/reports/cohortReport';
 import {buildReviewReport} from '../js/domain/reports/reviewReport';
 import {buildOperationView} from './fixtures';
-import {buildFellowLog, PROGRESS_CONTEXT} from './oversightFixtures';
+import {buildFellowLog, buildHistory, PROGRESS_CONTEXT} from './oversightFixtures';
 
 const MAYA_LOG = buildFellowLog('Maya Raman', {procedures: {PPV: [25], 'Scleral buckle': [20]}});
 export const ANSWER = {
@@ -20,6 +20,11 @@ export function buildCohortHtml({log = MAYA_LOG, logs = [log], range = ALL_DATES
   return buildCohortReport({...PROGRESS_CONTEXT, programName: 'Lakeside', logs}, range);
 }
 
-export function buildReviewHtml({log = MAYA_LOG, answers = [ANSWER, EARLIER_ANSWER], range = ALL_DATES} = {}) {
-  return buildReviewReport({...PROGRESS_CONTEXT, log, answers}, range);
+export function buildReviewHtml({
+  log = MAYA_LOG,
+  answers = [ANSWER, EARLIER_ANSWER],
+  range = ALL_DATES,
+  ...context
+} = {}) {
+  return buildReviewReport({...PROGRESS_CONTEXT, ...context, log, history: buildHistory(log), answers}, range);
 }

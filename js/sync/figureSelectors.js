@@ -1,6 +1,8 @@
 // The signed-in fellow's figures, computed on the device so that they work offline.
 import {createSelector} from '@reduxjs/toolkit';
+import {summarizeComplications} from '../domain/progress/complications';
 import {computeFigures} from '../domain/progress/figures';
+import {listActivityDates, listOperationDates} from '../domain/progress/logHistory';
 import {countActivities, summarizeCases} from '../domain/progress/logSummary';
 import {selectToday} from '../state/deviceSlice';
 import {selectAttendingsById, selectFellowship, selectRequirements} from './accountSelectors';
@@ -31,7 +33,25 @@ export const selectLogSummary = createSelector(
 
 const selectOwnRequirements = (state) => selectRequirements(state, selectProgramId(state));
 
-export const selectFigures = createSelector(
-  [selectLogSummary, selectOwnRequirements, selectFellowship, selectToday],
-  (summary, requirements, fellowship, today) => fellowship && computeFigures(summary, requirements, fellowship, today),
+const FIGURE_INPUTS = [selectLogSummary, selectOwnRequirements, selectFellowship, selectToday];
+const computeOwnFigures = (summary, requirements, fellowship, today, history) =>
+  fellowship && computeFigures(summary, requirements, fellowship, today, history);
+
+/** It has no curves or projections, which need another pass over the log. */
+export const selectFigures = createSelector(FIGURE_INPUTS, computeOwnFigures);
+
+const selectOperationDates = createSelector([selectFellowshipCases, selectProcedureLookup], listOperationDates);
+const selectActivityDates = createSelector([selectFellowshipActivities], listActivityDates);
+const selectLogHistory = createSelector([selectOperationDates, selectActivityDates], (operations, activities) => ({
+  operations,
+  activities,
+}));
+
+export const selectProjectedFigures = createSelector([...FIGURE_INPUTS, selectLogHistory], computeOwnFigures);
+
+export const selectComplications = createSelector(
+  [selectFellowshipCases, selectProcedureLookup, (state) => selectFigures(state).groups],
+  summarizeComplications,
 );
+
+export const selectEarlierProgramCaseCount = (state) => selectCases(state).length - selectFellowshipCases(state).length;

@@ -7,13 +7,13 @@ import {Row} from '../layout/Layout';
 export function LegendItem({color, label}) {
   const {colors} = useTheme();
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.shrink}>
       <View style={[styles.swatch, {backgroundColor: colors[color]}]} />
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.shrink}>
         {label}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({swatch: {width: 8, height: 8, borderRadius: 4}});
+const styles = StyleSheet.create({shrink: {flexShrink: 1}, swatch: {width: 8, height: 8, borderRadius: 4}});

@@ -1,18 +1,22 @@
 import {StyleSheet} from 'react-native';
+import {formatNumber} from '../../domain/text/formatting';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {useIsWideLayout} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
 import {Text} from '../content/Text';
 import {Card} from '../layout/Card';
+import {AnimatedCount} from './AnimatedCount';
 
-/** One formatted figure and its label, for a cell of a Grid. */
+/** One figure and its label, for a cell of a Grid. `value` is a count or formatted text. */
 export function StatTile({label, value, onPress}) {
+  const isCount = typeof value === 'number';
+  const text = isCount ? formatNumber(value) : value;
   const maxLength = useIsNarrowLayout() ? 4 : 5;
-  const isLong = !useIsWideLayout() && value.length > maxLength;
+  const isLong = !useIsWideLayout() && text.length > maxLength;
   return (
-    <Card label={`${value} ${label}`} onPress={onPress} style={styles.tile}>
+    <Card label={`${text} ${label}`} onPress={onPress} style={styles.tile}>
       <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={isLong && styles.longValue}>
-        {value}
+        {isCount ? <AnimatedCount count={value} /> : value}
       </Text>
       <Text variant="caption" color="textMuted">
         {label}

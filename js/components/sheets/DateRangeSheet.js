@@ -9,7 +9,15 @@ import {Sheet} from './Sheet';
 /** Chooses a `{from, to}` range from presets or by its two ends. */
 export function DateRangeSheet({value, today, onSelect, onDismiss}) {
   const [range, setRange] = useState({from: value.from, to: value.to});
-  const errors = validateRange(range);
+  const [unreadableEnds, setUnreadableEnds] = useState({});
+  const errors = validateRange(range, unreadableEnds);
+
+  const getFieldProps = (end) => ({
+    value: range[end],
+    error: errors[end],
+    onChange: (date) => setRange({...range, [end]: date}),
+    onUnreadableChange: (isUnreadable) => setUnreadableEnds((ends) => ({...ends, [end]: isUnreadable})),
+  });
 
   function selectRange(selectedRange) {
     onDismiss();
@@ -33,14 +41,8 @@ export function DateRangeSheet({value, today, onSelect, onDismiss}) {
           />
         ))}
       </Row>
-      <DateField label="From" value={range.from} error={errors.from} onChange={(from) => setRange({...range, from})} />
-      <DateField
-        label="To"
-        value={range.to}
-        hint={!range.to && 'Leave it empty to include today.'}
-        error={errors.to}
-        onChange={(to) => setRange({...range, to})}
-      />
+      <DateField label="From" {...getFieldProps('from')} />
+      <DateField label="To" hint={!range.to && 'Leave it empty to include today.'} {...getFieldProps('to')} />
     </Sheet>
   );
 }

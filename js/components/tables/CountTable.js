@@ -1,13 +1,38 @@
 import {View} from 'react-native';
 import {formatNumber} from '../../domain/text/formatting';
 import {createStyleHook} from '../../theme/theme';
-import {SPACING} from '../../theme/tokens';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {Text} from '../content/Text';
+import {Touchable} from '../controls/Touchable';
 import {Card} from '../layout/Card';
 import {Row} from '../layout/Layout';
 
-/** A card with a table of counts. Each of `rows` is `{key, label, counts}`, with one count per column label. */
-export function CountTable({title, columnLabels, rows}) {
+function CountCell({rowLabel, columnLabel, count, weight, onPress}) {
+  const styles = useStyles();
+  const label = `${columnLabel}: ${count}`;
+  if (!onPress || count === 0) {
+    return (
+      <Text role="cell" aria-label={label} weight={weight} style={styles.count}>
+        {formatNumber(count)}
+      </Text>
+    );
+  }
+  return (
+    <View role="cell" style={styles.buttonCell}>
+      <Touchable label={`${rowLabel}, ${label}`} onPress={onPress} style={styles.button}>
+        <Text weight={weight} color="primary" style={styles.count}>
+          {formatNumber(count)}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+/**
+ * A card with a table of counts. Each of `rows` is `{key, label, counts}`, with one count per column label.
+ * With `onPressCount(rowKey, columnIndex)`, each count above 0 is a button.
+ */
+export function CountTable({title, columnLabels, rows, onPressCount}) {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -35,14 +60,14 @@ export function CountTable({title, columnLabels, rows}) {
               {label}
             </Text>
             {counts.map((count, index) => (
-              <Text
+              <CountCell
                 key={columnLabels[index]}
-                role="cell"
-                aria-label={`${columnLabels[index]}: ${count}`}
+                rowLabel={label}
+                columnLabel={columnLabels[index]}
+                count={count}
                 weight={index === 0 ? 'semibold' : 'regular'}
-                style={styles.count}>
-                {formatNumber(count)}
-              </Text>
+                onPress={onPressCount && (() => onPressCount(key, index))}
+              />
             ))}
           </Row>
         ))}
@@ -55,6 +80,8 @@ const useStyles = createStyleHook(({colors}) => ({
   card: {paddingBottom: SPACING.xs},
   header: {paddingBottom: SPACING.md},
   row: {paddingVertical: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border},
+  buttonCell: {marginVertical: -SPACING.md},
+  button: {justifyContent: 'center', minHeight: MIN_TOUCH_SIZE},
   label: {flex: 1},
   count: {minWidth: 62, textAlign: 'right'},
 }));

@@ -33,14 +33,21 @@ export function listRangePresets(today) {
 
 export const isSameRange = (first, second) => first.from === second.from && first.to === second.to;
 
+export const findPreset = (range, today) => listRangePresets(today).find((preset) => isSameRange(preset.range, range));
+
 export const isInRange = (date, {from, to}) => (!from || date >= from) && (!to || date <= to);
 
-/** Returns `{from, to}` error messages, each undefined if that end is valid. */
-export function validateRange({from, to}) {
-  const validateEnd = (date) =>
-    date && (!isCalendarDate(date) || date < EARLIEST_DATE) ? 'Enter a full date.' : undefined;
+/**
+ * Returns `{from, to}` error messages, each undefined if that end is valid.
+ * `unreadableEnds` marks an end that is null because its typed text is not a date.
+ */
+export function validateRange({from, to}, unreadableEnds = {}) {
+  const validateEnd = (date, isUnreadable) =>
+    isUnreadable || (date && (!isCalendarDate(date) || date < EARLIEST_DATE))
+      ? 'Enter a full date that exists.'
+      : undefined;
   const orderError = from && to && to < from ? 'The end date can’t be before the start date.' : undefined;
-  return {from: validateEnd(from), to: validateEnd(to) ?? orderError};
+  return {from: validateEnd(from, unreadableEnds.from), to: validateEnd(to, unreadableEnds.to) ?? orderError};
 }
 
 /** "Jul 1, 2026 – Today", "Through Dec 31, 2026" or "All dates". */
@@ -53,5 +60,5 @@ export function formatRange({from, to}) {
 
 /** Like formatRange, but names a preset by its label. */
 export function describeRange(range, today) {
-  return listRangePresets(today).find((preset) => isSameRange(preset.range, range))?.label ?? formatRange(range);
+  return findPreset(range, today)?.label ?? formatRange(range);
 }

@@ -1,8 +1,7 @@
 // A program's figures for a date range, from each fellow's grouped counts.
 import {groupItems} from '../collections';
 import {formatNumber} from '../text/formatting';
-import {CATEGORY_LABELS} from '../text/labels';
-import {countBothRoles, sortByCaseCount, sumRoleCounts} from './logSummary';
+import {countBothRoles, sortByCaseCount, sumByGroup, sumRoleCounts} from './logSummary';
 
 /** "68%". Rounding never turns a part into none or all, and a `total` of 0 has no share. */
 export function formatShare(count, total) {
@@ -19,10 +18,14 @@ export function formatShare(count, total) {
 export const formatPrimaryShare = (roleCounts) => formatShare(roleCounts.primary, countBothRoles(roleCounts));
 
 /** Sums the `rows` of each key, largest first. Of several spellings, the one that sorts first is the name. */
-function mergeRows(rows, getKey, getName = (row) => row.name) {
+function mergeRows(rows, getKey) {
   const groups = groupItems(rows, getKey);
   return sortByCaseCount(
-    Array.from(groups, ([key, group]) => ({key, name: group.map(getName).sort()[0], ...sumRoleCounts(group)})),
+    Array.from(groups, ([key, group]) => ({
+      key,
+      name: group.map((row) => row.name).sort()[0],
+      ...sumRoleCounts(group),
+    })),
   );
 }
 
@@ -49,11 +52,7 @@ export function computeInsights(logs) {
 
   return {
     cases: sumRoleCounts(procedureCounts),
-    categories: mergeRows(
-      procedureCounts,
-      (row) => row.category,
-      (row) => CATEGORY_LABELS[row.category],
-    ),
+    groups: sumByGroup(procedureCounts),
     procedures: mergeRows(procedureCounts, (row) => row.procedureId),
     attendings,
     fellows: logs.map(buildFellowRow),

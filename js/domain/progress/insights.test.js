@@ -24,10 +24,11 @@ test('the totals cover all fellows', () => {
   });
 });
 
-test('a combined procedure is in one category of the case mix', () => {
-  expect(insights.categories).toEqual([
-    {key: 'PPV', name: 'PPV', primary: 5, assisting: 3},
-    {key: 'SB', name: 'SB', primary: 1, assisting: 0},
+test('a combined procedure is in one group of the case mix', () => {
+  expect(insights.groups).toEqual([
+    {key: 'vitreous', name: 'Vitreous and diabetic', primary: 4, assisting: 2},
+    {key: 'detachment', name: 'Detachment', primary: 1, assisting: 1},
+    {key: 'buckle_alone', name: 'Buckle alone', primary: 1, assisting: 0},
   ]);
 });
 

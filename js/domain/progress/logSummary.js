@@ -2,7 +2,8 @@
 import {getNextDate} from '../calendar/dates';
 import {groupItems, memoizeByArgument} from '../collections';
 import {isUnassigned, UNASSIGNED_ATTENDING} from '../feedback/unassignedCases';
-import {getRequirementKeys} from '../operations/requirementKeys';
+import {GROUP_LABELS} from '../operations/groups';
+import {attachProgramRequirements, getRequirementKeys} from '../operations/requirementKeys';
 import {normalizeName} from '../text/attendingNames';
 
 /** @typedef {{primary: number, assisting: number}} RoleCounts */
@@ -26,13 +27,24 @@ export function sumRoleCounts(rows) {
   };
 }
 
-/** Returns the RoleCounts of the cases in `procedureCounts` that count toward `requirementKey`. */
-export function countRequirementCases(procedureCounts, requirementKey) {
-  return sumRoleCounts(
-    procedureCounts.flatMap((procedure) =>
-      procedure.stepCounts.filter(({stepKeys}) => getRequirementKeys(procedure, stepKeys).includes(requirementKey)),
-    ),
+/** Returns getRequirementKeys for a row with a `procedureId` and `requirementKeys`, in a program with `requirements`. */
+export function createRequirementKeyGetter(requirements) {
+  const sharedFields = attachProgramRequirements({}, requirements);
+  return ({procedureId, requirementKeys}, stepKeys) =>
+    getRequirementKeys({...sharedFields, id: procedureId, requirementKeys}, stepKeys);
+}
+
+/** Returns `countCases(requirementKey)`: the RoleCounts of the cases in `procedureCounts` that credit that key. */
+export function createRequirementCounter(procedureCounts, requirements) {
+  const getKeys = createRequirementKeyGetter(requirements);
+  const rows = procedureCounts.flatMap((procedure) =>
+    procedure.stepCounts.map(({stepKeys, primary, assisting}) => ({
+      keys: getKeys(procedure, stepKeys),
+      primary,
+      assisting,
+    })),
   );
+  return (requirementKey) => sumRoleCounts(rows.filter(({keys}) => keys.includes(requirementKey)));
 }
 
 /** Sorts rows with a `name` by their number of cases, largest first. */
@@ -40,6 +52,12 @@ export function sortByCaseCount(rows) {
   return [...rows].sort(
     (first, second) => countBothRoles(second) - countBothRoles(first) || first.name.localeCompare(second.name),
   );
+}
+
+/** Returns a `{key, name, primary, assisting}` row for each procedure group that has a case, largest first. */
+export function sumByGroup(procedureCounts) {
+  const groups = groupItems(procedureCounts, (row) => row.group);
+  return sortByCaseCount(Array.from(groups, ([key, rows]) => ({key, name: GROUP_LABELS[key], ...sumRoleCounts(rows)})));
 }
 
 /** Returns `getAttendingKey(record)`: the linked member's id, or else the normalized typed name. */

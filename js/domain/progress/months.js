@@ -43,8 +43,9 @@ export function listMonthlyCounts(monthCounts, {start, end}, today) {
 }
 
 export function getMonthDelta(monthCounts, today) {
-  const lastMonth = addMonths(getMonth(today), -1);
-  const thisMonthCount = countBothRoles(getMonthCounts(monthCounts, getMonth(today)));
+  const thisMonth = getMonth(today);
+  const lastMonth = addMonths(thisMonth, -1);
+  const thisMonthCount = countBothRoles(getMonthCounts(monthCounts, thisMonth));
   const lastMonthCount = countBothRoles(getMonthCounts(monthCounts, lastMonth));
-  return {lastMonth, thisMonthCount, lastMonthCount, difference: thisMonthCount - lastMonthCount};
+  return {thisMonth, lastMonth, thisMonthCount, lastMonthCount, difference: thisMonthCount - lastMonthCount};
 }

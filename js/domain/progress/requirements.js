@@ -1,21 +1,14 @@
-// Progress toward a program's requirements. A `fellowship` has the calendar dates `start` and `end`.
-import {addDays, countDaysBetween} from '../calendar/dates';
-import {getRequirementKeys} from '../operations/requirementKeys';
-import {formatDate} from '../text/formatting';
-import {countRequirementCases} from './logSummary';
+// Progress toward a program's requirements.
+import {getRequirementKeys, PROGRAM_BODY} from '../operations/requirementKeys';
+import {formatNumber, joinDetails} from '../text/formatting';
+import {getExpectedCount} from './trainingDays';
 
-export const REQUIREMENT_BODIES = ['AUPO', 'ASRS'];
+export const STARTER_BODIES = ['AUPO', 'ASRS'];
+export const REQUIREMENT_BODIES = [...STARTER_BODIES, PROGRAM_BODY];
 export const STARTER_TARGETS_NOTICE = 'Starter targets, not yet confirmed by your program';
 
-const DAYS_WITHOUT_PROJECTION = 30;
 // Keeps a sum of fractions that is exactly a whole percentage from being rounded down to the one below.
 const ROUNDING_TOLERANCE = 1e-9;
-
-/** The first day of the fellowship is day 1. */
-function countFellowshipDays({start, end}, today) {
-  const totalDays = countDaysBetween(start, end) + 1;
-  return {totalDays, elapsedDays: Math.min(Math.max(countDaysBetween(start, today) + 1, 0), totalDays)};
-}
 
 export function countActivityType(summary, type) {
   return summary.activityCounts.find((row) => row.type === type)?.count ?? 0;
@@ -31,31 +24,27 @@ export function isCaseCounted(requirement, record, procedure) {
 /**
  * Returns `requirement` with:
  * - `count`, split into `caseCount` and `activityCount`, in the roles that the requirement accepts;
- * - `primaryCount`, which includes activities, and `paceGap`, by how many it is behind `expectedCount`, rounded up;
- * - `projectedDate`, when the minimum will be reached at the average rate so far, or null.
+ * - `primaryCount`, which includes activities, and `assistingCount`;
+ * - `paceGap`, by how many `primaryCount` is behind `expectedCount`, rounded up.
  */
-export function getRequirementProgress(requirement, summary, fellowship, today) {
-  const {key, minimum, role} = requirement;
-  const {totalDays, elapsedDays} = countFellowshipDays(fellowship, today);
-  const {primary, assisting} = countRequirementCases(summary.procedureCounts, key);
-  const activityCount = countActivityType(summary, key);
+export function getRequirementProgress(requirement, {primary, assisting, activityCount}, fellowship, date) {
+  const {minimum, role} = requirement;
   const caseCount = role === 'any' ? primary + assisting : primary;
   const count = caseCount + activityCount;
   const primaryCount = primary + activityCount;
-  const expectedCount = (minimum * elapsedDays) / totalDays;
+  const expectedCount = getExpectedCount(minimum, fellowship, date);
   const isMet = count >= minimum;
-  const hasProjection = !isMet && count > 0 && elapsedDays > DAYS_WITHOUT_PROJECTION && today <= fellowship.end;
   return {
     ...requirement,
     count,
     caseCount,
     activityCount,
     primaryCount,
+    assistingCount: assisting,
     expectedCount,
     isMet,
     fraction: isMet ? 1 : count / minimum,
     paceGap: Math.max(Math.ceil(expectedCount) - primaryCount, 0),
-    projectedDate: hasProjection ? addDays(today, Math.ceil(((minimum - count) * elapsedDays) / count)) : null,
   };
 }
 
@@ -65,21 +54,12 @@ export function getOverallPercent(progressList) {
   return Math.floor((100 * fractionSum) / Math.max(progressList.length, 1) + ROUNDING_TOLERANCE);
 }
 
-/** Returns the requirements that are behind pace, largest gap first. */
-export function listBehindPace(progressList) {
-  return progressList
-    .filter((progress) => progress.paceGap > 0)
-    .sort((first, second) => second.paceGap - first.paceGap);
-}
-
-export function describeProjection({isMet, count, minimum, projectedDate}, fellowship) {
-  if (isMet) {
-    return 'Met';
+/** Explains why `count` differs from a total of both roles, or from the count that pace uses. It can be empty. */
+export function describeCountedRoles({role, primaryCount, assistingCount}) {
+  if (role === 'primary') {
+    return joinDetails('As primary', assistingCount > 0 && `${formatNumber(assistingCount)} assisting not counted`);
   }
-  if (!projectedDate) {
-    return `${minimum - count} to go`;
-  }
-  // At a very low rate the year has five digits, so the dates cannot be compared as strings.
-  const isLate = projectedDate.length > fellowship.end.length || projectedDate > fellowship.end;
-  return `Projected ${formatDate(projectedDate)}${isLate ? ', after fellowship ends' : ''}`;
+  return assistingCount > 0
+    ? `Includes ${formatNumber(assistingCount)} assisting; pace counts only the ${formatNumber(primaryCount)} as primary`
+    : '';
 }

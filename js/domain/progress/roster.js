@@ -1,29 +1,33 @@
 import {parseDate} from '../calendar/dates';
-import {formatDate} from '../text/formatting';
+import {formatDate, joinDetails} from '../text/formatting';
 import {computeFigures} from './figures';
 import {getLoggingStatus} from './stoppedLogging';
+import {findLeave, hasLeftEarly} from './trainingDays';
 
 /**
- * Returns one entry per fellow: the profile with `figures`, `lastLoggedDate`, `idleDayCount` and `hasStoppedLogging`.
+ * Returns one entry per fellow: the profile with `figures`, `lastSurgeryDate`, `idleDayCount` and `hasStoppedLogging`.
  *
  * @param {import('../../api/types').Schemas['Roster']} roster
  */
 export function buildRosterEntries({logs, requirements, today}) {
   return logs.map(({fellow, summary}) => ({
     ...fellow,
-    ...getLoggingStatus(summary.lastLoggedDate, fellow, today),
-    lastLoggedDate: summary.lastLoggedDate,
+    ...getLoggingStatus(summary.surgeryDates[0], fellow, today),
+    lastSurgeryDate: summary.surgeryDates[0],
     figures: computeFigures(summary, requirements, fellow.fellowship, today),
   }));
 }
 
 const compareBy = (getValue) => (first, second) => getValue(first) - getValue(second);
 
+const compareSurgicalGaps = compareBy(({figures}) => figures.surgicalGaps[0]?.paceGap ?? 0);
+const compareMinorGaps = compareBy(({figures}) => figures.minorGaps[0]?.paceGap ?? 0);
+
 const COMPARATORS = {
   name: (first, second) => first.name.localeCompare(second.name),
   cases: compareBy(({figures}) => figures.cases.total),
   progress: compareBy(({figures}) => figures.requirementPercent),
-  paceGap: compareBy(({figures}) => figures.behindPace[0]?.paceGap ?? 0),
+  paceGap: (first, second) => compareSurgicalGaps(first, second) || compareMinorGaps(first, second),
   dailyStreak: compareBy(({figures}) => figures.dailyStreak),
   weeklyStreak: compareBy(({figures}) => figures.weeklyStreak),
   idleDayCount: compareBy(({idleDayCount}) => idleDayCount),
@@ -35,10 +39,15 @@ export function sortRosterEntries(entries, {key, isDescending}) {
   return [...entries].sort((first, second) => direction * COMPARATORS[key](first, second));
 }
 
-/** The fellow with the largest gap is first. */
-export function listFellowsBehindPace(entries) {
-  const behindPace = entries.filter(({figures}) => figures.behindPace.length > 0);
-  return sortRosterEntries(behindPace, {key: 'paceGap', isDescending: true});
+/** Every fellow whom the pace formula flags is in exactly one of the two lists. The largest gap is first. */
+export function classifyFellowsBehindPace(entries) {
+  const sortedEntries = sortRosterEntries(entries, {key: 'paceGap', isDescending: true});
+  return {
+    withSurgicalGaps: sortedEntries.filter(({figures}) => figures.surgicalGaps.length > 0),
+    withOnlyMinorGaps: sortedEntries.filter(
+      ({figures}) => figures.surgicalGaps.length === 0 && figures.minorGaps.length > 0,
+    ),
+  };
 }
 
 /** The fellow who stopped earliest is first. */
@@ -47,10 +56,15 @@ export function listStoppedFellows(entries) {
   return sortRosterEntries(stopped, {key: 'idleDayCount', isDescending: true});
 }
 
-/** "Year 2", "Starts Jul 1, 2027", "Class of 2026" or "Left Mar 3, 2026". */
-export function describeStanding({isCurrent, fellowship: {start, end, lastDate}}, today) {
+/** "Year 2", "Year 1 · On leave", "Starts Jul 1, 2027", "Class of 2026" or "Left Mar 3, 2026". */
+export function describeStanding({isCurrent, fellowship}, today) {
+  const {start, end, lastDate} = fellowship;
   if (!isCurrent) {
-    return lastDate < end ? `Left ${formatDate(lastDate)}` : `Class of ${parseDate(end).year()}`;
+    return hasLeftEarly(fellowship) ? `Left ${formatDate(lastDate)}` : `Class of ${parseDate(end).year()}`;
   }
-  return today < start ? `Starts ${formatDate(start)}` : `Year ${parseDate(today).diff(parseDate(start), 'years') + 1}`;
+  if (today < start) {
+    return `Starts ${formatDate(start)}`;
+  }
+  const yearNumber = parseDate(today).diff(parseDate(start), 'years') + 1;
+  return joinDetails(`Year ${yearNumber}`, findLeave(fellowship, today) && 'On leave');
 }

@@ -1,12 +1,14 @@
-import {clampDate, countDaysBetween} from '../calendar/dates';
+import {clampDate} from '../calendar/dates';
+import {countTrainingDays} from './trainingDays';
 
 export const STOPPED_LOGGING_DAY_COUNT = 14;
 
 /**
- * Counts the days since `lastLoggedDate`, the latest `loggedLocalDate` of a non-imported case. If that is null, it
- * counts from the later of the fellow's joining and the fellowship start.
+ * Counts the training days since `lastSurgeryDate`. Without one, it counts from the later of the fellow's joining
+ * and the fellowship start.
  */
-export function getLoggingStatus(lastLoggedDate, {joinedDate, fellowship}, today) {
-  const idleDayCount = countDaysBetween(lastLoggedDate ?? clampDate(joinedDate, fellowship.start), today);
+export function getLoggingStatus(lastSurgeryDate, {joinedDate, fellowship}, today) {
+  const lastActiveDate = lastSurgeryDate ?? clampDate(joinedDate, fellowship.start);
+  const idleDayCount = countTrainingDays(fellowship, today) - countTrainingDays(fellowship, lastActiveDate);
   return {idleDayCount, hasStoppedLogging: idleDayCount >= STOPPED_LOGGING_DAY_COUNT};
 }

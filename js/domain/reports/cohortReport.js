@@ -1,6 +1,7 @@
 import {splitIntoChunks} from '../collections';
 import {computeInsights, formatPrimaryShare, formatShare, listInsightTotals} from '../progress/insights';
 import {countBothRoles} from '../progress/logSummary';
+import {isSurgicalGap} from '../progress/pace';
 import {buildRosterEntries} from '../progress/roster';
 import {formatDate, formatNumber} from '../text/formatting';
 import {html} from './html';
@@ -41,11 +42,11 @@ function renderFellowTotals({fellows, cases}) {
   });
 }
 
-function renderCaseMix({categories, cases}) {
+function renderCaseMix({groups, cases}) {
   const total = countBothRoles(cases);
   return renderTable({
-    columns: [{label: 'Category'}, {label: ''}, ...listNumericColumns('Share', 'Cases', 'Primary share')],
-    rows: categories.map((row) => {
+    columns: [{label: 'Group'}, {label: ''}, ...listNumericColumns('Share', 'Cases', 'Primary share')],
+    rows: groups.map((row) => {
       const count = countBothRoles(row);
       return [row.name, renderBar(count / total), formatShare(count, total), count, formatPrimaryShare(row)];
     }),
@@ -53,9 +54,11 @@ function renderCaseMix({categories, cases}) {
   });
 }
 
-function renderProgressCell({count, isMet, paceGap}) {
+function renderProgressCell(progress) {
+  const {count, isMet, paceGap} = progress;
   return [
-    paceGap > 0 && html`<span class="behind">(−${formatNumber(paceGap)})</span> `,
+    paceGap > 0 &&
+      html`<span class="${isSurgicalGap(progress) ? 'behind' : 'detail'}">(−${formatNumber(paceGap)})</span> `,
     isMet && html`<span class="met">✓</span> `,
     formatNumber(count),
   ];
@@ -83,7 +86,8 @@ function renderProgressSections({logs, requirements}, progressDate) {
       renderProgressTable(tableEntries, requirements),
       renderNote(
         `Counts are cumulative to ${formatDate(progressDate)}. ✓ means met. ` +
-          'A number in parentheses is how far the primary count is behind pace.',
+          'A number in parentheses is how far the primary count is behind pace, even where assisting cases count ' +
+          'toward the minimum; a minor gap is gray. Pace excludes leave, and stops on the day that a fellow left.',
       ),
       renderStarterNotice(tableEntries[0].fellowship.requirementsConfirmed),
     ]),

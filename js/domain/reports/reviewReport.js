@@ -2,9 +2,11 @@ import {isInRange} from '../calendar/dateRanges';
 import {computeFigures} from '../progress/figures';
 import {computeInsights} from '../progress/insights';
 import {countBothRoles} from '../progress/logSummary';
-import {describeProjection} from '../progress/requirements';
+import {describePaceGap, MINOR_GAPS_NOTE} from '../progress/pace';
+import {describeProjection, RECENT_DAY_COUNT} from '../progress/projection';
+import {countLeaveDays} from '../progress/trainingDays';
 import {DELETED_AUTHOR_NAME} from '../text/attendingNames';
-import {formatDate, formatNumber, joinDetails} from '../text/formatting';
+import {formatCount, formatDate, formatNumber, joinDetails} from '../text/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../text/labels';
 import {renderAutonomy} from './autonomyChart';
 import {html} from './html';
@@ -29,18 +31,35 @@ import {formatPeriod, getProgressDate} from './reportPeriod';
 const CONCLUSIONS = ['Progressing as expected', 'Progressing, with goals below', 'Needs a focused plan'];
 const CONCLUSION_LINE_COUNT = 5;
 
-function renderGaps(figures, progressDate) {
+function renderGaps({surgicalGaps, minorGaps, hasStarted, date}) {
+  if (!hasStarted) {
+    return renderNote('The fellowship had not started by the end of this period.');
+  }
   const table = renderTable({
-    columns: [{label: 'Requirement'}, ...listNumericColumns('As primary', 'Even pace', 'Behind by')],
-    rows: figures.behindPace.map(({label, primaryCount, expectedCount, paceGap}) => [
+    columns: [{label: 'Requirement'}, ...listNumericColumns('Assisting', 'As primary', 'Even pace', 'Behind by')],
+    rows: surgicalGaps.map(({label, assistingCount, primaryCount, expectedCount, paceGap}) => [
       label,
+      assistingCount,
       primaryCount,
       Math.ceil(expectedCount),
       html`<span class="behind">${formatNumber(paceGap)}</span>`,
     ]),
-    emptyMessage: 'On pace for every requirement.',
+    emptyMessage: minorGaps.length > 0 ? 'No surgical gap of a whole case.' : 'On pace for every requirement.',
   });
-  return [table, renderNote(`Pace uses the primary count, as of ${formatDate(progressDate)}.`)];
+  const minorGapList = minorGaps.map((gap) => `${gap.label}, ${describePaceGap(gap)}`).join('; ');
+  return [
+    table,
+    minorGaps.length > 0 && renderNote(`Minor gaps: ${minorGapList}. (${MINOR_GAPS_NOTE})`),
+    renderNote(`Pace uses the primary count and excludes leave, as of ${formatDate(date)}.`),
+  ];
+}
+
+/** A minimum that only assisting cases complete is also listed as a gap, so its row says why. */
+function describeCompletion(progress, fellowship) {
+  const needsAssistingCases = progress.isMet && progress.primaryCount < progress.minimum;
+  return needsAssistingCases
+    ? `Met, counting ${formatNumber(progress.assistingCount)} assisting`
+    : describeProjection(progress, fellowship);
 }
 
 function renderProgress(figures, fellowship) {
@@ -50,13 +69,16 @@ function renderProgress(figures, fellowship) {
       renderRequirementName(progress),
       renderBar(progress.fraction),
       `${formatNumber(progress.count)} / ${formatNumber(progress.minimum)}`,
-      html`<span class="${progress.isMet ? 'met' : 'detail'}">${describeProjection(progress, fellowship)}</span>`,
+      html`<span class="${progress.isMet ? 'met' : 'detail'}">${describeCompletion(progress, fellowship)}</span>`,
     ]),
     emptyMessage: NO_REQUIREMENTS_MESSAGE,
   });
   return [
     table,
-    renderNote('Counts are cumulative. A projection continues the average daily rate so far.'),
+    renderNote(
+      'Counts are cumulative. Those marked primary leave out assisting cases, which the injection total includes. ' +
+        `A projection continues the rate of the last ${RECENT_DAY_COUNT} training days.`,
+    ),
     renderStarterNotice(fellowship.requirementsConfirmed),
   ];
 }
@@ -91,11 +113,11 @@ function renderConclusion() {
  *
  * @param {import('../../api/types').Schemas['ReviewReport']} report
  */
-export function buildReviewReport({log, requirements, answers, today}, range) {
+export function buildReviewReport({log, history, requirements, answers, today}, range) {
   const {name, fellowship} = log.fellow;
-  const progressDate = getProgressDate(range, today);
-  const figures = computeFigures(log.summary, requirements, fellowship, progressDate);
-  const {cases, categories, attendings} = computeInsights([log]);
+  const figures = computeFigures(log.summary, requirements, fellowship, getProgressDate(range, today), history);
+  const leaveDayCount = countLeaveDays(fellowship, figures.date);
+  const {cases, groups, attendings} = computeInsights([log]);
   const period = formatPeriod(range, today);
   return renderDocument({
     kind: 'Fellow review',
@@ -104,6 +126,7 @@ export function buildReviewReport({log, requirements, answers, today}, range) {
     details: [
       ['Program', fellowship.programName],
       ['Fellowship', formatPeriod({from: fellowship.start, to: fellowship.lastDate})],
+      ...(leaveDayCount > 0 ? [['Leave taken', formatCount(leaveDayCount, 'day')]] : []),
       ['Period', period],
       ['Prepared', formatDate(today)],
     ],
@@ -116,9 +139,9 @@ export function buildReviewReport({log, requirements, answers, today}, range) {
         ['Injections', figures.injections.total],
         ['Requirements', `${figures.requirementPercent}%`],
       ]),
-      renderSection('Gaps', renderGaps(figures, progressDate)),
+      renderSection('Gaps', renderGaps(figures)),
       renderSection('Requirement progress', renderProgress(figures, fellowship)),
-      renderSection('Case mix this period', renderRoleTable('Category', categories, NO_CASES_MESSAGE)),
+      renderSection('Case mix this period', renderRoleTable('Group', groups, NO_CASES_MESSAGE)),
       renderSection('Attendings this period', renderRoleTable('Attending', attendings, NO_CASES_MESSAGE)),
       answers && renderSection('Autonomy by procedure group', renderAutonomy(answers)),
       answers && renderSection('Comments this period', renderBlocks(renderComments(answers, range))),

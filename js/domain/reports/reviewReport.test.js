@@ -1,11 +1,14 @@
+import {FELLOWSHIP} from '../../../testing/fixtures';
+import {buildFellowLog} from '../../../testing/oversightFixtures';
+import {VITRECTOMY} from '../../../testing/progress';
 import {ANSWER, buildReviewHtml, removeTags} from '../../../testing/reportFixtures';
 
-test('the review lists each gap with the primary count and the expected count', () => {
-  expect(removeTags(buildReviewHtml())).toContain('Behind by Vitrectomy 25 28 3 Pace uses the primary count');
+test('the review lists each gap with the assisting, primary and expected counts', () => {
+  expect(removeTags(buildReviewHtml())).toContain('Behind by Vitrectomy 0 25 28 3 Pace uses the primary count');
 });
 
 test('the review projects the completion of an unmet requirement', () => {
-  expect(removeTags(buildReviewHtml())).toContain('25 / 100 Projected Aug 30, 2028, after fellowship ends');
+  expect(removeTags(buildReviewHtml())).toContain('25 / 100 Projected Oct 11, 2027');
 });
 
 test('the autonomy plots include the answers before the range', () => {
@@ -32,4 +35,19 @@ test('the committee’s conclusion, the signature lines and the disclaimer share
   expect(removeTags(lastUnbrokenBlock)).toMatch(
     /^ Committee’s conclusion .* Fellow’s signature .* not a medical device/,
   );
+});
+
+test('a requirement that is both met and behind pace says why in each place', () => {
+  const log = buildFellowLog('Maya', {procedures: {PPV: [6, 100]}});
+  const text = removeTags(buildReviewHtml({log, requirements: [{...VITRECTOMY, role: 'any'}]}));
+  expect(text).toMatch(/Minor gaps: Vitrectomy, 22 behind as primary.* 106 \/ 100 Met, counting 100 assisting/);
+});
+
+test('the pace of a fellow who left early is as of the exit date', () => {
+  const log = buildFellowLog('Maya', {fellow: {fellowship: {...FELLOWSHIP, lastDate: '2026-09-30'}}});
+  expect(buildReviewHtml({log})).toContain('as of Sep 30, 2026.');
+});
+
+test('a fellow who has not started is not on pace', () => {
+  expect(removeTags(buildReviewHtml({today: '2026-06-30'}))).toContain('Gaps The fellowship had not started');
 });

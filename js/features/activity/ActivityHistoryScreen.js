@@ -4,9 +4,10 @@ import {Button} from '../../components/controls/Button';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {Screen} from '../../components/layout/Screen';
 import {DayGroupedList} from '../../components/lists/DayGroupedList';
-import {groupActivities} from '../../domain/activities/activities';
+import {ACTIVITY_LABELS, groupActivities} from '../../domain/activities/activities';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
+import {selectFellowshipActivities} from '../../sync/figureSelectors';
 import {selectActivities} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
@@ -16,15 +17,20 @@ import {NoActivities} from './NoActivities';
 const getDate = (group) => group.date;
 const renderRow = (group) => <ActivityGroupRow group={group} />;
 
-export function ActivityHistoryScreen() {
+/** With the param `type`, it lists only the activities that Stats counts for that type. */
+export function ActivityHistoryScreen({route}) {
+  const type = Object.keys(ACTIVITY_LABELS).find((key) => key === route.params?.type);
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();
   const canLog = usePermission('log_cases');
   const today = useSelector(selectToday);
-  const activities = useSelector(selectActivities);
-  const groups = useMemo(() => groupActivities(activities), [activities]);
+  const activities = useSelector(type ? selectFellowshipActivities : selectActivities);
+  const groups = useMemo(
+    () => groupActivities(type ? activities.filter((activity) => activity.type === type) : activities),
+    [activities, type],
+  );
   return (
-    <Screen title="Activity history" isScrollable={false}>
+    <Screen title="Activity history" eyebrow={ACTIVITY_LABELS[type]} isScrollable={false}>
       {groups.length > 0 ? (
         <DayGroupedList
           items={groups}

@@ -4,38 +4,51 @@ import {RowGroup} from '../../components/layout/Card';
 import {Columns, Stack} from '../../components/layout/Layout';
 import {Section} from '../../components/layout/Section';
 import {selectFellowship} from '../../sync/accountSelectors';
-import {selectFigures} from '../../sync/figureSelectors';
-import {selectCases} from '../../sync/recordSelectors';
+import {selectEarlierProgramCaseCount, selectFigures} from '../../sync/figureSelectors';
 import {useIsWideLayout} from '../../theme/theme';
 import {EmptyLog} from '../cases/EmptyLog';
+import {useOpenCases} from '../cases/useOpenCases';
 import {LatestFeedbackCard} from '../feedback/fellow/LatestFeedbackCard';
 import {RecentCases} from '../recents/RecentCases';
+import {selectRecentCases} from '../recents/recentSelectors';
+import {FigureNotices} from '../stats/FigureNotices';
 import {MonthlyCard} from '../stats/MonthlyCard';
 import {FigureTiles} from './FigureTiles';
 
 export function DashboardContent() {
   const openScreen = useOpenScreen();
+  const openCases = useOpenCases();
   const isWide = useIsWideLayout();
   const figures = useSelector(selectFigures);
+  const earlierProgramCaseCount = useSelector(selectEarlierProgramCaseCount);
   const fellowship = useSelector(selectFellowship);
-  const recentCases = useSelector(selectCases).slice(0, isWide ? 6 : 2);
-  const tiles = <FigureTiles figures={figures} fellowship={fellowship} onPress={() => openScreen('Stats')} />;
+  const recentCases = useSelector(selectRecentCases).slice(0, isWide ? 6 : 2);
+  const tiles = (
+    <FigureTiles figures={figures} fellowship={fellowship} onOpenStats={(curve) => openScreen('Stats', {curve})} />
+  );
+  const notices = (
+    <FigureNotices figures={figures} fellowship={fellowship} earlierProgramCaseCount={earlierProgramCaseCount} />
+  );
 
-  if (figures.cases.total === 0) {
+  if (figures.cases.total + earlierProgramCaseCount === 0) {
     return (
       <Columns>
         <RowGroup>
           <EmptyLog isCompact />
         </RowGroup>
-        {tiles}
+        <Stack>
+          {notices}
+          {tiles}
+        </Stack>
       </Columns>
     );
   }
   return (
     <Columns>
       <Stack>
+        {notices}
         {tiles}
-        {isWide && <MonthlyCard figures={figures} />}
+        {isWide && <MonthlyCard figures={figures} onOpenCases={openCases} />}
       </Stack>
       <Stack gap="xs">
         <LatestFeedbackCard />

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildActivity, buildCase} from '../../../testing/fixtures';
+import {buildAccount, buildActivity, buildCase, FELLOWSHIP} from '../../../testing/fixtures';
 import {chooseOption, pressButton, renderApp, runAndFlush} from '../../../testing/renderApp';
 
 const OLD_CASE = buildCase({
@@ -68,4 +68,20 @@ test('a tile opens Stats', async () => {
 test('a case from an earlier program does not count toward the current fellowship', async () => {
   await renderApp({records: {cases: [buildCase(), buildCase({programId: 'earlier'})]}});
   expect(screen.getByRole('button', {name: '1 Primary PPV'})).toBeOnTheScreen();
+});
+
+test('a log with only an earlier program’s cases is not called empty', async () => {
+  await renderApp({records: {cases: [buildCase({programId: 'earlier'})]}});
+  expect(screen.getByText(/Your log (starts here|also has)/)).toHaveTextContent(/1 case from an earlier program/);
+});
+
+test.each([
+  [
+    'On leave through Mar 1, 2027. Pace and logging reminders are paused.',
+    {leaves: [{id: 'leave', start: '2027-01-14', end: '2027-03-01'}]},
+  ],
+  ['Figures are as of Dec 31, 2026, the last day in the fellowship.', {lastDate: '2026-12-31'}],
+])('the Dashboard says "%s"', async (expected, fields) => {
+  await renderApp({account: buildAccount('fellow', {fellowship: {...FELLOWSHIP, ...fields}})});
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });

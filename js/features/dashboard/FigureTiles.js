@@ -5,7 +5,7 @@ import {Text} from '../../components/content/Text';
 import {Thumbnail} from '../../components/content/Thumbnail';
 import {Card} from '../../components/layout/Card';
 import {Grid, Stack} from '../../components/layout/Layout';
-import {formatCount, formatNumber} from '../../domain/text/formatting';
+import {formatCount} from '../../domain/text/formatting';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {RADII, SPACING, TONES} from '../../theme/tokens';
 import {TotalCard} from './TotalCard';
@@ -25,15 +25,17 @@ function StreakTile({label, value, icon, tone, onPress}) {
   );
 }
 
-/** One fellow's headline figures, for the fellow and for staff. Every tile calls `onPress`, if it is given. */
-export function FigureTiles({figures, fellowship, onPress}) {
+/** One fellow's headline figures, for the fellow and for staff. Without `onOpenStats`, the tiles are not buttons. */
+export function FigureTiles({figures, fellowship, onOpenStats}) {
+  const buildPressHandler = (requirementKey) => onOpenStats && (() => onOpenStats(requirementKey));
+  const onPress = buildPressHandler();
   return (
     <Stack>
       <TotalCard figures={figures} fellowship={fellowship} onPress={onPress} />
       <Grid columnCount={3}>
-        <StatTile label="Primary PPV" value={formatNumber(figures.primaryPpvCount)} onPress={onPress} />
-        <StatTile label="Primary SB" value={formatNumber(figures.primarySbCount)} onPress={onPress} />
-        <StatTile label="Injections" value={formatNumber(figures.injections.total)} onPress={onPress} />
+        <StatTile label="Primary PPV" value={figures.primaryPpvCount} onPress={buildPressHandler('vitrectomy')} />
+        <StatTile label="Primary SB" value={figures.primarySbCount} onPress={buildPressHandler('scleral_buckle')} />
+        <StatTile label="Injections" value={figures.injections.total} onPress={buildPressHandler('injection')} />
       </Grid>
       <Grid columnCount={2}>
         <StreakTile

@@ -1,10 +1,12 @@
 import {StyleSheet} from 'react-native';
+import {AnimatedCount} from '../../components/charts/AnimatedCount';
 import {ProgressRing} from '../../components/charts/ProgressRing';
 import {Text} from '../../components/content/Text';
 import {Card} from '../../components/layout/Card';
 import {GradientBackground} from '../../components/layout/GradientBackground';
 import {Row, Stack} from '../../components/layout/Layout';
 import {formatMonth} from '../../domain/progress/months';
+import {hasLeftEarly} from '../../domain/progress/trainingDays';
 import {formatNumber} from '../../domain/text/formatting';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
@@ -22,6 +24,7 @@ function describeDifference({difference, lastMonth, lastMonthCount}) {
 
 export function TotalCard({figures, fellowship, onPress}) {
   const {monthDelta} = figures;
+  const monthName = hasLeftEarly(fellowship) ? `in ${formatMonth(monthDelta.thisMonth, 'MMM')}` : 'this month';
   const separator = useIsNarrowLayout() ? '\n' : ' · ';
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -32,10 +35,12 @@ export function TotalCard({figures, fellowship, onPress}) {
             Total cases
           </Text>
           <Text variant="display" color="onGradient" maxFontSizeMultiplier={1.3}>
-            {formatNumber(figures.cases.total)}
+            <AnimatedCount count={figures.cases.total} />
           </Text>
           <Text variant="caption" color="onGradientMuted">
-            {[`${formatNumber(monthDelta.thisMonthCount)} this month`, describeDifference(monthDelta)].join(separator)}
+            {[`${formatNumber(monthDelta.thisMonthCount)} ${monthName}`, describeDifference(monthDelta)].join(
+              separator,
+            )}
           </Text>
         </Stack>
         <Stack gap="xs" style={styles.ring}>

@@ -5,7 +5,7 @@ import {Row, Stack} from '../../components/layout/Layout';
 import {formatNumber} from '../../domain/text/formatting';
 import {MonthlyChart} from './MonthlyChart';
 
-export function MonthlyCard({figures: {monthlyAverages, months}}) {
+export function MonthlyCard({figures: {monthlyAverages, months}, onOpenCases}) {
   const averageText = formatNumber(monthlyAverages.total);
   return (
     <Card>
@@ -19,7 +19,7 @@ export function MonthlyCard({figures: {monthlyAverages, months}}) {
           <LegendItem color="chartPrimary" label={`${formatNumber(monthlyAverages.primary)} primary`} />
         </Stack>
       </Row>
-      <MonthlyChart months={months} />
+      <MonthlyChart months={months} onOpenMonth={(month) => onOpenCases({month})} />
     </Card>
   );
 }

@@ -1,17 +1,19 @@
-import {scaleBand, scaleLinear} from 'd3-scale';
+import {scaleLinear} from 'd3-scale';
 import {useRef, useState} from 'react';
-import {ScrollView} from 'react-native';
-import Svg, {G, Path, Text as SvgText} from 'react-native-svg';
+import {ScrollView, StyleSheet} from 'react-native';
+import Svg, {Path, Text as SvgText} from 'react-native-svg';
+import {useAnimatedNumber} from '../../components/charts/useAnimatedNumber';
+import {Touchable} from '../../components/controls/Touchable';
 import {countBothRoles} from '../../domain/progress/logSummary';
 import {formatMonth} from '../../domain/progress/months';
 import {useTheme} from '../../theme/theme';
-import {FONTS} from '../../theme/tokens';
+import {FONTS, MIN_TOUCH_SIZE} from '../../theme/tokens';
 
 const HEIGHT = 136;
 const BASELINE = HEIGHT - 22;
 const LABEL_HEIGHT = 18;
 const BAR_RADIUS = 6;
-const MIN_MONTH_WIDTH = 36;
+const BAR_WIDTH_FRACTION = 0.72;
 const MAX_MONTH_WIDTH = 84;
 // The edge of one more bar shows that the chart scrolls. A larger fraction would show the last digit of its count.
 const PARTIAL_MONTH_FRACTION = 0.24;
@@ -23,7 +25,7 @@ function buildBarPath(x, width, top, cornerRadius) {
 }
 
 function getMonthWidth(monthCount, viewportWidth) {
-  const maxVisibleCount = Math.max(Math.floor(viewportWidth / MIN_MONTH_WIDTH), 1);
+  const maxVisibleCount = Math.max(Math.floor(viewportWidth / MIN_TOUCH_SIZE), 1);
   const visibleCount = monthCount <= maxVisibleCount ? monthCount : maxVisibleCount + PARTIAL_MONTH_FRACTION;
   return Math.min(viewportWidth / visibleCount, MAX_MONTH_WIDTH);
 }
@@ -31,20 +33,44 @@ function getMonthWidth(monthCount, viewportWidth) {
 const describeMonth = ({month, primary, assisting}) =>
   `${formatMonth(month, 'MMMM YYYY')}: ${primary} primary, ${assisting} assisting`;
 
-/** Stacked bars of `months`. A long fellowship scrolls sideways, starting at the latest month. */
-export function MonthlyChart({months}) {
+function MonthBar({row, width, yScale, label}) {
   const {colors} = useTheme();
+  const total = countBothRoles(row);
+  const totalY = useAnimatedNumber(yScale(total));
+  const primaryY = useAnimatedNumber(yScale(row.primary));
+  const barWidth = width * BAR_WIDTH_FRACTION;
+  const x = (width - barWidth) / 2;
+  const labelProps = {
+    x: width / 2,
+    fill: colors.textMuted,
+    fontFamily: FONTS.regular,
+    fontSize: 12,
+    textAnchor: 'middle',
+  };
+  return (
+    <Svg width={width} height={HEIGHT}>
+      {row.assisting > 0 && <Path d={buildBarPath(x, barWidth, totalY, BAR_RADIUS)} fill={colors.chartSecondary} />}
+      <Path
+        d={buildBarPath(x, barWidth, primaryY, Math.max(BAR_RADIUS - (primaryY - totalY), 0))}
+        fill={colors.chartPrimary}
+      />
+      <SvgText {...labelProps} y={totalY - 5}>
+        {String(total)}
+      </SvgText>
+      <SvgText {...labelProps} y={HEIGHT - 5}>
+        {label}
+      </SvgText>
+    </Svg>
+  );
+}
+
+/** Stacked bars of `months`, each a button. A long fellowship scrolls sideways, starting at the latest month. */
+export function MonthlyChart({months, onOpenMonth}) {
   const scrollRef = useRef(null);
   const [viewportWidth, setViewportWidth] = useState(0);
-  const width = months.length * getMonthWidth(months.length, viewportWidth);
-  const xScale = scaleBand(
-    months.map((row) => row.month),
-    [0, width],
-  )
-    .paddingInner(0.28)
-    .paddingOuter(0.14);
+  const monthWidth = getMonthWidth(months.length, viewportWidth);
   const yScale = scaleLinear([0, Math.max(...months.map(countBothRoles), 1)], [BASELINE, LABEL_HEIGHT]);
-  const labelProps = {fill: colors.textMuted, fontFamily: FONTS.regular, fontSize: 12, textAnchor: 'middle'};
+  const getLabel = ({month}) => formatMonth(month, months.length > 12 && month.endsWith('-01') ? 'YYYY' : 'MMM');
 
   const showLatestMonth = () => scrollRef.current?.scrollToEnd({animated: false});
 
@@ -54,41 +80,18 @@ export function MonthlyChart({months}) {
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      accessible
-      role="img"
-      tabIndex={0}
-      aria-label={`Cases by month. ${months.map(describeMonth).join('. ')}`}
-      onLayout={handleLayout}
-      onContentSizeChange={showLatestMonth}>
-      <Svg width={width} height={HEIGHT}>
-        {months.map((row) => {
-          const x = xScale(row.month);
-          const barWidth = xScale.bandwidth();
-          const total = countBothRoles(row);
-          const assistingHeight = yScale(row.primary) - yScale(total);
-          const showsYear = months.length > 12 && row.month.endsWith('-01');
-          return (
-            <G key={row.month}>
-              {row.assisting > 0 && (
-                <Path d={buildBarPath(x, barWidth, yScale(total), BAR_RADIUS)} fill={colors.chartSecondary} />
-              )}
-              <Path
-                d={buildBarPath(x, barWidth, yScale(row.primary), Math.max(BAR_RADIUS - assistingHeight, 0))}
-                fill={colors.chartPrimary}
-              />
-              <SvgText {...labelProps} x={x + barWidth / 2} y={yScale(total) - 5}>
-                {String(total)}
-              </SvgText>
-              <SvgText {...labelProps} x={x + barWidth / 2} y={HEIGHT - 5}>
-                {formatMonth(row.month, showsYear ? 'YYYY' : 'MMM')}
-              </SvgText>
-            </G>
-          );
-        })}
-      </Svg>
+    <ScrollView ref={scrollRef} horizontal onLayout={handleLayout} onContentSizeChange={showLatestMonth}>
+      {months.map((row) => (
+        <Touchable
+          key={row.month}
+          label={describeMonth(row)}
+          onPress={() => onOpenMonth(row.month)}
+          style={styles.month}>
+          {monthWidth > 0 && <MonthBar row={row} width={monthWidth} yScale={yScale} label={getLabel(row)} />}
+        </Touchable>
+      ))}
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({month: {height: HEIGHT, borderRadius: BAR_RADIUS}});

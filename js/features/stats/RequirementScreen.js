@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
+import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {Card} from '../../components/layout/Card';
 import {Columns, Row, Stack} from '../../components/layout/Layout';
@@ -8,11 +9,12 @@ import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/status/EmptyState';
 import {SkeletonCard, SkeletonRows} from '../../components/status/Skeleton';
 import {selectFellowship} from '../../sync/accountSelectors';
-import {selectFigures} from '../../sync/figureSelectors';
+import {selectProjectedFigures} from '../../sync/figureSelectors';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {CountedRecordList} from './CountedRecordList';
+import {CurveChart} from './curve/CurveChart';
 import {RequirementBar} from './RequirementBar';
 import {RequirementNotes} from './RequirementsCard';
 
@@ -27,7 +29,8 @@ function RequirementContent({requirementKey}) {
   const openScreen = useOpenScreen();
   const isWide = useIsWideLayout();
   const fellowship = useSelector(selectFellowship);
-  const progress = useSelector(selectFigures).requirements.find(({key}) => key === requirementKey);
+  const figures = useFocusedSelector(selectProjectedFigures);
+  const progress = figures.requirements.find(({key}) => key === requirementKey);
 
   if (!progress) {
     return (
@@ -42,6 +45,7 @@ function RequirementContent({requirementKey}) {
   const progressCard = (
     <Card style={styles.progressCard}>
       <RequirementBar progress={progress} fellowship={fellowship} />
+      <CurveChart progress={progress} fellowship={fellowship} date={figures.date} />
       <RequirementNotes fellowship={fellowship} />
     </Card>
   );

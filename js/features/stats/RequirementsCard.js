@@ -3,6 +3,7 @@ import {Text} from '../../components/content/Text';
 import {PillGroup} from '../../components/controls/Pill';
 import {Touchable} from '../../components/controls/Touchable';
 import {Card} from '../../components/layout/Card';
+import {RECENT_DAY_COUNT} from '../../domain/progress/projection';
 import {REQUIREMENT_BODIES, STARTER_TARGETS_NOTICE} from '../../domain/progress/requirements';
 import {RADII, SPACING} from '../../theme/tokens';
 import {RequirementBar} from './RequirementBar';
@@ -21,7 +22,8 @@ export function RequirementNotes({fellowship}) {
   return (
     <>
       <Text variant="caption" color="textMuted">
-        The mark is where an even pace would be today. Pace uses the primary count.
+        The mark is where an even pace would be. Pace uses the primary count. A projection continues the rate of the
+        last {RECENT_DAY_COUNT} training days.
       </Text>
       <StarterTargetsNotice fellowship={fellowship} />
     </>
@@ -33,7 +35,6 @@ export function RequirementsCard({requirements, fellowship, chosenBody, onChoose
   const bodies = REQUIREMENT_BODIES.filter((name) => requirements.some((progress) => progress.body === name));
   const body = bodies.includes(chosenBody) ? chosenBody : bodies[0];
   const bodyOptions = bodies.map((name) => ({value: name, label: name}));
-  const Container = onOpenRequirement ? Touchable : View;
   return (
     <Card
       title="Requirements"
@@ -42,12 +43,9 @@ export function RequirementsCard({requirements, fellowship, chosenBody, onChoose
         {requirements
           .filter((progress) => progress.body === body)
           .map((progress) => (
-            <Container
-              key={progress.key}
-              onPress={onOpenRequirement && (() => onOpenRequirement(progress))}
-              style={styles.requirement}>
+            <Touchable key={progress.key} onPress={() => onOpenRequirement(progress)} style={styles.requirement}>
               <RequirementBar progress={progress} fellowship={fellowship} hasChevron={Boolean(onOpenRequirement)} />
-            </Container>
+            </Touchable>
           ))}
       </View>
       <RequirementNotes fellowship={fellowship} />

@@ -1,23 +1,34 @@
 import {useState} from 'react';
 import {Columns, Stack} from '../../components/layout/Layout';
-import {CountTable} from '../../components/tables/CountTable';
-import {formatNumber} from '../../domain/text/formatting';
 import {useIsWideLayout} from '../../theme/theme';
+import {CaseMixCard} from './CaseMixCard';
+import {AttendingsCard, InjectionsAndLasersCard, TotalsCard} from './CountCards';
 import {MonthlyCard} from './MonthlyCard';
 import {RequirementsCard} from './RequirementsCard';
 
-function buildSplitRow(label, {total, caseCount, activityCount}) {
-  return {key: label, label: `${label} · ${formatNumber(total)}`, counts: [activityCount, caseCount]};
-}
+/** Returns the requirement of `figures` whose curve is shown. A program tracks at least one. */
+export const getChartedProgress = ({requirements}, requirementKey) =>
+  requirements.find(({key}) => key === requirementKey) ?? requirements[0];
 
 /**
- * One fellow's statistics, for the fellow and for staff. `figures` is the result of computeFigures, and
- * `fellowship` has `end` and `requirementsConfirmed`. Without `onOpenRequirement`, the bars are not buttons.
+ * One fellow's statistics, for the fellow and for staff. `figures` is the result of computeFigures with a history.
+ * `onOpenCases` takes the params of a case filter, and `onOpenActivities` an activity type.
  */
-export function StatsContent({figures, fellowship, onOpenRequirement}) {
+export function StatsContent({
+  figures,
+  fellowship,
+  curveCard,
+  privateCard,
+  onOpenRequirement,
+  onOpenCases,
+  onOpenActivities,
+}) {
   const isWide = useIsWideLayout();
   // The card remounts in another column when a tablet rotates, so its state is here.
   const [chosenBody, setChosenBody] = useState(null);
+  const hasCases = figures.cases.total > 0;
+  const gap = isWide ? 'lg' : 'md';
+  const caseMixCard = hasCases && <CaseMixCard groups={figures.groups} onOpenCases={onOpenCases} />;
   const requirementsCard = (
     <RequirementsCard
       requirements={figures.requirements}
@@ -27,27 +38,21 @@ export function StatsContent({figures, fellowship, onOpenRequirement}) {
       onOpenRequirement={onOpenRequirement}
     />
   );
-  const attendingRows = figures.attendings.map(({key, name, primary, assisting}) => ({
-    key,
-    label: name,
-    counts: [primary, assisting],
-  }));
   return (
     <Columns>
-      <Stack gap={isWide ? 'lg' : 'md'}>
-        <MonthlyCard figures={figures} />
+      <Stack gap={gap}>
+        {curveCard}
+        {!isWide && caseMixCard}
+        <MonthlyCard figures={figures} onOpenCases={onOpenCases} />
         {!isWide && requirementsCard}
-        {attendingRows.length > 0 && (
-          <CountTable title="By attending" columnLabels={['Primary', 'Assisting']} rows={attendingRows} />
-        )}
+        {hasCases && <AttendingsCard attendings={figures.attendings} onOpenCases={onOpenCases} />}
+        <InjectionsAndLasersCard figures={figures} onOpenCases={onOpenCases} onOpenActivities={onOpenActivities} />
       </Stack>
-      <Stack gap="lg">
+      <Stack gap={gap}>
+        {isWide && caseMixCard}
         {isWide && requirementsCard}
-        <CountTable
-          title="Injections and lasers"
-          columnLabels={['Activities', 'Cases']}
-          rows={[buildSplitRow('Injections', figures.injections), buildSplitRow('Lasers', figures.lasers)]}
-        />
+        {hasCases && <TotalsCard figures={figures} onOpenCases={onOpenCases} />}
+        {hasCases && privateCard}
       </Stack>
     </Columns>
   );

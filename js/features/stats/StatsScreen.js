@@ -1,5 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
+import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {Columns} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
@@ -7,48 +8,73 @@ import {EmptyState} from '../../components/status/EmptyState';
 import {SkeletonCard} from '../../components/status/Skeleton';
 import {usePermission} from '../../session/usePermission';
 import {selectFellowship} from '../../sync/accountSelectors';
-import {selectFigures} from '../../sync/figureSelectors';
+import {selectEarlierProgramCaseCount, selectProjectedFigures} from '../../sync/figureSelectors';
 import {requestSync} from '../../sync/syncEngine';
+import {useOpenCases} from '../cases/useOpenCases';
 import {shareLogSummary} from '../exports/exportActions';
 import {ExportButton} from '../exports/ExportButton';
 import {useExport} from '../exports/useExport';
 import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {SyncBanner} from '../syncStatus/SyncBanner';
-import {StatsContent} from './StatsContent';
+import {ComplicationsCard} from './ComplicationsCard';
+import {CurveCard} from './curve/CurveCard';
+import {FigureNotices} from './FigureNotices';
+import {getChartedProgress, StatsContent} from './StatsContent';
 
 const SKELETON = (
   <Columns>
-    <SkeletonCard height={152} />
+    <SkeletonCard height={240} />
     <SkeletonCard height={320} />
   </Columns>
 );
 
-function OwnStats() {
+function NoNumbers({hasEarlierCases}) {
   const openScreen = useOpenScreen();
-  const figures = useSelector(selectFigures);
-  const fellowship = useSelector(selectFellowship);
   const canLog = usePermission('log_cases');
-
-  if (figures.cases.total === 0 && figures.activityCounts.length === 0) {
-    return (
-      <EmptyState
-        icon="chart-box-outline"
-        title="No numbers yet"
-        message="Your monthly pace and requirement progress appear with your first case.">
-        {canLog && <Button label="Log a case" onPress={() => openScreen('LogCase')} />}
-      </EmptyState>
-    );
-  }
   return (
-    <StatsContent
-      figures={figures}
-      fellowship={fellowship}
-      onOpenRequirement={({key}) => openScreen('Requirement', {requirementKey: key})}
-    />
+    <EmptyState
+      icon="chart-box-outline"
+      title="No numbers yet"
+      message={`Your monthly pace and requirement progress appear with your first case${hasEarlierCases ? ' in this program' : ''}.`}>
+      {canLog && <Button label="Log a case" onPress={() => openScreen('LogCase')} />}
+    </EmptyState>
   );
 }
 
-export function StatsScreen() {
+function OwnStats({requirementKey, onChooseRequirement}) {
+  const openScreen = useOpenScreen();
+  const openCases = useOpenCases();
+  const figures = useFocusedSelector(selectProjectedFigures);
+  const fellowship = useSelector(selectFellowship);
+  const earlierProgramCaseCount = useSelector(selectEarlierProgramCaseCount);
+  const progress = getChartedProgress(figures, requirementKey);
+  const sharedProps = {
+    figures,
+    fellowship,
+    onOpenRequirement: ({key}) => openScreen('Requirement', {requirementKey: key}),
+  };
+  return (
+    <>
+      <FigureNotices figures={figures} fellowship={fellowship} earlierProgramCaseCount={earlierProgramCaseCount} />
+      {figures.cases.total === 0 && figures.activityCounts.length === 0 ? (
+        <NoNumbers hasEarlierCases={earlierProgramCaseCount > 0} />
+      ) : (
+        <StatsContent
+          {...sharedProps}
+          curveCard={
+            progress && <CurveCard {...sharedProps} progress={progress} onChooseRequirement={onChooseRequirement} />
+          }
+          privateCard={<ComplicationsCard onOpenCases={openCases} />}
+          onOpenCases={openCases}
+          onOpenActivities={(type) => openScreen('ActivityHistory', {type})}
+        />
+      )}
+    </>
+  );
+}
+
+/** The param `curve` is the key of the requirement to chart. */
+export function StatsScreen({navigation, route}) {
   const dispatch = useDispatch();
   const [runExport, isExporting] = useExport();
   return (
@@ -61,7 +87,7 @@ export function StatsScreen() {
       onRefresh={() => dispatch(requestSync())}>
       <CompleteLogGate skeleton={SKELETON}>
         <SyncBanner />
-        <OwnStats />
+        <OwnStats requirementKey={route.params?.curve} onChooseRequirement={(curve) => navigation.setParams({curve})} />
       </CompleteLogGate>
     </Screen>
   );

@@ -16,9 +16,23 @@ const INPUT_STYLE = {
   fontSize: 16,
 };
 
-export function DateInput({label, value, minimumDate, maximumDate, hasError, onChange}) {
+/** A browser gives both an empty input and text such as 06/31/2026 no value. `onUnreadableChange` tells them apart. */
+export function DateInput({label, value, minimumDate, maximumDate, hasError, onChange, onUnreadableChange}) {
   const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  const reportValidity = (event) => onUnreadableChange?.(event.target.validity.badInput);
+
+  function handleChange(event) {
+    onChange(event.target.value || null);
+    reportValidity(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    reportValidity(event);
+  }
+
   return (
     <FieldBox isFocused={isFocused} hasError={hasError}>
       <input
@@ -28,9 +42,11 @@ export function DateInput({label, value, minimumDate, maximumDate, hasError, onC
         value={value ?? ''}
         min={minimumDate}
         max={maximumDate ?? LAST_SUPPORTED_DATE}
-        onChange={(event) => onChange(event.target.value || null)}
+        onChange={handleChange}
+        // Typing fires no change event while the value stays empty.
+        onKeyUp={reportValidity}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onBlur={handleBlur}
         style={{...INPUT_STYLE, color: colors.text}}
       />
     </FieldBox>

@@ -9,12 +9,14 @@ from sqlalchemy import ColumnElement, func, select
 from plana.core.database import db
 from plana.core.errors import NotFoundError
 from plana.core.text import fold_text
-from plana.directory.fellowships import LAST_FELLOWSHIP_DATE, Fellowship
+from plana.directory.fellowships import LAST_FELLOWSHIP_DATE, MEMBER_LEAVES, Fellowship
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.directory.users import User
 from plana.enrollment.members.fellows import IS_FELLOW_OR_ALUMNUS
 from plana.oversight.schemas import FellowProfile
+
+FELLOW_NOT_FOUND_MESSAGE = "This fellow isn’t in your program."
 
 FELLOWS_QUERY = (
     select(
@@ -25,6 +27,7 @@ FELLOWS_QUERY = (
         Membership.fellowship_start,
         Membership.fellowship_end,
         LAST_FELLOWSHIP_DATE.label("last_date"),
+        MEMBER_LEAVES,
     )
     .join(Membership, Membership.user_id == User.id)
     .where(IS_FELLOW_OR_ALUMNUS)
@@ -46,6 +49,7 @@ def list_fellows(program: Program, today: date, *conditions: ColumnElement[bool]
                 start=row.fellowship_start,
                 end=row.fellowship_end,
                 last_date=row.last_date,
+                leaves=row.leaves,
             ),
         )
         for row in db.session.execute(FELLOWS_QUERY.where(Membership.program_id == program.id, *conditions))
@@ -56,5 +60,5 @@ def list_fellows(program: Program, today: date, *conditions: ColumnElement[bool]
 def load_fellow(program: Program, today: date, fellow_id: UUID) -> FellowProfile:
     fellows = list_fellows(program, today, User.id == fellow_id)
     if not fellows:
-        raise NotFoundError("This fellow isn’t in your program.")
+        raise NotFoundError(FELLOW_NOT_FOUND_MESSAGE)
     return fellows[0]

@@ -11,6 +11,7 @@ from plana.oversight.schemas import (
     ActivityGroupPage,
     ActivityGroupQuery,
     CohortReport,
+    EarlierFellowList,
     FellowOverview,
     FellowPath,
     ProgramCaseList,
@@ -52,13 +53,13 @@ def get_program_date() -> ProgramDate:
 @blueprint.get("/oversight/today", responses={200: TodayOverview})
 @require_staff
 def get_today_overview() -> TodayOverview:
-    """Return the current fellows' grouped counts, their 20 latest cases, and the work that waits for the caller."""
+    """Return the current fellows' grouped counts, everyone's 20 latest cases, and the caller's open tasks."""
     reader = open_reader()
-    fellows = reader.list_group("current")
+    fellows = reader.list_all_fellows()
     return TodayOverview(
         today=reader.today,
         requirements=reader.list_requirements(),
-        logs=reader.load_logs(fellows),
+        logs=reader.load_logs([fellow for fellow in fellows if fellow.is_current]),
         latest_cases=records.list_latest_cases(reader.build_scope(fellows)),
         tasks=load_tasks(get_caller()),
     )
@@ -76,10 +77,19 @@ def get_roster(query: RosterQuery) -> Roster:
 @blueprint.get("/oversight/fellows/<fellowId>", responses={200: FellowOverview})
 @require_staff
 def get_fellow_overview(path: FellowPath) -> FellowOverview:
-    """Return one fellow's grouped counts."""
+    """Return one fellow's grouped counts, and the dates behind them."""
     reader = open_reader()
     [log] = reader.load_logs([reader.load_fellow(path.fellow_id)])
-    return FellowOverview(today=reader.today, requirements=reader.list_requirements(), log=log)
+    history = reader.load_history(log.fellow)
+    return FellowOverview(today=reader.today, requirements=reader.list_requirements(), log=log, history=history)
+
+
+@blueprint.get("/oversight/fellows/<fellowId>/earlier-fellows", responses={200: EarlierFellowList})
+@require_staff
+def list_earlier_fellows(path: FellowPath) -> EarlierFellowList:
+    """Return the record dates of the 12 most recent fellows who started before this one, to compare their curves."""
+    reader = open_reader()
+    return EarlierFellowList(items=reader.list_earlier_fellows(reader.load_fellow(path.fellow_id)))
 
 
 @blueprint.post("/oversight/fellows/<fellowId>/cases/search", responses={200: ProgramCasePage})
@@ -119,7 +129,13 @@ def get_review_report(path: FellowPath, query: InclusiveDateRange) -> ReviewRepo
     [log] = reader.add_progress(reader.load_periods([fellow], query), query)
     can_read_feedback = Permission.REVIEW_FEEDBACK in get_caller().permissions
     answers = reader.list_answers(fellow, query.remove_start()) if can_read_feedback else None
-    return ReviewReport(today=reader.today, requirements=reader.list_requirements(), log=log, answers=answers)
+    return ReviewReport(
+        today=reader.today,
+        requirements=reader.list_requirements(),
+        log=log,
+        history=reader.load_history(fellow, query.remove_start()),
+        answers=answers,
+    )
 
 
 @blueprint.get("/oversight/insights", responses={200: ProgramInsights})

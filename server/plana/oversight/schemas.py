@@ -9,7 +9,7 @@ from plana.core.schemas import CalendarDate, Schema
 from plana.directory.fellowships import Fellowship
 from plana.feedback.models import ZwischLevel
 from plana.logbook.activities.models import ActivityType
-from plana.logbook.cases.models import StepKey
+from plana.logbook.cases.models import CaseRole, StepKey
 from plana.logbook.cases.schemas import CaseView, OperationView
 from plana.logbook.catalog.schemas import CatalogRequirement
 from plana.logbook.procedures.schemas import ProcedureView
@@ -70,7 +70,29 @@ class LogSummary(CaseCounts):
     activity_counts: list[ActivityCount]
     surgery_dates: list[datetime.date] = Field(description="Distinct, latest first.")
     timely_dates: list[datetime.date] = Field(description="Those with a non-imported case logged that day or the next.")
-    last_logged_date: datetime.date | None = Field(description="The latest `loggedLocalDate` of a non-imported case.")
+    last_logged_date: datetime.date | None = Field(
+        None, description="The first of `surgeryDates`, for app release 1.1.0."
+    )
+
+
+class OperationDates(Schema):
+    procedure_id: UUID
+    requirement_keys: list[str] = Field(description="Those of the procedure.")
+    step_keys: list[StepKey]
+    role: CaseRole
+    dates: list[datetime.date]
+
+
+class ActivityDates(Schema):
+    type: ActivityType
+    dates: list[datetime.date]
+
+
+class LogHistory(Schema):
+    """One date per record, in any order. js/domain/progress/logHistory.js builds the same from a fellow's records."""
+
+    operations: list[OperationDates]
+    activities: list[ActivityDates]
 
 
 class FellowProfile(Schema):
@@ -151,6 +173,16 @@ class TodayOverview(Roster):
 
 class FellowOverview(ProgressContext):
     log: FellowLog
+    history: LogHistory
+
+
+class FellowHistory(Schema):
+    fellow: FellowProfile
+    history: LogHistory
+
+
+class EarlierFellowList(Schema):
+    items: list[FellowHistory] = Field(description="Latest fellowship start first.")
 
 
 class ProgramInsights(ProgramDate):
@@ -164,6 +196,7 @@ class CohortReport(ProgressContext):
 
 class ReviewReport(ProgressContext):
     log: ReportedLog
+    history: LogHistory = Field(description="Up to the end of the date range.")
     answers: list[ReviewAnswer] | None = Field(
         description="Up to the end of the date range, latest first. Null for a caller who cannot review feedback."
     )

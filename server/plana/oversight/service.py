@@ -3,18 +3,33 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from plana.core.database import db, load_dicts
 from plana.core.date_range import ALL_DATES, InclusiveDateRange
 from plana.core.dates import get_today
+from plana.directory.memberships import Membership
 from plana.directory.programs import Program, Requirement
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED, LATEST_REQUEST_FIRST, REQUESTS_QUERY, SURGERY_DATE
+from plana.logbook.cases.models import Case
 from plana.oversight.fellows import list_fellows, load_fellow
-from plana.oversight.schemas import FellowLog, FellowPeriod, FellowProfile, ReportedLog, ReviewAnswer, RosterGroup
+from plana.oversight.histories import load_histories
+from plana.oversight.schemas import (
+    FellowHistory,
+    FellowLog,
+    FellowPeriod,
+    FellowProfile,
+    LogHistory,
+    ReportedLog,
+    ReviewAnswer,
+    RosterGroup,
+)
 from plana.oversight.scope import LogScope
 from plana.oversight.summaries import load_case_counts, load_log_summaries
+
+# More curves than this cannot be told apart in one chart.
+MAX_EARLIER_FELLOW_COUNT = 12
 
 
 class ProgramReader:
@@ -30,9 +45,12 @@ class ProgramReader:
     def load_fellow(self, fellow_id: UUID) -> FellowProfile:
         return load_fellow(self.program, self.today, fellow_id)
 
+    def list_all_fellows(self) -> list[FellowProfile]:
+        return list_fellows(self.program, self.today)
+
     def list_group(self, group: RosterGroup) -> list[FellowProfile]:
         is_current = group == "current"
-        return [fellow for fellow in list_fellows(self.program, self.today) if fellow.is_current == is_current]
+        return [fellow for fellow in self.list_all_fellows() if fellow.is_current == is_current]
 
     def list_requirements(self) -> Sequence[Requirement]:
         query = select(Requirement).where(Requirement.program_id == self.program.id).order_by(Requirement.sort_index)
@@ -43,13 +61,28 @@ class ProgramReader:
         summaries = load_log_summaries(scope, load_case_counts(scope))
         return [FellowLog(fellow=fellow, summary=summaries[fellow.id]) for fellow in fellows]
 
+    def load_history(self, fellow: FellowProfile, date_range: InclusiveDateRange = ALL_DATES) -> LogHistory:
+        return load_histories(self.build_scope([fellow], date_range))[fellow.id]
+
+    def list_earlier_fellows(self, fellow: FellowProfile) -> list[FellowHistory]:
+        """Return the most recent fellows who started before `fellow` and have a case in the program."""
+        has_case = exists().where(
+            Case.program_id == self.program.id, Case.fellow_id == Membership.user_id, Case.deleted_at.is_(None)
+        )
+        candidates = list_fellows(
+            self.program, self.today, Membership.fellowship_start < fellow.fellowship.start, has_case
+        )
+        fellows = sorted(candidates, key=lambda other: other.fellowship.start, reverse=True)[:MAX_EARLIER_FELLOW_COUNT]
+        histories = load_histories(self.build_scope(fellows))
+        return [FellowHistory(fellow=other, history=histories[other.id]) for other in fellows]
+
     def load_periods(self, fellows: list[FellowProfile], date_range: InclusiveDateRange) -> list[FellowPeriod]:
         case_counts = load_case_counts(self.build_scope(fellows, date_range))
         return [FellowPeriod(fellow=fellow, period=case_counts[fellow.id]) for fellow in fellows]
 
     def load_cohort(self, date_range: InclusiveDateRange) -> list[FellowPeriod]:
         """Cover each fellow who trained during `date_range`, or who has a case in it since their dates were moved."""
-        periods = self.load_periods(list_fellows(self.program, self.today), date_range)
+        periods = self.load_periods(self.list_all_fellows(), date_range)
         return [log for log in periods if log.period.procedure_counts or self.has_trained(log.fellow, date_range)]
 
     def has_trained(self, fellow: FellowProfile, date_range: InclusiveDateRange) -> bool:

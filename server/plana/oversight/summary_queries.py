@@ -6,11 +6,10 @@ They group by stored columns first, and then join and format only the groups.
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, Date, DateTime, SQLColumnExpression, bindparam, case, cast, func, select, true
+from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, case, cast, func, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from plana.core.database import Query
-from plana.core.dates import EARLIEST_TIME_ZONE, get_today
 from plana.directory.memberships import Membership
 from plana.logbook.activities.models import Activity
 from plana.logbook.cases.models import Case, CaseRole
@@ -92,15 +91,12 @@ def aggregate_surgery_dates(condition: ColumnElement[bool]) -> ColumnElement[lis
 
 
 def build_dates_query() -> Query:
-    # A future date comes from a wrong device clock, and would keep the fellow off "Stopped logging" until then.
-    max_valid_date = bindparam("max_valid_date", callable_=lambda: get_today(EARLIEST_TIME_ZONE), type_=Date)
-    logged_date = case((Case.logged_local_date <= max_valid_date, Case.logged_local_date), else_=Case.surgery_date)
     return (
         select(
             Case.fellow_id,
             aggregate_surgery_dates(true()).label("surgery_dates"),
             aggregate_surgery_dates(IS_TIMELY).label("timely_dates"),
-            func.max(logged_date).filter(IS_NOT_IMPORTED).label("last_logged_date"),
+            func.max(Case.surgery_date).label("last_logged_date"),
         )
         .where(IS_CASE_IN_SCOPE)
         .group_by(Case.fellow_id)

@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import ColumnElement, exists, func, select
 
 from plana.core.database import db
+from plana.directory.leaves import Leave, match_overlapping_leaves
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.programs import Program
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
@@ -19,6 +20,9 @@ from plana.notifications.service import NotificationContent
 # A label, and the condition whose matching rows it counts.
 Figures = dict[str, ColumnElement[bool]]
 
+# This figure is omitted when it is 0.
+ON_LEAVE_LABEL = "Fellows on leave"
+
 
 @dataclass(frozen=True)
 class ProgramWeek:
@@ -27,6 +31,11 @@ class ProgramWeek:
     program: Program
     first_date: date
     last_date: date
+
+    @property
+    def day_count(self) -> int:
+        """It differs from 7 once after the program changes its summary day."""
+        return (self.last_date - self.first_date).days + 1
 
     def match_all_cases(self) -> ColumnElement[bool]:
         return (Case.program_id == self.program.id) & Case.deleted_at.is_(None)
@@ -80,11 +89,15 @@ def build_coordinator_figures(week: ProgramWeek, _member: Membership) -> Figures
         & (Membership.fellowship_start <= week.last_date)
         & (Membership.fellowship_end >= week.last_date)
     )
+    has_leave = Membership.id.in_(
+        select(Leave.member_id).where(match_overlapping_leaves(week.first_date, week.last_date))
+    )
     has_no_case = Membership.user_id.not_in(select(Case.fellow_id).where(week.match_cases()))
     return {
         "Cases in the program": week.match_cases(),
         "Cases with the fellow as primary": week.match_cases() & (Case.role == CaseRole.PRIMARY),
-        "Fellows with no case": is_current_fellow & has_no_case,
+        "Fellows with no case": is_current_fellow & has_no_case & ~has_leave,
+        ON_LEAVE_LABEL: is_current_fellow & has_leave,
         "Join requests waiting": week.match_members(MemberStatus.PENDING),
     }
 
@@ -106,7 +119,9 @@ ROLE_SUMMARIES: dict[MemberRole, tuple[Callable[[ProgramWeek, Membership], Figur
 def count_figures(figures: Figures) -> list[tuple[str, str]]:
     subqueries = [select(func.count()).where(condition).scalar_subquery() for condition in figures.values()]
     counts = db.session.execute(select(*subqueries)).one()
-    return [(label, f"{count:,}") for label, count in zip(figures, counts, strict=True)]
+    return [
+        (label, f"{count:,}") for label, count in zip(figures, counts, strict=True) if count or label != ON_LEAVE_LABEL
+    ]
 
 
 def format_day(day: date) -> str:
@@ -117,9 +132,10 @@ def build_summary(week: ProgramWeek, member: Membership) -> NotificationContent:
     build_figures, screen_path = ROLE_SUMMARIES[member.role]
     figures = count_figures(build_figures(week, member))
     main_label, main_count = figures[0]
+    period = "this past week" if week.day_count == 7 else "since the last summary"
     return NotificationContent(
         title=f"Your weekly summary: {format_day(week.first_date)} to {format_day(week.last_date)}",
-        body=f"{main_label} this past week: {main_count}.",
+        body=f"{main_label} {period}: {main_count}.",
         screen_path=screen_path,
         mail_figures=figures,
     )

@@ -24,6 +24,10 @@ def log_activities(fellow, *field_sets):
     return push_records(fellow, "activities", [build_activity(**fields) for fields in field_sets])
 
 
+def record_leave(staff, fellow, start, end):
+    return staff.client.post(f"/oversight/fellows/{fellow.user.id}/leaves", json={"start": start, "end": end})
+
+
 def create_answer(fellow, attending, **case_fields):
     """Return the push item of a new case whose request `attending` has answered."""
     case, request = request_feedback(fellow, **case_fields)
@@ -53,6 +57,7 @@ def build_staff_requests(fellow_id):
         "Today": ("GET", "/oversight/today", None),
         "Roster": ("GET", "/oversight/fellows", None),
         "Fellow": ("GET", fellow_path, None),
+        "Earlier fellows": ("GET", f"{fellow_path}/earlier-fellows", None),
         "Case page": ("POST", f"{fellow_path}/cases/search", {"query": ""}),
         "Case search": ("POST", f"{fellow_path}/cases/search", {"query": "ppv"}),
         "Case values": ("GET", f"{fellow_path}/cases/values", None),

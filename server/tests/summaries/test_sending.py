@@ -83,11 +83,31 @@ def test_a_run_that_fails_after_its_claim_is_repeated(recipient):
     assert len(list_mail(recipient)) == 1
 
 
-def test_moving_the_day_does_not_send_twice_in_one_week(program, recipient):
+@pytest.mark.parametrize(
+    ("instant", "expected_period"),
+    [("2027-01-20T13:00Z", "Jan 18 to Jan 19"), ("2027-01-27T13:00Z", "Jan 18 to Jan 26")],
+)
+def test_after_a_change_of_day_the_summary_continues_from_the_previous_one(
+    program, recipient, instant, expected_period
+):
     run_summary_task("2027-01-18T13:00Z")
     program.weekly_summary_day = 3
-    run_summary_task("2027-01-20T13:00Z")
-    assert len(list_mail(recipient)) == 1
+    run_summary_task(instant)
+    assert list_subjects(recipient)[1:] == [f"Your weekly summary: {expected_period}"]
+
+
+def test_a_change_to_the_previous_day_repeats_no_date(program, recipient):
+    run_summary_task("2027-01-18T13:00Z")
+    program.weekly_summary_day = 0
+    for instant in ["2027-01-18T14:00Z", "2027-01-24T13:00Z"]:
+        run_summary_task(instant)
+    assert list_subjects(recipient)[1:] == ["Your weekly summary: Jan 18 to Jan 23"]
+
+
+def test_the_first_summary_after_months_without_one_covers_one_week(recipient):
+    for instant in ["2027-01-18T13:00Z", "2027-05-17T13:00Z"]:
+        run_summary_task(instant)
+    assert list_subjects(recipient)[-1] == "Your weekly summary: May 10 to May 16"
 
 
 def test_a_program_with_summaries_off_sends_none(program, recipient):

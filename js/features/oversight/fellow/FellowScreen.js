@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useApiQuery} from '../../../api/hooks';
 import {Button, IconButton} from '../../../components/controls/Button';
-import {PillGroup} from '../../../components/controls/Pill';
+import {PillGroup, PillScroller} from '../../../components/controls/Pill';
 import {Screen} from '../../../components/layout/Screen';
 import {QueryContent} from '../../../components/status/QueryContent';
-import {EMPTY_CASE_FILTER, isFilterActive} from '../../../domain/cases/caseFilter';
+import {buildCaseFilter, EMPTY_CASE_FILTER, isFilterActive} from '../../../domain/cases/caseFilter';
 import {describeStanding} from '../../../domain/progress/roster';
 import {getSemiannualRange} from '../../../domain/reports/reportPeriod';
 import {listOptions} from '../../../domain/text/labels';
@@ -12,9 +12,10 @@ import {useIsWideLayout} from '../../../theme/theme';
 import {shareFellowCases, shareReviewReport, useStaffExport} from '../staffExports';
 import {FellowActivities} from './FellowActivities';
 import {FellowCases, hasCases} from './FellowCases';
+import {FellowLeaves} from './FellowLeaves';
 import {FellowStats} from './FellowStats';
 
-const SECTION_OPTIONS = listOptions({cases: 'Cases', stats: 'Stats', activities: 'Activities'});
+const SECTION_OPTIONS = listOptions({cases: 'Cases', stats: 'Stats', activities: 'Activities', leave: 'Leave'});
 
 function ExportCsvButton({overview, filter}) {
   const [runExport, isExporting] = useStaffExport();
@@ -52,6 +53,13 @@ export function FellowScreen({navigation, route: {params}}) {
   const query = useApiQuery('/oversight/fellows/{fellowId}', {path: {fellowId}});
   const overview = query.currentData;
 
+  const showSection = (name) => navigation.setParams({section: name});
+
+  function openCases(filterParams) {
+    setFilter(buildCaseFilter(filterParams));
+    showSection('cases');
+  }
+
   if (!overview) {
     return (
       <Screen title="Fellow" width="full" onRefresh={query.refetch}>
@@ -73,18 +81,26 @@ export function FellowScreen({navigation, route: {params}}) {
       eyebrow={describeStanding(log.fellow, today)}
       width="full"
       actions={actions}
-      isScrollable={section === 'stats'}
+      isScrollable={section === 'stats' || section === 'leave'}
       floatingAction={!isWide && <ReviewReportButton overview={overview} />}
       onRefresh={query.refetch}>
-      <PillGroup
-        label="Section"
-        options={SECTION_OPTIONS}
-        value={section}
-        onChange={(value) => navigation.setParams({section: value})}
-      />
+      <PillScroller>
+        <PillGroup label="Section" options={SECTION_OPTIONS} value={section} onChange={showSection} />
+      </PillScroller>
       {section === 'cases' && <FellowCases overviewQuery={query} filter={filter} onChangeFilter={setFilter} />}
-      {section === 'stats' && <QueryContent query={query}>{() => <FellowStats overview={overview} />}</QueryContent>}
+      {section === 'stats' && (
+        <QueryContent query={query}>
+          {() => (
+            <FellowStats
+              overview={overview}
+              onOpenCases={openCases}
+              onOpenActivities={() => showSection('activities')}
+            />
+          )}
+        </QueryContent>
+      )}
       {section === 'activities' && <FellowActivities overviewQuery={query} />}
+      {section === 'leave' && <QueryContent query={query}>{() => <FellowLeaves overview={overview} />}</QueryContent>}
     </Screen>
   );
 }

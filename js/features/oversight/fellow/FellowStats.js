@@ -1,30 +1,77 @@
+import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {Text} from '../../../components/content/Text';
 import {Card} from '../../../components/layout/Card';
 import {Columns} from '../../../components/layout/Layout';
 import {computeFigures} from '../../../domain/progress/figures';
 import {FigureTiles} from '../../dashboard/FigureTiles';
+import {FigureNotices} from '../../stats/FigureNotices';
 import {RequirementBar} from '../../stats/RequirementBar';
-import {StatsContent} from '../../stats/StatsContent';
+import {getChartedProgress, StatsContent} from '../../stats/StatsContent';
+import {ComparedCurveCard} from './ComparedCurveCard';
 
 const LARGEST_GAP_COUNT = 3;
 
+function GapsCard({figures: {surgicalGaps, minorGaps}, fellowship}) {
+  return (
+    <Card title={surgicalGaps.length > 0 ? 'Largest gaps' : 'No surgical gap'} style={styles.gapsCard}>
+      {surgicalGaps.slice(0, LARGEST_GAP_COUNT).map((progress) => (
+        <RequirementBar key={progress.key} progress={progress} fellowship={fellowship} />
+      ))}
+      {minorGaps.length > 0 && (
+        <Text variant="caption" color="textMuted">
+          Minor gaps: {minorGaps.map(({label}) => label).join(', ')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
 /** The figures of the fellow's own Dashboard and Stats. */
-export function FellowStats({overview: {log, requirements, today}}) {
+export function FellowStats({overview: {log, history, requirements, today}, onOpenCases, onOpenActivities}) {
   const {fellowship} = log.fellow;
-  const figures = computeFigures(log.summary, requirements, fellowship, today);
+  const [chartedKey, setChartedKey] = useState(null);
+  const figures = useMemo(
+    () => computeFigures(log.summary, requirements, fellowship, today, history),
+    [log.summary, requirements, fellowship, today, history],
+  );
+  const progress = getChartedProgress(figures, chartedKey);
+
+  function openRequirement({key, role, caseCount, activityCount}) {
+    if (activityCount > caseCount) {
+      onOpenActivities();
+    } else {
+      onOpenCases({requirementKey: key, ...(role === 'primary' && {role})});
+    }
+  }
+
+  const curveCard = progress && (
+    <ComparedCurveCard
+      fellow={log.fellow}
+      today={today}
+      progress={progress}
+      figures={figures}
+      onChooseRequirement={setChartedKey}
+      onOpenRequirement={openRequirement}
+    />
+  );
   return (
     <>
+      <FigureNotices figures={figures} fellowship={fellowship} />
       <Columns>
         <FigureTiles figures={figures} fellowship={fellowship} />
-        {figures.behindPace.length > 0 && (
-          <Card title="Largest gaps" style={styles.gapsCard}>
-            {figures.behindPace.slice(0, LARGEST_GAP_COUNT).map((progress) => (
-              <RequirementBar key={progress.key} progress={progress} fellowship={fellowship} />
-            ))}
-          </Card>
+        {figures.surgicalGaps.length + figures.minorGaps.length > 0 && (
+          <GapsCard figures={figures} fellowship={fellowship} />
         )}
       </Columns>
-      <StatsContent figures={figures} fellowship={fellowship} />
+      <StatsContent
+        figures={figures}
+        fellowship={fellowship}
+        curveCard={curveCard}
+        onOpenRequirement={openRequirement}
+        onOpenCases={onOpenCases}
+        onOpenActivities={onOpenActivities}
+      />
     </>
   );
 }

@@ -13,11 +13,11 @@ import {computeInsights, listInsightTotals} from '../../../domain/progress/insig
 import {countBothRoles} from '../../../domain/progress/logSummary';
 import {listOptions} from '../../../domain/text/labels';
 import {useIsWideLayout} from '../../../theme/theme';
+import {CaseMixCard} from '../../stats/CaseMixCard';
 import {ReportsButton} from '../reports/ReportsButton';
 import {useInsightsQuery} from '../useInsightsQuery';
 import {usePeriodPicker} from '../usePeriodPicker';
 import {AttendingGrid} from './AttendingGrid';
-import {CaseMixCard} from './CaseMixCard';
 import {RoleBarsCard} from './RoleBarsCard';
 
 const VIEW_OPTIONS = listOptions({program: 'Program', grid: 'Fellow × attending'});
@@ -73,6 +73,7 @@ function InsightsContent({logs, view, range, onChangeRange}) {
   if (countBothRoles(insights.cases) === 0) {
     return <NoCasesInRange range={range} onChangeRange={onChangeRange} />;
   }
+  const caseMixCard = <CaseMixCard hasShares groups={insights.groups} />;
   return (
     <Stack gap={gap}>
       <TileGrid>
@@ -81,10 +82,13 @@ function InsightsContent({logs, view, range, onChangeRange}) {
         ))}
       </TileGrid>
       {view === 'grid' && <AttendingGrid insights={insights} onOpenCell={openCases} />}
-      <CaseMixCard insights={insights} />
+      {view === 'grid' && caseMixCard}
       {view === 'program' && (
         <Columns>
-          <RoleBarsCard title="Cases by attending" rows={insights.attendings} />
+          <Stack gap={gap}>
+            {caseMixCard}
+            <RoleBarsCard title="Cases by attending" rows={insights.attendings} />
+          </Stack>
           <Stack gap={gap}>
             <RoleBarsCard
               title="Cases by fellow"

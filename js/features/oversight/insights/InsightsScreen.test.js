@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {buildAccount} from '../../../../testing/fixtures';
 import {buildFellowLog, buildStaffRoutes} from '../../../../testing/oversightFixtures';
-import {chooseOption, pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
+import {chooseOption, launchApp, pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
 
 const INSIGHTS_ROUTE = 'GET /oversight/insights';
 const mayaLog = buildFellowLog('Maya Raman', {
@@ -46,13 +46,37 @@ test('a grid cell opens the cases of its fellow, attending and range', async () 
 test('a period without cases offers all dates', async () => {
   await renderInsights({[INSIGHTS_ROUTE]: ({query}) => ({today: '2027-01-14', logs: query.from ? [] : [mayaLog]})});
   await pressButton('Show all dates');
-  expect(screen.getByText('PPV 100% (4)')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Vitreous and diabetic · 100%: 4 cases, 3 primary')).toBeOnTheScreen();
 });
 
 test('Reports opens from Insights on a phone', async () => {
   await renderInsights();
   await pressButton('Reports');
   expect(await screen.findByText('Cohort report')).toBeOnTheScreen();
+});
+
+describe('a chosen period', () => {
+  const PERIOD_PILL = {name: 'Period: Jul 1, 2025 – Jun 30, 2026'};
+
+  async function chooseLastYear() {
+    const app = await renderInsights();
+    await pressButton(/^Period:/);
+    await chooseOption('Last academic year');
+    return app;
+  }
+
+  test('is also that of Reports', async () => {
+    await chooseLastYear();
+    await pressButton('Reports');
+    expect(screen.getByRole('button', PERIOD_PILL)).toBeOnTheScreen();
+  });
+
+  test('is kept after a restart', async () => {
+    const {services} = await chooseLastYear();
+    screen.unmount();
+    await launchApp(services, 'insights');
+    expect(await screen.findByRole('button', PERIOD_PILL)).toBeOnTheScreen();
+  });
 });
 
 describe('when the window becomes wide', () => {

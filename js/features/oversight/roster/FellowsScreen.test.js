@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
-import {buildAccount} from '../../../../testing/fixtures';
+import {buildAccount, FELLOWSHIP} from '../../../../testing/fixtures';
 import {buildFellowLog, buildStaffRoutes} from '../../../../testing/oversightFixtures';
 import {chooseOption, pressButton, renderApp} from '../../../../testing/renderApp';
 
@@ -10,8 +10,8 @@ const logs = [
   buildFellowLog('Noor Haddad'),
 ];
 
-const renderRoster = () =>
-  renderApp({path: 'fellows', account: buildAccount('coordinator'), routes: buildStaffRoutes(logs)});
+const renderRoster = (rosterLogs = logs) =>
+  renderApp({path: 'fellows', account: buildAccount('coordinator'), routes: buildStaffRoutes(rosterLogs)});
 
 const listShownNames = () => screen.getAllByText(/^(Hana Cho|Noor Haddad)$/).map((text) => text.props.children);
 
@@ -20,6 +20,14 @@ test('a fellow is listed with progress, pace and both streaks', async () => {
   expect(screen.getByRole('button', {name: /Hana Cho/})).toHaveTextContent(
     /8 cases.*24%.*20 behind.*Vitrectomy.*3-day streak.*2-week streak/,
   );
+});
+
+test.each([
+  ['Not started', {start: '2027-07-01'}],
+  ['On leave', {leaves: [{id: 'leave', start: '2027-01-14', end: '2027-03-01'}]}],
+])('a fellow is labeled "%s"', async (expected, fields) => {
+  await renderRoster([buildFellowLog('Hana Cho', {fellow: {fellowship: {...FELLOWSHIP, ...fields}}})]);
+  expect(screen.getByRole('button', {name: /Hana Cho/})).toHaveTextContent(expected, {exact: false});
 });
 
 test('the roster sorts by the chosen figure', async () => {

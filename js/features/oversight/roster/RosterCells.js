@@ -4,6 +4,7 @@ import {Text} from '../../../components/content/Text';
 import {Avatar} from '../../../components/content/Thumbnail';
 import {Row, Stack} from '../../../components/layout/Layout';
 import {Badge} from '../../../components/status/Badge';
+import {describeGaps} from '../../../domain/progress/pace';
 import {formatCount, formatNumber} from '../../../domain/text/formatting';
 
 export function FellowIdentity({name, subtitle}) {
@@ -20,25 +21,29 @@ export function FellowIdentity({name, subtitle}) {
   );
 }
 
-/** "Scleral buckle and 2 more". */
-function describeGaps([largestGap, ...otherGaps]) {
-  return otherGaps.length > 0 ? `${largestGap.label} and ${otherGaps.length} more` : largestGap.label;
+function getPaceBadgeProps({hasStarted, surgicalGaps, minorGaps, requirementPercent}) {
+  if (!hasStarted) {
+    return {tone: 'neutral', label: 'Not started'};
+  }
+  if (surgicalGaps.length > 0) {
+    return {tone: 'warning', label: `${formatNumber(surgicalGaps[0].paceGap)} behind`};
+  }
+  if (minorGaps.length > 0) {
+    return {tone: 'neutral', label: 'Minor gaps'};
+  }
+  return {tone: 'success', icon: 'check', label: requirementPercent === 100 ? 'All met' : 'On pace'};
 }
 
-export function PaceStatus({figures: {behindPace, requirementPercent}}) {
-  if (behindPace.length === 0) {
-    return (
-      <Row>
-        <Badge tone="success" icon="check" label={requirementPercent === 100 ? 'All met' : 'On pace'} />
-      </Row>
-    );
-  }
+export function PaceStatus({figures}) {
+  const gaps = figures.surgicalGaps.length > 0 ? figures.surgicalGaps : figures.minorGaps;
   return (
     <Row wrap>
-      <Badge tone="warning" label={`${formatNumber(behindPace[0].paceGap)} behind`} />
-      <Text variant="caption" color="textMuted">
-        {describeGaps(behindPace)}
-      </Text>
+      <Badge {...getPaceBadgeProps(figures)} />
+      {gaps.length > 0 && (
+        <Text variant="caption" color="textMuted">
+          {describeGaps(gaps)}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -10,9 +10,11 @@ function renderToday(logs, {role = 'director', ...overview} = {}) {
   return renderApp({path: 'today', account: buildAccount(role), routes: buildStaffRoutes(logs, overview)});
 }
 
-test('a fellow behind pace is shown with the requirement and the gap', async () => {
+test('a fellow behind pace is shown with the requirement, both roles’ counts and the gap', async () => {
   await renderToday([behindLog]);
-  expect(screen.getByRole('button', {name: /Maya Raman/})).toHaveTextContent(/Scleral buckle · 4 of 20\s*2 behind/);
+  expect(screen.getByRole('button', {name: /Maya Raman/})).toHaveTextContent(
+    /Scleral buckle 4 of 20 primary · 9 assisting\s*2 behind/,
+  );
 });
 
 test('a fellow behind pace opens at their Stats', async () => {
@@ -23,7 +25,7 @@ test('a fellow behind pace opens at their Stats', async () => {
 
 test('the days without logging are counted to the program’s date, not the device’s', async () => {
   jest.setSystemTime(new Date('2027-01-15T12:00:00'));
-  await renderToday([buildFellowLog('Hana Cho', {lastLoggedDate: '2026-12-28'})]);
+  await renderToday([buildFellowLog('Hana Cho', {surgeryDates: ['2026-12-28']})]);
   expect(screen.getByText('17 days')).toBeOnTheScreen();
 });
 
@@ -75,4 +77,9 @@ test('nothing that Today shows is written to the device', async () => {
   const {services} = await renderToday([buildFellowLog('Hana Cho')], {latestCases: [buildProgramCase()]});
   const storedValues = await services.storage.listEntries('');
   expect(JSON.stringify(storedValues)).not.toMatch(/Hana Cho|K-41/);
+});
+
+test('a fellow who is less than one case behind is listed only under Minor gaps', async () => {
+  await renderToday([buildFellowLog('Maya Raman', {procedures: {PPV: [27], 'Scleral buckle': [10]}})]);
+  expect(screen.getByRole('heading', {name: /Behind pace|Minor gaps/})).toHaveTextContent('Minor gaps');
 });

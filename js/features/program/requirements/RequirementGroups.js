@@ -5,15 +5,21 @@ import {Columns, Row, Stack} from '../../../components/layout/Layout';
 import {Section} from '../../../components/layout/Section';
 import {ListRow} from '../../../components/lists/ListRow';
 import {groupItems} from '../../../domain/collections';
-import {REQUIREMENT_BODIES} from '../../../domain/progress/requirements';
-import {formatNumber, joinDetails} from '../../../domain/text/formatting';
-import {REQUIREMENT_ROLE_LABELS} from './RequirementSheet';
+import {PROGRAM_BODY} from '../../../domain/operations/requirementKeys';
+import {STARTER_BODIES} from '../../../domain/progress/requirements';
+import {formatCount, formatNumber, joinDetails} from '../../../domain/text/formatting';
+import {REQUIREMENT_ROLE_LABELS} from './TargetFields';
 
 const UNTRACKED_TITLE = 'Not tracked';
 
 function TargetRow({requirement, isEdited, onEdit}) {
-  const {label, minimum, role, isTracked} = requirement;
-  const subtitle = joinDetails(isTracked && REQUIREMENT_ROLE_LABELS[role], isEdited && 'Not saved yet');
+  const {label, minimum, role, isTracked, procedureIds = [], stepKeys = []} = requirement;
+  const subtitle = joinDetails(
+    isTracked && REQUIREMENT_ROLE_LABELS[role],
+    procedureIds.length > 0 && formatCount(procedureIds.length, 'procedure'),
+    stepKeys.length > 0 && formatCount(stepKeys.length, 'step'),
+    isEdited && 'Not saved yet',
+  );
   const trailing = (
     <Row>
       {isTracked && (
@@ -50,7 +56,8 @@ export function RequirementGroups({requirements, editedKeys, onEdit}) {
   return (
     // Read-only rows take no focus, so a keyboard needs this tab stop to scroll them.
     <Stack tabIndex={onEdit ? undefined : 0}>
-      {REQUIREMENT_BODIES.some((body) => groups.has(body)) && <Columns>{REQUIREMENT_BODIES.map(renderGroup)}</Columns>}
+      {renderGroup(PROGRAM_BODY)}
+      {STARTER_BODIES.some((body) => groups.has(body)) && <Columns>{STARTER_BODIES.map(renderGroup)}</Columns>}
       {renderGroup(UNTRACKED_TITLE)}
     </Stack>
   );

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {shallowEqual} from 'react-redux';
 import {useApiQuery} from '../../../api/hooks';
 import {Text} from '../../../components/content/Text';
 import {Button} from '../../../components/controls/Button';
@@ -11,29 +10,58 @@ import {Row} from '../../../components/layout/Layout';
 import {Screen} from '../../../components/layout/Screen';
 import {Banner} from '../../../components/status/Banner';
 import {QueryContent} from '../../../components/status/QueryContent';
+import {pickFields} from '../../../domain/collections';
 import {STARTER_TARGETS_NOTICE} from '../../../domain/progress/requirements';
 import {formatCount} from '../../../domain/text/formatting';
 import {usePermission} from '../../../session/usePermission';
 import {ColumnsSkeleton} from '../ColumnsSkeleton';
+import {buildBlankRequirement, isProgramRequirement, MAX_PROGRAM_REQUIREMENT_COUNT} from './programRequirements';
+import {ProgramRequirementSheet} from './ProgramRequirementSheet';
 import {RequirementGroups} from './RequirementGroups';
 import {RequirementSheet} from './RequirementSheet';
+import {useEditedRequirements} from './useEditedRequirements';
 
-function SaveBar({requirements, editCount, isConfirmed, onSaved}) {
+const STARTER_FIELDS = ['key', 'body', 'minimum', 'role'];
+const PROGRAM_FIELDS = ['key', 'label', 'minimum', 'role', 'procedureIds', 'stepKeys'];
+
+function AddButton({requirements, onPress}) {
+  const isAtLimit = requirements.filter(isProgramRequirement).length >= MAX_PROGRAM_REQUIREMENT_COUNT;
+  return (
+    <Row wrap>
+      <Button label="Add a requirement" icon="plus" variant="outlined" isDisabled={isAtLimit} onPress={onPress} />
+      {isAtLimit && <Text color="textMuted">A program can add up to {MAX_PROGRAM_REQUIREMENT_COUNT}.</Text>}
+    </Row>
+  );
+}
+
+function SaveBar({requirements, editCount, query, onSaved}) {
+  const {isConfirmed} = query.currentData;
   const replaceTargets = useApiMutation('PUT', '/program/requirements');
-  const items = requirements
-    .filter(({isTracked}) => isTracked)
-    .map(({key, body, minimum, role}) => ({key, body, minimum, role}));
+  const tracked = requirements.filter(({isTracked}) => isTracked);
+  const body = {
+    items: tracked.filter((item) => !isProgramRequirement(item)).map((item) => pickFields(item, STARTER_FIELDS)),
+    programItems: tracked.filter(isProgramRequirement).map((item) => pickFields(item, PROGRAM_FIELDS)),
+    original: pickFields(query.currentData, ['items', 'programItems']),
+  };
   const [saveTargets, isSaving] = useAsyncAction(async () => {
-    await replaceTargets({body: {items}}, isConfirmed ? 'Targets saved' : 'Targets confirmed');
+    try {
+      await replaceTargets({body}, isConfirmed ? 'Targets saved' : 'Targets confirmed');
+    } catch (error) {
+      // The user's edits then apply on top of the colleague's.
+      if (error.code === 'stale_form') {
+        query.refetch();
+      }
+      throw error;
+    }
     onSaved();
   });
-  const summary = editCount > 0 ? formatCount(editCount, 'change') : formatCount(items.length, 'target');
+  const summary = editCount > 0 ? formatCount(editCount, 'change') : formatCount(tracked.length, 'target');
   return (
     <Row fill wrap spread>
-      <Text color="textMuted">{items.length > 0 ? summary : 'Track at least one.'}</Text>
+      <Text color="textMuted">{tracked.length > 0 ? summary : 'Track at least one.'}</Text>
       <Button
         label={isConfirmed ? 'Save targets' : 'Confirm targets'}
-        isDisabled={items.length === 0}
+        isDisabled={tracked.length === 0}
         isLoading={isSaving}
         onPress={saveTargets}
         style={styles.saveButton}
@@ -45,17 +73,15 @@ function SaveBar({requirements, editCount, isConfirmed, onSaved}) {
 export function RequirementsScreen({navigation}) {
   const query = useApiQuery('/program/requirements');
   const canEdit = usePermission('edit_requirements');
-  const [editsByKey, setEditsByKey] = useState({});
+  const {requirements, editedKeys, storeEdit} = useEditedRequirements(query.currentData);
   const [selectedRequirement, setSelectedRequirement] = useState(null);
-  const {items: savedRequirements = [], isConfirmed} = query.currentData ?? {};
-  const requirements = savedRequirements.map((saved) => editsByKey[saved.key] ?? saved);
-  const editedKeys = requirements
-    .filter((requirement, index) => !shallowEqual(requirement, savedRequirements[index]))
-    .map(({key}) => key);
+  const isConfirmed = query.currentData?.isConfirmed;
+  const EditSheet =
+    selectedRequirement && isProgramRequirement(selectedRequirement) ? ProgramRequirementSheet : RequirementSheet;
   const {discardSheet, leaveScreen} = useDiscardGuard(editedKeys.length > 0, 'The targets will stay as they were.');
 
   function applyEdit(requirement) {
-    setEditsByKey({...editsByKey, [requirement.key]: requirement});
+    storeEdit(requirement);
     setSelectedRequirement(null);
   }
 
@@ -63,7 +89,7 @@ export function RequirementsScreen({navigation}) {
     <SaveBar
       requirements={requirements}
       editCount={editedKeys.length}
-      isConfirmed={isConfirmed}
+      query={query}
       onSaved={() => leaveScreen(navigation.goBack)}
     />
   );
@@ -77,6 +103,9 @@ export function RequirementsScreen({navigation}) {
               The minimums for the whole fellowship, set by the program director. Plana’s starter targets aren’t
               official ASRS or AUPO figures.
             </Text>
+            {canEdit && (
+              <AddButton requirements={requirements} onPress={() => setSelectedRequirement(buildBlankRequirement())} />
+            )}
             <RequirementGroups
               requirements={requirements}
               editedKeys={editedKeys}
@@ -86,7 +115,8 @@ export function RequirementsScreen({navigation}) {
         )}
       </QueryContent>
       {selectedRequirement && (
-        <RequirementSheet
+        <EditSheet
+          requirements={requirements}
           requirement={selectedRequirement}
           onApply={applyEdit}
           onDismiss={() => setSelectedRequirement(null)}

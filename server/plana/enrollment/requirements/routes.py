@@ -21,4 +21,4 @@ def list_requirements() -> RequirementOptions:
 def replace_requirements(body: RequirementTargetsBody) -> None:
     """Replace the program's targets, and mark them as confirmed."""
     caller = get_caller()
-    confirm_targets(lock_caller_program(caller), body.items, caller.user)
+    confirm_targets(lock_caller_program(caller), body, caller.user)

@@ -24,7 +24,9 @@ def test_saving_the_starter_targets_unchanged_confirms_them(director, fellow):
 
 def test_catalog_holds_exactly_the_saved_targets(director, fellow, program):
     save_targets(director, [VITRECTOMY])
-    assert list_catalog_requirements(fellow) == [VITRECTOMY | {"label": "Vitrectomy", "programId": str(program.id)}]
+    assert list_catalog_requirements(fellow) == [
+        VITRECTOMY | {"label": "Vitrectomy", "programId": str(program.id), "procedureIds": [], "stepKeys": []}
+    ]
 
 
 def test_omitted_requirement_stays_available_with_its_starter_target(director):
@@ -49,6 +51,7 @@ def test_saving_leaves_another_program_unchanged(director, other_director):
         ([], "items"),
         ([VITRECTOMY, VITRECTOMY], "items"),
         ([VITRECTOMY | {"key": "cataract"}], "items.0.key"),
+        ([VITRECTOMY | {"body": "Program"}], "items.0.body"),
         ([VITRECTOMY | {"minimum": 0}], "items.0.minimum"),
         ([VITRECTOMY | {"minimum": 10_000}], "items.0.minimum"),
         ([VITRECTOMY | {"minimum": 1.5}], "items.0.minimum"),

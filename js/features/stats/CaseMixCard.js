@@ -1,0 +1,59 @@
+import {StyleSheet, View} from 'react-native';
+import {useAnimatedNumber} from '../../components/charts/useAnimatedNumber';
+import {Text} from '../../components/content/Text';
+import {Card} from '../../components/layout/Card';
+import {formatShare} from '../../domain/progress/insights';
+import {countBothRoles, sumRoleCounts} from '../../domain/progress/logSummary';
+import {formatCount, formatNumber, joinDetails} from '../../domain/text/formatting';
+import {useTheme} from '../../theme/theme';
+import {RADII, SPACING} from '../../theme/tokens';
+import {GroupRow} from './GroupRow';
+
+function BarSegment({fraction, color, style}) {
+  const width = `${useAnimatedNumber(fraction) * 100}%`;
+  return fraction > 0 && <View style={[styles.segment, {width, backgroundColor: color}, style]} />;
+}
+
+/** The primary and assisting cases of `groups`, which are largest first. `hasShares` adds each one's share of all. */
+export function CaseMixCard({groups, hasShares = false, onOpenCases}) {
+  const {groupColors} = useTheme();
+  const maxCount = countBothRoles(groups[0]);
+  const totalCount = countBothRoles(sumRoleCounts(groups));
+
+  function renderRow({key, name, primary, assisting}) {
+    const count = primary + assisting;
+    const title = joinDetails(name, hasShares && formatShare(count, totalCount));
+    return (
+      <GroupRow
+        key={key}
+        group={{key, name: title}}
+        count={primary}
+        total={count}
+        label={`${title}: ${formatCount(count, 'case')}, ${formatNumber(primary)} primary`}
+        onPress={onOpenCases && (() => onOpenCases({group: key}))}>
+        <View style={styles.bar}>
+          <BarSegment fraction={primary / maxCount} color={groupColors[key]} />
+          <BarSegment fraction={assisting / maxCount} color={groupColors[key]} style={styles.assisting} />
+        </View>
+      </GroupRow>
+    );
+  }
+
+  const legend = (
+    <Text variant="caption" color="textMuted">
+      Primary of all
+    </Text>
+  );
+  return (
+    <Card title="Case mix" action={legend} style={styles.card}>
+      <View>{groups.map(renderRow)}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.xs, paddingBottom: SPACING.md},
+  bar: {flexDirection: 'row', gap: 2, marginTop: 2},
+  segment: {flexShrink: 1, minWidth: 4, height: 8, borderRadius: RADII.pill},
+  assisting: {opacity: 0.26},
+});

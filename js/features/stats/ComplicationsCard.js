@@ -1,0 +1,37 @@
+import {View} from 'react-native';
+import {Text} from '../../components/content/Text';
+import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
+import {Card} from '../../components/layout/Card';
+import {Badge} from '../../components/status/Badge';
+import {formatCount} from '../../domain/text/formatting';
+import {selectComplications} from '../../sync/figureSelectors';
+import {GroupRow} from './GroupRow';
+
+const describeKinds = (kinds) => kinds.map(({label, count}) => (count > 1 ? `${label} ×${count}` : label)).join(', ');
+
+/** The signed-in fellow's complications by group. No other user's device has them. */
+export function ComplicationsCard({onOpenCases}) {
+  const groups = useFocusedSelector(selectComplications);
+  return (
+    <Card title="Complications" action={<Badge tone="neutral" icon="lock-outline" label="Only you" />}>
+      <View>
+        {groups.map((group) => (
+          <GroupRow
+            key={group.key}
+            group={group}
+            count={group.affectedCount}
+            total={group.caseCount}
+            label={`Complications in ${group.name}: ${group.affectedCount} of ${formatCount(group.caseCount, 'case')}. ${describeKinds(group.kinds)}`}
+            onPress={() => onOpenCases({group: group.key, complicationKey: 'any'})}>
+            <Text variant="caption" color="textMuted">
+              {describeKinds(group.kinds)}
+            </Text>
+          </GroupRow>
+        ))}
+        {groups.length === 0 && (
+          <Text color="textMuted">None recorded. Any that you add to a case appear here by group.</Text>
+        )}
+      </View>
+    </Card>
+  );
+}

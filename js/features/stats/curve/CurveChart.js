@@ -1,0 +1,202 @@
+import {useMemo, useState} from 'react';
+import {View} from 'react-native';
+import Svg, {Circle, G, Line, Path, Rect, Text as SvgText} from 'react-native-svg';
+import {parseDate} from '../../../domain/calendar/dates';
+import {buildCurve} from '../../../domain/progress/curves';
+import {countDays, listLeaves} from '../../../domain/progress/trainingDays';
+import {formatNumber} from '../../../domain/text/formatting';
+import {useIsWideLayout, useTheme} from '../../../theme/theme';
+import {FONTS} from '../../../theme/tokens';
+import {LABEL_FONT_SIZE, layOutCurve, truncateLine} from './curveLayout';
+
+const MIN_LEAVE_LABEL_WIDTH = 32;
+// Below a pace line that ends lower than this, its label has no room.
+const MIN_PACE_HEIGHT = 72;
+
+function Label({color = 'textMuted', weight = 'regular', ...props}) {
+  const {colors} = useTheme();
+  return (
+    <SvgText
+      fill={colors[color]}
+      fontFamily={FONTS[weight]}
+      fontSize={LABEL_FONT_SIZE}
+      textAnchor="middle"
+      {...props}
+    />
+  );
+}
+
+function describeCompletion({isMet}, {date}, fellowship) {
+  const month = parseDate(date).format('MMM YYYY');
+  return isMet ? `Met ${month}` : `Projected ${month}${date > fellowship.end ? ', after the end' : ''}`;
+}
+
+function Axes({layout: {plot, getX, getY, countTicks, monthTicks}}) {
+  const {colors} = useTheme();
+  return (
+    <>
+      {countTicks.map((count) => (
+        <G key={count}>
+          <Line x1={plot.left} x2={plot.right} y1={getY(count)} y2={getY(count)} stroke={colors.border} />
+          <Label x={plot.left - 8} y={getY(count) + 4} textAnchor="end">
+            {formatNumber(count)}
+          </Label>
+        </G>
+      ))}
+      {monthTicks.map(({day, label}, index) => (
+        <Label
+          key={day}
+          x={getX(day)}
+          y={plot.bottom + 18}
+          textAnchor={index === monthTicks.length - 1 ? 'end' : 'middle'}>
+          {label}
+        </Label>
+      ))}
+    </>
+  );
+}
+
+function LeaveBands({fellowship, layout: {plot, getX}}) {
+  const {colors} = useTheme();
+  return listLeaves(fellowship).map(({start, end}) => {
+    const x = getX(countDays(fellowship.start, start) - 1);
+    const width = getX(countDays(fellowship.start, end)) - x;
+    return (
+      <G key={start}>
+        <Rect
+          x={x}
+          y={plot.top}
+          width={width}
+          height={plot.bottom - plot.top}
+          fill={colors.chartNeutral}
+          opacity={0.25}
+        />
+        {width >= MIN_LEAVE_LABEL_WIDTH && (
+          <Label x={x + width / 2} y={plot.bottom - 4}>
+            Leave
+          </Label>
+        )}
+      </G>
+    );
+  });
+}
+
+function EvenPace({points, layout: {plot, getY, buildPath}}) {
+  const {colors} = useTheme();
+  const endY = getY(points.at(-1).count);
+  const lineHeight = plot.bottom - endY;
+  return (
+    <>
+      <Path d={buildPath(points)} fill="none" stroke={colors.textMuted} strokeWidth={1.2} opacity={0.75} />
+      <Label
+        x={plot.right - 4}
+        y={lineHeight < MIN_PACE_HEIGHT ? endY - 5 : endY + lineHeight * 0.25 + 15}
+        textAnchor="end">
+        Even pace
+      </Label>
+    </>
+  );
+}
+
+/** The mark and label of the day on which the minimum was or will be reached, and the dotted line to a future one. */
+function Completion({progress, curve: {points, completion}, fellowship, layout}) {
+  const {colors} = useTheme();
+  const {plot, getX, getY, getLabelX, buildPath} = layout;
+  const lastDay = countDays(fellowship.start, fellowship.end);
+  const projection = truncateLine([points.at(-1), {day: completion.day, count: progress.minimum}], 'day', lastDay);
+  const text = describeCompletion(progress, completion, fellowship);
+  return (
+    <>
+      {!progress.isMet && (
+        <Path
+          d={buildPath(projection)}
+          fill="none"
+          stroke={colors.chartPrimary}
+          strokeWidth={2}
+          strokeDasharray="3 4"
+        />
+      )}
+      {completion.day <= lastDay && (
+        <Circle cx={getX(completion.day)} cy={getY(progress.minimum)} r={5} fill={colors.accent} />
+      )}
+      <Label x={getLabelX(completion.day, text)} y={plot.top - 13} color="text" weight="semibold">
+        {text}
+      </Label>
+    </>
+  );
+}
+
+function Plot({progress, curve, fellowship, earlierCurves, width, height}) {
+  const {colors} = useTheme();
+  const {minimum, count} = progress;
+  const maxCount = Math.max(minimum, count, ...earlierCurves.map((earlier) => earlier.count));
+  const layout = layOutCurve({width, height, fellowship, minimum, maxCount});
+  const {plot, getX, getY, buildPath} = layout;
+  const curvePath = buildPath(curve.points);
+  return (
+    <Svg width={width} height={height}>
+      <LeaveBands fellowship={fellowship} layout={layout} />
+      <Axes layout={layout} />
+      <Path d={`${curvePath}V${plot.bottom}Z`} fill={colors.brand} opacity={0.16} />
+      <EvenPace points={curve.pacePoints} layout={layout} />
+      {earlierCurves.map(({fellow, points}) => (
+        <Path
+          key={fellow.id}
+          d={buildPath(truncateLine(points, 'count', maxCount))}
+          fill="none"
+          stroke={colors.warning}
+          strokeWidth={1.5}
+          opacity={0.6}
+        />
+      ))}
+      <Path
+        d={curvePath}
+        fill="none"
+        stroke={colors.chartPrimary}
+        strokeWidth={3}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {curve.completion && <Completion progress={progress} curve={curve} fellowship={fellowship} layout={layout} />}
+      <Circle
+        cx={getX(curve.points.at(-1).day)}
+        cy={getY(count)}
+        r={5.5}
+        fill={colors.chartPrimary}
+        stroke={colors.surface}
+        strokeWidth={2}
+      />
+    </Svg>
+  );
+}
+
+/** One requirement's cumulative count over the whole fellowship, against an even pace and any `earlierCurves`. */
+export function CurveChart({progress, fellowship, date, earlierCurves = []}) {
+  const height = useIsWideLayout() ? 220 : 156;
+  const [width, setWidth] = useState(0);
+  const curve = useMemo(() => buildCurve(progress, fellowship, date), [progress, fellowship, date]);
+  const sentences = [
+    `Cumulative count: ${formatNumber(progress.count)} of ${formatNumber(progress.minimum)}`,
+    `Even pace: ${formatNumber(progress.expectedCount)}`,
+    curve.completion && describeCompletion(progress, curve.completion, fellowship),
+  ];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={sentences.filter(Boolean).join('. ')}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={{height}}>
+      {width > 0 && (
+        <Plot
+          progress={progress}
+          curve={curve}
+          fellowship={fellowship}
+          earlierCurves={earlierCurves}
+          width={width}
+          height={height}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+// The positions of everything in a CurveChart, in points.
+import {scaleLinear} from 'd3-scale';
+import {parseDate, toCalendarDate} from '../../../domain/calendar/dates';
+import {countDays} from '../../../domain/progress/trainingDays';
+
+export const LABEL_FONT_SIZE = 11;
+const CHARACTER_WIDTH = 6.6;
+const MARGINS = {top: 28, right: 10, bottom: 22};
+const MIN_TICK_DISTANCE = 18;
+const MONTH_INTERVAL_COUNT = 4;
+
+/** Returns labels at equal numbers of months from the start, and one for the last month. */
+function listMonthTicks({start, end}) {
+  const monthCount = Math.round(parseDate(end).diff(parseDate(start), 'months', true));
+  const interval = Math.max(Math.ceil(monthCount / MONTH_INTERVAL_COUNT), 1);
+  const dates = Array.from({length: Math.max(Math.round(monthCount / interval), 1)}, (_, index) =>
+    toCalendarDate(parseDate(start).add(index * interval, 'months')),
+  );
+  return [...dates, end].map((date) => ({day: countDays(start, date), label: parseDate(date).format('MMM')}));
+}
+
+/** The `minimum` always has a tick, and displaces any round number that would overlap it. */
+function listCountTicks(getY, minimum) {
+  const isClear = (count) => Math.abs(getY(count) - getY(minimum)) >= MIN_TICK_DISTANCE;
+  return [minimum, ...getY.ticks(2).filter((count) => Number.isInteger(count) && isClear(count))];
+}
+
+export function layOutCurve({width, height, fellowship, minimum, maxCount}) {
+  const left = String(maxCount).length * CHARACTER_WIDTH + 12;
+  const right = width - MARGINS.right;
+  const bottom = height - MARGINS.bottom;
+  const getX = scaleLinear([0, countDays(fellowship.start, fellowship.end)], [left, right]);
+  const getY = scaleLinear([0, maxCount], [bottom, MARGINS.top]);
+  return {
+    plot: {left, right, top: MARGINS.top, bottom},
+    getX,
+    getY,
+    monthTicks: listMonthTicks(fellowship),
+    countTicks: listCountTicks(getY, minimum),
+    buildPath: (points) =>
+      `M${points.map(({day, count}) => `${getX(day).toFixed(1)} ${getY(count).toFixed(1)}`).join('L')}`,
+    /** Returns the center for `text` that is nearest to `day` and keeps the text inside the chart. */
+    getLabelX(day, text) {
+      const halfWidth = (text.length * CHARACTER_WIDTH) / 2;
+      return Math.min(Math.max(getX(day), left + halfWidth), width - halfWidth);
+    },
+  };
+}
+
+/** Cuts the rising line of `points` where their `field`, 'day' or 'count', passes `limit`. */
+export function truncateLine(points, field, limit) {
+  const endIndex = points.findIndex((point) => point[field] > limit);
+  if (endIndex <= 0) {
+    return points;
+  }
+  const [inside, outside] = [points[endIndex - 1], points[endIndex]];
+  const interpolatePoint = scaleLinear([inside[field], outside[field]], [inside, outside]);
+  return [...points.slice(0, endIndex), interpolatePoint(limit)];
+}

@@ -1,0 +1,1 @@
+"""The leaves that staff record for a fellow."""
