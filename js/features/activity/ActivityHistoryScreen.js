@@ -30,7 +30,7 @@ export function ActivityHistoryScreen({route}) {
     [activities, type],
   );
   return (
-    <Screen title="Activity history" eyebrow={ACTIVITY_LABELS[type]} isScrollable={false}>
+    <Screen title={ACTIVITY_LABELS[type] ?? 'Activity history'} isScrollable={false}>
       {groups.length > 0 ? (
         <DayGroupedList
           items={groups}

@@ -53,9 +53,11 @@ export function FellowLeaves({overview: {log, today}}) {
   return (
     <>
       {leaves.length === 0 ? (
-        <EmptyState icon="pause-circle-outline" title="No leave recorded" message={EXPLANATION}>
-          {recordButton}
-        </EmptyState>
+        <RowGroup>
+          <EmptyState isCompact icon="pause-circle-outline" title="No leave recorded" message={EXPLANATION}>
+            {recordButton}
+          </EmptyState>
+        </RowGroup>
       ) : (
         <>
           <RowGroup>{leaves.map(renderRow)}</RowGroup>

@@ -2,10 +2,9 @@ import {StyleSheet} from 'react-native';
 import {AnimatedCount} from '../../../components/charts/AnimatedCount';
 import {Icon} from '../../../components/content/Icon';
 import {Text} from '../../../components/content/Text';
-import {PillGroup, PillScroller} from '../../../components/controls/Pill';
 import {Touchable} from '../../../components/controls/Touchable';
 import {Card} from '../../../components/layout/Card';
-import {Row, Stack} from '../../../components/layout/Layout';
+import {Row} from '../../../components/layout/Layout';
 import {PROGRAM_BODY} from '../../../domain/operations/requirementKeys';
 import {isScholarly} from '../../../domain/progress/pace';
 import {describeCountedRoles} from '../../../domain/progress/requirements';
@@ -13,6 +12,7 @@ import {formatNumber} from '../../../domain/text/formatting';
 import {RADII, SPACING} from '../../../theme/tokens';
 import {PaceBadge} from '../PaceBadge';
 import {CurveChart} from './CurveChart';
+import {RequirementPills} from './RequirementPills';
 
 /** "Primary vitrectomy", "Primary RD repair" or "Didactics". A name that a director typed keeps its case. */
 function getTitle(progress) {
@@ -37,7 +37,6 @@ export function CurveCard({
 }) {
   const {key, count, minimum, assistingCount} = progress;
   const title = getTitle(progress);
-  const options = figures.requirements.map((requirement) => ({value: requirement.key, label: requirement.label}));
   return (
     <Card style={styles.card}>
       <Row spread wrap>
@@ -61,11 +60,7 @@ export function CurveCard({
         <PaceBadge progress={progress} hasStarted={figures.hasStarted} />
       </Row>
       <CurveChart progress={progress} fellowship={fellowship} date={figures.date} earlierCurves={earlierCurves} />
-      <PillScroller>
-        <Stack style={styles.pills}>
-          <PillGroup label="Requirement to chart" options={options} value={key} onChange={onChooseRequirement} />
-        </Stack>
-      </PillScroller>
+      <RequirementPills requirements={figures.requirements} value={key} onChange={onChooseRequirement} />
       {assistingCount > 0 && (
         <Text variant="caption" color="textMuted">
           {describeCountedRoles(progress)}
@@ -81,5 +76,4 @@ const styles = StyleSheet.create({
   headline: {flexShrink: 1, margin: -SPACING.xs, padding: SPACING.xs, borderRadius: RADII.field},
   countRow: {alignItems: 'flex-end'},
   chevron: {marginBottom: 3},
-  pills: {flexShrink: 1},
 });

@@ -116,6 +116,13 @@ function Completion({progress, curve: {points, completion}, fellowship, layout})
           strokeDasharray="3 4"
         />
       )}
+      {progress.isMet && (
+        <Path
+          d={`M${getX(completion.day)} ${plot.top - 8}V${getY(progress.minimum)}`}
+          stroke={colors.accent}
+          strokeDasharray="2 3"
+        />
+      )}
       {completion.day <= lastDay && (
         <Circle cx={getX(completion.day)} cy={getY(progress.minimum)} r={5} fill={colors.accent} />
       )}
