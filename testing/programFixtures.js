@@ -93,7 +93,7 @@ export async function renderProgram(path, {role = 'director', mutationRoute, rou
       'GET /program/join-requests': () => ({items: []}),
       'GET /program/invitations': () => ({items: []}),
       'GET /program/locations': () => ({items: CATALOG.locations}),
-      'GET /program/requirements': () => ({isConfirmed: false, items: requirements.slice(0, 2)}),
+      'GET /program/requirements': () => ({isConfirmed: false, items: requirements.slice(0, 2), programItems: []}),
       ...(mutationRoute && {[mutationRoute]: getMutationResponse}),
       ...routes,
     },

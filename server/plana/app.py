@@ -44,6 +44,7 @@ from plana.health.routes import blueprint as health_blueprint
 from plana.logbook.caller_lock import authorize_write_under_lock
 from plana.logbook.catalog.routes import blueprint as catalog_blueprint
 from plana.notifications.routes import blueprint as notifications_blueprint
+from plana.oversight.leaves.routes import blueprint as leaves_blueprint
 from plana.oversight.routes import blueprint as oversight_blueprint
 from plana.privacy.link_routes import blueprint as privacy_links_blueprint
 from plana.privacy.routes import blueprint as privacy_blueprint
@@ -74,6 +75,7 @@ BLUEPRINTS = [
     health_blueprint,
     invitations_blueprint,
     join_requests_blueprint,
+    leaves_blueprint,
     locations_blueprint,
     lock_blueprint,
     members_blueprint,

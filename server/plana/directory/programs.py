@@ -2,7 +2,7 @@ from datetime import datetime, time
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, func
+from sqlalchemy import ARRAY, ForeignKey, Uuid, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plana.core.database import Base, Entity
@@ -38,6 +38,7 @@ class Location(Entity):
 class RequirementBody(StrEnum):
     ASRS = "ASRS"
     AUPO = "AUPO"
+    PROGRAM = "Program"
 
 
 class RequirementRole(StrEnum):
@@ -55,3 +56,6 @@ class Requirement(Base):
     minimum: Mapped[int]
     role: Mapped[RequirementRole]
     sort_index: Mapped[int]
+    # A case with any of these procedures or steps counts. Both are empty unless `body` is PROGRAM.
+    procedure_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
+    step_keys: Mapped[list[str]] = mapped_column(server_default="{}")

@@ -9,6 +9,7 @@ from plana.auth.models import AuthSession
 from plana.core.database import Base, Query
 from plana.directory.faculty import FacultyAdmission, NameVariation
 from plana.directory.invitations import Invitation
+from plana.directory.leaves import Leave
 from plana.directory.memberships import Membership
 from plana.directory.privacy_requests import PrivacyRequest
 from plana.directory.programs import Location, Program
@@ -82,6 +83,7 @@ def build_membership_queries(user: User) -> dict[str, Query]:
         "invitations": select_columns(Invitation).where(
             (Invitation.invitee_id == user.id) | (Invitation.invitee_id.is_(None) & (Invitation.email == user.email))
         ),
+        "leaves": select_columns(Leave).where(Leave.member_id.in_(member_ids)),
         "name_variations": select_columns(NameVariation).where(NameVariation.member_id.in_(member_ids)),
         "faculty_admissions": select_columns(FacultyAdmission).where(FacultyAdmission.member_id.in_(member_ids)),
         # Only the answer is the attending's. The case and the note are the fellow's.

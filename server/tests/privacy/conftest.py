@@ -9,6 +9,7 @@ from plana.core.database import db
 from plana.core.dates import get_now
 from plana.directory.faculty import FacultyAdmission
 from plana.directory.invitations import Invitation
+from plana.directory.leaves import Leave
 from plana.enrollment.accounts.verification import create_code
 from plana.enrollment.program_requests.models import ProgramRequest
 from plana.notifications.models import (
@@ -20,7 +21,7 @@ from plana.notifications.models import (
     NotificationType,
 )
 from plana.scores.models import GameScore, LeaderboardConsent
-from tests.factories import build_activity, build_case, build_record
+from tests.factories import FELLOWSHIP_START, build_activity, build_case, build_record
 from tests.privacy.support import download_archive
 from tests.sync.support import build_conflict
 
@@ -81,6 +82,7 @@ def populated_users(fellow, attending):
     add_account_rows(fellow)
     add_account_rows(attending)
     add_log(fellow, attending)
+    db.session.add(Leave(member_id=fellow.membership.id, start_date=FELLOWSHIP_START, end_date=FELLOWSHIP_START))
     db.session.add(FacultyAdmission(member_id=attending.membership.id, full_name="Luis Muñoz"))
     deliveries = db.session.execute(
         select(Device.id, Notification.id).join(Notification, Notification.user_id == Device.user_id)

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from plana.core.schemas import Schema
 from plana.directory.programs import RequirementBody, RequirementRole
 from plana.logbook.procedures.schemas import ProcedureView
@@ -37,6 +39,8 @@ class CatalogRequirement(Schema):
     label: str
     minimum: int
     role: RequirementRole
+    procedure_ids: list[UUID] = Field([], description="The procedures that credit a program's own requirement.")
+    step_keys: list[str] = Field([], description="The steps that credit a program's own requirement.")
 
 
 class Catalog(Schema):
