@@ -1,7 +1,7 @@
 import {endSession, startSession} from '../../js/session/sessionActions';
 import {createTestServices, startDevice} from '../../testing/device';
 
-// These responses do not affect the records, so each device fetches them once, which halves the time of a seed.
+// A sign-in requests these, and they do not affect the records, so each device fetches them once and without a fault.
 const CONSTANT_PATHS = ['/me', '/catalog'];
 
 function failConnection() {
@@ -91,8 +91,8 @@ export async function startFaultyDevice(serverUrl, tokens) {
       }
     },
 
-    async signOutAndIn() {
-      await device.app.dispatch(endSession('signed_out'));
+    async signOutAndIn(reason) {
+      await device.app.dispatch(endSession(reason));
       await device.app.dispatch(startSession(tokens));
     },
   };

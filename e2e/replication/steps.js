@@ -2,23 +2,23 @@
 import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {selectCatalog} from '../../js/sync/accountSelectors';
-import {deleteRecords, saveRecords} from '../../js/sync/recordActions';
-import {selectCases} from '../../js/sync/recordSelectors';
+import {selectConflictNotices} from '../../js/sync/conflictSelectors';
+import {selectPullState} from '../../js/sync/pullState';
+import {deleteRecords, dismissConflicts, restoreConflict, saveRecords} from '../../js/sync/recordActions';
+import {selectCases, selectConflicts} from '../../js/sync/recordSelectors';
 import {FAULTS} from './faultyDevice';
+import {TRACKED_FIELDS} from './valueHistory';
 
 export const LINKABLE_NAME = 'okafer';
-const REFUSED_DIAGNOSIS = 'MRN 123456';
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
-/** Dispatches `thunk`, and adds the resulting version of the case `caseId` to `simulation.savedVersions`. */
-async function recordSave(simulation, device, caseId, thunk) {
-  const selectVersion = (state) => state.records.cases.find(({id}) => id === caseId);
-  const previousVersion = device.app.select(selectVersion);
-  await device.app.dispatch(thunk);
-  simulation.savedVersions.push({...device.app.select(selectVersion), previousVersion});
+/** Returns a value that no other save has used for each of `fieldNames`. The server refuses one with "MRN". */
+export function buildUniqueValues(simulation, fieldNames, isRefused = false) {
+  simulation.saveCount += 1;
+  return Object.fromEntries(fieldNames.map((field) => [field, `${isRefused ? 'MRN ' : 'V'}${simulation.saveCount}`]));
 }
 
-function createCase(simulation, device, {fields, hasFeedbackRequest}) {
+function createCase(simulation, device, {isRefused, attendingName, hasFeedbackRequest}) {
   const {procedures, locations} = device.app.select(selectCatalog);
   const loggedAt = new Date(Date.now()).toISOString();
   const record = {
@@ -26,37 +26,75 @@ function createCase(simulation, device, {fields, hasFeedbackRequest}) {
     procedureId: procedures[0].id,
     locationId: locations[0].id,
     role: 'primary',
+    attendingName,
     surgeryDate: '2026-07-14',
     loggedAt,
-    ...fields,
-    patientCode: `V${simulation.savedVersions.length}`,
+    stepKeys: [],
+    complicationKeys: [],
+    ...buildUniqueValues(simulation, TRACKED_FIELDS, isRefused),
   };
   const request = {id: randomUUID(), caseId: record.id, status: 'pending', createdAt: loggedAt};
-  const changes = {cases: [record], feedbackRequests: hasFeedbackRequest ? [request] : []};
-  return recordSave(simulation, device, record.id, saveRecords(changes));
+  simulation.history.recordSave(record);
+  return device.app.dispatch(saveRecords({cases: [record], feedbackRequests: hasFeedbackRequest ? [request] : []}));
 }
 
-/** Each version gets its own patient code, which identifies it. */
-export function saveEdit(simulation, device, id, fields) {
-  const changes = {id, ...fields, patientCode: `V${simulation.savedVersions.length}`};
-  return recordSave(simulation, device, id, saveRecords({cases: [changes]}));
+export function saveEdit(simulation, device, record, fields) {
+  const changes = {id: record.id, ...fields};
+  simulation.history.recordSave(changes, record);
+  return device.app.dispatch(saveRecords({cases: [changes]}));
 }
 
-function findCaseId(device, caseIndex) {
+function findCase(device, caseIndex) {
   const cases = device.app.select(selectCases);
-  return cases[caseIndex % cases.length]?.id;
+  return cases[caseIndex % cases.length];
 }
 
 function editCase(simulation, device, step) {
-  const id = findCaseId(device, step.caseIndex);
-  return id ? saveEdit(simulation, device, id, step.fields) : createCase(simulation, device, step);
+  const record = findCase(device, step.caseIndex);
+  if (!record) {
+    return createCase(simulation, device, step);
+  }
+  const values = buildUniqueValues(simulation, step.fieldNames, step.isRefused);
+  return saveEdit(simulation, device, record, {...values, attendingName: step.attendingName});
 }
 
-async function deleteCase(simulation, device, {caseIndex}) {
-  const id = findCaseId(device, caseIndex);
-  if (id) {
-    await recordSave(simulation, device, id, deleteRecords({cases: [id]}));
+async function deleteCase({history}, device, {caseIndex}) {
+  const record = findCase(device, caseIndex);
+  if (record) {
+    history.recordDismissal(device.app.select(selectConflicts).filter(({recordId}) => recordId === record.id));
+    history.recordSave({id: record.id, deletedAt: new Date().toISOString()}, record);
+    await device.app.dispatch(deleteRecords({cases: [record.id]}));
   }
+}
+
+async function resolveConflict({history}, device, {isRestored}) {
+  const [notice] = device.app.select(selectConflictNotices);
+  if (notice) {
+    history.recordResolution(notice, isRestored);
+    await device.app.dispatch(isRestored ? restoreConflict(notice) : dismissConflicts([notice]));
+  }
+}
+
+export const pullServerLog = ({server, program}) => server.sendRequest(program.fellowToken, 'GET', '/sync/pull');
+
+/** With `revokesSessions`, the server signs out every device, as it does after `finish-restore`. */
+async function restoreBackup(simulation, _device, {revokesSessions}) {
+  const {server, program, devices, history} = simulation;
+  await server.runCommand('restore_backup', program.fellowId);
+  history.recordRestore([
+    await pullServerLog(simulation),
+    ...devices.map(({app}) => app.select(({records}) => records)),
+  ]);
+  for (const device of revokesSessions ? devices : []) {
+    await device.signOutAndIn('server_restored');
+  }
+}
+
+/** The server's answer to a sign-out tells the device about a restore that it has missed. */
+async function signOutAndIn(simulation, device) {
+  const {epoch} = device.app.select(selectPullState);
+  const hasMissedRestore = epoch !== undefined && epoch !== (await pullServerLog(simulation)).syncEpoch;
+  await device.signOutAndIn(hasMissedRestore ? 'server_restored' : 'signed_out');
 }
 
 /** The director links LINKABLE_NAME to themselves, or unlinks it. */
@@ -93,26 +131,31 @@ function editDuringSync(simulation, device, step) {
 
 const caseIndex = fc.nat(2);
 const faultPath = fc.constantFrom('/sync/push', '/sync/pull');
-const fields = fc.record({
-  diagnosis: fc.constantFrom('ERM', 'PDR', 'Macular hole', 'Mac-off RRD', REFUSED_DIAGNOSIS),
+const editParameters = {
+  caseIndex,
+  fieldNames: fc.subarray(TRACKED_FIELDS, {minLength: 1, maxLength: 2}),
+  isRefused: fc.nat(7).map((number) => number === 7),
   attendingName: fc.constantFrom(LINKABLE_NAME, 'Dr. Unknown'),
-});
+};
 
 const STEP_TYPES = {
-  createCase: {weight: 2, parameters: {fields, hasFeedbackRequest: fc.boolean()}, run: createCase},
-  editCase: {weight: 6, parameters: {caseIndex, fields}, run: editCase},
+  createCase: {weight: 1, parameters: {...editParameters, hasFeedbackRequest: fc.boolean()}, run: createCase},
+  editCase: {weight: 10, parameters: editParameters, run: editCase},
+  resolveConflict: {weight: 2, parameters: {isRestored: fc.boolean()}, run: resolveConflict},
+  createBackup: {weight: 2, run: ({server, program}) => server.runCommand('create_backup', program.fellowId)},
+  restoreBackup: {weight: 2, parameters: {revokesSessions: fc.boolean()}, run: restoreBackup},
   deleteCase: {weight: 1, parameters: {caseIndex}, run: deleteCase},
-  toggleLink: {weight: 2, run: toggleLink},
+  toggleLink: {weight: 1, run: toggleLink},
   sync: {weight: 5, run: (_simulation, device) => device.syncOnline()},
   syncWithFault: {
     weight: 6,
     parameters: {fault: fc.constantFrom(...Object.keys(FAULTS)), faultPath},
     run: syncWithFault,
   },
-  editDuringSync: {weight: 2, parameters: {caseIndex, fields, faultPath}, run: editDuringSync},
+  editDuringSync: {weight: 2, parameters: {...editParameters, faultPath}, run: editDuringSync},
   deliverDelayedRequest: {weight: 2, run: (_simulation, device) => device.delayedRequests.pop()?.()},
   restart: {weight: 1, run: (_simulation, device) => device.restart()},
-  signOutAndIn: {weight: 1, run: (_simulation, device) => device.signOutAndIn()},
+  signOutAndIn: {weight: 1, run: signOutAndIn},
 };
 
 export const stepArbitrary = fc.oneof(
@@ -126,6 +169,14 @@ export const stepArbitrary = fc.oneof(
     }),
   })),
 );
+
+/** Both devices start with one synced case, so that a short sequence already has concurrent edits. */
+export async function shareFirstCase(simulation) {
+  await createCase(simulation, simulation.devices[0], {attendingName: LINKABLE_NAME});
+  for (const device of simulation.devices) {
+    await device.syncOnline();
+  }
+}
 
 export function runStep(simulation, step) {
   return STEP_TYPES[step.type].run(simulation, simulation.devices[step.deviceIndex], step);

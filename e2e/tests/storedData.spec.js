@@ -1,5 +1,5 @@
 const version1 = require('../../testing/storage/version1.json');
-const {getButton} = require('../support/actions');
+const {fillCaseForm, getButton, getText, pressButton} = require('../support/actions');
 const {expect, test} = require('../support/fixtures');
 
 /** Returns the browser state of schema version 1. Only a user with the CSRF cookie stays signed in. */
@@ -19,4 +19,18 @@ test('the website opens a database of schema version 1 while the API is unreacha
   await expect(getButton(page, /Retinal dialysis/)).toBeVisible();
   await expect(getButton(page, /Giant tear/)).toBeVisible();
   await page.close();
+});
+
+test('a pending case uploads after the browser evicts the database of an open tab', async ({openApp, server}) => {
+  const page = await openApp({user: 'noor', path: 'log'});
+  await fillCaseForm(page, {diagnosis: 'Giant tear'});
+  await page.context().setOffline(true);
+  await pressButton(page, 'Save');
+  await expect(getText(page, 'Pending')).toBeVisible();
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.clearDataForOrigin', {origin: server.url, storageTypes: 'indexeddb'});
+  await page.context().setOffline(false);
+  await expect(getText(page, 'Synced')).toBeVisible();
+  await page.goto('cases');
+  await expect(getButton(page, /Giant tear/)).toBeVisible();
 });

@@ -49,7 +49,7 @@ def push_collection(
     deletions = {
         index: deletion
         for index, result in enumerate(results)
-        if result.status in CONTENT_REFUSAL_STATUSES and (deletion := parse_deletion(raw_items[index]))
+        if result["status"] in CONTENT_REFUSAL_STATUSES and (deletion := parse_deletion(raw_items[index]))
     }
     if deletions:
         results_by_id = delete_stored_records(collection_class, context, list(deletions.values()))
@@ -106,19 +106,23 @@ def write_items(
 
 
 def build_refusal(item_id: str | None, error: ApiError) -> PushResult:
-    return PushResult(id=item_id, status=error.status, field=error.field, message=error.message)
+    result = PushResult(id=item_id, status=error.status, message=error.message)
+    if error.field:
+        result["field"] = error.field
+    return result
 
 
 def build_acceptance(
     collection_class: type[Collection[Any]], parsed: ParsedItem, outcome: MergeOutcome, row: RowValues
 ) -> PushResult:
     """The result includes the stored record if that is not the pushed version."""
+    result: PushResult = {"id": str(row["id"]), "status": 200}
     is_superseded = outcome is MergeOutcome.SUPERSEDED
-    has_record = is_superseded or collection_class.returns_accepted_records or is_merged(collection_class, parsed, row)
-    record = collection_class.record_schema.model_validate(row) if has_record else None
-    result = PushResult(id=str(row["id"]), status=200, record=record)
     if is_superseded:
-        result.later_fields = list_later_fields(parsed.edit, parsed.stored) if isinstance(parsed, ParsedEdit) else []
+        result["later_fields"] = list_later_fields(parsed.edit, parsed.stored) if isinstance(parsed, ParsedEdit) else []
+    if is_superseded or collection_class.returns_accepted_records or is_merged(collection_class, parsed, row):
+        record: Any = collection_class.record_schema.model_validate(row)
+        result["record"] = record
     return result
 
 

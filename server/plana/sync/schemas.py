@@ -1,6 +1,7 @@
-from typing import Annotated
+from typing import NotRequired
 
 from pydantic import Field, SkipValidation
+from typing_extensions import TypedDict
 
 from plana.core.schemas import Schema, Timestamp
 from plana.feedback.schemas import FeedbackRequestItem, FeedbackRequestRecord
@@ -9,8 +10,6 @@ from plana.logbook.cases.schemas import CaseItem, CaseRecord
 from plana.logbook.conflicts.schemas import ConflictItem, ConflictRecord
 from plana.logbook.procedures.schemas import FavoriteItem, FavoriteRecord, ProcedureItem, ProcedureRecord
 from plana.sync.edits import Edit
-
-OMIT_IF_NONE = Field(exclude_if=lambda value: value is None)
 
 
 class PushedProcedure(ProcedureItem, Edit):
@@ -52,21 +51,22 @@ class PushBody(Schema):
     )
 
 
-class PushResult(Schema):
-    """`status` is the item's HTTP code. `record` is the stored version when it can differ from the pushed one."""
+# A push has hundreds of results, and a dict is several times faster to build and to serialize than a Schema.
+class PushResult(TypedDict):
+    """`status` is the item's HTTP code. `record` is the stored version when it can differ from the pushed one.
+
+    `laterFields` is present only if `record` supersedes the item. It lists the item's changed fields that another
+    device changed afterwards.
+    """
 
     id: str | None
     status: int
-    field: Annotated[str | None, OMIT_IF_NONE] = None
-    message: Annotated[str | None, OMIT_IF_NONE] = None
-    record: Annotated[
-        CaseRecord | ActivityRecord | FeedbackRequestRecord | ProcedureRecord | FavoriteRecord | ConflictRecord | None,
-        OMIT_IF_NONE,
-    ] = None
-    later_fields: Annotated[list[str] | None, OMIT_IF_NONE] = Field(
-        None,
-        description="Present only if `record` supersedes the item: its changed fields that were changed again later.",
-    )
+    field: NotRequired[str]
+    message: NotRequired[str]
+    record: NotRequired[
+        CaseRecord | ActivityRecord | FeedbackRequestRecord | ProcedureRecord | FavoriteRecord | ConflictRecord
+    ]
+    later_fields: NotRequired[list[str]]
 
 
 class PushResults(Schema):

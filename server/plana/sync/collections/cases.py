@@ -1,8 +1,9 @@
 """Sync rules of cases."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from plana.core.database import db, match_any_id
 from plana.core.errors import FieldError
@@ -19,6 +20,10 @@ from plana.sync.collections.procedures import check_procedure_id, load_procedure
 from plana.sync.limits import RecordLimit
 
 IMMUTABLE_COLUMNS = ("logged_at", "logged_local_date", "import_batch_id")
+LOCATIONS_QUERY = select(Location.id, Location.program_id).where(Location.program_id.in_(bindparam("program_ids")))
+VARIATIONS_QUERY = select(NameVariation.program_id, NameVariation.variant, NameVariation.member_id).where(
+    NameVariation.program_id.in_(bindparam("program_ids"))
+)
 
 
 class CaseCollection(Collection[CaseItem]):
@@ -31,9 +36,10 @@ class CaseCollection(Collection[CaseItem]):
     def __init__(self, context: PushContext, items: list[CaseItem]) -> None:
         super().__init__(context, items)
         fellowships = {fellowship.program_id: fellowship for fellowship in context.fellowships}
-        locations = db.session.scalars(select(Location).where(Location.program_id.in_(fellowships)))
+        parameters = {"program_ids": list(fellowships)}
+        locations = db.session.execute(LOCATIONS_QUERY, parameters)
         self.fellowships_by_location = {location.id: fellowships[location.program_id] for location in locations}
-        variations = db.session.scalars(select(NameVariation).where(NameVariation.program_id.in_(fellowships)))
+        variations = db.session.execute(VARIATIONS_QUERY, parameters)
         self.member_ids = {(variation.program_id, variation.variant): variation.member_id for variation in variations}
         self.normalized_names = {name: normalize_name(name) for name in {item.attending_name for item in items}}
         self.procedure_ids = load_procedure_ids(context.user_id)
@@ -47,18 +53,16 @@ class CaseCollection(Collection[CaseItem]):
         fellowship = self.get_fellowship(item, stored)
         if is_date_changed(item, stored, "surgery_date"):
             check_record_date(item.surgery_date, fellowship, "surgeryDate")
-        attending_columns = self.match_attending(item, stored, fellowship.program_id)
+        columns = self.match_attending(item, stored, fellowship.program_id)
+        columns["program_id"] = fellowship.program_id
+        columns["logged_local_date"] = item.logged_local_date or item.logged_at.date()
         if stored:
+            columns |= {column: stored[column] for column in IMMUTABLE_COLUMNS}
             self.edited_case_ids.add(item.id)
-            is_attending_changed = attending_columns["attending_member_id"] != stored["attending_member_id"]
+            is_attending_changed = columns["attending_member_id"] != stored["attending_member_id"]
             if is_attending_changed and fellowship.program_id != self.context.active_program_id:
                 self.unroutable_case_ids.add(item.id)
-        return {
-            "program_id": fellowship.program_id,
-            "logged_local_date": item.logged_local_date or item.logged_at.date(),
-            **attending_columns,
-            **({column: stored[column] for column in IMMUTABLE_COLUMNS} if stored else {}),
-        }
+        return columns
 
     def handle_written_rows(self, rows: list[RowValues]) -> None:
         if not self.edited_case_ids:
@@ -78,7 +82,7 @@ class CaseCollection(Collection[CaseItem]):
             raise FieldError("locationId", "This location isn’t in your program. Choose another one.")
         return fellowship
 
-    def match_attending(self, item: CaseItem, stored: RowValues | None, program_id: UUID) -> RowValues:
+    def match_attending(self, item: CaseItem, stored: RowValues | None, program_id: UUID) -> dict[str, Any]:
         name = self.normalized_names[item.attending_name]
         if stored and stored["has_attending_override"] and stored["normalized_attending_name"] == name:
             member_id, has_override = stored["attending_member_id"], True

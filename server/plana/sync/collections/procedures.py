@@ -3,7 +3,7 @@
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import bindparam, or_, select
 
 from plana.core.database import db
 from plana.core.errors import FieldError
@@ -27,12 +27,14 @@ CATEGORY_GROUPS = {
     ProcedureCategory.LASER: ProcedureGroup.LASER,
     ProcedureCategory.OTHER: ProcedureGroup.OTHER,
 }
+PROCEDURE_IDS_QUERY = select(Procedure.id).where(
+    or_(Procedure.owner_id.is_(None), Procedure.owner_id == bindparam("user_id"))
+)
 
 
 def load_procedure_ids(user_id: UUID) -> set[UUID]:
     """Return the ids of the catalog and of the custom procedures of `user_id`, deleted ones included."""
-    is_available = or_(Procedure.owner_id.is_(None), Procedure.owner_id == user_id)
-    return set(db.session.scalars(select(Procedure.id).where(is_available)))
+    return set(db.session.scalars(PROCEDURE_IDS_QUERY, {"user_id": user_id}))
 
 
 def check_procedure_id(procedure_id: UUID, available_ids: set[UUID]) -> None:
