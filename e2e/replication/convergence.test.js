@@ -64,10 +64,11 @@ function expectReplicasToMatch({devices}, page) {
   }
 }
 
-/** A conflict with a value that the server refuses stays on its device. */
-function expectNoMissingValue({devices, history}, page) {
+/** A conflict or a deleted case with a value that the server refuses exists only on its device. */
+function expectNoMissingValue({devices, history}) {
+  const cases = devices.flatMap(({app}) => app.select(({records}) => records.cases));
   const conflicts = devices.flatMap(({app}) => app.select(selectConflicts));
-  expect(history.listMissingValues({cases: page.cases, conflicts})).toEqual([]);
+  expect(history.listMissingValues({cases, conflicts})).toEqual([]);
 }
 
 function expectCasesToFollowLink({linkedMemberId}, page) {
@@ -89,7 +90,7 @@ async function runSimulation(steps) {
     await settleDevices(simulation);
     const page = await pullServerLog(simulation);
     expectReplicasToMatch(simulation, page);
-    expectNoMissingValue(simulation, page);
+    expectNoMissingValue(simulation);
     expectCasesToFollowLink(simulation, page);
   } finally {
     clock.mockRestore();

@@ -112,8 +112,13 @@ async function toggleLink(simulation) {
   simulation.linkedMemberId = simulation.linkedMemberId ? null : directorMemberId;
 }
 
-function syncWithFault(_simulation, device, {fault, faultPath}) {
-  return device.syncOnline((request) => (request.path === faultPath ? FAULTS[fault](request) : request.send()));
+/** Applies `fault` to the request at `faultIndex` among those to `faultPath`. */
+function syncWithFault(_simulation, device, {fault, faultPath, faultIndex}) {
+  let requestIndex = 0;
+  return device.syncOnline((request) => {
+    const isFaulty = request.path === faultPath && requestIndex++ === faultIndex;
+    return isFaulty ? FAULTS[fault](request) : request.send();
+  });
 }
 
 /** Edits a case after the server has answered a request, and before the device receives the answer. */
@@ -149,7 +154,7 @@ const STEP_TYPES = {
   sync: {weight: 5, run: (_simulation, device) => device.syncOnline()},
   syncWithFault: {
     weight: 6,
-    parameters: {fault: fc.constantFrom(...Object.keys(FAULTS)), faultPath},
+    parameters: {fault: fc.constantFrom(...Object.keys(FAULTS)), faultPath, faultIndex: fc.constantFrom(0, 0, 0, 1)},
     run: syncWithFault,
   },
   editDuringSync: {weight: 2, parameters: {...editParameters, faultPath}, run: editDuringSync},

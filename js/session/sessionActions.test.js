@@ -94,10 +94,15 @@ test('a keychain that is locked keeps the user signed in', async () => {
   expect(restarted.select(selectSessionStatus)).toBe('signedIn');
 });
 
-test('sign-out removes the tokens and the exported files', async () => {
+test('sign-out removes the tokens', async () => {
   const {device} = await startSignedInDevice();
   await device.dispatch(signOut());
   expect(await device.services.tokenStorage.loadTokens()).toBeNull();
+});
+
+test('sign-out removes the exported files', async () => {
+  const {device} = await startSignedInDevice();
+  await device.dispatch(signOut());
   expect(device.services.files.clearExports).toHaveBeenCalledTimes(1);
 });
 

@@ -1,16 +1,13 @@
 // The rules that decide what a device keeps when the server sends a record or answers an upload.
 import {isSameValue, pickFields} from '../domain/collections';
 import {COLLECTIONS} from './collections';
-import {acknowledgeVersion, createVersion, SYNCED} from './versions';
+import {acknowledgeVersion, createVersion, requeueVersion, SYNCED} from './versions';
 
 /**
  * `record` is the version to keep. `lostValues` holds the unsynced values that it discards, if there are any.
  *
  * @typedef {{record: ?object, lostValues?: object}} Merge
  */
-
-// The item status of a feedback request whose case was refused. It stays pending and uploads with the corrected case.
-const FAILED_DEPENDENCY = 424;
 
 const isChanged = (stored, field) => stored.changedFields?.includes(field) ?? true;
 
@@ -20,6 +17,10 @@ function listDifferingFields(collection, stored, serverRecord) {
 
 /** The unsynced version is the later one. It takes the server's value for each field that it has not changed. */
 function mergeEarlierRecord(collection, stored, serverRecord) {
+  // The server accepts the deletion of a record that it lacks without a tombstone, and can receive that record later.
+  if (stored.syncState === 'synced' && stored.deletedAt && !serverRecord.deletedAt) {
+    return {record: {...requeueVersion(stored), pullCursor: null}};
+  }
   const fields = listDifferingFields(collection, stored, serverRecord).filter((field) => !isChanged(stored, field));
   return {record: fields.length > 0 ? {...stored, ...pickFields(serverRecord, fields)} : stored};
 }
@@ -82,7 +83,7 @@ export function mergePushResult(collection, stored, pushed, result) {
   if (result.status < 300) {
     return {record: acknowledgeVersion(stored)};
   }
-  if (result.status < 500 && result.status !== FAILED_DEPENDENCY) {
+  if (result.status < 500) {
     return {record: {...stored, syncState: 'error', syncError: {message: result.message, field: result.field ?? null}}};
   }
   return {record: stored};

@@ -82,6 +82,22 @@ test('deleting a case dismisses its conflicts', async () => {
   expect(device.select(selectConflicts)).toEqual([]);
 });
 
+test('an accepted deletion uploads again if the server receives an earlier version afterwards', async () => {
+  await dispatchAndSync(deleteRecords({cases: [id]}));
+  editOnOtherDevice({deletedAt: null, updatedAt: BEFORE_THE_EDIT});
+  await device.sync();
+  expect(syncStore.listRecords('cases')).toMatchObject([{deletedAt: expect.any(String)}]);
+});
+
+test('a feedback request does not wait for a deleted case that the server lacks', async () => {
+  await dispatchAndSync(deleteRecords({cases: [id]}));
+  syncStore.validateRecord = ({deletedAt}) => !deletedAt && {status: 424, message: 'The case hasn’t synced.'};
+  await dispatchAndSync(
+    saveRecords({feedbackRequests: [{id: 'request-1', caseId: id, status: 'pending', createdAt: BEFORE_THE_EDIT}]}),
+  );
+  expect(syncStore.listRecords('feedbackRequests')).toMatchObject([{deletedAt: expect.any(String)}]);
+});
+
 test('saving the stored values uploads nothing', async () => {
   await editCase({role: 'primary'});
   expect(server.listRequests('POST /sync/push')).toEqual([]);

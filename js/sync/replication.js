@@ -9,6 +9,9 @@ import {writeMergedEntries} from './recordStorage';
 import {selectPendingEntries} from './statusSelectors';
 import {buildPushItem, createVersion} from './versions';
 
+// The item status of a feedback request whose case was refused. It stays pending and uploads with the corrected case.
+const FAILED_DEPENDENCY = 424;
+
 const isRefusal = (error) => error instanceof ApiError && error.status !== 401 && !isTransientError(error);
 
 /** Stores the Merge that `mergeEntry(stored, entry)` returns for each entry, with a conflict for its lost values. */
@@ -51,6 +54,15 @@ const uploadBatch =
     }
   };
 
+/** A feedback request is deleted if it waits for a deleted case, which the server will never store. */
+function mergePushedEntry(state, stored, {collection, record}, result) {
+  if (result.status === FAILED_DEPENDENCY) {
+    const deletedAt = state.records.cases.find(({id}) => id === record.caseId)?.deletedAt;
+    return {record: deletedAt ? createVersion(stored, {deletedAt}, Date.now()) : stored};
+  }
+  return mergePushResult(collection, stored, record, result);
+}
+
 export const pushRecords =
   (userId) =>
   async (dispatch, getState, {batchSizers}) => {
@@ -64,8 +76,7 @@ export const pushRecords =
       }
       const results = indexById(response.results);
       const answeredEntries = batch.filter(({record}) => results.has(record.id));
-      const mergeResult = (stored, {collection, record}) =>
-        mergePushResult(collection, stored, record, results.get(record.id));
+      const mergeResult = (stored, entry) => mergePushedEntry(getState(), stored, entry, results.get(entry.record.id));
       await dispatch(storeServerChanges(userId, answeredEntries, mergeResult));
     }
   };

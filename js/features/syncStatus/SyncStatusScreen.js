@@ -18,7 +18,7 @@ import {SYNC_STATUS_BADGES} from './SyncStatusButton';
 function describeStatus(status, {failureMessage, lastSyncedAt}) {
   const messages = {
     synced: lastSyncedAt
-      ? `Everything was up to date at ${moment(lastSyncedAt).format('LT')}.`
+      ? `Everything was up to date at ${moment(lastSyncedAt).format('h:mm\u00a0A')}.`
       : 'Nothing is waiting to upload.',
     syncing: 'You can keep working while this finishes.',
     offline: 'Your work is saved on this device and uploads when you reconnect.',

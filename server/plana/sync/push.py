@@ -1,5 +1,6 @@
 """POST /sync/push: validate each item, then write each collection with one statement."""
 
+from dataclasses import replace
 from http import HTTPStatus
 from typing import Any
 from uuid import UUID
@@ -13,7 +14,7 @@ from plana.directory.fellowships import list_fellowships
 from plana.logbook.clock import lock_program
 from plana.logbook.schemas import SyncItem
 from plana.sync.collections.base import Collection, PushContext, RowValues
-from plana.sync.edits import list_later_fields
+from plana.sync.edits import JsonFields, list_later_fields
 from plana.sync.epoch import build_sync_epoch, is_epoch_stale
 from plana.sync.merging import BatchWriter, MergeOutcome
 from plana.sync.parsing import ParsedEdit, ParsedItem, get_raw_id, parse_id, parse_item
@@ -46,15 +47,16 @@ def push_collection(
     """Return one result per item, in the order of `raw_items`."""
     results = write_items(collection_class, context, raw_items)
     # A user cannot correct a record that they have deleted, so invalid content never blocks a deletion.
-    deletions = {
-        index: deletion
+    deletion_ids = {
+        index: deletion.id
         for index, result in enumerate(results)
         if result["status"] in CONTENT_REFUSAL_STATUSES and (deletion := parse_deletion(raw_items[index]))
     }
-    if deletions:
-        results_by_id = delete_stored_records(collection_class, context, list(deletions.values()))
-        for index, deletion in deletions.items():
-            results[index] = results_by_id[deletion.id]
+    if deletion_ids:
+        raw_deletions = {record_id: raw_items[index] for index, record_id in deletion_ids.items()}
+        results_by_id = delete_stored_records(collection_class, context, raw_deletions)
+        for index, record_id in deletion_ids.items():
+            results[index] = results_by_id[record_id]
     return results
 
 
@@ -68,15 +70,17 @@ def parse_deletion(raw_item: object) -> SyncItem | None:
 
 
 def delete_stored_records(
-    collection_class: type[Collection[Any]], context: PushContext, deletions: list[SyncItem]
+    collection_class: type[Collection[Any]], context: PushContext, raw_deletions: dict[UUID, JsonFields]
 ) -> dict[UUID, PushResult]:
-    """Apply each of `deletions` to the stored content. A record that was never stored has nothing left to delete."""
-    raw_deletions = {deletion.id: deletion.model_dump(mode="json") for deletion in deletions}
+    """Apply each of `raw_deletions` to the stored content. A record that was never stored has nothing to delete."""
     stored_rows = collection_class.load_rows(match_any_id(collection_class.model.id, raw_deletions))
-    tombstones = {row["id"]: raw_deletions[row["id"]] for row in stored_rows}
+    tombstones: dict[UUID, JsonFields] = {
+        row["id"]: raw_deletions[row["id"]] | {"changedFields": []} for row in stored_rows
+    }
+    # A stale epoch would override `changedFields`.
+    stored_results = write_items(collection_class, replace(context, is_epoch_stale=False), list(tombstones.values()))
     results = {record_id: PushResult(id=str(record_id), status=200) for record_id in raw_deletions}
-    results.update(zip(tombstones, write_items(collection_class, context, list(tombstones.values())), strict=True))
-    return results
+    return results | dict(zip(tombstones, stored_results, strict=True))
 
 
 def write_items(

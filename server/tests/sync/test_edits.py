@@ -110,6 +110,12 @@ def test_deletion_of_a_concurrently_edited_case_creates_a_conflict(fellow, case)
     assert pull_lost_values(fellow) == [{"deletedAt": None}]
 
 
+def test_deletion_with_refused_content_also_creates_a_conflict(fellow, case):
+    fellow.push(cases=[build_edit(case, LATER, role="assisting")])
+    fellow.push(cases=[build_edit(case, LATEST, deletedAt=LATEST, diagnosis="MRN 4471")])
+    assert pull_lost_values(fellow) == [{"deletedAt": None}]
+
+
 def test_deletion_of_a_known_version_creates_no_conflict(fellow, case):
     fellow.push(cases=[build_edit(case, LATER, deletedAt=LATER)])
     assert pull_lost_values(fellow) == []
