@@ -39,15 +39,15 @@ NUMERIC_PATTERNS = [
 ]
 IDENTIFIER = re.compile(
     r"\d{6,}"
-    rf"|(?<![0-9])(?:{'|'.join(NUMERIC_PATTERNS)})(?![0-9])"
+    rf"|(?=[0-9(])(?<![0-9])(?:{'|'.join(NUMERIC_PATTERNS)})(?![0-9])"
     rf"|(?<![a-z])(?!{OCT_SCAN}){MONTH_NAME}[-/. ]*{ORDINAL_DAY}[-/., ]+{NAMED_MONTH_YEAR}(?![0-9])"
     r"|(?<![a-z])(?:mrn|dob|ssn)[-:#.= ]*[0-9][-0-9/.]*"
     r"|(?<![^ @])[^ @]+@[^ @]+\.[a-z]{2,}",
     re.IGNORECASE,
 )
 
-# Every identifier contains one of these characters, and most text does not.
-DIGIT_OR_AT_SIGN = re.compile(r"[\d@]")
+# Every identifier contains three digits, an at sign or a label, and most text does not.
+IDENTIFIER_PREFILTER = re.compile(r"\d\D*\d\D*\d|@|mrn|dob|ssn", re.IGNORECASE)
 INVISIBLE_CHARACTER = re.compile("[\u00ad\u200b-\u200f\u2060\ufeff]")
 DASH = re.compile("[\u2010-\u2015\u2212]")
 PADDED_SEPARATOR = re.compile(r" ?([-/]) ?")
@@ -57,8 +57,10 @@ MAX_SEARCHED_LENGTH = 2000
 
 def find_identifier(text: str) -> str | None:
     """Return the first part of `text` that can identify a patient, in normalized form."""
-    normalized = INVISIBLE_CHARACTER.sub("", unicodedata.normalize("NFKC", text[:MAX_SEARCHED_LENGTH]))
-    if not DIGIT_OR_AT_SIGN.search(normalized):
+    normalized = text[:MAX_SEARCHED_LENGTH]
+    if not normalized.isascii():
+        normalized = INVISIBLE_CHARACTER.sub("", unicodedata.normalize("NFKC", normalized))
+    if not IDENTIFIER_PREFILTER.search(normalized):
         return None
     single_spaced = " ".join(DASH.sub("-", normalized).split())
     match = IDENTIFIER.search(PADDED_SEPARATOR.sub(r"\1", single_spaced))

@@ -45,7 +45,7 @@ def normalize_single_line(text: str) -> str:
 
 def reject_number(value: object) -> object:
     """Stop Pydantic from reading a number as a Unix timestamp."""
-    if isinstance(value, int | float):
+    if isinstance(value, (int, float)):
         raise ValueError("must be an ISO 8601 string")
     return value
 
@@ -58,10 +58,11 @@ def check_year(value: date) -> date:
 
 def check_timestamp(value: datetime) -> datetime:
     """Check the offset of `value`, and its year both as given and in UTC, in which it is returned."""
-    if abs(value.utcoffset() or timedelta()) > timedelta(hours=MAX_UTC_OFFSET_HOURS):
-        raise ValueError(f"UTC offset must be at most {MAX_UTC_OFFSET_HOURS} hours")
     check_year(value)
-    check_year(value.astimezone(UTC))
+    if offset := value.utcoffset():
+        if abs(offset) > timedelta(hours=MAX_UTC_OFFSET_HOURS):
+            raise ValueError(f"UTC offset must be at most {MAX_UTC_OFFSET_HOURS} hours")
+        check_year(value.astimezone(UTC))
     return value
 
 
