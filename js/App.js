@@ -12,10 +12,16 @@ import {ServicesContext} from './state/services';
 import {createStore} from './store';
 import {SystemThemeProvider} from './theme/SystemThemeProvider';
 
-/** @param {{services: import('./state/services').Services, launchUrl?: string}} props */
-export function App({services, launchUrl}) {
+/**
+ * @param {object} props
+ * @param {import('./state/services').Services} props.services
+ * @param {string} [props.launchUrl] The link that started the app on iOS.
+ * @param {(store: object) => () => void} [props.attachStore] Shares the store with the phone's background fetch.
+ */
+export function App({services, launchUrl, attachStore}) {
   const [store] = useState(() => createStore(services));
 
+  useEffect(() => attachStore?.(store), [attachStore, store]);
   useEffect(() => store.dispatch(startLifecycle()), [store]);
 
   return (

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
+import {advanceTime} from '../../testing/appState';
 import {buildAccount} from '../../testing/fixtures';
 import {openTab, renderApp} from '../../testing/renderApp';
 
@@ -18,6 +19,13 @@ describe('unread counts', () => {
   test('a tab with nothing unread has no count', async () => {
     await renderApp();
     expect(getTabHint('More')).toBeUndefined();
+  });
+
+  test('a notification that arrives while the app is open is counted within a minute', async () => {
+    const {server} = await renderApp();
+    server.setRoute('GET /notifications/unread-count', () => ({unreadCount: 1}));
+    await advanceTime(60_000);
+    expect(getTabHint('More')).toBe('1 new');
   });
 
   test('Inbox counts the waiting requests', async () => {

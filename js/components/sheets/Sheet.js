@@ -1,6 +1,6 @@
 import {NavigationRouteContext} from '@react-navigation/native';
-import {useContext, useEffect, useEffectEvent, useState} from 'react';
-import {Animated, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {AccessibilityInfo, Animated, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../../state/services';
 import {createStyleHook, useIsWideLayout} from '../../theme/theme';
@@ -22,7 +22,10 @@ function SheetFrame({title, header, footer, isTall = false, onDismiss, children}
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const {isClosed, motionStyles, measureSheet, dragHandlers} = useSheetMotion(onDismiss);
+  const titleRef = useRef(null);
+  // The control that opened the sheet is now hidden, and a phone's screen reader would stay on it.
+  const focusTitle = () => titleRef.current && AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  const {isClosed, motionStyles, measureSheet, dragHandlers} = useSheetMotion({onOpen: focusTitle, onDismiss});
   const pressBackdrop = useDoubleTapGuard(onDismiss);
   const shapeStyle = isWide
     ? [styles.dialog, motionStyles.dialog]
@@ -42,7 +45,7 @@ function SheetFrame({title, header, footer, isTall = false, onDismiss, children}
           <View {...(!isWide && dragHandlers)} collapsable={false} style={styles.dragArea}>
             {!isWide && <View style={styles.handle} />}
             <Row style={styles.titleRow}>
-              <Text variant="subtitle" role="heading" aria-level={2} style={styles.title}>
+              <Text ref={titleRef} variant="subtitle" role="heading" aria-level={2} style={styles.title}>
                 {title}
               </Text>
               <IconButton label="Close" icon="close" color="textMuted" onPress={onDismiss} />

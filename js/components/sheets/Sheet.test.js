@@ -31,6 +31,12 @@ describe('screen readers', () => {
     expect(screen.queryByRole('button', {name: 'Change password'})).toBeNull();
   });
 
+  test('the focus moves to the title', async () => {
+    await openNameSheet();
+    const [element, eventType] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+    expect([element.props.children, eventType]).toEqual(['Your name', 'focus']);
+  });
+
   test('the screen is reachable as soon as the sheet closes', async () => {
     await openNameSheet();
     await startClosing();

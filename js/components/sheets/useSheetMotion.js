@@ -1,4 +1,4 @@
-import {useContext, useEffect, useRef, useState} from 'react';
+import {useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Animated, useWindowDimensions} from 'react-native';
 import {useServices} from '../../state/services';
 import {useTransitionTo} from '../hooks/useTransitionTo';
@@ -29,8 +29,11 @@ function createMotion(initialFraction, initialHeight) {
   return {hiddenFraction, height, motionStyles};
 }
 
-/** Slides a sheet in and out. The sheet takes `measureSheet` as its onLayout, and its handle takes `dragHandlers`. */
-export function useSheetMotion(onDismiss) {
+/**
+ * Slides a sheet in and out, and calls `onOpen` once it is in position.
+ * The sheet takes `measureSheet` as its onLayout, and its handle takes `dragHandlers`.
+ */
+export function useSheetMotion({onOpen, onDismiss}) {
   const {initialFraction, durationMs} = TRANSITIONS[useServices().clientType];
   const finishExit = useContext(LayerExitContext);
   const heightRef = useRef(useWindowDimensions().height);
@@ -38,8 +41,13 @@ export function useSheetMotion(onDismiss) {
   const [{hiddenFraction, height, motionStyles}] = useState(() => createMotion(initialFraction, heightRef.current));
   const animateTo = useTransitionTo(hiddenFraction, durationMs);
 
+  const finishEntrance = useEffectEvent(onOpen);
   useEffect(() => {
-    animateTo(finishExit ? 1 : 0, finishExit);
+    if (finishExit) {
+      animateTo(1, finishExit);
+    } else {
+      animateTo(0, () => finishEntrance());
+    }
   }, [animateTo, finishExit]);
 
   function measureSheet({nativeEvent: {layout}}) {
