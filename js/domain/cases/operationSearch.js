@@ -8,6 +8,11 @@ import {foldText} from '../text/text';
 // Of two readings of ambiguous shorthand, the less likely one is first if the fellow logs it this many times as often.
 const PROMOTION_RATIO = 3;
 
+// One array for all, so that a row that stays in the results does not render again.
+const NO_STEPS = [];
+
+export const buildPlainOperation = (procedure) => ({procedureId: procedure.id, stepKeys: NO_STEPS});
+
 export const getOperationKey = ({procedureId, stepKeys}) => [procedureId, ...stepKeys].join();
 
 /** Returns a Map from each procedure's id to its number of `cases`. */
@@ -36,13 +41,12 @@ function rankOperations(operations, caseCounts, ratio = 1) {
  */
 export function searchOperations(query, {procedures, diagnosis, caseCounts}) {
   const parseText = (text) => parseOperation({text, diagnosis}, procedures);
-  const buildOperation = ({id}) => ({procedureId: id, stepKeys: []});
   const isIncomplete = completeOperationText(query) !== query;
   const readings = (isIncomplete ? listCompletions(query) : [query]).map(parseText);
   const [{candidates, isCertain, eye, unknownTerms}] = readings;
   const matches = searchProcedures(procedures, query);
-  const exactMatches = matches.filter(({name}) => foldText(name) === foldText(query.trim())).map(buildOperation);
-  const nameMatches = rankOperations(matches.map(buildOperation), caseCounts);
+  const exactMatches = matches.filter(({name}) => foldText(name) === foldText(query.trim())).map(buildPlainOperation);
+  const nameMatches = rankOperations(matches.map(buildPlainOperation), caseCounts);
 
   function listOperations() {
     if (isIncomplete) {

@@ -22,7 +22,7 @@ export function BestMatchCard({procedure, stepKeys, eye, unknownTerms, onSelect,
   return (
     <Field label={quotedTerms ? 'Closest match' : 'Best match'}>
       <View>
-        <Card onPress={onSelect} style={styles.card}>
+        <Card onPress={() => onSelect({procedureId: procedure.id, stepKeys})} style={styles.card}>
           <Row gap="md">
             <GroupThumbnail group={procedure.group} size={48} />
             <Stack fill gap="none">

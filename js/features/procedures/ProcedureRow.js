@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {GroupThumbnail} from '../../components/cases/GroupThumbnail';
 import {OptionRow} from '../../components/sheets/OptionSheet';
 import {GROUP_LABELS} from '../../domain/operations/groups';
@@ -9,17 +10,15 @@ function describeProcedure({custom, group, cptCode, diagnoses}) {
   return custom ? joinDetails('Custom', GROUP_LABELS[group]) : joinDetails(cptCode, diagnoses.join(', '));
 }
 
-/** A procedure in the picker, with the `stepKeys` that the search adds to it. */
-export function ProcedureRow({procedure, stepKeys, isSelected, onSelect, onEdit}) {
-  return (
-    <OptionRow
-      leading={<GroupThumbnail group={procedure.group} />}
-      title={procedure.name}
-      subtitle={joinDetails(...stepKeys.map((key) => STEP_LABELS[key])) || describeProcedure(procedure)}
-      subtitleLineCount={stepKeys.length > 0 ? undefined : 1}
-      isSelected={isSelected}
-      action={<ProcedureButtons procedure={procedure} onEdit={onEdit} />}
-      onPress={onSelect}
-    />
-  );
-}
+/** A procedure in the picker, with the `stepKeys` that the search adds. `onSelect` receives that operation. */
+export const ProcedureRow = memo(({procedure, stepKeys, isSelected, onSelect, onEdit}) => (
+  <OptionRow
+    leading={<GroupThumbnail group={procedure.group} />}
+    title={procedure.name}
+    subtitle={joinDetails(...stepKeys.map((key) => STEP_LABELS[key])) || describeProcedure(procedure)}
+    subtitleLineCount={stepKeys.length > 0 ? undefined : 1}
+    isSelected={isSelected}
+    action={<ProcedureButtons procedure={procedure} onEdit={onEdit} />}
+    onPress={() => onSelect({procedureId: procedure.id, stepKeys})}
+  />
+));

@@ -1,7 +1,7 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
-import {getOperationKey, searchOperations} from '../../domain/cases/operationSearch';
+import {buildPlainOperation, getOperationKey, searchOperations} from '../../domain/cases/operationSearch';
 import {GROUP_LABELS} from '../../domain/operations/groups';
 import {selectProcedureLookup, selectProcedures} from '../../sync/recordSelectors';
 import {BestMatchCard} from './BestMatchCard';
@@ -15,7 +15,7 @@ const NO_RESULTS = {operations: [], eye: null, unknownTerms: []};
 function listCatalogSections(procedures, favoriteIds) {
   const buildSection = (title, isIncluded) => ({
     title,
-    items: procedures.filter(isIncluded).map(({id}) => ({procedureId: id, stepKeys: []})),
+    items: procedures.filter(isIncluded).map(buildPlainOperation),
   });
   return [
     buildSection('Favorites', ({id}) => favoriteIds.has(id)),
@@ -44,10 +44,13 @@ export function ProcedureSheet({value, diagnosis, onSelect, onDismiss}) {
   // Text such as "25g" is understood, but does not yet name an operation.
   const hasResults = Boolean(bestMatch) || unknownTerms.length > 0;
 
-  function selectOperation({procedureId, stepKeys}) {
-    onDismiss();
-    onSelect({procedureId, stepKeys, eye});
-  }
+  const selectOperation = useCallback(
+    ({procedureId, stepKeys}) => {
+      onDismiss();
+      onSelect({procedureId, stepKeys, eye});
+    },
+    [eye, onDismiss, onSelect],
+  );
 
   if (editedProcedure) {
     return (
@@ -61,7 +64,7 @@ export function ProcedureSheet({value, diagnosis, onSelect, onDismiss}) {
   const getOperationProps = (operation) => ({
     procedure: getProcedure(operation.procedureId),
     stepKeys: operation.stepKeys,
-    onSelect: () => selectOperation(operation),
+    onSelect: selectOperation,
     onEdit: setEditedProcedure,
   });
   const renderRow = (operation) => (
