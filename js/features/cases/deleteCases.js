@@ -1,7 +1,7 @@
+import {isOpen} from '../../domain/feedback/requests';
 import {deleteRecords, saveRecords} from '../../sync/recordActions';
 import {selectFeedbackRequests} from '../../sync/recordSelectors';
 import {buildFeedbackRequest} from '../feedback/fellow/feedbackActions';
-import {isOpen} from '../feedback/fellow/feedbackSelectors';
 
 /**
  * Deletes cases, all or none, and resolves to the action that restores them.
