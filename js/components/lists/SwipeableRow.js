@@ -31,6 +31,7 @@ function SwipeAction({label, icon, tone, onPress}) {
 /**
  * A row that a swipe to the left opens, to reveal `actions`, which are `{label, icon, tone, onPress}`.
  * Each action must also be reachable without the gesture. The list holds `isOpen`, so that only one row is open.
+ * `children(isSwiped)` must ignore presses while `isSwiped`, because a browser ends a mouse drag with a click.
  */
 export function SwipeableRow({actions, isOpen, isEnabled, testID, onChangeOpen, children}) {
   const {colors} = useTheme();
@@ -84,7 +85,7 @@ export function SwipeableRow({actions, isOpen, isEnabled, testID, onChangeOpen, 
           </View>
         )}
         <Animated.View style={{backgroundColor: colors.surface, transform: [{translateX: offset}]}}>
-          {children}
+          {children(phase !== 'closed')}
           {phase !== 'closed' && (
             <Pressable
               role="button"

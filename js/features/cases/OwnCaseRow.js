@@ -13,7 +13,7 @@ import {buildSelectionProps, SelectionMark} from './selection/rowSelection';
  * One of the user's own cases, with its sync state or its autonomy level. It opens Case detail.
  * In a list that allows selection, `isSelected` and `toggleCase` come from useRowSelection.
  */
-export const OwnCaseRow = memo(({record, isSelected, toggleCase}) => {
+export const OwnCaseRow = memo(({record, isSwiped, isSelected, toggleCase}) => {
   const openScreen = useOpenScreen();
   const getProcedure = useSelector(selectProcedureLookup);
   const level = useSelector((state) => selectZwischLevel(state, record.id));
@@ -29,7 +29,7 @@ export const OwnCaseRow = memo(({record, isSelected, toggleCase}) => {
       procedure={getProcedure(record.procedureId)}
       trailing={isSelecting ? <SelectionMark isSelected={isSelected} /> : indicators[record.syncState]}
       action={!isSelecting && record.syncState === 'error' && <RetryButton record={record} />}
-      onPress={() => openScreen('CaseDetail', {caseId: record.id})}
+      onPress={() => isSwiped || openScreen('CaseDetail', {caseId: record.id})}
       {...buildSelectionProps(record.id, isSelected, toggleCase)}
     />
   );

@@ -18,7 +18,7 @@ const RowContent = memo(({record, isSelected, toggleCase, isOpen, onChangeOpenId
       isEnabled={!isSelecting}
       testID={record.id}
       onChangeOpen={(isNowOpen) => onChangeOpenId(isNowOpen ? record.id : null)}>
-      <OwnCaseRow record={record} isSelected={isSelected} toggleCase={toggleCase} />
+      {(isSwiped) => <OwnCaseRow record={record} isSwiped={isSwiped} isSelected={isSelected} toggleCase={toggleCase} />}
     </SwipeableRow>
   );
 });
