@@ -12,8 +12,8 @@ export function listCreditedRequirements(requirements, procedure, stepKeys) {
   return requirements.filter(({key}) => keys.includes(key));
 }
 
-/** "vitrectomy, scleral buckle and RD repair". An abbreviation keeps its capitals. */
+/** "vitrectomy, scleral buckle, and RD repair". An abbreviation keeps its capitals. */
 export function joinRequirementLabels(requirements) {
   const labels = requirements.map(({label}) => label.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase()));
-  return [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(' and ');
+  return [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(labels.length > 2 ? ', and ' : ' and ');
 }

@@ -1,8 +1,10 @@
 // The results of the procedure picker.
 import {removeDuplicates} from '../collections';
 import {completeOperationText, listCompletions} from '../operations/completion';
-import {parseOperation} from '../operations/parseOperation';
+import {listImpliedStepKeys} from '../operations/impliedSteps';
+import {buildCandidate, parseOperation} from '../operations/parseOperation';
 import {searchProcedures} from '../operations/procedures';
+import {STEPS} from '../operations/steps';
 import {foldText} from '../text/text';
 
 // Of two readings of ambiguous shorthand, the less likely one is first if the fellow logs it this many times as often.
@@ -35,6 +37,19 @@ function rankOperations(operations, caseCounts, ratio = 1) {
     .map(({operation}) => operation);
 }
 
+/** Returns a combined `operation` under each procedure of its category that includes one of its credited steps. */
+function listRelatedOperations({procedureId, stepKeys}, procedures) {
+  if (stepKeys.length === 0) {
+    return [];
+  }
+  const procedure = procedures.find(({id}) => id === procedureId);
+  const allStepKeys = [...listImpliedStepKeys(procedure), ...stepKeys];
+  const isCreditedStep = (key) => allStepKeys.includes(key) && STEPS[key].requirementKey;
+  return procedures
+    .filter((other) => other.category === procedure.category && listImpliedStepKeys(other).some(isCreditedStep))
+    .map((other) => buildCandidate(other, allStepKeys));
+}
+
 /**
  * Reads `query`, whose last term can be incomplete, both as shorthand and as part of a procedure's name.
  * Returns `{operations, eye, unknownTerms}`. Each operation is `{procedureId, stepKeys}`, best first.
@@ -61,8 +76,10 @@ export function searchOperations(query, {procedures, diagnosis, caseCounts}) {
     return [...exactMatches, ...rankOperations(candidates, caseCounts, PROMOTION_RATIO), ...nameMatches];
   }
 
+  const operations = listOperations();
+  const relatedOperations = operations.length > 0 ? listRelatedOperations(operations[0], procedures) : [];
   return {
-    operations: removeDuplicates(listOperations(), getOperationKey),
+    operations: removeDuplicates([...operations, ...relatedOperations], getOperationKey),
     // A completion is a guess, which must not choose the eye.
     eye: isIncomplete ? parseText(query).eye : eye,
     // A name that contains every word of `query` accounts for all of them.

@@ -51,3 +51,8 @@ test('an unknown term is reported', () => {
 test('an incomplete term chooses no eye', () => {
   expect(getResults('PPV rig').eye).toBeNull();
 });
+
+test('a combined operation is also offered under the procedures of its parts', () => {
+  const names = getResults('25g PPV/SB/PPL/EL/SO OS').operations.map(({procedureId}) => procedureId);
+  expect(names).toEqual(['PPV + SB', 'Complex RD repair + SB', 'PPV + lensectomy']);
+});

@@ -18,10 +18,7 @@ import {RADII, SPACING} from '../../theme/tokens';
 function RequirementRow({progress: {key, label, count, minimum, fraction, expectedCount, isMet}}) {
   const openScreen = useOpenScreen();
   return (
-    <Touchable
-      label={`${label}: ${count} of ${minimum}`}
-      onPress={() => openScreen('Requirement', {requirementKey: key})}
-      style={styles.row}>
+    <Touchable onPress={() => openScreen('Requirement', {requirementKey: key})} style={styles.row}>
       <Row spread>
         <Text style={styles.label}>{label}</Text>
         <Text variant="caption" color="textMuted">
