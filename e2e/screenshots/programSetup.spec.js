@@ -23,7 +23,7 @@ test('a pasted roster', async ({openApp}) => {
   await captureScreen(page, 'setup-roster');
   await captureScrolled(page.getByText(/^Line 5/), 'setup-roster-problems');
   await captureSheet(page, /^Role of Isha/, 'setup-roster-role');
-  await pressButton(page, 'Edit Luis Munoz');
+  await pressButton(page, /^Luis Munoz/);
   await chooseOption(page, 'Different person');
   await captureScrolled(page.getByText(/^Add a middle name/), 'setup-namesake');
   await fillField(page, 'Full name', 'Luis R. Munoz');

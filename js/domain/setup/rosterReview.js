@@ -34,14 +34,14 @@ function findSkipReason(email, earlierRows, {members, invitations}) {
 function validateFacultyName({email, facultyName, claimedMemberId}, readyRows, identifiedAttendings) {
   const variant = normalizeName(facultyName);
   if (!variant) {
-    return 'Add their full name.';
+    return 'Select the address to add their full name.';
   }
   if (facultyName.length > MAX_NAME_LENGTH) {
     return `Shorten the name to ${MAX_NAME_LENGTH} characters.`;
   }
   const namesake = findNamesake(facultyName, email, identifiedAttendings);
   if (namesake && namesake.id !== claimedMemberId) {
-    return `${namesake.email} has this name too. Is it the same person?`;
+    return `${namesake.email} has this name too. Select the name to say if it’s the same person.`;
   }
   const namesakeRow = readyRows.find((row) => row.variant === variant);
   return namesakeRow && `${namesakeRow.invitation.email} has this name too. Add a middle name or initial.`;

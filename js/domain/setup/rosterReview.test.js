@@ -20,10 +20,13 @@ test.each([
   ['Sam Lee', 'No email address.'],
   ['Sam Lee\tsam@example', 'This email address isn’t valid.'],
   ['Sam Lee\tsam@example.org\tassistant@example.org', 'More than one email address.'],
-  ['sam@example.org', 'Add their full name.'],
+  ['sam@example.org', 'Select the address to add their full name.'],
   ['Sam Lee\tsam@example.org\tDirector', 'Only a director can invite a director.'],
   ['sam@example.org\tFellow\t2028-07-01\t2026-06-30', 'Check the fellowship dates.'],
-  ['Luis Munoz\tother@example.org', 'luis@example.org has this name too. Is it the same person?'],
+  [
+    'Luis Munoz\tother@example.org',
+    'luis@example.org has this name too. Select the name to say if it’s the same person.',
+  ],
   [
     'Sam Lee\tsam@example.org\nLee, Sam\tlee@example.org',
     'sam@example.org has this name too. Add a middle name or initial.',

@@ -64,7 +64,7 @@ export function ProgramCard({program, onOpenSheet}) {
   const inviteLabel = program.memberCount > 0 ? 'Invite a successor' : 'Invite a director';
   return (
     <Card style={styles.card}>
-      <Stack gap="xs">
+      <Stack gap="sm">
         <Row style={styles.titleRow}>
           <Stack fill>
             <Text variant="heading" role="heading" aria-level={2}>

@@ -23,7 +23,6 @@ function InviteeRow({row: {invitation, status}, hasThumbnail, onEdit}) {
     <>
       <ListRow
         leading={hasThumbnail && <Avatar name={name} />}
-        label={`Edit ${name}`}
         title={name}
         subtitle={details.filter(Boolean).join('\n')}
         action={<RolePill name={name} invitation={invitation} onChange={editFields} />}

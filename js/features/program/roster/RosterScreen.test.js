@@ -55,7 +55,7 @@ test('a refusal by the server shows on its row', async () => {
 
 test('a namesake is sent as the same person after the answer', async () => {
   const {listBodies} = await pasteRoster('Pat Lee\tlee@example.org\tAttending');
-  await pressButton(/^Edit Pat Lee/);
+  await pressButton(/lee@example.org/);
   await chooseOption('Same person');
   await pressButton('Done');
   await pressButton('Send 1 invitation');
