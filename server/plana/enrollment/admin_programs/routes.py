@@ -2,6 +2,7 @@ from plana.auth.access import require_permission
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
 from plana.core.blueprint import create_blueprint
+from plana.core.database import db
 from plana.enrollment.admin_programs.director_invitations import invite_director, revoke_director_invitation
 from plana.enrollment.admin_programs.lifecycle import create_program_with_director, delete_unused_program
 from plana.enrollment.admin_programs.schemas import (
@@ -38,8 +39,9 @@ def add_program(body: NewProgramBody) -> ProgramReference:
 @require_permission(Permission.ADMINISTER_APP)
 def rename_program(path: ProgramPath, body: ProgramNameBody) -> None:
     """Change a program's name."""
-    lock_program(path.program_id)
     program = load_program(path.program_id)
+    lock_program(program.id)
+    db.session.refresh(program)
     check_unchanged(body, ProgramReference.model_validate(program))
     check_program_name(body.name, program.id)
     program.name = body.name

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from plana.core.database import db
@@ -17,6 +19,10 @@ def unused_program(admin):
 def test_admin_renames_a_program(admin, program):
     admin.client.patch(f"/admin/programs/{program.id}", json={"name": "Lakeside Vitreoretinal"})
     assert list_field(admin, "/admin/programs", "name") == ["Lakeside Vitreoretinal"]
+
+
+def test_unknown_program_cannot_be_renamed(admin):
+    assert admin.client.patch(f"/admin/programs/{uuid4()}", json={"name": "Summit"}).status_code == 404
 
 
 def test_name_of_another_program_is_refused(admin, program, other_program):
