@@ -4,6 +4,9 @@ import {extractCount} from './countText';
 
 const CHECK_MARK = /^(x|y|yes|1|true|checked|[✓✔☑])$/i;
 
+const SAME_DIAGNOSIS = /^same\b/i;
+const ROLE_SUFFIX = /(?:\(|, | - )(primary|assist\w*)\)?$/i;
+
 const removePlaceholder = (text) => (isPlaceholder(text) ? '' : text);
 
 const CELL_READERS = {
@@ -21,6 +24,18 @@ function createStepReader(header) {
   };
 }
 
+/** A post-op diagnosis is often "Same". */
+function joinDiagnoses(texts) {
+  const distinctTexts = new Set(texts.filter((text) => !isPlaceholder(text) && !SAME_DIAGNOSIS.test(text)));
+  return texts.length === 1 ? texts[0] : [...distinctTexts].join('; ');
+}
+
+/** Takes a blank role from the end of the procedure, as in "SB (assist)". */
+function extractRole(cells) {
+  const match = !cells.role && cells.procedure.match(ROLE_SUFFIX);
+  return match ? {...cells, role: match[1], procedure: cells.procedure.slice(0, match.index).trim()} : cells;
+}
+
 /** Splits a row whose procedure is a list of counts, such as "12 Avastin, 2 PRP". */
 function splitCountedList(cells) {
   const parts = cells.category ? [] : cells.procedure.split(/[,;+]/).map((part) => extractCount(part.trim()));
@@ -33,7 +48,7 @@ function splitCountedList(cells) {
  * Returns `readCells(rowCells)`, which gives the text of each column of `mapping`, as a list with one item for the row,
  * or one for each thing that it counts. No later step can read an unmapped cell.
  */
-export function createCellReader(headers, {steps, tallies, ...singleColumns}) {
+export function createCellReader(headers, {steps, tallies, otherDiagnoses, ...singleColumns}) {
   const blankCells = {...Object.fromEntries(Object.keys(singleColumns).map((column) => [column, ''])), steps: ''};
   const mappedColumns = Object.entries(singleColumns).filter(([, index]) => index !== null);
   const stepReaders = steps.map((index) => [index, createStepReader(headers[index])]);
@@ -53,7 +68,8 @@ export function createCellReader(headers, {steps, tallies, ...singleColumns}) {
       cells[column] = (CELL_READERS[column] ?? cleanCell)(rowCells[index]);
     }
     cells.attending = `${cells.attendingFirstName} ${cells.attending}`.trim();
+    cells.diagnosis = joinDiagnoses([cells.diagnosis, ...otherDiagnoses.map((index) => cleanCell(rowCells[index]))]);
     const hasOnlyTallies = tallies.length > 0 && !describeOperationCells(cells);
-    return [...(hasOnlyTallies ? [] : splitCountedList(cells)), ...listTallies(rowCells, cells)];
+    return [...(hasOnlyTallies ? [] : splitCountedList(extractRole(cells))), ...listTallies(rowCells, cells)];
   };
 }

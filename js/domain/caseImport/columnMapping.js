@@ -27,6 +27,7 @@ const OTHER_SUBJECT =
   /\b(birth|dob|patient|pt|mrn|notes?|comments?|duration|length|minutes|year|entered|created|modified|submission|recorded|follow|scheduled)\b|\b(id|no|number|start|end)$|(?<!date )\btime$/;
 const STEPS_HEADER =
   /^((additional|other|secondary|second|third|concurrent|associated)?(procedure|proc|operation|cpt|cptcode|step)s?\d*|tamponade|adjuncts?|lasertype)$/;
+const DIAGNOSIS_HEADER = /^((pre|post)op(erative)?|secondary|second|other|additional)?(diagnos[ie]s|dx|indication)\d*$/;
 const CPT_DESCRIPTION_HEADER = /^(cpt|code)(desc|description|name)$/;
 // A column with one of these headers is mapped only if its cells fit.
 const POSSIBLE_STEPS_HEADER = /^(if)?other|^(details?|description|extras?|additional|subtype)$/;
@@ -92,6 +93,7 @@ export function mapColumns(table) {
     listFreeIndexes().find(
       (index) => POSSIBLE_COUNT_HEADER.test(keys[index]) && countsActivities(table, index, mapping.procedure),
     ) ?? null;
+  mapping.otherDiagnoses = listFreeIndexes().filter((index) => DIAGNOSIS_HEADER.test(keys[index]));
   const isTallySheet = [mapping.procedure, mapping.cpt, mapping.role, mapping.diagnosis].every(
     (index) => index === null,
   );

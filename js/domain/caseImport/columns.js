@@ -70,7 +70,8 @@ export const COLUMNS = {
     headers: `Procedure, Procedures, Procedure name, Procedure performed, Procedures performed, Primary procedure,
       Procedure 1, Operation, Surgery, CPT desc, CPT description, Code description, CPT name`,
     keyword: /\b(procedures?|operations?|surgery)\b/,
-    vagueHeaders: 'Activity, Activity type, Proc, Op, Sx, Case type, Description, Type, Treatment, Case',
+    vagueHeaders:
+      'Activity, Activity type, Proc, Op, Sx, Case type, Description, Type, Treatment, Case, Drug, Medication',
   },
   // "MRN", "Patient" and "Patient ID" are omitted because they identify the patient.
   patientCode: {label: 'Patient code', headers: 'Patient code, Case ID, Case code'},
@@ -89,6 +90,7 @@ export const COLUMNS = {
   group: {label: 'Custom procedure group', headers: ''},
   requirements: {label: 'Custom procedure counts toward', headers: ''},
   steps: {label: 'Steps', headers: '', isList: true},
+  otherDiagnoses: {label: 'More diagnoses', headers: '', isList: true},
   tallies: {label: 'Activity counts', headers: '', isList: true},
 };
 

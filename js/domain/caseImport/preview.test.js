@@ -44,6 +44,17 @@ describe('values', () => {
     ]);
   });
 
+  test('a second diagnosis column also decides the procedure', async () => {
+    const {readyValues} = await previewRows([{Procedure: 'PPV/EL/gas', Diagnosis: 'VH', 'Post-op Dx': 'RRD'}]);
+    expect(readyValues).toMatchObject([{procedureId: 'PPV for RD', diagnosis: 'VH; RRD'}]);
+  });
+
+  test('a role can follow the procedure', async () => {
+    expect((await previewRows([{Procedure: 'SB (assisted)', Role: ''}])).readyValues).toMatchObject([
+      {procedureId: 'Scleral buckle', role: 'assisting'},
+    ]);
+  });
+
   test('skipping a value overrides its automatic match', async () => {
     expect((await previewRows([{}], {choicesByField: {role: null}})).ready).toEqual([]);
   });

@@ -155,7 +155,8 @@ function chooseByFinding({has, finds}) {
 
 function chooseBasicVitrectomy({has, finds, hasFinding, hasDiagnosis}) {
   const hasLaser = has(...LASER_TERMS);
-  if (finds('serous_detachment')) {
+  // A hemorrhage can hide a detachment, which a tamponade then suggests.
+  if (finds('serous_detachment') || (has(...TAMPONADES) && finds('vitreous_hemorrhage') && !finds('retinal_break'))) {
     return choose([hasLaser ? 'PPV + focal endolaser' : 'PPV', 'PPV for RD'], false);
   }
   if (has('focal')) {

@@ -23,6 +23,7 @@ const USUAL_COLUMNS = ['steps', 'eye', 'complications', 'note', 'patientCode', '
 const RARE_COLUMNS = Object.keys(COLUMNS).filter((column) => ![...REQUIRED_COLUMNS, ...USUAL_COLUMNS].includes(column));
 const LIST_HINTS = {
   steps: 'Choose every column with more procedures, CPT numbers or a check mark for a step.',
+  otherDiagnoses: 'Choose every other column with a diagnosis of the case.',
   tallies: 'Choose every column that counts one activity, such as Injections.',
 };
 
