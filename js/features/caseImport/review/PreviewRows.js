@@ -54,8 +54,8 @@ export function PreviewListRow({row, onPress}) {
   const texts = getFieldTexts(row);
   const details = [
     joinDetails(formatRowNumbers(row.source.rowNumbers), texts.surgeryDate, texts.role),
-    joinDetails(texts.diagnosis, texts.eye, texts.complicationKeys, texts.title),
-    joinDetails(texts.locationId, texts.attendingName, texts.patientCode, texts.venue),
+    joinDetails(texts.diagnosis, texts.eye, texts.complicationKeys, texts.patientCode, texts.title),
+    joinDetails(texts.locationId, texts.attendingName, texts.venue),
   ];
   const operation = row.options.procedureId;
   return (

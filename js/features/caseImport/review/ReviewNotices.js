@@ -13,7 +13,7 @@ const countNotices = ({ready, problems}) => ({
 });
 
 /** What concerns many rows, each with the action that settles it. */
-export function ReviewNotices({wizard: {preview, dropPatientCodes, dropInvalidNotes, openStep}}) {
+export function ReviewNotices({listName, wizard: {preview, dropPatientCodes, dropInvalidNotes, openStep}}) {
   const {invalidCodeCount, invalidNoteCount, possibleBuckleCount, newProcedureCount} = useMemo(
     () => countNotices(preview),
     [preview],
@@ -36,14 +36,14 @@ export function ReviewNotices({wizard: {preview, dropPatientCodes, dropInvalidNo
           action={{label: 'Drop notes', onPress: dropInvalidNotes}}
         />
       )}
-      {possibleBuckleCount > 0 && (
+      {listName === 'ready' && possibleBuckleCount > 0 && (
         <Banner
           tone="warning"
-          message={`The CPT number of ${formatCount(possibleBuckleCount, 'RD repair')} doesn’t say whether a buckle was placed, so your buckle count may be low.`}
+          message={`CPT numbers don’t show buckles. Check ${formatCount(possibleBuckleCount, 'RD repair')}.`}
           action={{label: 'Mark buckles', onPress: () => openStep('buckles')}}
         />
       )}
-      {newProcedureCount > 0 && (
+      {listName === 'ready' && newProcedureCount > 0 && (
         <Banner message={`This adds ${formatCount(newProcedureCount, 'custom procedure')} to your list.`} />
       )}
     </>

@@ -64,7 +64,7 @@ export function ReviewStep({fileName, sourceType, wizard, onClose}) {
     <Stack style={styles.header}>
       <StepHeading stepNumber={3} title="Review the cases" message={`Nothing from ${fileName} is saved yet.`} />
       <PreviewFilter preview={preview} listName={listName} onChange={setChosenListName} />
-      <ReviewNotices wizard={wizard} />
+      <ReviewNotices listName={listName} wizard={wizard} />
       {listName === 'ready' && rows.length > 0 && <RequirementChanges rows={rows} />}
       {rows.length > 0 && (
         <Text variant="caption" color="textMuted">

@@ -42,7 +42,8 @@ export function ValueGroupRow({group, choices, onPress}) {
   const option = resolveGroup(group, choices);
   const isChosen = group.key in choices;
   const badge = getBadge(group, option, isChosen);
-  const sourceText = option && group.text !== option.label && describeSource(group);
+  const isShortened = group.field === 'diagnosis' && Boolean(group.text);
+  const sourceText = option && !isShortened && group.text !== option.label && describeSource(group);
   const note = group.field === 'attendingName' && option?.description;
   const lines = [joinDetails(formatCount(group.rowCount, 'row'), sourceText), (!isChosen && group.reason) || note];
   const thumbnail =
