@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {chooseOption, fillField, pressButton, renderApp} from '../../../testing/renderApp';
 import {buildCsv} from '../../../testing/spreadsheets';
-import {continueToReview, openImport, pressAndWait} from '../../../testing/spreadsheets/openImport';
+import {chooseFile, continueToReview, openImport, pressAndWait} from '../../../testing/spreadsheets/openImport';
 import {buildWorkbook} from '../../../testing/spreadsheets/workbook';
 
 describe('choosing a file', () => {
@@ -59,6 +59,14 @@ describe('a workbook with several sheets', () => {
       'Lasers',
       'Clinic',
     ]);
+  });
+
+  test('is closed when another file is chosen', async () => {
+    const {services} = await openImport(WORKBOOK);
+    await pressButton('Close');
+    await chooseFile(services, buildCsv([{}]));
+    await pressButton('Back');
+    expect(screen.queryByText('Which sheet?')).toBeNull();
   });
 
   test('stays open for its next sheet', async () => {

@@ -56,11 +56,10 @@ export function ChooseFileStep({workbook, onChangeWorkbook, onRead}) {
   const [chooseFile, isReading] = useExclusiveAction(async () => {
     setErrorMessage(null);
     const file = await pickSpreadsheet(files);
+    onChangeWorkbook(file?.sheets.length > 1 ? file : null);
+    setIsSheetListOpen(true);
     if (file?.sheets.length === 1) {
       await openSheet(file.name, file.sheets[0]);
-    } else {
-      onChangeWorkbook(file);
-      setIsSheetListOpen(true);
     }
   }, showError);
   const sheetActions = workbook?.sheets.map((sheet) => ({
