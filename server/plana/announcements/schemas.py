@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field, StrictBool
 
 from plana.announcements.models import AnnouncementKind
-from plana.core.pagination import TimestampCursor
+from plana.core.pagination import Page, TimestampCursor
 from plana.core.schemas import Schema, Text, Timestamp
 
 
@@ -35,18 +35,16 @@ class AnnouncementDetails(Schema):
     published_at: Timestamp | None
 
 
-class AdminAnnouncementPage(Schema):
+class AdminAnnouncementPage(Page):
     items: list[AnnouncementDetails]
-    next_cursor: str | None
 
 
 class PublishedAnnouncement(AnnouncementDetails):
     is_unread: bool
 
 
-class AnnouncementPage(Schema):
+class AnnouncementPage(Page):
     items: list[PublishedAnnouncement]
-    next_cursor: str | None
 
 
 class UnreadAnnouncementCounts(Schema):

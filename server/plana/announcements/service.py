@@ -41,10 +41,9 @@ def save_announcement(announcement: Announcement, body: AnnouncementBody) -> Ann
 
 
 def load_admin_page(query: AdminAnnouncementQuery) -> AdminAnnouncementPage:
-    rows, next_cursor = load_page(
-        select(Announcement.__table__), [Announcement.created_at, Announcement.id], query.cursor
+    return load_page(
+        AdminAnnouncementPage, select(Announcement.__table__), [Announcement.created_at, Announcement.id], query.cursor
     )
-    return AdminAnnouncementPage(items=rows, next_cursor=next_cursor)
 
 
 def match_unread(user: User) -> ColumnElement[bool]:
@@ -57,8 +56,7 @@ def load_published_page(user: User, query: AnnouncementQuery) -> AnnouncementPag
     statement = select(Announcement.__table__, match_unread(user).label("is_unread")).where(
         Announcement.kind == query.kind, IS_PUBLISHED
     )
-    rows, next_cursor = load_page(statement, [Announcement.published_at, Announcement.id], query.cursor)
-    return AnnouncementPage(items=rows, next_cursor=next_cursor)
+    return load_page(AnnouncementPage, statement, [Announcement.published_at, Announcement.id], query.cursor)
 
 
 def count_unread(user: User) -> UnreadAnnouncementCounts:

@@ -25,8 +25,9 @@ class Settings(BaseSettings):
     public_url: str = Field(pattern=r"^https?://[^/]+$")
     # The number of proxies in front of the API that append to X-Forwarded-For. At 0 that header is ignored.
     trusted_proxy_count: int = Field(0, ge=0)
-    # A request that waits longer for one lock, or for one statement, is answered with 503.
-    lock_timeout_ms: int = Field(1500, gt=0)
+    # A request that waits longer for one lock, or for one statement, is answered with 503. A request that
+    # queues for a row behind another one waits for two locks, so its answer can take twice the lock timeout.
+    lock_timeout_ms: int = Field(1000, gt=0)
     statement_timeout_ms: int = Field(10_000, gt=0)
     # plana.core.events.storage has the default.
     event_log_directory: Path | None = None

@@ -1,11 +1,10 @@
 """The lock that every staff write to a program takes."""
 
 from plana.auth.access import enforce_access_rule, find_write_rule
-from plana.auth.caller import Caller, get_caller
+from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
 from plana.core.database import db
 from plana.core.errors import ForbiddenError
-from plana.directory.programs import Program
 from plana.logbook.clock import lock_program
 
 # These permissions allow no change to the caller's program. Sync and the admin's routes choose their own lock.
@@ -27,8 +26,3 @@ def authorize_write_under_lock() -> None:
     enforce_access_rule()
     if get_caller().program.id != program_id:
         raise ForbiddenError()
-
-
-def lock_caller_program(caller: Caller) -> Program:
-    """Return the program that authorize_write_under_lock has locked."""
-    return caller.program

@@ -24,8 +24,7 @@ def load_own_notification(user_id: UUID, notification_id: UUID) -> Notification:
 
 def load_notifications(user_id: UUID, cursor: TimestampCursor | None) -> NotificationPage:
     query = select(Notification.__table__).where(Notification.user_id == user_id)
-    rows, next_cursor = load_page(query, [Notification.created_at, Notification.id], cursor)
-    return NotificationPage(items=rows, next_cursor=next_cursor)
+    return load_page(NotificationPage, query, [Notification.created_at, Notification.id], cursor)
 
 
 def match_unread(user_id: UUID) -> ColumnElement[bool]:

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from plana.auth.schemas import Password
-from plana.core.pagination import TimestampCursor
+from plana.core.pagination import Page, TimestampCursor
 from plana.core.schemas import Schema, Timestamp
 from plana.directory.privacy_requests import PrivacyRequestKind, PrivacyRequestStatus
 
@@ -51,6 +51,5 @@ class AdminPrivacyRequest(PrivacyRequestDetails):
     email: str | None = Field(description="Null after the user's erasure.")
 
 
-class AdminPrivacyPage(Schema):
+class AdminPrivacyPage(Page):
     items: list[AdminPrivacyRequest]
-    next_cursor: str | None

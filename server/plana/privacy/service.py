@@ -107,5 +107,4 @@ def list_requests(query: AdminPrivacyQuery) -> AdminPrivacyPage:
         .outerjoin(User)
         .where(~IS_OPEN_PRIVACY_REQUEST if query.is_done else IS_OPEN_PRIVACY_REQUEST)
     )
-    rows, next_cursor = load_page(statement, [PrivacyRequest.created_at, PrivacyRequest.id], query.cursor)
-    return AdminPrivacyPage(items=rows, next_cursor=next_cursor)
+    return load_page(AdminPrivacyPage, statement, [PrivacyRequest.created_at, PrivacyRequest.id], query.cursor)
