@@ -22,7 +22,8 @@ def test_migrations_build_the_schema_of_the_models(app):
 def test_upgrade_from_the_first_release_keeps_every_row(director, attending, fellow):
     fellow.push(cases=[build_case(fellow)])
     remove_member(director, attending)
-    expected = load_all_rows()
+    # The first release records no events.
+    expected = load_all_rows() | {"committed_events": []}
     downgrade(revision=FIRST_RELEASE_REVISION)
     upgrade()
     assert load_all_rows() == expected
