@@ -34,10 +34,11 @@ def load_inbox(member_id: UUID, cursor: CaseCursor | None) -> InboxPage:
     query = NUMBERED_REQUESTS_QUERY.add_columns(Case.diagnosis, Case.patient_code).where(
         match_confirmed_member(FeedbackRequest.attending_member_id, member_id), IS_PENDING
     )
-    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
-    return InboxPage(
-        items=items,
-        next_cursor=next_cursor,
+    return load_page(
+        InboxPage,
+        query,
+        CASE_SORT_COLUMNS,
+        cursor,
         total_count=count_rows(query),
         is_awaiting_confirmation=db.session.get(FacultyAdmission, member_id) is not None,
     )
@@ -45,8 +46,7 @@ def load_inbox(member_id: UUID, cursor: CaseCursor | None) -> InboxPage:
 
 def load_answers(member_id: UUID, cursor: CaseCursor | None) -> SentRequestPage:
     query = REQUESTS_QUERY.where(match_confirmed_member(FeedbackRequest.attending_member_id, member_id), IS_ANSWERED)
-    items, next_cursor = load_page(query, REQUEST_SORT_COLUMNS, cursor)
-    return SentRequestPage(items=items, next_cursor=next_cursor)
+    return load_page(SentRequestPage, query, REQUEST_SORT_COLUMNS, cursor)
 
 
 def load_unrouted_requests(program_id: UUID, cursor: CaseCursor | None) -> UnroutedRequestPage:
@@ -59,11 +59,9 @@ def load_unrouted_requests(program_id: UUID, cursor: CaseCursor | None) -> Unrou
         .outerjoin(Membership, Membership.id == Case.attending_member_id)
         .where(FeedbackRequest.program_id == program_id, IS_UNROUTED)
     )
-    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
-    return UnroutedRequestPage(items=items, next_cursor=next_cursor, total_count=count_rows(query))
+    return load_page(UnroutedRequestPage, query, CASE_SORT_COLUMNS, cursor, total_count=count_rows(query))
 
 
 def load_pending_requests(program_id: UUID, cursor: CaseCursor | None) -> PendingRequestPage:
     query = REQUESTS_QUERY.where(FeedbackRequest.program_id == program_id, IS_PENDING)
-    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, cursor)
-    return PendingRequestPage(items=items, next_cursor=next_cursor, total_count=count_rows(query))
+    return load_page(PendingRequestPage, query, CASE_SORT_COLUMNS, cursor, total_count=count_rows(query))

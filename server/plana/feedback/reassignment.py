@@ -77,5 +77,4 @@ def load_reassigned_cases(program_id: UUID, page_query: ReassignedCaseQuery) -> 
             ~exists().where(FeedbackRequest.case_id == Case.id, IS_OPEN),
         )
     )
-    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, page_query.cursor)
-    return ReassignedCasePage(items=items, next_cursor=next_cursor, total_count=count_rows(query))
+    return load_page(ReassignedCasePage, query, CASE_SORT_COLUMNS, page_query.cursor, total_count=count_rows(query))

@@ -7,6 +7,7 @@ from pydantic import Field, StrictBool
 
 from plana.auth.models import ClientType
 from plana.core.deidentification import Deidentified
+from plana.core.pagination import CountedPage, Page
 from plana.core.schemas import Schema, Text, Timestamp
 from plana.feedback.models import FeedbackStatus, WithdrawalReason, ZwischLevel
 from plana.logbook.cases.models import CaseRole, Eye, StepKey
@@ -93,10 +94,8 @@ class InboxRequest(LinkedRequest):
     patient_code: str | None
 
 
-class InboxPage(Schema):
+class InboxPage(CountedPage):
     items: list[InboxRequest]
-    next_cursor: str | None
-    total_count: int
     is_awaiting_confirmation: bool = Field(False, description="The caller reads nothing until the director confirms.")
 
 
@@ -113,9 +112,8 @@ class SentRequest(RequestHeading):
     comment: str | None
 
 
-class SentRequestPage(Schema):
+class SentRequestPage(Page):
     items: list[SentRequest]
-    next_cursor: str | None
 
 
 class UnroutedReason(StrEnum):
@@ -132,10 +130,8 @@ class UnroutedRequest(RequestHeading):
     reason: UnroutedReason
 
 
-class UnroutedRequestPage(Schema):
+class UnroutedRequestPage(CountedPage):
     items: list[UnroutedRequest]
-    next_cursor: str | None
-    total_count: int
 
 
 class PendingRequest(RequestHeading):
@@ -144,10 +140,8 @@ class PendingRequest(RequestHeading):
     emailed_at: Timestamp | None = Field(description="Null if the request waits only in the recipient's inbox.")
 
 
-class PendingRequestPage(Schema):
+class PendingRequestPage(CountedPage):
     items: list[PendingRequest]
-    next_cursor: str | None
-    total_count: int
 
 
 class ReassignedCaseQuery(CaseCursorQuery):
@@ -161,7 +155,5 @@ class ReassignedCase(OperationView):
     attending_name: str | None
 
 
-class ReassignedCasePage(Schema):
+class ReassignedCasePage(CountedPage):
     items: list[ReassignedCase]
-    next_cursor: str | None
-    total_count: int

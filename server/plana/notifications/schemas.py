@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field, StrictBool
 
-from plana.core.pagination import TimestampCursor
+from plana.core.pagination import Page, TimestampCursor
 from plana.core.schemas import CalendarDate, Schema, Timestamp
 from plana.notifications.models import DevicePlatform, NotificationType
 
@@ -21,9 +21,8 @@ class NotificationPageQuery(Schema):
     cursor: TimestampCursor | None = None
 
 
-class NotificationPage(Schema):
+class NotificationPage(Page):
     items: list[NotificationItem]
-    next_cursor: str | None
 
 
 class NotificationPath(Schema):

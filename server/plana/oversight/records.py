@@ -20,23 +20,24 @@ from plana.oversight.schemas import (
 from plana.oversight.scope import LogScope
 
 LATEST_CASE_COUNT = 20
+LATEST_FIRST = [column.desc() for column in CASE_SORT_COLUMNS]
 
 
 def search_cases(scope: LogScope, search: FellowCaseSearch) -> ProgramCasePage:
     condition = match_filter(scope, search)
-    rows, next_cursor = load_page(CASE_VIEW_QUERY.where(condition), CASE_SORT_COLUMNS, search.cursor)
     total_count = db.session.scalar(select(func.count()).select_from(Case).where(condition))
-    return ProgramCasePage(items=rows, next_cursor=next_cursor, total_count=total_count)
+    return load_page(
+        ProgramCasePage, CASE_VIEW_QUERY.where(condition), CASE_SORT_COLUMNS, search.cursor, total_count=total_count
+    )
 
 
 def list_all_cases(scope: LogScope, case_filter: FellowCaseFilter) -> ProgramCaseList:
-    latest_first = [column.desc() for column in CASE_SORT_COLUMNS]
-    query = CASE_VIEW_QUERY.where(match_filter(scope, case_filter)).order_by(*latest_first)
+    query = CASE_VIEW_QUERY.where(match_filter(scope, case_filter)).order_by(*LATEST_FIRST)
     return ProgramCaseList(items=load_dicts(query))
 
 
 def list_latest_cases(scope: LogScope) -> list[CaseView]:
-    rows, _ = load_page(CASE_VIEW_QUERY.where(scope.match_cases()), CASE_SORT_COLUMNS, None, LATEST_CASE_COUNT)
+    rows = load_dicts(CASE_VIEW_QUERY.where(scope.match_cases()).order_by(*LATEST_FIRST).limit(LATEST_CASE_COUNT))
     return [CaseView.model_validate(row) for row in rows]
 
 
@@ -47,5 +48,4 @@ def list_activity_groups(scope: LogScope, query: ActivityGroupQuery) -> Activity
         .where(scope.match_activities())
         .group_by(*group_columns)
     )
-    rows, next_cursor = load_page(groups, group_columns, query.cursor)
-    return ActivityGroupPage(items=rows, next_cursor=next_cursor)
+    return load_page(ActivityGroupPage, groups, group_columns, query.cursor)

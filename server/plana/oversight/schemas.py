@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from plana.core.pagination import CURSOR_JSON_SCHEMA, CURSOR_PARSER
+from plana.core.pagination import CURSOR_JSON_SCHEMA, CURSOR_PARSER, CountedPage, Page
 from plana.core.schemas import CalendarDate, Schema
 from plana.directory.fellowships import Fellowship
 from plana.feedback.models import ZwischLevel
@@ -121,9 +121,8 @@ class ProgramCaseList(Schema):
     items: list[CaseView]
 
 
-class ProgramCasePage(ProgramCaseList):
-    next_cursor: str | None
-    total_count: int
+class ProgramCasePage(CountedPage):
+    items: list[CaseView]
 
 
 class ActivityGroup(ActivityCount):
@@ -131,9 +130,8 @@ class ActivityGroup(ActivityCount):
     date: datetime.date
 
 
-class ActivityGroupPage(Schema):
+class ActivityGroupPage(Page):
     items: list[ActivityGroup]
-    next_cursor: str | None
 
 
 class StaffTasks(Schema):

@@ -2,7 +2,6 @@
 
 import pytest
 
-from tests.factories import create_member
 from tests.responses import list_values
 from tests.statements import record_statements
 from tests.sync.support import EARLIER, LATER, TOMBSTONE
@@ -19,11 +18,6 @@ def stored(collection, fellow, item):
     collection.push_items(fellow, item)
     [record] = collection.pull_records(fellow)
     return record
-
-
-@pytest.fixture
-def other_fellow(program):
-    return create_member(program, "fellow", "Hana Cho")
 
 
 def test_pushed_fields_are_pulled_unchanged(item, stored):

@@ -20,16 +20,15 @@ from plana.enrollment.invitations.schemas import (
 from plana.enrollment.invitations.sending import INVITATION_MAIL_LIMIT, check_invitee, create_invitation, send_new_code
 from plana.enrollment.members.authorization import check_assignment, check_role_access
 from plana.enrollment.revocation import revoke_invitations
-from plana.logbook.caller_lock import lock_caller_program
 from plana.notifications.program_updates import notify_waiting_faculty
 
 blueprint = create_blueprint("invitations")
 
 
-def lock_invitation(invitation_id: UUID) -> Invitation:
-    """Take the program lock, and return the open invitation `invitation_id` if the caller may manage it."""
+def load_managed_invitation(invitation_id: UUID) -> Invitation:
+    """Return the open invitation `invitation_id` if the caller may manage it."""
     caller = get_caller()
-    program = lock_caller_program(caller)
+    program = caller.program
     invitation = db.session.scalar(
         select(Invitation).where(
             Invitation.id == invitation_id, Invitation.program_id == program.id, IS_OPEN_INVITATION
@@ -97,7 +96,7 @@ def invite_members(body: InvitationBatchBody) -> OpenInvitationList:
 def resend_invitation(path: InvitationPath) -> OpenInvitation:
     """Mail a new code, which replaces the previous one."""
     check_rate_limit(INVITATION_MAIL_LIMIT, get_caller().user.id)
-    invitation = lock_invitation(path.invitation_id)
+    invitation = load_managed_invitation(path.invitation_id)
     send_new_code(invitation)
     return OpenInvitation.model_validate(invitation)
 
@@ -106,5 +105,5 @@ def resend_invitation(path: InvitationPath) -> OpenInvitation:
 @require_permission(Permission.MANAGE_PROGRAM)
 def revoke_invitation(path: InvitationPath) -> None:
     """Invalidate an invitation's code."""
-    invitation = lock_invitation(path.invitation_id)
+    invitation = load_managed_invitation(path.invitation_id)
     revoke_invitations(invitation.program_id, Invitation.id == invitation.id)

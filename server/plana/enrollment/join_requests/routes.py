@@ -14,7 +14,7 @@ from plana.enrollment.join_requests.messages import send_approval, send_refusal
 from plana.enrollment.join_requests.schemas import JoinBody
 from plana.enrollment.join_requests.service import cancel_join_request, create_join_request
 from plana.enrollment.members.schemas import MemberPath, ProgramMemberList, RoleAssignment
-from plana.enrollment.members.service import grant_role, load_members, lock_member
+from plana.enrollment.members.service import grant_role, load_managed_member, load_members
 
 JOIN_REQUEST_LIMIT = RateLimit("join_request", max_attempts=10, window=timedelta(hours=1))
 
@@ -54,7 +54,7 @@ def list_join_requests() -> ProgramMemberList:
 @require_permission(Permission.MANAGE_PROGRAM)
 def approve_join_request(path: MemberPath, body: RoleAssignment) -> None:
     """Admit a pending member. The role can differ from the requested one."""
-    member = lock_member(get_caller(), path.member_id, MemberStatus.PENDING)
+    member = load_managed_member(get_caller(), path.member_id, MemberStatus.PENDING)
     grant_role(get_caller(), member, body)
     send_approval(member)
 
@@ -63,6 +63,6 @@ def approve_join_request(path: MemberPath, body: RoleAssignment) -> None:
 @require_permission(Permission.MANAGE_PROGRAM)
 def decline_join_request(path: MemberPath) -> None:
     """Decline a pending member, who can ask again."""
-    member = lock_member(get_caller(), path.member_id, MemberStatus.PENDING)
+    member = load_managed_member(get_caller(), path.member_id, MemberStatus.PENDING)
     member.status = MemberStatus.DECLINED
     send_refusal(member)

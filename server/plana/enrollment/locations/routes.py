@@ -15,7 +15,6 @@ from plana.enrollment.locations.service import (
     create_missing_locations,
     load_locations,
 )
-from plana.logbook.caller_lock import lock_caller_program
 from plana.logbook.catalog.schemas import CatalogLocation
 
 blueprint = create_blueprint("locations")
@@ -32,7 +31,7 @@ def list_locations() -> LocationList:
 @require_permission(Permission.MANAGE_PROGRAM)
 def add_location(body: NewLocationBody) -> CatalogLocation:
     """Add a location. Names are unique within a program, ignoring case."""
-    program = lock_caller_program(get_caller())
+    program = get_caller().program
     return CatalogLocation.model_validate(create_location(program.id, body.name))
 
 
@@ -47,5 +46,5 @@ def add_locations(body: LocationBatchBody) -> LocationList:
 @require_permission(Permission.MANAGE_PROGRAM)
 def update_location(path: LocationPath, body: LocationChangeBody) -> CatalogLocation:
     """Rename, archive or restore a location. Sync still accepts an archived one."""
-    program = lock_caller_program(get_caller())
+    program = get_caller().program
     return CatalogLocation.model_validate(change_location(program.id, path.location_id, body))

@@ -5,7 +5,7 @@ from plana.core.blueprint import create_blueprint
 from plana.directory.memberships import Membership, MemberStatus
 from plana.enrollment.members.roles import remove_member
 from plana.enrollment.members.schemas import MemberChangeBody, MemberPath, ProgramMemberList
-from plana.enrollment.members.service import grant_role, load_members, lock_member
+from plana.enrollment.members.service import grant_role, load_managed_member, load_members
 from plana.enrollment.stale_forms import check_unchanged
 from plana.notifications.program_updates import notify_role_change
 
@@ -23,7 +23,7 @@ def list_members() -> ProgramMemberList:
 @require_permission(Permission.MANAGE_PROGRAM)
 def update_member(path: MemberPath, body: MemberChangeBody) -> None:
     """Change another member's role or fellowship dates."""
-    member = lock_member(get_caller(), path.member_id, MemberStatus.ACTIVE)
+    member = load_managed_member(get_caller(), path.member_id, MemberStatus.ACTIVE)
     [stored] = load_members(member.program, Membership.id == member.id).items
     check_unchanged(body, stored)
     previous_role = member.role
@@ -36,4 +36,4 @@ def update_member(path: MemberPath, body: MemberChangeBody) -> None:
 @require_permission(Permission.MANAGE_PROGRAM)
 def delete_member(path: MemberPath) -> None:
     """Remove another member from the program. A fellow keeps access to their own log."""
-    remove_member(lock_member(get_caller(), path.member_id, MemberStatus.ACTIVE))
+    remove_member(load_managed_member(get_caller(), path.member_id, MemberStatus.ACTIVE))

@@ -19,7 +19,6 @@ from plana.enrollment.members.fellows import IS_FELLOW_OR_ALUMNUS, build_log_con
 from plana.enrollment.members.roles import assign_role
 from plana.enrollment.members.schemas import ProgramMemberList, RoleAssignment
 from plana.feedback.attendings.service import delete_admission
-from plana.logbook.caller_lock import lock_caller_program
 from plana.logbook.cases.models import Case
 from plana.notifications.program_updates import notify_waiting_faculty
 
@@ -56,9 +55,9 @@ def load_members(program: Program, *conditions: ColumnElement[bool]) -> ProgramM
     return ProgramMemberList(items=rows.mappings().all())
 
 
-def lock_member(caller: Caller, member_id: UUID, status: MemberStatus) -> Membership:
-    """Take the program lock, and return member `member_id` if it has `status` and `caller` may change it."""
-    program = lock_caller_program(caller)
+def load_managed_member(caller: Caller, member_id: UUID, status: MemberStatus) -> Membership:
+    """Return member `member_id` if it has `status` and `caller` may change it."""
+    program = caller.program
     member = db.session.scalar(
         select(Membership)
         .filter_by(id=member_id, program_id=program.id, status=status)

@@ -15,7 +15,6 @@ from plana.enrollment.programs.search import check_program_name, find_programs
 from plana.enrollment.programs.setup import load_setup
 from plana.enrollment.programs.time_zones import get_utc_offset_minutes, load_city_time_zones
 from plana.enrollment.stale_forms import EditBody, check_unchanged
-from plana.logbook.caller_lock import lock_caller_program
 
 blueprint = create_blueprint("programs")
 
@@ -38,7 +37,7 @@ def get_program_settings() -> OwnProgram:
 @require_permission(Permission.MANAGE_PROGRAM)
 def update_program_settings(body: ProgramSettingsBody) -> OwnProgram:
     """Change the name, time zone, reminder schedule, weekly summary or notification defaults."""
-    program = lock_caller_program(get_caller())
+    program = get_caller().program
     check_unchanged(body, OwnProgram.model_validate(program))
     if body.name is not None:
         check_program_name(body.name, program.id)

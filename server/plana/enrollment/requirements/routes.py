@@ -4,7 +4,6 @@ from plana.auth.permissions import Permission
 from plana.core.blueprint import create_blueprint
 from plana.enrollment.requirements.schemas import RequirementOptions, RequirementTargetsBody
 from plana.enrollment.requirements.service import confirm_targets, load_requirement_options
-from plana.logbook.caller_lock import lock_caller_program
 
 blueprint = create_blueprint("requirements")
 
@@ -21,4 +20,4 @@ def list_requirements() -> RequirementOptions:
 def replace_requirements(body: RequirementTargetsBody) -> None:
     """Replace the program's targets, and mark them as confirmed."""
     caller = get_caller()
-    confirm_targets(lock_caller_program(caller), body, caller.user)
+    confirm_targets(caller.program, body, caller.user)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from plana.core.pagination import Page
 from plana.core.schemas import Schema, SingleLineName, Text
 from plana.directory.admissions import UnconfirmedAdmission
 from plana.feedback.models import ZwischLevel
@@ -82,9 +83,8 @@ class SupervisedCase(CaseView):
     has_answer: bool = Field(False, description="Also true if a previous attending of the case answered.")
 
 
-class SupervisedCasePage(Schema):
+class SupervisedCasePage(Page):
     items: list[SupervisedCase]
-    next_cursor: str | None
 
 
 class SupervisedFellow(Schema):

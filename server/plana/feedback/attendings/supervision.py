@@ -51,8 +51,7 @@ def load_supervised_cases(member_id: UUID, case_query: SupervisedCaseQuery) -> S
     query = build_cases_query(member_id)
     if case_query.fellow_id:
         query = query.where(Case.fellow_id == case_query.fellow_id)
-    items, next_cursor = load_page(query, CASE_SORT_COLUMNS, case_query.cursor)
-    return SupervisedCasePage(items=items, next_cursor=next_cursor)
+    return load_page(SupervisedCasePage, query, CASE_SORT_COLUMNS, case_query.cursor)
 
 
 def load_supervised_case(member_id: UUID, case_id: UUID) -> SupervisedCase:

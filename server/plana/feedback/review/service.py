@@ -51,8 +51,9 @@ def build_review_query(program_id: UUID, review_filter: ReviewFilter) -> Query:
 
 
 def load_review_page(program_id: UUID, page_query: ReviewPageQuery) -> SentRequestPage:
-    items, next_cursor = load_page(build_review_query(program_id, page_query), REQUEST_SORT_COLUMNS, page_query.cursor)
-    return SentRequestPage(items=items, next_cursor=next_cursor)
+    return load_page(
+        SentRequestPage, build_review_query(program_id, page_query), REQUEST_SORT_COLUMNS, page_query.cursor
+    )
 
 
 def load_review_export(program_id: UUID, review_filter: ReviewFilter) -> SentRequestList:

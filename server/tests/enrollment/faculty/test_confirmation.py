@@ -43,30 +43,30 @@ def test_director_is_notified_of_a_coordinators_role_change(director, coordinato
     assert list_field(director, "/notifications", "title") == ["Confirm your attendings"]
 
 
-def test_confirmation_before_acceptance_grants_access_on_acceptance(director, coordinator, fellow, invitee):
+def test_confirmation_before_acceptance_grants_access_on_acceptance(director, coordinator, fellow, unaffiliated):
     code = send_invitation(coordinator, "attending")
     _, request = request_feedback(fellow, attendingName="Sam Doe")
     confirm_everyone(director)
-    redeem_code(invitee, code)
-    assert list_ids(invitee, "/feedback/inbox") == [request["id"]]
+    redeem_code(unaffiliated, code)
+    assert list_ids(unaffiliated, "/feedback/inbox") == [request["id"]]
 
 
-def test_confirmation_after_acceptance_grants_access(director, coordinator, fellow, invitee):
-    redeem_code(invitee, send_invitation(coordinator, "attending"))
+def test_confirmation_after_acceptance_grants_access(director, coordinator, fellow, unaffiliated):
+    redeem_code(unaffiliated, send_invitation(coordinator, "attending"))
     _, request = request_feedback(fellow, attendingName="Sam Doe")
     confirm_everyone(director)
-    assert list_ids(invitee, "/feedback/inbox") == [request["id"]]
+    assert list_ids(unaffiliated, "/feedback/inbox") == [request["id"]]
 
 
-def test_saving_a_waiting_member_as_director_confirms_them(director, coordinator, fellow, invitee):
-    member_id = redeem_code(invitee, send_invitation(coordinator, "attending")).json["id"]
+def test_saving_a_waiting_member_as_director_confirms_them(director, coordinator, fellow, unaffiliated):
+    member_id = redeem_code(unaffiliated, send_invitation(coordinator, "attending")).json["id"]
     _, request = request_feedback(fellow, attendingName="Sam Doe")
     director.client.put(f"/program/members/{member_id}", json=build_assignment("attending"))
-    assert list_ids(invitee, "/feedback/inbox") == [request["id"]]
+    assert list_ids(unaffiliated, "/feedback/inbox") == [request["id"]]
 
 
-def test_one_request_confirms_every_kind(director, coordinator, attending, invitee):
-    redeem_code(invitee, send_invitation(coordinator, "attending"))
+def test_one_request_confirms_every_kind(director, coordinator, attending, unaffiliated):
+    redeem_code(unaffiliated, send_invitation(coordinator, "attending"))
     send_invitation(coordinator, "attending", "kim.lee@example.org", facultyName="Kim Lee")
     correct_name(coordinator, attending.membership.id, "Luis A. Muñoz")
     assert list_values(list_admissions(director), "kind") == ["invited", "renamed", "joined"]
@@ -92,12 +92,12 @@ def test_review_does_not_confirm_an_address_that_the_director_did_not_see(direct
     assert director.client.post(path, json=replaced_admission).status_code == 404
 
 
-def test_confirmation_does_not_pass_to_a_replacing_invitation(director, coordinator, fellow, invitee):
+def test_confirmation_does_not_pass_to_a_replacing_invitation(director, coordinator, fellow, unaffiliated):
     send_invitation(director, "attending", "real.doe@example.org")
     request_feedback(fellow, attendingName="Sam Doe")
     claimed_id = find_faculty_member(director, "Sam Doe")["id"]
-    redeem_code(invitee, send_invitation(coordinator, "attending", claimedMemberId=claimed_id))
-    assert list_ids(invitee, "/supervised-cases") == []
+    redeem_code(unaffiliated, send_invitation(coordinator, "attending", claimedMemberId=claimed_id))
+    assert list_ids(unaffiliated, "/supervised-cases") == []
 
 
 def test_coordinator_cannot_replace_the_invitation_of_a_new_director(director, coordinator):

@@ -34,28 +34,28 @@ def test_earlier_and_later_cases_attach_to_the_invited_attending(coordinator, fe
     assert pick_fields(find_faculty_member(coordinator, "Sam Doe"), "status", "caseCount") == ("invited", 2)
 
 
-def test_acceptance_delivers_the_waiting_requests(director, fellow, invitee):
+def test_acceptance_delivers_the_waiting_requests(director, fellow, unaffiliated):
     code = send_invitation(director, "attending")
     _, request = request_feedback(fellow, attendingName="Sam Doe")
-    redeem_code(invitee, code)
-    assert list_ids(invitee, "/feedback/inbox") == [request["id"]]
+    redeem_code(unaffiliated, code)
+    assert list_ids(unaffiliated, "/feedback/inbox") == [request["id"]]
 
 
-def test_acceptance_leaves_one_entry_in_the_picker(director, fellow, invitee):
-    redeem_code(invitee, send_invitation(director, "attending"))
+def test_acceptance_leaves_one_entry_in_the_picker(director, fellow, unaffiliated):
+    redeem_code(unaffiliated, send_invitation(director, "attending"))
     assert list_picker_names(fellow) == ["Ada Okafor", "Sam Doe"]
 
 
 @pytest.mark.parametrize("path", ["/feedback/inbox", "/supervised-cases"])
-def test_coordinators_invitation_grants_no_access(coordinator, fellow, invitee, path):
+def test_coordinators_invitation_grants_no_access(coordinator, fellow, unaffiliated, path):
     code = send_invitation(coordinator, "attending")
     request_feedback(fellow, attendingName="Sam Doe")
-    redeem_code(invitee, code)
-    assert list_ids(invitee, path) == []
+    redeem_code(unaffiliated, code)
+    assert list_ids(unaffiliated, path) == []
 
 
-def test_coordinators_invitee_stays_in_the_picker_while_waiting(coordinator, fellow, invitee):
-    redeem_code(invitee, send_invitation(coordinator, "attending"))
+def test_coordinators_invitee_stays_in_the_picker_while_waiting(coordinator, fellow, unaffiliated):
+    redeem_code(unaffiliated, send_invitation(coordinator, "attending"))
     assert list_picker_names(fellow) == ["Sam Doe"]
 
 
@@ -87,9 +87,9 @@ def test_invited_attending_cannot_be_removed_from_attendings(director):
     assert director.client.delete(f"/attendings/{find_faculty_member(director, 'Sam Doe')['id']}").status_code == 404
 
 
-def test_invitee_who_joins_by_request_gets_the_attached_cases(program, director, fellow, invitee):
+def test_invitee_who_joins_by_request_gets_the_attached_cases(program, director, fellow, unaffiliated):
     send_invitation(director, "attending")
     case, _ = request_feedback(fellow, attendingName="Sam Doe")
-    member_id = request_to_join(invitee, program, "attending").json["id"]
+    member_id = request_to_join(unaffiliated, program, "attending").json["id"]
     director.client.post(f"/program/join-requests/{member_id}/approve", json=build_assignment("attending"))
-    assert list_ids(invitee, "/supervised-cases") == [case["id"]]
+    assert list_ids(unaffiliated, "/supervised-cases") == [case["id"]]

@@ -52,33 +52,33 @@ def invite_as_same_person(staff, attending):
 
 
 @pytest.mark.parametrize("path", ["/supervised-cases", "/feedback/answers"])
-def test_former_attending_with_a_new_account_gets_their_records(director, former_attending, invitee, path):
-    redeem_code(invitee, invite_as_same_person(director, former_attending))
-    assert len(list_ids(invitee, path)) == 1
+def test_former_attending_with_a_new_account_gets_their_records(director, former_attending, unaffiliated, path):
+    redeem_code(unaffiliated, invite_as_same_person(director, former_attending))
+    assert len(list_ids(unaffiliated, path)) == 1
 
 
-def test_former_attending_with_a_new_account_is_listed_once(director, former_attending, invitee):
-    redeem_code(invitee, invite_as_same_person(director, former_attending))
+def test_former_attending_with_a_new_account_is_listed_once(director, former_attending, unaffiliated):
+    redeem_code(unaffiliated, invite_as_same_person(director, former_attending))
     assert list_values(get_directory(director)["faculty"], "name") == ["Ada Okafor", "Luis Muñoz"]
 
 
 @pytest.mark.parametrize("path", ["/supervised-cases", "/feedback/answers"])
-def test_coordinator_cannot_pass_on_a_former_attendings_records(coordinator, former_attending, invitee, path):
-    redeem_code(invitee, invite_as_same_person(coordinator, former_attending))
-    assert list_ids(invitee, path) == []
+def test_coordinator_cannot_pass_on_a_former_attendings_records(coordinator, former_attending, unaffiliated, path):
+    redeem_code(unaffiliated, invite_as_same_person(coordinator, former_attending))
+    assert list_ids(unaffiliated, path) == []
 
 
-def test_readmission_revokes_an_invitation_that_claims_the_member(program, director, former_attending, invitee):
+def test_readmission_revokes_an_invitation_that_claims_the_member(program, director, former_attending, unaffiliated):
     code = invite_as_same_person(director, former_attending)
     member_id = request_to_join(former_attending, program, "attending").json["id"]
     assignment = build_assignment("attending", facultyName="Luis Muñoz")
     director.client.post(f"/program/join-requests/{member_id}/approve", json=assignment)
-    assert get_error(redeem_code(invitee, code)) == (422, "invitation_revoked")
+    assert get_error(redeem_code(unaffiliated, code)) == (422, "invitation_revoked")
 
 
-def test_each_possible_namesake_is_listed_with_an_address(director, coordinator, former_attending, invitee):
+def test_each_possible_namesake_is_listed_with_an_address(director, coordinator, former_attending, unaffiliated):
     send_invitation(director, "attending", "kim.lee@example.org", facultyName="Kim Lee")
-    redeem_code(invitee, send_invitation(coordinator, "attending"))
+    redeem_code(unaffiliated, send_invitation(coordinator, "attending"))
     attendings = director.client.get("/program/claimable-attendings").json["identifiedAttendings"]
     assert [pick_fields(attending, "variants", "email", "standing") for attending in attendings] == [
         (["ada okafor"], "ada.okafor@example.org", "member"),

@@ -23,10 +23,10 @@ def test_name_without_a_letter_is_refused(director):
     assert correct_name(director, director.membership.id, "...").json["message"] == "Enter their full name."
 
 
-def test_corrected_name_of_an_invitee_outlasts_their_acceptance(director, fellow, invitee):
+def test_corrected_name_of_an_invitee_outlasts_their_acceptance(director, fellow, unaffiliated):
     code = send_invitation(director, "attending", facultyName="Sam Deo")
     correct_name(director, find_faculty_member(director, "Sam Deo")["id"], "Sam Doe")
-    redeem_code(invitee, code)
+    redeem_code(unaffiliated, code)
     assert list_picker_names(fellow) == ["Ada Okafor", "Sam Doe"]
 
 

@@ -15,11 +15,6 @@ from tests.factories import create_user
 from tests.responses import get_error
 
 
-@pytest.fixture
-def invitee(app):
-    return create_user("Sam Doe")
-
-
 def expire_invitations():
     db.session.execute(update(Invitation).values(expires_at=get_now()))
 
@@ -28,38 +23,38 @@ def test_code_has_eight_unambiguous_characters(director):
     assert re.fullmatch("[2-9A-HJ-NP-Z]{8}", send_invitation(director))
 
 
-def test_code_admits_a_fellow_with_the_invited_dates(director, invitee):
-    redeem_code(invitee, send_invitation(director))
-    membership = get_account(invitee)["membership"]
+def test_code_admits_a_fellow_with_the_invited_dates(director, unaffiliated):
+    redeem_code(unaffiliated, send_invitation(director))
+    membership = get_account(unaffiliated)["membership"]
     expected = {"role": "fellow", "status": "active", "fellowshipStart": "2026-07-01", "fellowshipEnd": "2028-06-30"}
     assert membership.items() >= expected.items()
 
 
-def test_code_ignores_case_and_spaces(director, invitee):
+def test_code_ignores_case_and_spaces(director, unaffiliated):
     code = send_invitation(director).lower()
-    assert redeem_code(invitee, f" {code[:4]} {code[4:]}\n").status_code == 200
+    assert redeem_code(unaffiliated, f" {code[:4]} {code[4:]}\n").status_code == 200
 
 
-def test_invited_address_ignores_case_and_spaces(director, invitee):
+def test_invited_address_ignores_case_and_spaces(director, unaffiliated):
     code = send_invitation(director, email="  Sam.Doe@Example.ORG ")
-    assert redeem_code(invitee, code).status_code == 200
+    assert redeem_code(unaffiliated, code).status_code == 200
 
 
-def test_unknown_code_is_refused(invitee):
-    assert get_error(redeem_code(invitee, "ABCD2345")) == (422, "invitation_unknown")
+def test_unknown_code_is_refused(unaffiliated):
+    assert get_error(redeem_code(unaffiliated, "ABCD2345")) == (422, "invitation_unknown")
 
 
-def test_used_code_is_refused(director, invitee):
+def test_used_code_is_refused(director, unaffiliated):
     code = send_invitation(director)
-    redeem_code(invitee, code)
+    redeem_code(unaffiliated, code)
     expected = {"code": "invitation_used", "message": "This code has already been used.", "field": "code"}
-    assert redeem_code(invitee, code).json == expected
+    assert redeem_code(unaffiliated, code).json == expected
 
 
-def test_expired_code_is_refused(director, invitee):
+def test_expired_code_is_refused(director, unaffiliated):
     code = send_invitation(director)
     expire_invitations()
-    assert get_error(redeem_code(invitee, code)) == (422, "invitation_expired")
+    assert get_error(redeem_code(unaffiliated, code)) == (422, "invitation_expired")
 
 
 def test_code_expires_after_14_days(director):
@@ -75,37 +70,37 @@ def test_forwarded_code_is_refused(director):
     assert get_error(response) == (422, "invitation_wrong_email")
 
 
-def test_forwarded_code_still_works_for_the_invited_address(director, invitee):
+def test_forwarded_code_still_works_for_the_invited_address(director, unaffiliated):
     code = send_invitation(director)
     redeem_code(create_user("Kim Lee"), code)
-    assert redeem_code(invitee, code).status_code == 200
+    assert redeem_code(unaffiliated, code).status_code == 200
 
 
-def test_revoked_code_is_refused(director, invitee):
+def test_revoked_code_is_refused(director, unaffiliated):
     director.client.delete(f"/program/invitations/{post_invitation(director).json['id']}")
-    assert get_error(redeem_code(invitee, read_code(INVITEE_EMAIL))) == (422, "invitation_revoked")
+    assert get_error(redeem_code(unaffiliated, read_code(INVITEE_EMAIL))) == (422, "invitation_revoked")
 
 
-def test_resend_renews_an_expired_invitation(director, invitee):
+def test_resend_renews_an_expired_invitation(director, unaffiliated):
     invitation_id = post_invitation(director).json["id"]
     expire_invitations()
     director.client.post(f"/program/invitations/{invitation_id}/resend")
-    assert redeem_code(invitee, read_code(INVITEE_EMAIL)).status_code == 200
+    assert redeem_code(unaffiliated, read_code(INVITEE_EMAIL)).status_code == 200
 
 
-def test_resend_invalidates_the_previous_code(director, invitee):
+def test_resend_invalidates_the_previous_code(director, unaffiliated):
     invitation_id = post_invitation(director).json["id"]
     previous_code = read_code(INVITEE_EMAIL)
     director.client.post(f"/program/invitations/{invitation_id}/resend")
-    assert get_error(redeem_code(invitee, previous_code)) == (422, "invitation_unknown")
+    assert get_error(redeem_code(unaffiliated, previous_code)) == (422, "invitation_unknown")
 
 
-def test_concurrent_redemptions_use_the_code_once(director, invitee):
+def test_concurrent_redemptions_use_the_code_once(director, unaffiliated):
     code = send_invitation(director)
-    responses = run_concurrently(*[lambda: redeem_code(invitee, code)] * 2)
+    responses = run_concurrently(*[lambda: redeem_code(unaffiliated, code)] * 2)
     assert sorted(response.status_code for response in responses) == [200, 422]
 
 
-def test_eleventh_wrong_code_is_rate_limited(invitee):
-    statuses = [redeem_code(invitee, "ABCD2345").status_code for _ in range(11)]
+def test_eleventh_wrong_code_is_rate_limited(unaffiliated):
+    statuses = [redeem_code(unaffiliated, "ABCD2345").status_code for _ in range(11)]
     assert statuses == [422] * 10 + [429]

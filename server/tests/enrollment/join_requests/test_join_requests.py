@@ -10,23 +10,18 @@ from tests.enrollment.members.support import (
     request_to_join,
     send_invitation,
 )
-from tests.factories import create_test_program, create_user
+from tests.factories import create_test_program
 from tests.responses import get_error, list_field
 
 
 @pytest.fixture
-def applicant(app):
-    return create_user("Sam Doe")
-
-
-@pytest.fixture
-def request_path(applicant, program):
-    return f"/program/join-requests/{request_to_join(applicant, program).json['id']}"
+def request_path(unaffiliated, program):
+    return f"/program/join-requests/{request_to_join(unaffiliated, program).json['id']}"
 
 
 @pytest.mark.usefixtures("request_path")
-def test_pending_member_has_no_permissions(applicant):
-    account = get_account(applicant)
+def test_pending_member_has_no_permissions(unaffiliated):
+    account = get_account(unaffiliated)
     assert (account["membership"]["status"], account["permissions"]) == ("pending", [])
 
 
@@ -36,14 +31,14 @@ def test_request_is_listed_only_in_its_program(coordinator, other_director):
     assert list_field(other_director, "/program/join-requests", "displayName") == []
 
 
-def test_approval_grants_permissions_to_the_existing_session(coordinator, applicant, request_path):
+def test_approval_grants_permissions_to_the_existing_session(coordinator, unaffiliated, request_path):
     coordinator.client.post(f"{request_path}/approve", json=build_assignment())
-    assert get_account(applicant)["permissions"] == ["log_cases", "play_games", "sync_own_log"]
+    assert get_account(unaffiliated)["permissions"] == ["log_cases", "play_games", "sync_own_log"]
 
 
-def test_approval_in_another_role_sets_no_fellowship(director, applicant, request_path):
+def test_approval_in_another_role_sets_no_fellowship(director, unaffiliated, request_path):
     director.client.post(f"{request_path}/approve", json=build_assignment("coordinator"))
-    account = get_account(applicant)
+    account = get_account(unaffiliated)
     assert (account["membership"]["role"], account["fellowship"]) == ("coordinator", None)
 
 
@@ -51,24 +46,24 @@ def test_approval_of_a_fellow_requires_dates(director, request_path):
     assert director.client.post(f"{request_path}/approve", json={"role": "fellow"}).json["field"] == "fellowshipStart"
 
 
-def test_declined_applicant_sees_the_decision(director, applicant, request_path):
+def test_declined_applicant_sees_the_decision(director, unaffiliated, request_path):
     director.client.post(f"{request_path}/decline")
-    assert get_account(applicant)["membership"]["status"] == "declined"
+    assert get_account(unaffiliated)["membership"]["status"] == "declined"
 
 
-def test_declined_applicant_can_ask_again(director, applicant, program, request_path):
+def test_declined_applicant_can_ask_again(director, unaffiliated, program, request_path):
     director.client.post(f"{request_path}/decline")
-    assert request_to_join(applicant, program).json["status"] == "pending"
+    assert request_to_join(unaffiliated, program).json["status"] == "pending"
 
 
 @pytest.mark.usefixtures("request_path")
-def test_cancellation_deletes_the_membership(applicant):
-    applicant.client.delete("/join")
-    assert get_account(applicant)["membership"] is None
+def test_cancellation_deletes_the_membership(unaffiliated):
+    unaffiliated.client.delete("/join")
+    assert get_account(unaffiliated)["membership"] is None
 
 
-def test_canceled_request_cannot_be_approved(director, applicant, request_path):
-    applicant.client.delete("/join")
+def test_canceled_request_cannot_be_approved(director, unaffiliated, request_path):
+    unaffiliated.client.delete("/join")
     assert director.client.post(f"{request_path}/approve", json=build_assignment()).status_code == 404
 
 
@@ -88,15 +83,15 @@ def test_cancellation_restores_the_role_of_a_removed_member(director, attending,
 
 
 @pytest.mark.usefixtures("request_path")
-def test_request_to_another_program_replaces_the_first(director, applicant):
-    request_to_join(applicant, create_test_program("Harborview"))
-    assert get_account(applicant)["program"]["name"] == "Harborview"
+def test_request_to_another_program_replaces_the_first(director, unaffiliated):
+    request_to_join(unaffiliated, create_test_program("Harborview"))
+    assert get_account(unaffiliated)["program"]["name"] == "Harborview"
     assert list_field(director, "/program/join-requests", "id") == []
 
 
 @pytest.mark.usefixtures("request_path")
-def test_pending_member_can_redeem_a_code(director, applicant):
-    assert redeem_code(applicant, send_invitation(director)).json["status"] == "active"
+def test_pending_member_can_redeem_a_code(director, unaffiliated):
+    assert redeem_code(unaffiliated, send_invitation(director)).json["status"] == "active"
 
 
 def test_approval_revokes_the_members_unused_invitation(director, request_path):
@@ -105,14 +100,14 @@ def test_approval_revokes_the_members_unused_invitation(director, request_path):
     assert list_field(director, "/program/invitations", "email") == []
 
 
-def test_director_role_cannot_be_requested(applicant, program):
-    assert request_to_join(applicant, program, "director").json["field"] == "role"
+def test_director_role_cannot_be_requested(unaffiliated, program):
+    assert request_to_join(unaffiliated, program, "director").json["field"] == "role"
 
 
-def test_request_to_an_unknown_program_is_refused(applicant):
-    assert applicant.client.post("/join", json={"programId": str(uuid4())}).json["field"] == "programId"
+def test_request_to_an_unknown_program_is_refused(unaffiliated):
+    assert unaffiliated.client.post("/join", json={"programId": str(uuid4())}).json["field"] == "programId"
 
 
 @pytest.mark.parametrize("body", [{}, {"code": "ABCD2345", "programId": "0" * 32}])
-def test_join_requires_exactly_one_of_code_and_program(applicant, body):
-    assert get_error(applicant.client.post("/join", json=body)) == (422, "invalid_input")
+def test_join_requires_exactly_one_of_code_and_program(unaffiliated, body):
+    assert get_error(unaffiliated.client.post("/join", json=body)) == (422, "invalid_input")
