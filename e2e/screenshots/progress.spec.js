@@ -12,7 +12,7 @@ test('a fellow’s curves', async ({openApp}) => {
   await captureScrolledToText(page, 'Requirements', 'progress-requirements');
   await captureScrolledToText(page, 'Complications', 'progress-complications');
   await chooseOption(page, 'Complex RD repair');
-  await pressButton(page, /: Primary complex RD repair$/);
+  await pressButton(page, /^Primary complex RD repair:/);
   await captureScreen(page, 'progress-requirement');
 });
 
@@ -20,7 +20,7 @@ test('the comparison with earlier fellows', async ({openApp}) => {
   const page = await openFellowSection(openApp, /^Hana Cho/, 'Stats');
   await page.getByRole('switch', {name: 'Compare with earlier fellows'}).click();
   await expect(page.getByText(/^At the same point/)).toBeVisible();
-  await captureScrolled(getButton(page, /: Primary vitrectomy$/), 'progress-comparison', 'start');
+  await captureScrolled(getButton(page, /^Primary vitrectomy:/), 'progress-comparison', 'start');
   await pressButton(page, 'Review report');
   await capturePdf(page, 'progress-review');
 });

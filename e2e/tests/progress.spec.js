@@ -22,7 +22,7 @@ test('a requirement that the director adds gets a curve on a fellow’s Stats', 
 
   const fellowPage = await openApp({user: 'maya', path: 'stats'});
   await chooseOption(fellowPage, 'Retinectomy');
-  await expect(getButton(fellowPage, /of 10: Retinectomy as primary$/)).toBeVisible();
+  await expect(getButton(fellowPage, /^Retinectomy as primary: \d+ of 10$/)).toBeVisible();
 });
 
 test('an end date of June 31 cannot be applied', async ({openApp}) => {

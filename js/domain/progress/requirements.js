@@ -1,6 +1,6 @@
 // Progress toward a program's requirements.
 import {getRequirementKeys, PROGRAM_BODY} from '../operations/requirementKeys';
-import {formatNumber, joinDetails} from '../text/formatting';
+import {formatNumber} from '../text/formatting';
 import {getExpectedCount} from './trainingDays';
 
 export const STARTER_BODIES = ['AUPO', 'ASRS'];
@@ -57,7 +57,7 @@ export function getOverallPercent(progressList) {
 /** Explains why `count` differs from a total of both roles, or from the count that pace uses. It can be empty. */
 export function describeCountedRoles({role, primaryCount, assistingCount}) {
   if (role === 'primary') {
-    return joinDetails('As primary', assistingCount > 0 && `${formatNumber(assistingCount)} assisting not counted`);
+    return assistingCount > 0 ? `${formatNumber(assistingCount)} assisting not counted` : 'As primary';
   }
   return assistingCount > 0
     ? `Includes ${formatNumber(assistingCount)} assisting; pace counts only the ${formatNumber(primaryCount)} as primary`

@@ -4,7 +4,7 @@ import {Text} from '../../components/content/Text';
 import {Card} from '../../components/layout/Card';
 import {formatShare} from '../../domain/progress/insights';
 import {countBothRoles, sumRoleCounts} from '../../domain/progress/logSummary';
-import {formatCount, formatNumber, joinDetails} from '../../domain/text/formatting';
+import {formatNumber, joinDetails} from '../../domain/text/formatting';
 import {useTheme} from '../../theme/theme';
 import {RADII, SPACING} from '../../theme/tokens';
 import {GroupRow} from './GroupRow';
@@ -29,7 +29,7 @@ export function CaseMixCard({groups, hasShares = false, onOpenCases}) {
         group={{key, name: title}}
         count={primary}
         total={count}
-        label={`${title}: ${formatCount(count, 'case')}, ${formatNumber(primary)} primary`}
+        label={`${title}: ${formatNumber(primary)} of ${formatNumber(count)} as primary`}
         onPress={onOpenCases && (() => onOpenCases({group: key}))}>
         <View style={styles.bar}>
           <BarSegment fraction={primary / maxCount} color={groupColors[key]} />

@@ -3,7 +3,7 @@ import {Text} from '../../components/content/Text';
 import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
 import {Card} from '../../components/layout/Card';
 import {Badge} from '../../components/status/Badge';
-import {formatCount} from '../../domain/text/formatting';
+import {formatNumber} from '../../domain/text/formatting';
 import {selectComplications} from '../../sync/figureSelectors';
 import {GroupRow} from './GroupRow';
 
@@ -21,7 +21,7 @@ export function ComplicationsCard({onOpenCases}) {
             group={group}
             count={group.affectedCount}
             total={group.caseCount}
-            label={`Complications in ${group.name}: ${group.affectedCount} of ${formatCount(group.caseCount, 'case')}. ${describeKinds(group.kinds)}`}
+            label={`Complications in ${group.name}: ${group.affectedCount} of ${formatNumber(group.caseCount)}. ${describeKinds(group.kinds)}`}
             onPress={() => onOpenCases({group: group.key, complicationKey: 'any'})}>
             <Text variant="caption" color="textMuted">
               {describeKinds(group.kinds)}

@@ -10,7 +10,7 @@ const ROLES = Object.keys(CASE_ROLE_LABELS);
 
 /** The case counts of the Dashboard's tiles. */
 export function TotalsCard({figures: {cases, primaryPpvCount, primarySbCount, monthDelta}, onOpenCases}) {
-  const buildMonthRow = (month, count) => [`Cases in ${formatMonth(month, 'MMMM')}`, count, {month}];
+  const buildMonthRow = (month, count) => [`Cases in ${formatMonth(month, 'MMM')}`, count, {month}];
   const rows = [
     ['All cases', cases.total, {}],
     ['Primary PPV', primaryPpvCount, {category: 'PPV', role: 'primary'}],

@@ -1,6 +1,6 @@
 import {scaleLinear} from 'd3-scale';
 import {useRef, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import Svg, {Path, Text as SvgText} from 'react-native-svg';
 import {useAnimatedNumber} from '../../components/charts/useAnimatedNumber';
 import {Touchable} from '../../components/controls/Touchable';
@@ -82,16 +82,19 @@ export function MonthlyChart({months, onOpenMonth}) {
   return (
     <ScrollView ref={scrollRef} horizontal onLayout={handleLayout} onContentSizeChange={showLatestMonth}>
       {months.map((row) => (
-        <Touchable
-          key={row.month}
-          label={describeMonth(row)}
-          onPress={() => onOpenMonth(row.month)}
-          style={styles.month}>
-          {monthWidth > 0 && <MonthBar row={row} width={monthWidth} yScale={yScale} label={getLabel(row)} />}
-        </Touchable>
+        <View key={row.month} style={styles.month}>
+          <View aria-hidden>
+            {monthWidth > 0 && <MonthBar row={row} width={monthWidth} yScale={yScale} label={getLabel(row)} />}
+          </View>
+          <Touchable
+            label={describeMonth(row)}
+            onPress={() => onOpenMonth(row.month)}
+            style={[StyleSheet.absoluteFill, styles.button]}
+          />
+        </View>
       ))}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({month: {height: HEIGHT, borderRadius: BAR_RADIUS}});
+const styles = StyleSheet.create({month: {height: HEIGHT}, button: {borderRadius: BAR_RADIUS}});

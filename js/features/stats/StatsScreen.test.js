@@ -67,8 +67,8 @@ test('a requirement names the assisting cases by which it differs from the Dashb
   const cases = [buildCase({procedureId: 'Tap and inject', role: 'assisting'})];
   await renderApp({records: {cases, activities: [buildActivity()]}});
   await pressButton('2 Injections');
-  expect(screen.getByRole('button', {name: '1 of 50: Primary injections'})).toBeOnTheScreen();
-  expect(screen.getByText('As primary · 1 assisting not counted')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Primary injections: 1 of 50'})).toBeOnTheScreen();
+  expect(screen.getByText('1 assisting not counted')).toBeOnTheScreen();
 });
 
 test('Stats includes a case that was saved while it was hidden', async () => {
@@ -78,7 +78,7 @@ test('Stats includes a case that was saved while it was hidden', async () => {
   await pressButton('Save');
   await pressButton('Done');
   await openTab('Stats');
-  expect(screen.getByRole('button', {name: '2 of 100: Primary vitrectomy'})).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Primary vitrectomy: 2 of 100'})).toBeOnTheScreen();
 });
 
 describe('each count opens exactly its records', () => {
@@ -94,12 +94,12 @@ describe('each count opens exactly its records', () => {
     ['All cases: 4', '4 results'],
     ['Primary PPV: 1', '1 result'],
     ['Primary SB: 2', '2 results'],
-    ['Cases in January: 3', '3 results'],
+    ['Cases in Jan: 3', '3 results'],
     ['December 2026: 1 primary, 0 assisting', '1 result'],
-    ['Detachment: 2 cases, 1 primary', '2 results'],
+    ['Detachment: 1 of 2 as primary', '2 results'],
     ['Ada Okafor, Primary: 2', '2 results'],
     ['Injections · 1, Cases: 1', '1 result'],
-    ['Complications in Detachment: 1 of 2 cases. Lens touch', '1 result'],
+    ['Complications in Detachment: 1 of 2. Lens touch', '1 result'],
   ])('"%s" opens %s', async (name, expected) => {
     await renderApp({path: 'stats', records: {cases}});
     await pressButton(name);

@@ -46,7 +46,7 @@ test('a grid cell opens the cases of its fellow, attending and range', async () 
 test('a period without cases offers all dates', async () => {
   await renderInsights({[INSIGHTS_ROUTE]: ({query}) => ({today: '2027-01-14', logs: query.from ? [] : [mayaLog]})});
   await pressButton('Show all dates');
-  expect(screen.getByLabelText('Vitreous and diabetic · 100%: 4 cases, 3 primary')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Vitreous and diabetic · 100%: 3 of 4 as primary')).toBeOnTheScreen();
 });
 
 test('Reports opens from Insights on a phone', async () => {

@@ -41,7 +41,7 @@ export function CurveCard({
     <Card style={styles.card}>
       <Row spread wrap>
         <Touchable
-          label={`${formatNumber(count)} of ${formatNumber(minimum)}: ${title}`}
+          label={`${title}: ${formatNumber(count)} of ${formatNumber(minimum)}`}
           onPress={() => onOpenRequirement(progress)}
           style={styles.headline}>
           <Text variant="caption" color="textMuted">
