@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAnimatedNumber} from '../../components/charts/useAnimatedNumber';
 import {Text} from '../../components/content/Text';
@@ -15,7 +16,7 @@ function BarSegment({fraction, color, style}) {
 }
 
 /** The primary and assisting cases of `groups`, which are largest first. `hasShares` adds each one's share of all. */
-export function CaseMixCard({groups, hasShares = false, onOpenCases}) {
+export const CaseMixCard = memo(({groups, hasShares = false, onOpenCases}) => {
   const {groupColors} = useTheme();
   const maxCount = countBothRoles(groups[0]);
   const totalCount = countBothRoles(sumRoleCounts(groups));
@@ -49,7 +50,7 @@ export function CaseMixCard({groups, hasShares = false, onOpenCases}) {
       <View>{groups.map(renderRow)}</View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.xs, paddingBottom: SPACING.md},

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Text} from '../../components/content/Text';
 import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
@@ -10,7 +11,7 @@ import {GroupRow} from './GroupRow';
 const describeKinds = (kinds) => kinds.map(({label, count}) => (count > 1 ? `${label} ×${count}` : label)).join(', ');
 
 /** The signed-in fellow's complications by group. No other user's device has them. */
-export function ComplicationsCard({onOpenCases}) {
+export const ComplicationsCard = memo(({onOpenCases}) => {
   const groups = useFocusedSelector(selectComplications);
   return (
     <Card title="Complications" action={<Badge tone="neutral" icon="lock-outline" label="Only you" />}>
@@ -34,4 +35,4 @@ export function ComplicationsCard({onOpenCases}) {
       </View>
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 // The cards of Stats that hold only counts. Each count opens its records.
+import {memo} from 'react';
 import {RowGroup} from '../../components/layout/Card';
 import {ValueRow} from '../../components/lists/ListRow';
 import {CountTable} from '../../components/tables/CountTable';
@@ -9,7 +10,7 @@ import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 const ROLES = Object.keys(CASE_ROLE_LABELS);
 
 /** The case counts of the Dashboard's tiles. */
-export function TotalsCard({figures: {cases, primaryPpvCount, primarySbCount, monthDelta}, onOpenCases}) {
+export const TotalsCard = memo(({figures: {cases, primaryPpvCount, primarySbCount, monthDelta}, onOpenCases}) => {
   const buildMonthRow = (month, count) => [`Cases in ${formatMonth(month, 'MMM')}`, count, {month}];
   const rows = [
     ['All cases', cases.total, {}],
@@ -25,9 +26,9 @@ export function TotalsCard({figures: {cases, primaryPpvCount, primarySbCount, mo
       ))}
     </RowGroup>
   );
-}
+});
 
-export function AttendingsCard({attendings, onOpenCases}) {
+export const AttendingsCard = memo(({attendings, onOpenCases}) => {
   return (
     <CountTable
       title="By attending"
@@ -36,7 +37,7 @@ export function AttendingsCard({attendings, onOpenCases}) {
       onPressCount={(attendingKey, columnIndex) => onOpenCases({attendingKey, role: ROLES[columnIndex]})}
     />
   );
-}
+});
 
 function buildSplitRow(type, label, {total, caseCount, activityCount}) {
   return {key: type, label: `${label} · ${formatNumber(total)}`, counts: [activityCount, caseCount]};

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {LegendItem} from '../../components/charts/LegendItem';
 import {Text} from '../../components/content/Text';
 import {Card} from '../../components/layout/Card';
@@ -5,7 +6,7 @@ import {Row, Stack} from '../../components/layout/Layout';
 import {formatNumber} from '../../domain/text/formatting';
 import {MonthlyChart} from './MonthlyChart';
 
-export function MonthlyCard({figures: {monthlyAverages, months}, onOpenCases}) {
+export const MonthlyCard = memo(({figures: {monthlyAverages, months}, onOpenCases}) => {
   const averageText = formatNumber(monthlyAverages.total);
   return (
     <Card>
@@ -22,4 +23,4 @@ export function MonthlyCard({figures: {monthlyAverages, months}, onOpenCases}) {
       <MonthlyChart months={months} onOpenMonth={(month) => onOpenCases({month})} />
     </Card>
   );
-}
+});

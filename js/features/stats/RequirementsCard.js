@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/content/Text';
 import {PillGroup} from '../../components/controls/Pill';
@@ -30,7 +31,7 @@ export function RequirementNotes({fellowship}) {
   );
 }
 
-export function RequirementsCard({requirements, fellowship, chosenBody, onChooseBody, onOpenRequirement}) {
+export const RequirementsCard = memo(({requirements, fellowship, chosenBody, onChooseBody, onOpenRequirement}) => {
   // A director can remove every requirement of a body.
   const bodies = REQUIREMENT_BODIES.filter((name) => requirements.some((progress) => progress.body === name));
   const body = bodies.includes(chosenBody) ? chosenBody : bodies[0];
@@ -51,7 +52,7 @@ export function RequirementsCard({requirements, fellowship, chosenBody, onChoose
       <RequirementNotes fellowship={fellowship} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   requirement: {marginHorizontal: -SPACING.sm, padding: SPACING.sm, borderRadius: RADII.field},

@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
 import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
@@ -48,11 +49,8 @@ function OwnStats({requirementKey, onChooseRequirement}) {
   const fellowship = useSelector(selectFellowship);
   const earlierProgramCaseCount = useSelector(selectEarlierProgramCaseCount);
   const progress = getChartedProgress(figures, requirementKey);
-  const sharedProps = {
-    figures,
-    fellowship,
-    onOpenRequirement: ({key}) => openScreen('Requirement', {requirementKey: key}),
-  };
+  const onOpenRequirement = useCallback(({key}) => openScreen('Requirement', {requirementKey: key}), [openScreen]);
+  const sharedProps = {figures, fellowship, onOpenRequirement};
   return (
     <>
       <FigureNotices figures={figures} fellowship={fellowship} earlierProgramCaseCount={earlierProgramCaseCount} />

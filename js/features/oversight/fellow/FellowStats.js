@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from '../../../components/content/Text';
 import {Card} from '../../../components/layout/Card';
@@ -37,13 +37,13 @@ export function FellowStats({overview: {log, history, requirements, today}, onOp
   );
   const progress = getChartedProgress(figures, chartedKey);
 
-  function openRequirement({key, role, caseCount, activityCount}) {
-    if (activityCount > caseCount) {
-      onOpenActivities();
-    } else {
-      onOpenCases({requirementKey: key, ...(role === 'primary' && {role})});
-    }
-  }
+  const openRequirement = useCallback(
+    ({key, role, caseCount, activityCount}) =>
+      activityCount > caseCount
+        ? onOpenActivities()
+        : onOpenCases({requirementKey: key, ...(role === 'primary' && {role})}),
+    [onOpenActivities, onOpenCases],
+  );
 
   const curveCard = progress && (
     <ComparedCurveCard
