@@ -11,7 +11,8 @@ const STATES = {
   ready: {
     icon: 'email-off-outline',
     title: 'Stop request emails?',
-    message: 'Plana will no longer tell you when a fellow asks for feedback. Your earlier answers stay.',
+    message:
+      'Plana will no longer tell you when a fellow asks for feedback. If you have no account, your requests go to the program director.',
   },
   stopped: {
     icon: 'check',

@@ -18,11 +18,13 @@ from plana.feedback.queries import (
     REQUESTS_QUERY,
     match_confirmed_member,
 )
+from plana.feedback.routing import IS_CONFIRMED_FACULTY
 from plana.feedback.schemas import InboxPage, PendingRequestPage, SentRequestPage, UnroutedReason, UnroutedRequestPage
 from plana.logbook.cases.models import Case
 from plana.logbook.cases.ordering import CASE_SORT_COLUMNS, CaseCursor
 
 UNROUTED_REASON = case(
+    (IS_CONFIRMED_FACULTY, UnroutedReason.UNSUBSCRIBED.value),
     (Membership.user_id.is_not(None), UnroutedReason.INACTIVE.value),
     (Membership.id.is_not(None), UnroutedReason.NO_ACCOUNT.value),
     (Case.has_attending_override, UnroutedReason.RETURNED.value),

@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, exists, func, select
 
 from plana.core.database import db, match_any_id
 from plana.core.dates import get_now
@@ -18,11 +18,16 @@ from plana.notifications.models import NotificationPreference, NotificationType
 from plana.notifications.program_updates import list_active_user_ids
 from plana.notifications.service import NotificationContent, notify_each_user, notify_users
 
-HAS_SUBSCRIBED_RECIPIENT = FeedbackRequest.attending_member_id.in_(
-    select(Membership.id)
-    .join(NotificationPreference, NotificationPreference.user_id == Membership.user_id)
-    .where(NotificationPreference.type == NotificationType.FEEDBACK_REQUEST, NotificationPreference.enabled)
+IS_SUBSCRIBED = (
+    exists()
+    .where(
+        NotificationPreference.user_id == Membership.user_id,
+        NotificationPreference.type == NotificationType.FEEDBACK_REQUEST,
+        NotificationPreference.enabled,
+    )
+    .correlate(Membership)
 )
+HAS_SUBSCRIBED_RECIPIENT = FeedbackRequest.attending_member_id.in_(select(Membership.id).where(IS_SUBSCRIBED))
 
 
 def notify_recipients(clock: SyncClock, condition: ColumnElement[bool], *, is_reminder: bool = False) -> None:

@@ -9,20 +9,24 @@ from plana.core.events.kinds import EventKind
 from plana.core.events.recording import record_event
 from plana.directory.faculty import FacultyAdmission
 from plana.directory.memberships import FACULTY_ROLES, Membership, MemberStatus
+from plana.directory.users import User
 from plana.feedback.links import delete_links
-from plana.feedback.messages import notify_routed_requests
+from plana.feedback.messages import IS_SUBSCRIBED, notify_routed_requests
 from plana.feedback.models import OPEN_STATUSES, FeedbackRequest, FeedbackStatus, WithdrawalReason
 from plana.logbook.cases.models import Case
 from plana.logbook.clock import SyncClock
 from plana.notifications.models import Notification, NotificationType
 
 IS_OPEN = FeedbackRequest.status.in_(OPEN_STATUSES)
-CAN_RECEIVE_REQUESTS = and_(
+IS_CONFIRMED_FACULTY = and_(
     Membership.user_id.is_not(None),
     Membership.status == MemberStatus.ACTIVE,
     Membership.role.in_(FACULTY_ROLES),
     ~exists().where(FacultyAdmission.member_id == Membership.id).correlate(Membership),
 )
+HAS_PASSWORD = exists().where(User.id == Membership.user_id, User.password_hash.is_not(None)).correlate(Membership)
+# Email is the only way to reach a member who cannot sign in.
+CAN_RECEIVE_REQUESTS = IS_CONFIRMED_FACULTY & (HAS_PASSWORD | IS_SUBSCRIBED)
 # The join condition from a case to the recipient of its open request.
 IS_CASE_RECIPIENT = and_(Membership.id == Case.attending_member_id, CAN_RECEIVE_REQUESTS)
 RECIPIENT_ID = (

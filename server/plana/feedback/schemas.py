@@ -120,6 +120,8 @@ class UnroutedReason(StrEnum):
     NO_MATCH = "no_match"
     RETURNED = "returned"
     NO_ACCOUNT = "no_account"
+    # The attending has no password, and has stopped request emails.
+    UNSUBSCRIBED = "unsubscribed"
     # The attending has left the faculty, or waits for the director's confirmation.
     INACTIVE = "inactive"
 

@@ -11,7 +11,14 @@ from tests.enrollment.accounts.support import (
     request_reset_code,
     reset_password,
 )
-from tests.enrollment.email_attendings.support import EMAIL, NAME, answer_new_request, enroll_by_email, invite_attending
+from tests.enrollment.email_attendings.support import (
+    EMAIL,
+    NAME,
+    answer_new_request,
+    enroll_by_email,
+    invite_attending,
+    request_settings_headers,
+)
 from tests.enrollment.members.support import send_invitation
 from tests.factories import create_user
 from tests.feedback.attendings.support import find_faculty_member, get_directory
@@ -119,3 +126,11 @@ def test_later_account_has_the_earlier_answers(client, fellow, used_code, create
     answer_new_request(client, fellow)
     headers = build_authorization(create_password(client).json["accessToken"])
     assert list_values(client.get("/feedback/answers", headers=headers).json["items"], "comment") == [COMMENT]
+
+
+@pytest.mark.parametrize("create_password", [register_by_code, reset_by_code])
+def test_later_account_receives_requests_although_emails_are_off(client, fellow, used_code, create_password):
+    client.put("/email-settings/subscription", headers=request_settings_headers(client), json={"enabled": False})
+    _, request = request_feedback(fellow, attendingName=NAME)
+    create_password(client)
+    assert pull_request(fellow, request)["status"] == "pending"

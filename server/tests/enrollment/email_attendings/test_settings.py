@@ -6,7 +6,10 @@ from io import BytesIO
 from zipfile import ZipFile
 
 import pytest
+from sqlalchemy import select
 
+from plana.core.database import db
+from plana.core.mail.models import QueuedMail
 from plana.directory.users import find_user
 from tests.clock import advance_clock
 from tests.core.mail.support import get_latest_mail
@@ -21,7 +24,7 @@ from tests.feedback.support import (
     request_feedback,
 )
 from tests.privacy.support import run_worker_after
-from tests.responses import list_values, pick_fields
+from tests.responses import list_field, list_values, pick_fields
 
 
 @pytest.fixture
@@ -68,6 +71,20 @@ def test_unsubscribed_attending_gets_no_request(client, fellow, headers):
     client.put("/email-settings/subscription", headers=headers, json={"enabled": False})
     request_feedback(fellow, attendingName=NAME)
     assert get_latest_mail(EMAIL).subject == "Your Plana email settings"
+
+
+def test_unsubscribing_returns_open_requests_to_the_director(client, fellow, director, headers):
+    request_feedback(fellow, attendingName=NAME)
+    client.put("/email-settings/subscription", headers=headers, json={"enabled": False})
+    assert list_field(director, "/feedback/unrouted", "reason") == ["unsubscribed"]
+
+
+def test_subscribing_again_sends_a_waiting_request_once(client, fellow, headers):
+    client.put("/email-settings/subscription", headers=headers, json={"enabled": False})
+    request_feedback(fellow, attendingName=NAME)
+    client.put("/email-settings/subscription", headers=headers, json={"enabled": True})
+    subjects = db.session.scalars(select(QueuedMail.subject).filter_by(recipient=EMAIL)).all()
+    assert subjects.count("Maya Raman asked for your feedback") == 1
 
 
 def test_resending_replaces_an_expired_answer_link(client, fellow, used_code):
