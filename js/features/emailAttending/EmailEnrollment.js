@@ -28,7 +28,7 @@ export function EmailRequestsOffer({email, code, onEnrolled}) {
         </Text>
       </Stack>
       <Divider bold />
-      <Text weight="semibold">Or create an account, to also see your cases</Text>
+      <Text weight="semibold">Or create an account to see your cases too</Text>
     </>
   );
 }

@@ -12,7 +12,7 @@ from plana.core.pagination import count_rows, load_page
 from plana.directory.faculty import NameVariation
 from plana.directory.memberships import Membership
 from plana.feedback.answers import load_request
-from plana.feedback.attendings.linking import get_faculty_member
+from plana.feedback.attendings.linking import load_faculty_member
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.routing import CAN_RECEIVE_REQUESTS, IS_OPEN, override_attending, reroute_requests
 from plana.feedback.schemas import ReassignedCasePage, ReassignedCaseQuery
@@ -32,7 +32,7 @@ TYPED_NAME_OWNER_ID = (
 def route_request(program_id: UUID, request_id: UUID, member_id: UUID) -> None:
     clock = lock_program(program_id)
     request = load_request(request_id, FeedbackRequest.program_id == program_id, IS_OPEN)
-    override_attending(clock, request.case_id, get_faculty_member(program_id, member_id, CAN_RECEIVE_REQUESTS).id)
+    override_attending(clock, request.case_id, load_faculty_member(program_id, member_id, CAN_RECEIVE_REQUESTS).id)
 
 
 def lock_reassigned_case(program_id: UUID, case_id: UUID) -> SyncClock:
@@ -47,7 +47,7 @@ def lock_reassigned_case(program_id: UUID, case_id: UUID) -> SyncClock:
 
 def reassign_case(program_id: UUID, case_id: UUID, member_id: UUID) -> None:
     clock = lock_reassigned_case(program_id, case_id)
-    override_attending(clock, case_id, get_faculty_member(program_id, member_id).id)
+    override_attending(clock, case_id, load_faculty_member(program_id, member_id).id)
 
 
 def reset_case_attending(program_id: UUID, case_id: UUID) -> None:

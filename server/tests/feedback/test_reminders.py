@@ -18,6 +18,7 @@ from tests.feedback.support import (
     withdraw_request,
 )
 from tests.notifications.support import enable_notifications
+from tests.restore.support import Backup
 
 SUBJECT = "Maya Raman asked for your feedback"
 REMINDER_SUBJECT = "Reminder: Maya Raman asked for your feedback"
@@ -93,3 +94,10 @@ def test_next_recipient_gets_their_own_reminder(director, emailed_request):
     route_request(director, emailed_request, get_member_id(director))
     run_task_after(days=3)
     assert list_subjects(director) == [SUBJECT, REMINDER_SUBJECT]
+
+
+def test_request_whose_links_a_restore_revoked_is_mailed_again(attending, emailed_request):
+    run_task_after(days=3)
+    Backup().restore()
+    run_task_after(days=7)
+    assert list_subjects(attending) == [REMINDER_SUBJECT]

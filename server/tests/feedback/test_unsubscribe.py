@@ -6,6 +6,7 @@ from tests.core.mail.support import list_mail
 from tests.feedback.support import read_link_headers, read_page_headers, request_feedback
 from tests.notifications.support import enable_notifications, get_preferences
 from tests.responses import get_error
+from tests.restore.support import Backup, sign_in_again
 
 
 @pytest.fixture
@@ -45,3 +46,10 @@ def test_answer_token_does_not_unsubscribe(client, attending, token):
 
 def test_unsubscribe_token_opens_no_request(client, token):
     assert client.get("/feedback/link", headers={"X-Answer-Token": token}).status_code == 404
+
+
+def test_restore_does_not_enable_the_stopped_emails(client, attending, token):
+    backup = Backup()
+    stop_emails(client, token)
+    backup.restore()
+    assert get_preferences(sign_in_again(attending))["enabledTypes"] == ["weekly_summary"]

@@ -6,6 +6,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from plana.core.database import db
+from plana.core.events.kinds import EventKind
+from plana.core.events.recording import record_event
 from plana.directory.memberships import Membership
 from plana.feedback.messages import notify_recipients
 from plana.feedback.models import FeedbackRequest
@@ -33,7 +35,11 @@ def reroute_user_requests(user_id: UUID) -> None:
 
 def update_subscriptions(user_id: UUID, notification_types: Collection[NotificationType], *, enabled: bool) -> None:
     changed_types = save_preferences(user_id, notification_types, enabled=enabled)
-    if NotificationType.FEEDBACK_REQUEST in changed_types:
-        # Rerouting mails the requests that it delivers, so it comes last and no request is mailed twice.
+    if NotificationType.FEEDBACK_REQUEST not in changed_types:
+        return
+    if enabled:
         send_waiting_requests(user_id)
-        reroute_user_requests(user_id)
+    else:
+        record_event(EventKind.REQUEST_EMAILS_STOPPED, user_id)
+    # Rerouting mails the requests that it delivers, so it comes last and no request is mailed twice.
+    reroute_user_requests(user_id)
