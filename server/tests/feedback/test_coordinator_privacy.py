@@ -2,8 +2,7 @@
 
 import pytest
 
-from tests.access.matrix import Scenario
-from tests.access.routes import ENTRIES, call_route, get_route
+from tests.access.routes import ENTRIES, get_route, prepare_call
 from tests.feedback.support import ANSWER, COMMENT, NOTE, answer_request, request_feedback
 
 COORDINATOR_ENTRIES = [entry for entry in ENTRIES if entry.statuses.get("coordinator") == 200]
@@ -13,11 +12,10 @@ SECRETS = (NOTE, COMMENT, ANSWER["zwischLevel"], "Passive help")
 
 
 @pytest.mark.parametrize("entry", [entry for entry in COORDINATOR_ENTRIES if entry.route != TOKEN_ROUTE], ids=get_route)
-def test_response_to_a_coordinator_has_no_note_level_or_comment(client, entry):
-    scenario = Scenario()
+def test_response_to_a_coordinator_has_no_note_level_or_comment(client, scenario, entry):
     attending = scenario.attending
     answer_request(attending, request_feedback(scenario.fellow)[1])
     request_feedback(scenario.fellow)
     request_feedback(scenario.fellow, attendingName="JL")
-    response = call_route(entry, scenario, "coordinator", client)
+    response = prepare_call(entry, scenario, "coordinator", client)()
     assert (response.status_code, [secret for secret in SECRETS if secret.encode() in response.data]) == (200, [])
