@@ -16,7 +16,7 @@ from tests.feedback.support import (
 from tests.notifications.support import enable_notifications
 from tests.responses import list_ids
 
-SECRETS = ("QX-77", "Giant tear", "Maya Raman", NOTE, COMMENT)
+SECRETS = ("QX-77", "Funnel detachment", "Maya Raman", NOTE, COMMENT)
 READABLE_PATHS = [
     entry.route.removeprefix("GET ")
     for entry in ENTRIES
@@ -28,8 +28,8 @@ READABLE_PATHS = [
 def pending(fellow, attending, director, coordinator):
     """Readmit Luis, who had one answer and one pending request, and return that request with its case."""
     enable_notifications(attending, "feedback_request")
-    answer_request(attending, request_feedback(fellow, patientCode="QX-77", diagnosis="Giant tear")[1])
-    case, request = request_feedback(fellow, patientCode="QX-77", diagnosis="Giant tear")
+    answer_request(attending, request_feedback(fellow, patientCode="QX-77", diagnosis="Funnel detachment")[1])
+    case, request = request_feedback(fellow, patientCode="QX-77", diagnosis="Funnel detachment")
     remove_member(director, attending)
     fields = {"facultyName": "Luis Muñoz"}
     code = send_invitation(coordinator, "attending", attending.user.email, **fields)
@@ -38,8 +38,7 @@ def pending(fellow, attending, director, coordinator):
 
 
 def test_no_list_contains_a_case_or_feedback(attending, pending):
-    # The catalog suggests diagnoses to every user.
-    responses = {path: attending.client.get(path).text for path in READABLE_PATHS if path != "/catalog"}
+    responses = {path: attending.client.get(path).text for path in READABLE_PATHS}
     assert [path for path, text in responses.items() if any(secret in text for secret in SECRETS)] == []
 
 
