@@ -12,6 +12,8 @@ from plana.core.mail.queue import queue_mail
 from plana.directory.privacy_requests import IS_OPEN_DELETION, PrivacyRequest, PrivacyRequestKind
 from plana.directory.users import User
 from plana.enrollment.accounts.messages import build_lost_password_mail
+from plana.feedback.subscriptions.service import update_subscriptions
+from plana.notifications.models import NotificationType
 from plana.privacy.erasure import erase_user
 from plana.privacy.service import create_request, find_open_request
 
@@ -21,6 +23,11 @@ def replay_password_change(event: LoggedEvent) -> None:
     if user := db.session.get(User, event.subject_id):
         user.password_hash = hash_password(token_urlsafe())
         queue_mail(user.email, build_lost_password_mail(), user.id)
+
+
+def replay_unsubscription(event: LoggedEvent) -> None:
+    if db.session.get(User, event.subject_id):
+        update_subscriptions(event.subject_id, [NotificationType.FEEDBACK_REQUEST], enabled=False)
 
 
 def replay_privacy_request(event: LoggedEvent, kind: PrivacyRequestKind) -> None:

@@ -24,6 +24,7 @@ REPLAY_FUNCTIONS: dict[EventKind, Callable[[LoggedEvent], None]] = {
     EventKind.NAME_UNLINKED: program_events.replay_unlinking,
     EventKind.CASE_REASSIGNED: program_events.replay_reassignment,
     EventKind.PASSWORD_CHANGED: account_events.replay_password_change,
+    EventKind.REQUEST_EMAILS_STOPPED: account_events.replay_unsubscription,
     EventKind.DATA_COPY_REQUESTED: partial(account_events.replay_privacy_request, kind=PrivacyRequestKind.EXPORT),
     EventKind.DELETION_REQUESTED: partial(account_events.replay_privacy_request, kind=PrivacyRequestKind.DELETE),
     EventKind.DELETION_CANCELED: account_events.replay_cancellation,

@@ -1,6 +1,6 @@
 """What a restore revokes outright, because any of it can have been used or withdrawn after the backup."""
 
-from sqlalchemy import delete, false, func, literal, select
+from sqlalchemy import delete, false, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from plana.auth.models import AuthSession, VerificationCode
@@ -11,7 +11,8 @@ from plana.core.mail.models import QueuedMail
 from plana.directory.invitations import IS_OPEN_INVITATION, Invitation
 from plana.directory.users import User
 from plana.enrollment.revocation import revoke_invitations
-from plana.feedback.models import AnswerLink
+from plana.feedback.models import AnswerLink, FeedbackRequest
+from plana.feedback.queries import IS_PENDING
 from plana.scores.models import LeaderboardConsent
 
 DELETED_MODELS = [AuthSession, VerificationCode, AnswerLink, StoredResponse, QueuedMail]
@@ -33,6 +34,8 @@ def withdraw_leaderboard_consents() -> None:
 def revoke_open_grants() -> None:
     for model in DELETED_MODELS:
         db.session.execute(delete(model))
+    # Another reminder gives each pending request a new answer link.
+    db.session.execute(update(FeedbackRequest).where(IS_PENDING).values(reminded_at=None))
     for program_id in db.session.scalars(select(Invitation.program_id).where(IS_OPEN_INVITATION).distinct()).all():
         revoke_invitations(program_id)
     withdraw_leaderboard_consents()

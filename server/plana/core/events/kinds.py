@@ -15,6 +15,7 @@ class EventKind(StrEnum):
     CASE_REASSIGNED = "case_reassigned"
     # The subject is a user.
     PASSWORD_CHANGED = "password_changed"
+    REQUEST_EMAILS_STOPPED = "request_emails_stopped"
     DATA_COPY_REQUESTED = "data_copy_requested"
     DELETION_REQUESTED = "deletion_requested"
     DELETION_CANCELED = "deletion_canceled"

@@ -24,6 +24,7 @@ from plana.enrollment.accounts.verification import (
     limit_code_requests,
     revoke_codes,
 )
+from plana.feedback.subscriptions.service import reroute_user_requests
 
 
 def replace_password(user: User, password: str, kept_session_id: UUID | None = None) -> None:
@@ -52,5 +53,8 @@ def complete_password_reset(email: str, code: str, password: str) -> User:
     if user.email != email:
         raise InvalidCodeError()
     consume_code(verification)
+    is_first_password = not user.has_password
     replace_password(user, password)
+    if is_first_password:
+        reroute_user_requests(user.id)
     return user

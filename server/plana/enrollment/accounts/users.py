@@ -8,6 +8,7 @@ from plana.core.database import db
 from plana.core.errors import ApiError
 from plana.directory.users import User
 from plana.enrollment.accounts.schemas import NewUser
+from plana.feedback.subscriptions.service import reroute_user_requests
 
 
 def assign_email(user: User, email: str) -> None:
@@ -32,4 +33,5 @@ def create_account(new_user: NewUser, is_admin: bool = False) -> User:
     user.display_name = new_user.display_name
     user.password_hash = password_hash
     assign_email(user, new_user.email)
+    reroute_user_requests(user.id)
     return user

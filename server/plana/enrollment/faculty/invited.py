@@ -9,14 +9,14 @@ from plana.directory.memberships import Membership
 from plana.directory.names import normalize_name
 from plana.enrollment.faculty.namesakes import find_attending_by_email
 from plana.enrollment.revocation import revoke_invitations
-from plana.feedback.attendings.linking import find_variant_owner, get_faculty_member
+from plana.feedback.attendings.linking import find_variant_owner, load_faculty_member
 from plana.feedback.attendings.service import add_accountless_attending, set_faculty_name
 from plana.logbook.clock import lock_program
 
 
 def find_listed_attending(invitation: Invitation, full_name: str) -> Membership | None:
     if invitation.claimed_member_id:
-        return get_faculty_member(invitation.program_id, invitation.claimed_member_id)
+        return load_faculty_member(invitation.program_id, invitation.claimed_member_id)
     return find_attending_by_email(invitation.program_id, invitation.email) or find_variant_owner(
         invitation.program_id, normalize_name(full_name), IS_NAME_ONLY
     )

@@ -11,7 +11,7 @@ from plana.directory.invitations import IS_OPEN_INVITATION, Invitation
 from plana.directory.memberships import Membership
 from plana.directory.names import normalize_name
 from plana.directory.users import User
-from plana.feedback.attendings.linking import find_variant_owner, get_faculty_member
+from plana.feedback.attendings.linking import find_variant_owner, load_faculty_member
 
 
 class NamesakeError(ApiError):
@@ -44,7 +44,7 @@ def check_identity(
 ) -> None:
     """Refuse an invalid claim, and a `full_name` whose owner is neither the claimed attending nor `email`."""
     if claimed_member_id:
-        get_faculty_member(program_id, claimed_member_id, IS_CLAIMABLE)
+        load_faculty_member(program_id, claimed_member_id, IS_CLAIMABLE)
     is_same_person = or_(Membership.id == claimed_member_id, build_email_condition(email), IS_NAME_ONLY)
     if namesake := find_variant_owner(program_id, normalize_name(full_name), ~is_same_person):
         raise NamesakeError(namesake, field)

@@ -13,7 +13,7 @@ from plana.enrollment.faculty.schemas import (
     NameCorrectionBody,
 )
 from plana.enrollment.stale_forms import check_unchanged
-from plana.feedback.attendings.linking import get_faculty_member
+from plana.feedback.attendings.linking import load_faculty_member
 from plana.feedback.attendings.schemas import AttendingPath
 
 blueprint = create_blueprint("faculty")
@@ -48,7 +48,7 @@ def correct_faculty_name(path: AttendingPath, body: NameCorrectionBody) -> Facul
     A coordinator's correction waits for the director if it would link a new name.
     """
     caller = get_caller()
-    attending = get_faculty_member(caller.program.id, path.id)
+    attending = load_faculty_member(caller.program.id, path.id)
     check_unchanged(body, FacultyName(full_name=attending.faculty_name))
     correct_name(attending, body.full_name, is_confirmed=Permission.LINK_ATTENDINGS in caller.permissions)
     return FacultyName(full_name=attending.faculty_name)

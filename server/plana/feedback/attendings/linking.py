@@ -42,7 +42,7 @@ def get_unlinked_variant(program_id: UUID, name: str, field: str) -> str:
     return variant
 
 
-def get_faculty_member(program_id: UUID, member_id: UUID, *conditions: ColumnElement[bool]) -> Membership:
+def load_faculty_member(program_id: UUID, member_id: UUID, *conditions: ColumnElement[bool]) -> Membership:
     """Return a current or former attending whose name staff confirmed, and who meets `conditions`."""
     member = db.session.scalar(
         select(Membership).where(
@@ -69,7 +69,7 @@ def attach_variant(clock: SyncClock, member: Membership, variant: str) -> None:
 
 def link_name(program_id: UUID, member_id: UUID, name: str) -> None:
     clock = lock_program(program_id)
-    member = get_faculty_member(program_id, member_id)
+    member = load_faculty_member(program_id, member_id)
     attach_variant(clock, member, get_unlinked_variant(program_id, name, "name"))
     reroute_program(clock, program_id)
 

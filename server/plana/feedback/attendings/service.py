@@ -15,8 +15,8 @@ from plana.directory.names import normalize_name
 from plana.feedback.attendings.linking import (
     attach_variant,
     find_variant_owner,
-    get_faculty_member,
     get_unlinked_variant,
+    load_faculty_member,
     reroute_program,
 )
 from plana.feedback.models import FeedbackRequest
@@ -116,7 +116,7 @@ def detach_faculty(membership: Membership) -> None:
 
 def remove_accountless_attending(program_id: UUID, member_id: UUID) -> None:
     lock_program(program_id)
-    member = get_faculty_member(program_id, member_id, IS_NAME_ONLY)
+    member = load_faculty_member(program_id, member_id, IS_NAME_ONLY)
     detach_faculty(member)
     db.session.delete(member)
     record_event(EventKind.MEMBER_REMOVED, member_id)
