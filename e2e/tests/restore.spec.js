@@ -1,4 +1,4 @@
-// The commands are those of "Backup" and "Restore" in docs/deployment.md.
+// The commands are those of "Backup" and "Restore" in docs/operators/backup.md.
 const {execFileSync} = require('node:child_process');
 const {runPythonModule} = require('../../dev/serverEnvironment');
 const {fillCaseForm, getButton, getText, pressButton} = require('../support/actions');

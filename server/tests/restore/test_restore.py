@@ -1,4 +1,4 @@
-"""Backup and restore, with the commands of docs/deployment.md."""
+"""Backup and restore, with the commands of docs/operators/backup.md."""
 
 import subprocess
 from uuid import uuid4
