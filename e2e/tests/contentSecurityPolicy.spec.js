@@ -9,5 +9,6 @@ test('the print frame of a PDF keeps its styles under the content security polic
   await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
   await openTab(page, 'Stats');
   await pressButton(page, 'Share PDF');
+  await pressButton(page, 'Create PDF');
   await expect(async () => expect(await page.locator('iframe').evaluate(getBodyBoxSizing)).toBe('border-box')).toPass();
 });

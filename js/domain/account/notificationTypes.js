@@ -19,7 +19,7 @@ export const NOTIFICATION_TYPES = {
   program_update: {
     label: 'Program updates',
     icon: 'hospital-building',
-    description: 'Changes to membership, requirements and feedback',
+    description: 'Signed logs, and changes to membership, requirements and feedback',
   },
   weekly_summary: {
     label: 'Weekly summary',

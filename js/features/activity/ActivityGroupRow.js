@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {Thumbnail} from '../../components/content/Thumbnail';
 import {IconButton} from '../../components/controls/Button';
 import {ListRow} from '../../components/lists/ListRow';
-import {formatActivityCount} from '../../domain/activities/activities';
-import {formatDate} from '../../domain/text/formatting';
+import {formatActivityCount, formatActivityDetails, isScholarly} from '../../domain/activities/activities';
+import {formatDate, joinDetails} from '../../domain/text/formatting';
 import {usePermission} from '../../session/usePermission';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {SyncStateBadge} from '../syncStatus/SyncStateBadge';
+import {ActivityDetailsSheet} from './ActivityDetailsSheet';
 import {ACTIVITY_ICONS} from './ActivityTile';
 import {DeleteActivitiesSheet} from './DeleteActivitiesSheet';
 
@@ -14,12 +15,17 @@ function getUnsyncedState(records) {
   return ['error', 'pending'].find((syncState) => records.some((record) => record.syncState === syncState));
 }
 
-/** The activities of one type on one date. */
+const getDetailsPrompt = (group) => (group.type === 'laser' ? 'Add a laser type' : isScholarly(group) && 'Add a title');
+
+/** The activities that have the same date, type and details. */
 export function ActivityGroupRow({group, subtitle}) {
   const isNarrow = useIsNarrowLayout();
   const canLog = usePermission('log_cases');
   // A virtualized list reuses this component for other groups, so the state names the group.
-  const [deletionGroupId, setDeletionGroupId] = useState(null);
+  const [openSheet, setOpenSheet] = useState(null);
+  const sheetName = openSheet?.groupId === group.id && openSheet.name;
+  const showSheet = (name) => setOpenSheet({name, groupId: group.id});
+  const closeSheet = () => setOpenSheet(null);
   const title = formatActivityCount(group.records.length, group.type);
   const unsyncedState = getUnsyncedState(group.records);
   // A narrow row has no room for both a thumbnail and a badge.
@@ -29,7 +35,9 @@ export function ActivityGroupRow({group, subtitle}) {
       <ListRow
         leading={hasThumbnail && <Thumbnail icon={ACTIVITY_ICONS[group.type]} />}
         title={title}
-        subtitle={subtitle}
+        label={`Edit ${title}`}
+        subtitle={joinDetails(subtitle, formatActivityDetails(group) || (canLog && getDetailsPrompt(group)))}
+        onPress={canLog ? () => showSheet('details') : undefined}
         trailing={unsyncedState && <SyncStateBadge syncState={unsyncedState} />}
         action={
           canLog && (
@@ -37,14 +45,13 @@ export function ActivityGroupRow({group, subtitle}) {
               label={`Delete from ${title} on ${formatDate(group.date)}`}
               icon="trash-can-outline"
               color="textMuted"
-              onPress={() => setDeletionGroupId(group.id)}
+              onPress={() => showSheet('deletion')}
             />
           )
         }
       />
-      {deletionGroupId === group.id && (
-        <DeleteActivitiesSheet group={group} onDismiss={() => setDeletionGroupId(null)} />
-      )}
+      {sheetName === 'details' && <ActivityDetailsSheet group={group} onDismiss={closeSheet} />}
+      {sheetName === 'deletion' && <DeleteActivitiesSheet group={group} onDismiss={closeSheet} />}
     </>
   );
 }

@@ -1,0 +1,80 @@
+// A table of any length whose cells wrap. Each page is one section, so that its heading names the subject and period.
+import {html} from '../reports/html';
+import {renderSection} from '../reports/reportParts';
+
+// In points. A page has 705, of which the heading, the table's header and the disclaimer need the rest.
+const MAX_ROWS_HEIGHT = 590;
+const TABLE_WIDTH = 525;
+const LINE_HEIGHT = 10;
+const ROW_PADDING = 4;
+const CELL_PADDING = 6;
+// The mean for the widest of the report's typefaces at 8 points, with the space that wrapping leaves unused.
+const CHARACTER_WIDTH = 4.4;
+
+/** Belongs in a document once, before its paged lists. */
+export const PAGED_LIST_STYLE = html`<style>
+  .paged {
+    table-layout: fixed;
+  }
+  .paged th,
+  .paged td {
+    padding: 1.5pt 3pt;
+    font-size: 8pt;
+    line-height: 10pt;
+    vertical-align: top;
+  }
+  .paged div + div {
+    color: #546b6c;
+  }
+</style>`;
+
+const listLines = (cell) => [cell].flat().filter(Boolean);
+
+function estimateRowHeight(cells, columns) {
+  const countWrappedLines = (cell, index) =>
+    listLines(cell).reduce(
+      (sum, line) => sum + Math.ceil((line.length * CHARACTER_WIDTH) / (columns[index].width - CELL_PADDING)),
+      0,
+    );
+  return Math.max(...cells.map(countWrappedLines)) * LINE_HEIGHT + ROW_PADDING;
+}
+
+function splitIntoPages(rows, columns) {
+  const pages = [];
+  let remainingHeight = 0;
+  for (const cells of rows) {
+    const height = estimateRowHeight(cells, columns);
+    if (height > remainingHeight) {
+      pages.push([]);
+      remainingHeight = MAX_ROWS_HEIGHT;
+    }
+    pages.at(-1).push(cells);
+    remainingHeight -= height;
+  }
+  return pages;
+}
+
+const renderCell = (cell) => html`<td>${listLines(cell).map((line) => html`<div>${line}</div>`)}</td>`;
+
+/** `columns` are `{label, width}`, with widths that add up to TABLE_WIDTH. A cell is a text, or a text and its detail. */
+export function renderPagedList(title, columns, rows) {
+  const header = columns.map(
+    ({label, width}) => html`<th style="width: ${((100 * width) / TABLE_WIDTH).toFixed(1)}%">${label}</th>`,
+  );
+  return splitIntoPages(rows, columns).map((pageRows, index) =>
+    renderSection(
+      index === 0 ? title : `${title}, continued`,
+      html`<table class="paged">
+        <tr>
+          ${header}
+        </tr>
+        ${pageRows.map(
+          (cells) =>
+            html`<tr>
+              ${cells.map(renderCell)}
+            </tr>`,
+        )}
+      </table>`,
+    ),
+  );
+}

@@ -1,0 +1,47 @@
+"""The totals of a signed log. The server computes them, so no client can choose what a verification link shows."""
+
+from collections import Counter
+from collections.abc import Iterable
+
+from plana.attestations.schemas import SignedTotal
+from plana.logbook.cases.models import CaseRole, StepKey
+from plana.logbook.log_records import LogRecords
+
+# js/domain/operations/steps.js has the same credits. Both are tested from vectors/step_credits.json.
+STEP_CREDITS = {
+    StepKey.SCLERAL_BUCKLE: "scleral_buckle",
+    StepKey.PHACO_IOL: "lens_surgery",
+    StepKey.LENSECTOMY: "lens_surgery",
+    StepKey.SECONDARY_IOL: "lens_surgery",
+    StepKey.IOL_EXCHANGE: "lens_surgery",
+    StepKey.ERM_PEEL: "macular_surgery",
+    StepKey.ILM_PEEL: "macular_surgery",
+}
+# By requirement key. The rows are the same for every program, because their readers are outside it.
+TOTAL_LABELS = {
+    "vitrectomy": "Vitrectomy",
+    "scleral_buckle": "Scleral buckle",
+    "rd_repair": "Retinal detachment repair",
+    "macular_surgery": "Macular surgery",
+    "lens_surgery": "Lens surgery",
+}
+
+
+def get_requirement_keys(procedure_keys: Iterable[str], step_keys: Iterable[StepKey]) -> set[str]:
+    return {*procedure_keys, *(STEP_CREDITS[key] for key in step_keys if key in STEP_CREDITS)}
+
+
+def count_roles(label: str, roles: Iterable[CaseRole]) -> SignedTotal:
+    counts = Counter(roles)
+    return SignedTotal(label=label, primary=counts[CaseRole.PRIMARY], assisting=counts[CaseRole.ASSISTING])
+
+
+def compute_totals(records: LogRecords) -> list[SignedTotal]:
+    procedure_keys = {procedure.id: procedure.requirement_keys for procedure in records.procedures}
+    case_credits = [
+        (case.role, get_requirement_keys(procedure_keys[case.procedure_id], case.step_keys)) for case in records.cases
+    ]
+    requirement_totals = [
+        count_roles(label, (role for role, keys in case_credits if key in keys)) for key, label in TOTAL_LABELS.items()
+    ]
+    return [count_roles("All cases", (case.role for case in records.cases)), *requirement_totals]
