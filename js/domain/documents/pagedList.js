@@ -5,11 +5,11 @@ import {renderSection} from '../reports/reportParts';
 // In points. A page has 705, of which the heading, the table's header and the disclaimer need the rest.
 const MAX_ROWS_HEIGHT = 590;
 const TABLE_WIDTH = 525;
-const LINE_HEIGHT = 10;
+const LINE_HEIGHT = 9.5;
 const ROW_PADDING = 4;
 const CELL_PADDING = 6;
-// The mean for the widest of the report's typefaces at 8 points, with the space that wrapping leaves unused.
-const CHARACTER_WIDTH = 4.4;
+// The mean for the widest of the report's typefaces at 7.5 points, with the space that wrapping leaves unused.
+const CHARACTER_WIDTH = 3.95;
 
 /** Belongs in a document once, before its paged lists. */
 export const PAGED_LIST_STYLE = html`<style>
@@ -19,8 +19,8 @@ export const PAGED_LIST_STYLE = html`<style>
   .paged th,
   .paged td {
     padding: 1.5pt 3pt;
-    font-size: 8pt;
-    line-height: 10pt;
+    font-size: 7.5pt;
+    line-height: 9.5pt;
     vertical-align: top;
   }
   .paged div + div {

@@ -7,13 +7,12 @@ import {formatFullSteps, getFullProcedureName} from './fullNames';
 import {renderPagedList} from './pagedList';
 
 const CASE_COLUMNS = [
-  {label: 'No.', width: 32},
-  {label: 'Date', width: 61},
-  {label: 'Procedure and steps', width: 178},
-  {label: 'CPT', width: 33},
-  {label: 'Role', width: 46},
-  {label: 'Site', width: 87},
-  {label: 'Attending', width: 88},
+  {label: 'No.', width: 30},
+  {label: 'Date', width: 58},
+  {label: 'Procedure and steps', width: 237},
+  {label: 'CPT', width: 31},
+  {label: 'Role', width: 43},
+  {label: 'Attending and site', width: 126},
 ];
 const ACTIVITY_COLUMNS = [
   {label: 'Date', width: 65},
@@ -33,8 +32,7 @@ export function renderCaseList(joinedCases) {
       [getProcedureName(record.procedure), formatFullSteps(record.stepKeys)],
       record.procedure.cptCode ?? '–',
       CASE_ROLE_LABELS[record.role],
-      record.locationName,
-      record.attendingName,
+      [record.attendingName, record.locationName],
     ]);
   return renderPagedList('Itemized cases', CASE_COLUMNS, rows);
 }

@@ -30,7 +30,7 @@ test('cases are itemized oldest first', () => {
     {procedureId: 'PPV', surgeryDate: '2026-07-02', stepKeys: ['endolaser']},
   ];
   expect(buildText({}, {cases})).toContain(
-    '1 Jul 2, 2026 Pars plana vitrectomy Endolaser 67036 Primary Location A Ada Okafor 2 Oct 5, 2026 Scleral buckle 67107 Assisting',
+    '1 Jul 2, 2026 Pars plana vitrectomy Endolaser 67036 Primary Ada Okafor Location A 2 Oct 5, 2026 Scleral buckle 67107 Assisting',
   );
 });
 

@@ -32,7 +32,7 @@ function describeSignOff(lists, {programId, lastDate}, latestCaseDate, today) {
         icon: 'check-decagram',
         tone: 'success',
         title: 'Your signed log',
-        subtitle: `Signed by ${signedLog.signerName}, and ready to share`,
+        subtitle: `Signed by ${signedLog.signerName}`,
       }
     : {
         icon: 'check-decagram-outline',

@@ -37,11 +37,9 @@ export function RequestCard({request, onAskAgain}) {
     <MessageCard {...content.card} message={formatLongPeriod(request)}>
       {isDeclined && <Text>“{request.declineReason}”</Text>}
       <Text variant="caption" color="textMuted">
-        {joinDetails(
-          request.programName,
-          formatCount(request.caseCount, 'case'),
-          `Asked ${formatLocalDate(request.requestedAt)}`,
-        )}
+        {request.programName}
+        {'\n'}
+        {joinDetails(formatCount(request.caseCount, 'case'), `Asked ${formatLocalDate(request.requestedAt)}`)}
       </Text>
       <Row wrap>
         {isDeclined && <Button isCompact label="Ask again" onPress={onAskAgain} />}
