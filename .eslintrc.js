@@ -7,6 +7,7 @@ const LAYERS = ['navigation', 'features', 'components', 'session', 'sync', 'api'
 const FEATURES = [
   'oversight',
   'dashboard',
+  'signedLogs',
   'more',
   'stats',
   'recents',

@@ -55,6 +55,7 @@ const ROLE_PERMISSIONS = {
     'link_attendings',
     'edit_requirements',
     'manage_directors',
+    'sign_logs',
   ],
 };
 

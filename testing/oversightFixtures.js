@@ -74,6 +74,7 @@ const NO_TASKS = {
   facultyAdmissionCount: 0,
   joinRequestCount: 0,
   inboxCount: 0,
+  signOffRequests: [],
 };
 
 /** Returns the stand-in server's routes for a program of `logs`. Only the first fellow can be opened. */

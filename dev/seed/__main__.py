@@ -15,6 +15,7 @@ from dev.seed.logs import LogGenerator
 from dev.seed.notifications import seed_notifications
 from dev.seed.people import LOCATION_NAMES, PEOPLE, TIME_ZONE, Person
 from dev.seed.scores import seed_scores
+from dev.seed.signed_logs import seed_signed_logs
 from plana.app import create_app
 from plana.auth.passwords import hash_password
 from plana.core.database import db
@@ -104,6 +105,7 @@ def seed_database() -> None:
     seed_admissions(get_today(TIME_ZONE))
     seed_notifications()
     seed_feedback_state()
+    seed_signed_logs()
     seed_scores()
     seed_announcements()
     db.session.commit()

@@ -17,6 +17,7 @@ test('an empty log', async ({openApp}) => {
   const page = await openSyncedApp(openApp, 'noor');
   await captureTabs(page, 'empty');
   await pressButton(page, 'Share PDF');
+  await pressButton(page, 'Create PDF');
   await capturePdf(page, 'summary-empty');
   for (const [path, title, name] of [
     ['recents', 'Your log starts here', 'recents-empty'],
@@ -38,6 +39,7 @@ test('a graduate’s log of about 1,000 cases', async ({openApp}) => {
   await pressButton(page, 'Close');
   await captureTabs(page, 'graduate');
   await pressButton(page, 'Share PDF');
+  await pressButton(page, 'Create PDF');
   await capturePdf(page, 'summary-graduate');
 });
 

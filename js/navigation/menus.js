@@ -4,7 +4,7 @@ const MORE = {
   name: 'More',
   label: 'More',
   icon: 'dots-horizontal',
-  sectionPaths: ['announcements', 'break-room', 'notifications', 'privacy', 'profile'],
+  sectionPaths: ['announcements', 'break-room', 'notifications', 'privacy', 'profile', 'signed-log'],
 };
 
 const FELLOW_MENU = [
@@ -23,7 +23,7 @@ const ATTENDING_MENU = [
 ];
 
 const STAFF_MENU = [
-  {name: 'Today', label: 'Today', icon: 'calendar-today-outline'},
+  {name: 'Today', label: 'Today', icon: 'calendar-today-outline', sectionPaths: ['sign-off']},
   {name: 'Fellows', label: 'Fellows', icon: 'account-group-outline'},
   {name: 'Insights', label: 'Insights', icon: 'chart-box-outline'},
   {name: 'Attendings', label: 'Attendings', icon: 'doctor'},

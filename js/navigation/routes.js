@@ -17,6 +17,7 @@ import {oversightRoutes} from '../features/oversight/routes';
 import {privacyRoutes} from '../features/privacy/routes';
 import {programRoutes} from '../features/program/routes';
 import {recentsRoutes} from '../features/recents/routes';
+import {signedLogRoutes} from '../features/signedLogs/routes';
 import {signInRoutes} from '../features/signIn/routes';
 import {statsRoutes} from '../features/stats/routes';
 import {syncStatusRoutes} from '../features/syncStatus/routes';
@@ -53,6 +54,7 @@ const ROUTES = [
   ...emailAttendingRoutes,
   ...attendingRoutes,
   ...oversightRoutes,
+  ...signedLogRoutes,
   ...notificationRoutes,
   ...announcementRoutes,
   ...privacyRoutes,

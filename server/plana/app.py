@@ -10,6 +10,8 @@ from flask_openapi3 import Info, OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from plana.announcements.routes import blueprint as announcements_blueprint
+from plana.attestations.routes import blueprint as signed_logs_blueprint
+from plana.attestations.staff_routes import blueprint as sign_off_blueprint
 from plana.auth.access import enforce_access_rule, find_write_rule, jwt_manager
 from plana.auth.caller import get_caller
 from plana.auth.lock.routes import blueprint as lock_blueprint
@@ -87,6 +89,8 @@ BLUEPRINTS = [
     programs_blueprint,
     requirements_blueprint,
     scores_blueprint,
+    sign_off_blueprint,
+    signed_logs_blueprint,
     subscriptions_blueprint,
     sync_blueprint,
     website_blueprint,

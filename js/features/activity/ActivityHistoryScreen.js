@@ -11,6 +11,7 @@ import {selectFellowshipActivities} from '../../sync/figureSelectors';
 import {selectActivities} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
+import {ActivityExportMenu} from './ActivityExportMenu';
 import {ActivityGroupRow} from './ActivityGroupRow';
 import {NoActivities} from './NoActivities';
 
@@ -30,7 +31,7 @@ export function ActivityHistoryScreen({route}) {
     [activities, type],
   );
   return (
-    <Screen title={ACTIVITY_LABELS[type] ?? 'Activity history'} isScrollable={false}>
+    <Screen title={ACTIVITY_LABELS[type] ?? 'Activity history'} actions={<ActivityExportMenu />} isScrollable={false}>
       {groups.length > 0 ? (
         <DayGroupedList
           items={groups}

@@ -22,6 +22,7 @@ import {RADII} from '../../theme/tokens';
 import {FellowshipDatesBanner} from '../caseForm/FellowshipDatesBanner';
 import {RecordDateSheet} from '../caseForm/RecordDateSheet';
 import {SyncBanner} from '../syncStatus/SyncBanner';
+import {ActivityExportMenu} from './ActivityExportMenu';
 import {ActivityTile} from './ActivityTile';
 import {AddSeveralSheet} from './AddSeveralSheet';
 import {LatestActivities} from './LatestActivities';
@@ -68,19 +69,22 @@ export function ActivityScreen({navigation}) {
   }
 
   const dateLabel = formatRelativeDate(date, today);
-  const datePill = (
-    <Pill
-      role="button"
-      label={dateLabel}
-      accessibilityLabel={`Date: ${dateLabel}`}
-      trailingIcon="chevron-down"
-      isSelected={date !== today}
-      onPress={() => setOpenSheet('date')}
-    />
+  const actions = (
+    <>
+      <Pill
+        role="button"
+        label={dateLabel}
+        accessibilityLabel={`Date: ${dateLabel}`}
+        trailingIcon="chevron-down"
+        isSelected={date !== today}
+        onPress={() => setOpenSheet('date')}
+      />
+      <ActivityExportMenu />
+    </>
   );
 
   return (
-    <Screen title="Activity" width="full" actions={datePill} onRefresh={() => dispatch(requestSync())}>
+    <Screen title="Activity" width="full" actions={actions} onRefresh={() => dispatch(requestSync())}>
       <SyncBanner />
       <FellowshipDatesBanner />
       <Columns>

@@ -73,7 +73,7 @@ export function CasesScreen({navigation, route}) {
   const actions = (
     <>
       {canLog && hasCases && <Button label="Select" variant="text" onPress={() => setSelectedIds(new Set())} />}
-      <CaseLogMenu filteredCases={isFilterActive(filter) ? results : null} />
+      <CaseLogMenu filter={filter} filteredCases={results} />
       {hasLogButton && isWide && <LogButton />}
     </>
   );

@@ -3,6 +3,8 @@ import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {RowGroup} from '../../components/layout/Card';
 import {Columns, Stack} from '../../components/layout/Layout';
 import {Section} from '../../components/layout/Section';
+import {isEndingOrEnded} from '../../domain/documents/periods';
+import {selectToday} from '../../state/deviceSlice';
 import {selectFellowship} from '../../sync/accountSelectors';
 import {selectEarlierProgramCaseCount, selectFigures} from '../../sync/figureSelectors';
 import {useIsWideLayout} from '../../theme/theme';
@@ -11,6 +13,7 @@ import {useOpenCases} from '../cases/useOpenCases';
 import {LatestFeedbackCard} from '../feedback/fellow/LatestFeedbackCard';
 import {RecentCases} from '../recents/RecentCases';
 import {selectRecentCases} from '../recents/recentSelectors';
+import {GraduationCard} from '../signedLogs/owner/GraduationCard';
 import {FigureNotices} from '../stats/FigureNotices';
 import {MonthlyCard} from '../stats/MonthlyCard';
 import {FigureTiles} from './FigureTiles';
@@ -23,8 +26,17 @@ export function DashboardContent() {
   const earlierProgramCaseCount = useSelector(selectEarlierProgramCaseCount);
   const fellowship = useSelector(selectFellowship);
   const recentCases = useSelector(selectRecentCases).slice(0, isWide ? 6 : 2);
+  const isGraduating = isEndingOrEnded(fellowship, useSelector(selectToday));
   const tiles = (
-    <FigureTiles figures={figures} fellowship={fellowship} onOpenStats={(curve) => openScreen('Stats', {curve})} />
+    <>
+      <FigureTiles
+        figures={figures}
+        fellowship={fellowship}
+        hasZeroStreaks={!isGraduating}
+        onOpenStats={(curve) => openScreen('Stats', {curve})}
+      />
+      {isGraduating && <GraduationCard />}
+    </>
   );
   const notices = (
     <FigureNotices figures={figures} fellowship={fellowship} earlierProgramCaseCount={earlierProgramCaseCount} />

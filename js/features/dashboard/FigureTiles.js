@@ -26,9 +26,13 @@ function StreakTile({label, value, icon, tone, onPress}) {
 }
 
 /** One fellow's headline figures, for the fellow and for staff. Without `onOpenStats`, the tiles are not buttons. */
-export function FigureTiles({figures, fellowship, onOpenStats}) {
+export function FigureTiles({figures, fellowship, hasZeroStreaks = true, onOpenStats}) {
   const buildPressHandler = (requirementKey) => onOpenStats && (() => onOpenStats(requirementKey));
   const onPress = buildPressHandler();
+  const streaks = [
+    {label: 'Daily streak', count: figures.dailyStreak, unit: 'day', icon: 'fire', tone: 'warning'},
+    {label: 'Weekly streak', count: figures.weeklyStreak, unit: 'week', icon: 'calendar-check-outline', tone: 'brand'},
+  ].filter(({count}) => count > 0 || hasZeroStreaks);
   return (
     <Stack>
       <TotalCard figures={figures} fellowship={fellowship} onPress={onPress} />
@@ -37,22 +41,13 @@ export function FigureTiles({figures, fellowship, onOpenStats}) {
         <StatTile label="Primary SB" value={figures.primarySbCount} onPress={buildPressHandler('scleral_buckle')} />
         <StatTile label="Injections" value={figures.injections.total} onPress={buildPressHandler('injection')} />
       </Grid>
-      <Grid columnCount={2}>
-        <StreakTile
-          label="Daily streak"
-          value={formatCount(figures.dailyStreak, 'day')}
-          icon="fire"
-          tone="warning"
-          onPress={onPress}
-        />
-        <StreakTile
-          label="Weekly streak"
-          value={formatCount(figures.weeklyStreak, 'week')}
-          icon="calendar-check-outline"
-          tone="brand"
-          onPress={onPress}
-        />
-      </Grid>
+      {streaks.length > 0 && (
+        <Grid columnCount={streaks.length}>
+          {streaks.map(({count, unit, ...props}) => (
+            <StreakTile key={unit} {...props} value={formatCount(count, unit)} onPress={onPress} />
+          ))}
+        </Grid>
+      )}
     </Stack>
   );
 }

@@ -8,6 +8,8 @@ const ROLE_LINKS = [
   {title: 'Program', icon: 'cog-outline', screenName: 'Program', permission: 'manage_program'},
   {title: 'Your fellowship log', icon: 'notebook-outline', screenName: 'Cases', permission: 'sync_own_log'},
   {title: 'Your fellowship stats', icon: 'chart-box-outline', screenName: 'Stats', permission: 'sync_own_log'},
+  {title: 'Activity history', icon: 'history', screenName: 'ActivityHistory', permission: 'sync_own_log'},
+  {title: 'Signed log', icon: 'check-decagram-outline', screenName: 'SignedLog', permission: 'sync_own_log'},
   {title: 'Case feedback', icon: 'message-text-outline', screenName: 'CaseFeedback', permission: 'sync_own_log'},
   {title: 'Sync', icon: 'cloud-sync-outline', screenName: 'SyncStatus', permission: 'sync_own_log'},
   {title: 'Break room', icon: 'gamepad-variant-outline', screenName: 'BreakRoom', permission: 'play_games'},

@@ -3,15 +3,11 @@ import {useDispatch} from 'react-redux';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {buildCaseCsv} from '../../domain/cases/caseCsv';
 import {createSearchBuilder} from '../../domain/cases/staffSearch';
+import {buildSummaryDocument} from '../../domain/documents/summaryDocument';
+import {countBothRoles, sumRoleCounts} from '../../domain/progress/logSummary';
 import {buildCohortReport} from '../../domain/reports/cohortReport';
 import {buildReviewReport} from '../../domain/reports/reviewReport';
-import {foldText} from '../../domain/text/text';
-import {EXPORT_FAILURE_MESSAGE} from '../exports/exportActions';
-
-/** ('review', 'Tomás Bianchi') → "plana-review-tomas-bianchi". A name is user text, so only [a-z0-9] is kept. */
-function buildBaseName(...parts) {
-  return ['plana', ...foldText(parts.join(' ')).match(/[a-z0-9]+/g)].join('-');
-}
+import {buildBaseName, EXPORT_FAILURE_MESSAGE} from '../exports/exportActions';
 
 export const shareCohortReport =
   (range) =>
@@ -34,18 +30,46 @@ export const shareReviewReport =
     });
   };
 
+/** Returns the options of a request for the cases of a FellowOverview's fellow that match `filter`. */
+async function loadFilterOptions(apiClient, {log, requirements}, filter) {
+  const params = {path: {fellowId: log.fellow.id}};
+  const logValues = await apiClient.sendRequest('GET', '/oversight/fellows/{fellowId}/cases/values', {params});
+  return {params, body: createSearchBuilder(logValues, requirements)(filter)};
+}
+
 export const shareFellowCases =
-  ({log: {fellow}, requirements, today}, filter) =>
+  (overview, filter) =>
   async (_dispatch, _getState, {apiClient, services}) => {
-    const params = {path: {fellowId: fellow.id}};
-    const logValues = await apiClient.sendRequest('GET', '/oversight/fellows/{fellowId}/cases/values', {params});
-    const options = {params, body: createSearchBuilder(logValues, requirements)(filter)};
+    const options = await loadFilterOptions(apiClient, overview, filter);
     const {items} = await apiClient.sendRequest('POST', '/oversight/fellows/{fellowId}/cases/export', options);
     await services.files.shareFile({
-      fileName: `${buildBaseName('cases', fellow.name, today)}.csv`,
+      fileName: `${buildBaseName('cases', overview.log.fellow.name, overview.today)}.csv`,
       mimeType: 'text/csv',
       content: buildCaseCsv(items),
     });
+  };
+
+export const shareFellowSummary =
+  (overview, {range, filter, selectionLabel, isItemized, hasProgress}) =>
+  async (_dispatch, _getState, {apiClient, services}) => {
+    const options = await loadFilterOptions(apiClient, overview, filter);
+    const {log, records, requirements, today} = await apiClient.sendRequest(
+      'POST',
+      '/oversight/fellows/{fellowId}/document',
+      options,
+    );
+    const periodCaseCount = countBothRoles(sumRoleCounts(log.period.procedureCounts));
+    const html = buildSummaryDocument({
+      fellowName: log.fellow.name,
+      fellowship: log.fellow.fellowship,
+      today,
+      range,
+      records,
+      selection: selectionLabel ? {label: selectionLabel, periodCaseCount} : null,
+      progress: hasProgress ? {summary: log.summary, requirements} : null,
+      isItemized,
+    });
+    await services.files.sharePdf({baseName: buildBaseName('summary', log.fellow.name, today), html});
   };
 
 /** Returns `[runExport, isExporting]`. `runExport` takes one of the thunks above, and shows a failure as a toast. */

@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
 import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
@@ -12,9 +12,8 @@ import {selectFellowship} from '../../sync/accountSelectors';
 import {selectEarlierProgramCaseCount, selectProjectedFigures} from '../../sync/figureSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {useOpenCases} from '../cases/useOpenCases';
-import {shareLogSummary} from '../exports/exportActions';
 import {ExportButton} from '../exports/ExportButton';
-import {useExport} from '../exports/useExport';
+import {OwnSummarySheet} from '../exports/OwnSummarySheet';
 import {CompleteLogGate} from '../syncStatus/CompleteLogGate';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {ComplicationsCard} from './ComplicationsCard';
@@ -71,18 +70,21 @@ function OwnStats({requirementKey, onChooseRequirement}) {
   );
 }
 
+function SharePdfButton() {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ExportButton label="Share PDF" onPress={() => setIsOpen(true)} />
+      {isOpen && <OwnSummarySheet onDismiss={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
 /** The param `curve` is the key of the requirement to chart. */
 export function StatsScreen({navigation, route}) {
   const dispatch = useDispatch();
-  const [runExport, isExporting] = useExport();
   return (
-    <Screen
-      title="Stats"
-      width="full"
-      actions={
-        <ExportButton label="Share PDF" isExporting={isExporting} onPress={() => runExport(shareLogSummary())} />
-      }
-      onRefresh={() => dispatch(requestSync())}>
+    <Screen title="Stats" width="full" actions={<SharePdfButton />} onRefresh={() => dispatch(requestSync())}>
       <CompleteLogGate skeleton={SKELETON}>
         <SyncBanner />
         <OwnStats requirementKey={route.params?.curve} onChooseRequirement={(curve) => navigation.setParams({curve})} />

@@ -17,6 +17,7 @@ class Permission(StrEnum):
     LINK_ATTENDINGS = "link_attendings"
     EDIT_REQUIREMENTS = "edit_requirements"
     MANAGE_DIRECTORS = "manage_directors"
+    SIGN_LOGS = "sign_logs"
     PLAY_GAMES = "play_games"
     ADMINISTER_APP = "administer_app"
 
@@ -35,6 +36,7 @@ ROLE_PERMISSIONS = {
         Permission.LINK_ATTENDINGS,
         Permission.EDIT_REQUIREMENTS,
         Permission.MANAGE_DIRECTORS,
+        Permission.SIGN_LOGS,
     },
 }
 

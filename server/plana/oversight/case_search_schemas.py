@@ -7,8 +7,8 @@ from plana.core.date_range import InclusiveDateRange
 from plana.core.schemas import Schema, Text
 from plana.logbook.cases.models import CaseRole, Eye, StepKey
 from plana.logbook.cases.ordering import CaseCursor
+from plana.logbook.log_records import LogLocation, LogProcedure
 from plana.logbook.procedures.models import ProcedureCategory
-from plana.logbook.procedures.schemas import ProcedureView
 
 MAX_QUERY_LENGTH = 80
 # Normalization can expand each of a name's 80 characters to 18.
@@ -47,17 +47,6 @@ class FellowCaseFilter(InclusiveDateRange):
 
 class FellowCaseSearch(FellowCaseFilter):
     cursor: CaseCursor | None = None
-
-
-class LogProcedure(ProcedureView):
-    id: UUID
-    custom: bool
-    requirement_keys: list[str]
-
-
-class LogLocation(Schema):
-    id: UUID
-    name: str
 
 
 class LogValues(Schema):

@@ -4,8 +4,9 @@ from plana.auth.permissions import Permission
 from plana.core.blueprint import create_blueprint
 from plana.core.database import start_snapshot
 from plana.core.date_range import ALL_DATES, InclusiveDateRange
+from plana.logbook.log_records import load_log_records
 from plana.oversight import records
-from plana.oversight.case_search import load_log_values
+from plana.oversight.case_search import load_log_values, match_filter
 from plana.oversight.case_search_schemas import FellowCaseFilter, FellowCaseSearch, LogValues
 from plana.oversight.schemas import (
     ActivityGroupPage,
@@ -14,6 +15,7 @@ from plana.oversight.schemas import (
     EarlierFellowList,
     FellowOverview,
     FellowPath,
+    LogDocument,
     ProgramCaseList,
     ProgramCasePage,
     ProgramDate,
@@ -104,6 +106,18 @@ def search_fellow_cases(path: FellowPath, body: FellowCaseSearch) -> ProgramCase
 def export_fellow_cases(path: FellowPath, body: FellowCaseFilter) -> ProgramCaseList:
     """Return all of a fellow's matching cases, latest first, for a CSV file."""
     return records.list_all_cases(open_fellow_scope(path, body), body)
+
+
+@blueprint.post("/oversight/fellows/<fellowId>/document", responses={200: LogDocument})
+@require_permission(Permission.VIEW_PROGRAM, is_read_only=True)
+def get_fellow_log_document(path: FellowPath, body: FellowCaseFilter) -> LogDocument:
+    """Return the data of one fellow's case log summary, which the fellow's own app builds from its records."""
+    reader = open_reader()
+    fellow = reader.load_fellow(path.fellow_id)
+    scope = reader.build_scope([fellow], body)
+    [log] = reader.add_progress(reader.load_periods([fellow], body), body)
+    log_records = load_log_records(match_filter(scope, body), scope.match_activities())
+    return LogDocument(today=reader.today, requirements=reader.list_requirements(), log=log, records=log_records)
 
 
 @blueprint.get("/oversight/fellows/<fellowId>/cases/values", responses={200: LogValues})

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from plana.attestations.schemas import SignOffRequestView
 from plana.core.pagination import CURSOR_JSON_SCHEMA, CURSOR_PARSER, CountedPage, Page
 from plana.core.schemas import CalendarDate, Schema
 from plana.directory.fellowships import Fellowship
@@ -12,6 +13,7 @@ from plana.logbook.activities.models import ActivityType
 from plana.logbook.cases.models import CaseRole, StepKey
 from plana.logbook.cases.schemas import CaseView, OperationView
 from plana.logbook.catalog.schemas import CatalogRequirement
+from plana.logbook.log_records import LogRecords
 from plana.logbook.procedures.schemas import ProcedureView
 
 RosterGroup = Literal["current", "alumni"]
@@ -142,6 +144,7 @@ class StaffTasks(Schema):
     faculty_admission_count: int
     join_request_count: int
     inbox_count: int
+    sign_off_requests: list[SignOffRequestView]
 
 
 class ReviewAnswer(OperationView):
@@ -190,6 +193,11 @@ class ProgramInsights(ProgramDate):
 class CohortReport(ProgressContext):
     program_name: str
     logs: list[ReportedLog]
+
+
+class LogDocument(ProgressContext):
+    log: ReportedLog
+    records: LogRecords = Field(description="The matching cases, and the activities within the date range.")
 
 
 class ReviewReport(ProgressContext):

@@ -2,6 +2,7 @@
 
 from sqlalchemy import ColumnElement, func, select
 
+from plana.attestations.sign_off_requests import list_signable_requests
 from plana.auth.caller import Caller
 from plana.auth.permissions import Permission
 from plana.core.database import db
@@ -51,4 +52,5 @@ def load_tasks(caller: Caller) -> StaffTasks:
             FeedbackRequest.attending_member_id == caller.active_membership.id,
             FeedbackRequest.status == FeedbackStatus.PENDING,
         ),
+        sign_off_requests=list_signable_requests(caller),
     )

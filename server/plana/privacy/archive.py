@@ -9,6 +9,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 from pydantic_core import to_json, to_jsonable_python
 
+from plana.attestations.data_copy import build_attestation_tables
 from plana.core.database import db
 from plana.directory.users import User
 from plana.privacy.case_table import build_case_tables
@@ -35,11 +36,12 @@ def build_archive(user: User) -> bytes:
         name: to_jsonable_python([dict(row) for row in db.session.execute(query).mappings()])
         for name, query in build_user_queries(user).items()
     }
+    tables = data_sets | build_case_tables(data_sets["cases"]) | build_attestation_tables(data_sets["attestations"])
     output = BytesIO()
     with ZipFile(output, "w", ZIP_DEFLATED) as archive:
         archive.writestr("data.json", to_json(data_sets, indent=2))
         archive.writestr("README.txt", README_PATH.read_bytes())
-        for name, rows in (data_sets | build_case_tables(data_sets["cases"])).items():
+        for name, rows in tables.items():
             if rows:
                 archive.writestr(f"{name}.csv", build_csv(rows[0], rows))
     return output.getvalue()

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from plana.announcements.models import AnnouncementRead
+from plana.attestations.models import Attestation, SignOffRequest
 from plana.auth.models import AuthSession
 from plana.core.database import Base, Query
 from plana.directory.faculty import FacultyAdmission, NameVariation
@@ -29,9 +30,11 @@ OMITTED_COLUMNS = {
     "password_hash",
     "auth_subject",
     "code_hash",
+    "verification_code",
     "attending_member_id",
     "claimed_member_id",
     "inviter_id",
+    "signer_id",
     "subject_user_id",
 }
 # The models whose rows belong to the user in `user_id`, and need no join to be understood.
@@ -65,6 +68,8 @@ def build_log_queries(user_id: UUID) -> dict[str, Query]:
         .order_by(Case.surgery_date, Case.logged_at),
         "activities": select_columns(Activity).where(Activity.fellow_id == user_id).order_by(Activity.date),
         "feedback_requests": select_columns(FeedbackRequest).where(FeedbackRequest.fellow_id == user_id),
+        "sign_off_requests": select_columns(SignOffRequest).where(SignOffRequest.fellow_id == user_id),
+        "attestations": select_columns(Attestation).where(Attestation.fellow_id == user_id),
         "procedures": select_columns(Procedure).where(Procedure.owner_id == user_id),
         "favorites": select_columns(Favorite)
         .join(Procedure)
@@ -86,6 +91,9 @@ def build_membership_queries(user: User) -> dict[str, Query]:
         "leaves": select_columns(Leave).where(Leave.member_id.in_(member_ids)),
         "name_variations": select_columns(NameVariation).where(NameVariation.member_id.in_(member_ids)),
         "faculty_admissions": select_columns(FacultyAdmission).where(FacultyAdmission.member_id.in_(member_ids)),
+        "signatures": select(Attestation.signer_name, Attestation.program_name, Attestation.signed_at).where(
+            Attestation.signer_id == user.id
+        ),
         # Only the answer is the attending's. The case and the note are the fellow's.
         "feedback_answers": select(
             FeedbackRequest.answered_at,

@@ -8,13 +8,14 @@ from pathlib import Path
 from pydantic import ValidationError
 from sqlalchemy import select
 
+from plana.attestations.models import SignatureStatus
 from plana.core.database import db
 from plana.core.events.kinds import EventKind
 from plana.core.events.models import CommittedEvent
 from plana.core.events.storage import LoggedEvent, list_event_paths, load_event
 from plana.directory.memberships import MemberRole
 from plana.directory.privacy_requests import PrivacyRequestKind
-from plana.restore import account_events, program_events
+from plana.restore import account_events, attestation_events, program_events
 
 REPLAY_FUNCTIONS: dict[EventKind, Callable[[LoggedEvent], None]] = {
     EventKind.MEMBER_REMOVED: program_events.replay_removal,
@@ -23,6 +24,9 @@ REPLAY_FUNCTIONS: dict[EventKind, Callable[[LoggedEvent], None]] = {
     EventKind.ROLE_CHANGED_TO_COORDINATOR: partial(program_events.replay_role_change, role=MemberRole.COORDINATOR),
     EventKind.NAME_UNLINKED: program_events.replay_unlinking,
     EventKind.CASE_REASSIGNED: program_events.replay_reassignment,
+    EventKind.SIGNATURE_SUPERSEDED: partial(attestation_events.replay_status_change, status=SignatureStatus.SUPERSEDED),
+    EventKind.SIGNATURE_REVOKED: partial(attestation_events.replay_status_change, status=SignatureStatus.REVOKED),
+    EventKind.VERIFICATION_LINK_DISABLED: attestation_events.replay_link_disabling,
     EventKind.PASSWORD_CHANGED: account_events.replay_password_change,
     EventKind.REQUEST_EMAILS_STOPPED: account_events.replay_unsubscription,
     EventKind.DATA_COPY_REQUESTED: partial(account_events.replay_privacy_request, kind=PrivacyRequestKind.EXPORT),

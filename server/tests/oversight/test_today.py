@@ -12,6 +12,7 @@ NO_TASKS = {
     "facultyAdmissionCount": 0,
     "joinRequestCount": 0,
     "inboxCount": 0,
+    "signOffRequests": [],
 }
 
 
@@ -57,6 +58,7 @@ def test_a_director_gets_every_task_count(open_tasks, director):
         "facultyAdmissionCount": 1,
         "joinRequestCount": 1,
         "inboxCount": 1,
+        "signOffRequests": [],
     }
 
 

@@ -21,6 +21,7 @@ from plana.notifications.models import (
     NotificationType,
 )
 from plana.scores.models import GameScore, LeaderboardConsent
+from tests.attestations.support import add_signed_log_rows
 from tests.factories import FELLOWSHIP_START, build_activity, build_case, build_record
 from tests.privacy.support import download_archive
 from tests.sync.support import build_conflict
@@ -82,6 +83,7 @@ def populated_users(fellow, attending):
     add_account_rows(fellow)
     add_account_rows(attending)
     add_log(fellow, attending)
+    add_signed_log_rows(fellow)
     db.session.add(Leave(member_id=fellow.membership.id, start_date=FELLOWSHIP_START, end_date=FELLOWSHIP_START))
     db.session.add(FacultyAdmission(member_id=attending.membership.id, full_name="Luis Muñoz"))
     deliveries = db.session.execute(

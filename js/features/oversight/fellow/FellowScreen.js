@@ -9,13 +9,21 @@ import {describeStanding} from '../../../domain/progress/roster';
 import {getSemiannualRange} from '../../../domain/reports/reportPeriod';
 import {listOptions} from '../../../domain/text/labels';
 import {useIsWideLayout} from '../../../theme/theme';
+import {FellowSignedLogs} from '../../signedLogs/staff/FellowSignedLogs';
 import {shareFellowCases, shareReviewReport, useStaffExport} from '../staffExports';
 import {FellowActivities} from './FellowActivities';
 import {FellowCases, hasCases} from './FellowCases';
 import {FellowLeaves} from './FellowLeaves';
 import {FellowStats} from './FellowStats';
+import {SummaryPdfButton} from './SummaryPdfButton';
 
-const SECTION_OPTIONS = listOptions({cases: 'Cases', stats: 'Stats', activities: 'Activities', leave: 'Leave'});
+const SECTION_OPTIONS = listOptions({
+  cases: 'Cases',
+  stats: 'Stats',
+  activities: 'Activities',
+  leave: 'Leave',
+  signed: 'Signed logs',
+});
 
 function ExportCsvButton({overview, filter}) {
   const [runExport, isExporting] = useStaffExport();
@@ -71,6 +79,7 @@ export function FellowScreen({navigation, route: {params}}) {
   const {log, today} = overview;
   const actions = (
     <>
+      <SummaryPdfButton overview={overview} filter={section === 'cases' ? filter : EMPTY_CASE_FILTER} />
       {section === 'cases' && hasCases(log) && <ExportCsvButton overview={overview} filter={filter} />}
       {isWide && <ReviewReportButton isCompact overview={overview} />}
     </>
@@ -81,7 +90,7 @@ export function FellowScreen({navigation, route: {params}}) {
       eyebrow={describeStanding(log.fellow, today)}
       width="full"
       actions={actions}
-      isScrollable={section === 'stats' || section === 'leave'}
+      isScrollable={section !== 'cases' && section !== 'activities'}
       floatingAction={!isWide && <ReviewReportButton overview={overview} />}
       onRefresh={query.refetch}>
       <PillScroller>
@@ -101,6 +110,7 @@ export function FellowScreen({navigation, route: {params}}) {
       )}
       {section === 'activities' && <FellowActivities overviewQuery={query} />}
       {section === 'leave' && <QueryContent query={query}>{() => <FellowLeaves overview={overview} />}</QueryContent>}
+      {section === 'signed' && <FellowSignedLogs fellowId={fellowId} />}
     </Screen>
   );
 }

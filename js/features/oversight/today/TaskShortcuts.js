@@ -45,6 +45,13 @@ export function TaskShortcuts({tasks}) {
   const isWide = useIsWideLayout();
   const hasInbox = usePermission('answer_feedback');
   const shortcuts = [
+    ...tasks.signOffRequests.map(({id, fellowName}) => ({
+      key: id,
+      screenName: 'SignOff',
+      params: {requestId: id},
+      icon: 'draw-pen',
+      title: `Sign ${fellowName}’s log`,
+    })),
     joinRequestCount > 0 && {
       screenName: 'JoinRequests',
       icon: 'account-plus-outline',
@@ -76,8 +83,8 @@ export function TaskShortcuts({tasks}) {
       )}
       {shortcuts.length > 0 && (
         <RowGroup>
-          {shortcuts.map(({screenName, icon, title}) => (
-            <ListRow key={screenName} icon={icon} title={title} onPress={() => openScreen(screenName)} />
+          {shortcuts.map(({screenName, key = screenName, params, icon, title}) => (
+            <ListRow key={key} icon={icon} title={title} onPress={() => openScreen(screenName, params)} />
           ))}
         </RowGroup>
       )}

@@ -13,6 +13,10 @@ class EventKind(StrEnum):
     NAME_UNLINKED = "name_unlinked"
     # The subject is a case.
     CASE_REASSIGNED = "case_reassigned"
+    # The subject is an attestation.
+    SIGNATURE_SUPERSEDED = "signature_superseded"
+    SIGNATURE_REVOKED = "signature_revoked"
+    VERIFICATION_LINK_DISABLED = "verification_link_disabled"
     # The subject is a user.
     PASSWORD_CHANGED = "password_changed"
     REQUEST_EMAILS_STOPPED = "request_emails_stopped"

@@ -45,4 +45,5 @@ ENTRIES = [
     Entry("POST /oversight/fellows/{fellowId}/cases/search", FELLOW_STATUSES, build_search_request),
     Entry("GET /oversight/fellows/{fellowId}/cases/values", FELLOW_STATUSES, build_fellow_request),
     Entry("POST /oversight/fellows/{fellowId}/cases/export", FELLOW_STATUSES, build_search_request),
+    Entry("POST /oversight/fellows/{fellowId}/document", FELLOW_STATUSES, build_search_request),
 ]
