@@ -1,16 +1,13 @@
+import {formatNumber} from '../../domain/text/formatting';
 import {Button} from '../controls/Button';
 
-/** Loads the next page of a useApiPages `query`, for a list that is not virtualized. */
-export function NextPageButton({query}) {
+/** The paging control of a list that is not virtualized. `pages` is a useApiPages or usePagedItems result. */
+export function NextPageButton({pages}) {
+  const {remainingCount, hasNextPage = remainingCount > 0, isFetchingNextPage, loadNextPage} = pages;
+  const label = remainingCount ? `Show more (${formatNumber(remainingCount)} left)` : 'Show more';
   return (
-    query.hasNextPage && (
-      <Button
-        isCompact
-        label="Show more"
-        variant="subtle"
-        isLoading={query.isFetchingNextPage}
-        onPress={query.loadNextPage}
-      />
+    hasNextPage && (
+      <Button isCompact label={label} variant="subtle" isLoading={isFetchingNextPage} onPress={loadNextPage} />
     )
   );
 }

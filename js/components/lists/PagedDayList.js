@@ -1,8 +1,10 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useIsStaffTableLayout} from '../../theme/layout';
 import {SPACING} from '../../theme/tokens';
 import {useRefreshControl} from '../layout/Screen';
 import {QueryContent} from '../status/QueryContent';
 import {Skeleton, SkeletonRows} from '../status/Skeleton';
+import {VirtualTable} from '../tables/VirtualTable';
 import {DayGroupedList} from './DayGroupedList';
 import {SummarizedDayList, SummarizedDayListSkeleton} from './SummarizedDayList';
 
@@ -23,8 +25,10 @@ function NextPageSkeleton() {
  * @param {object} props
  * @param {object} [props.query] A combineQueries result that includes `listQuery`, if they load and refresh together.
  * @param {(data: any) => import('react').ReactNode} [props.renderSummary] Returns the cards of a SummarizedDayList.
+ * @param {object} [props.tableProps] The props of a VirtualTable that replaces the list where it fits.
  */
-export function PagedDayList({listQuery, query = listQuery, emptyState, renderSummary, ...props}) {
+export function PagedDayList({listQuery, query = listQuery, emptyState, renderSummary, tableProps, ...props}) {
+  const isTable = useIsStaffTableLayout() && Boolean(tableProps);
   const refreshControl = useRefreshControl(query.refetch);
   const skeleton = renderSummary ? <SummarizedDayListSkeleton /> : <SkeletonRows />;
 
@@ -38,23 +42,27 @@ export function PagedDayList({listQuery, query = listQuery, emptyState, renderSu
       </ScrollView>
     );
   }
-  const listProps = {
-    tabIndex: 0,
-    items: listQuery.items,
+  const pagingProps = {
     ListFooterComponent: listQuery.isFetchingNextPage ? NextPageSkeleton : null,
     onEndReached: listQuery.loadNextPage,
     onRefresh: query.refetch,
-    ...props,
   };
+
+  function renderList(data) {
+    if (isTable) {
+      return <VirtualTable records={listQuery.items} {...pagingProps} {...tableProps} />;
+    }
+    const listProps = {tabIndex: 0, items: listQuery.items, ...pagingProps, ...props};
+    return renderSummary ? (
+      <SummarizedDayList summary={renderSummary(data)} {...listProps} />
+    ) : (
+      <DayGroupedList {...listProps} />
+    );
+  }
+
   return (
     <QueryContent query={query} skeleton={skeleton}>
-      {(data) =>
-        renderSummary ? (
-          <SummarizedDayList summary={renderSummary(data)} {...listProps} />
-        ) : (
-          <DayGroupedList {...listProps} />
-        )
-      }
+      {renderList}
     </QueryContent>
   );
 }

@@ -26,7 +26,7 @@ export function AdminAnnouncementsScreen({navigation}) {
           )
         }
       </QueryContent>
-      <NextPageButton query={query} />
+      <NextPageButton pages={query} />
     </Screen>
   );
 }

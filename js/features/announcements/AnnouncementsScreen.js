@@ -46,7 +46,7 @@ function AnnouncementList({query, kind}) {
       {query.items.map((item) => (
         <AnnouncementCard key={item.id} announcement={item} isUnread={item.isUnread || badgedIds.includes(item.id)} />
       ))}
-      <NextPageButton query={query} />
+      <NextPageButton pages={query} />
     </>
   );
 }

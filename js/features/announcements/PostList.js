@@ -3,7 +3,8 @@ import {Button} from '../../components/controls/Button';
 import {RowGroup} from '../../components/layout/Card';
 import {ListRow} from '../../components/lists/ListRow';
 import {Badge} from '../../components/status/Badge';
-import {RecordTable, TitleCell} from '../../components/tables/RecordTable';
+import {Table} from '../../components/tables/Table';
+import {TitleCell} from '../../components/tables/TitleCell';
 import {formatLocalDate} from '../../domain/text/formatting';
 import {useIsWideLayout} from '../../theme/theme';
 import {KIND_ICONS, KIND_LABELS} from './announcementKinds';
@@ -18,8 +19,15 @@ function buildColumns(onEdit) {
   return [
     {
       title: 'Post',
+      flex: 1,
+      isRowHeader: true,
       renderCell: (post) => (
-        <TitleCell leading={<PostThumbnail post={post} />} title={post.title} subtitle={post.body} />
+        <TitleCell
+          leading={<PostThumbnail post={post} />}
+          title={post.title}
+          subtitle={post.body}
+          subtitleLineCount={1}
+        />
       ),
     },
     {title: 'Appears in', width: 132, renderCell: ({kind}) => KIND_LABELS[kind]},
@@ -49,7 +57,7 @@ function buildColumns(onEdit) {
 export function PostList({posts, onEdit}) {
   const isWide = useIsWideLayout();
   if (isWide) {
-    return <RecordTable label="Posts" columns={buildColumns(onEdit)} records={posts} />;
+    return <Table label="Posts" columns={buildColumns(onEdit)} records={posts} />;
   }
   return (
     <RowGroup>

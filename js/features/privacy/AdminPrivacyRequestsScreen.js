@@ -31,7 +31,7 @@ export function AdminPrivacyRequestsScreen() {
           )
         }
       </QueryContent>
-      <NextPageButton query={query} />
+      <NextPageButton pages={query} />
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import {Text} from '../../components/content/Text';
 import {Thumbnail} from '../../components/content/Thumbnail';
 import {Row, Stack} from '../../components/layout/Layout';
 import {MessageCard} from '../../components/status/MessageCard';
-import {RecordTable, TitleCell} from '../../components/tables/RecordTable';
+import {Table} from '../../components/tables/Table';
+import {TitleCell} from '../../components/tables/TitleCell';
 import {formatLocalDate} from '../../domain/text/formatting';
 import {useIsWideLayout} from '../../theme/theme';
 import {RequestStatusBadge} from './RequestStatusBadge';
@@ -22,6 +23,8 @@ function buildColumns(isDone) {
   return [
     {
       title: 'Request',
+      flex: 1,
+      isRowHeader: true,
       renderCell: (request) => (
         <TitleCell
           leading={<KindThumbnail kind={request.kind} />}
@@ -66,7 +69,7 @@ function RequestCard({request}) {
 export function PrivacyRequestList({requests, isDone}) {
   const isWide = useIsWideLayout();
   if (isWide) {
-    return <RecordTable label="Privacy requests" columns={buildColumns(isDone)} records={requests} />;
+    return <Table label="Privacy requests" columns={buildColumns(isDone)} records={requests} />;
   }
   return requests.map((request) => <RequestCard key={request.id} request={request} />);
 }

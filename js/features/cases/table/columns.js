@@ -1,13 +1,9 @@
 import {useSelector} from 'react-redux';
-import {GroupThumbnail} from '../../../components/cases/GroupThumbnail';
-import {RoleBadge} from '../../../components/cases/RoleBadge';
+import {DATE_COLUMN, PATIENT_CODE_COLUMN, ProcedureCell, ROLE_COLUMN} from '../../../components/cases/caseColumns';
 import {LevelBars} from '../../../components/charts/LevelBars';
 import {Icon} from '../../../components/content/Icon';
 import {Text} from '../../../components/content/Text';
-import {Row, Stack} from '../../../components/layout/Layout';
-import {parseDate} from '../../../domain/calendar/dates';
-import {describeOperation} from '../../../domain/operations/steps';
-import {formatDate} from '../../../domain/text/formatting';
+import {TitleCell} from '../../../components/tables/TitleCell';
 import {selectLocationsById} from '../../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../../sync/recordSelectors';
 import {SYNC_STATE_LABELS, SyncStateBadge} from '../../syncStatus/SyncStateBadge';
@@ -15,59 +11,14 @@ import {selectZwischLevel} from '../caseSelectors';
 import {RetryButton} from '../RetryButton';
 import {SelectionMark, useRowSelection} from '../selection/rowSelection';
 
-/**
- * @typedef {object} Column
- * @property {string} label
- * @property {number} [width] The width at the default text size. A column without it has `flex`.
- * @property {number} [flex]
- * @property {boolean} [isOptional] Whether a compact table omits the column.
- * @property {import('react').ComponentType<{record: object, isCompact: boolean}>} [Cell]
- * @property {(record: object) => import('react').ReactNode} [renderAction] A control. Only the last column has one.
- */
-
-function TitledText({title, subtitle, weight}) {
-  return (
-    <Stack fill gap="none">
-      <Text weight={weight} numberOfLines={2}>
-        {title}
-      </Text>
-      <Text variant="caption" color="textMuted" numberOfLines={2}>
-        {subtitle}
-      </Text>
-    </Stack>
-  );
-}
-
-function DateCell({record: {surgeryDate}}) {
-  return <TitledText title={formatDate(surgeryDate)} subtitle={parseDate(surgeryDate).format('dddd')} />;
-}
-
-function ProcedureCell({record, isCompact}) {
+function OwnProcedureCell({record, hasThumbnail}) {
   const getProcedure = useSelector(selectProcedureLookup);
-  const procedure = getProcedure(record.procedureId);
-  return (
-    <Row fill gap="md">
-      {!isCompact && <GroupThumbnail group={procedure.group} />}
-      <TitledText title={describeOperation(procedure, record.stepKeys)} subtitle={record.diagnosis} weight="semibold" />
-    </Row>
-  );
-}
-
-function RoleCell({record}) {
-  return <RoleBadge role={record.role} />;
+  return <ProcedureCell record={record} procedure={getProcedure(record.procedureId)} hasThumbnail={hasThumbnail} />;
 }
 
 function AttendingCell({record}) {
   const location = useSelector(selectLocationsById).get(record.locationId);
-  return <TitledText title={record.attendingName} subtitle={location?.name} />;
-}
-
-function PatientCodeCell({record}) {
-  return (
-    <Text color="textMuted" numberOfLines={1}>
-      {record.patientCode}
-    </Text>
-  );
+  return <TitleCell title={record.attendingName} subtitle={location?.name} weight="regular" />;
 }
 
 function FeedbackCell({record}) {
@@ -90,27 +41,38 @@ function SyncCell({record: {syncState}}) {
   );
 }
 
-/** @type {Column[]} */
-export const CASE_COLUMNS = [
-  {label: 'Date', width: 104, Cell: DateCell},
-  {label: 'Procedure and diagnosis', flex: 4, Cell: ProcedureCell},
-  {label: 'Role', width: 82, Cell: RoleCell},
-  {label: 'Attending and location', flex: 3, Cell: AttendingCell},
-  {label: 'Patient code', width: 112, isOptional: true, Cell: PatientCodeCell},
-  {label: 'Feedback', width: 70, isOptional: true, Cell: FeedbackCell},
-];
-
-/** @type {Column} */
-export const SYNC_COLUMN = {
-  label: 'Sync',
-  width: 92,
-  Cell: SyncCell,
-  renderAction: (record) => record.syncState === 'error' && <RetryButton record={record} />,
-};
-
 function SelectionCell({record}) {
   return <SelectionMark isSelected={useRowSelection(record.id).isSelected} />;
 }
 
-/** @type {Column} */
-export const SELECTION_COLUMN = {label: 'Selected', width: SYNC_COLUMN.width, Cell: SelectionCell};
+const buildMainColumns = ({hasThumbnail}) => [
+  DATE_COLUMN,
+  {
+    title: 'Procedure and diagnosis',
+    flex: 4,
+    renderCell: (record) => <OwnProcedureCell record={record} hasThumbnail={hasThumbnail} />,
+  },
+  ROLE_COLUMN,
+  {title: 'Attending and location', flex: 3, renderCell: (record) => <AttendingCell record={record} />},
+];
+
+export const COMPACT_CASE_COLUMNS = buildMainColumns({hasThumbnail: false});
+
+export const ALL_CASE_COLUMNS = [
+  ...buildMainColumns({hasThumbnail: true}),
+  PATIENT_CODE_COLUMN,
+  {title: 'Feedback', width: 70, renderCell: (record) => <FeedbackCell record={record} />},
+];
+
+export const SYNC_COLUMN = {
+  title: 'Sync',
+  width: 92,
+  renderCell: (record) => <SyncCell record={record} />,
+  renderAction: (record) => record.syncState === 'error' && <RetryButton record={record} />,
+};
+
+export const SELECTION_COLUMN = {
+  title: 'Selected',
+  width: SYNC_COLUMN.width,
+  renderCell: (record) => <SelectionCell record={record} />,
+};

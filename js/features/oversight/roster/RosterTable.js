@@ -1,94 +1,81 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ProgressBar} from '../../../components/charts/ProgressBar';
-import {Icon} from '../../../components/content/Icon';
 import {Text} from '../../../components/content/Text';
-import {Touchable} from '../../../components/controls/Touchable';
-import {RowGroup} from '../../../components/layout/Card';
-import {Row, Stack} from '../../../components/layout/Layout';
+import {Stack} from '../../../components/layout/Layout';
+import {Table} from '../../../components/tables/Table';
 import {describeStanding} from '../../../domain/progress/roster';
 import {formatCount} from '../../../domain/text/formatting';
-import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/tokens';
+import {SPACING} from '../../../theme/tokens';
 import {FellowIdentity, PaceStatus, Streak} from './RosterCells';
 import {SORT_OPTIONS} from './sortOptions';
 
-const NO_STREAK = <Text color="textMuted">–</Text>;
+const NO_STREAK = '–';
 
-function SortHeader({option, sort, onSort}) {
-  const isSorted = option.key === sort.key;
-  const direction = sort.isDescending ? 'descending' : 'ascending';
-  return (
-    <Touchable
-      label={isSorted ? `${option.label}, sorted ${direction}` : `Sort by ${option.label}`}
-      onPress={() => onSort(isSorted ? {...sort, isDescending: !sort.isDescending} : option)}
-      style={[styles.header, columnStyles[option.key]]}>
-      <Text variant="caption" weight="semibold" color={isSorted ? 'primary' : 'textMuted'} style={styles.headerLabel}>
-        {option.label}
-      </Text>
-      {isSorted && <Icon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} size={14} />}
-    </Touchable>
-  );
-}
+const renderCaseCount = ({figures}) => (
+  <Text variant="caption" weight="medium" style={styles.caseCount}>
+    {formatCount(figures.cases.total, 'case')}
+  </Text>
+);
 
-function RosterRow({entry, today, onOpen}) {
-  const {cases, requirementPercent, dailyStreak, weeklyStreak} = entry.figures;
-  return (
-    <Touchable onPress={() => onOpen(entry)} style={[styles.row, styles.entryRow]}>
-      <Row style={columnStyles.name}>
-        <FellowIdentity name={entry.name} subtitle={describeStanding(entry, today)} />
-      </Row>
-      <Text variant="caption" weight="medium" style={columnStyles.cases}>
-        {formatCount(cases.total, 'case')}
-      </Text>
-      <Row style={columnStyles.progress}>
-        <Stack fill>
-          <ProgressBar fraction={requirementPercent / 100} />
-        </Stack>
-        <Text weight="semibold" style={styles.percent}>
-          {requirementPercent}%
-        </Text>
-      </Row>
-      <View style={columnStyles.paceGap}>
-        <PaceStatus figures={entry.figures} />
-      </View>
-      <View style={columnStyles.dailyStreak}>
-        {entry.isCurrent ? <Streak unit="day" count={dailyStreak} /> : NO_STREAK}
-      </View>
-      <View style={columnStyles.weeklyStreak}>
-        {entry.isCurrent ? <Streak unit="week" count={weeklyStreak} /> : NO_STREAK}
-      </View>
-    </Touchable>
-  );
+const renderProgress = ({figures: {requirementPercent}}) => (
+  <>
+    <Stack fill>
+      <ProgressBar fraction={requirementPercent / 100} />
+    </Stack>
+    <Text weight="semibold" style={styles.percent}>
+      {requirementPercent}%
+    </Text>
+  </>
+);
+
+const renderPace = ({figures}) => (
+  <Stack fill>
+    <PaceStatus figures={figures} />
+  </Stack>
+);
+
+const renderDailyStreak = ({isCurrent, figures}) =>
+  isCurrent ? <Streak unit="day" count={figures.dailyStreak} /> : NO_STREAK;
+
+const renderWeeklyStreak = ({isCurrent, figures}) =>
+  isCurrent ? <Streak unit="week" count={figures.weeklyStreak} /> : NO_STREAK;
+
+function buildColumns(today) {
+  const renderName = (entry) => <FellowIdentity name={entry.name} subtitle={describeStanding(entry, today)} />;
+  const columnsByKey = {
+    name: {flex: 5, isRowHeader: true, renderCell: renderName},
+    cases: {width: 80, renderCell: renderCaseCount},
+    progress: {flex: 3, style: styles.progressColumn, renderCell: renderProgress},
+    paceGap: {flex: 6, renderCell: renderPace},
+    dailyStreak: {width: 94, renderCell: renderDailyStreak},
+    weeklyStreak: {width: 110, renderCell: renderWeeklyStreak},
+  };
+  return SORT_OPTIONS.map(({key, label}) => ({key, title: label, ...columnsByKey[key]}));
 }
 
 /** The roster in the wide layout. A second press on a column's header reverses its order. */
 export function RosterTable({entries, today, sort, onSort, onOpen}) {
+  function sortByColumn(columnKey) {
+    const reversedSort = {...sort, isDescending: !sort.isDescending};
+    onSort(columnKey === sort.key ? reversedSort : SORT_OPTIONS.find(({key}) => key === columnKey));
+  }
+
   return (
-    <RowGroup>
-      <View style={styles.row}>
-        {SORT_OPTIONS.map((option) => (
-          <SortHeader key={option.key} option={option} sort={sort} onSort={onSort} />
-        ))}
-      </View>
-      {entries.map((entry) => (
-        <RosterRow key={entry.id} entry={entry} today={today} onOpen={onOpen} />
-      ))}
-    </RowGroup>
+    <Table
+      label="Fellows"
+      columns={buildColumns(today)}
+      records={entries}
+      sort={sort}
+      onSort={sortByColumn}
+      onPressRow={onOpen}
+      rowStyle={styles.row}
+    />
   );
 }
 
-const columnStyles = StyleSheet.create({
-  name: {flex: 5},
-  cases: {width: 80},
-  progress: {flex: 3, minWidth: 106},
-  paceGap: {flex: 6},
-  dailyStreak: {width: 94},
-  weeklyStreak: {width: 110},
-});
-
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg},
-  entryRow: {paddingVertical: SPACING.lg},
-  header: {flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: MIN_TOUCH_SIZE + SPACING.xs},
-  headerLabel: {flexShrink: 1},
+  row: {paddingVertical: SPACING.lg},
+  caseCount: {flexShrink: 1},
+  progressColumn: {minWidth: 106},
   percent: {minWidth: 44},
 });

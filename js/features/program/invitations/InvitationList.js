@@ -2,7 +2,8 @@ import {Thumbnail} from '../../../components/content/Thumbnail';
 import {RowGroup} from '../../../components/layout/Card';
 import {Section} from '../../../components/layout/Section';
 import {ListRow} from '../../../components/lists/ListRow';
-import {RecordTable, TitleCell} from '../../../components/tables/RecordTable';
+import {Table} from '../../../components/tables/Table';
+import {TitleCell} from '../../../components/tables/TitleCell';
 import {joinDetails} from '../../../domain/text/formatting';
 import {MEMBER_ROLE_LABELS} from '../../../domain/text/labels';
 import {useIsWideLayout} from '../../../theme/theme';
@@ -35,6 +36,8 @@ function buildColumns(onRevoke) {
   return [
     {
       title: 'Sent to',
+      flex: 1,
+      isRowHeader: true,
       renderCell: (invitation) => (
         <TitleCell
           leading={<InvitationThumbnail invitation={invitation} />}
@@ -61,7 +64,7 @@ export function InvitationList({title, invitations, onOpenMenu, onRevoke}) {
   return (
     <Section title={joinDetails(title, invitations.length)}>
       {isWide ? (
-        <RecordTable label={title} columns={buildColumns(onRevoke)} records={invitations} />
+        <Table label={title} columns={buildColumns(onRevoke)} records={invitations} />
       ) : (
         <RowGroup>
           {invitations.map((invitation) => (

@@ -1,9 +1,9 @@
 import {useCallback, useRef, useState} from 'react';
-import {useServices} from '../../../state/services';
+import {useServices} from '../../state/services';
 
 const PAGE_ROW_COUNT = 10;
 // A phone or tablet moves the focus by position on the screen, and Android ignores a row whose tabIndex is -1.
-const NATIVE_FOCUS = {listProps: {}, getRowProps: () => ({})};
+const NATIVE_FOCUS = {tabStopIndex: 0, listProps: {}, getRowProps: (_index, onPress) => ({onPress})};
 
 function getTargetIndex(key, index, lastIndex) {
   const targetIndexes = {
@@ -18,15 +18,15 @@ function getTargetIndex(key, index, lastIndex) {
 }
 
 /**
- * Makes the FlashList of `listRef` one tab stop on the website, with arrow keys to move between its rows.
- * FlashList reuses row elements in any order, so the browser's own tab order would not follow the list.
- * Returns `{listProps, getRowProps(index)}`.
+ * Makes a table's rows one tab stop on the website. The arrow keys move between them, and Space presses one.
+ * `listRef` is the FlashList of a virtualized table. Returns `{tabStopIndex, listProps, getRowProps(index, onPress)}`.
  */
-export function useRovingFocus(listRef, rowCount) {
+export function useRovingFocus(rowCount, listRef) {
   const {clientType} = useServices();
   const rowsRef = useRef(new Map());
   const [currentIndex, setCurrentIndex] = useState(0);
   const lastIndex = rowCount - 1;
+  const tabStopIndex = Math.min(currentIndex, lastIndex);
 
   // Only a rendered row can be the tab stop.
   const keepTabStopVisible = useCallback(({viewableItems}) => {
@@ -41,22 +41,28 @@ export function useRovingFocus(listRef, rowCount) {
     rowsRef.current.get(index)?.focus();
   }
 
-  function handleKeyDown(event, index) {
+  function handleKeyDown(event, index, onPress) {
     const targetIndex = getTargetIndex(event.key, index, lastIndex);
     if (targetIndex !== undefined) {
       event.preventDefault();
       focusRow(targetIndex);
+    } else if (event.key === ' ') {
+      event.preventDefault();
+      onPress();
     }
   }
 
-  const getRowProps = (index) => ({
+  const getRowProps = (index, onPress) => ({
     ref(row) {
       rowsRef.current.set(index, row);
     },
-    tabIndex: index === Math.min(currentIndex, lastIndex) ? 0 : -1,
+    tabIndex: index === tabStopIndex ? 0 : -1,
     onFocus: () => setCurrentIndex(index),
-    onKeyDown: (event) => handleKeyDown(event, index),
+    onKeyDown: (event) => handleKeyDown(event, index, onPress),
+    onPress,
   });
 
-  return clientType === 'web' ? {listProps: {onViewableItemsChanged: keepTabStopVisible}, getRowProps} : NATIVE_FOCUS;
+  return clientType === 'web'
+    ? {tabStopIndex, listProps: {onViewableItemsChanged: keepTabStopVisible}, getRowProps}
+    : NATIVE_FOCUS;
 }
