@@ -15,7 +15,7 @@ test('acceptance check 5: a case logged offline shows pending, then synced, and 
   await expect(getText(phone, 'Synced')).toBeVisible();
 
   const website = await openApp({user: 'noor', path: 'cases', viewport: WIDE_VIEWPORT});
-  await expect(website.getByRole('button', {name: /Giant tear/})).toBeVisible();
+  await expect(website.getByRole('row', {name: /Giant tear/})).toBeVisible();
 });
 
 // The demo fellowship began on the latest July 1, when Los Angeles is at UTC-7 and Auckland at UTC+12.

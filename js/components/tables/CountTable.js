@@ -1,87 +1,81 @@
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {formatNumber} from '../../domain/text/formatting';
-import {createStyleHook} from '../../theme/theme';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {Text} from '../content/Text';
 import {Touchable} from '../controls/Touchable';
-import {Card} from '../layout/Card';
-import {Row} from '../layout/Layout';
+import {Table} from './Table';
+import {HeaderText} from './TableHeader';
 
-function CountCell({rowLabel, columnLabel, count, weight, onPress}) {
-  const styles = useStyles();
+function Count({rowLabel, columnLabel, count, weight, onPress}) {
   const label = `${columnLabel}: ${count}`;
   if (!onPress || count === 0) {
     return (
-      <Text role="cell" aria-label={label} weight={weight} style={styles.count}>
+      <Text aria-label={label} weight={weight}>
         {formatNumber(count)}
       </Text>
     );
   }
   return (
-    <View role="cell" style={styles.buttonCell}>
-      <Touchable label={`${rowLabel}, ${label}`} onPress={onPress} style={styles.button}>
-        <Text weight={weight} color="primary" style={styles.count}>
-          {formatNumber(count)}
-        </Text>
-      </Touchable>
-    </View>
+    <Touchable label={`${rowLabel}, ${label}`} onPress={onPress} style={styles.button}>
+      <Text weight={weight} color="primary" align="right">
+        {formatNumber(count)}
+      </Text>
+    </Touchable>
   );
+}
+
+function buildLabelColumn(title) {
+  return {
+    key: 'label',
+    title,
+    flex: 1,
+    isRowHeader: true,
+    header: (
+      <Text variant="heading" style={styles.label}>
+        {title}
+      </Text>
+    ),
+    renderCell: ({label}) => <Text style={styles.label}>{label}</Text>,
+  };
+}
+
+function buildCountColumn(title, columnIndex, onPressCount) {
+  return {
+    title,
+    style: styles.countColumn,
+    header: <HeaderText maxFontSizeMultiplier={1.2}>{title}</HeaderText>,
+    renderCell: ({id, label, counts}) => (
+      <Count
+        rowLabel={label}
+        columnLabel={title}
+        count={counts[columnIndex]}
+        weight={columnIndex === 0 ? 'semibold' : 'regular'}
+        onPress={onPressCount && (() => onPressCount(id, columnIndex))}
+      />
+    ),
+  };
 }
 
 /**
- * A card with a table of counts. Each of `rows` is `{key, label, counts}`, with one count per column label.
+ * A Table of counts. Each of `rows` is `{key, label, counts}`, with one count per column label.
  * With `onPressCount(rowKey, columnIndex)`, each count above 0 is a button.
  */
 export function CountTable({title, columnLabels, rows, onPressCount}) {
-  const styles = useStyles();
+  const countColumns = columnLabels.map((label, index) => buildCountColumn(label, index, onPressCount));
   return (
-    <Card style={styles.card}>
-      <View role="table" aria-label={title}>
-        <Row role="row" gap="xs" style={styles.header}>
-          <Text role="columnheader" variant="heading" style={styles.label}>
-            {title}
-          </Text>
-          {columnLabels.map((label) => (
-            <Text
-              key={label}
-              role="columnheader"
-              variant="caption"
-              weight="semibold"
-              color="textMuted"
-              maxFontSizeMultiplier={1.2}
-              style={styles.count}>
-              {label}
-            </Text>
-          ))}
-        </Row>
-        {rows.map(({key, label, counts}) => (
-          <Row key={key} role="row" gap="xs" style={styles.row}>
-            <Text role="rowheader" style={styles.label}>
-              {label}
-            </Text>
-            {counts.map((count, index) => (
-              <CountCell
-                key={columnLabels[index]}
-                rowLabel={label}
-                columnLabel={columnLabels[index]}
-                count={count}
-                weight={index === 0 ? 'semibold' : 'regular'}
-                onPress={onPressCount && (() => onPressCount(key, index))}
-              />
-            ))}
-          </Row>
-        ))}
-      </View>
-    </Card>
+    <Table
+      label={title}
+      columns={[buildLabelColumn(title), ...countColumns]}
+      records={rows.map(({key, ...row}) => ({id: key, ...row}))}
+      gap="xs"
+      headerStyle={styles.header}
+    />
   );
 }
 
-const useStyles = createStyleHook(({colors}) => ({
-  card: {paddingBottom: SPACING.xs},
-  header: {paddingBottom: SPACING.md},
-  row: {paddingVertical: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border},
-  buttonCell: {marginVertical: -SPACING.md},
-  button: {justifyContent: 'center', minHeight: MIN_TOUCH_SIZE},
+const styles = StyleSheet.create({
+  header: {paddingTop: SPACING.lg, paddingBottom: SPACING.md},
   label: {flex: 1},
-  count: {minWidth: 62, textAlign: 'right'},
-}));
+  countColumn: {minWidth: 62, justifyContent: 'flex-end'},
+  button: {flexGrow: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.md},
+});

@@ -1,34 +1,22 @@
-import {useState} from 'react';
 import {RowGroup} from '../../components/layout/Card';
-import {ListRow} from '../../components/lists/ListRow';
-import {formatNumber} from '../../domain/text/formatting';
+import {NextPageButton} from '../../components/lists/NextPageButton';
+import {usePagedItems} from '../../components/lists/usePagedItems';
 
-const INITIAL_ROW_COUNT = 5;
-const ROW_COUNT_STEP = 50;
+const PAGE_SIZES = {firstPageSize: 5, pageSize: 50};
 
 /** A RowGroup that starts with the first few `items`. If `totalCount` exceeds them, `onLoadMore` fetches the rest. */
 export function ExpandableRows({items, totalCount = items.length, renderRow, onLoadMore}) {
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
-  const visibleItems = items.slice(0, rowLimit);
-  const hiddenCount = totalCount - visibleItems.length;
+  const pages = usePagedItems(items, PAGE_SIZES);
 
-  function showMoreRows() {
-    setRowLimit(visibleItems.length + ROW_COUNT_STEP);
+  function loadNextPage() {
+    pages.loadNextPage();
     onLoadMore?.();
   }
 
   return (
-    <RowGroup>
-      {visibleItems.map(renderRow)}
-      {hiddenCount > 0 && (
-        <ListRow
-          icon="chevron-down"
-          title={`Show more (${formatNumber(hiddenCount)})`}
-          color="primary"
-          trailing={null}
-          onPress={showMoreRows}
-        />
-      )}
-    </RowGroup>
+    <>
+      <RowGroup>{pages.items.map(renderRow)}</RowGroup>
+      <NextPageButton pages={{remainingCount: totalCount - pages.items.length, loadNextPage}} />
+    </>
   );
 }

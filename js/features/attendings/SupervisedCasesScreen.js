@@ -1,10 +1,9 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {combineQueries} from '../../api/combineQueries';
 import {useApiPages, useApiQuery} from '../../api/hooks';
+import {buildStaffCaseColumns} from '../../components/cases/caseColumns';
 import {CaseRow} from '../../components/cases/CaseRow';
-import {StaffCaseRow} from '../../components/cases/StaffCaseRow';
 import {LevelBars} from '../../components/charts/LevelBars';
 import {Text} from '../../components/content/Text';
 import {FilterPill} from '../../components/controls/FilterPill';
@@ -17,7 +16,6 @@ import {getSurgeryDate} from '../../domain/cases/caseFields';
 import {formatCount, formatNumber, joinDetails} from '../../domain/text/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {selectToday} from '../../state/deviceSlice';
-import {useIsStaffTableLayout} from '../../theme/layout';
 import {WaitingBadge} from '../feedback/FeedbackContent';
 import {AwaitingConfirmation, isAwaitingConfirmation} from '../feedback/inbox/AwaitingConfirmation';
 
@@ -28,25 +26,23 @@ function FeedbackIndicator({record}) {
   return record.requestId && <WaitingBadge />;
 }
 
-function SupervisedCaseRow({record}) {
+const COLUMNS = [
+  ...buildStaffCaseColumns('Fellow', 'fellowName'),
+  {title: 'Feedback', width: 88, renderCell: (record) => <FeedbackIndicator record={record} />},
+];
+
+function useOpenCase() {
   const openScreen = useOpenScreen();
-  const rowProps = {
-    record,
-    procedure: record.procedure,
-    onPress: () => openScreen('SupervisedCase', {caseId: record.id}),
-  };
-  if (useIsStaffTableLayout()) {
-    return (
-      <StaffCaseRow {...rowProps} personName={record.fellowName}>
-        <Row style={styles.feedbackCell}>
-          <FeedbackIndicator record={record} />
-        </Row>
-      </StaffCaseRow>
-    );
-  }
+  return (record) => openScreen('SupervisedCase', {caseId: record.id});
+}
+
+function SupervisedCaseRow({record}) {
+  const openCase = useOpenCase();
   return (
     <CaseRow
-      {...rowProps}
+      record={record}
+      procedure={record.procedure}
+      onPress={() => openCase(record)}
       subtitle={joinDetails(record.fellowName, CASE_ROLE_LABELS[record.role], record.diagnosis)}
       subtitleLineCount={2}
       trailing={<FeedbackIndicator record={record} />}
@@ -86,6 +82,7 @@ function NoCases() {
 }
 
 export function SupervisedCasesScreen() {
+  const openCase = useOpenCase();
   const today = useSelector(selectToday);
   const [chosenFellowId, setChosenFellowId] = useState(null);
   const fellowsQuery = useApiQuery('/supervised-fellows');
@@ -103,10 +100,9 @@ export function SupervisedCasesScreen() {
         today={today}
         getDate={getSurgeryDate}
         renderRow={renderRow}
+        tableProps={{label: 'Supervised cases', columns: COLUMNS, onPressRow: openCase}}
         emptyState={<NoCases />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({feedbackCell: {minWidth: 88, justifyContent: 'flex-end'}});

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../dev/standIns/fakeServer';
 import {buildPage} from '../../../testing/feedbackFixtures';
 import {buildOperationView, buildAccount, buildCase} from '../../../testing/fixtures';
+import {setUpWideLayout} from '../../../testing/layout';
 import {pullToRefresh} from '../../../testing/pullToRefresh';
 import {chooseOption, fillField, pressButton, renderApp} from '../../../testing/renderApp';
 
@@ -112,5 +113,22 @@ describe('with a fellow chosen', () => {
     server.setRoute('GET /supervised-cases', ({query}) => buildPage(query.fellowId ? [] : [CASE]));
     await pullToRefresh();
     expect(screen.getByText('PPV for RD')).toBeOnTheScreen();
+  });
+});
+
+describe('in the wide layout', () => {
+  setUpWideLayout();
+
+  test('the table has a header for each column', async () => {
+    await renderCases();
+    expect(screen.getByLabelText('Supervised cases')).toHaveTextContent(
+      ['Date', 'Procedure and diagnosis', 'Role', 'Fellow and location', 'Patient code', 'Feedback'].join(''),
+    );
+  });
+
+  test('a row of the table opens its case', async () => {
+    await renderCases();
+    await pressButton(/PPV for RD/);
+    expect(await screen.findByRole('button', {name: 'Give feedback'})).toBeOnTheScreen();
   });
 });

@@ -10,7 +10,7 @@ import {RecentCases} from './RecentCases';
 import {selectRecentCases} from './recentSelectors';
 import {RepeatButton} from './RepeatButton';
 
-const REPEAT_COLUMN = {label: '', width: 104, renderAction: (record) => <RepeatButton record={record} />};
+const REPEAT_COLUMN = {title: 'Actions', width: 104, renderAction: (record) => <RepeatButton record={record} />};
 
 export function RecentsScreen() {
   const dispatch = useDispatch();

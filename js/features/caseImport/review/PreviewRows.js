@@ -16,16 +16,25 @@ import {SPACING} from '../../../theme/tokens';
 import {OperationThumbnail} from '../OperationThumbnail';
 import {getFieldTexts, getRowTitle} from './rowTexts';
 
-const TABLE_COLUMNS = [
-  {label: 'Row', flex: 1.1, getText: (_texts, row) => row.source.rowNumbers.join(', ')},
-  {label: 'Date', flex: 2.3, getText: ({surgeryDate}) => surgeryDate},
-  {label: 'Procedure', flex: 4, weight: 'semibold', getText: (_texts, row) => getRowTitle(row)},
-  {label: 'Diagnosis', flex: 3.6, getText: ({diagnosis, eye, title}) => joinDetails(diagnosis, eye, title)},
-  {label: 'Role', flex: 1.7, getText: ({role}) => role},
-  {label: 'Location', flex: 3.2, getText: ({locationId, venue}) => locationId ?? venue},
-  {label: 'Attending', flex: 2.6, getText: ({attendingName}) => attendingName},
-  {label: 'Code', flex: 1.8, getText: ({patientCode}) => patientCode},
-];
+function buildTextColumn({title, flex, weight, getText}) {
+  const renderCell = (row) => (
+    <Text weight={weight} numberOfLines={3} style={styles.cellText}>
+      {getText(getFieldTexts(row), row)}
+    </Text>
+  );
+  return {title, flex, renderCell};
+}
+
+export const PREVIEW_COLUMNS = [
+  {title: 'Row', flex: 1.1, getText: (_texts, row) => row.source.rowNumbers.join(', ')},
+  {title: 'Date', flex: 2.3, getText: ({surgeryDate}) => surgeryDate},
+  {title: 'Procedure', flex: 4, weight: 'semibold', getText: (_texts, row) => getRowTitle(row)},
+  {title: 'Diagnosis', flex: 3.6, getText: ({diagnosis, eye, title}) => joinDetails(diagnosis, eye, title)},
+  {title: 'Role', flex: 1.7, getText: ({role}) => role},
+  {title: 'Location', flex: 3.2, getText: ({locationId, venue}) => locationId ?? venue},
+  {title: 'Attending', flex: 2.6, getText: ({attendingName}) => attendingName},
+  {title: 'Code', flex: 1.8, getText: ({patientCode}) => patientCode},
+].map(buildTextColumn);
 
 function describeDuplicate({record, isExact}, getProcedure) {
   if (!record) {
@@ -48,6 +57,9 @@ export function RowStatus({row: {errors, duplicate}}) {
   }
   return Object.entries(errors).map(([field, message]) => <FieldError key={field} message={message} />);
 }
+
+export const renderRowStatus = (row) =>
+  (row.duplicate || Object.keys(row.errors).length > 0) && <RowStatus row={row} />;
 
 export function PreviewListRow({row, onPress}) {
   const hasThumbnail = !useIsNarrowLayout();
@@ -78,35 +90,7 @@ export function PreviewListRow({row, onPress}) {
   );
 }
 
-export function PreviewTableHeader() {
-  return (
-    <Row style={styles.tableHeader}>
-      {TABLE_COLUMNS.map(({label, flex}) => (
-        <Text key={label} variant="caption" weight="semibold" color="textMuted" style={{flex}}>
-          {label}
-        </Text>
-      ))}
-    </Row>
-  );
-}
-
-export function PreviewTableRow({row, onPress}) {
-  const texts = getFieldTexts(row);
-  return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <Row>
-        {TABLE_COLUMNS.map(({label, flex, weight, getText}) => (
-          <Text key={label} weight={weight} numberOfLines={3} style={{flex}}>
-            {getText(texts, row)}
-          </Text>
-        ))}
-      </Row>
-      <RowStatus row={row} />
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   row: {gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
-  tableHeader: {paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg},
+  cellText: {flex: 1},
 });

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Text} from '../../../components/content/Text';
 import {Button} from '../../../components/controls/Button';
 import {RowGroupItem} from '../../../components/layout/Card';
@@ -7,19 +7,19 @@ import {Stack} from '../../../components/layout/Layout';
 import {Screen} from '../../../components/layout/Screen';
 import {VirtualList} from '../../../components/lists/VirtualList';
 import {EmptyState} from '../../../components/status/EmptyState';
+import {VirtualTable} from '../../../components/tables/VirtualTable';
 import {countRecords} from '../../../domain/caseImport/preview';
+import {useIsImportTableLayout} from '../../../theme/layout';
 import {useIsWideLayout} from '../../../theme/theme';
 import {SPACING} from '../../../theme/tokens';
 import {formatRecordCounts} from '../recordCounts';
 import {StepHeading} from '../StepHeading';
 import {PreviewFilter} from './PreviewFilter';
-import {PreviewListRow, PreviewTableHeader, PreviewTableRow} from './PreviewRows';
+import {PREVIEW_COLUMNS, PreviewListRow, renderRowStatus} from './PreviewRows';
 import {RequirementChanges} from './RequirementChanges';
 import {ReviewNotices} from './ReviewNotices';
 import {RowSheet} from './RowSheet';
 
-// In a narrower window, the table's eight columns would break words.
-const TABLE_MIN_WIDTH = 1200;
 const EMPTY_STATES = {
   ready: {
     icon: 'table-off',
@@ -42,8 +42,7 @@ const getRowKey = ({key}) => key;
 export function ReviewStep({fileName, sourceType, wizard, onClose}) {
   const {preview, confirmImport} = wizard;
   const isWide = useIsWideLayout();
-  const {width, fontScale} = useWindowDimensions();
-  const isTable = width / fontScale >= TABLE_MIN_WIDTH;
+  const isTable = useIsImportTableLayout();
   const [chosenListName, setChosenListName] = useState(null);
   const [openRowKey, setOpenRowKey] = useState(null);
   const listName = chosenListName ?? LIST_NAMES.find((name) => preview[name].length > 0) ?? 'ready';
@@ -52,12 +51,10 @@ export function ReviewStep({fileName, sourceType, wizard, onClose}) {
   const openRow =
     openRowKey &&
     [listName, ...LIST_NAMES].flatMap((name) => preview[name].find(({key}) => key === openRowKey) ?? [])[0];
-  const PreviewRow = isTable ? PreviewTableRow : PreviewListRow;
 
   const renderItem = ({item, index}) => (
     <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
-      {isTable && index === 0 && <PreviewTableHeader />}
-      <PreviewRow row={item} onPress={() => setOpenRowKey(item.key)} />
+      <PreviewListRow row={item} onPress={() => setOpenRowKey(item.key)} />
     </RowGroupItem>
   );
   const header = (
@@ -82,16 +79,27 @@ export function ReviewStep({fileName, sourceType, wizard, onClose}) {
       )}
     </Stack>
   );
+  const listProps = {
+    keyExtractor: getRowKey,
+    ListEmptyComponent: <EmptyState isCompact {...EMPTY_STATES[listName]} />,
+    bottomSpace: SPACING.xl,
+  };
   return (
     <Screen title="Import cases" width="full" isScrollable={false} footer={footer}>
-      <VirtualList
-        data={rows}
-        renderItem={renderItem}
-        keyExtractor={getRowKey}
-        ListHeaderComponent={header}
-        ListEmptyComponent={<EmptyState isCompact {...EMPTY_STATES[listName]} />}
-        bottomSpace={SPACING.xl}
-      />
+      {isTable ? (
+        <VirtualTable
+          label="Rows"
+          columns={PREVIEW_COLUMNS}
+          records={rows}
+          gap="sm"
+          intro={header}
+          renderNote={renderRowStatus}
+          onPressRow={({key}) => setOpenRowKey(key)}
+          {...listProps}
+        />
+      ) : (
+        <VirtualList data={rows} renderItem={renderItem} ListHeaderComponent={header} {...listProps} />
+      )}
       {openRow && <RowSheet row={openRow} wizard={wizard} onDismiss={() => setOpenRowKey(null)} />}
     </Screen>
   );

@@ -1,8 +1,8 @@
 import {useCallback, useMemo, useState} from 'react';
 import {combineQueries} from '../../../api/combineQueries';
 import {useApiPages, useApiQuery} from '../../../api/hooks';
+import {buildStaffCaseColumns} from '../../../components/cases/caseColumns';
 import {CaseRow} from '../../../components/cases/CaseRow';
-import {StaffCaseRow} from '../../../components/cases/StaffCaseRow';
 import {useDebouncedValue} from '../../../components/hooks/useDebouncedValue';
 import {PagedDayList} from '../../../components/lists/PagedDayList';
 import {EmptyState} from '../../../components/status/EmptyState';
@@ -11,21 +11,18 @@ import {getSurgeryDate} from '../../../domain/cases/caseFields';
 import {isFilterActive} from '../../../domain/cases/caseFilter';
 import {createSearchBuilder, MAX_QUERY_LENGTH} from '../../../domain/cases/staffSearch';
 import {validateLength} from '../../../domain/text/deidentification';
-import {useIsStaffTableLayout} from '../../../theme/layout';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
 import {listSharedMenus} from '../../cases/filterMenus';
 import {CaseSheet} from '../CaseSheet';
 
 const NO_VALUES = {procedures: [], diagnoses: [], locations: []};
+const COLUMNS = buildStaffCaseColumns('Attending', 'attendingName');
 
 export const hasCases = (log) => log.summary.procedureCounts.length > 0;
 
 function FellowCaseRow({record, onPress}) {
-  const rowProps = {record, procedure: record.procedure, onPress};
-  return useIsStaffTableLayout() ? (
-    <StaffCaseRow {...rowProps} personName={record.attendingName} />
-  ) : (
-    <CaseRow {...rowProps} subtitleLineCount={2} hasChevron={false} />
+  return (
+    <CaseRow record={record} procedure={record.procedure} subtitleLineCount={2} hasChevron={false} onPress={onPress} />
   );
 }
 
@@ -76,6 +73,7 @@ export function FellowCases({overviewQuery, filter, onChangeFilter}) {
           today={today}
           getDate={getSurgeryDate}
           renderRow={renderRow}
+          tableProps={{label: 'Cases', columns: COLUMNS, onPressRow: setOpenCase}}
           emptyState={hasCases(log) ? <NoMatchingCases /> : <NoCases />}
         />
       )}

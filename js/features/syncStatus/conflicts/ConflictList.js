@@ -1,21 +1,13 @@
-import {useState} from 'react';
-import {Button} from '../../../components/controls/Button';
-import {formatNumber} from '../../../domain/text/formatting';
+import {NextPageButton} from '../../../components/lists/NextPageButton';
+import {usePagedItems} from '../../../components/lists/usePagedItems';
 
 /** Renders `pageSize` of `notices` at a time, because a restore of the server can create hundreds. */
 export function ConflictList({notices, pageSize, renderNotice}) {
-  const [visibleCount, setVisibleCount] = useState(pageSize);
-  const hiddenCount = notices.length - visibleCount;
+  const pages = usePagedItems(notices, {pageSize});
   return (
     <>
-      {notices.slice(0, visibleCount).map(renderNotice)}
-      {hiddenCount > 0 && (
-        <Button
-          label={`Show more (${formatNumber(hiddenCount)} left)`}
-          variant="text"
-          onPress={() => setVisibleCount(visibleCount + pageSize)}
-        />
-      )}
+      {pages.items.map(renderNotice)}
+      <NextPageButton pages={pages} />
     </>
   );
 }
