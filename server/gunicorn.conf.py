@@ -7,6 +7,9 @@ from typing import Any
 from plana.core.access_log import ACCESS_LOG_FORMAT
 from plana.core.events.storage import check_event_log
 
+# With the default of 700, the collector scans the live objects of one full push dozens of times.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 wsgi_app = "plana.app:create_app()"
 # Invalid settings then stop the master process with one error, before any worker starts.
 preload_app = True
@@ -29,3 +32,4 @@ def on_starting(server: Any) -> None:
 def pre_fork(_server: object, _worker: object) -> None:
     """Exclude the preloaded application from garbage collection. A large response would otherwise rescan all of it."""
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)

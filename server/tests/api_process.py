@@ -12,8 +12,12 @@ SERVER_DIRECTORY = Path(__file__).parents[1]
 
 
 @contextmanager
-def run_api(settings, worker_count=1, access_log_path=os.devnull):
-    """Yield the API's base URL. Leaving the block sends SIGKILL to its processes."""
+def run_api(settings, worker_count=1, access_log_path=os.devnull, other_server_directory=None):
+    """Yield the API's base URL. Leaving the block sends SIGKILL to its processes.
+
+    `other_server_directory` runs the server of another checkout, with that directory's .venv.
+    """
+    python_path = other_server_directory / ".venv/bin/python" if other_server_directory else sys.executable
     environment = os.environ | {
         "DATABASE_URL": settings.database_url,
         "SECRET_KEY": settings.secret_key,
@@ -33,8 +37,8 @@ def run_api(settings, worker_count=1, access_log_path=os.devnull):
             "--log-level=warning",
         ]
         process = subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", *options],
-            cwd=SERVER_DIRECTORY,
+            [python_path, "-m", "gunicorn", *options],
+            cwd=other_server_directory or SERVER_DIRECTORY,
             env=environment,
             pass_fds=[listener.fileno()],
             process_group=0,

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from pydantic import AfterValidator, ValidationInfo
 from pydantic_core import PydanticCustomError
@@ -55,11 +56,11 @@ PADDED_SEPARATOR = re.compile(r" ?([-/]) ?")
 MAX_SEARCHED_LENGTH = 2000
 
 
+# The cases of one push repeat a few diagnoses and attending names.
+@lru_cache(maxsize=256)
 def find_identifier(text: str) -> str | None:
     """Return the first part of `text` that can identify a patient, in normalized form."""
-    normalized = text[:MAX_SEARCHED_LENGTH]
-    if not normalized.isascii():
-        normalized = INVISIBLE_CHARACTER.sub("", unicodedata.normalize("NFKC", normalized))
+    normalized = text if text.isascii() else INVISIBLE_CHARACTER.sub("", unicodedata.normalize("NFKC", text))
     if not IDENTIFIER_PREFILTER.search(normalized):
         return None
     single_spaced = " ".join(DASH.sub("-", normalized).split())
@@ -70,7 +71,7 @@ def find_identifier(text: str) -> str | None:
 def check_deidentified(text: str, info: ValidationInfo) -> str:
     """The validation context is the stored row, if any. Text that an earlier rule accepted can stay unchanged."""
     is_stored = info.context is not None and info.context.get(info.field_name) == text
-    if not is_stored and (identifier := find_identifier(text)):
+    if not is_stored and (identifier := find_identifier(text[:MAX_SEARCHED_LENGTH])):
         message = "De-identified data only. Remove “{identifier}”."
         raise PydanticCustomError(USER_MESSAGE_ERROR_TYPE, message, {"identifier": identifier})
     return text

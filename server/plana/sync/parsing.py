@@ -1,16 +1,17 @@
 """Validation of pushed items. An item for a stored record is completed from that record first."""
 
-from contextlib import suppress
 from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 
 from plana.core.errors import FieldError, convert_validation_error
 from plana.logbook.schemas import SyncItem
 from plana.sync.collections.base import Collection, PushContext, RowValues
 from plana.sync.edits import Edit, JsonFields, StoredVersion, keep_unchanged_fields
+
+ID_ADAPTER = TypeAdapter(UUID)
 
 
 @dataclass(slots=True)
@@ -33,9 +34,10 @@ def get_raw_id(raw_item: object) -> str | None:
 
 
 def parse_id(raw_item: object) -> UUID | None:
-    with suppress(ValueError):
-        return UUID(get_raw_id(raw_item) or "")
-    return None
+    try:
+        return ID_ADAPTER.validate_python(get_raw_id(raw_item))
+    except ValidationError:
+        return None
 
 
 def parse_item(
