@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import func, select
 
 from plana.core.database import db, load_dicts
 from plana.core.date_range import ALL_DATES, InclusiveDateRange
 from plana.core.dates import get_today
 from plana.directory.memberships import Membership
 from plana.directory.programs import Program, Requirement
+from plana.enrollment.members.fellows import build_log_condition
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_ANSWERED, LATEST_REQUEST_FIRST, REQUESTS_QUERY, SURGERY_DATE
 from plana.logbook.cases.models import Case
@@ -66,9 +67,8 @@ class ProgramReader:
 
     def list_earlier_fellows(self, fellow: FellowProfile) -> list[FellowHistory]:
         """Return the most recent fellows who started before `fellow` and have a case in the program."""
-        has_case = exists().where(
-            Case.program_id == self.program.id, Case.fellow_id == Membership.user_id, Case.deleted_at.is_(None)
-        )
+        # With outdated statistics, PostgreSQL reads all of the program's cases for an EXISTS in this position.
+        has_case = select(func.min(Case.surgery_date)).where(build_log_condition(Case)).scalar_subquery().is_not(None)
         candidates = list_fellows(
             self.program, self.today, Membership.fellowship_start < fellow.fellowship.start, has_case
         )
@@ -98,7 +98,7 @@ class ProgramReader:
 
     def list_answers(self, fellow: FellowProfile, date_range: InclusiveDateRange) -> list[ReviewAnswer]:
         query = REQUESTS_QUERY.where(
-            self.build_scope([fellow]).match_cases(),
+            FeedbackRequest.program_id == self.program.id,
             date_range.match_dates(SURGERY_DATE),
             FeedbackRequest.fellow_id == fellow.id,
             IS_ANSWERED,

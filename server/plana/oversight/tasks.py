@@ -9,12 +9,13 @@ from plana.core.database import db
 from plana.directory.admissions import list_admissions
 from plana.directory.memberships import Membership, MemberStatus
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.feedback.queries import REQUESTS_WITH_CASES
 from plana.logbook.cases.models import Case
 from plana.oversight.schemas import StaffTasks
 
 UNROUTED_NAMES_QUERY = (
     select(func.min(Case.attending_name), func.count())
-    .join(FeedbackRequest, FeedbackRequest.case_id == Case.id)
+    .select_from(REQUESTS_WITH_CASES)
     .where(FeedbackRequest.status == FeedbackStatus.UNROUTED)
     .group_by(Case.normalized_attending_name)
     .order_by(func.count().desc(), Case.normalized_attending_name)

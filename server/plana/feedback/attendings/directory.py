@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import and_, case, func, select
+from sqlalchemy import case, func, select
 
 from plana.core.database import db
 from plana.directory.admissions import list_admissions
@@ -21,6 +21,7 @@ from plana.feedback.attendings.schemas import (
 )
 from plana.feedback.attendings.suggestions import suggest_members
 from plana.feedback.models import FeedbackRequest
+from plana.feedback.queries import REQUESTS_WITH_CASES
 from plana.feedback.routing import CAN_RECEIVE_REQUESTS, IS_OPEN
 from plana.logbook.cases.models import Case
 
@@ -37,20 +38,23 @@ FACULTY_STATUS = case(
 
 def load_typed_names(program_id: UUID) -> dict[str, TypedName]:
     """Return the typed names by their variant."""
+    open_requests = (
+        select(Case.normalized_attending_name, func.count().filter(FOLLOWS_TYPED_NAME))
+        .select_from(REQUESTS_WITH_CASES)
+        .where(FeedbackRequest.program_id == program_id, IS_OPEN)
+        .group_by(Case.normalized_attending_name)
+    )
+    request_counts = dict(db.session.execute(open_requests).all())
     spellings = db.session.execute(
-        select(Case.normalized_attending_name, Case.attending_name, func.count(), func.count(FeedbackRequest.id))
-        .outerjoin(
-            FeedbackRequest, and_(FeedbackRequest.case_id == Case.id, FeedbackRequest.program_id == program_id, IS_OPEN)
-        )
+        select(Case.normalized_attending_name, Case.attending_name, func.count())
         .where(Case.program_id == program_id, Case.normalized_attending_name != "", FOLLOWS_TYPED_NAME)
         .group_by(Case.normalized_attending_name, Case.attending_name)
         .order_by(func.count().desc(), Case.attending_name)
     )
     typed_names: dict[str, TypedName] = {}
-    for variant, name, case_count, request_count in spellings:
-        typed = typed_names.setdefault(variant, TypedName(variant=variant, name=name, case_count=0, request_count=0))
-        typed.case_count += case_count
-        typed.request_count += request_count
+    for variant, name, case_count in spellings:
+        first = TypedName(variant=variant, name=name, case_count=0, request_count=request_counts.get(variant, 0))
+        typed_names.setdefault(variant, first).case_count += case_count
     return typed_names
 
 

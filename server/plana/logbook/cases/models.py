@@ -58,10 +58,10 @@ class Case(SyncedEntity):
     __tablename__ = "cases"
     __table_args__ = (
         Index(None, "fellow_id", "synced_at"),
-        Index(None, "program_id", "surgery_date"),
         Index(None, "attending_member_id", "surgery_date"),
         # All programs' cases share the table's pages. This index holds every column that the staff views' counts
-        # read, so their cost depends only on the size of one program.
+        # read, so their cost depends only on the size of one program. There is no index by program and date, because
+        # PostgreSQL prefers one even for a single fellow when its statistics predate the program.
         Index(
             "ix_cases_counts",
             "program_id",
