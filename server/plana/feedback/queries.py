@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, Uuid, cast, exists, func, select, tuple_
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, Uuid, cast, exists, func, outerjoin, select, tuple_
 from sqlalchemy.orm import Bundle, aliased
 
 from plana.directory.faculty import FacultyAdmission
@@ -11,7 +11,6 @@ from plana.directory.memberships import Membership
 from plana.directory.users import User
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.logbook.cases.models import Case
-from plana.logbook.cases.view import OPERATION_VIEW_QUERY
 from plana.logbook.procedures.models import Procedure
 
 IS_ANSWERED = FeedbackRequest.status == FeedbackStatus.ANSWERED
@@ -29,10 +28,18 @@ SURGERY_DATE = func.coalesce(cast(rated["surgeryDate"].astext, Date), Case.surge
 REQUEST_SORT_COLUMNS = (SURGERY_DATE, Case.logged_at, Case.id)
 LATEST_REQUEST_FIRST = [column.desc() for column in REQUEST_SORT_COLUMNS]
 
+# Every request has a case, but an outer join fixes the order of a nested loop: each request finds its case by id.
+# With an inner join and outdated statistics, PostgreSQL can scan all of a program's requests once for each case.
+REQUESTS_WITH_CASES = outerjoin(FeedbackRequest, Case, Case.id == FeedbackRequest.case_id)
+
 # It has no diagnosis or patient code. A response schema selects which of the other columns a caller receives.
 REQUESTS_QUERY = (
-    OPERATION_VIEW_QUERY.join(FeedbackRequest, FeedbackRequest.case_id == Case.id)
+    select(FeedbackRequest.id)
+    .select_from(REQUESTS_WITH_CASES)
+    .outerjoin(User, User.id == FeedbackRequest.fellow_id)
+    .outerjoin(Procedure, Procedure.id == Case.procedure_id)
     .outerjoin(recipient, recipient.id == FeedbackRequest.attending_member_id)
+    .where(Case.deleted_at.is_(None))
     .with_only_columns(
         User.display_name.label("fellow_name"),
         Bundle[Any](

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, exists, func, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 from sqlalchemy.orm import aliased
 
 from plana.core.database import Query, db
@@ -20,17 +20,22 @@ from plana.feedback.attendings.schemas import (
 from plana.feedback.models import FeedbackRequest, FeedbackStatus
 from plana.feedback.queries import match_confirmed_member
 from plana.logbook.cases.models import Case, CaseRole
-from plana.logbook.cases.ordering import CASE_SORT_COLUMNS
+from plana.logbook.cases.ordering import CASE_SORT_COLUMNS, match_case_page
 from plana.logbook.cases.view import CASE_VIEW_QUERY
 
 any_request = aliased(FeedbackRequest)
 HAS_ANSWER = exists().where(any_request.case_id == Case.id, any_request.status == FeedbackStatus.ANSWERED)
 
 
-def build_cases_query(member_id: UUID) -> Query:
+def match_supervised_cases(member_id: UUID) -> ColumnElement[bool]:
+    return match_confirmed_member(Case.attending_member_id, member_id) & Case.deleted_at.is_(None)
+
+
+def build_cases_query(condition: ColumnElement[bool]) -> Query:
     is_sent_to_member = and_(
         FeedbackRequest.case_id == Case.id,
-        FeedbackRequest.attending_member_id == member_id,
+        # Unlike "=", this cannot use the member's index, through which each case could scan all of their requests.
+        FeedbackRequest.attending_member_id.is_not_distinct_from(Case.attending_member_id),
         FeedbackRequest.status != FeedbackStatus.WITHDRAWN,
     )
     return (
@@ -43,19 +48,20 @@ def build_cases_query(member_id: UUID) -> Query:
             HAS_ANSWER.label("has_answer"),
         )
         .outerjoin(FeedbackRequest, is_sent_to_member)
-        .where(match_confirmed_member(Case.attending_member_id, member_id))
+        .where(condition)
     )
 
 
 def load_supervised_cases(member_id: UUID, case_query: SupervisedCaseQuery) -> SupervisedCasePage:
-    query = build_cases_query(member_id)
+    condition = match_supervised_cases(member_id)
     if case_query.fellow_id:
-        query = query.where(Case.fellow_id == case_query.fellow_id)
+        condition &= Case.fellow_id == case_query.fellow_id
+    query = build_cases_query(match_case_page(condition, case_query.cursor))
     return load_page(SupervisedCasePage, query, CASE_SORT_COLUMNS, case_query.cursor)
 
 
 def load_supervised_case(member_id: UUID, case_id: UUID) -> SupervisedCase:
-    row = db.session.execute(build_cases_query(member_id).where(Case.id == case_id)).first()
+    row = db.session.execute(build_cases_query(match_supervised_cases(member_id) & (Case.id == case_id))).first()
     if row is None:
         raise NotFoundError("This case was deleted or is no longer linked to you.")
     return SupervisedCase.model_validate(row)
@@ -70,7 +76,7 @@ def load_supervised_fellows(member_id: UUID) -> SupervisedFellowList:
             func.count().filter(Case.role == CaseRole.PRIMARY).label("primary_count"),
         )
         .join(Case, Case.fellow_id == User.id)
-        .where(match_confirmed_member(Case.attending_member_id, member_id), Case.deleted_at.is_(None))
+        .where(match_supervised_cases(member_id))
         .group_by(User.id)
         .order_by(User.display_name)
     )
