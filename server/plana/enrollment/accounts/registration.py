@@ -14,6 +14,7 @@ from plana.enrollment.accounts.verification import (
     find_code,
     limit_code_requests,
 )
+from plana.enrollment.email_attendings.service import check_same_program
 from plana.enrollment.invitations.service import InvitationError, check_invitation, redeem_invitation
 
 
@@ -45,6 +46,7 @@ def register_user(body: RegistrationBody) -> User:
     if verification:
         consume_code(verification)
     else:
+        check_same_program(user, check_invitation(body.code, body.email))
         redeem_invitation(body.code, user)
     return user
 

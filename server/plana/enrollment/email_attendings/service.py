@@ -6,6 +6,7 @@ from plana.core.database import db
 from plana.core.errors import ApiError
 from plana.core.rate_limits.credentials import limit_failures
 from plana.directory.faculty import FacultyAdmission
+from plana.directory.invitations import Invitation
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.directory.privacy_requests import IS_OPEN_DELETION, PrivacyRequest
 from plana.directory.users import User
@@ -23,6 +24,17 @@ def find_active_membership(user: User) -> Membership | None:
     return db.session.scalar(select(Membership).filter_by(user_id=user.id, status=MemberStatus.ACTIVE))
 
 
+def check_same_program(user: User, invitation: Invitation) -> None:
+    """Leaving a program needs the user's confirmation, which only a signed-in user can give."""
+    membership = find_active_membership(user)
+    if membership and membership.program_id != invitation.program_id:
+        message = (
+            "You already get another program’s requests. "
+            "Choose “Create an account” on Plana’s sign-in page, then open this invitation again."
+        )
+        raise ApiError(409, "account_required", message)
+
+
 def enroll_by_email(code: str, email: str) -> User:
     """Redeem an attending's invitation for a user without a password, and enable their request emails."""
     with limit_failures("code", email):
@@ -31,10 +43,7 @@ def enroll_by_email(code: str, email: str) -> User:
         raise ApiError(409, "account_required", "This role needs an account. Create one to accept the invitation.")
     user = lock_passwordless_user(email) or User(display_name=invitation.faculty_name)
     assign_email(user, email)
-    membership = find_active_membership(user)
-    if membership and membership.program_id != invitation.program_id:
-        message = "You already get another program’s requests. Create an account, then open this invitation again."
-        raise ApiError(409, "account_required", message)
+    check_same_program(user, invitation)
     redeem_invitation(code, user)
     update_subscriptions(user.id, [NotificationType.FEEDBACK_REQUEST], enabled=True)
     return user

@@ -105,6 +105,11 @@ def test_another_programs_code_does_not_set_a_password(client, other_director, u
     assert find_user(EMAIL).has_password is False
 
 
+def test_registration_with_another_programs_code_says_where_to_create_the_account(client, other_director, used_code):
+    response = register_account(client, invite_attending(other_director), email=EMAIL)
+    assert "Choose “Create an account” on Plana’s sign-in page" in response.json["message"]
+
+
 def test_used_code_does_not_set_a_password(client, used_code):
     assert get_error(register_account(client, used_code, email=EMAIL)) == (422, "invitation_used")
 
