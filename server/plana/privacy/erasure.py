@@ -16,6 +16,7 @@ from plana.directory.privacy_requests import IS_OPEN_PRIVACY_REQUEST, PrivacyReq
 from plana.directory.users import User, lock_user
 from plana.enrollment.revocation import revoke_invitations
 from plana.feedback.attendings.service import detach_faculty
+from plana.logbook.clock import lock_program
 
 
 def erase_user(user_id: UUID) -> None:
@@ -26,6 +27,10 @@ def erase_user(user_id: UUID) -> None:
     ).all():
         detach_faculty(membership)
         revoke_invitations(membership.program_id, Invitation.inviter_id == user_id)
+    for program_id in sorted(set(db.session.scalars(select(Invitation.program_id).filter_by(email=user.email)))):
+        lock_program(program_id)
+        # This also deletes the attending whom an open invitation added under the user's name.
+        revoke_invitations(program_id, Invitation.email == user.email)
     db.session.execute(delete(Invitation).where(Invitation.email == user.email))
     db.session.execute(delete(QueuedMail).where(QueuedMail.recipient == user.email))
     db.session.execute(
