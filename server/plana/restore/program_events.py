@@ -8,7 +8,7 @@ from plana.directory.faculty import NameVariation
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.enrollment.members.roles import end_role, remove_member
 from plana.feedback.attendings.linking import unlink_name
-from plana.feedback.attendings.service import remove_accountless_attending
+from plana.feedback.attendings.service import delete_attending
 from plana.feedback.routing import override_attending
 from plana.logbook.cases.models import Case
 from plana.logbook.clock import lock_program
@@ -24,7 +24,7 @@ def replay_removal(event: LoggedEvent) -> None:
     if member is None:
         return
     if member.user_id is None:
-        remove_accountless_attending(member.program_id, member.id)
+        delete_attending(member)
         return
     lock_program(member.program_id)
     remove_member(member)

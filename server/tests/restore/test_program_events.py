@@ -5,7 +5,13 @@ import pytest
 from tests.clock import advance_clock
 from tests.enrollment.members.support import change_role, get_account, remove_member
 from tests.factories import create_member
-from tests.feedback.attendings.support import add_attending, get_directory, unlink_name
+from tests.feedback.attendings.support import (
+    add_attending,
+    admit_attending,
+    confirm_attending,
+    get_directory,
+    unlink_name,
+)
 from tests.feedback.support import decline_request, get_member_id, request_feedback, route_request
 from tests.responses import list_items, list_values, pick_fields
 from tests.restore.support import Backup, finish_restore, sign_in_again
@@ -116,3 +122,13 @@ def test_attending_does_not_regain_a_case_that_was_routed_to_another(fellow, att
     route_request(director, request, get_member_id(director))
     backup.restore()
     assert list_supervised_cases(attending) == []
+
+
+def test_removed_attending_whom_an_admission_claims_in_the_backup_stays_removed(program, director):
+    member_id = add_attending(director, "Kim Park")
+    claimant = admit_attending(program, is_confirmed=False, claimed_member_id=member_id)
+    backup = Backup()
+    confirm_attending(director, claimant)
+    director.client.delete(f"/attendings/{member_id}")
+    backup.restore()
+    assert list_values(get_directory(sign_in_again(director))["faculty"], "name") == ["Ada Okafor"]

@@ -114,9 +114,12 @@ def detach_faculty(membership: Membership) -> None:
         clock.update_rows(model, model.attending_member_id == membership.id, {"attending_member_id": None})
 
 
-def remove_accountless_attending(program_id: UUID, member_id: UUID) -> None:
-    lock_program(program_id)
-    member = load_faculty_member(program_id, member_id, IS_NAME_ONLY)
+def delete_attending(member: Membership) -> None:
     detach_faculty(member)
     db.session.delete(member)
+
+
+def remove_accountless_attending(program_id: UUID, member_id: UUID) -> None:
+    lock_program(program_id)
+    delete_attending(load_faculty_member(program_id, member_id, IS_NAME_ONLY))
     record_event(EventKind.MEMBER_REMOVED, member_id)
