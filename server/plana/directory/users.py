@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from plana.core.database import Entity, db
 from plana.core.dates import get_now
 from plana.core.errors import NotFoundError
+from plana.core.hashing import compute_keyed_hash
+
+PLACEHOLDER_HASH_LENGTH = 20
 
 
 class User(Entity):
@@ -29,8 +32,22 @@ class User(Entity):
         return self.password_hash is not None
 
 
+def hash_email(email: str) -> str:
+    return compute_keyed_hash("email", email)
+
+
+def build_placeholder_email(email_hash: str) -> str:
+    """Return the undeliverable address that replaces one of which a restore kept only `email_hash`."""
+    return f"{email_hash[:PLACEHOLDER_HASH_LENGTH]}@restored.invalid"
+
+
 def find_user(email: str) -> User | None:
-    return db.session.scalar(select(User).where(User.email == email))
+    """Also find the user who has the placeholder of `email`, and replace that placeholder with `email`."""
+    is_match = User.email.in_([email, build_placeholder_email(hash_email(email))])
+    user = db.session.scalar(select(User).where(is_match).order_by(User.email != email))
+    if user:
+        user.email = email
+    return user
 
 
 def find_account_holder(email: str) -> User | None:

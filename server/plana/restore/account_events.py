@@ -10,7 +10,7 @@ from plana.core.database import db
 from plana.core.events.storage import LoggedEvent
 from plana.core.mail.queue import queue_mail
 from plana.directory.privacy_requests import IS_OPEN_DELETION, PrivacyRequest, PrivacyRequestKind
-from plana.directory.users import User
+from plana.directory.users import User, build_placeholder_email
 from plana.enrollment.accounts.messages import build_lost_password_mail
 from plana.feedback.subscriptions.service import update_subscriptions
 from plana.notifications.models import NotificationType
@@ -23,6 +23,12 @@ def replay_password_change(event: LoggedEvent) -> None:
     if user := db.session.get(User, event.subject_id):
         user.password_hash = hash_password(token_urlsafe())
         queue_mail(user.email, build_lost_password_mail(), user.id)
+
+
+def replay_email_change(event: LoggedEvent) -> None:
+    """Someone else can own the previous mailbox. The new address returns when the user enters it, as in a sign-in."""
+    if user := db.session.get(User, event.subject_id):
+        user.email = build_placeholder_email(event.email_hash)
 
 
 def replay_unsubscription(event: LoggedEvent) -> None:

@@ -28,6 +28,7 @@ REPLAY_FUNCTIONS: dict[EventKind, Callable[[LoggedEvent], None]] = {
     EventKind.SIGNATURE_REVOKED: partial(attestation_events.replay_status_change, status=SignatureStatus.REVOKED),
     EventKind.VERIFICATION_LINK_DISABLED: attestation_events.replay_link_disabling,
     EventKind.PASSWORD_CHANGED: account_events.replay_password_change,
+    EventKind.EMAIL_CHANGED: account_events.replay_email_change,
     EventKind.REQUEST_EMAILS_STOPPED: account_events.replay_unsubscription,
     EventKind.DATA_COPY_REQUESTED: partial(account_events.replay_privacy_request, kind=PrivacyRequestKind.EXPORT),
     EventKind.DELETION_REQUESTED: partial(account_events.replay_privacy_request, kind=PrivacyRequestKind.DELETE),

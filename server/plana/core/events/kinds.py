@@ -19,6 +19,7 @@ class EventKind(StrEnum):
     VERIFICATION_LINK_DISABLED = "verification_link_disabled"
     # The subject is a user.
     PASSWORD_CHANGED = "password_changed"
+    EMAIL_CHANGED = "email_changed"
     REQUEST_EMAILS_STOPPED = "request_emails_stopped"
     DATA_COPY_REQUESTED = "data_copy_requested"
     DELETION_REQUESTED = "deletion_requested"

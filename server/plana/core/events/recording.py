@@ -17,9 +17,9 @@ from plana.core.events.storage import LoggedEvent, write_event
 PENDING_EVENTS_KEY = "pending_events"
 
 
-def record_event(kind: EventKind, subject_id: UUID) -> None:
+def record_event(kind: EventKind, subject_id: UUID, email_hash: str = "") -> None:
     """Record a change of the current transaction, so that `finish-restore` repeats it on an older backup."""
-    event = LoggedEvent(id=uuid4(), kind=kind, subject_id=subject_id, recorded_at=get_now())
+    event = LoggedEvent(id=uuid4(), kind=kind, subject_id=subject_id, recorded_at=get_now(), email_hash=email_hash)
     db.session.execute(insert(CommittedEvent).values(id=event.id))
     db.session.info.setdefault(PENDING_EVENTS_KEY, []).append(event)
 

@@ -13,12 +13,14 @@ from plana.core.settings import get_settings
 
 
 class LoggedEvent(Schema):
-    """It holds ids only, because the log outlives the erasure of an account."""
+    """It holds only ids and hashes, because the log outlives the erasure of an account."""
 
     id: UUID
     kind: EventKind
     subject_id: UUID
     recorded_at: datetime
+    # For EMAIL_CHANGED, the keyed hash of the new address.
+    email_hash: str = ""
 
 
 def get_log_directory() -> Path:
@@ -55,7 +57,7 @@ def write_event(event: LoggedEvent) -> None:
     """Store `event` durably. A crash leaves either its whole file or only a temporary one."""
     directory = create_log_directory()
     temporary_path = directory / f"{event.recorded_at:%Y%m%dT%H%M%SZ}-{event.id}.tmp"
-    temporary_path.write_text(event.model_dump_json() + "\n", encoding="utf-8")
+    temporary_path.write_text(event.model_dump_json(exclude_defaults=True) + "\n", encoding="utf-8")
     flush_to_disk(temporary_path)
     temporary_path.rename(temporary_path.with_suffix(".json"))
     flush_to_disk(directory)

@@ -3,8 +3,10 @@
 from plana.auth.models import VerificationPurpose
 from plana.auth.service import confirm_password
 from plana.core.errors import FieldError
+from plana.core.events.kinds import EventKind
+from plana.core.events.recording import record_event
 from plana.core.mail.queue import queue_mail
-from plana.directory.users import User, find_user, lock_user
+from plana.directory.users import User, find_user, hash_email, lock_user
 from plana.enrollment.accounts.messages import (
     build_email_change_mail,
     build_email_changed_mail,
@@ -42,4 +44,5 @@ def complete_email_change(user: User, new_email: str, code: str) -> None:
     assign_email(user, new_email)
     # A reset code that was mailed to the previous address must stop working.
     revoke_codes(user.id)
+    record_event(EventKind.EMAIL_CHANGED, user.id, hash_email(new_email))
     queue_mail(previous_email, build_email_changed_mail(new_email), user.id)
