@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import Text, cast, delete, exists, select, update
 
 from plana.auth.erased_subjects import hash_subject, save_erased_subject
 from plana.core.database import db
@@ -16,7 +16,16 @@ from plana.directory.privacy_requests import IS_OPEN_PRIVACY_REQUEST, PrivacyReq
 from plana.directory.users import User, lock_user
 from plana.enrollment.revocation import revoke_invitations
 from plana.feedback.attendings.service import detach_faculty
+from plana.feedback.models import FeedbackRequest
 from plana.logbook.clock import lock_program
+
+
+def delete_queued_mail(user: User) -> None:
+    """A mail about several requests can name several fellows, so only its answer links show whose they are."""
+    has_request_link = exists().where(
+        FeedbackRequest.fellow_id == user.id, QueuedMail.text_body.contains(cast(FeedbackRequest.id, Text))
+    )
+    db.session.execute(delete(QueuedMail).where((QueuedMail.recipient == user.email) | has_request_link))
 
 
 def erase_user(user_id: UUID) -> None:
@@ -32,7 +41,7 @@ def erase_user(user_id: UUID) -> None:
         # This also deletes the attending whom an open invitation added under the user's name.
         revoke_invitations(program_id, Invitation.email == user.email)
     db.session.execute(delete(Invitation).where(Invitation.email == user.email))
-    db.session.execute(delete(QueuedMail).where(QueuedMail.recipient == user.email))
+    delete_queued_mail(user)
     db.session.execute(
         update(PrivacyRequest)
         .where(PrivacyRequest.user_id == user_id, IS_OPEN_PRIVACY_REQUEST)
