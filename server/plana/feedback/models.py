@@ -30,6 +30,8 @@ class WithdrawalReason(StrEnum):
     DUPLICATE = "duplicate"
     # The owner is no longer a fellow in the program of the case.
     LEFT_PROGRAM = "left_program"
+    # A restore lost feedback that was given without a request.
+    NEVER_REQUESTED = "never_requested"
 
 
 class ZwischLevel(StrEnum):

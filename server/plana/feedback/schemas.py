@@ -24,6 +24,7 @@ class FeedbackRequestItem(SyncItem):
     note: FeedbackText | None = None
     status: FeedbackStatus = Field(FeedbackStatus.PENDING, description="Only `withdrawn` has an effect in a push.")
     created_at: Timestamp | None = Field(None, description="Defaults to `updatedAt`.")
+    is_unrequested: bool = Field(False, description="The attending answered unasked, so a push opens no request.")
 
 
 class RatedOperation(Schema):
@@ -48,7 +49,6 @@ class FeedbackRequestRecord(FeedbackRequestItem):
     answered_at: Timestamp | None
     answered_via: ClientType | None
     rated_operation: RatedOperation | None = None
-    is_unrequested: bool = False
     emailed_at: Timestamp | None = Field(None, description="When the current recipient was last mailed the request.")
 
 

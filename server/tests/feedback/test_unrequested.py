@@ -17,6 +17,7 @@ from tests.feedback.support import (
 )
 from tests.notifications.support import enable_notifications, list_notifications
 from tests.responses import get_error, list_field, list_values, pick_fields
+from tests.restore.support import Backup, sign_in_again
 
 
 @pytest.fixture
@@ -74,6 +75,15 @@ def test_next_attending_of_a_rated_case_cannot_rate_it_again(fellow, attending, 
     answer_case(attending, case)
     fellow.push(cases=[edit_record(case, attendingName="Ada Okafor")])
     assert get_error(answer_case(director, case)) == (409, "already_answered")
+
+
+def test_feedback_that_a_restore_lost_does_not_return_as_a_request(fellow, attending, case):
+    backup = Backup()
+    answer_case(attending, case)
+    records = fellow.pull()["feedbackRequests"]
+    backup.restore()
+    [result] = sign_in_again(fellow).push(feedbackRequests=records)
+    assert pick_fields(result["record"], "status", "withdrawalReason") == ("withdrawn", "never_requested")
 
 
 def test_feedback_does_not_raise_a_response_rate(attending, director, case):

@@ -103,6 +103,8 @@ class FeedbackRequestCollection(Collection[FeedbackRequestItem]):
             return WithdrawalReason.CASE_DELETED
         if is_withdrawal(new_item):
             return WithdrawalReason.FELLOW
+        if new_item.is_unrequested:
+            return WithdrawalReason.NEVER_REQUESTED
         if new_item.case_id in self.requested_case_ids:
             return WithdrawalReason.DUPLICATE
         if case["program_id"] != self.context.active_program_id:
