@@ -14,8 +14,12 @@ from plana.enrollment.accounts.verification import (
     find_code,
     limit_code_requests,
 )
-from plana.enrollment.email_attendings.service import check_same_program
-from plana.enrollment.invitations.service import InvitationError, check_invitation, redeem_invitation
+from plana.enrollment.invitations.service import (
+    InvitationError,
+    check_invitation,
+    check_same_program,
+    redeem_invitation,
+)
 
 
 def send_registration_code(email: str) -> None:

@@ -6,33 +6,22 @@ from plana.core.database import db
 from plana.core.errors import ApiError
 from plana.core.rate_limits.credentials import limit_failures
 from plana.directory.faculty import FacultyAdmission
-from plana.directory.invitations import Invitation
-from plana.directory.memberships import MemberRole, Membership, MemberStatus
+from plana.directory.memberships import MemberRole, Membership
 from plana.directory.privacy_requests import IS_OPEN_DELETION, PrivacyRequest
 from plana.directory.users import User
 from plana.enrollment.accounts.users import assign_email, lock_passwordless_user
 from plana.enrollment.email_attendings.schemas import EmailSettings
-from plana.enrollment.invitations.service import check_invitation, redeem_invitation
+from plana.enrollment.invitations.service import (
+    check_invitation,
+    check_same_program,
+    find_active_membership,
+    redeem_invitation,
+)
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.queries import IS_PENDING
 from plana.feedback.subscriptions.service import update_subscriptions
 from plana.notifications.models import NotificationType
 from plana.notifications.preferences import list_enabled_types
-
-
-def find_active_membership(user: User) -> Membership | None:
-    return db.session.scalar(select(Membership).filter_by(user_id=user.id, status=MemberStatus.ACTIVE))
-
-
-def check_same_program(user: User, invitation: Invitation) -> None:
-    """Leaving a program needs the user's confirmation, which only a signed-in user can give."""
-    membership = find_active_membership(user)
-    if membership and membership.program_id != invitation.program_id:
-        message = (
-            "You already get another program’s requests. "
-            "Choose “Create an account” on Plana’s sign-in page, then open this invitation again."
-        )
-        raise ApiError(409, "account_required", message)
 
 
 def enroll_by_email(code: str, email: str) -> User:

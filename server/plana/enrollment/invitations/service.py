@@ -45,6 +45,21 @@ def check_invitation(code: str, email: str) -> Invitation:
     return invitation
 
 
+def find_active_membership(user: User) -> Membership | None:
+    return db.session.scalar(select(Membership).filter_by(user_id=user.id, status=MemberStatus.ACTIVE))
+
+
+def check_same_program(user: User, invitation: Invitation) -> None:
+    """Leaving a program needs the user's confirmation, which only a signed-in user can give."""
+    membership = find_active_membership(user)
+    if membership and membership.program_id != invitation.program_id:
+        message = (
+            "You already get another program’s requests. "
+            "Choose “Create an account” on Plana’s sign-in page, then open this invitation again."
+        )
+        raise ApiError(409, "account_required", message)
+
+
 def leave_program(membership: Membership, new_program: Program, is_confirmed: bool) -> None:
     program_name = membership.program.name
     is_director = membership.role == MemberRole.DIRECTOR
