@@ -31,7 +31,7 @@ export const COLLECTIONS = {
   },
   feedbackRequests: {
     editableFields: [],
-    otherPushedFields: ['caseId', 'note', 'status', 'createdAt'],
+    otherPushedFields: ['caseId', 'note', 'status', 'createdAt', 'isUnrequested'],
     serverFields: [
       'fellowId',
       'attendingMemberId',
@@ -41,7 +41,6 @@ export const COLLECTIONS = {
       'answeredAt',
       'answeredVia',
       'ratedOperation',
-      'isUnrequested',
       'emailedAt',
     ],
     sortFields: ['createdAt'],

@@ -32,7 +32,7 @@ class LaserType(StrEnum):
 
 class Activity(SyncedEntity):
     __tablename__ = "activities"
-    __table_args__ = (Index(None, "fellow_id", "synced_at"), Index(None, "program_id", "date"))
+    __table_args__ = (Index(None, "fellow_id", "synced_at"), Index(None, "program_id", "fellow_id", "date"))
     owner_column = "fellow_id"
 
     fellow_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
