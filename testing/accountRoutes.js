@@ -15,6 +15,6 @@ export function setSignInRoute(server, route, email = buildAccount().user.email)
 export function buildAccountChangeHandler(account) {
   return ({route, user}) => {
     user.account = account;
-    return {'PATCH /me': account.user, 'PUT /me/email': account.user, 'POST /join': account.membership}[route];
+    return {'PATCH /me': account.user, 'POST /join': account.membership}[route];
   };
 }

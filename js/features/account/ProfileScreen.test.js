@@ -53,7 +53,10 @@ test('a wrong current password is shown in the sheet', async () => {
 });
 
 test('an email change sends the code with the new address', async () => {
-  const {server} = await renderProfile({'POST /me/email/code': () => undefined, 'PUT /me/email': () => undefined});
+  const {server} = await renderProfile({
+    'POST /me/email/code': () => undefined,
+    'PUT /me/email': () => buildAccount().user,
+  });
   await pressButton(/Email/);
   await fillField('New email', 'maya@example.com');
   await fillField('Password', 'old password');

@@ -3,7 +3,15 @@ import {createFakeBiometrics} from '../../../dev/standIns/fakeBiometrics';
 import {FAKE_PASSWORD} from '../../../dev/standIns/fakeServer';
 import {leaveAndReturn, setAppState} from '../../../testing/appState';
 import {buildAccount} from '../../../testing/fixtures';
-import {fillField, launchApp, pressButton, pressRole, renderApp, runAndFlush} from '../../../testing/renderApp';
+import {
+  fillField,
+  launchApp,
+  openTab,
+  pressButton,
+  pressRole,
+  renderApp,
+  runAndFlush,
+} from '../../../testing/renderApp';
 
 const OFFER_TITLE = 'Unlock with Face ID?';
 const SWITCH_NAME = 'Lock with Face ID';
@@ -92,5 +100,6 @@ test('signing in again keeps the lock enabled and does not ask to unlock', async
   server.expireTokens('refresh');
   await leaveAndReturn(1000);
   await signIn();
+  await openTab('More');
   expect(await screen.findByRole('switch', {name: SWITCH_NAME})).toBeChecked();
 });

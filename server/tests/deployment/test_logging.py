@@ -20,7 +20,7 @@ def test_access_log_has_the_client_address_and_the_route_and_nothing_else_of_the
 
 
 def test_unhandled_exception_is_logged_without_its_message(app, fellow, monkeypatch, caplog):
-    def raise_error(_user_id, _program_id, body):
+    def raise_error(_caller, body):
         raise ValueError(body.cases)
 
     monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
@@ -32,7 +32,7 @@ def test_unhandled_exception_is_logged_without_its_message(app, fellow, monkeypa
 
 
 def test_database_error_is_logged_without_its_values(fellow, monkeypatch, caplog):
-    def execute_invalid_cast(_user_id, _program_id, body):
+    def execute_invalid_cast(_caller, body):
         db.session.execute(text("SELECT CAST(:diagnosis AS integer)"), body.cases[0])
 
     monkeypatch.setattr("plana.sync.routes.push_records", execute_invalid_cast)
