@@ -14,7 +14,7 @@ async function openTable(openApp) {
   for (const name of ['Next: Match values', 'Next: Review', `Import ${CASE_COUNT} cases`, 'View cases']) {
     await pressButton(page, name);
   }
-  const patientCodes = (await exportLog(page)).match(/C\d+$/gm);
+  const patientCodes = (await exportLog(page)).match(/(?<=,)C\d+(?=,)/g);
   await page.setViewportSize(WIDE_VIEWPORT);
   await expect(getText(page, 'Procedure and diagnosis')).toBeVisible();
   await getButton(page, 'Sync filter: All').press('Tab');

@@ -73,3 +73,12 @@ export function pickFields(record, fields) {
 export function isSameValue(first, second) {
   return first === second || JSON.stringify(first ?? null) === JSON.stringify(second ?? null);
 }
+
+export function sumBy(items, getValue) {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** Returns `record` without the fields that are null or undefined. */
+export function omitNullFields(record) {
+  return Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null && value !== undefined));
+}

@@ -5,7 +5,7 @@ const CLOCK_TOLERANCE_MS = 2000;
 /**
  * Returns whether the app must lock after being inactive from `start` to `end`. Both are `{wallMs, monotonicMs}`.
  *
- * Neither clock is enough alone: anyone can set the wall clock back, and the monotonic clock stops while the device
+ * Neither clock is sufficient: anyone can set the wall clock back, and the monotonic clock stops while the device
  * sleeps. A wall clock that advanced less than the monotonic one was set back, which locks the app.
  */
 export function hasLockTimedOut(start, end) {

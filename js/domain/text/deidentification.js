@@ -42,7 +42,7 @@ const IDENTIFIER = new RegExp(
 const DIGIT_RUN = /\p{Nd}{6,}/u;
 
 /** Returns the first part of `text` that can identify a patient, in normalized form, or undefined. */
-export function findIdentifier(text) {
+function findIdentifier(text) {
   const normalized = text
     .normalize('NFKC')
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')

@@ -58,3 +58,6 @@ export function getAccountRoleLabel({membership, permissions}) {
 export const DISCLAIMER =
   'Plana is a training logbook. It is not a medical device and is not for clinical decisions. ' +
   'It is not affiliated with ASRS or AUPO.';
+
+/** Converts `{id, name}` items to the `options` of a picker. */
+export const listNamedOptions = (items = []) => items.map(({id, name}) => ({value: id, label: name}));

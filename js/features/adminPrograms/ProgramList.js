@@ -4,6 +4,7 @@ import {SearchField} from '../../components/forms/TextField';
 import {Columns, Grid} from '../../components/layout/Layout';
 import {EmptyState} from '../../components/status/EmptyState';
 import {SkeletonBlock, SkeletonCard} from '../../components/status/Skeleton';
+import {sumBy} from '../../domain/collections';
 import {formatNumber} from '../../domain/text/formatting';
 import {searchItems} from '../../domain/text/text';
 import {useIsWideLayout} from '../../theme/theme';
@@ -18,7 +19,7 @@ export function ProgramList({programs, openSheet}) {
   const isWide = useIsWideLayout();
   const [search, setSearch] = useState('');
   const gap = isWide ? 'lg' : 'md';
-  const memberCount = programs.reduce((total, program) => total + program.memberCount, 0);
+  const memberCount = sumBy(programs, (program) => program.memberCount);
   const missingDirectorCount = programs.filter((program) => program.needsDirector).length;
   const matches = searchItems(programs, search, getSearchText).sort(
     (first, second) => Number(second.needsDirector) - Number(first.needsDirector),

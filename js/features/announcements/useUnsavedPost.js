@@ -5,11 +5,11 @@ import {saveUserValue, selectUserValue} from '../../storage/userValues';
 const TYPED_FIELDS = ['kind', 'title', 'body'];
 
 /** A failed write is ignored: the text is still in the form, which asks before it is discarded. */
-const storeValues = (key, values) => (dispatch) => dispatch(saveUserValue(key, values)).catch(() => {});
+const saveValues = (key, values) => (dispatch) => dispatch(saveUserValue(key, values)).catch(() => {});
 
 /**
- * Keeps the unsaved changes to `post` on the device, and puts them back into `form` after a reload.
- * `clearStoredChanges` forgets them, and `discardChanges` also resets the form.
+ * Keeps the unsaved changes to `post` on the device, and restores them into `form` after a reload.
+ * `clearStoredChanges` deletes them, and `discardChanges` also resets the form.
  */
 export function useUnsavedPost(post, {reset, subscribe}) {
   const dispatch = useDispatch();
@@ -24,14 +24,14 @@ export function useUnsavedPost(post, {reset, subscribe}) {
   }, [reset, restoredValues]);
 
   useEffect(() => {
-    function storeChanges({values}) {
+    function saveChanges({values}) {
       const hasChanges = TYPED_FIELDS.some((field) => values[field] !== post[field]);
-      dispatch(storeValues(key, hasChanges ? {...values} : null));
+      dispatch(saveValues(key, hasChanges ? {...values} : null));
     }
-    return subscribe({formState: {values: true}, callback: storeChanges});
+    return subscribe({formState: {values: true}, callback: saveChanges});
   }, [dispatch, key, post, subscribe]);
 
-  const clearStoredChanges = () => dispatch(storeValues(key, null));
+  const clearStoredChanges = () => dispatch(saveValues(key, null));
 
   function discardChanges() {
     setRestoredValues(null);

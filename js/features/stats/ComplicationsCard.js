@@ -4,6 +4,7 @@ import {Text} from '../../components/content/Text';
 import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
 import {Card} from '../../components/layout/Card';
 import {Badge} from '../../components/status/Badge';
+import {ANY_COMPLICATION} from '../../domain/cases/caseFilter';
 import {formatNumber} from '../../domain/text/formatting';
 import {selectComplications} from '../../sync/figureSelectors';
 import {GroupRow} from './GroupRow';
@@ -23,7 +24,7 @@ export const ComplicationsCard = memo(({onOpenCases}) => {
             count={group.affectedCount}
             total={group.caseCount}
             label={`Complications in ${group.name}: ${group.affectedCount} of ${formatNumber(group.caseCount)}. ${describeKinds(group.kinds)}`}
-            onPress={() => onOpenCases({group: group.key, complicationKey: 'any'})}>
+            onPress={() => onOpenCases({group: group.key, complicationKey: ANY_COMPLICATION})}>
             <Text variant="caption" color="textMuted">
               {describeKinds(group.kinds)}
             </Text>

@@ -26,7 +26,7 @@ function FeedbackCell({record}) {
   return level ? <LevelBars level={level} /> : null;
 }
 
-/** Nearly every case is synced, so that state is plain text, and the others stand out. */
+/** Nearly every case is synced, so that state is plain text, and only the others are highlighted. */
 function SyncCell({record: {syncState}}) {
   if (syncState !== 'synced') {
     return syncState === 'pending' && <SyncStateBadge syncState={syncState} />;

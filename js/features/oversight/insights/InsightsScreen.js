@@ -9,6 +9,7 @@ import {EmptyState} from '../../../components/status/EmptyState';
 import {QueryContent} from '../../../components/status/QueryContent';
 import {SkeletonCard} from '../../../components/status/Skeleton';
 import {ALL_DATES, isSameRange} from '../../../domain/calendar/dateRanges';
+import {omitNullFields} from '../../../domain/collections';
 import {computeInsights, listInsightTotals} from '../../../domain/progress/insights';
 import {countBothRoles} from '../../../domain/progress/logSummary';
 import {listOptions} from '../../../domain/text/labels';
@@ -66,8 +67,7 @@ function InsightsContent({logs, view, range, onChangeRange}) {
 
   function openCases(params) {
     // A null param would be written to the URL as "null".
-    const closedEnds = Object.entries(range).filter(([, date]) => date);
-    openScreen('Fellow', {...params, ...Object.fromEntries(closedEnds)});
+    openScreen('Fellow', omitNullFields({...params, ...range}));
   }
 
   if (countBothRoles(insights.cases) === 0) {

@@ -38,7 +38,7 @@ function UnroutedRequestsCard({requestCount, names, onPress}) {
   );
 }
 
-/** Links to the work that waits for the user. A director's inbox is listed even when it is empty. */
+/** Links to the user's open tasks. A director's inbox is listed even when it is empty. */
 export function TaskShortcuts({tasks}) {
   const {unroutedRequestCount, unroutedNames, facultyAdmissionCount, joinRequestCount, inboxCount} = tasks;
   const openScreen = useOpenScreen();

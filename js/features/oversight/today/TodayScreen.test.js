@@ -29,14 +29,18 @@ test('the days without logging are counted to the program’s date, not the devi
   expect(screen.getByText('17 days')).toBeOnTheScreen();
 });
 
-test('Today says so when everyone is on track', async () => {
+test('Today reports that no fellow is behind pace or has stopped logging', async () => {
   await renderToday([onTrackLog]);
   expect(screen.getByText('Everyone is on track')).toBeOnTheScreen();
 });
 
-test('a program without fellows is asked to invite them', async () => {
+test('a program without fellows shows the empty state', async () => {
   await renderToday([]);
   expect(screen.getByText('No current fellows')).toBeOnTheScreen();
+});
+
+test('the empty state opens Invitations', async () => {
+  await renderToday([]);
   await pressButton('Send invitations');
   expect(screen.getByRole('heading', {name: 'Invitations'})).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import {Field} from '../../../components/forms/Field';
 import {FormField} from '../../../components/forms/FormField';
 import {Banner} from '../../../components/status/Banner';
 import {findNamesake} from '../../../domain/setup/rosterReview';
+import {listNamedOptions} from '../../../domain/text/labels';
 import {usePermission} from '../../../session/usePermission';
 import {NamesakeField} from './NamesakeField';
 
@@ -32,7 +33,7 @@ export function FacultyFields({form: {control, setValue, watch}, email}) {
     if (memberId) {
       setValue('facultyName', attendings.find(({id}) => id === memberId).name, {shouldValidate: true});
     } else if (claim.field.value) {
-      // The server also claims an attending by name, so their name must not outlast the choice.
+      // The server also claims an attending by name, so their name is cleared with the choice.
       setValue('facultyName', '');
     }
     claim.field.onChange(memberId);
@@ -51,7 +52,7 @@ export function FacultyFields({form: {control, setValue, watch}, email}) {
         <Field label="Already listed on Attendings?" hint="Choose them so that their cases carry over.">
           <PillGroup
             label="Already listed on Attendings?"
-            options={[NO_CLAIM_OPTION, ...attendings.map(({id, name}) => ({value: id, label: name}))]}
+            options={[NO_CLAIM_OPTION, ...listNamedOptions(attendings)]}
             value={claim.field.value}
             onChange={claimAttending}
           />

@@ -4,11 +4,11 @@ import {DateField} from '../../../components/forms/DateField';
 import {Field} from '../../../components/forms/Field';
 import {Columns} from '../../../components/layout/Layout';
 import {Banner} from '../../../components/status/Banner';
+import {EARLIEST_DATE} from '../../../domain/calendar/dateRanges';
 import {getToday} from '../../../domain/calendar/dates';
 import {getFellowshipClasses} from '../../../domain/progress/fellowshipClasses';
 import {describeExcludedCases} from '../../../domain/setup/excludedCases';
 
-const EARLIEST_DATE = '1970-01-01';
 const START_RULES = {
   required: 'Choose a start date.',
   validate: (start) => start >= EARLIEST_DATE || 'Check the year.',

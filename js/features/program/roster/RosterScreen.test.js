@@ -40,13 +40,13 @@ test('an address line takes one role for all, with exceptions', async () => {
   expect(listBodies()).toMatchObject([{items: [{role: 'attending'}, {role: 'fellow', fellowshipStart: '2025-07-01'}]}]);
 });
 
-test('a bad line stays, with its number, after the others are sent', async () => {
+test('an invalid line stays, with its number, after the others are sent', async () => {
   await pasteRoster(`${ROWS}\nKim Park\tAttending`);
   await pressButton('Send 2 invitations');
   expect(screen.getByText('Line 3: No email address.')).toBeOnTheScreen();
 });
 
-test('a refusal by the server shows on its row', async () => {
+test('a refusal by the server is shown on its row', async () => {
   const refuseBatch = () => buildErrorResponse(422, {field: 'items.1.email', message: 'Enter a valid email address.'});
   await pasteRoster(ROWS, {[BATCH_ROUTE]: refuseBatch});
   await pressButton('Send 2 invitations');

@@ -5,8 +5,9 @@ import {Text} from '../../../components/content/Text';
 import {Touchable} from '../../../components/controls/Touchable';
 import {Card} from '../../../components/layout/Card';
 import {Row} from '../../../components/layout/Layout';
+import {lowercaseLabel} from '../../../domain/cases/credit';
 import {PROGRAM_BODY} from '../../../domain/operations/requirementKeys';
-import {isScholarly} from '../../../domain/progress/pace';
+import {isActivityOnly} from '../../../domain/progress/pace';
 import {describeCountedRoles} from '../../../domain/progress/requirements';
 import {formatNumber} from '../../../domain/text/formatting';
 import {RADII, SPACING} from '../../../theme/tokens';
@@ -17,12 +18,10 @@ import {RequirementPills} from './RequirementPills';
 /** "Primary vitrectomy", "Primary RD repair" or "Didactics". A name that a director typed keeps its case. */
 function getTitle(progress) {
   const {label, role, body} = progress;
-  if (role === 'any' || isScholarly(progress)) {
+  if (role === 'any' || isActivityOnly(progress)) {
     return label;
   }
-  return body === PROGRAM_BODY
-    ? `${label} as primary`
-    : `Primary ${label.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase())}`;
+  return body === PROGRAM_BODY ? `${label} as primary` : `Primary ${lowercaseLabel(label)}`;
 }
 
 /** The curve of `progress`, one of the requirements of `figures`, with a pill for each. `children` end the card. */
