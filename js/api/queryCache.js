@@ -20,7 +20,7 @@ async function sendQuery({method = 'GET', path, params, body, isAnonymous}, {typ
 }
 
 /** RTK Query keeps the latest data through an error, so a screen could still show what the user may no longer read. */
-const dropRefusedData =
+const removeRefusedData =
   (endpointName) =>
   async (request, {dispatch, queryFulfilled}) => {
     try {
@@ -52,13 +52,13 @@ export const queryCache = createApi({
     readResource: build.query({
       query: (request) => request,
       providesTags: [SERVER_DATA_TAG],
-      onQueryStarted: dropRefusedData('readResource'),
+      onQueryStarted: removeRefusedData('readResource'),
     }),
     readPages: build.infiniteQuery({
       query: ({queryArg, pageParam}) => buildPageRequest(queryArg, pageParam),
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor},
       providesTags: [SERVER_DATA_TAG],
-      onQueryStarted: dropRefusedData('readPages'),
+      onQueryStarted: removeRefusedData('readPages'),
     }),
     writeResource: build.mutation({
       query: (request) => request,

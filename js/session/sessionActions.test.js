@@ -53,11 +53,17 @@ test('a 5xx during the refresh keeps the user signed in', async () => {
   expect(device.select(selectSessionStatus)).toBe('signedIn');
 });
 
+test('an expired refresh token ends the session', async () => {
+  const {device, server} = await startWithPendingCase();
+  refuseSession(server, 'session_expired');
+  await reconnectDevice(device);
+  expect(device.select(selectSessionStatus)).toBe('signedOut');
+});
+
 test('after an expired refresh token, a pending case uploads at the next sign-in', async () => {
   const {device, server, syncStore} = await startWithPendingCase();
   refuseSession(server, 'session_expired');
   await reconnectDevice(device);
-  expect(device.select(selectSessionStatus)).toBe('signedOut');
   await device.signIn();
   expect(listIds(syncStore.listRecords('cases'))).toEqual(['pending', 'synced']);
 });

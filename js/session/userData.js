@@ -47,7 +47,7 @@ export async function removeSyncedData(storage, userId) {
   const storageEntries = await userStorage.readAllEntries();
   const entries = listRecordEntries(storageEntries);
   const cacheKeys = storageEntries.map(([key]) => key).filter((key) => key.startsWith('cache/'));
-  // The pull cursor goes before the records, because a cursor without its records would never download them again.
+  // The pull cursor is removed first, because a cursor without its records would never download them again.
   if (entries.some(({record}) => record.changedFields?.length > 0)) {
     // The epoch of an unsynced edit tells the server whether a backup was restored before the next sign-in.
     await removePullCursor(storage, userId);

@@ -1,7 +1,7 @@
 // The rules that decide what a device keeps when the server sends a record or answers an upload.
 import {isSameValue, pickFields} from '../domain/collections';
 import {COLLECTIONS} from './collections';
-import {acknowledgeVersion, createVersion, requeueVersion, SYNCED} from './versions';
+import {acknowledgeVersion, buildVersion, requeueVersion, SYNCED} from './versions';
 
 /**
  * `record` is the version to keep. `lostValues` holds the unsynced values that it discards, if there are any.
@@ -25,7 +25,7 @@ function mergeEarlierRecord(collection, stored, serverRecord) {
   return {record: fields.length > 0 ? {...stored, ...pickFields(serverRecord, fields)} : stored};
 }
 
-/** The server's version wins. An unsynced change to a field that it has not changed is applied on top of it. */
+/** The server's version is kept. An unsynced change to a field that it has not changed is applied on top of it. */
 function mergeLaterRecord(collection, stored, adopted, laterFields) {
   const isDeletionDifferent = Boolean(stored.deletedAt) !== Boolean(adopted.deletedAt);
   const canReapply = (field) =>
@@ -39,7 +39,7 @@ function mergeLaterRecord(collection, stored, adopted, laterFields) {
     lostFields.push('deletedAt');
   }
   return {
-    record: createVersion(adopted, pickFields(stored, fields.filter(canReapply)), Date.parse(adopted.updatedAt)),
+    record: buildVersion(adopted, pickFields(stored, fields.filter(canReapply)), Date.parse(adopted.updatedAt)),
     lostValues: lostFields.length > 0 ? pickFields(stored, lostFields) : undefined,
   };
 }

@@ -5,7 +5,7 @@ import {selectUserId} from '../state/sessionSlice';
 import {listEntries} from './collections';
 import {selectConflicts, selectFeedbackRequests} from './recordSelectors';
 import {updateStoredRecords} from './recordStorage';
-import {createVersion, retryVersion} from './versions';
+import {buildVersion, retryVersion} from './versions';
 
 const updateAndSync =
   (entries, mergeRecord) =>
@@ -23,7 +23,7 @@ const updateAndSync =
  * An edit needs only the changed fields.
  */
 export const saveRecords = (changesByCollection) =>
-  updateAndSync(listEntries(changesByCollection), (stored, {record}) => createVersion(stored, record, Date.now()));
+  updateAndSync(listEntries(changesByCollection), (stored, {record}) => buildVersion(stored, record, Date.now()));
 
 const buildDismissal = ({id}) => ({id, lostValues: {}, deletedAt: new Date().toISOString()});
 

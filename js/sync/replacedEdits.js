@@ -4,7 +4,7 @@ import {isSameValue, pickFields} from '../domain/collections';
 import {saveUserValue, selectUserValue} from '../storage/userValues';
 import {COLLECTIONS} from './collections';
 import {updateStoredRecords} from './recordStorage';
-import {createVersion} from './versions';
+import {buildVersion} from './versions';
 
 const REPLACED_EDITS_KEY = 'cache/replacedEdits';
 
@@ -26,7 +26,7 @@ export const convertReplacedEdits = (userId) => async (dispatch, getState) => {
   const entries = replacedEntries
     .filter(({collection}) => COLLECTIONS[collection].editableFields.length > 0)
     .map((entry) => ({collection: 'conflicts', record: buildConflict(entry, findCurrent(entry))}));
-  const createConflict = (stored, {record}) => stored ?? createVersion(null, record, Date.now());
-  await dispatch(updateStoredRecords(userId, entries, createConflict));
+  const buildConflictVersion = (stored, {record}) => stored ?? buildVersion(null, record, Date.now());
+  await dispatch(updateStoredRecords(userId, entries, buildConflictVersion));
   await dispatch(saveUserValue(REPLACED_EDITS_KEY, null));
 };

@@ -7,7 +7,7 @@ import {mergePushResult, mergeServerRecord} from './merging';
 import {adoptEpoch, savePageCursor, selectPullState, selectValidCursor} from './pullState';
 import {writeMergedEntries} from './recordStorage';
 import {selectPendingEntries} from './statusSelectors';
-import {buildPushItem, createVersion} from './versions';
+import {buildPushItem, buildVersion} from './versions';
 
 // The item status of a feedback request whose case was refused. It stays pending and uploads with the corrected case.
 const FAILED_DEPENDENCY = 424;
@@ -15,19 +15,19 @@ const FAILED_DEPENDENCY = 424;
 const isRefusal = (error) => error instanceof ApiError && error.status !== 401 && !isTransientError(error);
 
 /** Stores the Merge that `mergeEntry(stored, entry)` returns for each entry, with a conflict for its lost values. */
-const storeServerChanges = (userId, entries, mergeEntry) =>
+const saveServerChanges = (userId, entries, mergeEntry) =>
   writeMergedEntries(userId, entries, (stored, entry) => {
     const {collection} = entry;
     const {record, lostValues} = mergeEntry(stored, entry);
     const writes = [{collection, record}];
     if (lostValues) {
       const conflict = {id: createUuid(), collection, recordId: record.id, lostValues};
-      writes.push({collection: 'conflicts', record: createVersion(null, conflict, Date.now())});
+      writes.push({collection: 'conflicts', record: buildVersion(null, conflict, Date.now())});
     }
     return writes;
   });
 
-/** Feedback requests go oldest first, so that a withdrawal is in no later batch than the next request for its case. */
+/** Feedback requests upload oldest first, so a withdrawal is in no later batch than the next request for its case. */
 function selectUploadQueue(state) {
   const {feedbackRequests = [], ...otherRecords} = groupEntries(selectPendingEntries(state));
   return listEntries({...otherRecords, feedbackRequests: feedbackRequests.reverse()});
@@ -58,7 +58,7 @@ const uploadBatch =
 function mergePushedEntry(state, stored, {collection, record}, result) {
   if (result.status === FAILED_DEPENDENCY) {
     const deletedAt = state.records.cases.find(({id}) => id === record.caseId)?.deletedAt;
-    return {record: deletedAt ? createVersion(stored, {deletedAt}, Date.now()) : stored};
+    return {record: deletedAt ? buildVersion(stored, {deletedAt}, Date.now()) : stored};
   }
   return mergePushResult(collection, stored, record, result);
 }
@@ -77,7 +77,7 @@ export const pushRecords =
       const results = indexById(response.results);
       const answeredEntries = batch.filter(({record}) => results.has(record.id));
       const mergeResult = (stored, entry) => mergePushedEntry(getState(), stored, entry, results.get(entry.record.id));
-      await dispatch(storeServerChanges(userId, answeredEntries, mergeResult));
+      await dispatch(saveServerChanges(userId, answeredEntries, mergeResult));
     }
   };
 
@@ -103,7 +103,7 @@ export const pullRecords = (userId) => async (dispatch) => {
       continue;
     }
     // The page is stored before its cursor, so an interruption repeats a page and never skips one.
-    await dispatch(storeServerChanges(userId, listEntries(page), mergePulledEntry));
+    await dispatch(saveServerChanges(userId, listEntries(page), mergePulledEntry));
     await dispatch(savePageCursor(page));
     hasMore = page.hasMore;
   }

@@ -24,7 +24,7 @@ export const selectRefusedEntries = createSelector([selectUnsyncedEntries], (ent
 /** Whether this device has downloaded the whole log at least once since sign-in. */
 export const selectIsLogComplete = (state) => selectUserValue(state, PULL_STATE_KEY)?.isComplete ?? false;
 
-/** Whether the first download is still under way, so that figures would be too low. */
+/** Whether the first download is still in progress, so that figures would be too low. */
 export const selectIsLogLoading = (state) =>
   !selectIsLogComplete(state) && selectIsOnline(state) && selectSyncProgress(state).failureMessage === null;
 

@@ -47,7 +47,7 @@ test('pending cases upload after a restart', async () => {
   expect(syncStore.listRecords('cases')).toHaveLength(2);
 });
 
-test('an edit wins over a version that was saved with a clock one year ahead', async () => {
+test('an edit replaces a version that was saved with a clock one year ahead', async () => {
   const {device, syncStore} = await startSignedInDevice();
   jest.setSystemTime(new Date('2028-01-14T12:00:00.000Z'));
   await saveCases(device, buildCase({id: 'case-1'}));

@@ -12,12 +12,12 @@ import {COLLECTIONS} from './collections';
  * @property {?string} [pullCursor] Set when `changedFields` becomes null, because pulls then stop merging into it.
  */
 
-export const PENDING = {syncState: 'pending', syncError: null};
+const PENDING = {syncState: 'pending', syncError: null};
 export const SYNCED = {syncState: 'synced', syncError: null};
 
 const EMPTY_EDIT = {changedFields: [], priorValues: {}, changedAt: {}};
 
-/** Returns a timestamp that is later than that of `stored`, if there is one, whatever the clock says. */
+/** Returns a timestamp that is later than that of `stored`, if there is one, regardless of the clock. */
 export function getNextUpdatedAt(stored, now) {
   return new Date(stored ? Math.max(now, Date.parse(stored.updatedAt) + 1) : now).toISOString();
 }
@@ -31,7 +31,7 @@ export function retryVersion(stored) {
  * Returns `stored` with `changes` as a later, pending version.
  * `stored` is null for a new record. Changes that equal the stored values create no version.
  */
-export function createVersion(stored, changes, now) {
+export function buildVersion(stored, changes, now) {
   if (!stored) {
     return {deletedAt: null, ...changes, updatedAt: getNextUpdatedAt(null, now), ...PENDING, ...EMPTY_EDIT};
   }

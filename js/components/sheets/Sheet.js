@@ -15,7 +15,7 @@ import {ToastOutlet} from '../status/Toast';
 import {useSheetMotion} from './useSheetMotion';
 
 const SHEET_RADIUS = 28;
-// The margin above a sheet holds a one-line toast, so the sheet does not move when a toast comes or goes.
+// The margin above a sheet holds a one-line toast, so the sheet does not move when a toast appears or closes.
 const TOAST_AREA_HEIGHT = 60;
 
 function SheetFrame({title, header, footer, isTall = false, onDismiss, children}) {

@@ -4,7 +4,7 @@ import {addDays, isCalendarDate, parseDate, toCalendarDate} from './dates';
 
 export const ALL_DATES = {from: null, to: null};
 
-const EARLIEST_DATE = '1970-01-01';
+export const EARLIEST_DATE = '1970-01-01';
 
 /** An academic year starts on July 1. */
 export function getAcademicYearStart(date) {

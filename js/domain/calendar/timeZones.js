@@ -1,4 +1,4 @@
-/** The time zones that a picker offers before a search, with the names that people know them by. */
+/** The time zones that a picker offers before a search, with their common names. */
 export const COMMON_TIME_ZONE_LABELS = {
   'America/New_York': 'Eastern Time',
   'America/Chicago': 'Central Time',

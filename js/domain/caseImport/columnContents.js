@@ -12,14 +12,14 @@ const TREATMENT_TERMS = ['injection', 'steroid_implant', 'laser', 'prp', 'retino
 const MIN_NUMBERED_ROW_COUNT = 3;
 
 // "IOL" can also be the eye's lens status.
-const isStepTerm = (term) => term in SURGICAL_TERMS && term !== 'iol';
+export const isStepTerm = (term) => term in SURGICAL_TERMS && term !== 'iol';
 
 function hasOnlyTerms(text, isAccepted) {
   const {terms, unknownTerms} = readTerms(text.slice(0, MAX_TEXT_LENGTH));
   return terms.length > 0 && unknownTerms.length === 0 && terms.every(isAccepted);
 }
 
-const namesActivity = (text) =>
+const isActivityName = (text) =>
   Boolean(findActivityType(text)?.isExact) || hasOnlyTerms(text, (term) => TREATMENT_TERMS.includes(term));
 
 /** Returns the filled cells of the column `index` in the first rows. */
@@ -40,12 +40,13 @@ function isMostly(table, index, isAccepted) {
 /** Returns whether `header` names a step, so that its cells say whether or how that step was done. */
 export const isStepHeader = (header) => hasOnlyTerms(getChoiceName(header), isStepTerm);
 
-export const holdsSteps = (table, index) => isMostly(table, index, (text) => hasOnlyTerms(text, isStepTerm));
+export const isStepColumn = (table, index) => isMostly(table, index, (text) => hasOnlyTerms(text, isStepTerm));
 
-export const holdsRoles = (table, index) => isMostly(table, index, (text) => matchRole(text).confidence === 'certain');
+export const isRoleColumn = (table, index) =>
+  isMostly(table, index, (text) => matchRole(text).confidence === 'certain');
 
 /** A column such as "Count" or "#" can also number the rows: 1, 2, 3. */
-export function numbersRows(table, index) {
+export function isRowNumberColumn(table, index) {
   const numbers = listSampleCells(table, index)
     .slice(0, MIN_NUMBERED_ROW_COUNT + 1)
     .map(Number);
@@ -53,20 +54,20 @@ export function numbersRows(table, index) {
 }
 
 /** Returns whether the column `index` has numbers above 1, and only beside activities in the column `procedureIndex`. */
-export function countsActivities({rows}, index, procedureIndex) {
+export function isActivityCountColumn({rows}, index, procedureIndex) {
   const countedRows = rows.filter(({cells}) => Number(cells[index]) > 1).slice(0, SAMPLE_ROW_COUNT);
-  return countedRows.length > 0 && countedRows.every(({cells}) => namesActivity(cleanCell(cells[procedureIndex])));
+  return countedRows.length > 0 && countedRows.every(({cells}) => isActivityName(cleanCell(cells[procedureIndex])));
 }
 
 /** Returns those of `indexes` that count one activity or operation each, in a sheet that has a row for each day. */
 export function listTallyIndexes(table, indexes) {
   const getName = (index) => splitTallyHeader(table.headers[index]).procedure;
-  const operationIndexes = indexes.filter((index) => !namesActivity(getName(index)) && isStepHeader(getName(index)));
+  const operationIndexes = indexes.filter((index) => !isActivityName(getName(index)) && isStepHeader(getName(index)));
   // With no number above 1, these columns are check marks for the steps of one operation.
   const countsOperations = operationIndexes.some((index) =>
     listSampleCells(table, index).some((text) => Number(text) > 1),
   );
   return operationIndexes.length === 0 || countsOperations
-    ? indexes.filter((index) => namesActivity(getName(index)) || operationIndexes.includes(index))
+    ? indexes.filter((index) => isActivityName(getName(index)) || operationIndexes.includes(index))
     : [];
 }

@@ -1,4 +1,11 @@
-import {countsActivities, holdsRoles, holdsSteps, isStepHeader, listTallyIndexes, numbersRows} from './columnContents';
+import {
+  isActivityCountColumn,
+  isRoleColumn,
+  isStepColumn,
+  isStepHeader,
+  listTallyIndexes,
+  isRowNumberColumn,
+} from './columnContents';
 import {COLUMNS, EXPORT_ONLY_COLUMNS} from './columns';
 import {listWords} from './textKeys';
 
@@ -88,10 +95,10 @@ export function mapColumns(table) {
       keyword?.test(phrases[index]) && !OTHER_SUBJECT.test(phrases[index]) && !isStepHeader(headers[index]);
     mapping[column] ??= listFreeIndexes().find(hasKeyword) ?? findByName(vagueHeaders, listFreeIndexes()) ?? null;
   }
-  mapping.role ??= listFreeIndexes().find((index) => holdsRoles(table, index)) ?? null;
+  mapping.role ??= listFreeIndexes().find((index) => isRoleColumn(table, index)) ?? null;
   mapping.count ??=
     listFreeIndexes().find(
-      (index) => POSSIBLE_COUNT_HEADER.test(keys[index]) && countsActivities(table, index, mapping.procedure),
+      (index) => POSSIBLE_COUNT_HEADER.test(keys[index]) && isActivityCountColumn(table, index, mapping.procedure),
     ) ?? null;
   mapping.otherDiagnoses = listFreeIndexes().filter((index) => DIAGNOSIS_HEADER.test(keys[index]));
   const isTallySheet = [mapping.procedure, mapping.cpt, mapping.role, mapping.diagnosis].every(
@@ -102,13 +109,13 @@ export function mapColumns(table) {
     (index) =>
       STEPS_HEADER.test(keys[index]) ||
       isStepHeader(headers[index]) ||
-      (POSSIBLE_STEPS_HEADER.test(keys[index]) && holdsSteps(table, index)),
+      (POSSIBLE_STEPS_HEADER.test(keys[index]) && isStepColumn(table, index)),
   );
-  return numbersRows(table, mapping.count) ? {...mapping, count: null} : mapping;
+  return isRowNumberColumn(table, mapping.count) ? {...mapping, count: null} : mapping;
 }
 
 /** Returns the indexes of the unmapped columns that name procedures. Only the user knows if they were done in the case. */
 export function listUnmappedStepIndexes(table, mapping) {
   const mappedIndexes = listMappedIndexes(mapping);
-  return [...table.headers.keys()].filter((index) => !mappedIndexes.includes(index) && holdsSteps(table, index));
+  return [...table.headers.keys()].filter((index) => !mappedIndexes.includes(index) && isStepColumn(table, index));
 }

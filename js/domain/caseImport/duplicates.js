@@ -14,7 +14,7 @@ import {getTextKey} from './textKeys';
  * @typedef {{count: number, isExact: boolean, record?: object}} Duplicate
  */
 
-// No real day has as many cases. The limit keeps the time linear if a whole file has one date.
+// More than the cases of any real day. The limit keeps the time linear if a whole file has one date.
 const MAX_COMPARISON_COUNT = 200;
 
 const isUnsetOrEqual = (first, second) => !first || !second || first === second;

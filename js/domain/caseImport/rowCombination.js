@@ -1,8 +1,8 @@
 // Some logs have a row for each CPT number or step. The rows of one operation become one row.
-import {groupItems, memoizeByArgument} from '../collections';
+import {groupItems, memoizeByArgument, sumBy} from '../collections';
 import {readTerms} from '../operations/readTerms';
-import {SURGICAL_TERMS} from '../operations/vocabulary/surgicalTerms';
 import {getOperationText, isPlaceholder} from './cells';
+import {isStepTerm} from './columnContents';
 import {findRowError, parseCount} from './rowErrors';
 
 // Rows that differ in one of these are different cases. In particular, an assisted part earns no primary credit.
@@ -75,7 +75,7 @@ function createRowReader() {
   return function readRow({cells}) {
     const wording = getReading(getOperationText(cells));
     const {terms: allTerms, eye: codeEye} = cells.cpt ? getReading(cells.cpt) : wording;
-    const terms = [...new Set(allTerms)].filter((term) => term in SURGICAL_TERMS && term !== 'iol');
+    const terms = [...new Set(allTerms)].filter(isStepTerm);
     const isSingle = cells.cpt
       ? cells.cpt.match(/\d{5}/g)?.length === 1
       : terms.length === 1 || !/[/+,;&]/.test(getOperationText(cells));
@@ -114,7 +114,7 @@ export function combineRows(rows, {combinesRows = true, separateRowNumbers = []}
   if (proposedSets.length === 0) {
     return {rows: combinedRows, questions: []};
   }
-  const countJoinedRows = (sets) => sets.reduce((sum, rowSet) => sum + rowSet.length - 1, 0);
+  const countJoinedRows = (sets) => sumBy(sets, (rowSet) => rowSet.length - 1);
   const separateCount = rows.length - countJoinedRows(identifiedSets);
   const question = {
     key: 'combinesRows',

@@ -1,4 +1,4 @@
-// Gives each row its calendar date. What the cells alone do not settle becomes a question.
+// Gives each row its calendar date. An ambiguous date becomes a question.
 import {isCalendarDate} from '../calendar/dates';
 import {getDateBounds} from '../cases/caseValidation';
 import {memoizeByArgument} from '../collections';

@@ -66,7 +66,7 @@ export function createRowChecker({choices, rowEdits, dropsInvalidNotes}, {fellow
   );
 
   function listErrors(row, {values, options, activity}) {
-    // A row without a date is often a heading or a total, so its other empty cells are not worth a message.
+    // A row without a date is often a heading or a total, so its other empty cells get no error message.
     if (!values.surgeryDate) {
       return [['surgeryDate', describeMissingDate(row)]];
     }

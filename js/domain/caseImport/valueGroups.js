@@ -40,7 +40,7 @@ const FIELD_MATCHERS = {
 };
 const FIELDS = Object.keys(FIELD_MATCHERS);
 
-/** A row that cannot be imported as it is, such as a note or a total, raises no question. An activity raises few. */
+/** An invalid row, such as a note or a total, raises no question. An activity has fewer fields. */
 function listAskedFields(row, groups, {hasDateColumn}) {
   if (findRowError(row) || (hasDateColumn && !row.date)) {
     return [];
@@ -77,7 +77,10 @@ export function createValueGrouper(context) {
     const {getText, getInputKey = getText} = FIELD_MATCHERS[field];
     const matches = matchesByField[field];
     const inputKey = getInputKey(cells);
-    return matches.get(inputKey) ?? matches.set(inputKey, matchCells(field, cells)).get(inputKey);
+    if (!matches.has(inputKey)) {
+      matches.set(inputKey, matchCells(field, cells));
+    }
+    return matches.get(inputKey);
   }
 
   function addRow(row) {

@@ -1,10 +1,10 @@
 // What an operation counts toward, in the words of the fellow's program.
 import {getRequirementKeys} from '../operations/requirementKeys';
-
-const ACTIVITY_ONLY_KEYS = ['diagnostic', 'didactic', 'conference', 'presentation', 'publication'];
+import {isActivityOnly} from '../progress/pace';
 
 /** Returns the `requirements` that a case can count toward. */
-export const listCaseRequirements = (requirements) => requirements.filter(({key}) => !ACTIVITY_ONLY_KEYS.includes(key));
+export const listCaseRequirements = (requirements) =>
+  requirements.filter((requirement) => !isActivityOnly(requirement));
 
 /** Returns the `requirements` that an operation earns credit for, if its role is accepted. */
 export function listCreditedRequirements(requirements, procedure, stepKeys) {
@@ -12,8 +12,17 @@ export function listCreditedRequirements(requirements, procedure, stepKeys) {
   return requirements.filter(({key}) => keys.includes(key));
 }
 
-/** "vitrectomy, scleral buckle, and RD repair". An abbreviation keeps its capitals. */
+/** Returns `label` for the middle of a sentence. An abbreviation keeps its capitals. */
+export const lowercaseLabel = (label) => label.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase());
+
+/** "vitrectomy, scleral buckle, and RD repair". */
 export function joinRequirementLabels(requirements) {
-  const labels = requirements.map(({label}) => label.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase()));
+  const labels = requirements.map(({label}) => lowercaseLabel(label));
   return [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(labels.length > 2 ? ', and ' : ' and ');
+}
+
+/** "Counts toward vitrectomy and RD repair". */
+export function describeCredit(requirements, procedure, stepKeys) {
+  const labels = joinRequirementLabels(listCreditedRequirements(requirements, procedure, stepKeys));
+  return `Counts toward ${labels || 'your total only'}`;
 }

@@ -80,7 +80,7 @@ export function searchOperations(query, {procedures, diagnosis, caseCounts}) {
   const relatedOperations = operations.length > 0 ? listRelatedOperations(operations[0], procedures) : [];
   return {
     operations: removeDuplicates([...operations, ...relatedOperations], getOperationKey),
-    // A completion is a guess, which must not choose the eye.
+    // A completion is uncertain, so it must not set the eye.
     eye: isIncomplete ? parseText(query).eye : eye,
     // A name that contains every word of `query` accounts for all of them.
     unknownTerms: matches.length > 0 ? [] : unknownTerms,

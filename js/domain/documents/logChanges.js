@@ -3,11 +3,12 @@ import {getActivityName} from '../activities/activities';
 import {indexById} from '../collections';
 import {formatCredits} from '../operations/creditLabels';
 import {describeOperation, sortStepKeys, STEP_LABELS} from '../operations/steps';
-import {formatCount, formatDate, joinDetails} from '../text/formatting';
+import {formatDate, joinDetails} from '../text/formatting';
 import {CASE_ROLE_LABELS, LASER_TYPE_LABELS} from '../text/labels';
+import {formatRecordCounts} from '../text/recordCounts';
 import {listJoinedCases} from './logRecords';
 
-const describeCase = (record) => ({
+const buildCaseRow = (record) => ({
   id: record.id,
   date: record.surgeryDate,
   title: describeOperation(record.procedure, record.stepKeys),
@@ -26,7 +27,7 @@ const describeCase = (record) => ({
   },
 });
 
-const describeActivity = ({id, date, type, title, venue, laserType}) => ({
+const buildActivityRow = ({id, date, type, title, venue, laserType}) => ({
   id,
   date,
   title: getActivityName(type),
@@ -66,8 +67,8 @@ function pairVersions(signedRows, currentRows) {
  * @param {import('../../api/types').Schemas['LogChanges']} changes
  */
 export const listChanges = ({signed, current}) => [
-  ...pairVersions(listJoinedCases(signed).map(describeCase), listJoinedCases(current).map(describeCase)),
-  ...pairVersions(signed.activities.map(describeActivity), current.activities.map(describeActivity)),
+  ...pairVersions(listJoinedCases(signed).map(buildCaseRow), listJoinedCases(current).map(buildCaseRow)),
+  ...pairVersions(signed.activities.map(buildActivityRow), current.activities.map(buildActivityRow)),
 ];
 
 /** "2 cases and 1 activity", or '' if nothing changed. */
@@ -75,10 +76,5 @@ export function formatChangeCounts({signed, current}) {
   const countRecords = (collection) => indexById([...signed[collection], ...current[collection]]).size;
   const caseCount = countRecords('cases');
   const activityCount = countRecords('activities');
-  return [
-    caseCount > 0 && formatCount(caseCount, 'case'),
-    activityCount > 0 && formatCount(activityCount, 'activity', 'activities'),
-  ]
-    .filter(Boolean)
-    .join(' and ');
+  return caseCount + activityCount > 0 ? formatRecordCounts({caseCount, activityCount}) : '';
 }

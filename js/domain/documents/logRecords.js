@@ -6,7 +6,7 @@ import {getFullProcedureName} from './fullNames';
 
 /** @typedef {import('../../api/types').Schemas['LogRecords']} LogRecords */
 
-const CASE_FIELDS = ['id', 'surgeryDate', 'procedureId', 'stepKeys', 'role', 'locationId', 'attendingName'];
+const DOCUMENT_CASE_FIELDS = ['id', 'surgeryDate', 'procedureId', 'stepKeys', 'role', 'locationId', 'attendingName'];
 const ACTIVITY_FIELDS = ['id', 'date', 'type', 'laserType'];
 const SCHOLARLY_FIELDS = [...ACTIVITY_FIELDS, 'title', 'venue'];
 
@@ -17,7 +17,7 @@ const SCHOLARLY_FIELDS = [...ACTIVITY_FIELDS, 'title', 'venue'];
  */
 export function buildLogRecords({cases, activities}, getProcedure, locations) {
   return {
-    cases: cases.map((record) => pickFields(record, CASE_FIELDS)),
+    cases: cases.map((record) => pickFields(record, DOCUMENT_CASE_FIELDS)),
     activities: activities.map((record) =>
       pickFields(record, isScholarly(record) ? SCHOLARLY_FIELDS : ACTIVITY_FIELDS),
     ),

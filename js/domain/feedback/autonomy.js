@@ -1,5 +1,5 @@
 // Figures from Zwisch levels. Levels are ordinal and depend on the operation, so they are never averaged.
-import {groupItems} from '../collections';
+import {groupItems, sumBy} from '../collections';
 import {formatCount, joinDetails} from '../text/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../text/labels';
 
@@ -32,7 +32,7 @@ export const describeRatings = (ratings) =>
   joinDetails(formatCount(ratings.length, 'answer'), `Latest: ${ZWISCH_LEVEL_LABELS[ratings.at(-1).zwischLevel]}`);
 
 /** Each of `answers` is one answer, or `count` answers that the server grouped. */
-export const countAnswers = (answers) => answers.reduce((sum, {count = 1}) => sum + count, 0);
+export const countAnswers = (answers) => sumBy(answers, ({count = 1}) => count);
 
 /** Returns the number of `answers` at each level, in ascending order of autonomy. */
 export function countByLevel(answers) {
@@ -43,5 +43,5 @@ export function countByLevel(answers) {
 }
 
 /** Returns the answered share as a percentage, rounded down so that 100 means that nothing is waiting. */
-export const computeResponsePercent = ({answeredCount, pendingCount}) =>
+export const getResponsePercent = ({answeredCount, pendingCount}) =>
   Math.floor((100 * answeredCount) / (answeredCount + pendingCount));

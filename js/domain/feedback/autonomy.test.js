@@ -1,4 +1,4 @@
-import {computeResponsePercent, countByLevel, describeRatings, groupRatings} from './autonomy';
+import {getResponsePercent, countByLevel, describeRatings, groupRatings} from './autonomy';
 
 const RATINGS = [
   {group: 'injection', surgeryDate: '2027-01-04', zwischLevel: 'supervision_only'},
@@ -28,5 +28,5 @@ test('the distribution has every level, even one without answers', () => {
 });
 
 test('a response rate is below 100 while any request is waiting', () => {
-  expect(computeResponsePercent({answeredCount: 999, pendingCount: 1})).toBe(99);
+  expect(getResponsePercent({answeredCount: 999, pendingCount: 1})).toBe(99);
 });

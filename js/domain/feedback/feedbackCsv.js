@@ -1,6 +1,6 @@
 import {buildCsv} from '../cases/caseCsv';
+import {formatFieldValue} from '../cases/caseFields';
 import {GROUP_LABELS} from '../operations/groups';
-import {sortStepKeys, STEP_LABELS} from '../operations/steps';
 import {DELETED_AUTHOR_NAME} from '../text/attendingNames';
 import {CASE_ROLE_LABELS, EYE_LABELS, ZWISCH_LEVEL_LABELS} from '../text/labels';
 import {describeDelivery, isAnswered} from './requests';
@@ -18,10 +18,7 @@ const COLUMNS = {
   Attending: (request) => request.attendingName ?? (isAnswered(request) ? DELETED_AUTHOR_NAME : ''),
   Group: (request) => GROUP_LABELS[request.procedure.group],
   Procedure: (request) => request.procedure.name,
-  Steps: (request) =>
-    sortStepKeys(request.stepKeys)
-      .map((key) => STEP_LABELS[key])
-      .join('; '),
+  Steps: (request) => formatFieldValue('stepKeys', request.stepKeys),
   Eye: (request) => EYE_LABELS[request.eye],
   Role: (request) => CASE_ROLE_LABELS[request.role],
   Status: describeStatus,

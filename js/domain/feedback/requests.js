@@ -6,7 +6,7 @@ import {CASE_ROLE_LABELS, EYE_LABELS} from '../text/labels';
 export const isAnswered = (request) => request.status === 'answered';
 export const isOpen = (request) => request.status === 'pending' || request.status === 'unrouted';
 
-/** Says how far an open request has come. */
+/** Returns the delivery state of an open request, as text for users. */
 export function describeDelivery({status, emailedAt}) {
   if (status === 'unrouted') {
     return 'Waiting for the director';
@@ -18,9 +18,9 @@ export function describeDelivery({status, emailedAt}) {
 export const describeRequestedOperation = ({procedure, stepKeys, eye, role}) =>
   joinDetails(describeOperation(procedure, stepKeys), EYE_LABELS[eye], CASE_ROLE_LABELS[role]);
 
-const getOperationKey = ({procedure, stepKeys, eye, role, surgeryDate}) =>
+const getRatedFieldsKey = ({procedure, stepKeys, eye, role, surgeryDate}) =>
   [procedure.name, sortStepKeys(stepKeys), eye, role, surgeryDate].join('|');
 
 /** Whether `operation` was edited after an answer rated it as `ratedOperation`. */
 export const hasChangedSinceRating = (operation, ratedOperation) =>
-  Boolean(ratedOperation) && getOperationKey(operation) !== getOperationKey(ratedOperation);
+  Boolean(ratedOperation) && getRatedFieldsKey(operation) !== getRatedFieldsKey(ratedOperation);

@@ -3,7 +3,7 @@ import {moveBubble, resolveWallContact} from './bubblePhysics';
 import {
   advanceClock,
   convertToTicks,
-  createBaseState,
+  buildBaseState,
   extendStreak,
   MAX_COMBO,
   recordEvent,
@@ -140,7 +140,7 @@ export const bubbleTamponade = {
 
   createState(seed) {
     return spawnBreak({
-      ...createBaseState(seed, DURATION_TICKS),
+      ...buildBaseState(seed, DURATION_TICKS),
       bubble: {x: 0, y: 70, radius: BUBBLE_RADIUS.start, velocity: ORIGIN},
       dragOrigin: null,
       radiusLoss: 0,

@@ -2,7 +2,7 @@
 import {
   advanceClock,
   convertToTicks,
-  createBaseState,
+  buildBaseState,
   extendStreak,
   MAX_COMBO,
   recordEvent,
@@ -52,7 +52,7 @@ const getProgress = (state) => state.tick / DURATION_TICKS;
 
 export const isImmune = (state) => state.tick < state.immunityEndTick;
 
-function createGap(id, x, centerY, progress) {
+function buildGap(id, x, centerY, progress) {
   const height = interpolate(GAP_HEIGHT, progress);
   return {id, x, y: centerY, centerY, height, isPassed: false, isTouched: false};
 }
@@ -65,7 +65,7 @@ function spawnGap(state) {
   }
   const {values, nextSeed} = generateRandomValues(state.seed, 2);
   const centerY = interpolate({start: -MAX_GAP_Y, end: MAX_GAP_Y}, values[0]);
-  const gap = createGap(lastGap.id + 1, lastGap.x + GAP_SPACING, centerY, getProgress(state));
+  const gap = buildGap(lastGap.id + 1, lastGap.x + GAP_SPACING, centerY, getProgress(state));
   const asteroid = {
     id: gap.id,
     x: gap.x - GAP_SPACING / 2,
@@ -159,11 +159,11 @@ export const floaterFlap = {
 
   createState(seed) {
     return {
-      ...createBaseState(seed, DURATION_TICKS),
+      ...buildBaseState(seed, DURATION_TICKS),
       floater: {x: FLOATER_X, y: 0, velocity: 0},
       isHovering: true,
       immunityEndTick: 0,
-      gaps: [createGap(0, FIRST_GAP_X, 0, 0)],
+      gaps: [buildGap(0, FIRST_GAP_X, 0, 0)],
       asteroids: [],
       clearedCount: 0,
       asteroidCount: 0,

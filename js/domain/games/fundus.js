@@ -30,7 +30,7 @@ function getBezierPoint(controlPoints, fraction) {
 }
 
 /** Returns a vessel whose `points`, each `{x, y, width}`, wind along a Bézier curve and taper to its end. */
-function createVessel(type, startWidth, controlPoints) {
+function buildVessel(type, startWidth, controlPoints) {
   const [start, , , end] = controlPoints;
   const segmentCount = Math.ceil(getDistance(start, end) / SEGMENT_LENGTH);
   const normalAngle = getAngle(start, end) + 90;
@@ -44,11 +44,11 @@ function createVessel(type, startWidth, controlPoints) {
 }
 
 /** Returns a vessel that leaves `parent` at `fraction` of its length, with `widthRatio` of its width there. */
-export function createBranch(parent, [fraction, turnAngle, length], widthRatio) {
+export function buildBranch(parent, [fraction, turnAngle, length], widthRatio) {
   const index = Math.floor(fraction * (parent.points.length - 1));
   const start = parent.points[index];
   const heading = getAngle(start, parent.points[index + 1]);
-  return createVessel(parent.type, start.width * widthRatio, [
+  return buildVessel(parent.type, start.width * widthRatio, [
     start,
     getPolarPoint(start, heading + turnAngle * 0.7, length / 3),
     getPolarPoint(start, heading + turnAngle * 1.1, (length * 2) / 3),
@@ -57,8 +57,8 @@ export function createBranch(parent, [fraction, turnAngle, length], widthRatio) 
 }
 
 export const VESSELS = TRUNKS.flatMap(({type, width, curve, branches}) => {
-  const trunk = createVessel(type, width, [DISC, ...curve.map(([x, y]) => ({x, y}))]);
-  return [trunk, ...branches.map((branch) => createBranch(trunk, branch, 0.8))];
+  const trunk = buildVessel(type, width, [DISC, ...curve.map(([x, y]) => ({x, y}))]);
+  return [trunk, ...branches.map((branch) => buildBranch(trunk, branch, 0.8))];
 });
 
 const VESSEL_SEGMENTS = VESSELS.flatMap(({points}) =>

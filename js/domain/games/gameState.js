@@ -7,7 +7,7 @@ export const convertToTicks = (seconds) => Math.round(seconds * TICKS_PER_SECOND
 
 export const EFFECT_TICKS = convertToTicks(0.9);
 
-export function createBaseState(seed, durationTicks) {
+export function buildBaseState(seed, durationTicks) {
   return {
     seed,
     tick: 0,

@@ -3,7 +3,7 @@ import {findStructure} from './fundus';
 import {
   advanceClock,
   convertToTicks,
-  createBaseState,
+  buildBaseState,
   extendStreak,
   MAX_COMBO,
   recordEvent,
@@ -142,7 +142,7 @@ export const laserTear = {
 
   createState(seed) {
     return openTear({
-      ...createBaseState(seed, DURATION_TICKS),
+      ...buildBaseState(seed, DURATION_TICKS),
       closedTear: null,
       beamPoint: null,
       nextShotTick: 0,

@@ -1,5 +1,5 @@
 // Chooses among the vitrectomies. Each rule returns `{names, isCertain}`, best name first, or undefined if it does not
-// apply. `has(...terms)` tests the operation's wording, and `finds(...terms)` tests that and the diagnosis.
+// apply. `hasTerm(...terms)` tests the operation's wording, and `mentionsTerm(...terms)` tests that and the diagnosis.
 
 const TAMPONADES = ['gas', 'sf6', 'c3f8', 'silicone_oil'];
 const COMPLEX_FINDINGS = ['pvr', 'traction_detachment', 'giant_tear'];
@@ -15,120 +15,121 @@ const OTHER_INDICATIONS = [
 export const DETACHMENT_FINDINGS = ['detachment', ...COMPLEX_FINDINGS];
 export const LASER_TERMS = ['endolaser', 'laser', 'prp', 'focal', 'retinopexy', 'barrier'];
 
-export const choose = (names, isCertain = true) => ({names, isCertain});
+export const buildChoice = (names, isCertain = true) => ({names, isCertain});
 
-function chooseDetachmentRepair({has, finds, hasFinding}) {
-  const [simple, complex] = has('scleral_buckle')
+function chooseDetachmentRepair({hasTerm, mentionsTerm, hasFinding}) {
+  const [simple, complex] = hasTerm('scleral_buckle')
     ? ['PPV + SB', 'Complex RD repair + SB']
     : ['PPV for RD', 'Complex RD repair'];
-  const hasDissection = has('membrane_peel', 'retinectomy');
-  const hasPeel = hasDissection || has('peel', 'erm_peel', 'ilm_peel');
+  const hasDissection = hasTerm('membrane_peel', 'retinectomy');
+  const hasPeel = hasDissection || hasTerm('peel', 'erm_peel', 'ilm_peel');
 
-  if (!finds(...DETACHMENT_FINDINGS)) {
-    if (has('retinectomy') || (hasDissection && !hasFinding)) {
-      return choose([complex, simple], false);
+  if (!mentionsTerm(...DETACHMENT_FINDINGS)) {
+    if (hasTerm('retinectomy') || (hasDissection && !hasFinding)) {
+      return buildChoice([complex, simple], false);
     }
-    if (has('scleral_buckle')) {
-      return has('peel', 'membrane_peel')
-        ? choose([complex, simple], false)
-        : choose([simple], !hasFinding && !has('oil_removal'));
+    if (hasTerm('scleral_buckle')) {
+      return hasTerm('peel', 'membrane_peel')
+        ? buildChoice([complex, simple], false)
+        : buildChoice([simple], !hasFinding && !hasTerm('oil_removal'));
     }
     return undefined;
   }
   // The diagnosis of an oil removal is often the detachment that the oil was placed for.
-  if (has('oil_removal') && !has('repair', 'retinectomy', 'scleral_buckle', ...TAMPONADES)) {
+  if (hasTerm('oil_removal') && !hasTerm('repair', 'retinectomy', 'scleral_buckle', ...TAMPONADES)) {
     return undefined;
   }
-  if (has('complex') || (has('repair') && has('pvr', 'traction_detachment'))) {
-    return choose([complex]);
+  if (hasTerm('complex') || (hasTerm('repair') && hasTerm('pvr', 'traction_detachment'))) {
+    return buildChoice([complex]);
   }
-  if (finds('complex', ...COMPLEX_FINDINGS)) {
+  if (mentionsTerm('complex', ...COMPLEX_FINDINGS)) {
     return hasPeel
-      ? choose([complex])
-      : choose(finds('traction_detachment') ? [complex, simple] : [simple, complex], false);
+      ? buildChoice([complex])
+      : buildChoice(mentionsTerm('traction_detachment') ? [complex, simple] : [simple, complex], false);
   }
   if (hasDissection) {
-    return choose([complex, simple], has('retinectomy') && has('peel', 'membrane_peel'));
+    return buildChoice([complex, simple], hasTerm('retinectomy') && hasTerm('peel', 'membrane_peel'));
   }
   // "Removal of oil and buckle" places no buckle.
-  const mayBeRemoval = has('oil_removal') && !has('repair', ...TAMPONADES);
+  const mayBeRemoval = hasTerm('oil_removal') && !hasTerm('repair', ...TAMPONADES);
   // Beside another indication, and with no step of a repair, a detachment can be history.
-  const mayBeHistory = finds(...OTHER_INDICATIONS) && !has('detachment', 'repair', 'scleral_buckle', ...TAMPONADES);
-  return choose([simple, complex], !has('peel') && !mayBeRemoval && !mayBeHistory);
+  const mayBeHistory =
+    mentionsTerm(...OTHER_INDICATIONS) && !hasTerm('detachment', 'repair', 'scleral_buckle', ...TAMPONADES);
+  return buildChoice([simple, complex], !hasTerm('peel') && !mayBeRemoval && !mayBeHistory);
 }
 
-function chooseSubretinalSurgery({has, finds}) {
-  if (has('subretinal', 'tpa')) {
-    return choose(['PPV + subretinal surgery'], has('subretinal') || finds('submacular_hemorrhage'));
+function chooseSubretinalSurgery({hasTerm, mentionsTerm}) {
+  if (hasTerm('subretinal', 'tpa')) {
+    return buildChoice(['PPV + subretinal surgery'], hasTerm('subretinal') || mentionsTerm('submacular_hemorrhage'));
   }
 }
 
-function chooseForeignBodyRemoval({has}) {
-  if (has('foreign_body_removal', 'foreign_body')) {
-    return choose(['PPV + IOFB removal']);
+function chooseForeignBodyRemoval({hasTerm}) {
+  if (hasTerm('foreign_body_removal', 'foreign_body')) {
+    return buildChoice(['PPV + IOFB removal']);
   }
 }
 
-const isPanretinal = ({has, finds}) =>
-  has('prp') || (has(...LASER_TERMS) && !has('focal') && finds('proliferative_retinopathy'));
+const isPanretinal = ({hasTerm, mentionsTerm}) =>
+  hasTerm('prp') || (hasTerm(...LASER_TERMS) && !hasTerm('focal') && mentionsTerm('proliferative_retinopathy'));
 
 function choosePeel(facts) {
-  const {has, finds} = facts;
-  if (has('erm_peel', 'ilm_peel')) {
-    const isIlmPeel = !has('erm_peel') || (has('ilm_peel') && finds('macular_hole'));
+  const {hasTerm, mentionsTerm} = facts;
+  if (hasTerm('erm_peel', 'ilm_peel')) {
+    const isIlmPeel = !hasTerm('erm_peel') || (hasTerm('ilm_peel') && mentionsTerm('macular_hole'));
     const name = isIlmPeel ? 'PPV + ILM peel' : 'PPV + ERM peel';
     // A peel earns its credit as a step too, and endolaser does not.
-    return isPanretinal(facts) ? choose(['PPV + PRP', name], false) : choose([name]);
+    return isPanretinal(facts) ? buildChoice(['PPV + PRP', name], false) : buildChoice([name]);
   }
-  if (!has('peel', 'membrane_peel')) {
+  if (!hasTerm('peel', 'membrane_peel')) {
     return undefined;
   }
   if (isPanretinal(facts)) {
-    return choose(['PPV + PRP', 'Complex RD repair', 'PPV + ERM peel'], false);
+    return buildChoice(['PPV + PRP', 'Complex RD repair', 'PPV + ERM peel'], false);
   }
-  if (has('oil_removal')) {
-    return choose(['Oil removal', 'PPV + ERM peel', 'Complex RD repair'], false);
+  if (hasTerm('oil_removal')) {
+    return buildChoice(['Oil removal', 'PPV + ERM peel', 'Complex RD repair'], false);
   }
-  if (has('membrane_peel', 'silicone_oil', 'pfo')) {
-    return choose(['Complex RD repair', 'PPV + ILM peel', 'PPV + ERM peel'], false);
+  if (hasTerm('membrane_peel', 'silicone_oil', 'pfo')) {
+    return buildChoice(['Complex RD repair', 'PPV + ILM peel', 'PPV + ERM peel'], false);
   }
-  const peels = has(...TAMPONADES) ? ['PPV + ILM peel', 'PPV + ERM peel'] : ['PPV + ERM peel', 'PPV + ILM peel'];
-  return choose([...peels, 'Complex RD repair'], false);
+  const peels = hasTerm(...TAMPONADES) ? ['PPV + ILM peel', 'PPV + ERM peel'] : ['PPV + ERM peel', 'PPV + ILM peel'];
+  return buildChoice([...peels, 'Complex RD repair'], false);
 }
 
 function choosePanretinalLaser(facts) {
   if (isPanretinal(facts)) {
-    return facts.has('oil_removal') ? choose(['PPV + PRP', 'Oil removal'], false) : choose(['PPV + PRP']);
+    return facts.hasTerm('oil_removal') ? buildChoice(['PPV + PRP', 'Oil removal'], false) : buildChoice(['PPV + PRP']);
   }
 }
 
-function chooseLensSurgery({has, finds}) {
-  if (has('iol_exchange')) {
-    return choose(['PPV + IOL exchange']);
+function chooseLensSurgery({hasTerm, mentionsTerm}) {
+  if (hasTerm('iol_exchange')) {
+    return buildChoice(['PPV + IOL exchange']);
   }
-  if (has('secondary_iol')) {
-    return choose(['PPV + secondary IOL', 'PPV + IOL exchange'], !finds('dislocated_iol'));
+  if (hasTerm('secondary_iol')) {
+    return buildChoice(['PPV + secondary IOL', 'PPV + IOL exchange'], !mentionsTerm('dislocated_iol'));
   }
-  if (has('lensectomy')) {
-    return choose(['PPV + lensectomy']);
+  if (hasTerm('lensectomy')) {
+    return buildChoice(['PPV + lensectomy']);
   }
   // The catalog has no procedure for these two.
-  if (has('iol_removal', 'iol_reposition')) {
-    return choose(['PPV + IOL exchange', 'PPV + secondary IOL', 'PPV'], false);
+  if (hasTerm('iol_removal', 'iol_reposition')) {
+    return buildChoice(['PPV + IOL exchange', 'PPV + secondary IOL', 'PPV'], false);
   }
 }
 
-function chooseOilRemoval({has, finds}) {
-  if (has('oil_removal')) {
-    const mayBeRepair = finds(...DETACHMENT_FINDINGS) && has('cryopexy', 'pfo', ...LASER_TERMS);
-    return mayBeRepair ? choose(['Oil removal', 'PPV for RD'], false) : choose(['Oil removal']);
+function chooseOilRemoval({hasTerm, mentionsTerm}) {
+  if (hasTerm('oil_removal')) {
+    const mayBeRepair = mentionsTerm(...DETACHMENT_FINDINGS) && hasTerm('cryopexy', 'pfo', ...LASER_TERMS);
+    return mayBeRepair ? buildChoice(['Oil removal', 'PPV for RD'], false) : buildChoice(['Oil removal']);
   }
 }
 
-function chooseBiopsy({has, finds}) {
-  if (has('biopsy')) {
+function chooseBiopsy({hasTerm, mentionsTerm}) {
+  if (hasTerm('biopsy')) {
     // A tumor can be sampled through the sclera, with no vitrectomy.
-    return choose(['PPV + biopsy'], has('vitrectomy') || !finds('tumor'));
+    return buildChoice(['PPV + biopsy'], hasTerm('vitrectomy') || !mentionsTerm('tumor'));
   }
 }
 
@@ -143,35 +144,41 @@ const PROCEDURES_BY_FINDING = {
 };
 
 /** The wording lacks the step that its diagnosis usually needs. */
-function chooseByFinding({has, finds}) {
-  const finding = Object.keys(PROCEDURES_BY_FINDING).find((term) => finds(term));
-  if (finding === 'macular_hole' && has('macular_hole')) {
-    return choose(['PPV + ILM peel']);
+function chooseByFinding({hasTerm, mentionsTerm}) {
+  const finding = Object.keys(PROCEDURES_BY_FINDING).find((term) => mentionsTerm(term));
+  if (finding === 'macular_hole' && hasTerm('macular_hole')) {
+    return buildChoice(['PPV + ILM peel']);
   }
   if (finding) {
-    return choose([PROCEDURES_BY_FINDING[finding], has(...LASER_TERMS) ? 'PPV + focal endolaser' : 'PPV'], false);
+    return buildChoice(
+      [PROCEDURES_BY_FINDING[finding], hasTerm(...LASER_TERMS) ? 'PPV + focal endolaser' : 'PPV'],
+      false,
+    );
   }
 }
 
-function chooseBasicVitrectomy({has, finds, hasFinding, hasDiagnosis}) {
-  const hasLaser = has(...LASER_TERMS);
+function chooseBasicVitrectomy({hasTerm, mentionsTerm, hasFinding, hasDiagnosis}) {
+  const hasLaser = hasTerm(...LASER_TERMS);
   // A hemorrhage can hide a detachment, which a tamponade then suggests.
-  if (finds('serous_detachment') || (has(...TAMPONADES) && finds('vitreous_hemorrhage') && !finds('retinal_break'))) {
-    return choose([hasLaser ? 'PPV + focal endolaser' : 'PPV', 'PPV for RD'], false);
+  if (
+    mentionsTerm('serous_detachment') ||
+    (hasTerm(...TAMPONADES) && mentionsTerm('vitreous_hemorrhage') && !mentionsTerm('retinal_break'))
+  ) {
+    return buildChoice([hasLaser ? 'PPV + focal endolaser' : 'PPV', 'PPV for RD'], false);
   }
-  if (has('focal')) {
-    return choose(['PPV + focal endolaser']);
+  if (hasTerm('focal')) {
+    return buildChoice(['PPV + focal endolaser']);
   }
-  if (!hasFinding && has('fluid_air_exchange', 'pfo', 'drainage', 'cryopexy', 'repair', ...TAMPONADES)) {
-    return choose(['PPV for RD', ...(hasLaser ? ['PPV + focal endolaser', 'PPV + PRP'] : ['PPV'])], false);
+  if (!hasFinding && hasTerm('fluid_air_exchange', 'pfo', 'drainage', 'cryopexy', 'repair', ...TAMPONADES)) {
+    return buildChoice(['PPV for RD', ...(hasLaser ? ['PPV + focal endolaser', 'PPV + PRP'] : ['PPV'])], false);
   }
   if (!hasLaser) {
-    return hasFinding || !hasDiagnosis ? choose(['PPV']) : choose(['PPV', 'PPV for RD'], false);
+    return hasFinding || !hasDiagnosis ? buildChoice(['PPV']) : buildChoice(['PPV', 'PPV for RD'], false);
   }
-  const lasers = finds('vein_occlusion')
+  const lasers = mentionsTerm('vein_occlusion')
     ? ['PPV + PRP', 'PPV + focal endolaser']
     : ['PPV + focal endolaser', 'PPV + PRP'];
-  return choose([...lasers, ...(hasFinding ? [] : ['PPV for RD'])], finds('retinal_break'));
+  return buildChoice([...lasers, ...(hasFinding ? [] : ['PPV for RD'])], mentionsTerm('retinal_break'));
 }
 
 /** In order of precedence. The last rule always applies. */

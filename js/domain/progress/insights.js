@@ -3,7 +3,7 @@ import {groupItems} from '../collections';
 import {formatNumber} from '../text/formatting';
 import {countBothRoles, sortByCaseCount, sumByGroup, sumRoleCounts} from './logSummary';
 
-/** "68%". Rounding never turns a part into none or all, and a `total` of 0 has no share. */
+/** "68%". A share between 0% and 100% is never rounded to either, and a `total` of 0 has no share. */
 export function formatShare(count, total) {
   if (total === 0) {
     return '–';

@@ -1,17 +1,17 @@
-// Which of the gaps that the pace formula flags need attention first.
+// Classifies the gaps that the pace formula flags by priority.
 import {formatNumber} from '../text/formatting';
 
 export const MINOR_GAPS_NOTE =
   'Behind pace by less than one case, in scholarly work, or on a minimum that assisting cases already meet.';
 
 /** Only activities credit these requirements, and none of them is a procedure. */
-const SCHOLARLY_KEYS = ['diagnostic', 'didactic', 'conference', 'presentation', 'publication'];
+const ACTIVITY_ONLY_KEYS = ['diagnostic', 'didactic', 'conference', 'presentation', 'publication'];
 
-export const isScholarly = ({key}) => SCHOLARLY_KEYS.includes(key);
+export const isActivityOnly = ({key}) => ACTIVITY_ONLY_KEYS.includes(key);
 
 /** A gap of at least one whole case in a procedure whose minimum is not met. */
 export const isSurgicalGap = (progress) =>
-  !isScholarly(progress) && !progress.isMet && progress.expectedCount - progress.primaryCount >= 1;
+  !isActivityOnly(progress) && !progress.isMet && progress.expectedCount - progress.primaryCount >= 1;
 
 /** Divides the requirements that are behind pace into two lists, each with the largest gap first. */
 export function classifyGaps(progressList) {

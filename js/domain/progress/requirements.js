@@ -1,4 +1,5 @@
 // Progress toward a program's requirements.
+import {sumBy} from '../collections';
 import {getRequirementKeys, PROGRAM_BODY} from '../operations/requirementKeys';
 import {formatNumber} from '../text/formatting';
 import {getExpectedCount} from './trainingDays';
@@ -50,7 +51,7 @@ export function getRequirementProgress(requirement, {primary, assisting, activit
 
 /** Returns the mean of the capped fractions of `progressList`, as a whole percentage rounded down. */
 export function getOverallPercent(progressList) {
-  const fractionSum = progressList.reduce((sum, progress) => sum + progress.fraction, 0);
+  const fractionSum = sumBy(progressList, (progress) => progress.fraction);
   return Math.floor((100 * fractionSum) / Math.max(progressList.length, 1) + ROUNDING_TOLERANCE);
 }
 

@@ -14,7 +14,7 @@ test('the seventh fellow’s progress is in a second table', () => {
   expect(removeTags(buildCohortHtml({logs}))).toContain('continued Requirement Minimum G Vitrectomy');
 });
 
-test('a cohort report without fellows says so', () => {
+test('a cohort report states that it has no fellows', () => {
   expect(buildCohortHtml({logs: []})).toContain('No fellow was in training during this period.');
 });
 

@@ -17,5 +17,5 @@ export function getSemiannualRange({lastDate}, today) {
 /** Progress and pace are as of the end of `range`, and never as of a future date. */
 export const getProgressDate = (range, today) => clampDate(today, null, range.to);
 
-/** A printed report outlives the word "Today", so an open end is shown as a date. */
+/** A printed report is read on a later day, so an open end is shown as a date. */
 export const formatPeriod = ({from, to}, today) => formatRange({from, to: to ?? clampDate(today, from)});

@@ -37,7 +37,7 @@ test('the committee’s conclusion, the signature lines and the disclaimer share
   );
 });
 
-test('a requirement that is both met and behind pace says why in each place', () => {
+test('a requirement that is both met and behind pace is explained in both sections', () => {
   const log = buildFellowLog('Maya', {procedures: {PPV: [6, 100]}});
   const text = removeTags(buildReviewHtml({log, requirements: [{...VITRECTOMY, role: 'any'}]}));
   expect(text).toMatch(/Minor gaps: Vitrectomy, 22 behind as primary.* 106 \/ 100 Met, counting 100 assisting/);

@@ -2,7 +2,7 @@
 import Papa from 'papaparse';
 import {formatPlainName} from '../text/attendingNames';
 import {listPastedLines} from './pastedText';
-import {parseClass, parseDateCell, parseRole} from './roleCells';
+import {parseClass, parseRosterDate, parseRole} from './roleCells';
 
 const HEADER_FIELD = /^\s*(?:to|cc|bcc|from):/i;
 const CELL_DELIMITERS = ['\t', '<', ';'];
@@ -50,7 +50,7 @@ function splitAtAddresses(cell) {
 }
 
 /** Without a header, the name is the first cell of text, or the first two if the first is one word. */
-function guessName(cells) {
+function inferName(cells) {
   const [first = '', second = ''] = cells.filter((cell) => /^\p{L}[^\d]*(?:$|[[(])/u.test(cell) && !parseRole(cell));
   return /[\s,]/.test(first) ? first : `${first} ${second}`;
 }
@@ -59,7 +59,7 @@ function parseFellowship(cells, columns, today) {
   const dateCells =
     columns.start || columns.end ? [columns.start, columns.end] : cells.filter((cell) => DATE_LIKE_CELL.test(cell));
   if (dateCells.length > 0) {
-    return {start: parseDateCell(dateCells[0] ?? ''), end: parseDateCell(dateCells[1] ?? '')};
+    return {start: parseRosterDate(dateCells[0] ?? ''), end: parseRosterDate(dateCells[1] ?? '')};
   }
   return parseClass([...cells, columns.year && `year ${columns.year}`].join('\t'), today);
 }
@@ -68,7 +68,7 @@ function parsePerson(text, header, today) {
   const rawCells = splitCells(text);
   const columns = Object.fromEntries((header ?? []).map((key, index) => [key, rawCells[index]]));
   const cells = rawCells.flatMap(splitAtAddresses);
-  const name = columns.name || [columns.givenName, columns.surname].join(' ').trim() || guessName(cells);
+  const name = columns.name || [columns.givenName, columns.surname].join(' ').trim() || inferName(cells);
   const {start, end} = parseFellowship(cells, columns, today);
   return {
     emails: listAddresses(text),

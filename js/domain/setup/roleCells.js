@@ -30,7 +30,7 @@ export function parseRole(cell) {
 }
 
 /** Returns the date in `cell`, or null. */
-export function parseDateCell(cell) {
+export function parseRosterDate(cell) {
   const date = moment(cell, DATE_FORMATS, true);
   return date.isValid() ? date.format('YYYY-MM-DD') : null;
 }

@@ -52,11 +52,11 @@ test('a namesake who is claimed as the same person is ready', () => {
   expect(reviewLastRow('Luis Muñoz <other@example.org>', {editsByEmail}).status).toBe('ready');
 });
 
-test('nobody gets a role unasked', () => {
+test('a person without a role stays unassigned', () => {
   expect(reviewLastRow('Sam Lee <sam@example.org>', {defaultRole: null}).status).toBe('unassigned');
 });
 
-test('the 101st invitation waits', () => {
+test('the 101st invitation exceeds the limit', () => {
   const text = Array.from({length: 101}, (_, index) => `fellow${index}@example.org`).join('\n');
   expect(reviewLastRow(text, {defaultRole: 'fellow'}).message).toBe('You can send 100 invitations an hour.');
 });

@@ -13,6 +13,7 @@ import {Screen} from '../../components/layout/Screen';
 import {PagedDayList} from '../../components/lists/PagedDayList';
 import {EmptyState} from '../../components/status/EmptyState';
 import {getSurgeryDate} from '../../domain/cases/caseFields';
+import {sumBy} from '../../domain/collections';
 import {formatCount, formatNumber, joinDetails} from '../../domain/text/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {selectToday} from '../../state/deviceSlice';
@@ -54,7 +55,7 @@ const renderRow = (record) => <SupervisedCaseRow record={record} />;
 
 function FellowFilter({fellows, fellowId, onChange}) {
   const selectedFellows = fellows.filter(({id}) => !fellowId || id === fellowId);
-  const sumCounts = (field) => selectedFellows.reduce((sum, fellow) => sum + fellow[field], 0);
+  const sumCounts = (field) => sumBy(selectedFellows, (fellow) => fellow[field]);
   const options = fellows.map(({id, name, caseCount}) => ({
     value: id,
     label: name,

@@ -4,14 +4,14 @@ import {formatCount, joinDetails} from '../../domain/text/formatting';
 import {findNameOwner, findUnlinkedName} from './directoryNames';
 
 /** "No past case", "12 cases", or "12 cases and 1 open request". */
-function formatRecordCounts({caseCount, requestCount}) {
+function formatLinkedCounts({caseCount, requestCount}) {
   const cases = caseCount > 0 ? formatCount(caseCount, 'case') : 'No past case';
   return requestCount > 0 ? `${cases} and ${formatCount(requestCount, 'open request')}` : cases;
 }
 
 function describeMove(recordCounts, recipientName) {
   return recordCounts?.caseCount > 0
-    ? `${formatRecordCounts(recordCounts)} will move to ${recipientName}.`
+    ? `${formatLinkedCounts(recordCounts)} will move to ${recipientName}.`
     : `No past case will move. New cases with this name will go to ${recipientName}.`;
 }
 
@@ -20,12 +20,12 @@ export const describeLink = (name, directory, recipientName) =>
 
 export const describeUnlink = (variation, member) =>
   variation.caseCount > 0
-    ? `${formatRecordCounts(variation)} will no longer be linked to ${member.name}. Answers keep their author.`
+    ? `${formatLinkedCounts(variation)} will no longer be linked to ${member.name}. Answers keep their author.`
     : `New cases with this name will no longer go to ${member.name}.`;
 
 export const describeRemoval = (member) =>
   member.caseCount > 0
-    ? `${formatRecordCounts(member)} will be unlinked. Each keeps the name that the fellow typed.`
+    ? `${formatLinkedCounts(member)} will be unlinked. Each keeps the name that the fellow typed.`
     : 'No case is linked to this attending.';
 
 /** Counts the cases of `fullName`, of the claimed attending, and of an attending without an account who has that name. */

@@ -3,9 +3,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Thumbnail} from '../../components/content/Thumbnail';
 import {Button, IconButton} from '../../components/controls/Button';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
+import {useUndoToast} from '../../components/hooks/useUndoToast';
 import {RowGroup} from '../../components/layout/Card';
 import {ListRow} from '../../components/lists/ListRow';
-import {useToast} from '../../components/status/Toast';
 import {formatCount, formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
@@ -13,13 +13,12 @@ import {removeDraft, saveDraft, selectDrafts} from './drafts';
 
 function DraftRow({values, onResume}) {
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const today = useSelector(selectToday);
   const getProcedure = useSelector(selectProcedureLookup);
-  const [restoreDraft] = useAsyncAction(() => dispatch(saveDraft(values)));
   const [discardDraft] = useAsyncAction(async () => {
     await dispatch(removeDraft(values.id));
-    showToast({message: 'Draft discarded', action: {label: 'Undo', onPress: restoreDraft}});
+    showUndoToast('Draft discarded', saveDraft(values));
   });
   const {procedureId, diagnosis, surgeryDate} = values;
   return (

@@ -17,7 +17,7 @@ test('a draft survives a restart', async () => {
   expect(screen.getByLabelText('Diagnosis')).toHaveDisplayValue('Giant tear');
 });
 
-test('a draft is not loaded unasked', async () => {
+test('a draft is not loaded automatically', async () => {
   await renderWithOneCase();
   await fillField('Diagnosis', 'Giant tear');
   await reopenForm();

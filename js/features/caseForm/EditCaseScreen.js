@@ -10,7 +10,7 @@ import {CaseForm} from './CaseForm';
 
 function EditCaseForm({navigation, record}) {
   const dispatch = useDispatch();
-  // Sync can change `record` while the form is open, and Save must not revert the fields that the user left alone.
+  // Sync can change `record` while the form is open, and Save must not revert the fields that the user did not edit.
   const [changes, setChanges] = useState({});
   const changeValues = useCallback((change) => setChanges((previous) => ({...previous, ...change})), []);
   const values = {...toFormValues(record), ...changes};

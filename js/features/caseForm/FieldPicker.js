@@ -1,14 +1,13 @@
 import {useSelector} from 'react-redux';
 import {OptionSheet} from '../../components/sheets/OptionSheet';
+import {listNamedOptions} from '../../domain/text/labels';
 import {selectActiveLocations} from '../../sync/accountSelectors';
 import {AttendingSheet} from './AttendingSheet';
 import {RecordDateSheet} from './RecordDateSheet';
 
 function LocationSheet({programId, ...props}) {
   const locations = useSelector((state) => selectActiveLocations(state, programId));
-  return (
-    <OptionSheet {...props} title="Location" options={locations.map(({id, name}) => ({value: id, label: name}))} />
-  );
+  return <OptionSheet {...props} title="Location" options={listNamedOptions(locations)} />;
 }
 
 const PICKERS = {

@@ -3,12 +3,12 @@ import {Text} from '../../components/content/Text';
 import {Touchable} from '../../components/controls/Touchable';
 import {Row} from '../../components/layout/Layout';
 import {parseDate} from '../../domain/calendar/dates';
+import {SHORT_WEEKDAY_NAMES} from '../../domain/calendar/weeklySchedule';
 import {listCalendarWeeks} from '../../domain/cases/dateOptions';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {createStyleHook} from '../../theme/theme';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme/tokens';
 
-const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 // Seven columns have no room for larger text.
 const MAX_FONT_SCALE = 1.4;
 
@@ -60,7 +60,7 @@ export function MonthCalendar({month, value, today, isAllowed, onSelect}) {
         {title}
       </Text>
       <Row aria-hidden gap="none">
-        {WEEKDAY_NAMES.map((name) => (
+        {SHORT_WEEKDAY_NAMES.map((name) => (
           <Text
             key={name}
             variant="small"

@@ -7,9 +7,9 @@ import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/status/EmptyState';
 import {countRecords} from '../../domain/caseImport/preview';
 import {formatCount, formatNumber} from '../../domain/text/formatting';
+import {formatRecordCounts, sumRecordCounts} from '../../domain/text/recordCounts';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {selectImportedCounts} from './importSelectors';
-import {formatRecordCounts, sumRecordCounts} from './recordCounts';
 import {UndoImportSheet} from './UndoImportSheet';
 
 function describeSuccess({duplicates, problems}, savedCounts) {

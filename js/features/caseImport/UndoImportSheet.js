@@ -1,8 +1,8 @@
 import {useDispatch} from 'react-redux';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {useToast} from '../../components/status/Toast';
+import {formatRecordCounts} from '../../domain/text/recordCounts';
 import {undoImport} from './importActions';
-import {formatRecordCounts} from './recordCounts';
 
 export function UndoImportSheet({batch, onUndone, onDismiss}) {
   const dispatch = useDispatch();

@@ -2,9 +2,9 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Banner} from '../../components/status/Banner';
 import {formatNumber} from '../../domain/text/formatting';
+import {formatRecordCounts, sumRecordCounts} from '../../domain/text/recordCounts';
 import {dismissUnfinishedImport} from './importActions';
 import {selectImportedCounts, selectUnfinishedImport} from './importSelectors';
-import {formatRecordCounts, sumRecordCounts} from './recordCounts';
 
 /** Reports an import that saved only some of its cases, such as when the app was terminated during it. */
 export function UnfinishedImportBanner() {

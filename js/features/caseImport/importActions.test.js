@@ -73,11 +73,17 @@ describe('saving', () => {
     expect(listUploaded('cases')).toHaveLength(2);
   });
 
+  test('an import completes offline', async () => {
+    const {services} = await openImport(EXPORT_TEXT);
+    await runAndFlush(() => services.connectivity.setOnline(false));
+    await pressAndWait('Import 2 cases');
+    expect(screen.getByText('2 cases imported')).toBeOnTheScreen();
+  });
+
   test('an offline import uploads on reconnection', async () => {
     const {services, listUploaded} = await openImport(EXPORT_TEXT);
     await runAndFlush(() => services.connectivity.setOnline(false));
     await pressAndWait('Import 2 cases');
-    expect(screen.getByText('2 cases imported')).toBeOnTheScreen();
     await runAndFlush(() => services.connectivity.setOnline(true));
     expect(listUploaded('cases')).toHaveLength(2);
   });

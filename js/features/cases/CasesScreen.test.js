@@ -24,10 +24,15 @@ test('a filter shows its result count', async () => {
   expect(screen.getByText('2 results')).toBeOnTheScreen();
 });
 
-test('Clear restores the list after a search without results', async () => {
+test('a search without results shows the empty state', async () => {
   await renderCases();
   await fillField('Search cases', 'melanoma');
   expect(screen.getByText('No matching cases')).toBeOnTheScreen();
+});
+
+test('Clear restores the list after a search without results', async () => {
+  await renderCases();
+  await fillField('Search cases', 'melanoma');
   await pressButton('Clear');
   expect(screen.getAllByText('PPV for RD')).toHaveLength(3);
 });

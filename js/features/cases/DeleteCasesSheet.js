@@ -1,9 +1,9 @@
 import {useDispatch} from 'react-redux';
+import {useUndoToast} from '../../components/hooks/useUndoToast';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {formatCount} from '../../domain/text/formatting';
 import {FeedbackDeletionNotice} from '../feedback/fellow/FeedbackDeletionNotice';
 import {deleteCases} from './deleteCases';
-import {useUndoToast} from './useUndoToast';
 
 /** Asks before it deletes the cases of `caseIds`, then offers Undo and calls `onDeleted`. */
 export function DeleteCasesSheet({caseIds, onDeleted, onDismiss}) {

@@ -9,7 +9,7 @@ import {selectFellowship} from '../../sync/accountSelectors';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 
-/** Replaces Case detail with a new form. An earlier `date` is kept, for a fellow who is catching up on that day. */
+/** Replaces Case detail with a new form. An earlier `date` is kept, for that day's other cases. */
 export function LogAnotherButton({date}) {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();

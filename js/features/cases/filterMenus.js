@@ -5,10 +5,14 @@ import {listCaseRequirements} from '../../domain/cases/credit';
 import {GROUP_LABELS} from '../../domain/operations/groups';
 import {STEP_LABELS} from '../../domain/operations/steps';
 import {sortByCaseCount} from '../../domain/progress/logSummary';
-import {CASE_ROLE_LABELS, CATEGORY_LABELS, COMPLICATION_LABELS, listOptions} from '../../domain/text/labels';
+import {
+  CASE_ROLE_LABELS,
+  CATEGORY_LABELS,
+  COMPLICATION_LABELS,
+  listNamedOptions,
+  listOptions,
+} from '../../domain/text/labels';
 import {SYNC_STATE_LABELS} from '../syncStatus/SyncStateBadge';
-
-const listNamedOptions = (items) => items.map(({id, name}) => ({value: id, label: name}));
 
 /** The filters of a log as staff see it. */
 export function listSharedMenus({attendingCounts, locations, procedures, requirements}) {

@@ -1,6 +1,7 @@
 import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
+import {omitNullFields} from '../../domain/collections';
 import {selectFellowship} from '../../sync/accountSelectors';
 import {selectHasEarlierProgram} from './caseSelectors';
 
@@ -14,10 +15,7 @@ export function useOpenCases() {
   return useCallback(
     (params) => {
       // A null parameter would be the text "null" in the website's URL.
-      const entries = Object.entries({...params, programId}).filter(
-        ([, value]) => value !== null && value !== undefined,
-      );
-      openScreen('Cases', Object.fromEntries(entries));
+      openScreen('Cases', omitNullFields({...params, programId}));
     },
     [openScreen, programId],
   );

@@ -70,7 +70,7 @@ test('a case from an earlier program does not count toward the current fellowshi
   expect(screen.getByRole('button', {name: '1 Primary PPV'})).toBeOnTheScreen();
 });
 
-test('a log with only an earlier program’s cases is not called empty', async () => {
+test('a log with only an earlier program’s cases has no empty state', async () => {
   await renderApp({records: {cases: [buildCase({programId: 'earlier'})]}});
   expect(screen.getByText(/Your log (starts here|also has)/)).toHaveTextContent(/1 case from an earlier program/);
 });

@@ -11,7 +11,7 @@ import {EmptyState} from '../../components/status/EmptyState';
 import {formatCount} from '../../domain/text/formatting';
 import {SettingsButton} from './SettingsButton';
 
-/** Goes above the fields of a new account. `onEnrolled` receives the attending's EmailSettings. */
+/** Precedes the fields of a new account. `onEnrolled` receives the attending's EmailSettings. */
 export function EmailRequestsOffer({email, code, onEnrolled}) {
   const postEnrollment = useApiMutation('POST', '/email-attendings', {isAnonymous: true});
   const {submitForm, submitError, isSubmitting} = useSubmitForm({

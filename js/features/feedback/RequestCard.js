@@ -7,7 +7,7 @@ import {Row, Stack} from '../../components/layout/Layout';
 import {formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {CASE_ROLE_LABELS, EYE_LABELS} from '../../domain/text/labels';
 
-/** Reminds an attending of the case. The request of an answer link has no diagnosis or patient code. */
+/** The case of a request. The request of an answer link has no diagnosis or patient code. */
 export function RequestCard({request, today}) {
   const surgeryDate = formatRelativeDate(request.surgeryDate, today);
   return (

@@ -64,7 +64,7 @@ test('typing a word sends one search', async () => {
   expect(server.listRequests('GET /programs').map(({query}) => query.search)).toEqual(['', 'Lake']);
 });
 
-test('a search without matches says so', async () => {
+test('a search without matches shows the empty state', async () => {
   await renderApp({account: NEW_ACCOUNT, routes: {'GET /programs': searchPrograms}});
   await pressButton('Find your program');
   await fillField('Search programs', 'Summit');

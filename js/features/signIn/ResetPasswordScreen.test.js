@@ -24,7 +24,7 @@ test('saving a new password signs in', async () => {
   expect(await screen.findByRole('tab', {name: 'Cases'})).toBeOnTheScreen();
 });
 
-test('"I already have a code" does not claim that an email was sent', async () => {
+test('"I already have a code" does not report a sent email', async () => {
   await openReset();
   await pressButton('I already have a code');
   expect(screen.getByText(/^Enter the code sent to maya@example\.org\./)).toBeOnTheScreen();

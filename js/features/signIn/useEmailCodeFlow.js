@@ -10,7 +10,7 @@ const DRAFT_FIELDS = ['code', 'displayName'];
 /**
  * The state of a signed-out flow that mails a code with a POST to `codePath`. It starts on the email step, and a
  * reload of the code step restores that step with the input of its `form`.
- * `hasSentCode` is false if the user went on with a code that they already had.
+ * `hasSentCode` is false if the user continued with a code that they already had.
  * A flow inside another screen passes `onExit`, which runs instead of leaving that screen.
  */
 export function useEmailCodeFlow(codePath, {form, initialEmail = '', onExit}) {

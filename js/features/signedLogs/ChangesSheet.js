@@ -1,8 +1,9 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {Text} from '../../components/content/Text';
-import {Button} from '../../components/controls/Button';
 import {RowGroup} from '../../components/layout/Card';
 import {ListRow} from '../../components/lists/ListRow';
+import {NextPageButton} from '../../components/lists/NextPageButton';
+import {usePagedItems} from '../../components/lists/usePagedItems';
 import {Sheet} from '../../components/sheets/Sheet';
 import {Badge} from '../../components/status/Badge';
 import {listChanges} from '../../domain/documents/logChanges';
@@ -17,12 +18,12 @@ const KIND_BADGES = {
 
 export function ChangesSheet({changes, onDismiss}) {
   const rows = useMemo(() => listChanges(changes), [changes]);
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const pages = usePagedItems(rows, {pageSize: PAGE_SIZE});
   return (
     <Sheet title="Changes since signing" onDismiss={onDismiss}>
       <Text color="textMuted">The signed log stays as it was signed. Only a new signature would include these.</Text>
       <RowGroup>
-        {rows.slice(0, shownCount).map(({id, kind, date, title, detail, differences}) => (
+        {pages.items.map(({id, kind, date, title, detail, differences}) => (
           <ListRow
             key={id}
             title={title}
@@ -31,9 +32,7 @@ export function ChangesSheet({changes, onDismiss}) {
           />
         ))}
       </RowGroup>
-      {shownCount < rows.length && (
-        <Button label="Show more" variant="text" onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
-      )}
+      <NextPageButton pages={pages} />
     </Sheet>
   );
 }

@@ -22,7 +22,7 @@ function describeLocalData(pendingEntries, isLogComplete) {
     : 'Your log still works.';
 }
 
-/** Tells the user when sync needs their attention, and otherwise renders nothing. */
+/** Reports a sync problem that requires the user's action, and otherwise renders nothing. */
 export function SyncBanner() {
   const dispatch = useDispatch();
   const openScreen = useOpenScreen();

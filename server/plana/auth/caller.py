@@ -13,7 +13,7 @@ from plana.auth.erased_subjects import is_subject_erased
 from plana.auth.models import AuthSession
 from plana.auth.permissions import Permission, get_permissions
 from plana.core.database import db
-from plana.core.epoch import get_database_epoch
+from plana.core.epoch import load_database_epoch
 from plana.core.errors import ApiError, ForbiddenError
 from plana.directory.memberships import Membership, MemberStatus
 from plana.directory.programs import Program
@@ -56,7 +56,7 @@ CALLER_QUERY = (
 
 def build_session_error(claims: Mapping[str, Any]) -> ApiError:
     """Explain why a correctly signed token is refused. The code tells the app what to do with its local records."""
-    is_restored = claims["epoch"] != get_database_epoch()
+    is_restored = claims["epoch"] != load_database_epoch()
     # A restored backup can lack a user who was never erased, and whose device then holds the only copy of their log.
     if is_restored and not is_subject_erased(claims["sub"]):
         return ApiError(401, "server_restored", "Sign in again to continue.")

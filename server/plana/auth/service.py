@@ -11,7 +11,7 @@ from plana.auth.passwords import verify_password
 from plana.auth.schemas import Tokens
 from plana.core.database import db
 from plana.core.dates import get_now
-from plana.core.epoch import get_database_epoch
+from plana.core.epoch import load_database_epoch
 from plana.core.errors import ApiError, FieldError
 from plana.core.rate_limits.credentials import limit_failures
 from plana.directory.users import User, find_user, lock_user
@@ -79,7 +79,7 @@ def rotate_session(auth_session: AuthSession, generation: int) -> bool:
 
 def create_tokens(user: User, auth_session: AuthSession) -> tuple[str, str]:
     """Return an access token and a refresh token."""
-    claims = {"sid": str(auth_session.id), "generation": auth_session.generation, "epoch": get_database_epoch()}
+    claims = {"sid": str(auth_session.id), "generation": auth_session.generation, "epoch": load_database_epoch()}
     return (
         create_access_token(user.auth_subject, additional_claims=claims),
         create_refresh_token(user.auth_subject, additional_claims=claims),

@@ -5,7 +5,7 @@ from sqlalchemy import Integer, column, select
 from plana.core.database import Entity, db
 
 
-def get_database_epoch() -> str:
+def load_database_epoch() -> str:
     # pg_restore gives the table a new OID, so the epoch changes even if the API starts before `finish-restore` has run.
     epoch_id, table_oid = db.session.execute(select(DatabaseEpoch.id, column("tableoid", Integer))).one()
     return f"{epoch_id.hex}-{table_oid}"

@@ -1,12 +1,12 @@
 """The sync epoch: "<database epoch>:<program id>". When it changes, a device uploads and downloads everything."""
 
 from plana.auth.caller import Caller
-from plana.core.epoch import get_database_epoch
+from plana.core.epoch import load_database_epoch
 
 
 def build_sync_epoch(caller: Caller) -> str:
     program_id = caller.membership.program_id if caller.membership else None
-    return f"{get_database_epoch()}:{program_id}"
+    return f"{load_database_epoch()}:{program_id}"
 
 
 def is_epoch_stale(device_epoch: str | None, sync_epoch: str) -> bool:

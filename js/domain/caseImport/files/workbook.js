@@ -1,6 +1,7 @@
 // Only the platforms import this module, so that the libraries load when a workbook is chosen.
 import {strFromU8, unzipSync, zipSync} from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
+import {sumBy} from '../../collections';
 import {ImportFileError} from './ImportFileError';
 import {BYTES_PER_MB, MAX_EXPANDED_SIZE_MB, MAX_WORKBOOK_CELL_COUNT} from './limits';
 
@@ -47,7 +48,7 @@ function formatCell(value) {
 export async function parseWorkbook(bytes) {
   try {
     const entries = unpackEntries(bytes);
-    const cellCount = Object.values(entries).reduce((sum, entry) => sum + countAllocatedCells(strFromU8(entry)), 0);
+    const cellCount = sumBy(Object.values(entries), (entry) => countAllocatedCells(strFromU8(entry)));
     if (cellCount > MAX_WORKBOOK_CELL_COUNT) {
       throw new ImportFileError('workbook_too_large');
     }

@@ -26,7 +26,7 @@ function mayOmitBuckle({text, cptText, isDescription}, [best]) {
   return hasCode && Boolean(best) && !listsSteps && !best.requirementKeys.includes('scleral_buckle');
 }
 
-/** Two vitrectomies with the same credit, such as with focal or panretinal laser, are not worth a question. */
+/** Two vitrectomies with the same credit, such as with focal or panretinal laser, raise no question. */
 function differsOnlyInName({candidates, unknownTerms}) {
   const credits = new Set(candidates.map(({requirementKeys}) => requirementKeys.join()));
   return (
@@ -40,7 +40,7 @@ function differsOnlyInName({candidates, unknownTerms}) {
 function matchWording({text, cptText, diagnosis, category}, {procedures, hasCptDescriptions}) {
   const isDescription = hasCptDescriptions && Boolean(cptText);
   let result = parseOperation({text, cptText, diagnosis}, procedures);
-  // A CPT description only restates its number, so a term in it that is not understood hides nothing.
+  // A CPT description only restates its number, so an unknown term in it can be ignored.
   if (isDescription && !result.isCertain) {
     const resultByCode = parseOperation({cptText, diagnosis}, procedures);
     result = resultByCode.unknownTerms.length === 0 ? resultByCode : result;
@@ -75,7 +75,7 @@ function matchWording({text, cptText, diagnosis, category}, {procedures, hasCptD
 }
 
 /** A number in the wording can be a count, but "PPV x2" can also be a second vitrectomy. */
-function offerCount(match, count) {
+function addCountCandidates(match, count) {
   const [best, ...others] = match.candidates;
   if (!best || count < 2) {
     return match;
@@ -108,7 +108,7 @@ export function matchOperation(cells, {procedures, isExport, hasCptDescriptions}
     diagnosis: cells.diagnosis,
     category: cells.category || (cells.steps && cells.procedure),
   };
-  const match = offerCount(matchWording(wording, {procedures, hasCptDescriptions}), count);
+  const match = addCountCandidates(matchWording(wording, {procedures, hasCptDescriptions}), count);
   const {terms, unknownTerms} = readTerms(`${text}; ${cells.cpt}`);
   const termsKey = [...new Set([...terms, ...unknownTerms])].sort().join() || text;
   return {

@@ -39,7 +39,7 @@ test('an unknown number is the reason for a question', () => {
   expect(matchCells({cpt: '67036, 66180'})).toMatchObject({confidence: 'suggested', reason: 'Not understood: “66180”'});
 });
 
-test('a CPT description that is not understood yields to its number', () => {
+test('a CPT description that is not understood is read by its number', () => {
   const match = matchCells({procedure: 'Implant taken out of back of eye', cpt: '67121'}, {hasCptDescriptions: true});
   expect(summarizeMatch(match)).toEqual(['certain', 'Oil removal']);
 });

@@ -1,5 +1,5 @@
 /** The terms that each catalog procedure implies, by its name. */
-export const PROCEDURE_TERMS = new Map(
+const PROCEDURE_TERMS = new Map(
   Object.entries({
     PPV: ['vitrectomy'],
     'PPV + ERM peel': ['vitrectomy', 'erm_peel', 'peel'],

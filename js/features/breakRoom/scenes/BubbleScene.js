@@ -2,9 +2,9 @@ import {Circle, Ellipse, Path} from 'react-native-svg';
 import {MAX_BREAK_COUNT, SEAL_TICKS} from '../../../domain/games/bubbleTamponade';
 import {FUNDUS} from './fundusArtwork';
 import {MovingRetinalTear, RetinalTear} from './RetinalTear';
-import {createSealArc, createSealRing, SealProgress} from './SealRing';
+import {buildSealArc, buildSealRing, SealProgress} from './SealRing';
 import {Glow, GradientCircle} from './shapes';
-import {createArtwork, MovingSprite, Sprite} from './Sprite';
+import {buildArtwork, MovingSprite, Sprite} from './Sprite';
 
 const BUBBLE_ARTWORK_RADIUS = 54;
 const URGENT_SPREAD_FRACTION = 0.65;
@@ -12,7 +12,7 @@ const URGENT_SPREAD_FRACTION = 0.65;
 // prettier-ignore
 const BUBBLE_GRADIENT = [[0, '#fff', 0.1], [0.68, '#dffaff', 0.16], [0.84, '#3a120c', 0.28], [0.94, '#e9fdff', 0.6], [1, '#fff', 0.9]];
 
-const BUBBLE = createArtwork(
+const BUBBLE = buildArtwork(
   2 * BUBBLE_ARTWORK_RADIUS,
   2 * BUBBLE_ARTWORK_RADIUS,
   <>
@@ -31,8 +31,8 @@ const BUBBLE = createArtwork(
   </>,
 );
 
-const SEAL_TRACK = createSealRing({stroke: '#fff', strokeOpacity: 0.7, strokeWidth: 1.2, strokeDasharray: '2 4.9'});
-const URGENT_RING = createSealRing({stroke: '#b3130c', strokeWidth: 3, strokeDasharray: '7 6.8'});
+const SEAL_TRACK = buildSealRing({stroke: '#fff', strokeOpacity: 0.7, strokeWidth: 1.2, strokeDasharray: '2 4.9'});
+const URGENT_RING = buildSealRing({stroke: '#b3130c', strokeWidth: 3, strokeDasharray: '7 6.8'});
 
 const getSpreadFraction = ({leakTicks, maxLeakTicks}) => leakTicks / maxLeakTicks;
 const getUrgentRingPose = (item) => ({opacity: getSpreadFraction(item) > URGENT_SPREAD_FRACTION ? 1 : 0});
@@ -65,7 +65,7 @@ export function BubbleScene() {
 }
 
 const PREVIEW_SITE = {x: 16, y: -24};
-const PREVIEW_ARC = createSealArc(0.7);
+const PREVIEW_ARC = buildSealArc(0.7);
 
 export function BubblePreview() {
   return (

@@ -4,12 +4,12 @@ import {Circle} from 'react-native-svg';
 import {FIELD_RADIUS} from '../../../domain/games/geometry';
 import {DARK_COLORS} from '../../../theme/tokens';
 import {VIGNETTE} from './fundusArtwork';
-import {createArtwork, FieldScaleContext, Sprite} from './Sprite';
+import {buildArtwork, FieldScaleContext, Sprite} from './Sprite';
 
 const PREVIEW_ZOOM = 1.7;
 
 /** It covers the corners with the screen's color, because a rounded clip of moving content is slow to draw. */
-const APERTURE = createArtwork(
+const APERTURE = buildArtwork(
   VIGNETTE.width,
   VIGNETTE.height,
   <>

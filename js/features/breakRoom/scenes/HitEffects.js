@@ -8,7 +8,7 @@ import {useIsMotionReduced} from '../../../theme/theme';
 import {FONTS} from '../../../theme/tokens';
 import {useGameSelector} from './GameLoopContext';
 import {formatPolylines, Glow} from './shapes';
-import {createArtwork, MovingSprite} from './Sprite';
+import {buildArtwork, MovingSprite} from './Sprite';
 
 // A further effect replaces the oldest one.
 const SLOT_COUNT = 5;
@@ -19,11 +19,11 @@ const LABEL_RISE = 20;
 const MIN_LABEL_Y = -FIELD_RADIUS + LABEL_RISE;
 const CHARACTER_WIDTH_RATIO = 0.72;
 
-function createBurst(color) {
+function buildBurst(color) {
   const rayPath = formatPolylines(12, (index) =>
     [41, 48].map((distance) => getPolarPoint(ORIGIN, index * 30, distance)),
   );
-  return createArtwork(
+  return buildArtwork(
     BURST_SIZE,
     BURST_SIZE,
     <>
@@ -34,7 +34,7 @@ function createBurst(color) {
   );
 }
 
-const FISH_EGGS = createArtwork(
+const FISH_EGGS = buildArtwork(
   BURST_SIZE,
   BURST_SIZE,
   [7, 4, 6, 3, 8, 5, 4, 6].map((radius, index) => {
@@ -43,16 +43,16 @@ const FISH_EGGS = createArtwork(
   }),
 );
 
-const SUCCESS = {burst: createBurst('#8ff0e6'), burstScale: 1.3, color: '#c9fff8', fontSize: 19, haptic: 'success'};
-const BONUS = {burst: createBurst('#ffd45e'), burstScale: 0.55, color: '#ffe49a', fontSize: 14, haptic: 'impact'};
+const SUCCESS = {burst: buildBurst('#8ff0e6'), burstScale: 1.3, color: '#c9fff8', fontSize: 19, haptic: 'success'};
+const BONUS = {burst: buildBurst('#ffd45e'), burstScale: 0.55, color: '#ffe49a', fontSize: 14, haptic: 'impact'};
 const WARNING = {...BONUS, burstScale: 0.35, haptic: 'selection'};
-const PENALTY = {burst: createBurst('#ff3b30'), burstScale: 0.9, color: '#ffd2cc', fontSize: 17, haptic: 'error'};
+const PENALTY = {burst: buildBurst('#ff3b30'), burstScale: 0.9, color: '#ffd2cc', fontSize: 17, haptic: 'error'};
 
 /** The appearance and the haptic effect of each event type that the rules record. */
 const EFFECT_STYLES = {
   // A rising label would cover the guide to the next spot.
   spot: {
-    burst: createBurst('#9dff8a'),
+    burst: buildBurst('#9dff8a'),
     burstScale: 0.45,
     color: '#ffffff',
     fontSize: 11,
@@ -75,12 +75,12 @@ const EFFECT_STYLES = {
   fishEggs: {...PENALTY, burst: FISH_EGGS, burstScale: 1.7, text: 'Fish eggs!'},
 };
 
-function createLabel(type, points) {
+function buildLabel(type, points) {
   const {text, color, fontSize} = EFFECT_STYLES[type];
   const signedPoints = points !== 0 && `${points > 0 ? '+' : '−'}${Math.abs(points)}`;
   const label = [text, signedPoints].filter(Boolean).join(' ');
   const textProps = {y: fontSize / 3, fontSize, fontFamily: FONTS.bold, textAnchor: 'middle'};
-  return createArtwork(
+  return buildArtwork(
     (label.length + 1) * fontSize * CHARACTER_WIDTH_RATIO,
     2 * fontSize,
     <>
@@ -99,7 +99,7 @@ const findEffect = (state, slotIndex) => state.effects.findLast((effect) => effe
 const HitEffect = memo(({slotIndex, type, points}) => {
   const isMotionReduced = useIsMotionReduced();
   const {burst, burstScale, isLabelFixed} = EFFECT_STYLES[type];
-  const label = createLabel(type, points);
+  const label = buildLabel(type, points);
   const maxLabelX = FIELD_RADIUS - label.width / 2;
 
   function selectProgress(state) {

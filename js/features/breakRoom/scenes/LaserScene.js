@@ -9,7 +9,7 @@ import {FUNDUS} from './fundusArtwork';
 import {useGameSelector} from './GameLoopContext';
 import {MovingRetinalTear, RetinalTear} from './RetinalTear';
 import {Glow, GradientDefinition} from './shapes';
-import {createArtwork, MovingSprite, Sprite} from './Sprite';
+import {buildArtwork, MovingSprite, Sprite} from './Sprite';
 
 // prettier-ignore
 const SPOT_GRADIENT = [[0, '#fffdf2'], [0.55, '#fdefcf'], [0.75, '#f6d3a0'], [0.82, '#8f3a1a', 0.45], [1, '#8f3a1a', 0]];
@@ -17,7 +17,7 @@ const SPOT_RADIUS = 10;
 // It holds the outermost spots, and the fluid of a detached tear.
 const TEAR_SIZE = 144;
 
-const RING = createArtwork(
+const RING = buildArtwork(
   TEAR_SIZE,
   TEAR_SIZE,
   <Circle
@@ -30,7 +30,7 @@ const RING = createArtwork(
     strokeLinecap="round"
   />,
 );
-const GUIDE = createArtwork(
+const GUIDE = buildArtwork(
   28,
   28,
   <>
@@ -46,7 +46,7 @@ const GUIDE = createArtwork(
     <Circle r={1.8} fill={DARK_COLORS.primary} />
   </>,
 );
-const AIMING_BEAM = createArtwork(
+const AIMING_BEAM = buildArtwork(
   24,
   24,
   <>
@@ -68,7 +68,7 @@ function Spots({tear}) {
       ))}
     </>
   );
-  return <Sprite artwork={createArtwork(TEAR_SIZE, TEAR_SIZE, content)} />;
+  return <Sprite artwork={buildArtwork(TEAR_SIZE, TEAR_SIZE, content)} />;
 }
 
 function CurrentSpots({selectTear}) {

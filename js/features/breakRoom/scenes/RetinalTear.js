@@ -1,7 +1,7 @@
 import {Path} from 'react-native-svg';
 import {getAngle, getPolarPoint, interpolate, ORIGIN} from '../../../domain/games/geometry';
 import {formatPolyline, formatPolylines, GradientCircle} from './shapes';
-import {createArtwork, MovingSprite, Sprite} from './Sprite';
+import {buildArtwork, MovingSprite, Sprite} from './Sprite';
 
 export const FLUID_RADIUS = 44;
 const FLUID_SCALE = {start: 0.4, end: 1};
@@ -15,7 +15,7 @@ function listWavyArcPoints(radius, startAngle, spanAngle) {
   );
 }
 
-const SUBRETINAL_FLUID = createArtwork(
+const SUBRETINAL_FLUID = buildArtwork(
   2 * FLUID_RADIUS,
   2 * FLUID_RADIUS,
   <>
@@ -37,7 +37,7 @@ const SUBRETINAL_FLUID = createArtwork(
 );
 
 // The apex is at the bottom.
-const HORSESHOE = createArtwork(
+const HORSESHOE = buildArtwork(
   36,
   36,
   <>

@@ -4,19 +4,19 @@ import {Circle} from 'react-native-svg';
 import {clamp} from '../../../domain/games/geometry';
 import {DARK_COLORS} from '../../../theme/tokens';
 import {FLUID_RADIUS} from './RetinalTear';
-import {createArtwork, FieldScaleContext, MovingSprite} from './Sprite';
+import {buildArtwork, FieldScaleContext, MovingSprite} from './Sprite';
 
 const RING_RADIUS = 22;
 // A ring is the parent sprite of its tear.
 const RING_SIZE = 2 * FLUID_RADIUS;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
-export const createSealRing = (strokeProps) =>
-  createArtwork(RING_SIZE, RING_SIZE, <Circle r={RING_RADIUS} fill="none" strokeLinecap="round" {...strokeProps} />);
+export const buildSealRing = (strokeProps) =>
+  buildArtwork(RING_SIZE, RING_SIZE, <Circle r={RING_RADIUS} fill="none" strokeLinecap="round" {...strokeProps} />);
 
 /** Returns an arc that covers `fraction` of the ring, clockwise from 12 o'clock. */
-export const createSealArc = (fraction) =>
-  createSealRing({
+export const buildSealArc = (fraction) =>
+  buildSealRing({
     stroke: DARK_COLORS.primary,
     strokeWidth: 4.5,
     strokeLinecap: 'butt',
@@ -24,7 +24,7 @@ export const createSealArc = (fraction) =>
     transform: 'rotate(-90)',
   });
 
-const HALF_ARC = createSealArc(0.5);
+const HALF_ARC = buildSealArc(0.5);
 
 /** The half of the ring that starts at `startAngle`: 0 for the right half and 180 for the left. */
 function HalfProgress({startAngle, selectFraction}) {

@@ -11,7 +11,7 @@ const HIDDEN_POSE = {opacity: 0};
 export const FieldScaleContext = createContext(1);
 
 /** Returns a drawing for a sprite. `content` is SVG around the origin, and the sizes are in field units. */
-export const createArtwork = (width, height, content) => ({width, height, content});
+export const buildArtwork = (width, height, content) => ({width, height, content});
 
 const Artwork = memo(({artwork: {width, height, content}}) => (
   <Svg width="100%" height="100%" viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>

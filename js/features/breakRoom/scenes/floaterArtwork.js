@@ -3,13 +3,13 @@ import {FIELD_RADIUS} from '../../../domain/games/geometry';
 import {generateRandomValues} from '../../../domain/games/random';
 import {FUNDUS} from './fundusArtwork';
 import {formatPolyline, formatPolylines, Glow, GradientCircle} from './shapes';
-import {createArtwork} from './Sprite';
+import {buildArtwork} from './Sprite';
 
 // prettier-ignore
 const HAZE_GRADIENT = [[0, '#8a3416', 0.55], [0.6, '#551a10', 0.68], [1, '#260a08', 0.85]];
 
 /** The fundus, dim behind the vitreous that is in focus. */
-export const VITREOUS = createArtwork(
+export const VITREOUS = buildArtwork(
   FUNDUS.width,
   FUNDUS.height,
   <>
@@ -32,7 +32,7 @@ const CELL_PATH = formatPolylines(2 * CELL_COUNT, (index) => {
 });
 
 /** Two copies of a pattern of vitreous cells, side by side, so that it can scroll without a seam. */
-export const CELLS = createArtwork(
+export const CELLS = buildArtwork(
   2 * CELL_PATTERN_WIDTH,
   CELL_PATTERN_WIDTH,
   <Path d={CELL_PATH} stroke="#ffe7cf" strokeOpacity={0.35} strokeWidth={1.8} strokeLinecap="round" />,
@@ -57,7 +57,7 @@ const formatFibers = (phase) =>
   );
 
 /** A bundle of collagen fibers with its free end at the top. */
-export const STRAND = createArtwork(
+export const STRAND = buildArtwork(
   72,
   STRAND_LENGTH,
   <G strokeLinecap="round" strokeLinejoin="round">
@@ -77,7 +77,7 @@ export const STRAND = createArtwork(
 const WEISS_RING_PATH = 'M-9 -2C-9 -8 -3 -10 2 -9C8 -8 10 -3 9 2C8 8 2 10 -3 8.5C-7 7 -9 3 -9 -2Z';
 
 /** A Weiss ring with wisps of collagen. */
-export const FLOATER = createArtwork(
+export const FLOATER = buildArtwork(
   52,
   52,
   <>
@@ -97,7 +97,7 @@ export const FLOATER = createArtwork(
   </>,
 );
 
-export const ASTEROID = createArtwork(
+export const ASTEROID = buildArtwork(
   32,
   32,
   <>

@@ -1,9 +1,9 @@
 import {Circle, G, Path} from 'react-native-svg';
-import {createBranch, DISC, MACULA, VESSELS} from '../../../domain/games/fundus';
+import {buildBranch, DISC, MACULA, VESSELS} from '../../../domain/games/fundus';
 import {FIELD_RADIUS, getAngle, getDistance, getPolarPoint, ORIGIN} from '../../../domain/games/geometry';
 import {generateRandomValues} from '../../../domain/games/random';
 import {formatPolyline, formatPolylines, Glow, GradientCircle} from './shapes';
-import {createArtwork} from './Sprite';
+import {buildArtwork} from './Sprite';
 
 // Larger than the field, so that no edge shows when the eye drifts.
 const FUNDUS_RADIUS = 202;
@@ -17,7 +17,7 @@ const SMALL_BRANCHES = VESSELS.flatMap((vessel, vesselIndex) =>
   SMALL_BRANCH_FRACTIONS.map((fraction, index) => {
     const noise = NOISE[vesselIndex * SMALL_BRANCH_FRACTIONS.length + index];
     const side = (vesselIndex + index) % 2 === 0 ? 1 : -1;
-    return createBranch(vessel, [fraction + noise * 0.06, side * (34 + noise * 26), 24 + noise * 22], 0.5);
+    return buildBranch(vessel, [fraction + noise * 0.06, side * (34 + noise * 26), 24 + noise * 22], 0.5);
   }),
 ).filter(({points}) => points.every((point) => getDistance(point, MACULA) > MACULA.radius / 2));
 
@@ -65,7 +65,7 @@ const GRADIENTS = {
   vignette: [[0.72, '#2a0704', 0], [0.9, '#2a0704', 0.3], [1, '#1a0402', 0.82]],
 };
 
-export const FUNDUS = createArtwork(
+export const FUNDUS = buildArtwork(
   2 * FUNDUS_RADIUS,
   2 * FUNDUS_RADIUS,
   <>
@@ -86,7 +86,7 @@ export const FUNDUS = createArtwork(
 
 const VIGNETTE_RADIUS = FIELD_RADIUS + 2;
 
-export const VIGNETTE = createArtwork(
+export const VIGNETTE = buildArtwork(
   2 * VIGNETTE_RADIUS,
   2 * VIGNETTE_RADIUS,
   <GradientCircle radius={VIGNETTE_RADIUS} stops={GRADIENTS.vignette} />,

@@ -19,7 +19,7 @@ import {
 
 /**
  * Uploads the pending consent and scores, then caches the server's values.
- * It never rejects: whatever fails stays pending until the next sync.
+ * It never rejects: a failed upload stays pending until the next sync.
  */
 export const syncScores =
   () =>

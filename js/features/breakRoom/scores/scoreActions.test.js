@@ -89,7 +89,7 @@ test('no score uploads before a pending withdrawal does', async () => {
   expect(ownScores.items).toEqual([]);
 });
 
-test('a withdrawal is later than the consent that it replaces, whatever the clock says', async () => {
+test('a withdrawal is later than the consent that it replaces, regardless of the clock', async () => {
   const {device, ownScores} = await startOfflineDevice({
     consent: {isGranted: true, updatedAt: '2030-01-01T00:00:00.000Z'},
   });

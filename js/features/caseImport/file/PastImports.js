@@ -6,9 +6,9 @@ import {Section} from '../../../components/layout/Section';
 import {ListRow} from '../../../components/lists/ListRow';
 import {toCalendarDate} from '../../../domain/calendar/dates';
 import {formatDate, formatRelativeDate, joinDetails} from '../../../domain/text/formatting';
+import {formatRecordCounts} from '../../../domain/text/recordCounts';
 import {selectToday} from '../../../state/deviceSlice';
 import {selectImportBatches} from '../importSelectors';
-import {formatRecordCounts} from '../recordCounts';
 import {UndoImportSheet} from '../UndoImportSheet';
 
 function PastImportRow({batch, onUndo}) {

@@ -12,7 +12,7 @@ const countNotices = ({ready, problems}) => ({
   newProcedureCount: listNewProcedures(ready).length,
 });
 
-/** What concerns many rows, each with the action that settles it. */
+/** The notices that apply to many rows, each with the action that resolves it. */
 export function ReviewNotices({listName, wizard: {preview, dropPatientCodes, dropInvalidNotes, openStep}}) {
   const {invalidCodeCount, invalidNoteCount, possibleBuckleCount, newProcedureCount} = useMemo(
     () => countNotices(preview),

@@ -12,7 +12,7 @@ import {
   toOperationOption,
 } from '../../../domain/caseImport/matching/operationOptions';
 import {listOperationOptions} from '../../../domain/caseImport/matching/operations';
-import {joinRequirementLabels, listCreditedRequirements} from '../../../domain/cases/credit';
+import {describeCredit} from '../../../domain/cases/credit';
 import {searchOperations} from '../../../domain/cases/operationSearch';
 import {removeDuplicates} from '../../../domain/collections';
 import {searchItems} from '../../../domain/text/text';
@@ -67,14 +67,12 @@ export function ProcedureValueSheet({title, cells, candidates, option: currentOp
       />
     );
   }
-  const describeCredit = ({procedure, stepKeys}) =>
-    `Counts toward ${joinRequirementLabels(listCreditedRequirements(requirements, procedure, stepKeys)) || 'your total only'}`;
   const renderRow = (option) => (
     <OptionRow
       key={getOptionKey(option)}
       leading={<OperationThumbnail option={option} />}
       title={option.label}
-      subtitle={option.description ?? describeCredit(option)}
+      subtitle={option.description ?? describeCredit(requirements, option.procedure, option.stepKeys)}
       isSelected={Boolean(currentOption) && getOptionKey(option) === getOptionKey(currentOption)}
       onPress={() => selectOption(option)}
     />

@@ -12,12 +12,12 @@ const MAX_LISTED_SURNAME_COUNT = 4;
 /** For each question key: returns its `title`, an optional `detail`, and `options`, which are `[answer, title, subtitle]`. */
 const QUESTION_TEXTS = {
   dateOrder({ambiguousCell}) {
-    const format = (date) => (ambiguousCell.lacksYear ? formatDate(date).split(',')[0] : formatDate(date));
+    const formatOption = (date) => (ambiguousCell.lacksYear ? formatDate(date).split(',')[0] : formatDate(date));
     return {
       title: `Which date is ${ambiguousCell.text}?`,
       options: [
-        ['monthFirst', format(ambiguousCell.monthFirst), 'Month first'],
-        ['dayFirst', format(ambiguousCell.dayFirst), 'Day first'],
+        ['monthFirst', formatOption(ambiguousCell.monthFirst), 'Month first'],
+        ['dayFirst', formatOption(ambiguousCell.dayFirst), 'Day first'],
       ],
     };
   },

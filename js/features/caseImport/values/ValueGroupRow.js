@@ -27,7 +27,7 @@ function getBadge(group, option, isChosen) {
   return option.isNew ? {label: 'New'} : undefined;
 }
 
-/** The diagnosis is shown with an uncertain procedure, because it often settles the choice. */
+/** The diagnosis is shown with an uncertain procedure, because it often determines the choice. */
 function describeSource(group) {
   const {field, text, cells, confidence, rowCount} = group;
   const showsDiagnosis = field === 'procedureId' && confidence !== 'certain' && rowCount === 1 && cells.diagnosis;

@@ -1,5 +1,6 @@
 import {useDispatch, useStore} from 'react-redux';
 import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
+import {useUndoToast} from '../../../components/hooks/useUndoToast';
 import {OptionSheet} from '../../../components/sheets/OptionSheet';
 import {useToast} from '../../../components/status/Toast';
 import {getSharedValue, validateBulkEdit} from '../../../domain/cases/bulkEdit';
@@ -11,7 +12,6 @@ import {useServices} from '../../../state/services';
 import {selectProgramFellowship} from '../../../sync/accountSelectors';
 import {updateCases} from '../../caseForm/caseActions';
 import {FieldPicker} from '../../caseForm/FieldPicker';
-import {useUndoToast} from '../useUndoToast';
 
 /** Chooses one value of `field` for all `records`. It changes all or none, then offers Undo and calls `onEdited`. */
 export function BulkEditSheet({field, records, onEdited, onDismiss}) {

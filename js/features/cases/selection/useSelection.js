@@ -1,10 +1,11 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
 import {BackHandler} from 'react-native';
+import {toggleItem} from '../../../domain/collections';
 import {useServices} from '../../../state/services';
 
 /**
- * Returns `{selectedIds, setSelectedIds, toggleCase}`. `selectedIds` is a Set, or null while no selection is under way.
+ * Returns `{selectedIds, setSelectedIds, toggleCase}`. `selectedIds` is a Set, or null while no selection is active.
  * During a selection, its actions replace the tab bar, and Android's Back ends it.
  */
 export function useSelection(navigation) {
@@ -15,10 +16,7 @@ export function useSelection(navigation) {
   const toggleCase = useCallback(
     (caseId) => {
       haptics.playEffect('selection');
-      setSelectedIds((previousIds) => {
-        const ids = new Set(previousIds);
-        return ids.delete(caseId) ? ids : ids.add(caseId);
-      });
+      setSelectedIds((previousIds) => new Set(toggleItem([...(previousIds ?? [])], caseId)));
     },
     [haptics],
   );

@@ -30,7 +30,7 @@ function useScrollToEndOnKeyboard() {
 
 /**
  * The screen that answers `request`. If `onSend(answer)` rejects, the form keeps its values and shows the error.
- * `onSkip` leaves a request that turns out to be closed. Without `onDecline`, there is no "Not my case" button.
+ * `onSkip` leaves a request that the server reports as closed. Without `onDecline`, there is no "Not my case" button.
  */
 export function AnswerForm({request, actions, onSend, onDecline, onSkip}) {
   const today = useSelector(selectToday);

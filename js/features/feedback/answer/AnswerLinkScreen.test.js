@@ -25,7 +25,7 @@ test('a signed-out attending can answer', async () => {
 test.each([
   [409, 'already_answered', 'Already answered'],
   [404, 'link_inactive', 'This link no longer works'],
-])('a link refused with %d %s says so', async (status, code, expectedTitle) => {
+])('a link refused with %d %s shows the reason', async (status, code, expectedTitle) => {
   await renderLink(() => buildErrorResponse(status, {code}));
   expect(await screen.findByRole('heading', {name: expectedTitle})).toBeOnTheScreen();
 });
@@ -35,9 +35,13 @@ test('the page says which of the day’s cases the request is about', async () =
   expect(await screen.findByText('Case 2 of 3 logged with you that day')).toBeOnTheScreen();
 });
 
-test('a link that lost its token leads to sign-in', async () => {
+test('a link without its token is reported as incomplete', async () => {
   await renderApp({path: 'answer/request-1', isSignedIn: false});
   expect(screen.getByRole('heading', {name: 'Part of this link is missing'})).toBeOnTheScreen();
+});
+
+test('a link without its token offers sign-in', async () => {
+  await renderApp({path: 'answer/request-1', isSignedIn: false});
   await pressButton('Sign in');
   expect(screen.getByLabelText('Password')).toBeOnTheScreen();
 });

@@ -130,7 +130,7 @@ test('edited starters survive a restart', async () => {
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Nice peel.');
 });
 
-test('a failed refresh does not claim that no request is waiting', async () => {
+test('a failed refresh does not report that no request is waiting', async () => {
   const {server} = await renderInbox();
   await sendAnswer();
   server.setRoute('GET /feedback/inbox', () => buildErrorResponse(503));

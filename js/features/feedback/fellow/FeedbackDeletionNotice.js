@@ -4,7 +4,7 @@ import {isAnswered} from '../../../domain/feedback/requests';
 import {formatCount} from '../../../domain/text/formatting';
 import {selectActiveRequests} from './feedbackSelectors';
 
-/** Says which feedback goes with the cases of `caseIds`. It renders nothing if they have none. */
+/** Lists the feedback that is deleted with the cases of `caseIds`. It renders nothing if they have none. */
 export function FeedbackDeletionNotice({caseIds}) {
   const deletedIds = new Set(caseIds);
   const requests = useSelector(selectActiveRequests).filter((request) => deletedIds.has(request.caseId));

@@ -12,7 +12,7 @@ import {GroupCard} from '../charts/GroupCards';
 import {selectActiveRequests, selectCanRequestFeedback, selectUnratedGroups} from './feedbackSelectors';
 import {RequestFeedbackSheet} from './RequestFeedbackSheet';
 
-// An attending remembers only recent cases. An older one can be asked about from its Case detail.
+// Only recent cases are offered. Case detail can request feedback on an older one.
 const OFFERED_CASE_COUNT = 5;
 
 function CaseChoiceSheet({cases, onDismiss}) {

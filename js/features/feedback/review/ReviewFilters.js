@@ -3,12 +3,10 @@ import {DateRangePill, FilterPill} from '../../../components/controls/FilterPill
 import {PillScroller} from '../../../components/controls/Pill';
 import {ALL_DATES} from '../../../domain/calendar/dateRanges';
 import {GROUP_LABELS} from '../../../domain/operations/groups';
-import {listOptions} from '../../../domain/text/labels';
+import {listNamedOptions, listOptions} from '../../../domain/text/labels';
 import {selectAttendings, selectProgram} from '../../../sync/accountSelectors';
 
 export const EMPTY_FILTER = {fellowId: null, attendingId: null, procedureId: null, group: null, ...ALL_DATES};
-
-const listNamedOptions = (items = []) => items.map(({id, name}) => ({value: id, label: name}));
 
 /** `onChange` receives the changed fields of `filter`. */
 export function ReviewFilters({filter, fellows, procedures, today, onChange}) {

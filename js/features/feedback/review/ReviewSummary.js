@@ -2,7 +2,8 @@ import {StatTile} from '../../../components/charts/StatTile';
 import {Text} from '../../../components/content/Text';
 import {Card} from '../../../components/layout/Card';
 import {Grid} from '../../../components/layout/Layout';
-import {computeResponsePercent, countAnswers} from '../../../domain/feedback/autonomy';
+import {sumBy} from '../../../domain/collections';
+import {getResponsePercent, countAnswers} from '../../../domain/feedback/autonomy';
 import {DELETED_AUTHOR_NAME} from '../../../domain/text/attendingNames';
 import {formatCount, formatNumber} from '../../../domain/text/formatting';
 import {BarRow} from '../charts/BarRow';
@@ -16,9 +17,9 @@ function ResponseRates({responseCounts}) {
         <BarRow
           key={counts.attendingId}
           label={counts.attendingName ?? DELETED_AUTHOR_NAME}
-          value={`${computeResponsePercent(counts)}%`}
+          value={`${getResponsePercent(counts)}%`}
           detail={`${formatNumber(counts.answeredCount)} of ${formatNumber(counts.answeredCount + counts.pendingCount)}`}
-          fraction={computeResponsePercent(counts) / 100}
+          fraction={getResponsePercent(counts) / 100}
         />
       ))}
     </Card>
@@ -26,7 +27,7 @@ function ResponseRates({responseCounts}) {
 }
 
 function Totals({summary: {levelCounts, responseCounts, unroutedCount}}) {
-  const sumCounts = (field) => responseCounts.reduce((sum, counts) => sum + counts[field], 0);
+  const sumCounts = (field) => sumBy(responseCounts, (counts) => counts[field]);
   const answerCount = countAnswers(levelCounts);
   const requestCounts = {
     answeredCount: sumCounts('answeredCount'),
@@ -43,7 +44,7 @@ function Totals({summary: {levelCounts, responseCounts, unroutedCount}}) {
       <Grid columnCount={3}>
         <StatTile label="Answered" value={formatNumber(answerCount)} />
         <StatTile label="Waiting" value={formatNumber(requestCounts.pendingCount)} />
-        <StatTile label="Response rate" value={hasRequests ? `${computeResponsePercent(requestCounts)}%` : '–'} />
+        <StatTile label="Response rate" value={hasRequests ? `${getResponsePercent(requestCounts)}%` : '–'} />
       </Grid>
       {notes.length > 0 && (
         <Text variant="caption" color="textMuted">

@@ -14,7 +14,7 @@ import {toggleItem} from '../../../domain/collections';
 import {GROUP_LABELS} from '../../../domain/operations/groups';
 import {listImpliedStepKeys} from '../../../domain/operations/impliedSteps';
 import {STEP_LABELS} from '../../../domain/operations/steps';
-import {listOptions} from '../../../domain/text/labels';
+import {listNamedOptions, listOptions} from '../../../domain/text/labels';
 import {selectCatalog} from '../../../sync/accountSelectors';
 import {SPACING} from '../../../theme/tokens';
 
@@ -64,8 +64,7 @@ export function CreditFields({control}) {
   const {procedures} = useSelector(selectCatalog);
   const {field: procedureField, fieldState} = useController({control, name: 'procedureIds', rules: PROCEDURE_RULES});
   const {field: stepField} = useController({control, name: 'stepKeys', rules: STEP_RULES});
-  const listGroupOptions = (group) =>
-    procedures.filter((procedure) => procedure.group === group).map(({id, name}) => ({value: id, label: name}));
+  const listGroupOptions = (group) => listNamedOptions(procedures.filter((procedure) => procedure.group === group));
 
   /** A case of "PPV + ILM peel" does not list the step that its name includes, so such procedures are chosen too. */
   function toggleStep(stepKey) {

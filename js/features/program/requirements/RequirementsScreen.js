@@ -73,7 +73,7 @@ function SaveBar({requirements, editCount, query, onSaved}) {
 export function RequirementsScreen({navigation}) {
   const query = useApiQuery('/program/requirements');
   const canEdit = usePermission('edit_requirements');
-  const {requirements, editedKeys, storeEdit} = useEditedRequirements(query.currentData);
+  const {requirements, editedKeys, setEdit} = useEditedRequirements(query.currentData);
   const [selectedRequirement, setSelectedRequirement] = useState(null);
   const isConfirmed = query.currentData?.isConfirmed;
   const EditSheet =
@@ -81,7 +81,7 @@ export function RequirementsScreen({navigation}) {
   const {discardSheet, leaveScreen} = useDiscardGuard(editedKeys.length > 0, 'The targets will stay as they were.');
 
   function applyEdit(requirement) {
-    storeEdit(requirement);
+    setEdit(requirement);
     setSelectedRequirement(null);
   }
 

@@ -23,6 +23,6 @@ export function useEditedRequirements(options) {
     editedKeys: Object.values(editsByKey)
       .filter(isChanged)
       .map(({key}) => key),
-    storeEdit: (requirement) => setEditsByKey({...editsByKey, [requirement.key]: requirement}),
+    setEdit: (requirement) => setEditsByKey({...editsByKey, [requirement.key]: requirement}),
   };
 }

@@ -13,7 +13,7 @@ import {selectFellowshipCases} from '../../../sync/figureSelectors';
 const PERSONAL_ADDRESS = /@(gmail|icloud|me|outlook|hotmail|live|yahoo|aol|proton|protonmail)\.(com|me)$/;
 
 /** A signature counts only if it reaches the latest case. `lists` is undefined while loading and offline. */
-function describeSignOff(lists, {programId, lastDate}, latestCaseDate, today) {
+function getSignOffRowProps(lists, {programId, lastDate}, latestCaseDate, today) {
   const ending = `Your fellowship ${today > lastDate ? 'ended' : 'ends'} on ${formatLongDate(lastDate)}`;
   if (!lists) {
     return {icon: 'check-decagram-outline', title: 'Signed log', subtitle: ending};
@@ -49,7 +49,7 @@ export function GraduationCard() {
   const latestCaseDate = useSelector((state) => selectFellowshipCases(state)[0]?.surgeryDate ?? fellowship.start);
   // `data` keeps the last result while the query is skipped, and each return to the screen requests it again.
   const {data: lists} = useApiQuery('/signed-logs', undefined, {skip: !useIsScreenFocused()});
-  const {icon, tone, title, subtitle} = describeSignOff(lists, fellowship, latestCaseDate, today);
+  const {icon, tone, title, subtitle} = getSignOffRowProps(lists, fellowship, latestCaseDate, today);
   return (
     <RowGroup>
       <ListRow

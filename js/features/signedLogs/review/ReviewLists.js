@@ -6,13 +6,13 @@ import {DayGroupedList} from '../../../components/lists/DayGroupedList';
 import {ListRow} from '../../../components/lists/ListRow';
 import {EmptyState} from '../../../components/status/EmptyState';
 import {formatActivityCount, formatActivityDetails, groupActivities} from '../../../domain/activities/activities';
+import {getSurgeryDate} from '../../../domain/cases/caseFields';
 import {listJoinedCases} from '../../../domain/documents/logRecords';
 import {joinDetails} from '../../../domain/text/formatting';
 import {CASE_ROLE_LABELS} from '../../../domain/text/labels';
 import {selectToday} from '../../../state/deviceSlice';
 import {ACTIVITY_ICONS} from '../../activity/ActivityTile';
 
-const getSurgeryDate = (record) => record.surgeryDate;
 const getGroupDate = (group) => group.date;
 
 const renderCase = (record) => (

@@ -3,10 +3,10 @@ import {useDispatch, useSelector} from 'react-redux';
 import {Text} from '../../../components/content/Text';
 import {Button} from '../../../components/controls/Button';
 import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
+import {useUndoToast} from '../../../components/hooks/useUndoToast';
 import {RowGroup} from '../../../components/layout/Card';
 import {Grid, Stack} from '../../../components/layout/Layout';
 import {ListRow} from '../../../components/lists/ListRow';
-import {useToast} from '../../../components/status/Toast';
 import {selectCatalog, selectLocationsById} from '../../../sync/accountSelectors';
 import {dismissConflicts, reopenConflict, restoreConflict, undoConflictRestore} from '../../../sync/recordActions';
 import {selectProcedureLookup} from '../../../sync/recordSelectors';
@@ -45,16 +45,15 @@ function describeCause({collection, record, lostValues}) {
  */
 export function ConflictCard({notice, title, onOpen}) {
   const dispatch = useDispatch();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const rows = listConflictRows(notice, {
     getProcedure: useSelector(selectProcedureLookup),
     locationsById: useSelector(selectLocationsById),
     requirements: useSelector(selectCatalog).requirements,
   });
-  const [undoChange] = useAsyncAction((undoThunk) => dispatch(undoThunk));
   const [resolveConflict] = useAsyncAction(async (thunk, message, undoThunk) => {
     await dispatch(thunk);
-    showToast({message, action: {label: 'Undo', onPress: () => undoChange(undoThunk)}});
+    showUndoToast(message, undoThunk);
   });
   const restoredMessage = notice.lostValues.deletedAt ? 'Deleted again' : 'Edit restored';
   const restoreValues = () => resolveConflict(restoreConflict(notice), restoredMessage, undoConflictRestore(notice));

@@ -49,7 +49,7 @@ test.each(['Restore', 'Dismiss'])('Undo after %s shows the notice again', async 
   expect(countNotices()).toBe(1);
 });
 
-test('a case that an edit brought back can be deleted again', async () => {
+test('a case that an edit restored can be deleted again', async () => {
   const {syncStore} = await renderConflicts({lostValues: {deletedAt: DELETED_AT}});
   await pressButton('Delete again');
   expect(findServerCase(syncStore).deletedAt).toBe(DELETED_AT);

@@ -13,7 +13,7 @@ const CASE_FORMATTERS = {
   surgeryDate: formatDate,
 };
 
-function describeCaseField(field) {
+function buildCaseFieldDescription(field) {
   const formatValue = CASE_FORMATTERS[field] ?? ((value) => formatFieldValue(field, value));
   return {label: CASE_FIELDS[field].label, formatValue};
 }
@@ -25,7 +25,7 @@ function formatRequirementKeys(keys, {requirements}) {
 
 /** For each editable field, its label and `formatValue(value, lookups)`. Free text needs no formatter. */
 const FIELD_DESCRIPTIONS = {
-  cases: Object.fromEntries(CASE_FIELD_NAMES.map((field) => [field, describeCaseField(field)])),
+  cases: Object.fromEntries(CASE_FIELD_NAMES.map((field) => [field, buildCaseFieldDescription(field)])),
   activities: {
     type: {label: 'Type', formatValue: (type) => ACTIVITY_LABELS[type]},
     date: {label: 'Date', formatValue: formatDate},

@@ -32,7 +32,7 @@ def find_variant_owner(program_id: UUID, variant: str, *conditions: ColumnElemen
     )
 
 
-def get_unlinked_variant(program_id: UUID, name: str, field: str) -> str:
+def validate_unlinked_name(program_id: UUID, name: str, field: str) -> str:
     """Normalize `name`, and refuse it as the input `field` if the result is empty or already linked."""
     variant = normalize_name(name)
     if not variant:
@@ -70,7 +70,7 @@ def attach_variant(clock: SyncClock, member: Membership, variant: str) -> None:
 def link_name(program_id: UUID, member_id: UUID, name: str) -> None:
     clock = lock_program(program_id)
     member = load_faculty_member(program_id, member_id)
-    attach_variant(clock, member, get_unlinked_variant(program_id, name, "name"))
+    attach_variant(clock, member, validate_unlinked_name(program_id, name, "name"))
     reroute_program(clock, program_id)
 
 

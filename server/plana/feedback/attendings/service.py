@@ -15,9 +15,9 @@ from plana.directory.names import normalize_name
 from plana.feedback.attendings.linking import (
     attach_variant,
     find_variant_owner,
-    get_unlinked_variant,
     load_faculty_member,
     reroute_program,
+    validate_unlinked_name,
 )
 from plana.feedback.models import FeedbackRequest
 from plana.feedback.routing import unroute_requests
@@ -28,7 +28,7 @@ from plana.logbook.clock import SyncClock, lock_program
 def add_accountless_attending(program_id: UUID, full_name: str) -> Membership:
     """Create an attending who collects cases and receives no requests until a member claims them."""
     clock = lock_program(program_id)
-    variant = get_unlinked_variant(program_id, full_name, "fullName")
+    variant = validate_unlinked_name(program_id, full_name, "fullName")
     member = Membership(
         program_id=program_id, role=MemberRole.ATTENDING, status=MemberStatus.ACTIVE, faculty_name=full_name
     )

@@ -1,6 +1,6 @@
 import {useDispatch} from 'react-redux';
-import {useAsyncAction} from '../../components/hooks/useAsyncAction';
-import {useToast} from '../../components/status/Toast';
+import {useToast} from '../status/Toast';
+import {useAsyncAction} from './useAsyncAction';
 
 /** Returns `showUndoToast(message, undoAction)`, whose Undo button dispatches `undoAction`. */
 export function useUndoToast() {
