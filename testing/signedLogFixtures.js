@@ -1,6 +1,7 @@
 // Responses of the signed log endpoints.
 import {buildLogRecords} from '../js/domain/documents/logRecords';
 import {buildActivity, buildCase, CATALOG, FELLOWSHIP} from './fixtures';
+import {removeTags} from './reportFixtures';
 
 const PERIOD = {
   fellowName: 'Maya Raman',
@@ -92,6 +93,6 @@ export function buildSignedLogRoutes(basePath, {requests = [], signedLogs = [], 
 }
 
 /** Returns the visible text of a report's `html`, with single spaces. */
-export const getDocumentText = (html) => html.replace(/<style>.*?<\/style>|<[^>]+>/gs, ' ').replace(/\s+/g, ' ');
+export const getDocumentText = (html) => removeTags(html.replace(/<style>.*?<\/style>/gs, ''));
 
 export const getSharedPdfText = (services) => getDocumentText(services.files.sharePdf.mock.lastCall[0].html);

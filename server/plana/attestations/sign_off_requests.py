@@ -1,7 +1,7 @@
 """A fellow's requests for sign-off."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, delete, select
 from plana.attestations.messages import notify_decline, notify_request
 from plana.attestations.models import SignOffRequest
 from plana.attestations.schemas import SignOffRequestBody, SignOffRequestView
-from plana.attestations.snapshots import load_period_records
+from plana.attestations.snapshots import load_extent
 from plana.auth.caller import Caller
 from plana.auth.permissions import Permission
 from plana.core.database import db
@@ -18,8 +18,9 @@ from plana.core.errors import ApiError, FieldError, ForbiddenError, NotFoundErro
 from plana.core.rate_limits.service import RateLimit, build_counter, count_attempt
 from plana.directory.fellowships import Fellowship, list_fellowships
 from plana.directory.memberships import MemberRole, Membership
+from plana.logbook.activities.models import Activity
+from plana.logbook.cases.models import Case
 from plana.logbook.clock import lock_program
-from plana.logbook.log_records import LogRecords
 from plana.notifications.program_updates import list_active_user_ids
 
 # Each request can send mail to the directors.
@@ -64,9 +65,8 @@ def load_signer_ids(request: SignOffRequest) -> Sequence[UUID]:
     return signer_ids
 
 
-def check_period(body: SignOffRequestBody, fellowship: Fellowship, records: LogRecords) -> None:
+def check_period(body: SignOffRequestBody, fellowship: Fellowship, record_dates: list[date]) -> None:
     """A period can exceed the fellowship only to reach a record that was logged before staff moved its dates."""
-    record_dates = [*(case.surgery_date for case in records.cases), *(row.date for row in records.activities)]
     if body.end_date < body.start_date:
         raise FieldError("endDate", "The end date can’t be before the start date.")
     if body.end_date > get_today(EARLIEST_TIME_ZONE):
@@ -77,11 +77,11 @@ def check_period(body: SignOffRequestBody, fellowship: Fellowship, records: LogR
         raise FieldError("endDate", "The period can’t end after your fellowship.")
 
 
-def check_record_counts(body: SignOffRequestBody, records: LogRecords) -> None:
-    if (body.case_count, body.activity_count) != (len(records.cases), len(records.activities)):
+def check_record_counts(body: SignOffRequestBody, case_count: int, activity_count: int) -> None:
+    if (body.case_count, body.activity_count) != (case_count, activity_count):
         message = "This device and the server have different records for this period. Sync, then ask again."
         raise ApiError(409, "log_not_synced", message)
-    if not records.cases:
+    if case_count == 0:
         raise FieldError(None, "You have no cases in this period.")
 
 
@@ -97,9 +97,9 @@ def create_request(fellow_id: UUID, body: SignOffRequestBody) -> SignOffRequest:
         end_date=body.end_date,
         case_count=body.case_count,
     )
-    records = load_period_records(request)
-    check_period(body, fellowship, records)
-    check_record_counts(body, records)
+    cases, activities = load_extent(Case, Case.surgery_date, request), load_extent(Activity, Activity.date, request)
+    check_period(body, fellowship, cases.boundary_dates + activities.boundary_dates)
+    check_record_counts(body, cases.count, activities.count)
     signer_ids = load_signer_ids(request)
     db.session.execute(delete(SignOffRequest).filter_by(fellow_id=fellow_id, program_id=body.program_id))
     db.session.add(request)

@@ -1,18 +1,29 @@
 """The current content of a period, and its comparison with the signed content."""
 
+from dataclasses import dataclass
 from datetime import date
 from hashlib import sha256
+from typing import TypeVar
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
 
 from plana.attestations.models import Attestation, LogPeriod, SignOffRequest
 from plana.attestations.schemas import LogChanges, LogSnapshot
 from plana.attestations.totals import compute_totals
+from plana.core.database import db
 from plana.logbook.activities.models import Activity
 from plana.logbook.cases.models import Case
 from plana.logbook.log_records import LogActivity, LogCase, LogRecords, load_log_records
 
 ContentKey = tuple[object, ...]
+RecordT = TypeVar("RecordT", LogCase, LogActivity)
+
+
+@dataclass(frozen=True)
+class RecordExtent:
+    count: int
+    # The first and the last date, or none if `count` is 0.
+    boundary_dates: list[date]
 
 
 def match_period(
@@ -24,6 +35,14 @@ def match_period(
         model.deleted_at.is_(None),
         date_column.between(period.start_date, period.end_date),
     )
+
+
+def load_extent(
+    model: type[Case | Activity], date_column: SQLColumnExpression[date], period: LogPeriod
+) -> RecordExtent:
+    query = select(func.count(), func.min(date_column), func.max(date_column))
+    count, first_date, last_date = db.session.execute(query.where(match_period(model, date_column, period))).one()
+    return RecordExtent(count, [first_date, last_date] if count else [])
 
 
 def load_period_records(period: LogPeriod) -> LogRecords:
@@ -51,7 +70,7 @@ def compute_digest(snapshot: LogSnapshot) -> str:
 
 def index_cases(records: LogRecords) -> dict[ContentKey, LogCase]:
     """The fellow's edit of a custom procedure changes its cases. The program's renaming of a location does not."""
-    procedures = {row.id: (row.name, frozenset(row.requirement_keys)) for row in records.procedures}
+    procedures = {str(row.id): (row.name, frozenset(row.requirement_keys)) for row in records.procedures}
     return {
         (
             case.id,
@@ -70,17 +89,18 @@ def index_activities(records: LogRecords) -> dict[ContentKey, LogActivity]:
     return {(row.id, row.date, row.type, row.title, row.venue, row.laser_type): row for row in records.activities}
 
 
-def subtract_records(records: LogRecords, other: LogRecords) -> LogRecords:
-    """Return `records` without the cases and activities that `other` has with the same content."""
-    other_cases, other_activities = index_cases(other), index_activities(other)
-    return LogRecords(
-        cases=[case for key, case in index_cases(records).items() if key not in other_cases],
-        activities=[activity for key, activity in index_activities(records).items() if key not in other_activities],
-        procedures=records.procedures,
-        locations=records.locations,
+def list_differences(
+    signed: dict[ContentKey, RecordT], current: dict[ContentKey, RecordT]
+) -> tuple[list[RecordT], list[RecordT]]:
+    """Return the records that only `signed` has, and those that only `current` has."""
+    return (
+        [record for key, record in signed.items() if key not in current],
+        [record for key, record in current.items() if key not in signed],
     )
 
 
 def load_changes(attestation: Attestation) -> LogChanges:
     signed, current = LogRecords.model_validate(attestation.records), load_period_records(attestation)
-    return LogChanges(signed=subtract_records(signed, current), current=subtract_records(current, signed))
+    signed.cases, current.cases = list_differences(index_cases(signed), index_cases(current))
+    signed.activities, current.activities = list_differences(index_activities(signed), index_activities(current))
+    return LogChanges(signed=signed, current=current)

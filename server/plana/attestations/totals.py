@@ -37,7 +37,7 @@ def count_roles(label: str, roles: Iterable[CaseRole]) -> SignedTotal:
 
 
 def compute_totals(records: LogRecords) -> list[SignedTotal]:
-    procedure_keys = {procedure.id: procedure.requirement_keys for procedure in records.procedures}
+    procedure_keys = {str(procedure.id): procedure.requirement_keys for procedure in records.procedures}
     case_credits = [
         (case.role, get_requirement_keys(procedure_keys[case.procedure_id], case.step_keys)) for case in records.cases
     ]

@@ -1,10 +1,11 @@
 """The part of a log that a document can hold. It has no diagnosis, patient code, feedback or private detail."""
 
 import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
-from sqlalchemy import ColumnElement, case, select
+from pydantic import Field, WithJsonSchema
+from sqlalchemy import ColumnElement, Text, case, cast, select
 
 from plana.core.database import load_dicts, match_any_id
 from plana.core.schemas import Schema
@@ -14,15 +15,24 @@ from plana.logbook.cases.models import Case, CaseRole, StepKey
 from plana.logbook.procedures.models import Procedure
 from plana.logbook.procedures.schemas import ProcedureView
 
+# A log has tens of thousands of ids, and a UUID object is slow to construct, hash and serialize.
+UuidText = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
+
 # The title of any other activity is about a patient's visit, so it can name a diagnosis.
 IS_SCHOLARLY = Activity.type.in_(
     [ActivityType.PRESENTATION, ActivityType.PUBLICATION, ActivityType.CONFERENCE, ActivityType.DIDACTIC]
 )
 CASES_QUERY = select(
-    Case.id, Case.surgery_date, Case.procedure_id, Case.step_keys, Case.role, Case.location_id, Case.attending_name
+    cast(Case.id, Text).label("id"),
+    Case.surgery_date,
+    cast(Case.procedure_id, Text).label("procedure_id"),
+    Case.step_keys,
+    Case.role,
+    cast(Case.location_id, Text).label("location_id"),
+    Case.attending_name,
 ).order_by(Case.surgery_date.desc(), Case.logged_at.desc(), Case.id.desc())
 ACTIVITIES_QUERY = select(
-    Activity.id,
+    cast(Activity.id, Text).label("id"),
     Activity.date,
     Activity.type,
     case((IS_SCHOLARLY, Activity.title)).label("title"),
@@ -53,17 +63,17 @@ class LogLocation(Schema):
 
 
 class LogCase(Schema):
-    id: UUID
+    id: UuidText
     surgery_date: datetime.date
-    procedure_id: UUID
+    procedure_id: UuidText
     step_keys: list[StepKey]
     role: CaseRole
-    location_id: UUID
+    location_id: UuidText
     attending_name: str
 
 
 class LogActivity(Schema):
-    id: UUID
+    id: UuidText
     date: datetime.date
     type: ActivityType
     title: str | None
@@ -83,8 +93,8 @@ class LogRecords(Schema):
 def load_log_records(case_condition: ColumnElement[bool], activity_condition: ColumnElement[bool]) -> LogRecords:
     """Equal data gives an equal result, because every list has a total order."""
     cases = load_dicts(CASES_QUERY.where(case_condition))
-    procedure_ids = {row["procedure_id"] for row in cases}
-    location_ids = {row["location_id"] for row in cases}
+    procedure_ids = map(UUID, {row["procedure_id"] for row in cases})
+    location_ids = map(UUID, {row["location_id"] for row in cases})
     return LogRecords(
         cases=cases,
         activities=load_dicts(ACTIVITIES_QUERY.where(activity_condition)),
