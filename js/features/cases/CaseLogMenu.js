@@ -54,7 +54,7 @@ export function CaseLogMenu({filter, filteredCases}) {
     },
     canLog && {
       label: 'Import a spreadsheet',
-      description: 'Bring in cases from a CSV file',
+      description: 'Bring in cases from an Excel or CSV file',
       icon: 'tray-arrow-down',
       onPress: () => openScreen('ImportCases'),
     },

@@ -49,7 +49,8 @@ export function findActivityType(text) {
  */
 export function findRowActivity({cells, operation, role, count}) {
   if (operation?.activityType) {
-    return {type: operation.activityType, laserType: null};
+    const isOtherLaser = operation.activityType === 'laser' && getPhrase(cells.procedure) === 'other laser';
+    return {type: operation.activityType, laserType: isOtherLaser ? 'other' : null};
   }
   const isCase = role === 'assisting' || (count === 1 && Boolean(cells.attending));
   if (!operation || !isTreatmentType(operation.procedure.category) || (cells.role && isCase)) {
