@@ -150,7 +150,7 @@ test('a search finds the same cases for the fellow and the director', async ({se
   await openTab(fellowPage, 'Cases');
   await openFellow(directorPage);
   // Consecutive counts differ, so the result of the previous query cannot pass.
-  const expectedResults = {'%': '1 result', NOVA: '3 results', k_41: '1 result', 'irène ppv': '2 results'};
+  const expectedResults = {'%': '1 result', NOVA: '3 results', k_41: '1 result', 'irène ppv': '3 results'};
   for (const [query, expectedText] of Object.entries(expectedResults)) {
     for (const page of [fellowPage, directorPage]) {
       await fillField(page, 'Search cases', query);

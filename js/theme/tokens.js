@@ -29,6 +29,12 @@ export const LIGHT_COLORS = {
   chartPrimary: '#0b7575',
   chartSecondary: '#90e0e0',
   chartNeutral: '#b7c6c6',
+  chartAmber: '#b26a00',
+  chartBlue: '#2166c4',
+  chartMagenta: '#b8327f',
+  chartViolet: '#6b46c1',
+  chartOlive: '#66760f',
+  chartBrown: '#6f4420',
   backdrop: 'rgba(6, 38, 38, 0.5)',
   shadow: 'rgba(16, 42, 43, 0.06)',
 };
@@ -52,6 +58,12 @@ export const DARK_COLORS = {
   chartPrimary: '#5ed4d4',
   chartSecondary: '#1f6f6f',
   chartNeutral: '#546b6c',
+  chartAmber: '#ffbd59',
+  chartBlue: '#82b5ff',
+  chartMagenta: '#ff9bd2',
+  chartViolet: '#bda4ff',
+  chartOlive: '#c3d465',
+  chartBrown: '#c2916a',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.2)',
 };
@@ -68,6 +80,11 @@ export const GROUP_COLORS = {
   injection: {light: '#0b7285', dark: '#66d3e8'},
   other: {light: '#546b6c', dark: '#a9bfbf'},
 };
+
+const SERIES_COLORS = ['chartAmber', 'chartBlue', 'chartMagenta', 'chartViolet', 'chartOlive', 'chartBrown'];
+
+/** Returns the color name of a chart's comparison line at `index`. */
+export const getSeriesColor = (index) => SERIES_COLORS[index % SERIES_COLORS.length];
 
 /** The foreground and background color names of each status tone. */
 export const TONES = {

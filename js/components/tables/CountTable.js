@@ -76,6 +76,6 @@ export function CountTable({title, columnLabels, rows, onPressCount}) {
 const styles = StyleSheet.create({
   header: {paddingTop: SPACING.lg, paddingBottom: SPACING.md},
   label: {flex: 1},
-  countColumn: {minWidth: 62, justifyContent: 'flex-end'},
+  countColumn: {minWidth: 68, justifyContent: 'flex-end'},
   button: {flexGrow: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.md},
 });

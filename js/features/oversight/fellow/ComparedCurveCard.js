@@ -11,7 +11,7 @@ import {SkeletonBlock} from '../../../components/status/Skeleton';
 import {parseDate} from '../../../domain/calendar/dates';
 import {compareWithEarlierFellows} from '../../../domain/progress/curves';
 import {formatNumber, joinDetails} from '../../../domain/text/formatting';
-import {SPACING} from '../../../theme/tokens';
+import {getSeriesColor, SPACING} from '../../../theme/tokens';
 import {CurveCard} from '../../stats/curve/CurveCard';
 
 function LegendRow({color, label, count}) {
@@ -33,10 +33,10 @@ function ComparisonLegend({fellowName, count, comparison: {monthNumber, curves}}
         At the same point in month {monthNumber} of training
       </Text>
       <LegendRow color="chartPrimary" label={fellowName} count={count} />
-      {curves.map(({fellow, ...curve}) => (
+      {curves.map(({fellow, ...curve}, index) => (
         <LegendRow
           key={fellow.id}
-          color="warning"
+          color={getSeriesColor(index)}
           label={joinDetails(fellow.name, `Class of ${parseDate(fellow.fellowship.end).year()}`)}
           count={curve.count}
         />

@@ -6,7 +6,7 @@ import {buildCurve} from '../../../domain/progress/curves';
 import {countDays, listLeaves} from '../../../domain/progress/trainingDays';
 import {formatNumber} from '../../../domain/text/formatting';
 import {useIsWideLayout, useTheme} from '../../../theme/theme';
-import {FONTS} from '../../../theme/tokens';
+import {getSeriesColor, FONTS} from '../../../theme/tokens';
 import {LABEL_FONT_SIZE, layOutCurve, truncateLine} from './curveLayout';
 
 const MIN_LEAVE_LABEL_WIDTH = 32;
@@ -146,12 +146,12 @@ function Plot({progress, curve, fellowship, earlierCurves, width, height}) {
       <Axes layout={layout} />
       <Path d={`${curvePath}V${plot.bottom}Z`} fill={colors.brand} opacity={0.16} />
       <EvenPace points={curve.pacePoints} layout={layout} />
-      {earlierCurves.map(({fellow, points}) => (
+      {earlierCurves.map(({fellow, points}, index) => (
         <Path
           key={fellow.id}
           d={buildPath(truncateLine(points, 'count', maxCount))}
           fill="none"
-          stroke={colors.warning}
+          stroke={colors[getSeriesColor(index)]}
           strokeWidth={1.5}
           opacity={0.6}
         />
