@@ -27,6 +27,7 @@ const RULES = [
       plugins: ['react-native-paper/babel'],
     },
   },
+  {test: /MaterialDesignIcons\.json$/, loader: path.join(__dirname, 'glyphMapSubsetLoader.js')},
   {test: /\.(png|svg)$/, type: 'asset/resource'},
   {
     test: /\.ttf$/,

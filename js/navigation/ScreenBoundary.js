@@ -1,13 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
 import {Stack} from '../components/layout/Layout';
 import {ErrorBoundary} from '../components/status/ErrorBoundary';
+import {ScreenStoreProvider} from './ScreenStoreProvider';
 
 function ScreenBoundary({children}) {
   // An inactive screen stays mounted. On the website, `inert` removes its controls from the tab order.
   const isFocused = useIsFocused();
   return (
     <Stack fill gap="none" inert={!isFocused}>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <ErrorBoundary>
+        <ScreenStoreProvider>{children}</ScreenStoreProvider>
+      </ErrorBoundary>
     </Stack>
   );
 }

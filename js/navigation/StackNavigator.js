@@ -15,7 +15,8 @@ const {Navigator, Screen} = createStackNavigator();
 export function StackNavigator({screenMap: {menuItems, tabs, stackRoutes}}) {
   const hasSideMenu = useIsWideLayout() && menuItems.length > 0;
   const isMotionReduced = useIsMotionReduced();
-  const isAnimated = useServices().clientType === 'app' && !isMotionReduced;
+  const isPhoneApp = useServices().clientType === 'app';
+  const isAnimated = isPhoneApp && !isMotionReduced;
   const isInSideMenu = (route) => hasSideMenu && menuItems.some((item) => item.name === route.name);
 
   const renderLayout = useCallback(
@@ -31,7 +32,12 @@ export function StackNavigator({screenMap: {menuItems, tabs, stackRoutes}}) {
   );
 
   return (
-    <Navigator layout={renderLayout} screenLayout={renderScreenBoundary} screenOptions={STACK_SCREEN_OPTIONS}>
+    <Navigator
+      // The website detaches with `display: none`. A list then measures each row as 0 high, and renders all of them.
+      detachInactiveScreens={isPhoneApp}
+      layout={renderLayout}
+      screenLayout={renderScreenBoundary}
+      screenOptions={STACK_SCREEN_OPTIONS}>
       {tabs.length > 0 && <Screen name={TABS_ROUTE_NAME}>{() => <TabNavigator tabs={tabs} />}</Screen>}
       {stackRoutes.map((route) => (
         <Screen

@@ -39,3 +39,8 @@ export const selectProcedureLookup = createSelector(
     return (procedureId) => proceduresById.get(procedureId) ?? {...UNKNOWN_PROCEDURE, id: procedureId};
   },
 );
+
+export const selectProcedure = createSelector(
+  [selectProcedureLookup, (_state, procedureId) => procedureId],
+  (getProcedure, procedureId) => getProcedure(procedureId),
+);

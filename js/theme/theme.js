@@ -66,6 +66,13 @@ export function useIsWideLayout() {
   return width >= WIDE_LAYOUT_MIN_WIDTH && Math.max(height, getShortScreenSide()) >= WIDE_LAYOUT_MIN_HEIGHT;
 }
 
+/** Returns `buildStyle(value)` by token name. A shared style costs less to render than an inline object. */
+export function createTokenStyles(tokens, buildStyle) {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(tokens).map(([name, value]) => [name, buildStyle(value)])),
+  );
+}
+
 /** Returns a hook for theme-dependent styles: `const useStyles = createStyleHook(({colors}) => ({...}))`. */
 export function createStyleHook(buildStyles) {
   const styleSheets = new Map();

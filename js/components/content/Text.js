@@ -1,10 +1,19 @@
 import {Children} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
-import {useTheme} from '../../theme/theme';
+import {createStyleHook, createTokenStyles} from '../../theme/theme';
 import {FONTS, TYPOGRAPHY} from '../../theme/tokens';
 import {useAnnouncement} from './announcements';
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
+const weightStyles = createTokenStyles(FONTS, (fontFamily) => ({fontFamily}));
+const alignStyles = StyleSheet.create({
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});
+const useColorStyles = createStyleHook(({colors: {elevation: _elevation, ...colors}}) =>
+  createTokenStyles(colors, (color) => ({color})),
+);
 
 /** React Native announces nothing for a live region role, and its Text ignores `aria-live`. */
 function LiveText({role, isAnnouncedOnMount = role === 'alert', ...props}) {
@@ -18,8 +27,12 @@ function LiveText({role, isAnnouncedOnMount = role === 'alert', ...props}) {
  * A screen reader announces role "status" when the text changes, and role "alert" also when it appears.
  */
 export function Text({variant = 'body', weight, color = 'text', align, style, ...props}) {
-  const {colors} = useTheme();
+  const colorStyles = useColorStyles();
   const Component = props.role === 'alert' || props.role === 'status' ? LiveText : NativeText;
-  const overrides = [weight && {fontFamily: FONTS[weight]}, align && {textAlign: align}];
-  return <Component {...props} style={[variantStyles[variant], {color: colors[color]}, overrides, style]} />;
+  return (
+    <Component
+      {...props}
+      style={[variantStyles[variant], colorStyles[color], weightStyles[weight], alignStyles[align], style]}
+    />
+  );
 }

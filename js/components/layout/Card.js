@@ -1,4 +1,4 @@
-import {Children, Fragment} from 'react';
+import {Children, Fragment, memo} from 'react';
 import {View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {createStyleHook} from '../../theme/theme';
@@ -35,6 +35,8 @@ export function Card({title, action, label, onPress, style, children}) {
   );
 }
 
+const RowDivider = memo(() => <Divider style={useStyles().divider} />);
+
 /** A card of rows, with a divider between each two. */
 export function RowGroup({style, children}) {
   const styles = useStyles();
@@ -42,7 +44,7 @@ export function RowGroup({style, children}) {
     <View style={[styles.surface, styles.clipped, style]}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider style={styles.divider} />}
+          {index > 0 && <RowDivider />}
           {row}
         </Fragment>
       ))}
@@ -55,7 +57,7 @@ export function RowGroupItem({isFirst, isLast, children}) {
   const styles = useStyles();
   return (
     <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem]}>
-      {!isFirst && <Divider style={styles.divider} />}
+      {!isFirst && <RowDivider />}
       {children}
     </View>
   );

@@ -1,18 +1,20 @@
-import {Children} from 'react';
+import {Children, useDeferredValue} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {splitIntoChunks} from '../../domain/collections';
-import {useIsWideLayout} from '../../theme/theme';
+import {createTokenStyles, useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
+
+const gapStyles = createTokenStyles(SPACING, (gap) => ({gap}));
 
 /** A vertical stack. `gap` is a spacing token name, and `fill` takes the remaining space of the parent. */
 export function Stack({gap = 'md', fill, style, ...props}) {
-  return <View {...props} style={[{gap: SPACING[gap]}, fill && styles.fill, style]} />;
+  return <View {...props} style={[gapStyles[gap], fill && styles.fill, style]} />;
 }
 
 /** A horizontal stack with centered items. `spread` moves the first and last item to the edges. */
 export function Row({gap = 'sm', fill, wrap, spread, style, ...props}) {
   const modifiers = [fill && styles.fill, wrap && styles.wrap, spread && styles.spread];
-  return <View {...props} style={[styles.row, {gap: SPACING[gap]}, modifiers, style]} />;
+  return <View {...props} style={[styles.row, gapStyles[gap], modifiers, style]} />;
 }
 
 /**
@@ -50,6 +52,12 @@ export function Columns({children}) {
       ))}
     </Stack>
   );
+}
+
+/** Content that starts below the bottom edge of a phone. It mounts in the background, after the rest of its screen. */
+export function DeferredContent({children}) {
+  const isInitiallyVisible = useIsWideLayout();
+  return useDeferredValue(true, isInitiallyVisible) && children;
 }
 
 const styles = StyleSheet.create({

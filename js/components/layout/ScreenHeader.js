@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useContext} from 'react';
+import {memo, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {useIsWideLayout} from '../../theme/theme';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
@@ -9,7 +9,7 @@ import {MenuContext} from '../hooks/useOpenScreen';
 import {Row, Stack} from './Layout';
 
 /** A large title on a menu screen and in the wide layout; otherwise a centered title beside Back. */
-export function ScreenHeader({title, eyebrow, actions, isModal}) {
+export const ScreenHeader = memo(({title, eyebrow, actions, isModal}) => {
   const navigation = useNavigation();
   const route = useRoute();
   const {tabNames, sideMenuNames} = useContext(MenuContext);
@@ -66,7 +66,7 @@ export function ScreenHeader({title, eyebrow, actions, isModal}) {
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   largeHeader: {minHeight: 68, paddingTop: SPACING.lg, paddingBottom: SPACING.sm, alignContent: 'center'},

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KEYBOARD_DISMISS_MODE} from '../forms/FormScrollView';
@@ -8,6 +9,11 @@ import {useRefreshControl} from '../layout/Screen';
 const getItemId = (item) => item.id;
 // By default FlashList keeps the visible rows in place, which would hide a new first row above the viewport.
 const SCROLL_ANCHORING = {disabled: true};
+// Until the list scrolls, it renders only about one row beyond its viewport.
+const INITIAL_DRAW_DISTANCE = 50;
+const SCROLLING_DRAW_DISTANCE = 250;
+// By default FlashList fills its viewport two rows at a time, with a layout pass for each pair.
+const OVERRIDE_PROPS = {initialDrawBatchSize: 8};
 
 /** The website reads `listIndex` to move the keyboard focus in the order of the list. */
 function ListCell({index, ...props}) {
@@ -18,12 +24,16 @@ function ListCell({index, ...props}) {
 export function VirtualList({ref, bottomSpace = 0, onRefresh, ...props}) {
   const listRef = useTabScrollRef(ref);
   const refreshControl = useRefreshControl(onRefresh);
+  const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE);
   const paddingBottom = bottomSpace + useSafeAreaInsets().bottom;
   return (
     <FlashList
       ref={listRef}
       CellRendererComponent={ListCell}
       keyExtractor={getItemId}
+      drawDistance={drawDistance}
+      overrideProps={OVERRIDE_PROPS}
+      onScroll={() => setDrawDistance(SCROLLING_DRAW_DISTANCE)}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

@@ -3,6 +3,7 @@ import moment from 'moment';
 import {memoizeByArgument} from '../collections';
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** Returns the device's calendar date at `instant`. */
 export function toCalendarDate(instant) {
@@ -15,7 +16,8 @@ export function getToday() {
 }
 
 export function isCalendarDate(text) {
-  return moment.utc(text, CALENDAR_DATE_FORMAT, true).isValid();
+  // Date accepts other formats, and turns February 30 into a day of March.
+  return /^\d{4}-/.test(text) && new Date(text).toJSON() === `${text}T00:00:00.000Z`;
 }
 
 /** Parses `date` for arithmetic and formatting. UTC mode has no daylight saving, so every day has 24 hours. */
@@ -24,14 +26,14 @@ export function parseDate(date) {
 }
 
 export function addDays(date, dayCount) {
-  return toCalendarDate(parseDate(date).add(dayCount, 'days'));
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, CALENDAR_DATE_FORMAT.length);
 }
 
 /** It is cached, because every change to a log reads it for each surgery date. */
 export const getNextDate = memoizeByArgument((date) => addDays(date, 1));
 
 export function countDaysBetween(firstDate, lastDate) {
-  return parseDate(lastDate).diff(parseDate(firstDate), 'days');
+  return (Date.parse(lastDate) - Date.parse(firstDate)) / MS_PER_DAY;
 }
 
 /** Either bound may be omitted. */

@@ -108,13 +108,7 @@ export function CaseForm({
         {notices}
         <ProcedureField procedureId={procedureId} onChange={onChange} onFocusField={focusField} />
         {procedureId && (
-          <StepsField
-            key={procedureId}
-            procedureId={procedureId}
-            stepKeys={stepKeys}
-            onChange={onChange}
-            onFocusField={focusField}
-          />
+          <StepsField procedureId={procedureId} stepKeys={stepKeys} onChange={onChange} onFocusField={focusField} />
         )}
         <DiagnosisField procedureId={procedureId} diagnosis={diagnosis} error={errors.diagnosis} onChange={onChange} />
         <RoleField

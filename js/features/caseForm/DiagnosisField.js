@@ -1,13 +1,16 @@
-import {memo, useMemo, useRef} from 'react';
+import {createSelector} from '@reduxjs/toolkit';
+import {memo, useRef} from 'react';
 import {Keyboard} from 'react-native';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 import {Pill, PillScroller} from '../../components/controls/Pill';
 import {TextField} from '../../components/forms/TextField';
 import {Stack} from '../../components/layout/Layout';
 import {listDiagnoses} from '../../domain/cases/suggestions';
 import {searchItems} from '../../domain/text/text';
-import {selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
+import {selectCases, selectProcedure} from '../../sync/recordSelectors';
 import {FieldFrame} from './FieldFrame';
+
+const selectDiagnoses = createSelector([selectCases, selectProcedure], listDiagnoses);
 
 const SuggestionPill = memo(({diagnosis, onChange}) => {
   function selectDiagnosis() {
@@ -20,13 +23,8 @@ const SuggestionPill = memo(({diagnosis, onChange}) => {
 
 /** Offers the procedure's diagnoses until one is chosen. Those that contain the typed text come first. */
 export const DiagnosisField = memo(({procedureId, diagnosis, error, onChange}) => {
-  const cases = useSelector(selectCases);
-  const getProcedure = useSelector(selectProcedureLookup);
   const inputRef = useRef(null);
-  const diagnoses = useMemo(
-    () => (procedureId ? listDiagnoses(cases, getProcedure(procedureId)) : []),
-    [cases, getProcedure, procedureId],
-  );
+  const diagnoses = useSelector((state) => (procedureId ? selectDiagnoses(state, procedureId) : []), shallowEqual);
   const isChosen = diagnoses.includes(diagnosis);
   const suggestions = isChosen ? [] : [...new Set([...searchItems(diagnoses, diagnosis, String), ...diagnoses])];
   const clearButton = {label: 'Clear diagnosis', icon: 'close', onPress: () => onChange({diagnosis: ''})};

@@ -1,4 +1,4 @@
-import {memo, useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {Button} from '../../components/controls/Button';
@@ -18,11 +18,13 @@ import {FellowshipDatesBanner} from './FellowshipDatesBanner';
 // The form holds the values whether or not its draft is written, and Save reports a storage failure.
 const ignoreDraftFailure = () => {};
 
-const RecentsButton = memo(() => {
+function RecentsButton() {
   const openScreen = useOpenScreen();
   const hasCases = useSelector((state) => selectCases(state).length > 0);
   return hasCases && <Button label="Recents" variant="text" onPress={() => openScreen('Recents')} />;
-});
+}
+
+const HEADER_ACTIONS = <RecentsButton />;
 
 /** The `repeat` parameter is the id of a case to copy, and `date` replaces today as the default date. */
 export function LogCaseScreen({navigation, route}) {
@@ -96,7 +98,7 @@ export function LogCaseScreen({navigation, route}) {
   return (
     <CaseForm
       title="Log case"
-      actions={<RecentsButton />}
+      actions={HEADER_ACTIONS}
       notices={notices}
       programId={programId}
       values={values}

@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {memo} from 'react';
-import {useSelector} from 'react-redux';
+import {shallowEqual, useSelector} from 'react-redux';
 import {Pill} from '../../components/controls/Pill';
 import {Field} from '../../components/forms/Field';
 import {Row} from '../../components/layout/Layout';
@@ -21,7 +21,7 @@ const ProcedurePill = memo(({procedure, isSelected, onChange}) => (
 
 export const ProcedureField = memo(({procedureId, onChange, onFocusField}) => {
   const getProcedure = useSelector(selectProcedureLookup);
-  const topProcedureIds = useSelector(selectTopProcedures).map((procedure) => procedure.id);
+  const topProcedureIds = useSelector(selectTopProcedures, shallowEqual).map((procedure) => procedure.id);
   const procedureIds = new Set([...topProcedureIds, procedureId].filter(Boolean));
   return (
     <Field

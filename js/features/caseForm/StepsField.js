@@ -1,21 +1,19 @@
-import {memo, useMemo, useState} from 'react';
-import {useSelector} from 'react-redux';
+import {createSelector} from '@reduxjs/toolkit';
+import {memo, useState} from 'react';
+import {shallowEqual, useSelector} from 'react-redux';
 import {CheckPill} from '../../components/cases/CheckPill';
 import {PillScroller} from '../../components/controls/Pill';
 import {Field} from '../../components/forms/Field';
 import {listSuggestedStepKeys} from '../../domain/cases/stepSuggestions';
 import {toggleItem} from '../../domain/collections';
 import {sortStepKeys, STEP_LABELS} from '../../domain/operations/steps';
-import {selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
+import {selectCases, selectProcedure} from '../../sync/recordSelectors';
+
+const selectSuggestedKeys = createSelector([selectCases, selectProcedure], listSuggestedStepKeys);
 
 /** One line with the chosen steps, followed by those that the fellow most often adds to the procedure. */
 export const StepsField = memo(({procedureId, stepKeys, onChange, onFocusField}) => {
-  const cases = useSelector(selectCases);
-  const getProcedure = useSelector(selectProcedureLookup);
-  const suggestedKeys = useMemo(
-    () => listSuggestedStepKeys(cases, getProcedure(procedureId)),
-    [cases, getProcedure, procedureId],
-  );
+  const suggestedKeys = useSelector((state) => selectSuggestedKeys(state, procedureId), shallowEqual);
   // After a tap in the line, it keeps its order, so that no pill moves from under the finger.
   const [lastTap, setLastTap] = useState(null);
   const lineKeys =
@@ -29,7 +27,7 @@ export const StepsField = memo(({procedureId, stepKeys, onChange, onFocusField})
 
   return (
     <Field label="Also done" action={{label: 'All steps', onPress: () => onFocusField('stepKeys')}}>
-      <PillScroller>
+      <PillScroller key={procedureId}>
         {lineKeys.map((key) => (
           <CheckPill
             key={key}

@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {getRepeatedFields, toFormValues} from '../../domain/cases/caseFields';
 import {getDateBounds, validateRecordDate} from '../../domain/cases/caseValidation';
 import {clearArchivedLocation, getCarryOver} from '../../domain/cases/suggestions';
+import {isSameValue} from '../../domain/collections';
 import {selectToday} from '../../state/deviceSlice';
 import {selectActiveLocations, selectFellowship} from '../../sync/accountSelectors';
 import {selectCase, selectCases} from '../../sync/recordSelectors';
@@ -24,4 +25,6 @@ export const selectDefaultValues = createSelector(
     surgeryDate:
       date && !validateRecordDate(date, fellowship, today) ? date : getDateBounds(fellowship, today).maximumDate,
   }),
+  // Equal values keep their identity, so that a change to the log does not render the form.
+  {memoizeOptions: {resultEqualityCheck: isSameValue}},
 );

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
 import {Screen} from '../../components/layout/Screen';
@@ -36,6 +36,9 @@ function FilteredLog({filter, results, isSelecting, onChangeFilter}) {
   const menus = useSelector(selectFilterMenus);
   const today = useSelector(selectToday);
   const isLoading = useSelector(selectIsLogLoading);
+  // The rows render in the background, so that they never delay the next keystroke.
+  const listedCases = useDeferredValue(results);
+  const listedFilter = useDeferredValue(filter);
   return (
     <>
       <SyncBanner />
@@ -49,7 +52,7 @@ function FilteredLog({filter, results, isSelecting, onChangeFilter}) {
         resultCount={results.length}
         onChange={onChangeFilter}
       />
-      <OwnCaseList cases={results} filter={filter} isSelecting={isSelecting} />
+      <OwnCaseList cases={listedCases} filter={listedFilter} isSelecting={isSelecting} />
     </>
   );
 }

@@ -18,16 +18,17 @@ const FONT_URLS = {
 };
 
 function loadFont([family, url]) {
-  const font = new FontFace(family, `url(${url})`);
+  const font = new FontFace(family, `url(${url})`, {display: 'block'});
   document.fonts.add(font);
   return font.load();
 }
 
-export async function startWebsite(services) {
+export function startWebsite(services) {
   // A second mailed link in the same tab differs only in its fragment, which the app reads when it starts.
   window.addEventListener('hashchange', () => window.location.hash && window.location.reload());
   document.addEventListener('keydown', handleListTab, {capture: true});
-  await Promise.allSettled(Object.entries(FONT_URLS).map(loadFont));
+  // The fonts load while the app reads its storage. The browser draws no text in a font that is still loading.
+  Promise.allSettled(Object.entries(FONT_URLS).map(loadFont));
   AppRegistry.registerComponent(appConfig.name, () => () => <App services={services} />);
   AppRegistry.runApplication(appConfig.name, {rootTag: document.getElementById('root')});
 }
