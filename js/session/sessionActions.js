@@ -65,8 +65,7 @@ export const restoreSession =
   () =>
   async (dispatch, _getState, {services}) => {
     try {
-      await checkSchemaVersion(services.storage);
-      const userId = await loadSignedInUserId(services.storage);
+      const [userId] = await Promise.all([loadSignedInUserId(services.storage), checkSchemaVersion(services.storage)]);
       if (userId === null) {
         dispatch(sessionClosed(null));
       } else if (!(await dispatch(openSession(userId)))) {

@@ -5,11 +5,14 @@ import {COLLECTION_NAMES} from './collections';
 import {selectSyncProgress} from './syncSlice';
 import {PULL_STATE_KEY} from './valueKeys';
 
+const createUnsyncedSelector = (collection) =>
+  createSelector([(state) => state.records[collection]], (records) =>
+    records.filter((record) => record.syncState !== 'synced').map((record) => ({collection, record})),
+  );
+
 /** The records that the server has not accepted, in upload order. */
-export const selectUnsyncedEntries = createSelector([(state) => state.records], (records) =>
-  COLLECTION_NAMES.flatMap((collection) =>
-    records[collection].filter((record) => record.syncState !== 'synced').map((record) => ({collection, record})),
-  ),
+export const selectUnsyncedEntries = createSelector(COLLECTION_NAMES.map(createUnsyncedSelector), (...entryLists) =>
+  entryLists.flat(),
 );
 
 export const selectPendingEntries = createSelector([selectUnsyncedEntries], (entries) =>

@@ -83,7 +83,7 @@ export function filterCases(cases, filter, searchIndex) {
   const {attendingKey, complicationKey} = filter;
   const getAttendingKey = createAttendingKeyGetter();
   const matchers = [
-    (record) => isInRange(record.surgeryDate, filter),
+    (filter.from || filter.to) && ((record) => isInRange(record.surgeryDate, filter)),
     ...RECORD_FIELDS.map((field) => filter[field] && ((record) => record[field] === filter[field])),
     attendingKey !== null && ((record) => getAttendingKey(record) === attendingKey),
     complicationKey && ((record) => hasComplication(record, complicationKey)),

@@ -32,6 +32,8 @@ export function createCountedDateLister({operations, activities}, requirements) 
     const countedOperations = operations.filter(
       (operation, index) => keyLists[index].includes(key) && (role === 'any' || operation.role === 'primary'),
     );
-    return [...countedOperations, ...activities.filter(({type}) => type === key)].flatMap(({dates}) => dates);
+    const groups = [...countedOperations, ...activities.filter(({type}) => type === key)];
+    // For long arrays, concat is many times faster than flatMap.
+    return [].concat(...groups.map(({dates}) => dates));
   };
 }

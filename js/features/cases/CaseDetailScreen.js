@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {CaseValueRows, OperationCard} from '../../components/cases/CaseSummary';
 import {Button} from '../../components/controls/Button';
-import {Columns, DeferredContent, Stack} from '../../components/layout/Layout';
+import {Columns, Stack} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
@@ -82,11 +82,9 @@ export function CaseDetailScreen({navigation, route}) {
         </Stack>
         <Stack>
           <CaseValueRows record={record} locationName={locationsById.get(record.locationId)?.name} today={today} />
-          <DeferredContent>
-            <PrivateCard record={record} />
-            {!isAnswered && <CaseFeedbackCard record={record} />}
-            {canLog && <CaseActionRows record={record} onDelete={openDeletion} />}
-          </DeferredContent>
+          <PrivateCard record={record} />
+          {!isAnswered && <CaseFeedbackCard record={record} />}
+          {canLog && <CaseActionRows record={record} onDelete={openDeletion} />}
         </Stack>
       </Columns>
       {isDeletionOpen && (

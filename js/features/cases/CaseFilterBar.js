@@ -1,4 +1,4 @@
-import {memo, useCallback} from 'react';
+import {memo, useCallback, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from '../../components/content/Text';
 import {Button} from '../../components/controls/Button';
@@ -14,9 +14,13 @@ import {useIsNarrowLayout} from '../../theme/layout';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 
+// The further pills start beyond the edge of a phone, and mount in the background.
+const INITIAL_PILL_COUNT = 5;
+
 /** On a phone the line scrolls, so the active pills are at its start. `choices` are a filter without its query. */
 const FilterPills = memo(({menus, today, onChange, ...choices}) => {
   const isWide = useIsWideLayout();
+  const maxPillCount = useDeferredValue(Infinity, isWide ? Infinity : INITIAL_PILL_COUNT);
   const isActive = ({key}) => (key === 'dates' ? Boolean(choices.from || choices.to) : choices[key] !== null);
   const pills = [
     <DateRangePill key="dates" value={choices} today={today} onChange={onChange} />,
@@ -36,7 +40,7 @@ const FilterPills = memo(({menus, today, onChange, ...choices}) => {
   return (
     // A new key returns the line to its start.
     <PillScroller key={leadingPills.map(({key}) => key).join()}>
-      {[...leadingPills, ...pills.filter((pill) => !leadingPills.includes(pill))]}
+      {[...leadingPills, ...pills.filter((pill) => !leadingPills.includes(pill))].slice(0, maxPillCount)}
     </PillScroller>
   );
 });
