@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {Text} from '../../components/content/Text';
-import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
 import {Card} from '../../components/layout/Card';
 import {Badge} from '../../components/status/Badge';
 import {ANY_COMPLICATION} from '../../domain/cases/caseFilter';
@@ -13,7 +13,7 @@ const describeKinds = (kinds) => kinds.map(({label, count}) => (count > 1 ? `${l
 
 /** The signed-in fellow's complications by group. No other user's device has them. */
 export const ComplicationsCard = memo(({onOpenCases}) => {
-  const groups = useFocusedSelector(selectComplications);
+  const groups = useSelector(selectComplications);
   return (
     <Card title="Complications" action={<Badge tone="neutral" icon="lock-outline" label="Only you" />}>
       <View>

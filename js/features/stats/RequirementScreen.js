@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
-import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {Card} from '../../components/layout/Card';
 import {Columns, Row, Stack} from '../../components/layout/Layout';
@@ -29,7 +28,7 @@ function RequirementContent({requirementKey}) {
   const openScreen = useOpenScreen();
   const isWide = useIsWideLayout();
   const fellowship = useSelector(selectFellowship);
-  const figures = useFocusedSelector(selectProjectedFigures);
+  const figures = useSelector(selectProjectedFigures);
   const progress = figures.requirements.find(({key}) => key === requirementKey);
 
   if (!progress) {

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Columns, Stack} from '../../components/layout/Layout';
+import {Columns, DeferredContent, Stack} from '../../components/layout/Layout';
 import {useIsWideLayout} from '../../theme/theme';
 import {CaseMixCard} from './CaseMixCard';
 import {AttendingsCard, InjectionsAndLasersCard, TotalsCard} from './CountCards';
@@ -44,16 +44,20 @@ export function StatsContent({
         {curveCard}
         {!isWide && caseMixCard}
         <MonthlyCard figures={figures} onOpenCases={onOpenCases} />
-        {!isWide && requirementsCard}
-        {hasCases && <AttendingsCard attendings={figures.attendings} onOpenCases={onOpenCases} />}
-        <InjectionsAndLasersCard figures={figures} onOpenCases={onOpenCases} onOpenActivities={onOpenActivities} />
+        <DeferredContent>
+          {!isWide && requirementsCard}
+          {hasCases && <AttendingsCard attendings={figures.attendings} onOpenCases={onOpenCases} />}
+          <InjectionsAndLasersCard figures={figures} onOpenCases={onOpenCases} onOpenActivities={onOpenActivities} />
+        </DeferredContent>
       </Stack>
-      <Stack gap={gap}>
-        {isWide && caseMixCard}
-        {isWide && requirementsCard}
-        {hasCases && <TotalsCard figures={figures} onOpenCases={onOpenCases} />}
-        {hasCases && privateCard}
-      </Stack>
+      <DeferredContent>
+        <Stack gap={gap}>
+          {isWide && caseMixCard}
+          {isWide && requirementsCard}
+          {hasCases && <TotalsCard figures={figures} onOpenCases={onOpenCases} />}
+          {hasCases && privateCard}
+        </Stack>
+      </DeferredContent>
     </Columns>
   );
 }

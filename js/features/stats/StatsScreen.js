@@ -1,7 +1,6 @@
 import {useCallback, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
-import {useFocusedSelector} from '../../components/hooks/useFocusedSelector';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {Columns} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
@@ -44,7 +43,7 @@ function NoNumbers({hasEarlierCases}) {
 function OwnStats({requirementKey, onChooseRequirement}) {
   const openScreen = useOpenScreen();
   const openCases = useOpenCases();
-  const figures = useFocusedSelector(selectProjectedFigures);
+  const figures = useSelector(selectProjectedFigures);
   const fellowship = useSelector(selectFellowship);
   const earlierProgramCaseCount = useSelector(selectEarlierProgramCaseCount);
   const progress = getChartedProgress(figures, requirementKey);
