@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {RowGroup} from '../../components/layout/Card';
@@ -27,14 +28,10 @@ export function DashboardContent() {
   const fellowship = useSelector(selectFellowship);
   const recentCases = useSelector(selectRecentCases).slice(0, isWide ? 6 : 2);
   const isGraduating = isEndingOrEnded(fellowship, useSelector(selectToday));
+  const openStats = useCallback((curve) => openScreen('Stats', {curve}), [openScreen]);
   const tiles = (
     <>
-      <FigureTiles
-        figures={figures}
-        fellowship={fellowship}
-        hasZeroStreaks={!isGraduating}
-        onOpenStats={(curve) => openScreen('Stats', {curve})}
-      />
+      <FigureTiles figures={figures} fellowship={fellowship} hasZeroStreaks={!isGraduating} onOpenStats={openStats} />
       {isGraduating && <GraduationCard />}
     </>
   );
