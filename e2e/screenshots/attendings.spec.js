@@ -1,7 +1,7 @@
 const {fillField, getButton, pressButton} = require('../support/actions');
 const {captureSubmitStates, captureWithText} = require('../support/captureFormStates');
 const {captureQueryStates} = require('../support/captureQueryStates');
-const {captureScreen, captureScrolledToText} = require('../support/captureScreen');
+const {captureScreen, captureScrolled, captureScrolledToText} = require('../support/captureScreen');
 const {requestFeedbackAsNoor} = require('../support/feedback');
 const {test} = require('../support/fixtures');
 
@@ -13,6 +13,7 @@ const ADMISSION = {
   email: 'patricia.lee@example.org',
   claimedMemberId: null,
 };
+const VISITOR_NAMES = ['Dr. Abara', 'Dr. Brandt', 'Dr. Costa', 'Dr. Dimitriou', 'Dr. Engel', `Dr. ${LONG_NAME}`];
 const UNKNOWN_CASE_ID = '00000000-0000-4000-8000-000000000000';
 
 /** Presses each of `buttonNames`, then captures and closes the sheet that is open. */
@@ -29,6 +30,12 @@ async function addAdmission(route) {
   await route.fulfill({json: {...directory, admissions: [ADMISSION]}});
 }
 
+async function addUnlinkedNames(route) {
+  const directory = await (await route.fetch()).json();
+  const visitors = VISITOR_NAMES.map((name) => ({name, variant: name, caseCount: 1, suggestedMemberIds: []}));
+  await route.fulfill({json: {...directory, unlinkedNames: [...directory.unlinkedNames, ...visitors]}});
+}
+
 test('linking and routing', async ({openApp}) => {
   await captureWithText(await openApp({user: 'grace', path: 'attendings'}), 'Faculty', 'attendings-coordinator');
 
@@ -43,6 +50,15 @@ test('linking and routing', async ({openApp}) => {
   await pressButton(page, 'Link name');
   await captureWithText(page, 'Nothing to link', 'attendings-all-linked');
   await captureQueryStates(page, 'attendings', '/attendings');
+});
+
+test('more unlinked names than the first page holds', async ({openApp}) => {
+  const page = await openApp({user: 'ada', path: 'more'});
+  await page.route((url) => url.pathname === '/attendings', addUnlinkedNames);
+  await page.goto('attendings');
+  await captureScrolled(getButton(page, 'Show more (3 left)'), 'attendings-first-page');
+  await pressButton(page, 'Show more (3 left)');
+  await captureScrolled(getButton(page, 'Link Dr. Engel'), 'attendings-expanded');
 });
 
 test('the faculty', async ({openApp}) => {

@@ -11,6 +11,8 @@ const LABEL_WIDTH = 100;
 const PLOT_WIDTH = 600;
 const BOTTOM_MARGIN = 10;
 
+const PLOT_LINE_COUNT = 5;
+
 function renderLevelLine(level) {
   const y = getLevelY(level);
   return html`<line x1="0" x2="${PLOT_WIDTH}" y1="${y}" y2="${y}" />
@@ -26,7 +28,7 @@ function renderGroup({group, ratings}) {
   const {dots, radius, linePoints} = layOutRatings(ratings, PLOT_WIDTH);
   const omission = dots.length < ratings.length && `The latest ${dots.length} are drawn`;
   const viewBox = [-LABEL_WIDTH, 0, LABEL_WIDTH + PLOT_WIDTH, PLOT_HEIGHT + BOTTOM_MARGIN].join(' ');
-  return html`<div>
+  return html`<div class="plot">
     <b>${GROUP_LABELS[group]}</b>
     <span class="detail">${joinDetails(describeRatings(ratings), describeDates(ratings), omission)}</span>
     <svg class="chart" viewBox="${viewBox}" role="img" aria-label="The level of each answer">
@@ -44,6 +46,6 @@ export function renderAutonomy(answers) {
   }
   return [
     renderNote('Each dot is one answer, in order of surgery, from the start of training to the end of this period.'),
-    renderBlocks(groupRatings(answers.map(buildRating)).map(renderGroup)),
+    renderBlocks(groupRatings(answers.map(buildRating)).map(renderGroup), PLOT_LINE_COUNT),
   ];
 }

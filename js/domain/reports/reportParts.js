@@ -14,7 +14,7 @@ export const NO_CASES_MESSAGE = 'No cases were logged for this period.';
 export const NO_REQUIREMENTS_MESSAGE = 'The program has no requirements.';
 
 const MAX_ROWS_PER_SECTION = 22;
-const MAX_BLOCKS_PER_SECTION = 5;
+const MAX_LINES_PER_SECTION = 45;
 const SECTION_BREAK = html``;
 
 /** Renders `items` in chunks of at most `maxCount` and of nearly equal size. renderSection gives each its own section. */
@@ -84,8 +84,9 @@ export function renderSection(title, content) {
   );
 }
 
-/** The content of a section with any number of short `blocks`, such as comments. */
-export const renderBlocks = (blocks) => renderChunks(blocks, MAX_BLOCKS_PER_SECTION, (chunk) => chunk);
+/** The content of a section with any number of `blocks`, none of which is taller than `lineCount` lines of text. */
+export const renderBlocks = (blocks, lineCount) =>
+  renderChunks(blocks, Math.floor(MAX_LINES_PER_SECTION / lineCount), (chunk) => chunk);
 
 /** A report's last section, which ends with the signature lines. */
 export function renderSignedSection(title, content) {

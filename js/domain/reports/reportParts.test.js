@@ -19,7 +19,7 @@ test('only the last part of a table has the total row', () => {
 });
 
 test('a long list of blocks continues in further sections', () => {
-  const sections = renderSection('Comments', renderBlocks(Array.from('abcdef', renderNote)));
+  const sections = renderSection('Comments', renderBlocks(Array.from('abcdef', renderNote), 9));
   expect(listTexts(sections)).toEqual(['Comments a b c', 'Comments, continued d e f']);
 });
 

@@ -162,6 +162,12 @@ export const REPORT_STYLE = html`<style>
     color: #8a5200;
     font-weight: 600;
   }
+  .note + .plot {
+    margin-top: 8pt;
+  }
+  .plot b {
+    margin-right: 4pt;
+  }
   .chart {
     width: 100%;
     fill: #546b6c;

@@ -30,6 +30,9 @@ import {formatPeriod, getProgressDate} from './reportPeriod';
 
 const CONCLUSIONS = ['Progressing as expected', 'Progressing, with goals below', 'Needs a focused plan'];
 const CONCLUSION_LINE_COUNT = 5;
+const CHARACTERS_PER_LINE = 80;
+// The author's line and the margin below it.
+const COMMENT_FOOTER_LINE_COUNT = 1.5;
 
 function renderGaps({surgicalGaps, minorGaps, hasStarted, date}) {
   if (!hasStarted) {
@@ -95,7 +98,12 @@ function renderComment({comment, zwischLevel, attendingName, procedure, surgeryD
 
 function renderComments(answers, range) {
   const commented = answers.filter((answer) => answer.comment && isInRange(answer.surgeryDate, range));
-  return commented.length > 0 ? commented.map(renderComment) : [renderNote('No comments for this period.')];
+  if (commented.length === 0) {
+    return renderNote('No comments for this period.');
+  }
+  const maxLength = Math.max(...commented.map(({comment}) => comment.length));
+  const lineCount = Math.ceil(maxLength / CHARACTERS_PER_LINE) + COMMENT_FOOTER_LINE_COUNT;
+  return renderBlocks(commented.map(renderComment), lineCount);
 }
 
 /** Blank space for the committee to complete by hand. */
@@ -144,7 +152,7 @@ export function buildReviewReport({log, history, requirements, answers, today}, 
       renderSection('Case mix this period', renderRoleTable('Group', groups, NO_CASES_MESSAGE)),
       renderSection('Attendings this period', renderRoleTable('Attending', attendings, NO_CASES_MESSAGE)),
       answers && renderSection('Autonomy by procedure group', renderAutonomy(answers)),
-      answers && renderSection('Comments this period', renderBlocks(renderComments(answers, range))),
+      answers && renderSection('Comments this period', renderComments(answers, range)),
       renderSignedSection('Committee’s conclusion', renderConclusion()),
     ],
   });

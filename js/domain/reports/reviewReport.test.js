@@ -21,6 +21,14 @@ test('the comments are those of the range', () => {
   expect(html.match(/Controlled peel|Watch first/g)).toEqual(['Controlled peel']);
 });
 
+test.each([
+  [80, 1],
+  [280, 3],
+])('18 comments of %i characters take %i sections', (commentLength, sectionCount) => {
+  const answers = Array(18).fill({...ANSWER, comment: 'a'.repeat(commentLength)});
+  expect(buildReviewHtml({answers}).match(/Comments this period/g)).toHaveLength(sectionCount);
+});
+
 test('a comment whose author was deleted is kept', () => {
   const html = buildReviewHtml({answers: [{...ANSWER, attendingName: null}]});
   expect(removeTags(html)).toContain('Controlled peel. Former attending · Passive help');

@@ -13,6 +13,7 @@ import {listMappedIndexes, listUnmappedStepIndexes} from '../../domain/caseImpor
 import {COLUMNS} from '../../domain/caseImport/columns';
 import {quoteCell} from '../../domain/caseImport/textKeys';
 import {formatCount} from '../../domain/text/formatting';
+import {useIsTextLarge} from '../../theme/layout';
 import {MultipleChoiceSheet} from './MultipleChoiceSheet';
 import {StepHeading} from './StepHeading';
 
@@ -43,6 +44,7 @@ function describeMissingColumn(column, mapping) {
 }
 
 function ColumnRow({table, mapping, column, onPress}) {
+  const align = useIsTextLarge() ? 'left' : 'right';
   const indexes = listMappedIndexes({[column]: mapping[column]});
   const header = indexes.length > 0 ? indexes.map((index) => table.headers[index]).join(', ') : undefined;
   const sample = column === 'caseId' ? 'Only combines rows' : describeSample(table, indexes[0]);
@@ -56,12 +58,12 @@ function ColumnRow({table, mapping, column, onPress}) {
         <Text
           weight={header ? 'semibold' : 'regular'}
           color={header ? 'text' : 'textMuted'}
-          align="right"
+          align={align}
           numberOfLines={2}>
           {header ?? NO_COLUMN.label}
         </Text>
         {detail && (
-          <Text variant="caption" color={color} align="right" numberOfLines={1}>
+          <Text variant="caption" color={color} align={align} numberOfLines={1}>
             {detail}
           </Text>
         )}

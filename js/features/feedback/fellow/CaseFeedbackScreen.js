@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../../components/controls/Button';
-import {PillGroup} from '../../../components/controls/Pill';
+import {PillGroup, PillScroller} from '../../../components/controls/Pill';
 import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
 import {Screen} from '../../../components/layout/Screen';
 import {SummarizedDayListSkeleton} from '../../../components/lists/SummarizedDayList';
@@ -25,7 +25,9 @@ function FeedbackHistory() {
   ];
   return (
     <>
-      <PillGroup label="View" options={options} value={view.name} onChange={(name) => setView({name})} />
+      <PillScroller>
+        <PillGroup label="View" options={options} value={view.name} onChange={(name) => setView({name})} />
+      </PillScroller>
       {view.name === 'groups' && <GroupsView onSelectGroup={(group) => setView({name: 'answers', group})} />}
       {view.name === 'answers' && <AnswersView initialGroup={view.group} />}
       {view.name === 'open' && <OpenRequestsView />}

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {combineQueries} from '../../../api/combineQueries';
 import {useApiQuery} from '../../../api/hooks';
 import {Button} from '../../../components/controls/Button';
@@ -64,6 +65,7 @@ function RosterReview({roster}) {
 }
 
 function SendControls({roster: {form, readyCount, blockedCount}}) {
+  const isWide = useIsWideLayout();
   return (
     <Stack fill gap="sm">
       {form.submitError && <Banner tone="error" message={form.submitError.message} />}
@@ -78,6 +80,7 @@ function SendControls({roster: {form, readyCount, blockedCount}}) {
         isDisabled={readyCount === 0}
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
+        style={isWide && styles.wideButton}
       />
     </Stack>
   );
@@ -130,3 +133,5 @@ export function RosterScreen({navigation, route}) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({wideButton: {alignSelf: 'flex-end'}});
