@@ -1,4 +1,5 @@
 const {fillField, getButton, pressButton} = require('../support/actions');
+const {createApiSession} = require('../support/api');
 const {captureSubmitStates, captureWithText} = require('../support/captureFormStates');
 const {captureQueryStates} = require('../support/captureQueryStates');
 const {captureScreen, captureScrolled, captureScrolledToText} = require('../support/captureScreen');
@@ -91,15 +92,14 @@ test('supervised cases', async ({openApp}) => {
   await captureQueryStates(page, 'supervised', '/supervised-cases');
 });
 
-test('a supervised case', async ({openApp}) => {
+test('a supervised case', async ({openApp, server}) => {
   await requestFeedbackAsNoor(openApp);
   const page = await openApp({user: 'luis', path: 'supervised'});
   await pressButton(page, /Haddad/);
   await captureWithText(page, 'Give feedback', 'supervised-case');
-  await pressButton(page, 'Back');
-  await getButton(page, / help$/)
-    .first()
-    .click();
+  const sendRequest = await createApiSession(server, 'luis');
+  const answeredCase = (await sendRequest('GET', '/supervised-cases')).items.find(({zwischLevel}) => zwischLevel);
+  await page.goto(`supervised/${answeredCase.id}`);
   await captureWithText(page, 'Your feedback', 'supervised-case-answered');
   await page.goto(`supervised/${UNKNOWN_CASE_ID}`);
   await captureWithText(page, 'no longer linked to you', 'supervised-case-unlinked');

@@ -11,6 +11,7 @@ import {describeGaps, MINOR_GAPS_NOTE} from '../../../domain/progress/pace';
 import {classifyFellowsBehindPace, listStoppedFellows} from '../../../domain/progress/roster';
 import {STOPPED_LOGGING_DAY_COUNT} from '../../../domain/progress/stoppedLogging';
 import {formatCount, formatNumber, formatRelativeDate, joinDetails} from '../../../domain/text/formatting';
+import {useIsNarrowLayout} from '../../../theme/layout';
 import {SPACING} from '../../../theme/tokens';
 import {PaceNotice} from '../PaceNotice';
 
@@ -18,9 +19,10 @@ const NO_BREAK_SPACE = '\u00a0';
 
 function FellowRow({entry, section, ...props}) {
   const openScreen = useOpenScreen();
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
-      leading={<Avatar name={entry.name} />}
+      leading={!isNarrow && <Avatar name={entry.name} />}
       title={joinDetails(entry.name, entry.figures.currentLeave && 'On leave')}
       onPress={() => openScreen('Fellow', {fellowId: entry.id, section})}
       {...props}

@@ -126,7 +126,9 @@ export function RosterScreen({navigation, route}) {
           />
         </Section>
         <Section title={joinDetails('Review', roster.rows.length > 0 && roster.rows.length)}>
-          <QueryContent query={query}>{() => <RosterReview roster={roster} />}</QueryContent>
+          <QueryContent isErrorCompact query={query}>
+            {() => <RosterReview roster={roster} />}
+          </QueryContent>
         </Section>
       </Columns>
       {discardSheet}
