@@ -12,7 +12,7 @@ const MIN_TEXT_WIDTH = 108;
 const THUMBNAIL_COLUMN_WIDTH = 52;
 
 /**
- * A row of a RowGroup. `trailing` is part of the row.
+ * A row of a RowGroup. `trailing` is part of the row, and `trailingLabel` adds its text to `label`.
  * `action` is a separate control beside the row, because a button must not contain another.
  * Each moves below the text if it would leave too little room for it.
  */
@@ -24,6 +24,7 @@ export function ListRow({
   icon,
   leading,
   trailing,
+  trailingLabel,
   action,
   color,
   onPress,
@@ -52,7 +53,7 @@ export function ListRow({
     </>
   );
   // A label replaces the row's text for assistive technology, so it must include the subtitle.
-  const fullLabel = label && subtitle ? `${label}, ${subtitle}` : label;
+  const fullLabel = label && [label, subtitle, trailingLabel].filter(Boolean).join(', ');
   const Container = onPress ? Touchable : View;
   return (
     <Row wrap gap="none">

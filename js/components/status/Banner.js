@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useTheme} from '../../theme/theme';
 import {MIN_TOUCH_SIZE, RADII, SPACING, TONES} from '../../theme/tokens';
 import {Icon} from '../content/Icon';
@@ -6,6 +6,8 @@ import {Text} from '../content/Text';
 import {Touchable} from '../controls/Touchable';
 import {Row} from '../layout/Layout';
 
+// At the default text size.
+const MIN_MESSAGE_WIDTH = 140;
 const TONE_ICONS = {
   brand: 'information-outline',
   success: 'check-circle-outline',
@@ -13,39 +15,43 @@ const TONE_ICONS = {
   error: 'alert-circle-outline',
 };
 
-/** An inline notice. `action` is `{label, onPress}`. */
+/** An inline notice. `action` is `{label, onPress}`, and moves below the message if it would crowd it. */
 export function Banner({message, tone = 'brand', icon = TONE_ICONS[tone], action}) {
   const {colors} = useTheme();
+  const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   const {foreground, background} = TONES[tone];
   return (
     <Row gap="none" style={[styles.banner, {backgroundColor: colors[background]}]}>
       <Icon name={icon} size={18} color={foreground} />
-      <Text
-        role={tone === 'error' ? 'alert' : 'status'}
-        isAnnouncedOnMount={tone !== 'brand'}
-        variant="caption"
-        weight="medium"
-        color={foreground}
-        style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="caption" weight="bold" color={foreground}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <Row fill wrap gap="none">
+        <Text
+          role={tone === 'error' ? 'alert' : 'status'}
+          isAnnouncedOnMount={tone !== 'brand'}
+          variant="caption"
+          weight="medium"
+          color={foreground}
+          style={[styles.message, {flexBasis}]}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="caption" weight="bold" color={foreground}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {paddingLeft: SPACING.md, borderRadius: RADII.field},
-  message: {flex: 1, paddingHorizontal: SPACING.sm, paddingVertical: 10},
+  message: {flexGrow: 1, flexShrink: 1, minWidth: 0, paddingHorizontal: SPACING.sm, paddingVertical: 10},
   action: {
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
+    marginLeft: 'auto',
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.field,
   },

@@ -31,16 +31,16 @@ export function EmptyState({icon, tone = 'brand', title, message, isCompact = fa
 }
 
 /** Shows why content failed to load. `error` is `{status, code, message}`. */
-export function ErrorState({error, onRetry}) {
+export function ErrorState({error, isCompact, onRetry}) {
   if (error.status === 403 || error.status === 404) {
-    return <EmptyState icon="eye-off-outline" title="Not available" message={error.message} />;
+    return <EmptyState isCompact={isCompact} icon="eye-off-outline" title="Not available" message={error.message} />;
   }
   const content =
     error.code === 'offline'
       ? {icon: 'cloud-off-outline', tone: 'warning', title: 'You’re offline', message: 'This loads when you reconnect.'}
       : {icon: 'alert-circle-outline', tone: 'error', title: 'Couldn’t load this', message: error.message};
   return (
-    <EmptyState {...content}>
+    <EmptyState isCompact={isCompact} {...content}>
       <Button label="Retry" icon="refresh" variant="outlined" onPress={onRetry} />
     </EmptyState>
   );

@@ -10,7 +10,7 @@ import {Skeleton, SkeletonRows} from './Skeleton';
  * `children(data)`. It refetches when the user returns to the screen. Loaded data stays visible through a
  * transient failure, and disappears when the server refuses the request.
  */
-export function QueryContent({query, skeleton = <SkeletonRows />, children}) {
+export function QueryContent({query, skeleton = <SkeletonRows />, isErrorCompact = false, children}) {
   const navigation = useNavigation();
   const {currentData, error, isFetching, isUninitialized, refetch} = query;
 
@@ -20,7 +20,11 @@ export function QueryContent({query, skeleton = <SkeletonRows />, children}) {
   );
 
   if (currentData === undefined || (error && !isTransientError(error))) {
-    return error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton>{skeleton}</Skeleton>;
+    return error && !isFetching ? (
+      <ErrorState isCompact={isErrorCompact} error={error} onRetry={refetch} />
+    ) : (
+      <Skeleton>{skeleton}</Skeleton>
+    );
   }
   return (
     <>

@@ -43,7 +43,7 @@ function buildCountColumn(title, columnIndex, onPressCount) {
   return {
     title,
     style: styles.countColumn,
-    header: <HeaderText maxFontSizeMultiplier={1.2}>{title}</HeaderText>,
+    header: <HeaderText maxFontSizeMultiplier={1.1}>{title}</HeaderText>,
     renderCell: ({id, label, counts}) => (
       <Count
         rowLabel={label}

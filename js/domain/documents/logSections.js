@@ -32,7 +32,7 @@ export function renderProcedureTable(joinedCases) {
 
 export const renderCaseCountSections = (joinedCases) => [
   renderSection('Procedures by role', [renderProcedureTable(joinedCases), renderNote(ROLE_NOTE)]),
-  joinedCases.length > 0 && renderSection('Sites', renderRoleTable('Site', countByLocation(joinedCases))),
+  joinedCases.length > 0 && renderSection('Locations', renderRoleTable('Location', countByLocation(joinedCases))),
 ];
 
 export function renderActivityCounts(activities) {

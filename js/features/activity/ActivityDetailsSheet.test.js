@@ -37,6 +37,15 @@ test('a title can be removed', async () => {
   expect(listRowNames()).toEqual(['Edit 1 publication, Add a title']);
 });
 
+test('the name of a row with an unsynced edit includes its sync state', async () => {
+  const routes = {'POST /sync/push': () => new Promise(() => {})};
+  await renderApp({path: 'activity/history', records: {activities: [buildActivity({type: 'laser'})]}, routes});
+  await pressButton(/^Edit/);
+  await chooseOption('PRP');
+  await pressButton('Save');
+  expect(listRowNames()).toEqual(['Edit 1 laser, PRP, Pending']);
+});
+
 test.each([
   ['an identifier', 'Case of MRN 4471902', /^De-identified data only\. .*4471902/],
   ['201 characters', 'x'.repeat(201), 'Use at most 200 characters.'],

@@ -6,7 +6,7 @@ import {formatActivityCount, formatActivityDetails, isScholarly} from '../../dom
 import {formatDate, joinDetails} from '../../domain/text/formatting';
 import {usePermission} from '../../session/usePermission';
 import {useIsNarrowLayout} from '../../theme/layout';
-import {SyncStateBadge} from '../syncStatus/SyncStateBadge';
+import {SYNC_STATE_LABELS, SyncStateBadge} from '../syncStatus/SyncStateBadge';
 import {ActivityDetailsSheet} from './ActivityDetailsSheet';
 import {ACTIVITY_ICONS} from './ActivityTile';
 import {DeleteActivitiesSheet} from './DeleteActivitiesSheet';
@@ -39,6 +39,7 @@ export function ActivityGroupRow({group, subtitle}) {
         subtitle={joinDetails(subtitle, formatActivityDetails(group) || (canLog && getDetailsPrompt(group)))}
         onPress={canLog ? () => showSheet('details') : undefined}
         trailing={unsyncedState && <SyncStateBadge syncState={unsyncedState} />}
+        trailingLabel={SYNC_STATE_LABELS[unsyncedState]}
         action={
           canLog && (
             <IconButton

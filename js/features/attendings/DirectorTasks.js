@@ -7,11 +7,13 @@ import {ListRow} from '../../components/lists/ListRow';
 import {describeOperation} from '../../domain/operations/steps';
 import {formatCount, formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {usePermission} from '../../session/usePermission';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {ExpandableRows} from './ExpandableRows';
 import {describeUnroutedReason} from './unroutedReasons';
 
 /** A row with the director's button, which is named `actionLabel` and the row's title. */
-export function DirectorTaskRow({actionLabel, onAction, ...props}) {
+export function DirectorTaskRow({actionLabel, onAction, leading, ...props}) {
+  const isNarrow = useIsNarrowLayout();
   const action = usePermission('link_attendings') && (
     <Button
       isCompact
@@ -21,7 +23,8 @@ export function DirectorTaskRow({actionLabel, onAction, ...props}) {
       onPress={onAction}
     />
   );
-  return <ListRow action={action} {...props} />;
+  const hasThumbnail = !isNarrow || !action;
+  return <ListRow leading={hasThumbnail && leading} action={action} {...props} />;
 }
 
 export function UnroutedSection({query, today, openSheet}) {

@@ -8,6 +8,7 @@ import {Sheet} from '../../components/sheets/Sheet';
 import {EMPTY_CASE_FILTER} from '../../domain/cases/caseFilter';
 import {describeSelection} from '../../domain/documents/selection';
 import {STARTER_TARGETS_NOTICE} from '../../domain/progress/requirements';
+import {useIsTextLarge} from '../../theme/layout';
 import {EXPORT_FAILURE_MESSAGE} from './exportActions';
 import {usePeriodChoice} from './usePeriodChoice';
 
@@ -35,6 +36,7 @@ export function SummarySheet({
   onDismiss,
 }) {
   const {fellowship, range, isValid, periodFields} = usePeriodChoice(fellowships, today, filter);
+  const isTextLarge = useIsTextLarge();
   const filterLabel = describeSelection(filter, menus);
   const [isFiltered, setIsFiltered] = useState(filterLabel !== '');
   const [isItemized, setIsItemized] = useState(false);
@@ -53,15 +55,17 @@ export function SummarySheet({
     onDismiss();
   }, EXPORT_FAILURE_MESSAGE);
 
+  const preview = isValid && renderPreview?.(options);
   const footer = (
     <>
-      {isValid && renderPreview?.(options)}
+      {!isTextLarge && preview}
       <Button label="Create PDF" icon="export-variant" isDisabled={!isValid} isLoading={isSharing} onPress={sharePdf} />
     </>
   );
   return (
     <Sheet title="Share PDF" footer={footer} onDismiss={onDismiss}>
       {periodFields}
+      {isTextLarge && preview}
       <RowGroup>
         {filterLabel !== '' && (
           <SwitchRow
@@ -73,7 +77,7 @@ export function SummarySheet({
         )}
         <SwitchRow
           title="List every case"
-          subtitle="Date, procedure, role, site and attending"
+          subtitle="Date, procedure, role, location and attending"
           value={isItemized}
           onChange={setIsItemized}
         />

@@ -33,7 +33,7 @@ test('procedures are spelled out with their CPT numbers', async () => {
   expect(await createPdf(await renderCases())).toContain('Pars plana vitrectomy for retinal detachment 67108 1 1 2');
 });
 
-test('sites are listed with their counts', async () => {
+test('locations are listed with their counts', async () => {
   expect(await createPdf(await renderCases())).toContain('Location A 2 0 2 Location B 0 1 1');
 });
 

@@ -4,16 +4,18 @@ import {AnimatedCount} from '../../components/charts/AnimatedCount';
 import {Text} from '../../components/content/Text';
 import {Touchable} from '../../components/controls/Touchable';
 import {Row, Stack} from '../../components/layout/Layout';
+import {useIsTextLarge} from '../../theme/layout';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme/tokens';
 
 /** A procedure group's drawing, name and "`count` of `total`", above `children`. `label` is its text equivalent. */
 export function GroupRow({group: {key, name}, count, total, label, onPress, children}) {
+  const isStacked = useIsTextLarge();
   const content = (
     <>
       <GroupThumbnail group={key} size={36} />
       <Stack fill gap="xs">
-        <Row>
-          <Text style={styles.name}>{name}</Text>
+        <Row wrap={isStacked} style={styles.heading}>
+          <Text style={isStacked ? styles.stackedName : styles.name}>{name}</Text>
           <Text variant="caption" color="textMuted">
             <Text weight="semibold">
               <AnimatedCount count={count} />
@@ -48,5 +50,7 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: RADII.field,
   },
+  heading: {rowGap: 0},
   name: {flex: 1},
+  stackedName: {width: '100%'},
 });

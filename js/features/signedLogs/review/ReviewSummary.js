@@ -22,7 +22,7 @@ function buildTables(records) {
   const activityCounts = countActivities(records.activities);
   return {
     procedures: countByProcedure(cases).map((row) => ({...row, label: getProcedureLabel(row.procedure)})),
-    sites: countByLocation(cases).map((row) => ({...row, label: row.name})),
+    locations: countByLocation(cases).map((row) => ({...row, label: row.name})),
     activities: Object.entries(ACTIVITY_LABELS).map(([key, label]) => ({
       key,
       label,
@@ -54,7 +54,7 @@ export function ReviewSummary({review: {request, snapshot, overlappingLogs}}) {
           />
         ))}
         <RoleCountTable title="Totals" rows={snapshot.totals} />
-        <RoleCountTable title="Sites" rows={tables.sites} />
+        <RoleCountTable title="Locations" rows={tables.locations} />
         <CountTable title="Activities" columnLabels={['Count']} rows={tables.activities} />
       </Stack>
       <RoleCountTable title="Procedures" rows={tables.procedures} />

@@ -10,6 +10,7 @@ import {ListRow} from '../../../components/lists/ListRow';
 import {selectCatalog, selectLocationsById} from '../../../sync/accountSelectors';
 import {dismissConflicts, reopenConflict, restoreConflict, undoConflictRestore} from '../../../sync/recordActions';
 import {selectProcedureLookup} from '../../../sync/recordSelectors';
+import {useIsNarrowLayout} from '../../../theme/layout';
 import {useTheme} from '../../../theme/theme';
 import {RADII, SPACING, TONES} from '../../../theme/tokens';
 import {listConflictRows, RECORD_NOUNS} from './conflictRows';
@@ -46,6 +47,7 @@ function describeCause({collection, record, lostValues}) {
 export function ConflictCard({notice, title, onOpen}) {
   const dispatch = useDispatch();
   const showUndoToast = useUndoToast();
+  const isNarrow = useIsNarrowLayout();
   const rows = listConflictRows(notice, {
     getProcedure: useSelector(selectProcedureLookup),
     locationsById: useSelector(selectLocationsById),
@@ -68,7 +70,7 @@ export function ConflictCard({notice, title, onOpen}) {
             <Text variant="caption" weight="semibold">
               {label}
             </Text>
-            <Grid columnCount={2}>
+            <Grid columnCount={isNarrow ? 1 : 2}>
               <ValueTile fieldLabel={label} caption="Replaced" text={lostText} tone="warning" />
               <ValueTile fieldLabel={label} caption="Now" text={currentText} tone="neutral" />
             </Grid>
