@@ -24,7 +24,9 @@ async function fillCaseForm(page, {diagnosis = 'Mac-off RRD', attendingName = 'D
   await chooseOption(page, 'Other location');
   await pressButton(page, /^Attending:/);
   await fillField(page, 'Attending name', attendingName);
-  await page.keyboard.press('Enter');
+  // Enter would replace the spelling with the name of the attending whom it matches.
+  const exactOption = page.getByRole('radio', {name: attendingName, exact: true});
+  await getButton(page, `Use “${attendingName}”`).or(exactOption).click();
 }
 
 module.exports = {
