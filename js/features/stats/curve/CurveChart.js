@@ -7,11 +7,9 @@ import {countDays, listLeaves} from '../../../domain/progress/trainingDays';
 import {formatNumber} from '../../../domain/text/formatting';
 import {useIsWideLayout, useTheme} from '../../../theme/theme';
 import {getSeriesColor, FONTS} from '../../../theme/tokens';
-import {LABEL_FONT_SIZE, layOutCurve, truncateLine} from './curveLayout';
+import {getPaceLabelPosition, LABEL_FONT_SIZE, layOutCurve, truncateLine} from './curveLayout';
 
 const MIN_LEAVE_LABEL_WIDTH = 32;
-// Below a pace line that ends lower than this, its label has no room.
-const MIN_PACE_HEIGHT = 72;
 
 function Label({color = 'textMuted', weight = 'regular', ...props}) {
   const {colors} = useTheme();
@@ -81,17 +79,13 @@ function LeaveBands({fellowship, layout: {plot, getX}}) {
   });
 }
 
-function EvenPace({points, layout: {plot, getY, buildPath}}) {
+function EvenPace({points, isLate, layout: {plot, getY, buildPath}}) {
   const {colors} = useTheme();
-  const endY = getY(points.at(-1).count);
-  const lineHeight = plot.bottom - endY;
+  const {x, y} = getPaceLabelPosition(plot, getY(points.at(-1).count), isLate);
   return (
     <>
       <Path d={buildPath(points)} fill="none" stroke={colors.textMuted} strokeWidth={1.2} opacity={0.75} />
-      <Label
-        x={plot.right - 4}
-        y={lineHeight < MIN_PACE_HEIGHT ? endY - 5 : endY + lineHeight * 0.25 + 15}
-        textAnchor="end">
+      <Label x={x} y={y} textAnchor="end">
         Even pace
       </Label>
     </>
@@ -139,13 +133,14 @@ function Plot({progress, curve, fellowship, earlierCurves, width, height}) {
   const maxCount = Math.max(minimum, count, ...earlierCurves.map((earlier) => earlier.count));
   const layout = layOutCurve({width, height, fellowship, minimum, maxCount});
   const {plot, getX, getY, buildPath} = layout;
+  const isLate = !curve.completion || curve.completion.date > fellowship.end;
   const curvePath = buildPath(curve.points);
   return (
     <Svg width={width} height={height}>
       <LeaveBands fellowship={fellowship} layout={layout} />
       <Axes layout={layout} />
       <Path d={`${curvePath}V${plot.bottom}Z`} fill={colors.brand} opacity={0.16} />
-      <EvenPace points={curve.pacePoints} layout={layout} />
+      <EvenPace points={curve.pacePoints} isLate={isLate} layout={layout} />
       {earlierCurves.map(({fellow, points}, index) => (
         <Path
           key={fellow.id}

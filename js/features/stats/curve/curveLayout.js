@@ -8,6 +8,8 @@ const CHARACTER_WIDTH = 6.6;
 const MARGINS = {top: 28, right: 10, bottom: 22};
 const MIN_TICK_DISTANCE = 18;
 const MONTH_INTERVAL_COUNT = 4;
+// Below a pace line that ends lower than this, its label has no room.
+const MIN_PACE_HEIGHT = 72;
 
 /** Returns labels at equal numbers of months from the start, and one for the last month. */
 function listMonthTicks({start, end}) {
@@ -45,6 +47,20 @@ export function layOutCurve({width, height, fellowship, minimum, maxCount}) {
       return Math.min(Math.max(getX(day), left + halfWidth), width - halfWidth);
     },
   };
+}
+
+/**
+ * Returns the right end of the label of a pace line that ends at `endY`. If the requirement `isLate`, its curve and
+ * projection run below the line, so the label is above it.
+ */
+export function getPaceLabelPosition({left, right, bottom}, endY, isLate) {
+  const lineHeight = bottom - endY;
+  if (lineHeight < MIN_PACE_HEIGHT) {
+    return {x: right - 4, y: endY - 5};
+  }
+  return isLate
+    ? {x: right - (right - left) * 0.2, y: endY + lineHeight * 0.2 - 6}
+    : {x: right - 4, y: endY + lineHeight * 0.25 + 15};
 }
 
 /** Cuts the rising line of `points` where their `field`, 'day' or 'count', passes `limit`. */
