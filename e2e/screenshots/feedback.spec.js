@@ -83,7 +83,7 @@ test('the inbox', async ({openApp}) => {
   const page = await openApp({user: 'luis', path: 'inbox'});
   await captureWithText(page, 'Noor Haddad', 'inbox');
   await chooseOption(page, 'Answered');
-  await captureWithText(page, 'Passive help', 'inbox-answered');
+  await captureWithText(page, /help|Supervision only|Show and tell/, 'inbox-answered');
   await page.route('**/feedback/{inbox,answers}*', respondWithEmptyPage);
   await page.reload();
   await captureWithText(page, 'Nothing is waiting', 'inbox-empty');
@@ -133,7 +133,7 @@ test('the answer form', async ({openApp}) => {
   await chooseOption(page, 'Passive help');
   await fillField(page, 'Comment', 'See MRN 1234567');
   await pressButton(page, 'Send');
-  await captureScrolledToText(page, 'De-identified data only.', 'inbox-request-invalid');
+  await captureScrolled(page.getByText('De-identified data only.').last(), 'inbox-request-invalid');
   await fillField(page, 'Comment', 'Controlled peel. Start the flap sooner.');
   await captureSheet(page, 'Back', 'inbox-request-discard');
   await captureSubmitStates(page, {name: 'inbox-request', buttonName: 'Send', apiPath: '/feedback/requests'});
