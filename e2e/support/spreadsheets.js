@@ -1,3 +1,5 @@
+const fs = require('node:fs/promises');
+const {test} = require('@playwright/test');
 const moment = require('moment');
 const Papa = require('papaparse');
 const {buildWorkbook} = require('../../testing/spreadsheets/workbook');
@@ -46,11 +48,14 @@ const convertToWorkbook = (textsBySheetName) =>
 
 /** Chooses a file on Import cases. `content` is a string or bytes. */
 async function chooseFile(page, content, name = 'Fellowship log.csv') {
+  // Playwright would decode a buffer in the page, in a long task that no user's file causes.
+  const filePath = test.info().outputPath(name);
+  await fs.writeFile(filePath, Buffer.from(content));
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressButton(page, 'Choose a spreadsheet'),
   ]);
-  await fileChooser.setFiles({name, mimeType: 'application/octet-stream', buffer: Buffer.from(content)});
+  await fileChooser.setFiles(filePath);
 }
 
 module.exports = {buildSpreadsheet, chooseFile, convertToWorkbook, listFellowshipDates};
