@@ -14,7 +14,7 @@ from plana.directory.fellowships import list_fellowships
 from plana.logbook.clock import lock_program
 from plana.logbook.schemas import SyncItem
 from plana.sync.collections.base import Collection, PushContext, RowValues
-from plana.sync.edits import JsonFields, list_later_fields
+from plana.sync.edits import VERSION_FIELDS, Edit, JsonFields, list_later_fields
 from plana.sync.epoch import build_sync_epoch, is_epoch_stale
 from plana.sync.merging import BatchWriter, MergeOutcome
 from plana.sync.parsing import ParsedEdit, ParsedItem, get_raw_id, parse_id, parse_item
@@ -69,16 +69,31 @@ def parse_deletion(raw_item: object) -> SyncItem | None:
     return item if item.deleted_at else None
 
 
+def revert_changes(raw_deletion: JsonFields) -> JsonFields:
+    """Return `raw_deletion` with the content that its record had before the device's unsynced edits."""
+    try:
+        prior_values = Edit.model_validate(raw_deletion).prior_values or {}
+    except ValidationError:
+        return raw_deletion
+    return raw_deletion | {
+        field: values[0] for field, values in prior_values.items() if values and field not in VERSION_FIELDS
+    }
+
+
 def delete_stored_records(
     collection_class: type[Collection[Any]], context: PushContext, raw_deletions: dict[UUID, JsonFields]
 ) -> dict[UUID, PushResult]:
-    """Apply each of `raw_deletions` to the stored content. A record that was never stored has nothing to delete."""
+    """Apply each of `raw_deletions` to the stored content, or else to the content before the refused edit."""
     stored_rows = collection_class.load_rows(match_any_id(collection_class.model.id, raw_deletions))
     tombstones: dict[UUID, JsonFields] = {
         row["id"]: raw_deletions[row["id"]] | {"changedFields": []} for row in stored_rows
     }
     # A stale epoch would override `changedFields`.
     stored_results = write_items(collection_class, replace(context, is_epoch_stale=False), list(tombstones.values()))
+    # After a restore, another device can still upload such a record. One that was never valid needs no tombstone.
+    reverted = [revert_changes(raw) for record_id, raw in raw_deletions.items() if record_id not in tombstones]
+    if reverted:
+        write_items(collection_class, context, reverted)
     results = {record_id: PushResult(id=str(record_id), status=200) for record_id in raw_deletions}
     return results | dict(zip(tombstones, stored_results, strict=True))
 

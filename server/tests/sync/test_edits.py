@@ -178,3 +178,10 @@ def test_case_with_stored_text_that_the_current_rule_refuses_stays_editable(fell
     db.session.execute(update(Case).values(patient_code="MRN 4471"))
     fellow.push(cases=[case | {"updatedAt": LATER, "patientCode": "MRN 4471", "role": "assisting"}])
     assert pull_case(fellow)["role"] == "assisting"
+
+
+def test_deletion_after_a_refused_edit_leaves_a_tombstone_for_a_case_that_the_server_lacks(fellow):
+    refused_edit = build_edit(build_case(fellow, diagnosis="ERM"), LATER, diagnosis="MRN 4471")
+    fellow.push(cases=[refused_edit | TOMBSTONE])
+    record = pull_case(fellow)
+    assert (record["diagnosis"], record["deletedAt"]) == ("ERM", LATER)
