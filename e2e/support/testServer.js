@@ -1,6 +1,9 @@
 const {spawn} = require('node:child_process');
 const {randomUUID} = require('node:crypto');
 const {once} = require('node:events');
+const fs = require('node:fs');
+const os = require('node:os');
+const {join} = require('node:path');
 const timers = require('node:timers/promises');
 const getPort = require('get-port');
 const {
@@ -54,7 +57,14 @@ async function startTestServer() {
   const url = `http://127.0.0.1:${port}`;
   const databaseName = `plana_test_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = runPythonModule(['dev.database', 'create', databaseName]);
-  const environment = buildEnvironment({DATABASE_URL: databaseUrl, PUBLIC_URL: url, MAIL_PORT: String(smtpPort)});
+  const eventLogDirectory = join(os.tmpdir(), `${databaseName}_events`);
+  const removeEventLog = () => fs.rmSync(eventLogDirectory, {recursive: true, force: true});
+  const environment = buildEnvironment({
+    DATABASE_URL: databaseUrl,
+    EVENT_LOG_DIRECTORY: eventLogDirectory,
+    PUBLIC_URL: url,
+    MAIL_PORT: String(smtpPort),
+  });
   const templateNames = new Set();
   let stopApi = await startApi(environment);
 
@@ -86,6 +96,9 @@ async function startTestServer() {
         prepareDatabase({databaseName: templateName, hasDemoData});
       }
       runPythonModule(['dev.database', 'copy', templateName, databaseName]);
+      // A restore would otherwise replay an earlier test's events, such as a password change, on the same demo users.
+      removeEventLog();
+      fs.mkdirSync(eventLogDirectory);
     },
 
     /** Stops the API, calls `action`, and starts the API again on the same port. */
@@ -98,6 +111,7 @@ async function startTestServer() {
     async stop() {
       await stopApi();
       runPythonModule(['dev.database', 'drop', databaseName, ...templateNames]);
+      removeEventLog();
     },
   };
 }
