@@ -30,6 +30,12 @@ export function rankByFrequency(items, getKey) {
     .map(([key]) => key);
 }
 
+/** Returns the items before the first that fails `isIncluded`. */
+export function takeWhile(items, isIncluded) {
+  const endIndex = items.findIndex((item) => !isIncluded(item));
+  return endIndex < 0 ? items : items.slice(0, endIndex);
+}
+
 export function splitIntoChunks(items, chunkSize) {
   return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),
@@ -49,14 +55,35 @@ export function mergeSorted(first, second, compare) {
   return merged.concat(first.slice(firstIndex));
 }
 
+/** Returns the items of each array between their common start and their common end, compared by identity. */
+export function findChangedItems(previousItems, items) {
+  let startIndex = 0;
+  let previousEndIndex = previousItems.length;
+  let endIndex = items.length;
+  const hasCandidates = () => startIndex < previousEndIndex && startIndex < endIndex;
+  while (hasCandidates() && previousItems[startIndex] === items[startIndex]) {
+    startIndex += 1;
+  }
+  while (hasCandidates() && previousItems[previousEndIndex - 1] === items[endIndex - 1]) {
+    previousEndIndex -= 1;
+    endIndex -= 1;
+  }
+  return {
+    removedItems: previousItems.slice(startIndex, previousEndIndex),
+    addedItems: items.slice(startIndex, endIndex),
+  };
+}
+
 /** Caches the results of a one-argument function, for a pass over records that repeat a few values. */
 export function memoizeByArgument(computeResult) {
   const results = new Map();
   return (argument) => {
-    if (!results.has(argument)) {
-      results.set(argument, computeResult(argument));
+    let result = results.get(argument);
+    if (result === undefined && !results.has(argument)) {
+      result = computeResult(argument);
+      results.set(argument, result);
     }
-    return results.get(argument);
+    return result;
   };
 }
 

@@ -3,7 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {summarizeComplications} from '../domain/progress/complications';
 import {computeFigures} from '../domain/progress/figures';
 import {listActivityDates, listOperationDates} from '../domain/progress/logHistory';
-import {countActivities, summarizeCases} from '../domain/progress/logSummary';
+import {countActivities, createCaseSummarizer} from '../domain/progress/logSummary';
 import {selectToday} from '../state/deviceSlice';
 import {selectAttendingsById, selectFellowship, selectRequirements} from './accountSelectors';
 import {selectActivities, selectCases, selectProcedureLookup} from './recordSelectors';
@@ -21,7 +21,7 @@ export const selectFellowshipActivities = createFellowshipSelector(selectActivit
 
 export const selectCaseSummary = createSelector(
   [selectFellowshipCases, selectProcedureLookup, selectAttendingsById],
-  summarizeCases,
+  createCaseSummarizer(),
 );
 
 const selectActivityCounts = createSelector([selectFellowshipActivities], countActivities);

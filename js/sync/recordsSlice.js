@@ -1,18 +1,19 @@
 // The Redux mirror of the stored records: one sorted array per collection, tombstones included.
-import {createAction} from '@reduxjs/toolkit';
+import {createAction, prepareAutoBatched} from '@reduxjs/toolkit';
 import {mergeSorted} from '../domain/collections';
 import {sessionOpened} from '../state/sessionSlice';
 import {COLLECTION_NAMES, COLLECTIONS} from './collections';
 
-/** The payload is `{cases: [...], ...}`. */
-export const recordsStored = createAction('records/recordsStored');
+/** The payload is `{cases: [...], ...}`. Screens are notified at the next frame, so one that a save closes is not. */
+export const recordsStored = createAction('records/recordsStored', prepareAutoBatched());
 
 const EMPTY_STATE = Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, []]));
 
 function createComparator(collection) {
   const fields = [...COLLECTIONS[collection].sortFields, 'id'];
   return (first, second) => {
-    for (const field of fields) {
+    for (let index = 0; index < fields.length; index++) {
+      const field = fields[index];
       if (first[field] !== second[field]) {
         return first[field] > second[field] ? -1 : 1;
       }

@@ -1,4 +1,4 @@
-import {groupItems} from '../collections';
+import {groupItems, takeWhile} from '../collections';
 import {formatCount, joinDetails} from '../text/formatting';
 import {LASER_TYPE_LABELS} from '../text/labels';
 
@@ -50,6 +50,5 @@ export function groupActivities(activities) {
 /** Returns the first `groupCount` groups of `activities`, which are sorted by date, without reading older dates. */
 export function listLatestGroups(activities, groupCount) {
   const dates = new Set();
-  const endIndex = activities.findIndex(({date}) => dates.add(date).size > groupCount);
-  return groupActivities(endIndex < 0 ? activities : activities.slice(0, endIndex)).slice(0, groupCount);
+  return groupActivities(takeWhile(activities, ({date}) => dates.add(date).size <= groupCount)).slice(0, groupCount);
 }

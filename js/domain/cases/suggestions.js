@@ -1,6 +1,6 @@
 // What the case form offers. Each `cases` parameter is the undeleted cases, latest surgery date first.
 import {addDays} from '../calendar/dates';
-import {indexById, pickFields, rankByFrequency, removeDuplicates} from '../collections';
+import {indexById, pickFields, rankByFrequency, removeDuplicates, takeWhile} from '../collections';
 import {normalizeName} from '../text/attendingNames';
 import {foldText} from '../text/text';
 
@@ -12,7 +12,7 @@ const CARRIED_FIELDS = ['role', 'locationId', 'attendingName'];
 /** Returns the most frequent procedures of the last 90 days, filled up from the start of `procedures`. */
 export function listTopProcedures(cases, procedures, today) {
   const firstDate = addDays(today, 1 - FREQUENCY_WINDOW_DAYS);
-  const recentCases = cases.filter((record) => record.surgeryDate >= firstDate);
+  const recentCases = takeWhile(cases, (record) => record.surgeryDate >= firstDate);
   const proceduresById = indexById(procedures);
   const frequent = rankByFrequency(recentCases, (record) => record.procedureId)
     .map((id) => proceduresById.get(id))

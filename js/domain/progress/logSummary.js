@@ -1,10 +1,10 @@
 // Reduces a log to grouped counts. The server returns the same shape for staff, so both compute the same figures.
-import {getNextDate} from '../calendar/dates';
 import {groupItems, memoizeByArgument} from '../collections';
 import {isUnassigned, UNASSIGNED_ATTENDING} from '../feedback/unassignedCases';
 import {GROUP_LABELS} from '../operations/groups';
 import {attachProgramRequirements, getRequirementKeys} from '../operations/requirementKeys';
 import {normalizeName} from '../text/attendingNames';
+import {createCaseTally} from './caseTally';
 
 /** @typedef {{primary: number, assisting: number}} RoleCounts */
 
@@ -69,15 +69,6 @@ export function createAttendingKeyGetter() {
       : (record.attendingMemberId ?? getNormalizedName(record.attendingName));
 }
 
-/** Counts `record` in the RoleCounts that `countsByKey` holds for `key`. */
-function incrementRoleCount(countsByKey, key, record) {
-  const counts = countsByKey.get(key) ?? countsByKey.set(key, {primary: 0, assisting: 0}).get(key);
-  counts[record.role] += 1;
-}
-
-const isTimely = ({surgeryDate, loggedLocalDate, importBatchId}) =>
-  !importBatchId && (loggedLocalDate === surgeryDate || loggedLocalDate === getNextDate(surgeryDate));
-
 /** The keys of `countsBySteps` are comma-separated step keys. */
 function buildProcedureCounts({id, name, category, group, cptCode = null, requirementKeys}, countsBySteps) {
   const stepCounts = Array.from(countsBySteps, ([keys, counts]) => ({
@@ -92,51 +83,37 @@ function sumByMonth(countsByDate) {
   return Array.from(months, ([month, days]) => ({month, ...sumRoleCounts(days.map(([, counts]) => counts))}));
 }
 
-/**
- * Returns every field of a LogSummary except `activityCounts`. `cases` are undeleted, latest surgery date first.
- * It reads them in one pass, because it runs on every save.
- */
-export function summarizeCases(cases, getProcedure, attendingsById) {
-  const getAttendingKey = createAttendingKeyGetter();
-  const countsByProcedure = new Map();
-  const countsByDate = new Map();
-  const countsByAttending = new Map();
-  const spellings = new Map();
-  const timelyDates = [];
+/** A linked attending has the confirmed name. An unlinked one has the spelling that sorts first. */
+function buildAttendingCounts(key, countsBySpelling, attendingsById) {
+  const attending = key === UNASSIGNED_ATTENDING.key ? UNASSIGNED_ATTENDING : attendingsById.get(key);
+  const name = attending?.name ?? Array.from(countsBySpelling.keys()).sort()[0];
+  return {key, name, ...sumRoleCounts(Array.from(countsBySpelling.values()))};
+}
 
-  for (const record of cases) {
-    const attendingKey = getAttendingKey(record);
-    if (!countsByProcedure.has(record.procedureId)) {
-      countsByProcedure.set(record.procedureId, new Map());
-    }
-    incrementRoleCount(countsByProcedure.get(record.procedureId), record.stepKeys.join(), record);
-    incrementRoleCount(countsByDate, record.surgeryDate, record);
-    incrementRoleCount(countsByAttending, attendingKey, record);
-    const spelling = spellings.get(attendingKey);
-    if (spelling === undefined || record.attendingName < spelling) {
-      spellings.set(attendingKey, record.attendingName);
-    }
-    if (timelyDates.at(-1) !== record.surgeryDate && isTimely(record)) {
-      timelyDates.push(record.surgeryDate);
-    }
-  }
+const listDatesLatestFirst = (countsByDate) => Array.from(countsByDate.keys()).sort().reverse();
 
-  return {
-    procedureCounts: Array.from(countsByProcedure, ([procedureId, countsBySteps]) =>
-      buildProcedureCounts(getProcedure(procedureId), countsBySteps),
-    ),
-    monthCounts: sumByMonth(countsByDate),
-    // A linked attending has the confirmed name. An unlinked one has the spelling that sorts first.
-    attendingCounts: Array.from(countsByAttending, ([key, counts]) => ({
-      key,
-      name:
-        attendingsById.get(key)?.name ??
-        (key === UNASSIGNED_ATTENDING.key ? UNASSIGNED_ATTENDING.name : spellings.get(key)),
-      ...counts,
-    })),
-    surgeryDates: Array.from(countsByDate.keys()),
-    timelyDates,
+/** Returns a summarizeCases that counts only the cases that differ from those of its previous call. */
+export function createCaseSummarizer() {
+  const tallyCases = createCaseTally(createAttendingKeyGetter());
+  return (cases, getProcedure, attendingsById) => {
+    const tally = tallyCases(cases);
+    return {
+      procedureCounts: Array.from(tally.byProcedureAndSteps, ([procedureId, countsBySteps]) =>
+        buildProcedureCounts(getProcedure(procedureId), countsBySteps),
+      ),
+      monthCounts: sumByMonth(tally.byDate),
+      attendingCounts: Array.from(tally.byAttendingAndSpelling, ([key, countsBySpelling]) =>
+        buildAttendingCounts(key, countsBySpelling, attendingsById),
+      ),
+      surgeryDates: listDatesLatestFirst(tally.byDate),
+      timelyDates: listDatesLatestFirst(tally.byTimelyDate),
+    };
   };
+}
+
+/** Returns every field of a LogSummary except `activityCounts`. `cases` are undeleted. */
+export function summarizeCases(cases, getProcedure, attendingsById) {
+  return createCaseSummarizer()(cases, getProcedure, attendingsById);
 }
 
 export function countActivities(activities) {

@@ -6,7 +6,11 @@ const getMonth = (date) => date.slice(0, 7);
 
 export const formatMonth = (month, pattern) => parseDate(`${month}-01`).format(pattern);
 
-const addMonths = (month, monthCount) => parseDate(`${month}-01`).add(monthCount, 'months').format('YYYY-MM');
+function addMonths(month, monthCount) {
+  const date = new Date(`${month}-01`);
+  date.setUTCMonth(date.getUTCMonth() + monthCount);
+  return getMonth(date.toISOString());
+}
 
 function listMonths(firstMonth, lastMonth) {
   const months = [];

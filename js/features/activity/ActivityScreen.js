@@ -1,6 +1,7 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {getErrorMessage, logError} from '../../api/ApiError';
 import {Text} from '../../components/content/Text';
 import {Button} from '../../components/controls/Button';
@@ -28,13 +29,17 @@ import {AddSeveralSheet} from './AddSeveralSheet';
 import {LatestActivities} from './LatestActivities';
 import {useLogActivities} from './useLogActivities';
 
+const selectTileCounts = createSelector([selectLogSummary], (summary) =>
+  Object.fromEntries(Object.keys(ACTIVITY_LABELS).map((type) => [type, countCasesAndActivities(summary, type).total])),
+);
+
 export function ActivityScreen({navigation}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const isWide = useIsWideLayout();
   const today = useSelector(selectToday);
   const fellowship = useSelector(selectFellowship);
-  const summary = useSelector(selectLogSummary);
+  const counts = useSelector(selectTileCounts, shallowEqual);
   const isLogComplete = useSelector(selectIsLogComplete);
   const logActivities = useLogActivities();
   const [chosenDate, setChosenDate] = useState(null);
@@ -97,7 +102,7 @@ export function ActivityScreen({navigation}) {
               <ActivityTile
                 key={type}
                 type={type}
-                count={isLogComplete ? countCasesAndActivities(summary, type).total : null}
+                count={isLogComplete ? counts[type] : null}
                 isHighlighted={type === lastType}
                 onPress={() => logActivity(type)}
               />

@@ -43,7 +43,6 @@ function buildEdit(state, record, changes) {
   if (edit.attendingName && normalizeName(edit.attendingName) !== normalizeName(record.attendingName)) {
     edit.attendingMemberId = predictAttendingId(edit.attendingName, selectAttendings(state, record.programId));
     edit.hasAttendingOverride = false;
-    edit.hasAttendingOverride = false;
   }
   return edit;
 }

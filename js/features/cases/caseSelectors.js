@@ -1,8 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {createSearchIndex} from '../../domain/cases/caseSearch';
-import {summarizeCases} from '../../domain/progress/logSummary';
+import {isSameValue} from '../../domain/collections';
+import {createCaseSummarizer} from '../../domain/progress/logSummary';
 import {selectAttendingsById, selectCatalog, selectFellowship} from '../../sync/accountSelectors';
-import {selectCaseSummary, selectFellowshipCases} from '../../sync/figureSelectors';
+import {selectCaseSummary, selectEarlierProgramCaseCount} from '../../sync/figureSelectors';
 import {selectCases, selectFeedbackRequests, selectProcedureLookup} from '../../sync/recordSelectors';
 import {selectCaseRequirements} from '../procedures/procedureSelectors';
 import {listOwnerMenus, listSharedMenus} from './filterMenus';
@@ -16,14 +17,12 @@ export const selectZwischLevel = (state, caseId) => selectLevelsByCaseId(state).
 
 const selectAllProgramsSummary = createSelector(
   [selectCases, selectProcedureLookup, selectAttendingsById],
-  summarizeCases,
+  createCaseSummarizer(),
 );
-
-export const selectHasEarlierProgram = (state) => selectFellowshipCases(state).length < selectCases(state).length;
 
 /** The attendings of the whole log. A log from one program reuses the summary that the Dashboard has computed. */
 function selectAttendingCounts(state) {
-  const summary = selectHasEarlierProgram(state) ? selectAllProgramsSummary(state) : selectCaseSummary(state);
+  const summary = selectEarlierProgramCaseCount(state) > 0 ? selectAllProgramsSummary(state) : selectCaseSummary(state);
   return summary.attendingCounts;
 }
 
@@ -35,4 +34,6 @@ export const selectFilterMenus = createSelector(
     ...listSharedMenus({attendingCounts, locations, procedures: [...procedures, ...customProcedures], requirements}),
     ...listOwnerMenus(fellowship),
   ],
+  // Most saves change no menu.
+  {memoizeOptions: {resultEqualityCheck: isSameValue}},
 );

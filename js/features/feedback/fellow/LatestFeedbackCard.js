@@ -41,7 +41,7 @@ function describeOpenRequests(requestCount) {
 export function LatestFeedbackCard() {
   const openScreen = useOpenScreen();
   const answer = useSelector(selectLatestAnswer);
-  const openRequestCount = useSelector(selectOpenRequests).length;
+  const openRequestCount = useSelector((state) => (answer ? null : selectOpenRequests(state).length));
   const canRequest = useSelector(selectCanRequestFeedback);
   if (!answer && openRequestCount === 0 && !canRequest) {
     return null;

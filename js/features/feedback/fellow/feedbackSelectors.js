@@ -5,7 +5,7 @@ import {isAnswered, isOpen} from '../../../domain/feedback/requests';
 import {isUnassigned} from '../../../domain/feedback/unassignedCases';
 import {selectAccount, selectAttendingsById, selectProgram} from '../../../sync/accountSelectors';
 import {selectFellowshipCases} from '../../../sync/figureSelectors';
-import {selectCases, selectFeedbackRequests, selectProcedureLookup} from '../../../sync/recordSelectors';
+import {selectCase, selectCases, selectFeedbackRequests, selectProcedureLookup} from '../../../sync/recordSelectors';
 
 export const selectCanRequestFeedback = (state) =>
   Boolean(selectProgram(state)?.feedbackEnabled && selectAccount(state).permissions.includes('log_cases'));
@@ -18,29 +18,44 @@ function getAttendingName(request, record, attendingsById) {
   return attendingsById.get(record.attendingMemberId)?.name ?? record.attendingName;
 }
 
-/** One request for each undeleted case that has any, in case order: the answered, the open or else the latest one. */
+/** The request that each case shows: the answered, the open or else the latest one. */
+const selectRequestsByCaseId = createSelector([selectFeedbackRequests], (requests) => {
+  const chooseRequest = (candidates) => candidates.find(isAnswered) ?? candidates.find(isOpen) ?? candidates[0];
+  const groups = groupItems(requests, (request) => request.caseId);
+  return new Map(Array.from(groups, ([caseId, caseRequests]) => [caseId, chooseRequest(caseRequests)]));
+});
+
+function joinRequest(request, record, getProcedure, attendingsById) {
+  return {
+    ...request,
+    surgeryDate: record.surgeryDate,
+    role: record.role,
+    procedureId: record.procedureId,
+    procedure: getProcedure(record.procedureId),
+    stepKeys: record.stepKeys,
+    eye: record.eye,
+    ...request.ratedOperation,
+    attendingName: getAttendingName(request, record, attendingsById),
+  };
+}
+
+/** One request for each undeleted case that has any, in case order. */
 const selectCaseFeedback = createSelector(
-  [selectCases, selectFeedbackRequests, selectProcedureLookup, selectAttendingsById],
-  (cases, requests, getProcedure, attendingsById) => {
-    const requestsByCaseId = groupItems(requests, (request) => request.caseId);
-    return cases
+  [selectCases, selectRequestsByCaseId, selectProcedureLookup, selectAttendingsById],
+  (cases, requestsByCaseId, ...lookups) =>
+    cases
       .filter((record) => requestsByCaseId.has(record.id))
-      .map((record) => {
-        const caseRequests = requestsByCaseId.get(record.id);
-        const request = caseRequests.find(isAnswered) ?? caseRequests.find(isOpen) ?? caseRequests[0];
-        return {
-          ...request,
-          surgeryDate: record.surgeryDate,
-          role: record.role,
-          procedureId: record.procedureId,
-          procedure: getProcedure(record.procedureId),
-          stepKeys: record.stepKeys,
-          eye: record.eye,
-          ...request.ratedOperation,
-          attendingName: getAttendingName(request, record, attendingsById),
-        };
-      });
-  },
+      .map((record) => joinRequest(requestsByCaseId.get(record.id), record, ...lookups)),
+);
+
+export const selectFeedbackOfCase = createSelector(
+  [
+    (state, caseId) => selectRequestsByCaseId(state).get(caseId),
+    selectCase,
+    selectProcedureLookup,
+    selectAttendingsById,
+  ],
+  (request, record, ...lookups) => request && record && joinRequest(request, record, ...lookups),
 );
 
 /** Latest first. An answer has the surgery date that it rated, which can differ from its case's. */
@@ -54,12 +69,16 @@ export const selectAnswers = createSelector([selectActiveRequests], (requests) =
 
 export const selectOpenRequests = createSelector([selectCaseFeedback], (requests) => requests.filter(isOpen));
 
-export const selectLatestAnswer = createSelector([selectAnswers], (answers) =>
-  answers.reduce((latest, answer) => (answer.answeredAt > latest.answeredAt ? answer : latest), answers[0]),
+const selectAnswersLatestFirst = createSelector([selectRequestsByCaseId], (requestsByCaseId) =>
+  Array.from(requestsByCaseId.values())
+    .filter(isAnswered)
+    .sort((first, second) => (first.answeredAt > second.answeredAt ? -1 : 1)),
 );
 
-export const selectFeedbackOfCase = (state, caseId) =>
-  selectCaseFeedback(state).find((request) => request.caseId === caseId);
+export function selectLatestAnswer(state) {
+  const answer = selectAnswersLatestFirst(state).find(({caseId}) => selectCase(state, caseId));
+  return answer && selectFeedbackOfCase(state, answer.caseId);
+}
 
 /** The procedure groups that have cases in this fellowship and no answer, largest first. */
 export const selectUnratedGroups = createSelector(
