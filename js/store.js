@@ -1,6 +1,7 @@
 import {combineSlices, configureStore, createListenerMiddleware, isRejectedWithValue} from '@reduxjs/toolkit';
 import {createApiClient} from './api/apiClient';
-import {queryCache} from './api/queryCache';
+import {invalidateQueryIds, queryCache} from './api/queryCache';
+import {createQueryReaders} from './api/queryReaders';
 import {createScoreUploadListener} from './features/breakRoom/scores/scoreActions';
 import {endSession} from './session/sessionActions';
 import {deviceSlice, selectIsOnline} from './state/deviceSlice';
@@ -42,6 +43,7 @@ export function createStore(services) {
     }),
     syncScheduler: createSyncScheduler((options) => store.dispatch(runSync(options))),
     batchSizers: createBatchSizers(),
+    queryReaders: createQueryReaders((queryId) => store.dispatch(invalidateQueryIds([queryId]))),
   };
   const store = configureStore({
     reducer: reduceState,

@@ -1,5 +1,19 @@
-import {useMemo} from 'react';
-import {queryCache} from './queryCache';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, useMemo} from 'react';
+import {useDispatch} from 'react-redux';
+import {getQueryId, queryCache} from './queryCache';
+
+const addQueryReader =
+  (queryId, navigation) =>
+  (_dispatch, _getState, {queryReaders}) =>
+    queryReaders.addReader(queryId, navigation);
+
+function useQueryReader(request, {skip}) {
+  const dispatch = useDispatch();
+  const navigation = useContext(NavigationContext);
+  const queryId = skip ? null : getQueryId(request);
+  useEffect(() => dispatch(addQueryReader(queryId, navigation)), [dispatch, queryId, navigation]);
+}
 
 /**
  * GETs `path`. Pass the result to QueryContent, which renders its loading and error states.
@@ -11,7 +25,10 @@ import {queryCache} from './queryCache';
  * @returns {{currentData?: import('./types').GetResponse<Path>, error?: object, isFetching: boolean, refetch: Function}}
  */
 export function useApiQuery(path, params, {isAnonymous, ...options} = {}) {
-  return queryCache.useReadResourceQuery({path, params, isAnonymous}, options);
+  const request = {path, params, isAnonymous};
+  const query = queryCache.useReadResourceQuery(request, options);
+  useQueryReader(request, options);
+  return query;
 }
 
 /**
@@ -22,7 +39,9 @@ export function useApiQuery(path, params, {isAnonymous, ...options} = {}) {
  * @param {keyof import('./types').Paths} path
  */
 export function useApiPages(path, params, {body, ...options} = {}) {
-  const query = queryCache.useReadPagesInfiniteQuery({path, params, body}, options);
+  const request = {path, params, body};
+  const query = queryCache.useReadPagesInfiniteQuery(request, options);
+  useQueryReader(request, options);
   const items = useMemo(() => query.currentData?.pages.flatMap((page) => page.items) ?? [], [query.currentData]);
 
   function loadNextPage() {
