@@ -45,3 +45,17 @@ test('a swipe offers Repeat', async ({openApp}) => {
   await pressButton(page, 'Repeat');
   await expect(page).toHaveTitle('Log case · Plana');
 });
+
+test('scrolling reaches the oldest case of a long log', async ({openApp}) => {
+  const page = await openSyncedApp(openApp, 'maya');
+  const [, caseCount] = /^Total cases (\d+)/.exec(
+    (await getButton(page, /^Total cases/).innerText()).replace(/\s+/g, ' '),
+  );
+  await openTab(page, 'Cases');
+  await page.locator('[data-list-index="1"]').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.locator(`[data-list-index="${caseCount - 1}"]`)).toBeInViewport({timeout: 500});
+  }).toPass({intervals: [100]});
+});

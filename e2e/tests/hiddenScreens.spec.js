@@ -1,4 +1,4 @@
-const {getButton, openTab, pressButton} = require('../support/actions');
+const {fillField, getButton, openTab, pressButton} = require('../support/actions');
 const {expect, test} = require('../support/fixtures');
 
 test('the hidden Cases list does not render while a case is logged', async ({openApp}) => {
@@ -17,4 +17,17 @@ test('the hidden Cases list does not render while a case is logged', async ({ope
   await expect(getButton(page, 'Done')).toBeVisible();
 
   expect(await rows.allTextContents()).toEqual(rowTexts);
+});
+
+test('a preloaded form that the browser’s Back closed opens empty again', async ({openApp}) => {
+  const page = await openApp({user: 'maya'});
+  await expect(page.getByRole('heading', {name: 'Log case', includeHidden: true})).toBeAttached();
+  await pressButton(page, 'Log case');
+  await fillField(page, 'Diagnosis', 'Giant tear');
+
+  await page.goBack();
+  await pressButton(page, 'Log case');
+
+  await expect(getButton(page, /^Resume draft/)).toBeVisible();
+  await expect(page.getByRole('textbox', {name: 'Diagnosis'})).toBeEmpty();
 });

@@ -1,25 +1,30 @@
-import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
+import {useLayoutEffect, useState} from 'react';
 import {Provider, useStore} from 'react-redux';
 
-function createScreenStore(store, navigation) {
+/** The `navigation` of a preloaded screen is a placeholder, whose isFocused() stays false after the screen opens. */
+function isRouteFocused(navigation, routeKey) {
+  const {routes, index} = navigation.getState();
+  return routes[index].key === routeKey && (navigation.getParent()?.isFocused() ?? true);
+}
+
+function createScreenStore(store, isFocused) {
+  const listeners = new Set();
   let state = store.getState();
   return {
     ...store,
+    notifyListeners: () => listeners.forEach((listener) => listener()),
 
     getState() {
-      if (state !== store.getState() && navigation.isFocused()) {
+      if (state !== store.getState() && isFocused()) {
         state = store.getState();
       }
       return state;
     },
 
     subscribe(listener) {
-      const unsubscribers = [
-        store.subscribe(() => navigation.isFocused() && listener()),
-        navigation.addListener('focus', listener),
-      ];
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
   };
 }
@@ -31,6 +36,17 @@ function createScreenStore(store, navigation) {
 export function ScreenStoreProvider({children}) {
   const store = useStore();
   const navigation = useNavigation();
-  const screenStore = useMemo(() => createScreenStore(store, navigation), [store, navigation]);
+  const {key} = useRoute();
+  const isFocused = useIsFocused();
+  const [screenStore] = useState(() => createScreenStore(store, () => isRouteFocused(navigation, key)));
+
+  useLayoutEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    screenStore.notifyListeners();
+    return store.subscribe(screenStore.notifyListeners);
+  }, [isFocused, store, screenStore]);
+
   return <Provider store={screenStore}>{children}</Provider>;
 }

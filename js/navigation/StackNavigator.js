@@ -43,7 +43,7 @@ export function StackNavigator({screenMap: {menuItems, tabs, stackRoutes}}) {
         <Screen
           key={route.name}
           name={route.name}
-          component={route.component}
+          getComponent={route.getComponent}
           getId={getScreenId}
           options={buildScreenOptions(route, {isAnimated, isInSideMenu: isInSideMenu(route)})}
         />

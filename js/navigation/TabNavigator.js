@@ -33,9 +33,9 @@ export function TabNavigator({tabs}) {
         <Screen
           key={name}
           name={name}
-          component={route.component}
+          getComponent={route.getComponent}
           layout={index === 0 ? renderHomeScreen : undefined}
-          options={{title: route.title}}
+          options={{title: route.title, nextScreenNames: route.nextScreenNames}}
         />
       ))}
     </Navigator>

@@ -27,10 +27,11 @@ import {syncStatusRoutes} from '../features/syncStatus/routes';
  * @property {string} name
  * @property {string} path The URL below /app/, on the website and in deep links.
  * @property {string} title The title of the browser tab.
- * @property {import('react').ComponentType} component
+ * @property {() => import('react').ComponentType} getComponent It requires the screen, which keeps it out of startup.
  * @property {'signedOut' | 'signedIn' | 'public' | import('../api/types').Schemas['Permission']} access
  * @property {boolean} [isWebsiteOnly]
  * @property {boolean} [isModal] On the phone, the screen slides up from the bottom.
+ * @property {string[]} [nextScreenNames] The screens to preload while this one is shown. They get no params.
  * @property {object} [options] Further options of the stack screen.
  */
 
@@ -65,5 +66,9 @@ const ROUTES = [
 /** Returns the routes that `account` can open. `account` is undefined when nobody is signed in. */
 export function listRoutes(account, clientType) {
   const grants = account ? ['public', 'signedIn', ...account.permissions] : ['public', 'signedOut'];
-  return ROUTES.filter((route) => grants.includes(route.access) && (clientType === 'web' || !route.isWebsiteOnly));
+  const routes = ROUTES.filter(
+    (route) => grants.includes(route.access) && (clientType === 'web' || !route.isWebsiteOnly),
+  );
+  const canOpen = (name) => routes.some((route) => route.name === name);
+  return routes.map((route) => ({...route, nextScreenNames: route.nextScreenNames?.filter(canOpen)}));
 }

@@ -15,9 +15,10 @@ const MODAL_OPTIONS = {presentation: 'modal', animation: 'slide_from_bottom'};
 const SIDE_MENU_OPTIONS = {animation: 'none', gestureEnabled: false};
 
 /** @param {import('./routes').Route} route */
-export function buildScreenOptions({title, isModal, options}, {isAnimated, isInSideMenu}) {
+export function buildScreenOptions({title, isModal, nextScreenNames, options}, {isAnimated, isInSideMenu}) {
   return {
     title,
+    nextScreenNames,
     ...(isAnimated ? isModal && MODAL_OPTIONS : {animation: 'none'}),
     ...(isInSideMenu && SIDE_MENU_OPTIONS),
     ...options,

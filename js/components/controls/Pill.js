@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {ScrollView} from 'react-native';
 import {createStyleHook, useIsWideLayout} from '../../theme/theme';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
@@ -51,16 +52,31 @@ export function PillGroup({label, options, value, onChange}) {
   );
 }
 
-/** One line of pills that scrolls to the edges of a phone's screen, and wraps in the wide layout. */
-export function PillScroller({children}) {
+/**
+ * One line of pills that scrolls to the edges of a phone's screen, and wraps in the wide layout.
+ * A new `resetKey` returns it to its start.
+ */
+export function PillScroller({resetKey, children}) {
   const styles = useStyles();
   // Both layouts use one element type, so a pill keeps its open sheet when the window is resized.
   const isWide = useIsWideLayout();
+  const scrollRef = useRef(null);
+  const offsetRef = useRef(0);
+
+  useEffect(() => {
+    if (offsetRef.current > 0) {
+      scrollRef.current.scrollTo({x: 0, animated: false});
+    }
+  }, [resetKey]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal={!isWide}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={50}
+      onScroll={(event) => (offsetRef.current = event.nativeEvent.contentOffset.x)}
       style={styles.scroller}
       contentContainerStyle={[styles.scrollerContent, isWide && styles.wrappedContent]}>
       {children}
@@ -86,7 +102,7 @@ const useStyles = createStyleHook(({colors}) => ({
   },
   selected: {borderColor: colors.brand, backgroundColor: colors.selectedBackground},
   label: {flexShrink: 1, fontSize: 14},
-  scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg},
+  scroller: {flexGrow: 0, flexShrink: 0, minHeight: MIN_TOUCH_SIZE, marginHorizontal: -SPACING.lg},
   wrappedContent: {flexDirection: 'row', flexWrap: 'wrap'},
   scrollerContent: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
 }));

@@ -1,4 +1,4 @@
-import {Children, useDeferredValue} from 'react';
+import {Children, startTransition, useEffect, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {splitIntoChunks} from '../../domain/collections';
 import {createTokenStyles, useIsWideLayout} from '../../theme/theme';
@@ -54,10 +54,13 @@ export function Columns({children}) {
   );
 }
 
-/** Content that starts below the bottom edge of a phone. It mounts in the background, after the rest of its screen. */
+/** Content that starts below the bottom edge of a phone. It renders in the background, after the rest of its screen. */
 export function DeferredContent({children}) {
-  const isInitiallyVisible = useIsWideLayout();
-  return useDeferredValue(true, isInitiallyVisible) && children;
+  const isWide = useIsWideLayout();
+  // useDeferredValue would not postpone it within a preloaded screen, which is deferred already.
+  const [deferredChildren, setDeferredChildren] = useState(null);
+  useEffect(() => startTransition(() => setDeferredChildren(children)), [children]);
+  return isWide ? children : deferredChildren;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KEYBOARD_DISMISS_MODE} from '../forms/FormScrollView';
@@ -14,6 +14,9 @@ const INITIAL_DRAW_DISTANCE = 50;
 const SCROLLING_DRAW_DISTANCE = 250;
 // By default FlashList fills its viewport two rows at a time, with a layout pass for each pair.
 const OVERRIDE_PROPS = {initialDrawBatchSize: 8};
+// FlashList computes a position for every item on each change, so it gets more of a long list as the user scrolls.
+const INITIAL_ITEM_LIMIT = 100;
+const END_THRESHOLD_VIEWPORT_COUNT = 2;
 
 /** The website reads `listIndex` to move the keyboard focus in the order of the list. */
 function ListCell({index, ...props}) {
@@ -21,14 +24,27 @@ function ListCell({index, ...props}) {
 }
 
 /** A FlashList of items that have an `id`. `bottomSpace` is added to the safe area below its last row. */
-export function VirtualList({ref, bottomSpace = 0, onRefresh, ...props}) {
+export function VirtualList({ref, data, bottomSpace = 0, onRefresh, onEndReached, ...props}) {
   const listRef = useTabScrollRef(ref);
   const refreshControl = useRefreshControl(onRefresh);
   const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE);
   const paddingBottom = bottomSpace + useSafeAreaInsets().bottom;
+  const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
+  const listedItems = useMemo(() => data.slice(0, itemLimit), [data, itemLimit]);
+
+  function extendList() {
+    setItemLimit(Math.max(itemLimit, 2 * listedItems.length));
+    if (listedItems.length === data.length) {
+      onEndReached?.();
+    }
+  }
+
   return (
     <FlashList
       ref={listRef}
+      data={listedItems}
+      onEndReached={extendList}
+      onEndReachedThreshold={END_THRESHOLD_VIEWPORT_COUNT}
       CellRendererComponent={ListCell}
       keyExtractor={getItemId}
       drawDistance={drawDistance}

@@ -1,5 +1,9 @@
-import {ProfileScreen} from './ProfileScreen';
-
 export const accountRoutes = [
-  {name: 'Profile', path: 'profile', title: 'Profile', component: ProfileScreen, access: 'signedIn'},
+  {
+    name: 'Profile',
+    path: 'profile',
+    title: 'Profile',
+    getComponent: () => require('./ProfileScreen').ProfileScreen,
+    access: 'signedIn',
+  },
 ];

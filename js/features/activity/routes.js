@@ -1,13 +1,16 @@
-import {ActivityHistoryScreen} from './ActivityHistoryScreen';
-import {ActivityScreen} from './ActivityScreen';
-
 export const activityRoutes = [
-  {name: 'Activity', path: 'activity', title: 'Activity', component: ActivityScreen, access: 'log_cases'},
+  {
+    name: 'Activity',
+    path: 'activity',
+    title: 'Activity',
+    getComponent: () => require('./ActivityScreen').ActivityScreen,
+    access: 'log_cases',
+  },
   {
     name: 'ActivityHistory',
     path: 'activity/history',
     title: 'Activity history',
-    component: ActivityHistoryScreen,
+    getComponent: () => require('./ActivityHistoryScreen').ActivityHistoryScreen,
     access: 'sync_own_log',
   },
 ];

@@ -1,11 +1,9 @@
-import {AdminProgramsScreen} from './AdminProgramsScreen';
-
 export const adminProgramRoutes = [
   {
     name: 'AdminPrograms',
     path: 'admin/programs',
     title: 'Programs',
-    component: AdminProgramsScreen,
+    getComponent: () => require('./AdminProgramsScreen').AdminProgramsScreen,
     access: 'administer_app',
     isWebsiteOnly: true,
   },

@@ -1,7 +1,3 @@
-import {AdminAnnouncementsScreen} from './AdminAnnouncementsScreen';
-import {AnnouncementEditorScreen} from './AnnouncementEditorScreen';
-import {AnnouncementsScreen} from './AnnouncementsScreen';
-
 const ADMIN_ACCESS = {access: 'administer_app', isWebsiteOnly: true};
 
 export const announcementRoutes = [
@@ -9,21 +5,21 @@ export const announcementRoutes = [
     name: 'Announcements',
     path: 'announcements',
     title: 'Plana news',
-    component: AnnouncementsScreen,
+    getComponent: () => require('./AnnouncementsScreen').AnnouncementsScreen,
     access: 'signedIn',
   },
   {
     name: 'AdminAnnouncements',
     path: 'admin/announcements',
     title: 'Posts',
-    component: AdminAnnouncementsScreen,
+    getComponent: () => require('./AdminAnnouncementsScreen').AdminAnnouncementsScreen,
     ...ADMIN_ACCESS,
   },
   {
     name: 'AnnouncementEditor',
     path: 'admin/announcements/editor',
     title: 'Post editor',
-    component: AnnouncementEditorScreen,
+    getComponent: () => require('./AnnouncementEditorScreen').AnnouncementEditorScreen,
     ...ADMIN_ACCESS,
   },
 ];

@@ -1,29 +1,30 @@
-import {AnswerCaseScreen} from './AnswerCaseScreen';
-import {AttendingsScreen} from './AttendingsScreen';
-import {SupervisedCaseScreen} from './SupervisedCaseScreen';
-import {SupervisedCasesScreen} from './SupervisedCasesScreen';
-
 export const attendingRoutes = [
-  {name: 'Attendings', path: 'attendings', title: 'Attendings', component: AttendingsScreen, access: 'view_program'},
+  {
+    name: 'Attendings',
+    path: 'attendings',
+    title: 'Attendings',
+    getComponent: () => require('./AttendingsScreen').AttendingsScreen,
+    access: 'view_program',
+  },
   {
     name: 'SupervisedCases',
     path: 'supervised',
     title: 'Supervised cases',
-    component: SupervisedCasesScreen,
+    getComponent: () => require('./SupervisedCasesScreen').SupervisedCasesScreen,
     access: 'answer_feedback',
   },
   {
     name: 'SupervisedCase',
     path: 'supervised/:caseId',
     title: 'Case',
-    component: SupervisedCaseScreen,
+    getComponent: () => require('./SupervisedCaseScreen').SupervisedCaseScreen,
     access: 'answer_feedback',
   },
   {
     name: 'AnswerCase',
     path: 'supervised/:caseId/feedback',
     title: 'Feedback',
-    component: AnswerCaseScreen,
+    getComponent: () => require('./AnswerCaseScreen').AnswerCaseScreen,
     access: 'answer_feedback',
   },
 ];

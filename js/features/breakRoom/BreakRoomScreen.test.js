@@ -11,7 +11,8 @@ const renderMenu = (ownScores) => renderApp({path: 'break-room', routes: createS
 
 // A lazy screen stays loaded, so each test gets a new one.
 beforeEach(() => {
-  breakRoomRoutes[0].component = createLazyScreen('BreakRoomScreen');
+  const BreakRoomScreen = createLazyScreen('BreakRoomScreen');
+  breakRoomRoutes[0].getComponent = () => BreakRoomScreen;
 });
 
 test('a skeleton shows while the games load', async () => {

@@ -1,18 +1,22 @@
 import {createLazyScreen} from './createLazyScreen';
 
+const BreakRoomScreen = createLazyScreen('BreakRoomScreen');
+const GameScreen = createLazyScreen('GameScreen');
+const HighScoresScreen = createLazyScreen('HighScoresScreen');
+
 export const breakRoomRoutes = [
   {
     name: 'BreakRoom',
     path: 'break-room',
     title: 'Break room',
-    component: createLazyScreen('BreakRoomScreen'),
+    getComponent: () => BreakRoomScreen,
     access: 'play_games',
   },
   {
     name: 'Game',
     path: 'break-room/play/:gameId',
     title: 'Break room',
-    component: createLazyScreen('GameScreen'),
+    getComponent: () => GameScreen,
     access: 'play_games',
     // Swipe-back would capture a drag that starts near the edge.
     options: {gestureEnabled: false},
@@ -21,7 +25,7 @@ export const breakRoomRoutes = [
     name: 'HighScores',
     path: 'break-room/scores',
     title: 'High scores',
-    component: createLazyScreen('HighScoresScreen'),
+    getComponent: () => HighScoresScreen,
     access: 'play_games',
   },
 ];

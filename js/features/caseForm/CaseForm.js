@@ -1,22 +1,18 @@
-import {useCallback, useMemo, useRef, useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Text} from '../../components/content/Text';
-import {Button} from '../../components/controls/Button';
-import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Screen} from '../../components/layout/Screen';
-import {CASE_FIELDS} from '../../domain/cases/caseFields';
 import {listEmptyFields, validateCase} from '../../domain/cases/caseValidation';
 import {DEIDENTIFICATION_MESSAGE} from '../../domain/text/deidentification';
 import {selectToday} from '../../state/deviceSlice';
-import {useServices} from '../../state/services';
 import {selectProgramFellowship} from '../../sync/accountSelectors';
-import {SPACING} from '../../theme/tokens';
 import {DiagnosisField} from './DiagnosisField';
 import {FeedbackRequestFields} from './FeedbackRequestFields';
 import {FieldFocusContext} from './FieldFrame';
 import {FieldRows} from './FieldRows';
 import {FieldSheet} from './FieldSheet';
+import {FormFooter} from './FormFooter';
 import {ProcedureField} from './ProcedureField';
 import {RoleField} from './RoleField';
 import {StepsField} from './StepsField';
@@ -48,7 +44,6 @@ export function CaseForm({
   children,
 }) {
   const fellowship = useSelector((state) => selectProgramFellowship(state, programId));
-  const {haptics} = useServices();
   const today = useSelector(selectToday);
   const scrollRef = useRef(null);
   // `{field}` names the field whose sheet is open, or that Next or Save has led to. Each request is a new object.
@@ -60,46 +55,22 @@ export function CaseForm({
     }
   }, []);
   const fieldFocus = useMemo(() => ({scrollRef, focusRequest}), [focusRequest]);
-  const [saveCase, isSaving] = useAsyncAction(async () => {
-    await onSave();
-    haptics.playEffect('success');
-  });
 
   const emptyFields = listEmptyFields(values);
-  const [nextField] = emptyFields;
   // Next leads to the empty fields, so only a field with a value shows an error.
   const allErrors = validateCase(values, {fellowship, today, acceptedValues});
   const errors = Object.fromEntries(Object.entries(allErrors).filter(([field]) => !emptyFields.includes(field)));
 
-  function submitForm() {
-    const [invalidField] = Object.keys(errors);
-    if (invalidField) {
-      haptics.playEffect('error');
-      focusField(invalidField);
-    } else {
-      saveCase();
-    }
-  }
-
   const {procedureId, stepKeys, diagnosis, role} = values;
+  // The suggestions render in the background, so that the tap on a procedure is answered first.
+  const suggestedProcedureId = useDeferredValue(procedureId);
   const footer = (
-    <>
-      {nextField && (
-        <Button
-          label={`Next: ${CASE_FIELDS[nextField].label}`}
-          trailingIcon="arrow-right"
-          onPress={() => focusField(nextField)}
-          style={styles.nextButton}
-        />
-      )}
-      <Button
-        label="Save"
-        isDisabled={Boolean(nextField)}
-        isLoading={isSaving}
-        onPress={submitForm}
-        style={styles.saveButton}
-      />
-    </>
+    <FormFooter
+      emptyField={emptyFields[0]}
+      invalidField={Object.keys(errors)[0]}
+      onFocusField={focusField}
+      onSave={onSave}
+    />
   );
 
   return (
@@ -110,7 +81,12 @@ export function CaseForm({
         {procedureId && (
           <StepsField procedureId={procedureId} stepKeys={stepKeys} onChange={onChange} onFocusField={focusField} />
         )}
-        <DiagnosisField procedureId={procedureId} diagnosis={diagnosis} error={errors.diagnosis} onChange={onChange} />
+        <DiagnosisField
+          procedureId={suggestedProcedureId}
+          diagnosis={diagnosis}
+          error={errors.diagnosis}
+          onChange={onChange}
+        />
         <RoleField
           role={role}
           isActive={focusRequest?.field === 'role'}
@@ -149,8 +125,3 @@ export function CaseForm({
     </FieldFocusContext>
   );
 }
-
-const styles = StyleSheet.create({
-  nextButton: {flexGrow: 3, flexShrink: 1, paddingHorizontal: SPACING.lg},
-  saveButton: {flexGrow: 1},
-});

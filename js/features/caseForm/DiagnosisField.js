@@ -45,7 +45,7 @@ export const DiagnosisField = memo(({procedureId, diagnosis, error, onChange}) =
           onChangeText={(text) => onChange({diagnosis: text})}
         />
         {suggestions.length > 0 && (
-          <PillScroller key={procedureId}>
+          <PillScroller resetKey={procedureId}>
             {suggestions.map((suggestion) => (
               <SuggestionPill key={suggestion} diagnosis={suggestion} onChange={onChange} />
             ))}

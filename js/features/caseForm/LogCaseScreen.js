@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useDeferredValue, useEffect, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {v4 as createUuid} from 'uuid';
 import {Button} from '../../components/controls/Button';
@@ -36,7 +36,9 @@ export function LogCaseScreen({navigation, route}) {
   const defaultValues = useSelector((state) => selectDefaultValues(state, route.params));
   // Null until the first change, so that a form that stays open overnight moves to the new date.
   const [draftValues, setDraftValues] = useState(null);
-  const isDraftLogged = useSelector((state) => Boolean(draftValues && selectCase(state, draftValues.id)));
+  // The search for the draft's case reads the whole log, so it follows the first change in the background.
+  const draftId = useDeferredValue(draftValues?.id);
+  const isDraftLogged = useSelector((state) => Boolean(draftId && selectCase(state, draftId)));
   const isSubmittedRef = useRef(false);
 
   const enteredValues = draftValues ?? defaultValues;
@@ -61,13 +63,15 @@ export function LogCaseScreen({navigation, route}) {
     }
   }, [dispatch, draftValues]);
 
-  const changeValues = useCallback(
-    (changes) => {
-      const newDraft = {...defaultValues, id: createUuid()};
-      setDraftValues((draft) => ({...(draft ?? newDraft), ...changes}));
-    },
-    [defaultValues],
-  );
+  const defaultValuesRef = useRef(defaultValues);
+  useEffect(() => {
+    defaultValuesRef.current = defaultValues;
+  }, [defaultValues]);
+
+  const changeValues = useCallback((changes) => {
+    const newDraft = {...defaultValuesRef.current, id: createUuid()};
+    setDraftValues((draft) => ({...(draft ?? newDraft), ...changes}));
+  }, []);
 
   async function saveCase() {
     // A second tap can arrive after the write and before the screen is replaced.

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {memo, useState} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {CheckPill} from '../../components/cases/CheckPill';
 import {PillScroller} from '../../components/controls/Pill';
@@ -11,8 +11,7 @@ import {selectCases, selectProcedure} from '../../sync/recordSelectors';
 
 const selectSuggestedKeys = createSelector([selectCases, selectProcedure], listSuggestedStepKeys);
 
-/** One line with the chosen steps, followed by those that the fellow most often adds to the procedure. */
-export const StepsField = memo(({procedureId, stepKeys, onChange, onFocusField}) => {
+const StepPills = memo(({procedureId, stepKeys, onChange}) => {
   const suggestedKeys = useSelector((state) => selectSuggestedKeys(state, procedureId), shallowEqual);
   // After a tap in the line, it keeps its order, so that no pill moves from under the finger.
   const [lastTap, setLastTap] = useState(null);
@@ -25,18 +24,18 @@ export const StepsField = memo(({procedureId, stepKeys, onChange, onFocusField})
     onChange({stepKeys: nextKeys});
   }
 
+  return lineKeys.map((key) => (
+    <CheckPill key={key} label={STEP_LABELS[key]} isSelected={stepKeys.includes(key)} onPress={() => toggleStep(key)} />
+  ));
+});
+
+/** One line with the chosen steps, followed by those that the fellow most often adds to the procedure. */
+export const StepsField = memo(({procedureId, stepKeys, onChange, onFocusField}) => {
+  // The pills render in the background, so that the tap on a procedure is answered first.
+  const pills = useDeferredValue(<StepPills procedureId={procedureId} stepKeys={stepKeys} onChange={onChange} />, null);
   return (
     <Field label="Also done" action={{label: 'All steps', onPress: () => onFocusField('stepKeys')}}>
-      <PillScroller key={procedureId}>
-        {lineKeys.map((key) => (
-          <CheckPill
-            key={key}
-            label={STEP_LABELS[key]}
-            isSelected={stepKeys.includes(key)}
-            onPress={() => toggleStep(key)}
-          />
-        ))}
-      </PillScroller>
+      <PillScroller resetKey={procedureId}>{pills}</PillScroller>
     </Field>
   );
 });

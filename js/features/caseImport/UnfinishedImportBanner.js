@@ -3,8 +3,8 @@ import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Banner} from '../../components/status/Banner';
 import {formatNumber} from '../../domain/text/formatting';
 import {formatRecordCounts, sumRecordCounts} from '../../domain/text/recordCounts';
-import {dismissUnfinishedImport} from './importActions';
-import {selectImportedCounts, selectUnfinishedImport} from './importSelectors';
+import {selectImportedCounts} from './importSelectors';
+import {dismissUnfinishedImport, selectUnfinishedImport} from './unfinishedImport';
 
 /** Reports an import that saved only some of its cases, such as when the app was terminated during it. */
 export function UnfinishedImportBanner() {

@@ -2,14 +2,14 @@ import {v5 as createNamedUuid, v4 as createUuid} from 'uuid';
 import {getNewProcedureKey} from '../../domain/caseImport/matching/operationOptions';
 import {countRecords, listNewProcedures, updatePreview} from '../../domain/caseImport/preview';
 import {selectUserId} from '../../state/sessionSlice';
-import {saveUserValue} from '../../storage/userValues';
 import {selectFellowship} from '../../sync/accountSelectors';
 import {deleteRecords, saveRecords} from '../../sync/recordActions';
 import {selectActivities, selectCases, selectCustomProcedures} from '../../sync/recordSelectors';
 import {SYNC_LOCK} from '../../sync/syncEngine';
 import {createCases} from '../caseForm/caseActions';
 import {buildCustomProcedure} from '../procedures/procedureActions';
-import {getImportContext, UNFINISHED_IMPORT_KEY} from './importSelectors';
+import {getImportContext} from './importSelectors';
+import {dismissUnfinishedImport, saveUnfinishedImport} from './unfinishedImport';
 
 // A larger write would block the screen.
 const RECORDS_PER_WRITE = 500;
@@ -79,12 +79,10 @@ async function listRowsToSave({preview, batch, ...decisions}, state, onProgress)
   return ready.filter(({key}) => reviewedKeys.has(key));
 }
 
-export const dismissUnfinishedImport = () => saveUserValue(UNFINISHED_IMPORT_KEY, null);
-
 const saveRows =
   (rows, {id: importBatchId, savedRowKeys}, onProgress) =>
   async (dispatch) => {
-    await dispatch(saveUserValue(UNFINISHED_IMPORT_KEY, {importBatchId, ...countRecords(rows)}));
+    await dispatch(saveUnfinishedImport({importBatchId, ...countRecords(rows)}));
     const unsavedRows = rows.filter(({key}) => !savedRowKeys.has(key));
     const caseWrites = splitIntoWrites(unsavedRows.filter(({activity}) => !activity));
     const activityWrites = splitIntoWrites(unsavedRows.filter(({activity}) => activity));

@@ -1,12 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {groupItems} from '../../domain/collections';
 import {selectToday} from '../../state/deviceSlice';
-import {selectUserValue} from '../../storage/userValues';
 import {selectAttendings, selectCatalog, selectFellowship} from '../../sync/accountSelectors';
 import {selectActivities, selectCases, selectProcedureLookup, selectProcedures} from '../../sync/recordSelectors';
-
-/** Holds `{importBatchId, caseCount, activityCount}` from before an import's first write until after its last. */
-export const UNFINISHED_IMPORT_KEY = 'local/unfinishedImport';
 
 /** Includes archived locations, because past cases took place there. */
 export const selectProgramLocations = createSelector([selectCatalog, selectFellowship], (catalog, {programId}) =>
@@ -56,5 +52,3 @@ const EMPTY_BATCH = {caseCount: 0, activityCount: 0};
 /** Returns `{caseCount, activityCount}` for the records of an import that are in the log. */
 export const selectImportedCounts = (state, importBatchId) =>
   selectImportBatches(state).find((batch) => batch.id === importBatchId) ?? EMPTY_BATCH;
-
-export const selectUnfinishedImport = (state) => selectUserValue(state, UNFINISHED_IMPORT_KEY);

@@ -1,5 +1,9 @@
-import {ImportCasesScreen} from './ImportCasesScreen';
-
 export const caseImportRoutes = [
-  {name: 'ImportCases', path: 'import', title: 'Import cases', component: ImportCasesScreen, access: 'log_cases'},
+  {
+    name: 'ImportCases',
+    path: 'import',
+    title: 'Import cases',
+    getComponent: () => require('./ImportCasesScreen').ImportCasesScreen,
+    access: 'log_cases',
+  },
 ];

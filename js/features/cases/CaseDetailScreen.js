@@ -7,7 +7,7 @@ import {Screen} from '../../components/layout/Screen';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
-import {selectCase, selectProcedureLookup} from '../../sync/recordSelectors';
+import {selectCase, selectCases, selectProcedureLookup} from '../../sync/recordSelectors';
 import {requestSync} from '../../sync/syncEngine';
 import {CaseFeedbackCard} from '../feedback/fellow/CaseFeedbackCard';
 import {RecordConflicts} from '../syncStatus/conflicts/RecordConflicts';
@@ -22,7 +22,8 @@ import {LogAnotherButton} from './LogAnotherButton';
 import {PrivateCard} from './PrivateCard';
 
 export function CaseDetailScreen({navigation, route}) {
-  const {caseId} = route.params;
+  // While it is preloaded, it holds the latest case, so that Save only has to update it.
+  const caseId = useSelector((state) => route.params?.caseId ?? selectCases(state)[0]?.id);
   const dispatch = useDispatch();
   const [isDeletionOpen, setIsDeletionOpen] = useState(false);
   // A deleted case stays visible while the screen closes, so that "Case not found" does not flash.

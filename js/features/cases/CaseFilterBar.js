@@ -38,8 +38,7 @@ const FilterPills = memo(({menus, today, onChange, ...choices}) => {
   ];
   const leadingPills = isWide ? [] : pills.filter(isActive);
   return (
-    // A new key returns the line to its start.
-    <PillScroller key={leadingPills.map(({key}) => key).join()}>
+    <PillScroller resetKey={leadingPills.map(({key}) => key).join()}>
       {[...leadingPills, ...pills.filter((pill) => !leadingPills.includes(pill))].slice(0, maxPillCount)}
     </PillScroller>
   );

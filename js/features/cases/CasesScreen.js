@@ -36,9 +36,10 @@ function FilteredLog({filter, results, isSelecting, onChangeFilter}) {
   const menus = useSelector(selectFilterMenus);
   const today = useSelector(selectToday);
   const isLoading = useSelector(selectIsLogLoading);
-  // The rows render in the background, so that they never delay the next keystroke.
-  const listedCases = useDeferredValue(results);
+  // The rows of a new filter render in the background, so that they never delay the next keystroke.
   const listedFilter = useDeferredValue(filter);
+  const previousResults = useDeferredValue(results);
+  const listedCases = listedFilter === filter ? results : previousResults;
   return (
     <>
       <SyncBanner />

@@ -1,7 +1,18 @@
-import {CaseDetailScreen} from './CaseDetailScreen';
-import {CasesScreen} from './CasesScreen';
-
 export const caseRoutes = [
-  {name: 'Cases', path: 'cases', title: 'Cases', component: CasesScreen, access: 'sync_own_log'},
-  {name: 'CaseDetail', path: 'cases/:caseId', title: 'Case', component: CaseDetailScreen, access: 'sync_own_log'},
+  {
+    name: 'Cases',
+    path: 'cases',
+    title: 'Cases',
+    getComponent: () => require('./CasesScreen').CasesScreen,
+    access: 'sync_own_log',
+    nextScreenNames: ['LogCase'],
+  },
+  {
+    name: 'CaseDetail',
+    path: 'cases/:caseId',
+    title: 'Case',
+    getComponent: () => require('./CaseDetailScreen').CaseDetailScreen,
+    access: 'sync_own_log',
+    nextScreenNames: ['LogCase'],
+  },
 ];

@@ -1,5 +1,10 @@
-import {DashboardScreen} from './DashboardScreen';
-
 export const dashboardRoutes = [
-  {name: 'Dashboard', path: 'dashboard', title: 'Dashboard', component: DashboardScreen, access: 'log_cases'},
+  {
+    name: 'Dashboard',
+    path: 'dashboard',
+    title: 'Dashboard',
+    getComponent: () => require('./DashboardScreen').DashboardScreen,
+    access: 'log_cases',
+    nextScreenNames: ['LogCase', 'Cases', 'Activity', 'Stats'],
+  },
 ];

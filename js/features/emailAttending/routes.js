@@ -1,21 +1,23 @@
-import {EmailSettingsScreen} from './EmailSettingsScreen';
-import {LinkRequestScreen} from './LinkRequestScreen';
-import {StopEmailsScreen} from './StopEmailsScreen';
-
 export const emailAttendingRoutes = [
-  {name: 'StopEmails', path: 'stop-emails', title: 'Request emails', component: StopEmailsScreen, access: 'public'},
+  {
+    name: 'StopEmails',
+    path: 'stop-emails',
+    title: 'Request emails',
+    getComponent: () => require('./StopEmailsScreen').StopEmailsScreen,
+    access: 'public',
+  },
   {
     name: 'EmailSettings',
     path: 'email-settings',
     title: 'Email settings',
-    component: EmailSettingsScreen,
+    getComponent: () => require('./EmailSettingsScreen').EmailSettingsScreen,
     access: 'public',
   },
   {
     name: 'EmailSettingsRequest',
     path: 'email-settings/link',
     title: 'Email settings',
-    component: LinkRequestScreen,
+    getComponent: () => require('./LinkRequestScreen').LinkRequestScreen,
     access: 'public',
   },
 ];

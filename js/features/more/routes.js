@@ -1,3 +1,9 @@
-import {MoreScreen} from './MoreScreen';
-
-export const moreRoutes = [{name: 'More', path: 'more', title: 'More', component: MoreScreen, access: 'signedIn'}];
+export const moreRoutes = [
+  {
+    name: 'More',
+    path: 'more',
+    title: 'More',
+    getComponent: () => require('./MoreScreen').MoreScreen,
+    access: 'signedIn',
+  },
+];

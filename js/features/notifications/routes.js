@@ -1,19 +1,16 @@
-import {NotificationSettingsScreen} from './NotificationSettingsScreen';
-import {NotificationsScreen} from './NotificationsScreen';
-
 export const notificationRoutes = [
   {
     name: 'Notifications',
     path: 'notifications',
     title: 'Notifications',
-    component: NotificationsScreen,
+    getComponent: () => require('./NotificationsScreen').NotificationsScreen,
     access: 'signedIn',
   },
   {
     name: 'NotificationSettings',
     path: 'notifications/settings',
     title: 'Notification settings',
-    component: NotificationSettingsScreen,
+    getComponent: () => require('./NotificationSettingsScreen').NotificationSettingsScreen,
     access: 'signedIn',
   },
 ];

@@ -8,6 +8,13 @@ export function RepeatButton({record}) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowLayout();
   const getProcedure = useSelector(selectProcedureLookup);
+
+  function repeatCase() {
+    // `pop` returns to the form that opened Recents. With `pop`, the router would not open a preloaded form.
+    const isFormOpen = navigation.getState().routes.some(({name}) => name === 'LogCase');
+    navigation.navigate('LogCase', {repeat: record.id}, {pop: isFormOpen});
+  }
+
   return (
     <Button
       isCompact
@@ -15,8 +22,7 @@ export function RepeatButton({record}) {
       accessibilityLabel={`Repeat ${getProcedure(record.procedureId).name}`}
       icon={isNarrow ? undefined : 'repeat'}
       variant="subtle"
-      // `pop` returns to the form if Recents was opened from it.
-      onPress={() => navigation.navigate('LogCase', {repeat: record.id}, {pop: true})}
+      onPress={repeatCase}
     />
   );
 }

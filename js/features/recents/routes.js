@@ -1,13 +1,16 @@
-import {BulkDuplicateScreen} from './BulkDuplicateScreen';
-import {RecentsScreen} from './RecentsScreen';
-
 export const recentsRoutes = [
-  {name: 'Recents', path: 'recents', title: 'Recents', component: RecentsScreen, access: 'log_cases'},
+  {
+    name: 'Recents',
+    path: 'recents',
+    title: 'Recents',
+    getComponent: () => require('./RecentsScreen').RecentsScreen,
+    access: 'log_cases',
+  },
   {
     name: 'BulkDuplicate',
     path: 'cases/:caseId/duplicate',
     title: 'Bulk duplicate',
-    component: BulkDuplicateScreen,
+    getComponent: () => require('./BulkDuplicateScreen').BulkDuplicateScreen,
     access: 'log_cases',
   },
 ];

@@ -1,22 +1,25 @@
-import {CreateAccountScreen} from './CreateAccountScreen';
-import {ResetPasswordScreen} from './ResetPasswordScreen';
-import {SignInScreen} from './SignInScreen';
-
 export const signInRoutes = [
   // The alias keeps any other URL in the address bar, so that it opens after sign-in.
-  {name: 'SignIn', path: 'sign-in', alias: ['*'], title: 'Sign in', component: SignInScreen, access: 'signedOut'},
+  {
+    name: 'SignIn',
+    path: 'sign-in',
+    alias: ['*'],
+    title: 'Sign in',
+    getComponent: () => require('./SignInScreen').SignInScreen,
+    access: 'signedOut',
+  },
   {
     name: 'CreateAccount',
     path: 'create-account',
     title: 'Create an account',
-    component: CreateAccountScreen,
+    getComponent: () => require('./CreateAccountScreen').CreateAccountScreen,
     access: 'signedOut',
   },
   {
     name: 'ResetPassword',
     path: 'reset-password',
     title: 'Reset password',
-    component: ResetPasswordScreen,
+    getComponent: () => require('./ResetPasswordScreen').ResetPasswordScreen,
     access: 'signedOut',
   },
 ];

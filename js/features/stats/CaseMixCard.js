@@ -15,31 +15,28 @@ function BarSegment({fraction, color, style}) {
   return fraction > 0 && <View style={[styles.segment, {width, backgroundColor: color}, style]} />;
 }
 
+const CaseMixRow = memo(({groupKey, title, primary, assisting, maxCount, onOpenCases}) => {
+  const color = useTheme().groupColors[groupKey];
+  const count = primary + assisting;
+  return (
+    <GroupRow
+      group={{key: groupKey, name: title}}
+      count={primary}
+      total={count}
+      label={`${title}: ${formatNumber(primary)} of ${formatNumber(count)} as primary`}
+      onPress={onOpenCases && (() => onOpenCases({group: groupKey}))}>
+      <View style={styles.bar}>
+        <BarSegment fraction={primary / maxCount} color={color} />
+        <BarSegment fraction={assisting / maxCount} color={color} style={styles.assisting} />
+      </View>
+    </GroupRow>
+  );
+});
+
 /** The primary and assisting cases of `groups`, which are largest first. `hasShares` adds each one's share of all. */
 export const CaseMixCard = memo(({groups, hasShares = false, onOpenCases}) => {
-  const {groupColors} = useTheme();
   const maxCount = countBothRoles(groups[0]);
   const totalCount = countBothRoles(sumRoleCounts(groups));
-
-  function renderRow({key, name, primary, assisting}) {
-    const count = primary + assisting;
-    const title = joinDetails(name, hasShares && formatShare(count, totalCount));
-    return (
-      <GroupRow
-        key={key}
-        group={{key, name: title}}
-        count={primary}
-        total={count}
-        label={`${title}: ${formatNumber(primary)} of ${formatNumber(count)} as primary`}
-        onPress={onOpenCases && (() => onOpenCases({group: key}))}>
-        <View style={styles.bar}>
-          <BarSegment fraction={primary / maxCount} color={groupColors[key]} />
-          <BarSegment fraction={assisting / maxCount} color={groupColors[key]} style={styles.assisting} />
-        </View>
-      </GroupRow>
-    );
-  }
-
   const legend = (
     <Text variant="caption" color="textMuted">
       Primary of all
@@ -47,7 +44,19 @@ export const CaseMixCard = memo(({groups, hasShares = false, onOpenCases}) => {
   );
   return (
     <Card title="Case mix" action={legend} style={styles.card}>
-      <View>{groups.map(renderRow)}</View>
+      <View>
+        {groups.map(({key, name, primary, assisting}) => (
+          <CaseMixRow
+            key={key}
+            groupKey={key}
+            title={joinDetails(name, hasShares && formatShare(primary + assisting, totalCount))}
+            primary={primary}
+            assisting={assisting}
+            maxCount={maxCount}
+            onOpenCases={onOpenCases}
+          />
+        ))}
+      </View>
     </Card>
   );
 });

@@ -20,7 +20,7 @@ export const MonthlyCard = memo(({figures: {monthlyAverages, months}, onOpenCase
           <LegendItem color="chartPrimary" label={`${formatNumber(monthlyAverages.primary)} primary`} />
         </Stack>
       </Row>
-      <MonthlyChart months={months} onOpenMonth={(month) => onOpenCases({month})} />
+      <MonthlyChart months={months} onOpenCases={onOpenCases} />
     </Card>
   );
 });

@@ -1,9 +1,10 @@
 import {scaleLinear} from 'd3-scale';
-import {useRef, useState} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Svg, {Path, Text as SvgText} from 'react-native-svg';
 import {useAnimatedNumber} from '../../components/charts/useAnimatedNumber';
 import {Touchable} from '../../components/controls/Touchable';
+import {useMeasuredWidth} from '../../components/hooks/useMeasuredWidth';
 import {countBothRoles} from '../../domain/progress/logSummary';
 import {formatMonth} from '../../domain/progress/months';
 import {useTheme} from '../../theme/theme';
@@ -64,36 +65,48 @@ function MonthBar({row, width, yScale, label}) {
   );
 }
 
+const MonthColumn = memo(({month, primary, assisting, maxCount, width, hasYearLabel, onOpenCases}) => {
+  const row = {month, primary, assisting};
+  const yScale = scaleLinear([0, maxCount], [BASELINE, LABEL_HEIGHT]);
+  const label = formatMonth(month, hasYearLabel ? 'YYYY' : 'MMM');
+  return (
+    <View style={styles.month}>
+      <View aria-hidden>{width > 0 && <MonthBar row={row} width={width} yScale={yScale} label={label} />}</View>
+      <Touchable
+        label={describeMonth(row)}
+        onPress={() => onOpenCases({month})}
+        style={[StyleSheet.absoluteFill, styles.button]}
+      />
+    </View>
+  );
+});
+
 /** Stacked bars of `months`, each a button. A long fellowship scrolls sideways, starting at the latest month. */
-export function MonthlyChart({months, onOpenMonth}) {
+export function MonthlyChart({months, onOpenCases}) {
   const scrollRef = useRef(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const monthWidth = getMonthWidth(months.length, viewportWidth);
-  const yScale = scaleLinear([0, Math.max(...months.map(countBothRoles), 1)], [BASELINE, LABEL_HEIGHT]);
-  const getLabel = ({month}) => formatMonth(month, months.length > 12 && month.endsWith('-01') ? 'YYYY' : 'MMM');
+  const [viewportWidth, viewProps] = useMeasuredWidth();
+  const maxCount = Math.max(...months.map(countBothRoles), 1);
+  const showLatestMonth = () => {
+    scrollRef.current?.scrollToEnd({animated: false});
+  };
 
-  const showLatestMonth = () => scrollRef.current?.scrollToEnd({animated: false});
-
-  function handleLayout(event) {
-    setViewportWidth(event.nativeEvent.layout.width);
-    showLatestMonth();
-  }
+  useEffect(showLatestMonth, [viewportWidth]);
 
   return (
-    <ScrollView ref={scrollRef} horizontal onLayout={handleLayout} onContentSizeChange={showLatestMonth}>
-      {months.map((row) => (
-        <View key={row.month} style={styles.month}>
-          <View aria-hidden>
-            {monthWidth > 0 && <MonthBar row={row} width={monthWidth} yScale={yScale} label={getLabel(row)} />}
-          </View>
-          <Touchable
-            label={describeMonth(row)}
-            onPress={() => onOpenMonth(row.month)}
-            style={[StyleSheet.absoluteFill, styles.button]}
+    <View {...viewProps}>
+      <ScrollView ref={scrollRef} horizontal onContentSizeChange={showLatestMonth}>
+        {months.map((row) => (
+          <MonthColumn
+            key={row.month}
+            {...row}
+            maxCount={maxCount}
+            width={getMonthWidth(months.length, viewportWidth)}
+            hasYearLabel={months.length > 12 && row.month.endsWith('-01')}
+            onOpenCases={onOpenCases}
           />
-        </View>
-      ))}
-    </ScrollView>
+        ))}
+      </ScrollView>
+    </View>
   );
 }
 

@@ -1,13 +1,16 @@
-import {RequirementScreen} from './RequirementScreen';
-import {StatsScreen} from './StatsScreen';
-
 export const statsRoutes = [
-  {name: 'Stats', path: 'stats', title: 'Stats', component: StatsScreen, access: 'sync_own_log'},
+  {
+    name: 'Stats',
+    path: 'stats',
+    title: 'Stats',
+    getComponent: () => require('./StatsScreen').StatsScreen,
+    access: 'sync_own_log',
+  },
   {
     name: 'Requirement',
     path: 'stats/:requirementKey',
     title: 'Requirement',
-    component: RequirementScreen,
+    getComponent: () => require('./RequirementScreen').RequirementScreen,
     access: 'sync_own_log',
   },
 ];

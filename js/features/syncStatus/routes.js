@@ -1,5 +1,9 @@
-import {SyncStatusScreen} from './SyncStatusScreen';
-
 export const syncStatusRoutes = [
-  {name: 'SyncStatus', path: 'sync', title: 'Sync', component: SyncStatusScreen, access: 'sync_own_log'},
+  {
+    name: 'SyncStatus',
+    path: 'sync',
+    title: 'Sync',
+    getComponent: () => require('./SyncStatusScreen').SyncStatusScreen,
+    access: 'sync_own_log',
+  },
 ];

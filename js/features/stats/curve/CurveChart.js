@@ -1,6 +1,7 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, G, Line, Path, Rect, Text as SvgText} from 'react-native-svg';
+import {useMeasuredWidth} from '../../../components/hooks/useMeasuredWidth';
 import {parseDate} from '../../../domain/calendar/dates';
 import {buildCurve} from '../../../domain/progress/curves';
 import {countDays, listLeaves} from '../../../domain/progress/trainingDays';
@@ -175,7 +176,7 @@ function Plot({progress, curve, fellowship, earlierCurves, width, height}) {
 /** One requirement's cumulative count over the whole fellowship, against an even pace and any `earlierCurves`. */
 export function CurveChart({progress, fellowship, date, earlierCurves = []}) {
   const height = useIsWideLayout() ? 220 : 156;
-  const [width, setWidth] = useState(0);
+  const [width, viewProps] = useMeasuredWidth();
   const curve = useMemo(() => buildCurve(progress, fellowship, date), [progress, fellowship, date]);
   const sentences = [
     `Cumulative count: ${formatNumber(progress.count)} of ${formatNumber(progress.minimum)}`,
@@ -183,12 +184,7 @@ export function CurveChart({progress, fellowship, date, earlierCurves = []}) {
     curve.completion && describeCompletion(progress, curve.completion, fellowship),
   ];
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={sentences.filter(Boolean).join('. ')}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={{height}}>
+    <View accessible role="img" aria-label={sentences.filter(Boolean).join('. ')} {...viewProps} style={{height}}>
       {width > 0 && (
         <Plot
           progress={progress}
