@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {Logo} from '../components/content/Logo';
@@ -66,10 +66,7 @@ export function RootNavigator({launchUrl}) {
   const {dark, colors} = useTheme();
   const sessionStatus = useSelector(selectSessionStatus);
   const link = useLatestLink(launchUrl);
-  // A render that the store starts runs its effects before the first frame. One that state starts runs them after it.
-  const [isRestored, setIsRestored] = useState(false);
-  useEffect(() => setIsRestored(sessionStatus !== 'restoring'), [sessionStatus]);
-  const status = link && isRestored ? sessionStatus : 'restoring';
+  const status = link ? sessionStatus : 'restoring';
   return (
     <View style={[styles.root, {backgroundColor: colors.background}]}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
