@@ -1,8 +1,9 @@
-import {Children, startTransition, useEffect, useState} from 'react';
+import {Children} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {splitIntoChunks} from '../../domain/collections';
 import {createTokenStyles, useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
+import {useBackgroundValue} from '../hooks/useBackgroundValue';
 
 const gapStyles = createTokenStyles(SPACING, (gap) => ({gap}));
 
@@ -56,11 +57,8 @@ export function Columns({children}) {
 
 /** Content that starts below the bottom edge of a phone. It renders in the background, after the rest of its screen. */
 export function DeferredContent({children}) {
-  const isWide = useIsWideLayout();
-  // useDeferredValue would not postpone it within a preloaded screen, which is deferred already.
-  const [deferredChildren, setDeferredChildren] = useState(null);
-  useEffect(() => startTransition(() => setDeferredChildren(children)), [children]);
-  return isWide ? children : deferredChildren;
+  const backgroundChildren = useBackgroundValue(children, null);
+  return useIsWideLayout() ? children : backgroundChildren;
 }
 
 const styles = StyleSheet.create({

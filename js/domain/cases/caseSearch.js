@@ -71,3 +71,9 @@ export function createTermMatcher(term, searchIndex) {
     record.complicationKeys.some(matchesComplication) ||
     matchesText(record.privateNote);
 }
+
+/** Caches the text of every field of `cases`, which the first keystrokes would otherwise have to compute. */
+export function fillSearchIndex(searchIndex, cases) {
+  // No text contains this term, so the matcher reads all fields.
+  cases.forEach(createTermMatcher('\0', searchIndex));
+}

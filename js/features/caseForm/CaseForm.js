@@ -1,7 +1,8 @@
-import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Text} from '../../components/content/Text';
+import {useBackgroundValue} from '../../components/hooks/useBackgroundValue';
 import {Screen} from '../../components/layout/Screen';
 import {listEmptyFields, validateCase} from '../../domain/cases/caseValidation';
 import {DEIDENTIFICATION_MESSAGE} from '../../domain/text/deidentification';
@@ -63,7 +64,7 @@ export function CaseForm({
 
   const {procedureId, stepKeys, diagnosis, role} = values;
   // The suggestions render in the background, so that the tap on a procedure is answered first.
-  const suggestedProcedureId = useDeferredValue(procedureId);
+  const suggestedProcedureId = useBackgroundValue(procedureId);
   const footer = (
     <FormFooter
       emptyField={emptyFields[0]}

@@ -1,10 +1,11 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useDeferredValue, useEffect, useEffectEvent, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
 import {Screen} from '../../components/layout/Screen';
 import {Banner} from '../../components/status/Banner';
 import {SkeletonBlock, SkeletonRows} from '../../components/status/Skeleton';
 import {filterCases, isFilterActive} from '../../domain/cases/caseFilter';
+import {fillSearchIndex} from '../../domain/cases/caseSearch';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectCases} from '../../sync/recordSelectors';
@@ -31,6 +32,16 @@ const SKELETON = (
     <SkeletonRows rowCount={6} />
   </>
 );
+
+function useSearchIndex(cases) {
+  const searchIndex = useSelector(selectSearchIndex);
+  const fillIndex = useEffectEvent(() => fillSearchIndex(searchIndex, cases));
+  useEffect(() => {
+    const timer = setTimeout(() => fillIndex());
+    return () => clearTimeout(timer);
+  }, [searchIndex]);
+  return searchIndex;
+}
 
 function FilteredLog({filter, results, isSelecting, onChangeFilter}) {
   const menus = useSelector(selectFilterMenus);
@@ -61,7 +72,7 @@ function FilteredLog({filter, results, isSelecting, onChangeFilter}) {
 export function CasesScreen({navigation, route}) {
   const isWide = useIsWideLayout();
   const cases = useSelector(selectCases);
-  const searchIndex = useSelector(selectSearchIndex);
+  const searchIndex = useSearchIndex(cases);
   const isLogComplete = useSelector(selectIsLogComplete);
   const canLog = usePermission('log_cases');
   const [filter, setFilter] = useCaseFilter(navigation, route.params);
