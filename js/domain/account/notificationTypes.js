@@ -14,7 +14,7 @@ export const NOTIFICATION_TYPES = {
   feedback_answer: {
     label: 'Feedback answers',
     icon: 'message-text-outline',
-    description: 'When an attending answers your request',
+    description: 'When an attending sends you feedback',
   },
   program_update: {
     label: 'Program updates',

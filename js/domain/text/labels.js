@@ -52,6 +52,9 @@ export function getAccountRoleLabel({membership, permissions}) {
   if (permissions.includes('administer_app')) {
     return 'Plana team';
   }
+  if (membership?.status === 'pending') {
+    return 'Waiting for approval';
+  }
   return membership?.status === 'active' ? MEMBER_ROLE_LABELS[membership.role] : 'Not in a program';
 }
 
