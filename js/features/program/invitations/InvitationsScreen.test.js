@@ -34,6 +34,16 @@ test('no role is preselected', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Choose a role.');
 });
 
+test('a change of role clears the error of a field that it hides', async () => {
+  const refuseDate = () => buildErrorResponse(422, {field: 'fellowshipEnd', message: 'Check the year.'});
+  await startInvitation({'POST /program/invitations': refuseDate});
+  await chooseOption('Fellow');
+  await pressButton('Send invitation');
+  expect(screen.getByText('Check the fields above.')).toBeOnTheScreen();
+  await chooseOption('Coordinator');
+  expect(screen.queryByText('Check the fields above.')).toBeNull();
+});
+
 describe('under the name of another attending', () => {
   async function inviteNamesake(name, answer) {
     const {listBodies} = await startInvitation();

@@ -5,6 +5,8 @@ import {FacultyFields} from './FacultyFields';
 import {FellowshipDateFields} from './FellowshipDateFields';
 import {ROLE_DESCRIPTIONS, useRoleAccess} from './roleAssignment';
 
+const DETAIL_FIELDS = ['fellowshipStart', 'fellowshipEnd', 'facultyName', 'claimedMemberId'];
+
 /**
  * A role and the details that it needs. `form` holds the values of buildAssignmentValues.
  * `person` is a ProgramMember, or only the `email` of someone new.
@@ -13,6 +15,8 @@ export function RoleFields({form, person, isFacultyNameEditable = true}) {
   const canManageRole = useRoleAccess();
   const role = form.watch('role');
   const options = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => canManageRole(value));
+  // A form keeps the error of a field that the new role unmounts.
+  const clearDetailErrors = () => form.clearErrors(DETAIL_FIELDS);
   return (
     <>
       <PillField
@@ -21,7 +25,7 @@ export function RoleFields({form, person, isFacultyNameEditable = true}) {
         label="Role"
         hint={ROLE_DESCRIPTIONS[role]}
         options={options}
-        rules={{required: 'Choose a role.'}}
+        rules={{required: 'Choose a role.', onChange: clearDetailErrors}}
       />
       {role === 'fellow' && <FellowshipDateFields control={form.control} person={person} />}
       {isFacultyRole(role) && isFacultyNameEditable && <FacultyFields form={form} email={person.email} />}
