@@ -27,7 +27,7 @@ export function ProgramRequirementSheet({requirement, requirements, onApply, onD
         maxLength={MAX_LABEL_LENGTH}
         rules={{validate: (label) => validateLabel(label, otherRequirements)}}
       />
-      <TargetFields control={control} />
+      <TargetFields control={control} requirement={requirement} />
       <CreditFields control={control} />
     </FormSheet>
   );

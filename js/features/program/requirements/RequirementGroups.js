@@ -8,14 +8,14 @@ import {groupItems} from '../../../domain/collections';
 import {PROGRAM_BODY} from '../../../domain/operations/requirementKeys';
 import {STARTER_BODIES} from '../../../domain/progress/requirements';
 import {formatCount, formatNumber, joinDetails} from '../../../domain/text/formatting';
-import {REQUIREMENT_ROLE_LABELS} from './TargetFields';
+import {describeCountedRecords} from './TargetFields';
 
 const UNTRACKED_TITLE = 'Not tracked';
 
 function TargetRow({requirement, isEdited, onEdit}) {
-  const {label, minimum, role, isTracked, procedureIds = [], stepKeys = []} = requirement;
+  const {label, minimum, isTracked, procedureIds = [], stepKeys = []} = requirement;
   const subtitle = joinDetails(
-    isTracked && REQUIREMENT_ROLE_LABELS[role],
+    isTracked && describeCountedRecords(requirement),
     procedureIds.length > 0 && formatCount(procedureIds.length, 'procedure'),
     stepKeys.length > 0 && formatCount(stepKeys.length, 'step'),
     isEdited && 'Not saved yet',

@@ -26,7 +26,7 @@ export function RequirementSheet({requirement, onApply, onDismiss}) {
       </RowGroup>
       {isTracked.value && (
         <>
-          <TargetFields control={control} roleHint="Activities always count." />
+          <TargetFields control={control} requirement={requirement} />
           <PillField control={control} name="body" label="Listed under" options={BODY_OPTIONS} />
         </>
       )}

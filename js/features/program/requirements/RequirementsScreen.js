@@ -28,7 +28,14 @@ function AddButton({requirements, onPress}) {
   const isAtLimit = requirements.filter(isProgramRequirement).length >= MAX_PROGRAM_REQUIREMENT_COUNT;
   return (
     <Row wrap>
-      <Button label="Add a requirement" icon="plus" variant="outlined" isDisabled={isAtLimit} onPress={onPress} />
+      <Button
+        isCompact
+        label="Add a requirement"
+        icon="plus"
+        variant="outlined"
+        isDisabled={isAtLimit}
+        onPress={onPress}
+      />
       {isAtLimit && <Text color="textMuted">A program can add up to {MAX_PROGRAM_REQUIREMENT_COUNT}.</Text>}
     </Row>
   );

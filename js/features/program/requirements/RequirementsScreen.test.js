@@ -18,6 +18,13 @@ async function stopTracking(label) {
   await pressButton('Done');
 }
 
+function renderTarget(key, label) {
+  const items = [{key, label, body: 'ASRS', minimum: 40, role: 'any', isTracked: true}];
+  return renderRequirements({
+    routes: {'GET /program/requirements': () => ({isConfirmed: false, items, programItems: []})},
+  });
+}
+
 test('confirmation sends the edited and the unchanged targets', async () => {
   const {listBodies} = await renderRequirements();
   await changeVitrectomyMinimum('150');
@@ -75,4 +82,32 @@ test('Done without an edit counts as no change', async () => {
   await renderRequirements();
   await changeVitrectomyMinimum('100');
   expect(screen.getByText('2 targets')).toBeOnTheScreen();
+});
+
+test('a requirement that only activities credit names no role', async () => {
+  await renderTarget('didactic', 'Didactics');
+  expect(screen.getByText('Logged as activities')).toBeOnTheScreen();
+  await pressButton(/^Didactics/);
+  expect(screen.queryByRole('radio', {name: 'Any role'})).toBeNull();
+});
+
+test('an edit of a requirement without a role field keeps its stored role', async () => {
+  const {listBodies} = await renderTarget('didactic', 'Didactics');
+  await pressButton(/^Didactics/);
+  await fillField('Minimum', '30');
+  await pressButton('Done');
+  await pressButton('Confirm targets');
+  expect(listBodies()[0].items).toEqual([{key: 'didactic', body: 'ASRS', minimum: 30, role: 'any'}]);
+});
+
+test('a requirement that cases and activities credit says that activities count', async () => {
+  await renderTarget('laser', 'Lasers');
+  await pressButton(/^Lasers/);
+  expect(screen.getByText('Lasers logged as activities always count.')).toBeOnTheScreen();
+});
+
+test('a requirement that only cases credit does not mention activities', async () => {
+  await renderRequirements();
+  await pressButton(/Vitrectomy/);
+  expect(screen.queryByText(/activities/i)).toBeNull();
 });
