@@ -49,13 +49,13 @@ function DeletionOffer({isOnlyAdmin, onPress}) {
 }
 
 function describeDeletion({membership, permissions}) {
-  const erasedData = permissions.includes('sync_own_log')
-    ? 'profile, log, feedback requests and scores'
-    : 'profile, settings and scores';
   return [
-    `This erases your ${erasedData}.`,
+    permissions.includes('sync_own_log')
+      ? 'This erases your profile, log, feedback and scores. Your signed logs go too, and their verification links stop working.'
+      : 'This erases your profile, settings and scores.',
     isFacultyRole(membership?.role) &&
       'Your answers stay with each fellow, without an author. Your name stays on the cases where a fellow typed it.',
+    permissions.includes('sign_logs') && 'It also stays on the logs that you signed.',
     permissions.includes('manage_directors') && 'If you’re the only director, the Plana team invites a successor.',
   ]
     .filter(Boolean)
@@ -70,8 +70,8 @@ export function DeletionCard({request, isOnlyAdmin, ...sheetProps}) {
     <MessageCard
       icon="account-remove-outline"
       tone="error"
-      title="Delete your account"
-      message="Erased 7 days after you ask">
+      title={request ? 'Deletion requested' : 'Delete your account'}
+      message={request ? `You asked on ${formatLocalDate(request.createdAt)}` : 'Erased 7 days after you ask'}>
       <Text color="textMuted">{describeDeletion(account)}</Text>
       {request ? (
         <DeletionProgress request={request} />

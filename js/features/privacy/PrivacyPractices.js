@@ -21,7 +21,7 @@ const PRACTICES = [
   {
     icon: 'message-text-outline',
     title: 'Who sees feedback',
-    subtitle: 'The fellow, the attending they asked, and the program’s directors.',
+    subtitle: 'The fellow, the attending who was asked or gave it, and the program’s directors.',
   },
   {icon: 'eye-off-outline', title: 'No ads and no tracking', subtitle: 'Plana has no advertising or analytics code.'},
 ];

@@ -71,10 +71,10 @@ test('a case that has not synced is reported as missing from a copy', async () =
 });
 
 test.each([
-  ['fellow', /^This erases your profile, log, feedback requests and scores\.$/],
+  ['fellow', /^This erases your profile, log, .* their verification links stop working\.$/],
   ['attending', /Your name stays on the cases where a fellow typed it\.$/],
   ['coordinator', /^This erases your profile, settings and scores\.$/],
-  ['director', /the Plana team invites a successor\.$/],
+  ['director', /stays on the logs that you signed\. .* the Plana team invites a successor\.$/],
 ])('the %s is told what deletion does to their data', async (role, expectedText) => {
   await renderPrivacy({}, {account: buildAccount(role)});
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -109,6 +109,11 @@ test('an open deletion names the time of the erasure, which is before its due da
   expect(
     screen.getByText('Your account will be erased on Jan 21, 2027 at 12:00 PM. You can cancel until then.'),
   ).toBeOnTheScreen();
+});
+
+test('an open deletion is headed by the date of its request', async () => {
+  await renderPrivacy({deletionRequest: REQUEST});
+  expect(screen.getByText('You asked on Jan 14, 2027')).toBeOnTheScreen();
 });
 
 test('a wrong password is shown under its field', async () => {
