@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar, Thumbnail} from '../../../components/content/Thumbnail';
 import {FieldError} from '../../../components/forms/Field';
 import {ListRow} from '../../../components/lists/ListRow';
+import {joinDetails} from '../../../domain/text/formatting';
 import {useIsWideLayout} from '../../../theme/theme';
 import {SPACING} from '../../../theme/tokens';
 import {formatFellowshipDates} from '../members/roleAssignment';
@@ -17,6 +18,7 @@ function InviteeRow({row: {invitation, status}, hasThumbnail, onEdit}) {
   const details = [
     invitation.facultyName && invitation.email,
     invitation.role === 'fellow' && status === 'ready' && formatFellowshipDates(invitation),
+    status === 'unassigned' && 'Needs a role',
   ];
   const editFields = (fields) => onEdit(invitation.email, fields);
   return (
@@ -50,12 +52,19 @@ export function RosterRow({row, onEdit}) {
       ) : (
         <ListRow
           leading={hasThumbnail && <Thumbnail icon="alert-outline" tone="warning" />}
-          title={text.replace(/\s+/g, ' ')}
+          title={joinDetails(...text.split('\t').map((cell) => cell.trim()))}
         />
       )}
-      <FieldError message={message && `Line ${lineNumber}: ${message}`} style={styles.error} />
+      <FieldError
+        message={message && `Line ${lineNumber}: ${message}`}
+        style={[styles.error, hasThumbnail && styles.indentedError]}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({error: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md}});
+const styles = StyleSheet.create({
+  error: {marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
+  // The width of the thumbnail and its gap.
+  indentedError: {marginLeft: 52},
+});

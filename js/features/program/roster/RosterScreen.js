@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import {combineQueries} from '../../../api/combineQueries';
 import {useApiQuery} from '../../../api/hooks';
 import {Button} from '../../../components/controls/Button';
@@ -6,7 +5,7 @@ import {PillGroup} from '../../../components/controls/Pill';
 import {Field} from '../../../components/forms/Field';
 import {useDiscardGuard} from '../../../components/forms/useDiscardGuard';
 import {Card, RowGroup} from '../../../components/layout/Card';
-import {Columns, Stack} from '../../../components/layout/Layout';
+import {Columns, Row, Stack} from '../../../components/layout/Layout';
 import {Screen} from '../../../components/layout/Screen';
 import {Section} from '../../../components/layout/Section';
 import {Banner} from '../../../components/status/Banner';
@@ -64,24 +63,35 @@ function RosterReview({roster}) {
   );
 }
 
-function SendControls({roster: {form, readyCount, blockedCount}}) {
+function SendNotice({roster: {form, readyCount, blockedCount}}) {
+  if (form.submitError) {
+    return <Banner tone="error" message={form.submitError.message} />;
+  }
+  const message = `${formatCount(blockedCount, 'entry isn’t', 'entries aren’t')} ready to send.`;
+  return readyCount > 0 && blockedCount > 0 && <Banner tone="warning" message={message} />;
+}
+
+function SendControls({roster}) {
+  const {form, readyCount} = roster;
   const isWide = useIsWideLayout();
-  return (
+  const notice = <SendNotice roster={roster} />;
+  const button = (
+    <Button
+      label={readyCount > 0 ? `Send ${formatCount(readyCount, 'invitation')}` : 'Send invitations'}
+      isDisabled={readyCount === 0}
+      isLoading={form.isSubmitting}
+      onPress={form.submitForm}
+    />
+  );
+  return isWide ? (
+    <Row fill gap="lg">
+      <Stack fill>{notice}</Stack>
+      {button}
+    </Row>
+  ) : (
     <Stack fill gap="sm">
-      {form.submitError && <Banner tone="error" message={form.submitError.message} />}
-      {!form.submitError && readyCount > 0 && blockedCount > 0 && (
-        <Banner
-          tone="warning"
-          message={`${formatCount(blockedCount, 'entry isn’t', 'entries aren’t')} ready and will stay here.`}
-        />
-      )}
-      <Button
-        label={readyCount > 0 ? `Send ${formatCount(readyCount, 'invitation')}` : 'Send invitations'}
-        isDisabled={readyCount === 0}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-        style={isWide && styles.wideButton}
-      />
+      {notice}
+      {button}
     </Stack>
   );
 }
@@ -117,7 +127,7 @@ export function RosterScreen({navigation, route}) {
           <PasteField
             isTall={isWide}
             accessibilityLabel="Roster"
-            placeholder={'Ada Okafor, ada@hospital.org, Attending\nSam Lee <sam@hospital.org>'}
+            placeholder={'Jo Kim, jo@hospital.org, Fellow\nSam Lee <sam@hospital.org>'}
             hint="Copy rows from a spreadsheet, or the To line of an email. Roles and fellowship dates are read if they’re there."
             error={validatePasteLength(roster.text)}
             autoCapitalize="none"
@@ -135,5 +145,3 @@ export function RosterScreen({navigation, route}) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({wideButton: {alignSelf: 'flex-end'}});

@@ -46,6 +46,16 @@ test('an invalid line stays, with its number, after the others are sent', async 
   expect(screen.getByText('Line 3: No email address.')).toBeOnTheScreen();
 });
 
+test('the cells of a line without an address stay apart', async () => {
+  await pasteRoster('Kim Park\t\tAttending');
+  expect(screen.getByText('Kim Park · Attending')).toBeOnTheScreen();
+});
+
+test('a row without a role says so', async () => {
+  await pasteRoster('Sam Ito <sam@example.org>');
+  expect(screen.getByRole('button', {name: /^Sam Ito/})).toHaveTextContent(/Needs a role/);
+});
+
 test('a refusal by the server is shown on its row', async () => {
   const refuseBatch = () => buildErrorResponse(422, {field: 'items.1.email', message: 'Enter a valid email address.'});
   await pasteRoster(ROWS, {[BATCH_ROUTE]: refuseBatch});
