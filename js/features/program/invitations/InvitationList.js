@@ -6,6 +6,7 @@ import {Table} from '../../../components/tables/Table';
 import {TitleCell} from '../../../components/tables/TitleCell';
 import {joinDetails} from '../../../domain/text/formatting';
 import {MEMBER_ROLE_LABELS} from '../../../domain/text/labels';
+import {useIsNarrowLayout} from '../../../theme/layout';
 import {useIsWideLayout} from '../../../theme/theme';
 import {formatFellowshipDates, useRoleAccess} from '../members/roleAssignment';
 import {InvitationButtons} from './InvitationActions';
@@ -22,9 +23,10 @@ function InvitationThumbnail({invitation: {isExpired}}) {
 
 function InvitationRow({invitation, onOpenMenu}) {
   const canManageRole = useRoleAccess();
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
-      leading={<InvitationThumbnail invitation={invitation} />}
+      leading={!isNarrow && <InvitationThumbnail invitation={invitation} />}
       title={invitation.email}
       subtitle={`${describeInvitee(invitation)}\n${describeExpiry(invitation)}`}
       onPress={canManageRole(invitation.role) ? () => onOpenMenu(invitation) : undefined}

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Button} from '../../../components/controls/Button';
 import {FormField} from '../../../components/forms/FormField';
 import {requireText} from '../../../components/forms/formRules';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
@@ -45,6 +44,7 @@ export function LocationSheet({location, onDismiss}) {
       title={isNew ? 'New location' : 'Edit location'}
       submitLabel={isNew ? 'Add location' : 'Save'}
       form={form}
+      alternative={!isNew && {label: 'Archive', icon: 'archive-outline', onPress: () => setIsArchiveOpen(true)}}
       onDismiss={onDismiss}>
       <FormField
         control={form.control}
@@ -58,15 +58,6 @@ export function LocationSheet({location, onDismiss}) {
         rules={requireText('Enter a name.')}
         onSubmitEditing={form.submitForm}
       />
-      {!isNew && (
-        <Button
-          isCompact
-          label="Archive"
-          icon="archive-outline"
-          variant="subtle"
-          onPress={() => setIsArchiveOpen(true)}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -6,6 +6,7 @@ import {Badge} from '../../../components/status/Badge';
 import {joinDetails} from '../../../domain/text/formatting';
 import {MEMBER_ROLE_LABELS} from '../../../domain/text/labels';
 import {selectAccount} from '../../../sync/accountSelectors';
+import {useIsNarrowLayout} from '../../../theme/layout';
 import {useIsWideLayout} from '../../../theme/theme';
 import {formatFellowshipDates, useRoleAccess} from './roleAssignment';
 
@@ -20,6 +21,7 @@ export function MemberRow({member, onEdit, onInvite}) {
   const isSelf = member.id === useSelector(selectAccount).membership.id;
   const canManageRole = useRoleAccess();
   const isWide = useIsWideLayout();
+  const isNarrow = useIsNarrowLayout();
   const isActive = member.status === 'active';
   const isEditable = isActive && !isSelf && canManageRole(member.role);
   const subtitle = isActive ? joinDetails(describeRole(member), isWide && member.email) : member.email;
@@ -35,10 +37,10 @@ export function MemberRow({member, onEdit, onInvite}) {
   );
   return (
     <ListRow
-      leading={<Avatar name={member.displayName} />}
+      leading={(isActive || !isNarrow) && <Avatar name={member.displayName} />}
       title={member.displayName}
       subtitle={subtitle}
-      subtitleLineCount={isWide ? 1 : undefined}
+      subtitleLineCount={isWide || !isActive ? 1 : undefined}
       trailing={isSelf ? <Badge label="You" /> : undefined}
       action={inviteButton}
       onPress={isEditable ? () => onEdit(member) : undefined}

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {Text} from '../../../components/content/Text';
-import {Button} from '../../../components/controls/Button';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {FormSheet} from '../../../components/sheets/FormSheet';
@@ -61,6 +60,11 @@ export function MemberSheet({member, onDismiss}) {
       title={member.displayName}
       submitLabel={isExcludingCases ? 'Save anyway' : 'Save'}
       form={form}
+      alternative={{
+        label: 'Remove from program',
+        icon: 'account-remove-outline',
+        onPress: () => setIsRemovalOpen(true),
+      }}
       onDismiss={onDismiss}>
       <Text selectable color="textMuted">
         {member.email}
@@ -74,13 +78,6 @@ export function MemberSheet({member, onDismiss}) {
         <Banner tone="warning" message="A coordinator added them. Saving confirms this name, so check it first." />
       )}
       {isLeavingFellowship && <Banner tone="warning" message={REMOVAL_EFFECTS.fellow} />}
-      <Button
-        isCompact
-        label="Remove from program"
-        icon="account-remove-outline"
-        variant="destructive"
-        onPress={() => setIsRemovalOpen(true)}
-      />
     </FormSheet>
   );
 }
