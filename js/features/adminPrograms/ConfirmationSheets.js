@@ -17,8 +17,8 @@ export function DeleteProgramSheet({program, onDismiss}) {
   const deleteProgram = useApiMutation('DELETE', '/admin/programs/{programId}');
   return (
     <ConfirmSheet
-      title={`Delete ${program.name}?`}
-      message="No one has joined it. Its director’s invitation stops working, and any request to join is declined."
+      title="Delete this program?"
+      message={`No one has joined ${program.name}. Its director’s invitation stops working, and any request to join is declined.`}
       confirmLabel="Delete program"
       isDestructive
       onConfirm={() => deleteProgram({path: {programId: program.id}}, 'Program deleted')}
@@ -31,8 +31,8 @@ export function DeclineRequestSheet({request, onDismiss}) {
   const declineRequest = useApiMutation('POST', '/admin/program-requests/{requestId}/decline');
   return (
     <ConfirmSheet
-      title={`Decline ${request.name}?`}
-      message={`${request.user.displayName} gets an email that says the program wasn’t added.`}
+      title="Decline this request?"
+      message={`${request.user.displayName} gets an email that says ${request.name} wasn’t added.`}
       confirmLabel="Decline request"
       isDestructive
       onConfirm={() => declineRequest({path: {requestId: request.id}}, 'Request declined')}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StatTile} from '../../components/charts/StatTile';
 import {SearchField} from '../../components/forms/TextField';
 import {Columns, Grid} from '../../components/layout/Layout';
+import {Section} from '../../components/layout/Section';
 import {EmptyState} from '../../components/status/EmptyState';
 import {SkeletonBlock, SkeletonCard} from '../../components/status/Skeleton';
 import {sumBy} from '../../domain/collections';
@@ -26,7 +27,7 @@ export function ProgramList({programs, openSheet}) {
   );
 
   return (
-    <>
+    <Section title="All programs">
       <Grid columnCount={3} gap={gap}>
         <StatTile label="Programs" value={formatNumber(programs.length)} />
         <StatTile label="Members" value={formatNumber(memberCount)} />
@@ -46,7 +47,7 @@ export function ProgramList({programs, openSheet}) {
           message="Try fewer words, or another spelling."
         />
       )}
-    </>
+    </Section>
   );
 }
 

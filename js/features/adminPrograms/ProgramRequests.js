@@ -14,7 +14,7 @@ function RequestCard({request, openSheet}) {
       icon="hospital-building"
       tone="warning"
       title={name}
-      message={`Asked for by ${user.displayName} (${user.email}) on ${formatLocalDate(request.createdAt)}`}
+      message={`${user.displayName} asked on ${formatLocalDate(request.createdAt)}\n${user.email}`}
       style={styles.card}>
       <DirectorRow name={request.directorName} details={joinDetails('Director', request.directorEmail)} />
       <Row wrap>

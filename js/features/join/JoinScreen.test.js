@@ -120,5 +120,5 @@ test('a search without results leads to a request for that program', async () =>
 
 test('an open request for a program is shown', async () => {
   await renderApp({account: NEW_ACCOUNT, routes: {'GET /program-requests': () => ({items: [PROGRAM_REQUEST]})}});
-  expect(screen.getByText('You asked for Summit')).toBeOnTheScreen();
+  expect(screen.getByText(/^You asked for Summit\./)).toBeOnTheScreen();
 });

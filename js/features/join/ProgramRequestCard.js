@@ -17,8 +17,8 @@ function OpenRequest({request}) {
     <MessageCard
       icon="clock-outline"
       tone="warning"
-      title={`You asked for ${request.name}`}
-      message={`The Plana team will answer at ${request.user.email}.`}>
+      title="Waiting for the Plana team"
+      message={`You asked for ${request.name}. We’ll answer at ${request.user.email}.`}>
       <Row>
         <Button isCompact label="Cancel request" variant="subtle" onPress={() => setIsCancellationOpen(true)} />
       </Row>

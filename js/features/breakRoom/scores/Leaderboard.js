@@ -29,6 +29,7 @@ function LeaderboardRow({entry: {rank, displayName, programName, score, isOwn}})
         }
         title={name}
         subtitle={programName}
+        subtitleLineCount={2}
         color={isOwn ? 'primary' : 'text'}
         trailing={
           <Text variant="heading" weight="bold">
