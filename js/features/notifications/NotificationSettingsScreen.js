@@ -74,7 +74,7 @@ function PreferenceList({enabledTypes, isOnline}) {
           <ListRow
             icon="email-outline"
             title="They come by email too"
-            subtitle="Feedback and program updates always go to your email."
+            subtitle="When they’re on, feedback and program updates also go to your email."
           />
           <ListRow
             icon="shield-check-outline"

@@ -57,7 +57,7 @@ export function ReminderSheet({program: {reminderDays, reminderTime}, onDismiss}
   const form = useSettingsForm({reminderDays, reminderTime}, onDismiss);
   return (
     <FormSheet title="Logging reminders" submitLabel="Save" form={form} onDismiss={onDismiss}>
-      <Text color="textMuted">Fellows who turn reminders on get one on these days, unless they’ve logged a case.</Text>
+      <Text color="textMuted">A reminder on days with no case logged, for each fellow who turns it on.</Text>
       <DaysField control={form.control} />
       <TimeField control={form.control} />
     </FormSheet>
