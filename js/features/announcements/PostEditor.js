@@ -69,7 +69,7 @@ export function PostEditor({post}) {
   const footer = (
     <Stack fill>
       {form.submitError && <Banner tone="error" message={form.submitError.message} />}
-      <Row wrap>
+      <Row wrap style={styles.buttons}>
         <Button label={wasPublished ? 'Unpublish' : 'Save draft'} variant="outlined" {...getSubmitProps(false)} />
         <Button label={wasPublished ? 'Update' : 'Publish'} {...getSubmitProps(true)} />
       </Row>
@@ -110,4 +110,4 @@ export function PostEditor({post}) {
   );
 }
 
-const styles = StyleSheet.create({phoneButton: {flexGrow: 1}});
+const styles = StyleSheet.create({buttons: {justifyContent: 'flex-end'}, phoneButton: {flexGrow: 1}});

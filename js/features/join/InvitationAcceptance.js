@@ -28,10 +28,10 @@ export function InvitedRegistration({invitation: {email, code, programName, role
   if (emailSettings) {
     return <EmailEnrollmentResult settings={emailSettings} />;
   }
-  const instruction =
-    role === 'attending'
-      ? `Fellows’ feedback requests can go straight to ${email}.`
-      : `Create your account to accept. You’ll sign in with ${email}.`;
+  const isAttending = role === 'attending';
+  const instruction = isAttending
+    ? `Fellows’ feedback requests can go straight to ${email}.`
+    : `Create your account to accept. You’ll sign in with ${email}.`;
   return (
     <StepScreen
       title="Invitation"
@@ -39,8 +39,9 @@ export function InvitedRegistration({invitation: {email, code, programName, role
       heading={`Join ${programName}`}
       message={`You’re invited as ${ROLE_PHRASES[role]}. ${instruction}`}
       form={form}
-      submitLabel="Create account and join">
-      {role === 'attending' && <EmailRequestsOffer email={email} code={code} onEnrolled={setEmailSettings} />}
+      submitLabel="Create account and join"
+      submitVariant={isAttending ? 'outlined' : 'filled'}>
+      {isAttending && <EmailRequestsOffer email={email} code={code} onEnrolled={setEmailSettings} />}
       <NewAccountFields form={form} />
     </StepScreen>
   );

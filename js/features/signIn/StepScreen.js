@@ -11,7 +11,7 @@ import {StepHeading} from './StepHeading';
  * One step of a signed-out flow, for the fields (`children`) of a useSubmitForm `form`.
  * A phone omits the brand, which leaves room for the keyboard. Other props go to StepHeading.
  */
-export function StepScreen({title, form, submitLabel, children, ...headingProps}) {
+export function StepScreen({title, form, submitLabel, submitVariant, children, ...headingProps}) {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const fields = (
@@ -23,7 +23,7 @@ export function StepScreen({title, form, submitLabel, children, ...headingProps}
   const submitControls = (
     <Stack fill={!isWide}>
       {form.submitError && <Banner tone="error" message={form.submitError.message} />}
-      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Button label={submitLabel} variant={submitVariant} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </Stack>
   );
 
