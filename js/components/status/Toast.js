@@ -13,7 +13,10 @@ const TOAST_DURATION_MS = 5000;
 const ToastContext = createContext(null);
 const OutletContext = createContext(null);
 
-/** Returns `showToast({message, isError?, action?: {label, onPress}})`. A new toast replaces the current one. */
+/**
+ * Returns `showToast({message, isError?, action?: {label, onPress}})`, which replaces the current toast and returns
+ * a function that removes the new one.
+ */
 export function useToast() {
   return useContext(ToastContext);
 }
@@ -23,7 +26,15 @@ export function ToastProvider({children}) {
   // The last outlet displays the toast.
   const [outletIds, setOutletIds] = useState([]);
   const activeOutletId = toast && outletIds.at(-1);
-  const dismissToast = useCallback(() => setToast((current) => (current === toast ? null : current)), [toast]);
+  const removeToast = useCallback((target) => setToast((current) => (current === target ? null : current)), []);
+  const dismissToast = useCallback(() => removeToast(toast), [removeToast, toast]);
+  const showToast = useCallback(
+    (newToast) => {
+      setToast(newToast);
+      return () => removeToast(newToast);
+    },
+    [removeToast],
+  );
 
   useAnnouncement(toast?.message, {trigger: toast});
 
@@ -41,7 +52,7 @@ export function ToastProvider({children}) {
     [toast, dismissToast, activeOutletId],
   );
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={showToast}>
       <OutletContext value={outletState}>{children}</OutletContext>
     </ToastContext>
   );

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {completeForm, renderWithOneCase} from '../../../testing/logbook';
 import {openTab, pressButton, renderApp} from '../../../testing/renderApp';
 
 async function showUndoToast() {
@@ -29,4 +30,15 @@ test('only one outlet renders the toast', async () => {
   await showUndoToast();
   await pressButton('Add several');
   expect(screen.getAllByText('1 laser logged', {includeHiddenElements: true})).toHaveLength(1);
+});
+
+test('a successful retry removes the error toast of the first attempt', async () => {
+  const {services} = await renderWithOneCase();
+  await completeForm();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(services.storage, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
+  await pressButton('Save');
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+  await pressButton('Save');
+  expect(screen.queryByRole('alert')).toBeNull();
 });

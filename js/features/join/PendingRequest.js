@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useApiQuery} from '../../api/hooks';
@@ -16,7 +17,7 @@ export function PendingRequest({account: {membership, program}}) {
   const dispatch = useDispatch();
   const [sheetName, setSheetName] = useState(null);
   const cancelRequest = useApiMutation('DELETE', '/join', {waitsForSync: true});
-  const {currentData, error} = useApiQuery('/me', undefined, {pollingInterval: POLL_INTERVAL_MS});
+  const {currentData, error} = useApiQuery('/me', undefined, {pollingInterval: useIsFocused() ? POLL_INTERVAL_MS : 0});
   const isAnswered = currentData !== undefined && currentData.membership?.status !== 'pending';
   const closeSheet = () => setSheetName(null);
 
