@@ -1,9 +1,9 @@
 // A table of any length whose cells wrap. Each page is one section, so that its heading names the subject and period.
 import {html} from '../reports/html';
+import {renderPages} from '../reports/pages';
 import {renderSection} from '../reports/reportParts';
 
-// In points. A page has 705, of which the heading, the table's header and the disclaimer need the rest.
-const MAX_ROWS_HEIGHT = 590;
+// In points.
 const TABLE_WIDTH = 525;
 const LINE_HEIGHT = 9.5;
 const ROW_PADDING = 4;
@@ -39,21 +39,6 @@ function estimateRowHeight(cells, columns) {
   return Math.max(...cells.map(countWrappedLines)) * LINE_HEIGHT + ROW_PADDING;
 }
 
-function splitIntoPages(rows, columns) {
-  const pages = [];
-  let remainingHeight = 0;
-  for (const cells of rows) {
-    const height = estimateRowHeight(cells, columns);
-    if (height > remainingHeight) {
-      pages.push([]);
-      remainingHeight = MAX_ROWS_HEIGHT;
-    }
-    pages.at(-1).push(cells);
-    remainingHeight -= height;
-  }
-  return pages;
-}
-
 const renderCell = (cell) => html`<td>${listLines(cell).map((line) => html`<div>${line}</div>`)}</td>`;
 
 /** `columns` are `{label, width}`, with widths that add up to TABLE_WIDTH. A cell is a text, or a text and its detail. */
@@ -61,20 +46,18 @@ export function renderPagedList(title, columns, rows) {
   const header = columns.map(
     ({label, width}) => html`<th style="width: ${((100 * width) / TABLE_WIDTH).toFixed(1)}%">${label}</th>`,
   );
-  return splitIntoPages(rows, columns).map((pageRows, index) =>
-    renderSection(
-      index === 0 ? title : `${title}, continued`,
-      html`<table class="paged">
-        <tr>
-          ${header}
-        </tr>
-        ${pageRows.map(
-          (cells) =>
-            html`<tr>
-              ${cells.map(renderCell)}
-            </tr>`,
-        )}
-      </table>`,
-    ),
-  );
+  const renderPage = (pageRows) =>
+    html`<table class="paged">
+      <tr>
+        ${header}
+      </tr>
+      ${pageRows.map(
+        (cells) =>
+          html`<tr>
+            ${cells.map(renderCell)}
+          </tr>`,
+      )}
+    </table>`;
+  const getHeight = (cells) => estimateRowHeight(cells, columns);
+  return rows.length > 0 && renderSection(title, renderPages(rows, {getHeight, renderPage}));
 }

@@ -4,14 +4,16 @@ import {GROUP_LABELS} from '../operations/groups';
 import {formatDate, joinDetails} from '../text/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../text/labels';
 import {html} from './html';
-import {renderBlocks, renderNote} from './reportParts';
+import {renderPages} from './pages';
+import {renderNote} from './reportParts';
 
 // In units of the SVG view box.
 const LABEL_WIDTH = 100;
 const PLOT_WIDTH = 600;
 const BOTTOM_MARGIN = 10;
 
-const PLOT_LINE_COUNT = 5;
+// In points: a group's name and its plot.
+const GROUP_HEIGHT = 65;
 
 function renderLevelLine(level) {
   const y = getLevelY(level);
@@ -46,6 +48,9 @@ export function renderAutonomy(answers) {
   }
   return [
     renderNote('Each dot is one answer, in order of surgery, from the start of training to the end of this period.'),
-    renderBlocks(groupRatings(answers.map(buildRating)).map(renderGroup), PLOT_LINE_COUNT),
+    renderPages(groupRatings(answers.map(buildRating)), {
+      getHeight: () => GROUP_HEIGHT,
+      renderPage: (groups) => groups.map(renderGroup),
+    }),
   ];
 }

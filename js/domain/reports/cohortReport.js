@@ -3,7 +3,7 @@ import {computeInsights, formatPrimaryShare, formatShare, listInsightTotals} fro
 import {countBothRoles} from '../progress/logSummary';
 import {isSurgicalGap} from '../progress/pace';
 import {buildRosterEntries} from '../progress/roster';
-import {formatDate, formatNumber} from '../text/formatting';
+import {formatDate, formatNumber, joinDetails} from '../text/formatting';
 import {html} from './html';
 import {
   listNumericColumns,
@@ -81,8 +81,9 @@ function renderProgressTable(entries, requirements) {
 /** Each section holds as many fellows as fit across a page, and repeats the key, so that it can be read alone. */
 function renderProgressSections({logs, requirements}, progressDate) {
   const entries = buildRosterEntries({logs, requirements, today: progressDate});
-  return splitIntoChunks(entries, countFellowsPerTable(entries)).map((tableEntries, index) =>
-    renderSection(index === 0 ? 'Requirement progress' : 'Requirement progress, continued', [
+  const chunks = splitIntoChunks(entries, countFellowsPerTable(entries));
+  return chunks.map((tableEntries, index) =>
+    renderSection(joinDetails('Requirement progress', chunks.length > 1 && `${index + 1} of ${chunks.length}`), [
       renderProgressTable(tableEntries, requirements),
       renderNote(
         `Counts are cumulative to ${formatDate(progressDate)}. ✓ means met. ` +

@@ -11,7 +11,7 @@ test.each([
 
 test('the seventh fellow’s progress is in a second table', () => {
   const logs = Array.from('ABCDEFG', (name) => buildFellowLog(name));
-  expect(removeTags(buildCohortHtml({logs}))).toContain('continued Requirement Minimum G Vitrectomy');
+  expect(removeTags(buildCohortHtml({logs}))).toContain('2 of 2 Requirement Minimum G Vitrectomy');
 });
 
 test('a cohort report states that it has no fellows', () => {
@@ -20,5 +20,5 @@ test('a cohort report states that it has no fellows', () => {
 
 test('a progress table holds only as many long names as fit without breaking a word', () => {
   const logs = Array.from('ABCDE', (name) => buildFellowLog(`${name} Venkataraghavan`));
-  expect(removeTags(buildCohortHtml({logs}))).toContain('continued Requirement Minimum E Venkataraghavan Vitrectomy');
+  expect(removeTags(buildCohortHtml({logs}))).toContain('2 of 2 Requirement Minimum E Venkataraghavan Vitrectomy');
 });

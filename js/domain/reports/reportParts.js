@@ -2,25 +2,27 @@
 //
 // WebKit, which prints on iOS, repeats no page margin box, fixed element or table header. So every section is short
 // enough for one page, is never split, and names the report's subject and period in its heading.
-import {splitIntoChunks} from '../collections';
 import {countBothRoles, sumRoleCounts} from '../progress/logSummary';
 import {STARTER_TARGETS_NOTICE} from '../progress/requirements';
 import {formatNumber, joinDetails} from '../text/formatting';
 import {DISCLAIMER} from '../text/labels';
 import {html} from './html';
+import {PAGE_BREAK, renderPages} from './pages';
 import {renderCaptionStyle, REPORT_STYLE} from './reportStyle';
 
 export const NO_CASES_MESSAGE = 'No cases were logged for this period.';
 export const NO_REQUIREMENTS_MESSAGE = 'The program has no requirements.';
 
-const MAX_ROWS_PER_SECTION = 22;
-const MAX_LINES_PER_SECTION = 45;
-const SECTION_BREAK = html``;
+// In points, as in REPORT_STYLE.
+const ROW_SIZES = {lineHeight: 13.5, padding: 4.5, charactersPerLine: 55};
+const DENSE_ROW_SIZES = {lineHeight: 11.5, padding: 3, charactersPerLine: 68};
+// The total row and a note.
+const TABLE_FOOTER_HEIGHT = 50;
 
-/** Renders `items` in chunks of at most `maxCount` and of nearly equal size. renderSection gives each its own section. */
-function renderChunks(items, maxCount, renderChunk) {
-  const chunks = splitIntoChunks(items, Math.ceil(items.length / Math.ceil(items.length / maxCount)));
-  return chunks.map((chunk, index) => [index > 0 && SECTION_BREAK, renderChunk(chunk, index === chunks.length - 1)]);
+/** Only the first cell, a name, can be long enough to wrap. */
+function estimateRowHeight([name], {lineHeight, padding, charactersPerLine}) {
+  const lineCount = typeof name === 'string' ? Math.ceil(name.length / charactersPerLine) : 1;
+  return lineCount * lineHeight + padding;
 }
 
 const formatCell = (cell) => (typeof cell === 'number' ? formatNumber(cell) : cell);
@@ -65,11 +67,11 @@ export function renderDocument({kind, title, period, details, sections}) {
 /** A row of headline figures from `[label, value]` pairs. */
 export const renderFigures = (pairs) => html`<dl class="figures">${renderTerms(pairs)}</dl>`;
 
-/** Returns one section, or several if `content` holds a long table or list. */
+/** Returns one section, and a further one on a new page for each PAGE_BREAK in `content`. */
 export function renderSection(title, content) {
   const sections = [[]];
   for (const part of [content].flat(Infinity)) {
-    if (part === SECTION_BREAK) {
+    if (part === PAGE_BREAK) {
       sections.push([]);
     } else {
       sections.at(-1).push(part);
@@ -77,16 +79,12 @@ export function renderSection(title, content) {
   }
   return sections.map(
     (parts, index) =>
-      html`<section>
+      html`<section class="${index > 0 && 'new-page'}">
         <h2>${index === 0 ? title : `${title}, continued`}</h2>
         ${parts}
       </section>`,
   );
 }
-
-/** The content of a section with any number of `blocks`, none of which is taller than `lineCount` lines of text. */
-export const renderBlocks = (blocks, lineCount) =>
-  renderChunks(blocks, Math.floor(MAX_LINES_PER_SECTION / lineCount), (chunk) => chunk);
 
 /** A report's last section, which ends with the signature lines. */
 export function renderSignedSection(title, content) {
@@ -118,7 +116,7 @@ export function renderTable({columns, rows, totalRow, emptyMessage, isDense = fa
   const getClass = (index) => columns[index].isNumeric && 'numeric';
   const renderCells = (cells) =>
     cells.map((cell, index) => html`<td class="${getClass(index)}">${formatCell(cell)}</td>`);
-  const renderRows = (chunk, isLast) =>
+  const renderRows = (pageRows, isLast) =>
     html`<table class="${isDense && 'matrix'}">
       <thead>
         <tr>
@@ -126,7 +124,7 @@ export function renderTable({columns, rows, totalRow, emptyMessage, isDense = fa
         </tr>
       </thead>
       <tbody>
-        ${chunk.map(
+        ${pageRows.map(
           (cells) =>
             html`<tr>
               ${renderCells(cells)}
@@ -141,7 +139,11 @@ export function renderTable({columns, rows, totalRow, emptyMessage, isDense = fa
         }
       </tbody>
     </table>`;
-  return renderChunks(rows, MAX_ROWS_PER_SECTION, renderRows);
+  return renderPages(rows, {
+    getHeight: (cells) => estimateRowHeight(cells, isDense ? DENSE_ROW_SIZES : ROW_SIZES),
+    footerHeight: TABLE_FOOTER_HEIGHT,
+    renderPage: renderRows,
+  });
 }
 
 /** A table of `rows`, which are `{name, primary, assisting}`, with a total row. */

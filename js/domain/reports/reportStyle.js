@@ -110,6 +110,9 @@ export const REPORT_STYLE = html`<style>
   footer {
     break-inside: avoid;
   }
+  .new-page {
+    break-before: page;
+  }
   table {
     width: 100%;
     border-collapse: collapse;

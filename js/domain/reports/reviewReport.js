@@ -10,12 +10,12 @@ import {formatCount, formatDate, formatNumber, joinDetails} from '../text/format
 import {ZWISCH_LEVEL_LABELS} from '../text/labels';
 import {renderAutonomy} from './autonomyChart';
 import {html} from './html';
+import {renderPages} from './pages';
 import {
   listNumericColumns,
   NO_CASES_MESSAGE,
   NO_REQUIREMENTS_MESSAGE,
   renderBar,
-  renderBlocks,
   renderDocument,
   renderFigures,
   renderNote,
@@ -31,8 +31,9 @@ import {formatPeriod, getProgressDate} from './reportPeriod';
 const CONCLUSIONS = ['Progressing as expected', 'Progressing, with goals below', 'Needs a focused plan'];
 const CONCLUSION_LINE_COUNT = 5;
 const CHARACTERS_PER_LINE = 80;
-// The author's line and the margin below it.
-const COMMENT_FOOTER_LINE_COUNT = 1.5;
+// In points. The footer is the author's line and the margin below it.
+const COMMENT_LINE_HEIGHT = 13.5;
+const COMMENT_FOOTER_HEIGHT = 20.5;
 
 function renderGaps({surgicalGaps, minorGaps, hasStarted, date}) {
   if (!hasStarted) {
@@ -96,14 +97,18 @@ function renderComment({comment, zwischLevel, attendingName, procedure, surgeryD
   </blockquote>`;
 }
 
+const estimateCommentHeight = ({comment}) =>
+  Math.ceil(comment.length / CHARACTERS_PER_LINE) * COMMENT_LINE_HEIGHT + COMMENT_FOOTER_HEIGHT;
+
 function renderComments(answers, range) {
   const commented = answers.filter((answer) => answer.comment && isInRange(answer.surgeryDate, range));
   if (commented.length === 0) {
     return renderNote('No comments for this period.');
   }
-  const maxLength = Math.max(...commented.map(({comment}) => comment.length));
-  const lineCount = Math.ceil(maxLength / CHARACTERS_PER_LINE) + COMMENT_FOOTER_LINE_COUNT;
-  return renderBlocks(commented.map(renderComment), lineCount);
+  return renderPages(commented, {
+    getHeight: estimateCommentHeight,
+    renderPage: (pageAnswers) => pageAnswers.map(renderComment),
+  });
 }
 
 /** Blank space for the committee to complete by hand. */

@@ -24,8 +24,8 @@ test('the comments are those of the range', () => {
 test.each([
   [80, 1],
   [280, 3],
-])('18 comments of %i characters take %i sections', (commentLength, sectionCount) => {
-  const answers = Array(18).fill({...ANSWER, comment: 'a'.repeat(commentLength)});
+])('17 comments of %i characters take %i sections', (commentLength, sectionCount) => {
+  const answers = Array(17).fill({...ANSWER, comment: 'a'.repeat(commentLength)});
   expect(buildReviewHtml({answers}).match(/Comments this period/g)).toHaveLength(sectionCount);
 });
 

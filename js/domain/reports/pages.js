@@ -1,0 +1,32 @@
+// Divides a table or list that is too long for one page.
+import {html} from './html';
+
+// In points. A page has 705, of which the heading, a table's header and the disclaimer need the rest.
+const MAX_CONTENT_HEIGHT = 590;
+
+/** Makes renderSection continue on a new page. */
+export const PAGE_BREAK = html``;
+
+function splitIntoPages(items, getHeight, maxHeight) {
+  const pages = [];
+  let remainingHeight = 0;
+  for (const item of items) {
+    const height = getHeight(item);
+    if (height > remainingHeight) {
+      pages.push([]);
+      remainingHeight = maxHeight;
+    }
+    pages.at(-1).push(item);
+    remainingHeight -= height;
+  }
+  return pages;
+}
+
+/**
+ * Returns the content of a section: `renderPage(pageItems, isLast)` for each page of `items`, between page breaks.
+ * `getHeight(item)` and `footerHeight`, the space to leave below a page's items, are in points.
+ */
+export function renderPages(items, {getHeight, footerHeight = 0, renderPage}) {
+  const pages = splitIntoPages(items, getHeight, MAX_CONTENT_HEIGHT - footerHeight);
+  return pages.map((pageItems, index) => [index > 0 && PAGE_BREAK, renderPage(pageItems, index === pages.length - 1)]);
+}
