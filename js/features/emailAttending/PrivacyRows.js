@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useDispatch} from 'react-redux';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {RowGroup} from '../../components/layout/Card';
@@ -8,7 +7,7 @@ import {ListRow} from '../../components/lists/ListRow';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {Banner} from '../../components/status/Banner';
 import {formatLocalDate} from '../../domain/text/formatting';
-import {EXPORT_FAILURE_MESSAGE} from '../exports/exportActions';
+import {useServerExport} from '../exports/useServerExport';
 
 const shareDataCopy =
   (params) =>
@@ -19,11 +18,10 @@ const shareDataCopy =
 
 /** The data copy and the erasure. `params` carry the token of the settings link. */
 export function PrivacyRows({erasureAt, params}) {
-  const dispatch = useDispatch();
   const [isErasureOpen, setIsErasureOpen] = useState(false);
   const postDeletion = useApiMutation('POST', '/email-settings/deletion', {isAnonymous: true});
   const sendCancellation = useApiMutation('DELETE', '/email-settings/deletion', {isAnonymous: true});
-  const [downloadCopy, isDownloading] = useAsyncAction(() => dispatch(shareDataCopy(params)), EXPORT_FAILURE_MESSAGE);
+  const [runExport, isExporting] = useServerExport();
   const [cancelErasure] = useAsyncAction(() => sendCancellation(params, 'Erasure canceled'));
   return (
     <Section title="Your data">
@@ -40,9 +38,9 @@ export function PrivacyRows({erasureAt, params}) {
           label="Download a copy"
           title="Download a copy"
           subtitle="Everything Plana holds about you, as a ZIP file"
-          isDisabled={isDownloading}
+          isDisabled={isExporting}
           trailing={null}
-          onPress={downloadCopy}
+          onPress={() => runExport(shareDataCopy(params))}
         />
         {!erasureAt && (
           <ListRow

@@ -1,13 +1,11 @@
 // Each export requests its own data, so that a file is current and the server checks access again.
-import {useDispatch} from 'react-redux';
-import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {buildCaseCsv} from '../../domain/cases/caseCsv';
 import {createSearchBuilder} from '../../domain/cases/staffSearch';
 import {buildSummaryDocument} from '../../domain/documents/summaryDocument';
 import {countBothRoles, sumRoleCounts} from '../../domain/progress/logSummary';
 import {buildCohortReport} from '../../domain/reports/cohortReport';
 import {buildReviewReport} from '../../domain/reports/reviewReport';
-import {buildBaseName, EXPORT_FAILURE_MESSAGE} from '../exports/exportActions';
+import {buildBaseName} from '../exports/exportActions';
 
 export const shareCohortReport =
   (range) =>
@@ -71,9 +69,3 @@ export const shareFellowSummary =
     });
     await services.files.sharePdf({baseName: buildBaseName('summary', log.fellow.name, today), html});
   };
-
-/** Returns `[runExport, isExporting]`. `runExport` takes one of the thunks above, and shows a failure as a toast. */
-export function useStaffExport() {
-  const dispatch = useDispatch();
-  return useAsyncAction((exportThunk) => dispatch(exportThunk), EXPORT_FAILURE_MESSAGE);
-}

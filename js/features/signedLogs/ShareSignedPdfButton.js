@@ -1,9 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {useDispatch} from 'react-redux';
 import {Button} from '../../components/controls/Button';
-import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {buildSignedDocument} from '../../domain/documents/signedDocument';
-import {buildBaseName, EXPORT_FAILURE_MESSAGE} from '../exports/exportActions';
+import {buildBaseName} from '../exports/exportActions';
+import {useServerExport} from '../exports/useServerExport';
 
 /** It requests the document each time, so that the PDF has the signature's current status and link. */
 const shareSignedPdf =
@@ -19,17 +18,13 @@ const shareSignedPdf =
 
 /** `documentPath` is the API route of the log's owner or that of staff. */
 export function ShareSignedPdfButton({documentPath, attestationId}) {
-  const dispatch = useDispatch();
-  const [sharePdf, isSharing] = useAsyncAction(
-    () => dispatch(shareSignedPdf(documentPath, attestationId)),
-    EXPORT_FAILURE_MESSAGE,
-  );
+  const [runExport, isExporting] = useServerExport();
   return (
     <Button
       label="Share signed PDF"
       icon="export-variant"
-      isLoading={isSharing}
-      onPress={sharePdf}
+      isLoading={isExporting}
+      onPress={() => runExport(shareSignedPdf(documentPath, attestationId))}
       style={styles.fill}
     />
   );

@@ -1,9 +1,7 @@
 import {useCallback, useState} from 'react';
-import {useDispatch} from 'react-redux';
 import {combineQueries} from '../../../api/combineQueries';
 import {useApiPages, useApiQuery} from '../../../api/hooks';
 import {Button} from '../../../components/controls/Button';
-import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
 import {Screen} from '../../../components/layout/Screen';
 import {PagedDayList} from '../../../components/lists/PagedDayList';
 import {EmptyState} from '../../../components/status/EmptyState';
@@ -11,8 +9,8 @@ import {getSurgeryDate} from '../../../domain/cases/caseFields';
 import {buildFeedbackCsv} from '../../../domain/feedback/feedbackCsv';
 import {isOpen} from '../../../domain/feedback/requests';
 import {DELETED_AUTHOR_NAME} from '../../../domain/text/attendingNames';
-import {EXPORT_FAILURE_MESSAGE} from '../../exports/exportActions';
 import {ExportButton} from '../../exports/ExportButton';
+import {useServerExport} from '../../exports/useServerExport';
 import {DeliveryBadge} from '../FeedbackContent';
 import {FeedbackRow} from '../FeedbackRow';
 import {RecipientSheet} from '../routing/RecipientSheet';
@@ -55,7 +53,6 @@ function NoFeedback({hasFilter, onClearFilters}) {
 }
 
 export function FeedbackReviewScreen() {
-  const dispatch = useDispatch();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isSummaryExpanded, setIsSummaryExpanded] = useState(false);
   const [routedRequest, setRoutedRequest] = useState(null);
@@ -65,10 +62,7 @@ export function FeedbackReviewScreen() {
   const summaryQuery = useApiQuery('/feedback/review/summary', {query: filter});
   const requestsQuery = useApiPages('/feedback/review', {query: filter});
   const today = dateQuery.currentData?.today;
-  const [exportCsv, isExporting] = useAsyncAction(
-    () => dispatch(shareFeedbackCsv(filter, today)),
-    EXPORT_FAILURE_MESSAGE,
-  );
+  const [runExport, isExporting] = useServerExport();
   const renderRow = useCallback((request) => <ReviewRow request={request} onRoute={setRoutedRequest} />, []);
   const updateFilter = (changes) => setFilter({...filter, ...changes});
 
@@ -83,7 +77,11 @@ export function FeedbackReviewScreen() {
     </>
   );
   const exportButton = today && requestsQuery.items.length > 0 && (
-    <ExportButton label="Export CSV" isExporting={isExporting} onPress={exportCsv} />
+    <ExportButton
+      label="Export CSV"
+      isExporting={isExporting}
+      onPress={() => runExport(shareFeedbackCsv(filter, today))}
+    />
   );
 
   return (

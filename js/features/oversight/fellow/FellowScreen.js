@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useApiQuery} from '../../../api/hooks';
-import {Button, IconButton} from '../../../components/controls/Button';
+import {Button} from '../../../components/controls/Button';
 import {PillGroup, PillScroller} from '../../../components/controls/Pill';
 import {Screen} from '../../../components/layout/Screen';
 import {QueryContent} from '../../../components/status/QueryContent';
@@ -9,9 +9,11 @@ import {describeStanding} from '../../../domain/progress/roster';
 import {getSemiannualRange} from '../../../domain/reports/reportPeriod';
 import {listOptions} from '../../../domain/text/labels';
 import {useIsWideLayout} from '../../../theme/theme';
+import {ExportButton} from '../../exports/ExportButton';
+import {useServerExport} from '../../exports/useServerExport';
 import {FellowSignedLogs} from '../../signedLogs/staff/FellowSignedLogs';
-import {shareFellowCases, shareReviewReport, useStaffExport} from '../staffExports';
-import {FellowActivities} from './FellowActivities';
+import {shareFellowCases, shareReviewReport} from '../staffExports';
+import {FellowActivities, hasActivities} from './FellowActivities';
 import {FellowCases, hasCases} from './FellowCases';
 import {FellowLeaves} from './FellowLeaves';
 import {FellowStats} from './FellowStats';
@@ -26,21 +28,18 @@ const SECTION_OPTIONS = listOptions({
 });
 
 function ExportCsvButton({overview, filter}) {
-  const [runExport, isExporting] = useStaffExport();
-  const buttonProps = {
-    label: isFilterActive(filter) ? 'Export results as CSV' : 'Export CSV',
-    icon: 'export-variant',
-    onPress: () => runExport(shareFellowCases(overview, filter)),
-  };
-  return useIsWideLayout() ? (
-    <Button isCompact variant="outlined" isLoading={isExporting} {...buttonProps} />
-  ) : (
-    <IconButton isDisabled={isExporting} {...buttonProps} />
+  const [runExport, isExporting] = useServerExport();
+  return (
+    <ExportButton
+      label={isFilterActive(filter) ? 'Export results as CSV' : 'Export CSV'}
+      isExporting={isExporting}
+      onPress={() => runExport(shareFellowCases(overview, filter))}
+    />
   );
 }
 
 function ReviewReportButton({overview: {log, today}, isCompact}) {
-  const [runExport, isExporting] = useStaffExport();
+  const [runExport, isExporting] = useServerExport();
   return (
     <Button
       label="Review report"
@@ -58,6 +57,7 @@ export function FellowScreen({navigation, route: {params}}) {
   const section = SECTION_OPTIONS.find((option) => option.value === params.section)?.value ?? 'cases';
   const isWide = useIsWideLayout();
   const [filter, setFilter] = useState({...EMPTY_CASE_FILTER, attendingKey, from, to});
+  const [activityType, setActivityType] = useState(null);
   const query = useApiQuery('/oversight/fellows/{fellowId}', {path: {fellowId}});
   const overview = query.currentData;
 
@@ -68,6 +68,11 @@ export function FellowScreen({navigation, route: {params}}) {
     showSection('cases');
   }
 
+  function openActivities(type) {
+    setActivityType(type);
+    showSection('activities');
+  }
+
   if (!overview) {
     return (
       <Screen title="Fellow" width="full" onRefresh={query.refetch}>
@@ -76,7 +81,8 @@ export function FellowScreen({navigation, route: {params}}) {
     );
   }
 
-  const {log, today} = overview;
+  const {log, history, today} = overview;
+  const hasOwnList = section === 'cases' || (section === 'activities' && hasActivities(history));
   const actions = (
     <>
       <SummaryPdfButton overview={overview} filter={section === 'cases' ? filter : EMPTY_CASE_FILTER} />
@@ -90,7 +96,7 @@ export function FellowScreen({navigation, route: {params}}) {
       eyebrow={describeStanding(log.fellow, today)}
       width="full"
       actions={actions}
-      isScrollable={section !== 'cases' && section !== 'activities'}
+      isScrollable={!hasOwnList}
       floatingAction={!isWide && <ReviewReportButton overview={overview} />}
       onRefresh={query.refetch}>
       <PillScroller>
@@ -99,16 +105,21 @@ export function FellowScreen({navigation, route: {params}}) {
       {section === 'cases' && <FellowCases overviewQuery={query} filter={filter} onChangeFilter={setFilter} />}
       {section === 'stats' && (
         <QueryContent query={query}>
+          {() => <FellowStats overview={overview} onOpenCases={openCases} onOpenActivities={openActivities} />}
+        </QueryContent>
+      )}
+      {section === 'activities' && (
+        <QueryContent query={query}>
           {() => (
-            <FellowStats
+            <FellowActivities
               overview={overview}
-              onOpenCases={openCases}
-              onOpenActivities={() => showSection('activities')}
+              type={activityType}
+              onChangeType={setActivityType}
+              onRefresh={query.refetch}
             />
           )}
         </QueryContent>
       )}
-      {section === 'activities' && <FellowActivities overviewQuery={query} />}
       {section === 'leave' && <QueryContent query={query}>{() => <FellowLeaves overview={overview} />}</QueryContent>}
       {section === 'signed' && <FellowSignedLogs fellowId={fellowId} />}
     </Screen>

@@ -40,7 +40,7 @@ export function FellowStats({overview: {log, history, requirements, today}, onOp
   const openRequirement = useCallback(
     ({key, role, caseCount, activityCount}) =>
       activityCount > caseCount
-        ? onOpenActivities()
+        ? onOpenActivities(key)
         : onOpenCases({requirementKey: key, ...(role === 'primary' && {role})}),
     [onOpenActivities, onOpenCases],
   );

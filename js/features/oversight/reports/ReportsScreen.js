@@ -14,12 +14,13 @@ import {describeStanding} from '../../../domain/progress/roster';
 import {formatCount, joinDetails} from '../../../domain/text/formatting';
 import {usePermission} from '../../../session/usePermission';
 import {SPACING} from '../../../theme/tokens';
-import {shareCohortReport, shareReviewReport, useStaffExport} from '../staffExports';
+import {useServerExport} from '../../exports/useServerExport';
+import {shareCohortReport, shareReviewReport} from '../staffExports';
 import {useInsightsQuery} from '../useInsightsQuery';
 import {usePeriodPicker} from '../usePeriodPicker';
 
 function CohortReportCard({logs, range}) {
-  const [runExport, isExporting] = useStaffExport();
+  const [runExport, isExporting] = useServerExport();
   return (
     <RowGroup>
       <ListRow
@@ -44,7 +45,7 @@ function CohortReportCard({logs, range}) {
 }
 
 function ReviewRow({log: {fellow, period}, range, today}) {
-  const [runExport, isExporting] = useStaffExport();
+  const [runExport, isExporting] = useServerExport();
   const caseCount = countBothRoles(sumRoleCounts(period.procedureCounts));
   return (
     <ListRow
