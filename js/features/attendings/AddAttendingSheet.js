@@ -2,8 +2,8 @@ import {useWatch} from 'react-hook-form';
 import {Text} from '../../components/content/Text';
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {ChangeSheet} from '../feedback/routing/ChangeSheet';
 import {describeLink} from './changePreviews';
-import {ChangeSheet} from './ChangeSheet';
 import {validateUnlinkedName} from './directoryNames';
 import {NameField} from './NameField';
 

@@ -1,8 +1,8 @@
 import {useWatch} from 'react-hook-form';
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {ChangeSheet} from '../feedback/routing/ChangeSheet';
 import {describeLink} from './changePreviews';
-import {ChangeSheet} from './ChangeSheet';
 import {validateUnlinkedName} from './directoryNames';
 import {NameField} from './NameField';
 

@@ -12,7 +12,7 @@ import {AddAttendingSheet} from './AddAttendingSheet';
 import {AddVariationSheet} from './AddVariationSheet';
 import {ConfirmAdmissionSheet} from './ConfirmAdmissionSheet';
 import {ConfirmationSection} from './ConfirmationSection';
-import {UnlinkedNamesSection, UnroutedSection} from './DirectorTasks';
+import {OperationSection, UnlinkedNamesSection} from './DirectorTasks';
 import {FacultySection} from './FacultySection';
 import {FacultySheet} from './FacultySheet';
 import {LinkNameSheet} from './LinkNameSheet';
@@ -21,6 +21,7 @@ import {RemoveAttendingSheet} from './RemoveAttendingSheet';
 import {RouteRequestSheet} from './RouteRequestSheet';
 import {RoutingSections, useRoutingQueries} from './routing/RoutingSections';
 import {UnlinkNameSheet} from './UnlinkNameSheet';
+import {describeUnroutedReason} from './unroutedReasons';
 
 // One sheet is open at a time, and it can replace itself with `openSheet(name, props)`.
 const SHEETS = {
@@ -60,9 +61,14 @@ export function AttendingsScreen() {
         <Stack>
           {directory.admissions.length > 0 && <ConfirmationSection directory={directory} openSheet={openSheet} />}
           <UnlinkedNamesSection directory={directory} openSheet={openSheet} />
-          {unroutedQuery.items.length > 0 && (
-            <UnroutedSection query={unroutedQuery} today={today} openSheet={openSheet} />
-          )}
+          <OperationSection
+            title="Unrouted requests"
+            query={unroutedQuery}
+            today={today}
+            describeState={describeUnroutedReason}
+            actionLabel="Route"
+            onAction={(request) => openSheet('routeRequest', {request, today})}
+          />
           <RoutingSections queries={routingQueries} today={today} />
         </Stack>
         <FacultySection faculty={directory.faculty} openSheet={openSheet} />

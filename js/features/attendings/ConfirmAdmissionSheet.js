@@ -6,8 +6,8 @@ import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {RowGroup} from '../../components/layout/Card';
 import {OptionRow} from '../../components/sheets/OptionSheet';
 import {formatCount} from '../../domain/text/formatting';
+import {ChangeSheet} from '../feedback/routing/ChangeSheet';
 import {describeAdmission} from './changePreviews';
-import {ChangeSheet} from './ChangeSheet';
 import {validateName} from './directoryNames';
 import {NameField} from './NameField';
 

@@ -1,15 +1,14 @@
 // The sections of Attendings that list the director's open tasks. A coordinator sees them without their buttons.
+import {GroupThumbnail} from '../../components/cases/GroupThumbnail';
 import {Thumbnail} from '../../components/content/Thumbnail';
 import {Button} from '../../components/controls/Button';
 import {RowGroup} from '../../components/layout/Card';
 import {Section} from '../../components/layout/Section';
 import {ListRow} from '../../components/lists/ListRow';
-import {describeOperation} from '../../domain/operations/steps';
 import {formatCount, formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {usePermission} from '../../session/usePermission';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {ExpandableRows} from './ExpandableRows';
-import {describeUnroutedReason} from './unroutedReasons';
 
 /** A row with the director's button, which is named `actionLabel` and the row's title. */
 export function DirectorTaskRow({actionLabel, onAction, leading, ...props}) {
@@ -27,19 +26,23 @@ export function DirectorTaskRow({actionLabel, onAction, leading, ...props}) {
   return <ListRow leading={hasThumbnail && leading} action={action} {...props} />;
 }
 
-export function UnroutedSection({query, today, openSheet}) {
-  const renderRow = (request) => (
+/** The requests or cases of `query`, a useApiPages result. It renders nothing if there are none. */
+export function OperationSection({title, query, today, describeState, actionLabel, onAction}) {
+  if (query.items.length === 0) {
+    return null;
+  }
+  const renderRow = (item) => (
     <DirectorTaskRow
-      key={request.id}
-      leading={<Thumbnail icon="call-split" tone="warning" />}
-      title={request.fellowName}
-      subtitle={`${joinDetails(describeOperation(request.procedure, request.stepKeys), formatRelativeDate(request.surgeryDate, today))}\n${describeUnroutedReason(request)}`}
-      actionLabel="Route"
-      onAction={() => openSheet('routeRequest', {request, today})}
+      key={item.id}
+      leading={<GroupThumbnail group={item.procedure.group} />}
+      title={item.fellowName}
+      subtitle={`${joinDetails(item.procedure.name, formatRelativeDate(item.surgeryDate, today))}\n${describeState(item)}`}
+      actionLabel={actionLabel}
+      onAction={() => onAction(item)}
     />
   );
   return (
-    <Section title="Unrouted requests">
+    <Section title={title}>
       <ExpandableRows
         items={query.items}
         totalCount={query.currentData.pages[0].totalCount}

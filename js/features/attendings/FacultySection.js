@@ -4,7 +4,7 @@ import {Section} from '../../components/layout/Section';
 import {ListRow} from '../../components/lists/ListRow';
 import {normalizeName} from '../../domain/text/attendingNames';
 import {formatCount, joinDetails} from '../../domain/text/formatting';
-import {FACULTY_STATUS_LABELS} from './FacultyPicker';
+import {FACULTY_STATUS_LABELS} from '../feedback/routing/FacultyPicker';
 
 function describeMember(member) {
   const otherSpellings = member.variations

@@ -1,8 +1,8 @@
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {usePermission} from '../../session/usePermission';
+import {ChangeSheet} from '../feedback/routing/ChangeSheet';
 import {useEditForm} from '../program/useEditForm';
 import {describeLink} from './changePreviews';
-import {ChangeSheet} from './ChangeSheet';
 import {findNameOwner, validateUnlinkedName} from './directoryNames';
 import {NameField} from './NameField';
 

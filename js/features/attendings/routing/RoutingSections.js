@@ -1,15 +1,12 @@
 import {useState} from 'react';
 import {combineQueries} from '../../../api/combineQueries';
 import {useApiPages} from '../../../api/hooks';
-import {GroupThumbnail} from '../../../components/cases/GroupThumbnail';
-import {Section} from '../../../components/layout/Section';
 import {QueryContent} from '../../../components/status/QueryContent';
 import {SkeletonRows} from '../../../components/status/Skeleton';
 import {describeDelivery} from '../../../domain/feedback/requests';
-import {formatRelativeDate, joinDetails} from '../../../domain/text/formatting';
+import {joinDetails} from '../../../domain/text/formatting';
 import {RecipientSheet} from '../../feedback/routing/RecipientSheet';
-import {DirectorTaskRow} from '../DirectorTasks';
-import {ExpandableRows} from '../ExpandableRows';
+import {OperationSection} from '../DirectorTasks';
 import {describeAssignment, ReassignCaseSheet} from './ReassignCaseSheet';
 
 /** Returns the lists of RoutingSections, and their combined query as `all`. */
@@ -21,33 +18,6 @@ export function useRoutingQueries() {
 }
 
 const describeRecipient = (request) => joinDetails(request.attendingName, describeDelivery(request));
-
-function OperationSection({title, query, today, describeState, actionLabel, onAction}) {
-  if (query.items.length === 0) {
-    return null;
-  }
-  const renderRow = (item) => (
-    <DirectorTaskRow
-      key={item.id}
-      leading={<GroupThumbnail group={item.procedure.group} />}
-      title={item.fellowName}
-      subtitle={`${joinDetails(item.procedure.name, formatRelativeDate(item.surgeryDate, today))}\n${describeState(item)}`}
-      actionLabel={actionLabel}
-      onAction={() => onAction(item)}
-    />
-  );
-  const {totalCount} = query.currentData.pages[0];
-  return (
-    <Section title={title}>
-      <ExpandableRows
-        items={query.items}
-        totalCount={totalCount}
-        renderRow={renderRow}
-        onLoadMore={query.loadNextPage}
-      />
-    </Section>
-  );
-}
 
 /** The requests that wait for an answer, and the cases that do not follow their typed attending name. */
 export function RoutingSections({queries, today}) {

@@ -1,5 +1,5 @@
-import {FormSheet} from '../../components/sheets/FormSheet';
-import {Banner} from '../../components/status/Banner';
+import {FormSheet} from '../../../components/sheets/FormSheet';
+import {Banner} from '../../../components/status/Banner';
 
 /** A FormSheet that keeps the `preview` of a change visible above its submit button. */
 export function ChangeSheet({form, preview, ...props}) {
