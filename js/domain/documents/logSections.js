@@ -19,7 +19,7 @@ const ROLE_NOTE =
 export const ROLE_COLUMNS = listNumericColumns('Primary', 'Assisting', 'Total');
 export const listRoleCells = (counts) => [counts.primary, counts.assisting, countBothRoles(counts)];
 
-export function renderProcedureTable(joinedCases) {
+export function renderProcedureTable(joinedCases, {followsTitle} = {}) {
   const rows = countByProcedure(joinedCases);
   return renderTable({
     columns: [{label: 'Procedure'}, {label: 'CPT'}, ...ROLE_COLUMNS],
@@ -27,11 +27,12 @@ export function renderProcedureTable(joinedCases) {
     totalRow: ['Total', '', ...listRoleCells(sumRoleCounts(rows))],
     emptyMessage: NO_CASES_MESSAGE,
     isDense: true,
+    followsTitle,
   });
 }
 
-export const renderCaseCountSections = (joinedCases) => [
-  renderSection('Procedures by role', [renderProcedureTable(joinedCases), renderNote(ROLE_NOTE)]),
+export const renderCaseCountSections = (joinedCases, options) => [
+  renderSection('Procedures by role', [renderProcedureTable(joinedCases, options), renderNote(ROLE_NOTE)]),
   joinedCases.length > 0 && renderSection('Locations', renderRoleTable('Location', countByLocation(joinedCases))),
 ];
 

@@ -44,8 +44,7 @@ function renderProgress({summary, requirements}, fellowship, endDate) {
       {label: 'Category'},
       {label: 'Role'},
       {label: 'Progress'},
-      ...listNumericColumns('Count', 'Minimum'),
-      {label: 'Met'},
+      ...listNumericColumns('Count', 'Minimum', 'Met'),
     ],
     rows: computeFigures(summary, requirements, fellowship, endDate).requirements.map((progress) => [
       progress.label,
@@ -61,7 +60,8 @@ function renderProgress({summary, requirements}, fellowship, endDate) {
   });
   return renderSection('Requirement progress', [
     table,
-    renderNote(`Counts cover the whole log through ${formatLongDate(endDate)}. The minimums are the program’s.`),
+    renderNote(`Counts cover the whole log through ${formatLongDate(endDate)}.`),
+    fellowship.requirementsConfirmed && renderNote('The minimums are the program’s.'),
     renderStarterNotice(fellowship.requirementsConfirmed),
   ]);
 }
@@ -97,7 +97,7 @@ export function buildSummaryDocument({fellowName, fellowship, today, range, reco
       PAGED_LIST_STYLE,
       renderHeadline(selection ? {...records, activities: []} : records, fellowship, today),
       renderNote('PPV: pars plana vitrectomy. SB: scleral buckle. A combined operation counts once in each.'),
-      renderCaseCountSections(cases),
+      renderCaseCountSections(cases, {followsTitle: true}),
       progress && renderProgress(progress, fellowship, period.endDate),
       selection
         ? renderSignedSection('Selection', renderSelectionNote(selection, cases.length))

@@ -39,6 +39,7 @@ function renderFellowTotals({fellows, cases}) {
     rows: fellows.map(listCells),
     totalRow: listCells({name: 'Total', ...cases}),
     emptyMessage: 'No fellow was in training during this period.',
+    followsTitle: true,
   });
 }
 

@@ -22,3 +22,8 @@ test('a progress table holds only as many long names as fit without breaking a w
   const logs = Array.from('ABCDE', (name) => buildFellowLog(`${name} Venkataraghavan`));
   expect(removeTags(buildCohortHtml({logs}))).toContain('2 of 2 Requirement Minimum E Venkataraghavan Vitrectomy');
 });
+
+test('the first page holds only the 22 fellows who fit below the title', () => {
+  const logs = Array.from('ABCDEFGHIJKLMNOPQRSTUVW', (name) => buildFellowLog(name));
+  expect(removeTags(buildCohortHtml({logs}))).toContain('continued Fellow Primary Assisting Total Primary share W ');
+});

@@ -2,19 +2,20 @@
 import {html} from './html';
 
 // In points. A page has 705, of which the heading, a table's header and the disclaimer need the rest.
-const MAX_CONTENT_HEIGHT = 590;
+const CONTENT_HEIGHT = 590;
+const TITLE_PAGE_CONTENT_HEIGHT = 450;
 
 /** Makes renderSection continue on a new page. */
 export const PAGE_BREAK = html``;
 
-function splitIntoPages(items, getHeight, maxHeight) {
+function splitIntoPages(items, getHeight, getPageHeight) {
   const pages = [];
   let remainingHeight = 0;
   for (const item of items) {
     const height = getHeight(item);
     if (height > remainingHeight) {
+      remainingHeight = getPageHeight(pages.length);
       pages.push([]);
-      remainingHeight = maxHeight;
     }
     pages.at(-1).push(item);
     remainingHeight -= height;
@@ -25,8 +26,11 @@ function splitIntoPages(items, getHeight, maxHeight) {
 /**
  * Returns the content of a section: `renderPage(pageItems, isLast)` for each page of `items`, between page breaks.
  * `getHeight(item)` and `footerHeight`, the space to leave below a page's items, are in points.
+ * A section that `followsTitle` starts with fewer items, so that it does not leave the title alone on the first page.
  */
-export function renderPages(items, {getHeight, footerHeight = 0, renderPage}) {
-  const pages = splitIntoPages(items, getHeight, MAX_CONTENT_HEIGHT - footerHeight);
+export function renderPages(items, {getHeight, footerHeight = 0, followsTitle = false, renderPage}) {
+  const getPageHeight = (index) =>
+    (followsTitle && index === 0 ? TITLE_PAGE_CONTENT_HEIGHT : CONTENT_HEIGHT) - footerHeight;
+  const pages = splitIntoPages(items, getHeight, getPageHeight);
   return pages.map((pageItems, index) => [index > 0 && PAGE_BREAK, renderPage(pageItems, index === pages.length - 1)]);
 }

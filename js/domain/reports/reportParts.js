@@ -109,7 +109,7 @@ export const renderRequirementName = ({label, body, role}) =>
 export const listNumericColumns = (...labels) => labels.map((label) => ({label, isNumeric: true}));
 
 /** `columns` are `{label, isNumeric?}`. A cell is text, a number or markup. */
-export function renderTable({columns, rows, totalRow, emptyMessage, isDense = false}) {
+export function renderTable({columns, rows, totalRow, emptyMessage, isDense = false, followsTitle}) {
   if (rows.length === 0) {
     return renderNote(emptyMessage);
   }
@@ -142,6 +142,7 @@ export function renderTable({columns, rows, totalRow, emptyMessage, isDense = fa
   return renderPages(rows, {
     getHeight: (cells) => estimateRowHeight(cells, isDense ? DENSE_ROW_SIZES : ROW_SIZES),
     footerHeight: TABLE_FOOTER_HEIGHT,
+    followsTitle,
     renderPage: renderRows,
   });
 }

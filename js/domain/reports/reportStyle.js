@@ -148,6 +148,8 @@ export const REPORT_STYLE = html`<style>
   .matrix td {
     padding: 1.25pt 4pt;
     font-size: 8.5pt;
+  }
+  .matrix th {
     vertical-align: bottom;
   }
   .matrix th.numeric {
