@@ -43,6 +43,7 @@ test('Case feedback with groups that have no answer', async ({openApp}) => {
   await captureScrolled(askButton, 'case-feedback-unrated');
   await askButton.click();
   await captureWithText(page, 'Ask about which case?', 'case-feedback-ask');
+  await expect(page.getByText('Ask about which case?')).toBeVisible();
 });
 
 test('Case feedback without answers', async ({openApp}) => {
@@ -56,7 +57,7 @@ test('Case feedback without answers', async ({openApp}) => {
   const page = await requestFeedbackAsNoor(openApp, {attendingName: 'Dr. Maximiliana Featherstonehaugh-Villanueva'});
   await captureScrolledToText(page, 'Feedback', 'case-feedback-unrouted');
   await page.goto('feedback');
-  await captureWithText(page, 'no feedback yet', 'case-feedback-unanswered');
+  await captureWithText(page, 'No feedback yet', 'case-feedback-unanswered');
   await chooseOption(page, 'Answers');
   await captureWithText(page, 'No answers yet', 'case-feedback-no-results');
 });

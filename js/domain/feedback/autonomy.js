@@ -27,9 +27,14 @@ export function groupRatings(ratings) {
   ).sort((first, second) => second.ratings.length - first.ratings.length);
 }
 
-/** "12 answers · Latest: Supervision only". `ratings` are oldest first. */
-export const describeRatings = (ratings) =>
-  joinDetails(formatCount(ratings.length, 'answer'), `Latest: ${ZWISCH_LEVEL_LABELS[ratings.at(-1).zwischLevel]}`);
+/** `ratings` are oldest first. */
+export const listRatingDetails = (ratings) => [
+  formatCount(ratings.length, 'answer'),
+  `Latest: ${ZWISCH_LEVEL_LABELS[ratings.at(-1).zwischLevel]}`,
+];
+
+/** "12 answers · Latest: Supervision only". */
+export const describeRatings = (ratings) => joinDetails(...listRatingDetails(ratings));
 
 /** Each of `answers` is one answer, or `count` answers that the server grouped. */
 export const countAnswers = (answers) => sumBy(answers, ({count = 1}) => count);

@@ -2,11 +2,10 @@
 import {Divider} from 'react-native-paper';
 import {Text} from '../../components/content/Text';
 import {Button} from '../../components/controls/Button';
-import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
+import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Stack} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
-import {Banner} from '../../components/status/Banner';
 import {EmptyState} from '../../components/status/EmptyState';
 import {formatCount} from '../../domain/text/formatting';
 import {SettingsButton} from './SettingsButton';
@@ -14,21 +13,20 @@ import {SettingsButton} from './SettingsButton';
 /** Precedes the fields of a new account. `onEnrolled` receives the attending's EmailSettings. */
 export function EmailRequestsOffer({email, code, onEnrolled}) {
   const postEnrollment = useApiMutation('POST', '/email-attendings', {isAnonymous: true});
-  const {submitForm, submitError, isSubmitting} = useSubmitForm({
-    defaultValues: {},
-    onSubmit: async () => onEnrolled(await postEnrollment({body: {email, code}})),
-  });
+  // The invitation remounts its fields when a tablet rotates, so a failure is a toast and not local state.
+  const [enrollAttending, isEnrolling] = useAsyncAction(async () =>
+    onEnrolled(await postEnrollment({body: {email, code}})),
+  );
   return (
     <>
       <Stack gap="sm">
-        {submitError && <Banner tone="error" message={submitError.message} />}
-        <Button label="Email me requests" icon="email-fast-outline" isLoading={isSubmitting} onPress={submitForm} />
+        <Button label="Email me requests" icon="email-fast-outline" isLoading={isEnrolling} onPress={enrollAttending} />
         <Text variant="caption" color="textMuted" align="center">
           No password or app. Answer from each email, and stop any time.
         </Text>
       </Stack>
       <Divider bold />
-      <Text weight="semibold">Or create an account to see your cases too</Text>
+      <Text weight="semibold">Or create an account to see your cases</Text>
     </>
   );
 }

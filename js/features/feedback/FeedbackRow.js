@@ -5,24 +5,25 @@ import {Avatar} from '../../components/content/Thumbnail';
 import {Touchable} from '../../components/controls/Touchable';
 import {Row, Stack} from '../../components/layout/Layout';
 import {describeRequestedOperation} from '../../domain/feedback/requests';
-import {joinDetails} from '../../domain/text/formatting';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {FeedbackContent} from './FeedbackContent';
 
 /**
- * A request in a list, under the name of the other person. `detail` extends the line that describes the case.
+ * A request in a list, under the name of the other person. `detail` is a second line about the case.
  * In the wide layout, a row that `isFullWidth` has the note and the answer in a second column.
  */
 export function FeedbackRow({request, personName, detail, badge, isFullWidth = false, onPress}) {
   const hasColumns = useIsWideLayout() && isFullWidth;
+  const hasAvatar = !useIsNarrowLayout();
   const Container = onPress ? Touchable : View;
   const content = <FeedbackContent request={request} />;
   return (
     <Container onPress={onPress} style={[styles.row, hasColumns && styles.centered]}>
-      <Avatar name={personName} />
+      {hasAvatar && <Avatar name={personName} />}
       <Stack fill gap="sm">
-        <Stack gap="none">
+        <Stack gap={badge ? 'xs' : 'none'}>
           <Row wrap spread gap="xs">
             <Text weight="semibold" style={styles.name}>
               {personName}
@@ -30,7 +31,7 @@ export function FeedbackRow({request, personName, detail, badge, isFullWidth = f
             {badge}
           </Row>
           <Text variant="caption" color="textMuted">
-            {joinDetails(describeRequestedOperation(request), detail)}
+            {[describeRequestedOperation(request), detail].filter(Boolean).join('\n')}
           </Text>
         </Stack>
         {!hasColumns && content}

@@ -29,14 +29,17 @@ function LevelTile({level, isSelected, onPress}) {
         <LevelBars level={level} />
       </Row>
       <Stack fill gap="none">
-        <Text weight="semibold" color={isSelected ? 'primary' : 'text'}>
-          {ZWISCH_LEVEL_LABELS[level]}
-        </Text>
+        {/* The icon is beside the title, so that choosing a level does not wrap its description. */}
+        <Row>
+          <Text weight="semibold" color={isSelected ? 'primary' : 'text'} style={styles.title}>
+            {ZWISCH_LEVEL_LABELS[level]}
+          </Text>
+          {isSelected && <Icon name="check-circle" size={20} />}
+        </Row>
         <Text variant="caption" color="textMuted">
           {LEVEL_DESCRIPTIONS[level]}
         </Text>
       </Stack>
-      {isSelected && <Icon name="check-circle" />}
     </Touchable>
   );
 }
@@ -66,5 +69,6 @@ const useStyles = createStyleHook(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  title: {flex: 1},
   selected: {borderColor: colors.brand, backgroundColor: colors.selectedBackground},
 }));

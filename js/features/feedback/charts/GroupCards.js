@@ -4,16 +4,19 @@ import {Icon} from '../../../components/content/Icon';
 import {Text} from '../../../components/content/Text';
 import {Card} from '../../../components/layout/Card';
 import {Row, Stack} from '../../../components/layout/Layout';
-import {describeRatings, groupRatings} from '../../../domain/feedback/autonomy';
+import {describeRatings, groupRatings, listRatingDetails} from '../../../domain/feedback/autonomy';
 import {GROUP_LABELS} from '../../../domain/operations/groups';
+import {joinDetails} from '../../../domain/text/formatting';
 import {ZWISCH_LEVEL_LABELS} from '../../../domain/text/labels';
+import {useIsNarrowLayout} from '../../../theme/layout';
 import {SPACING} from '../../../theme/tokens';
 import {RatingPlot} from './RatingPlot';
 
 const MAX_SPOKEN_RATINGS = 12;
 
-/** A card headed by a procedure group's drawing, its name and `subtitle`. Other props go to Card. */
-export function GroupCard({group, subtitle, trailing, children, ...props}) {
+/** A card headed by a procedure group's drawing, its name and `details`. Other props go to Card. */
+export function GroupCard({group, details, trailing, children, ...props}) {
+  const subtitle = useIsNarrowLayout() ? details.join('\n') : joinDetails(...details);
   return (
     <Card {...props} style={[styles.card, children && styles.cardWithPlot]}>
       <Row gap="md">
@@ -47,7 +50,7 @@ export function RatedGroupCards({ratings, onSelectGroup}) {
         <GroupCard
           key={series.group}
           group={series.group}
-          subtitle={describeRatings(series.ratings)}
+          details={listRatingDetails(series.ratings)}
           trailing={<Icon name="chevron-right" color="textMuted" />}
           label={describePlot(series)}
           onPress={() => onSelectGroup(series.group)}>

@@ -68,7 +68,7 @@ test('Ask on a group without feedback requests it for the chosen case', async ()
 
 test('with feedback off, a group without feedback has no Ask button', async () => {
   await renderFeedback({account: buildAccount('fellow', {program: {feedbackEnabled: false}})});
-  expect(screen.getByText('1 case, no feedback yet')).toBeOnTheScreen();
+  expect(screen.getByText('1 case · No feedback yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^Ask/})).toBeNull();
 });
 

@@ -22,6 +22,7 @@ import {RatedGroupCards} from '../charts/GroupCards';
 import {LevelDistribution} from '../charts/LevelDistribution';
 import {DeliveryBadge, WaitingBadge} from '../FeedbackContent';
 import {FeedbackRow} from '../FeedbackRow';
+import {CaseChoiceSheet} from './CaseChoiceSheet';
 import {selectActiveRequests, selectAnswers, selectOpenRequests} from './feedbackSelectors';
 import {UnratedGroupCards} from './UnratedGroupCards';
 
@@ -63,14 +64,23 @@ function EmptyView(props) {
 }
 
 export function GroupsView({onSelectGroup}) {
+  const listProps = useListProps();
+  const requests = useSelector(selectActiveRequests);
   const answers = useSelector(selectAnswers);
+  // The summary remounts when a tablet rotates, so its sheet is outside it.
+  const [offeredCases, setOfferedCases] = useState(null);
   const summary = (
     <>
       {answers.length > 0 && <RatedGroupCards ratings={answers.map(buildRating)} onSelectGroup={onSelectGroup} />}
-      <UnratedGroupCards />
+      <UnratedGroupCards onAsk={setOfferedCases} />
     </>
   );
-  return <SummarizedDayList {...useListProps()} summary={summary} items={useSelector(selectActiveRequests)} />;
+  return (
+    <>
+      <SummarizedDayList {...listProps} summary={summary} items={requests} />
+      {offeredCases && <CaseChoiceSheet cases={offeredCases} onDismiss={() => setOfferedCases(null)} />}
+    </>
+  );
 }
 
 /** Filters `items` by `getKey`. `chosenKey` stops applying when no item has it any more. */

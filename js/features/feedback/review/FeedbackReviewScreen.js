@@ -28,10 +28,16 @@ const shareFeedbackCsv =
   };
 
 function ReviewRow({request, onRoute}) {
-  const rowProps = isOpen(request)
-    ? {detail: request.attendingName, badge: <DeliveryBadge request={request} />, onPress: () => onRoute(request)}
-    : {detail: request.attendingName ?? DELETED_AUTHOR_NAME};
-  return <FeedbackRow request={request} personName={request.fellowName} {...rowProps} />;
+  const attendingName = request.attendingName ?? (isOpen(request) ? null : DELETED_AUTHOR_NAME);
+  const routingProps = isOpen(request) && {badge: <DeliveryBadge request={request} />, onPress: () => onRoute(request)};
+  return (
+    <FeedbackRow
+      request={request}
+      personName={request.fellowName}
+      detail={attendingName && `Attending: ${attendingName}`}
+      {...routingProps}
+    />
+  );
 }
 
 function NoFeedback({hasFilter, onClearFilters}) {
@@ -54,7 +60,9 @@ function NoFeedback({hasFilter, onClearFilters}) {
 
 export function FeedbackReviewScreen() {
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  // The summary remounts when a tablet rotates, so its state is here.
   const [isSummaryExpanded, setIsSummaryExpanded] = useState(false);
+  const [plottedFellowId, setPlottedFellowId] = useState(null);
   const [routedRequest, setRoutedRequest] = useState(null);
   const dateQuery = useApiQuery('/oversight/date');
   const fellowsQuery = useApiQuery('/feedback/review/fellows');
@@ -71,7 +79,13 @@ export function FeedbackReviewScreen() {
       <FeedbackSwitch />
       <ReviewSummary summary={summary} isExpanded={isSummaryExpanded} onChangeExpanded={setIsSummaryExpanded}>
         {summary.ratedFellows.length > 0 && (
-          <FellowAutonomy fellows={summary.ratedFellows} filter={filter} onChangeFilter={updateFilter} />
+          <FellowAutonomy
+            fellows={summary.ratedFellows}
+            chosenId={plottedFellowId}
+            filter={filter}
+            onChoose={setPlottedFellowId}
+            onChangeFilter={updateFilter}
+          />
         )}
       </ReviewSummary>
     </>

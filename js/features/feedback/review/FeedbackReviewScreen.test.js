@@ -48,6 +48,7 @@ const expandBreakdown = () => pressButton('By level and attending');
 
 test.each([
   ['the share of a level', '75% · 3 answers'],
+  ['whose answers the levels count', '2 fellows · 4 answers'],
   ['an attending’s response rate', '66% · 4 of 6'],
 ])('the review shows %s', async (_description, expectedText) => {
   await renderReview();
@@ -57,7 +58,7 @@ test.each([
 
 test('an answer is listed with its attending’s full name and its comment', async () => {
   await renderReview();
-  expect(screen.getByText('PPV + ERM peel · Primary · Luis Muñoz')).toBeOnTheScreen();
+  expect(screen.getByText('PPV + ERM peel · Primary Attending: Luis Muñoz')).toBeOnTheScreen();
   expect(screen.getByText('Controlled peel.')).toBeOnTheScreen();
 });
 
@@ -81,6 +82,23 @@ test('a group’s plot filters the list by its fellow and group', async () => {
   await screen.findByLabelText(/^Macula/);
   await pressButton(/^Macula/);
   expect(server.listRequests('GET /feedback/review').at(-1).query).toEqual({fellowId: 'maya', group: 'macula'});
+});
+
+test('a phone names every active filter', async () => {
+  await renderReview();
+  await pressButton('Fellow filter: All');
+  await chooseOption('Maya Raman');
+  await pressButton('Dates filter: All');
+  await chooseOption('Last academic year');
+  expect(screen.getByText('Maya Raman · Last academic year')).toBeOnTheScreen();
+});
+
+test('Clear removes the filter', async () => {
+  await renderReview();
+  await pressButton('Fellow filter: All');
+  await chooseOption('Maya Raman');
+  await pressButton('Clear');
+  expect(screen.getByRole('button', {name: 'Fellow filter: All'})).toBeOnTheScreen();
 });
 
 test('Waiting includes the unrouted requests', async () => {

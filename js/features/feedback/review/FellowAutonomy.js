@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useApiQuery} from '../../../api/hooks';
 import {Pill, PillScroller} from '../../../components/controls/Pill';
 import {Section} from '../../../components/layout/Section';
@@ -17,8 +16,7 @@ function FellowRatings({filter, onSelectGroup}) {
 }
 
 /** The ratings that match `filter`, for one of `fellows` at a time, because fellows are at different stages. */
-export function FellowAutonomy({fellows, filter, onChangeFilter}) {
-  const [chosenId, setChosenId] = useState(null);
+export function FellowAutonomy({fellows, chosenId, filter, onChoose, onChangeFilter}) {
   const fellow = fellows.find(({id}) => id === chosenId) ?? fellows[0];
   return (
     <Section title={`Autonomy: ${fellow.name}`}>
@@ -29,7 +27,7 @@ export function FellowAutonomy({fellows, filter, onChangeFilter}) {
               key={id}
               label={joinDetails(name, formatNumber(answerCount))}
               isSelected={id === fellow.id}
-              onPress={() => setChosenId(id)}
+              onPress={() => onChoose(id)}
             />
           ))}
         </PillScroller>

@@ -57,14 +57,16 @@ function Totals({summary: {levelCounts, responseCounts, unroutedCount}}) {
 
 /** The figures of a GET /feedback/review/summary response. `children` follow the totals. */
 export function ReviewSummary({summary, isExpanded, onChangeExpanded, children}) {
-  const {levelCounts, responseCounts} = summary;
+  const {levelCounts, responseCounts, ratedFellows} = summary;
   return (
     <>
       <Totals summary={summary} />
       {children}
       {levelCounts.length + responseCounts.length > 0 && (
         <Breakdown title="By level and attending" isExpanded={isExpanded} onChangeExpanded={onChangeExpanded}>
-          {levelCounts.length > 0 && <LevelDistribution answers={levelCounts} />}
+          {levelCounts.length > 0 && (
+            <LevelDistribution answers={levelCounts} scope={formatCount(ratedFellows.length, 'fellow')} />
+          )}
           {responseCounts.length > 0 && <ResponseRates responseCounts={responseCounts} />}
         </Breakdown>
       )}

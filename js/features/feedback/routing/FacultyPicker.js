@@ -1,3 +1,4 @@
+import {Icon} from '../../../components/content/Icon';
 import {Avatar} from '../../../components/content/Thumbnail';
 import {Field} from '../../../components/forms/Field';
 import {RowGroup} from '../../../components/layout/Card';
@@ -20,6 +21,9 @@ export function FacultyPicker({label, faculty, suggestedIds, value, onChange}) {
             title={member.name}
             subtitle={joinDetails(suggested.includes(member) && 'Suggested', FACULTY_STATUS_LABELS[member.status])}
             isSelected={member.id === value}
+            trailing={
+              member.id === value ? <Icon name="check-circle" /> : <Icon name="circle-outline" color="textMuted" />
+            }
             onPress={() => onChange(member.id)}
           />
         ))}
