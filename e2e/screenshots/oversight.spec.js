@@ -55,6 +55,10 @@ test('a fellow’s log', async ({openApp}) => {
   await captureWithText(page, 'Total cases', 'fellow-stats');
   await chooseOption(page, 'Activities');
   await captureWithText(page, 'Publications', 'fellow-activities');
+  await chooseOption(page, 'Stats');
+  await pressButton(page, /^Lasers .*, Activities/);
+  await captureWithText(page, /^\d+ lasers?$/, 'fellow-activities-filtered');
+  await captureSheet(page, 'Share PDF', 'fellow-share-pdf');
   await captureQueryStates(page, 'fellow', new URL(page.url()).pathname.replace('/app', '/oversight'));
 });
 

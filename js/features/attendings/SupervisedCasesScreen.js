@@ -5,6 +5,7 @@ import {useApiPages, useApiQuery} from '../../api/hooks';
 import {buildStaffCaseColumns} from '../../components/cases/caseColumns';
 import {CaseRow} from '../../components/cases/CaseRow';
 import {LevelBars} from '../../components/charts/LevelBars';
+import {Icon} from '../../components/content/Icon';
 import {Text} from '../../components/content/Text';
 import {FilterPill} from '../../components/controls/FilterPill';
 import {useOpenScreen} from '../../components/hooks/useOpenScreen';
@@ -17,14 +18,24 @@ import {sumBy} from '../../domain/collections';
 import {formatCount, formatNumber, joinDetails} from '../../domain/text/formatting';
 import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {selectToday} from '../../state/deviceSlice';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {WaitingBadge} from '../feedback/FeedbackContent';
 import {AwaitingConfirmation, isAwaitingConfirmation} from '../feedback/inbox/AwaitingConfirmation';
 
+function WaitingIcon() {
+  return (
+    <Row accessible role="img" aria-label="Waiting">
+      <Icon name="clock-outline" color="warning" />
+    </Row>
+  );
+}
+
 function FeedbackIndicator({record}) {
+  const WaitingIndicator = useIsNarrowLayout() ? WaitingIcon : WaitingBadge;
   if (record.zwischLevel) {
     return <LevelBars level={record.zwischLevel} />;
   }
-  return record.requestId && <WaitingBadge />;
+  return record.requestId && <WaitingIndicator />;
 }
 
 const COLUMNS = [

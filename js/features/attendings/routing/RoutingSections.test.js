@@ -36,7 +36,7 @@ test('a request can be moved only to another attending who can answer', async ()
 test('a returned case can be assigned to an attending without an account', async () => {
   const {server} = await renderAttendings();
   await pressButton('Assign Maya Raman');
-  await chooseOption('Pat Lee');
+  await chooseOption('Pat Lee, No account');
   await pressButton('Assign case');
   expect(server.listRequests('PUT /reassigned-cases/case-1')).toMatchObject([{body: {memberId: 'lee'}}]);
 });

@@ -13,9 +13,10 @@ import {ComparedCurveCard} from './ComparedCurveCard';
 const LARGEST_GAP_COUNT = 3;
 
 function GapsCard({figures: {surgicalGaps, minorGaps}, fellowship}) {
+  const shownGaps = [...surgicalGaps, ...minorGaps].slice(0, LARGEST_GAP_COUNT);
   return (
     <Card title={surgicalGaps.length > 0 ? 'Largest gaps' : 'No surgical gap'} style={styles.gapsCard}>
-      {surgicalGaps.slice(0, LARGEST_GAP_COUNT).map((progress) => (
+      {shownGaps.map((progress) => (
         <RequirementBar key={progress.key} progress={progress} fellowship={fellowship} />
       ))}
       {minorGaps.length > 0 && (

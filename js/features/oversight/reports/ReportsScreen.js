@@ -13,6 +13,7 @@ import {countBothRoles, sumRoleCounts} from '../../../domain/progress/logSummary
 import {describeStanding} from '../../../domain/progress/roster';
 import {formatCount, joinDetails} from '../../../domain/text/formatting';
 import {usePermission} from '../../../session/usePermission';
+import {useIsNarrowLayout} from '../../../theme/layout';
 import {SPACING} from '../../../theme/tokens';
 import {useServerExport} from '../../exports/useServerExport';
 import {shareCohortReport, shareReviewReport} from '../staffExports';
@@ -46,10 +47,11 @@ function CohortReportCard({logs, range}) {
 
 function ReviewRow({log: {fellow, period}, range, today}) {
   const [runExport, isExporting] = useServerExport();
+  const hasAvatar = !useIsNarrowLayout();
   const caseCount = countBothRoles(sumRoleCounts(period.procedureCounts));
   return (
     <ListRow
-      leading={<Avatar name={fellow.name} />}
+      leading={hasAvatar && <Avatar name={fellow.name} />}
       title={fellow.name}
       subtitle={joinDetails(describeStanding(fellow, today), formatCount(caseCount, 'case'))}
       action={

@@ -8,9 +8,22 @@ import {RowGroup} from '../../../components/layout/Card';
 import {Section} from '../../../components/layout/Section';
 import {EmptyState} from '../../../components/status/EmptyState';
 import {formatRelativeDate, joinDetails} from '../../../domain/text/formatting';
+import {CASE_ROLE_LABELS} from '../../../domain/text/labels';
 import {describeSurgeons} from '../../../domain/text/surgeonNames';
 import {selectAttendings, selectProgram} from '../../../sync/accountSelectors';
+import {useIsNarrowLayout} from '../../../theme/layout';
 import {CaseSheet} from '../CaseSheet';
+
+/** A narrow row has no room for a badge, so its role is in the subtitle. */
+function LatestCaseRow({record, surgeons, today, onPress}) {
+  const date = formatRelativeDate(record.surgeryDate, today);
+  const detailProps = useIsNarrowLayout()
+    ? {subtitle: `${surgeons}\n${joinDetails(CASE_ROLE_LABELS[record.role], date)}`, trailing: null}
+    : {subtitle: joinDetails(surgeons, date), trailing: <RoleBadge role={record.role} />};
+  return (
+    <CaseRow record={record} procedure={record.procedure} subtitleLineCount={3} onPress={onPress} {...detailProps} />
+  );
+}
 
 export function LatestCases({cases, fellowNames, today}) {
   const attendings = useSelector((state) => selectAttendings(state, selectProgram(state)?.id));
@@ -27,13 +40,11 @@ export function LatestCases({cases, fellowNames, today}) {
     <Section title="Latest cases">
       <RowGroup>
         {cases.map((record, index) => (
-          <CaseRow
+          <LatestCaseRow
             key={record.id}
             record={record}
-            procedure={record.procedure}
-            subtitle={joinDetails(surgeons[index], formatRelativeDate(record.surgeryDate, today))}
-            subtitleLineCount={2}
-            trailing={<RoleBadge role={record.role} />}
+            surgeons={surgeons[index]}
+            today={today}
             onPress={() => setOpenCase(record)}
           />
         ))}

@@ -9,6 +9,7 @@ import {Section} from '../../../components/layout/Section';
 import {ListRow} from '../../../components/lists/ListRow';
 import {formatCount} from '../../../domain/text/formatting';
 import {usePermission} from '../../../session/usePermission';
+import {useIsNarrowLayout} from '../../../theme/layout';
 import {useIsWideLayout} from '../../../theme/theme';
 
 const MAX_QUOTED_NAME_COUNT = 2;
@@ -21,10 +22,11 @@ function describeUnroutedNames(names) {
 }
 
 function UnroutedRequestsCard({requestCount, names, onPress}) {
+  const hasIcon = !useIsNarrowLayout();
   return (
     <Card onPress={onPress} style={styles.card}>
       <GradientBackground />
-      <Icon name="call-split" size={26} color="onGradient" />
+      {hasIcon && <Icon name="call-split" color="onGradient" />}
       <Stack fill gap="none">
         <Text weight="semibold" color="onGradient">
           {formatCount(requestCount, 'request needs', 'requests need')} an attending
