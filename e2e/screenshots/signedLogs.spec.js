@@ -63,6 +63,8 @@ test('a request', async ({openApp}) => {
 test('a review', async ({server, openApp}) => {
   const page = await openWaitingReview(openApp);
   await captureScreen(page, 'signed-review');
+  await chooseOption(page, 'Activities');
+  await captureScreen(page, 'signed-review-activities');
   await chooseOption(page, 'Cases');
   await captureScreen(page, 'signed-review-cases');
   await pressButton(page, 'Sign');

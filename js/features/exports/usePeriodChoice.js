@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {PillGroup} from '../../components/controls/Pill';
 import {DateField} from '../../components/forms/DateField';
 import {Field} from '../../components/forms/Field';
+import {Columns} from '../../components/layout/Layout';
 import {ALL_DATES, isSameRange, validateRange} from '../../domain/calendar/dateRanges';
 import {listPeriodPresets} from '../../domain/documents/periods';
 
@@ -61,8 +62,12 @@ export function usePeriodChoice(fellowships, today, initial = ALL_DATES) {
           onChange={choosePeriod}
         />
       </Field>
-      {!preset && <DateField label="From" {...getDateProps('from')} />}
-      {!preset && <DateField label="To" {...getDateProps('to')} />}
+      {!preset && (
+        <Columns>
+          <DateField label="From" {...getDateProps('from')} />
+          <DateField label="To" {...getDateProps('to')} />
+        </Columns>
+      )}
     </>
   );
   return {fellowship, range, isValid: !errors.from && !errors.to, periodFields};

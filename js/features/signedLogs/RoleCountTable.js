@@ -1,3 +1,4 @@
+import {Stack} from '../../components/layout/Layout';
 import {CountTable} from '../../components/tables/CountTable';
 
 const COLUMN_LABELS = ['Primary', 'Assisting'];
@@ -10,4 +11,13 @@ export function RoleCountTable({title, rows}) {
     counts: [primary, assisting],
   }));
   return <CountTable title={title} columnLabels={COLUMN_LABELS} rows={countRows} />;
+}
+
+/** It takes keyboard focus, because its screen may have no control from which the keyboard can scroll. */
+export function SignedTotals({totals}) {
+  return (
+    <Stack tabIndex={0}>
+      <RoleCountTable title="Signed totals" rows={totals} />
+    </Stack>
+  );
 }

@@ -4,7 +4,7 @@ import {Banner} from '../../components/status/Banner';
 import {SkeletonCard, SkeletonRows} from '../../components/status/Skeleton';
 import {formatChangeCounts} from '../../domain/documents/logChanges';
 import {ChangesSheet} from './ChangesSheet';
-import {RoleCountTable} from './RoleCountTable';
+import {SignedTotals} from './RoleCountTable';
 import {SignatureCard} from './SignatureCard';
 
 export const SIGNED_LOG_SKELETON = (
@@ -29,7 +29,7 @@ export function SignedLogDetail({signedLog, changes}) {
           action={{label: 'Review', onPress: () => setAreChangesOpen(true)}}
         />
       )}
-      <RoleCountTable title="Signed totals" rows={signedLog.totals} />
+      <SignedTotals totals={signedLog.totals} />
       {areChangesOpen && <ChangesSheet changes={changes} onDismiss={() => setAreChangesOpen(false)} />}
     </>
   );

@@ -64,7 +64,7 @@ export function GraduationCard() {
           leading={<Thumbnail icon="email-outline" />}
           label="Use a personal email address"
           title="Use a personal email address"
-          subtitle={`If ${user.email} closes, you can’t reset your password`}
+          subtitle="If a work address closes, you can’t reset your password"
           onPress={() => openScreen('Profile')}
         />
       )}

@@ -3,11 +3,12 @@ import {StyleSheet} from 'react-native';
 import {useApiQuery} from '../../../api/hooks';
 import {Button} from '../../../components/controls/Button';
 import {PillGroup, PillScroller} from '../../../components/controls/Pill';
-import {Stack} from '../../../components/layout/Layout';
+import {Row, Stack} from '../../../components/layout/Layout';
 import {Screen} from '../../../components/layout/Screen';
 import {Banner} from '../../../components/status/Banner';
 import {QueryContent} from '../../../components/status/QueryContent';
 import {listOptions} from '../../../domain/text/labels';
+import {useIsWideLayout} from '../../../theme/theme';
 import {SIGNED_LOG_SKELETON} from '../SignedLogDetail';
 import {DeclineSheet} from './DeclineSheet';
 import {ReviewActivities, ReviewCases} from './ReviewLists';
@@ -25,6 +26,7 @@ function Review({navigation, query}) {
   const [sheetName, setSheetName] = useState(null);
   const SectionContent = SECTION_COMPONENTS[section];
   const isOutdated = review.digest !== query.currentData.digest;
+  const buttonStyle = useIsWideLayout() ? styles.wideButton : styles.fill;
   const closeSheet = () => setSheetName(null);
 
   function restartReview() {
@@ -38,10 +40,10 @@ function Review({navigation, query}) {
       <Button label="Review again" icon="refresh" onPress={restartReview} />
     </Stack>
   ) : (
-    <>
-      <Button label="Decline" variant="subtle" onPress={() => setSheetName('decline')} style={styles.fill} />
-      <Button label="Sign" icon="draw-pen" onPress={() => setSheetName('sign')} style={styles.fill} />
-    </>
+    <Row fill style={styles.buttons}>
+      <Button label="Decline" variant="subtle" onPress={() => setSheetName('decline')} style={buttonStyle} />
+      <Button label="Sign" icon="draw-pen" onPress={() => setSheetName('sign')} style={buttonStyle} />
+    </Row>
   );
   return (
     <Screen
@@ -82,4 +84,8 @@ export function SignOffScreen({navigation, route}) {
   );
 }
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({
+  buttons: {justifyContent: 'flex-end'},
+  fill: {flex: 1},
+  wideButton: {minWidth: 160},
+});

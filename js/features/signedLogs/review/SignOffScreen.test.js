@@ -1,8 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../../dev/standIns/fakeServer';
 import {buildAccount} from '../../../../testing/fixtures';
+import {setUpWideLayout} from '../../../../testing/layout';
 import {buildFellowLog, buildStaffRoutes} from '../../../../testing/oversightFixtures';
-import {chooseOption, fillField, pressButton, renderApp} from '../../../../testing/renderApp';
+import {chooseOption, fillField, pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
 import {
   buildRecords,
   buildReview,
@@ -83,7 +84,18 @@ test('each attempt sends the digest of the review on screen', async () => {
 test('the review lists each case', async () => {
   await openReview();
   await chooseOption('Cases');
-  expect(screen.getByText('Primary · Ada Okafor · Location A')).toBeOnTheScreen();
+  expect(screen.getByText('Primary · Ada Okafor Location A')).toBeOnTheScreen();
+});
+
+describe('in the wide layout', () => {
+  setUpWideLayout();
+
+  test('a row of the case table opens its case', async () => {
+    await openReview();
+    await chooseOption('Cases');
+    await runAndFlush(() => fireEvent.press(screen.getByText('Location A')));
+    expect(screen.getByRole('heading', {name: 'Maya Raman'})).toBeOnTheScreen();
+  });
 });
 
 test('the review shows what a custom procedure counts toward', async () => {

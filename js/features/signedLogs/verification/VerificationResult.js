@@ -8,7 +8,7 @@ import {Banner} from '../../../components/status/Banner';
 import {formatLongDate, formatLongPeriod} from '../../../domain/documents/periods';
 import {describeInvalidity, SIGNATURE_STATUS_LABELS} from '../../../domain/documents/signatureStatus';
 import {SPACING, TONES} from '../../../theme/tokens';
-import {RoleCountTable} from '../RoleCountTable';
+import {SignedTotals} from '../RoleCountTable';
 import {STATUS_STYLES} from '../statusStyles';
 
 /** @param {{verification: import('../../../api/types').Schemas['Verification']}} props */
@@ -34,7 +34,7 @@ export function VerificationResult({verification}) {
         <ValueRow icon="doctor" label="Signed by" value={`${verification.signerName}, director`} />
         <ValueRow icon="calendar-check-outline" label="Signed on" value={formatLongDate(verification.signedDate)} />
       </RowGroup>
-      <RoleCountTable title="Signed totals" rows={verification.totals} />
+      <SignedTotals totals={verification.totals} />
       <Text variant="caption" color="textMuted" align="center">
         The fellow entered these cases and the program director signed them. Plana is not affiliated with ASRS or AUPO.
       </Text>
