@@ -63,7 +63,7 @@ function ColumnRow({table, mapping, column, onPress}) {
           {header ?? NO_COLUMN.label}
         </Text>
         {detail && (
-          <Text variant="caption" color={color} align={align} numberOfLines={1}>
+          <Text variant="caption" color={color} align={align} numberOfLines={header ? 1 : undefined}>
             {detail}
           </Text>
         )}

@@ -98,6 +98,17 @@ describe('columns and values', () => {
     expect(screen.getAllByText('PPV + SB')).toHaveLength(2);
   });
 
+  test('a line break in a shortened diagnosis is saved as a space', async () => {
+    const {listUploaded} = await openImport(buildCsv([{Diagnosis: 'Star folds, '.repeat(8)}]));
+    await pressAndWait('Next: Match values');
+    await pressButton(/Shortened/);
+    await fillField('Text to import', 'RRD\nwith PVR');
+    await pressButton('Use this text');
+    await pressAndWait('Next: Review');
+    await pressAndWait('Import 1 case');
+    expect(listUploaded('cases')).toMatchObject([{diagnosis: 'RRD with PVR'}]);
+  });
+
   test('the user gives one value for each missing column', async () => {
     const {listUploaded} = await openImport('Procedure,Case ID\nPPV,A1');
     await pressAndWait('Next: Match values');

@@ -30,7 +30,7 @@ export function BucklesStep({wizard: {preview, rowEdits, editRows, openStep}}) {
       <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
         <SwitchRow
           title={joinDetails(surgeryDate, procedureId)}
-          subtitle={joinDetails(formatRowNumbers(row.source.rowNumbers), role, attendingName, eye, patientCode)}
+          subtitle={`${joinDetails(role, attendingName)}\n${joinDetails(formatRowNumbers(row.source.rowNumbers), eye, patientCode)}`}
           value={hasBuckle(row)}
           onChange={() => toggleRow(row)}
         />

@@ -6,6 +6,7 @@ import {Thumbnail} from '../../../components/content/Thumbnail';
 import {Touchable} from '../../../components/controls/Touchable';
 import {FieldError} from '../../../components/forms/Field';
 import {Row, Stack} from '../../../components/layout/Layout';
+import {TitleCell} from '../../../components/tables/TitleCell';
 import {formatRowNumbers} from '../../../domain/caseImport/textKeys';
 import {describeOperation} from '../../../domain/operations/steps';
 import {joinDetails} from '../../../domain/text/formatting';
@@ -16,25 +17,32 @@ import {SPACING} from '../../../theme/tokens';
 import {OperationThumbnail} from '../OperationThumbnail';
 import {getFieldTexts, getRowTitle} from './rowTexts';
 
-function buildTextColumn({title, flex, weight, getText}) {
-  const renderCell = (row) => (
-    <Text weight={weight} numberOfLines={3} style={styles.cellText}>
-      {getText(getFieldTexts(row), row)}
-    </Text>
-  );
-  return {title, flex, renderCell};
+/** `getLines(texts, row)` returns a cell's title, and optionally its subtitle. */
+function buildColumn({getLines, weight = 'regular', ...column}) {
+  function renderCell(row) {
+    const [title, subtitle] = getLines(getFieldTexts(row), row);
+    return <TitleCell title={title} subtitle={subtitle} weight={weight} />;
+  }
+  return {...column, renderCell};
 }
 
 export const PREVIEW_COLUMNS = [
-  {title: 'Row', flex: 1.1, getText: (_texts, row) => row.source.rowNumbers.join(', ')},
-  {title: 'Date', flex: 2.3, getText: ({surgeryDate}) => surgeryDate},
-  {title: 'Procedure', flex: 4, weight: 'semibold', getText: (_texts, row) => getRowTitle(row)},
-  {title: 'Diagnosis', flex: 3.6, getText: ({diagnosis, eye, title}) => joinDetails(diagnosis, eye, title)},
-  {title: 'Role', flex: 1.7, getText: ({role}) => role},
-  {title: 'Location', flex: 3.2, getText: ({locationId, venue}) => locationId ?? venue},
-  {title: 'Attending', flex: 2.6, getText: ({attendingName}) => attendingName},
-  {title: 'Code', flex: 1.8, getText: ({patientCode}) => patientCode},
-].map(buildTextColumn);
+  {title: 'Row', width: 52, getLines: (_texts, row) => [row.source.rowNumbers.join(', ')]},
+  {title: 'Date', width: 108, getLines: ({surgeryDate}) => [surgeryDate]},
+  {
+    title: 'Procedure and diagnosis',
+    flex: 4,
+    weight: 'semibold',
+    getLines: ({diagnosis, eye, title}, row) => [getRowTitle(row), joinDetails(diagnosis, eye, title)],
+  },
+  {title: 'Role', width: 88, getLines: ({role}) => [role]},
+  {
+    title: 'Attending and location',
+    flex: 3,
+    getLines: ({attendingName, locationId, venue}) => [attendingName ?? venue, locationId],
+  },
+  {title: 'Patient code', width: 112, getLines: ({patientCode}) => [patientCode]},
+].map(buildColumn);
 
 function describeDuplicate({record, isExact}, getProcedure) {
   if (!record) {
@@ -92,5 +100,4 @@ export function PreviewListRow({row, onPress}) {
 
 const styles = StyleSheet.create({
   row: {gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
-  cellText: {flex: 1},
 });

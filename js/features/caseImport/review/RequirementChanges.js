@@ -12,6 +12,7 @@ import {formatNumber} from '../../../domain/text/formatting';
 import {selectFellowship} from '../../../sync/accountSelectors';
 import {selectFigures} from '../../../sync/figureSelectors';
 import {useIsWideLayout} from '../../../theme/theme';
+import {SPACING} from '../../../theme/tokens';
 
 function RequirementChange({change: {label, count, addedCount, minimum}}) {
   const [before, after, target] = [count, count + addedCount, minimum].map(formatNumber);
@@ -47,6 +48,7 @@ export function RequirementChanges({rows}) {
       variant="text"
       label={isExpanded ? 'Show changed' : 'Show all'}
       onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.toggle}
     />
   );
   return (
@@ -71,4 +73,5 @@ export function RequirementChanges({rows}) {
 
 const styles = StyleSheet.create({
   label: {flexShrink: 1},
+  toggle: {marginVertical: -SPACING.md, marginRight: -SPACING.sm},
 });

@@ -7,11 +7,12 @@ import {validateFreeText} from '../../../domain/text/deidentification';
 
 export function TextValueSheet({field, cells, option, onSelect, onDismiss}) {
   const {label, maxLength, isRequired} = ROW_FIELDS[field];
+  const isNote = field === 'privateNote';
   const form = useSubmitForm({
     defaultValues: {text: option?.value ?? ''},
     onSubmit({text}) {
       onDismiss();
-      onSelect(toTextOption(text.trim()));
+      onSelect(toTextOption(isNote ? text.trim() : text.trim().replace(/\s*\n\s*/g, ' ')));
     },
   });
   const isShortened = field === 'diagnosis' && cells.diagnosis.length > maxLength && option?.value !== cells.diagnosis;
@@ -24,7 +25,7 @@ export function TextValueSheet({field, cells, option, onSelect, onDismiss}) {
         label="Text to import"
         hint={isShortened && `Your file says: ${cells.diagnosis}`}
         maxLength={maxLength}
-        multiline={field === 'privateNote'}
+        multiline={isNote || isShortened}
         autoCorrect={false}
         rules={{validate}}
       />
