@@ -118,7 +118,7 @@ export function buildCohortReport(report, range) {
       renderSection('Cases by fellow', renderFellowTotals(insights)),
       renderSection('Case mix', renderCaseMix(insights)),
       renderProgressSections(report, getProgressDate(range, today)),
-      renderSection('Cases by attending', renderRoleTable('Attending', insights.attendings, NO_CASES_MESSAGE)),
+      renderSection('Cases by attending', renderRoleTable('Attending', insights.attendings)),
     ],
   });
 }

@@ -147,13 +147,14 @@ export function renderTable({columns, rows, totalRow, emptyMessage, isDense = fa
   });
 }
 
-/** A table of `rows`, which are `{name, primary, assisting}`, with a total row. */
-export function renderRoleTable(nameLabel, rows, emptyMessage) {
+/** A table of `rows`, which are `{name, primary, assisting}`, with a total row. `options` go to renderTable. */
+export function renderRoleTable(nameLabel, rows, options) {
   const listCells = (row) => [row.name, row.primary, row.assisting, countBothRoles(row)];
   return renderTable({
     columns: [{label: nameLabel}, ...listNumericColumns('Primary', 'Assisting', 'Total')],
     rows: rows.map(listCells),
     totalRow: listCells({name: 'Total', ...sumRoleCounts(rows)}),
-    emptyMessage,
+    emptyMessage: NO_CASES_MESSAGE,
+    ...options,
   });
 }

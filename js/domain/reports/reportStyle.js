@@ -113,6 +113,9 @@ export const REPORT_STYLE = html`<style>
   .new-page {
     break-before: page;
   }
+  .new-page h2 {
+    margin-top: 0;
+  }
   table {
     width: 100%;
     border-collapse: collapse;

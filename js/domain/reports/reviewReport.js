@@ -13,7 +13,6 @@ import {html} from './html';
 import {renderPages} from './pages';
 import {
   listNumericColumns,
-  NO_CASES_MESSAGE,
   NO_REQUIREMENTS_MESSAGE,
   renderBar,
   renderDocument,
@@ -154,8 +153,8 @@ export function buildReviewReport({log, history, requirements, answers, today}, 
       ]),
       renderSection('Gaps', renderGaps(figures)),
       renderSection('Requirement progress', renderProgress(figures, fellowship)),
-      renderSection('Case mix this period', renderRoleTable('Group', groups, NO_CASES_MESSAGE)),
-      renderSection('Attendings this period', renderRoleTable('Attending', attendings, NO_CASES_MESSAGE)),
+      renderSection('Case mix this period', renderRoleTable('Group', groups, {isDense: true})),
+      renderSection('Attendings this period', renderRoleTable('Attending', attendings, {isDense: true})),
       answers && renderSection('Autonomy by procedure group', renderAutonomy(answers)),
       answers && renderSection('Comments this period', renderComments(answers, range)),
       renderSignedSection('Committee’s conclusion', renderConclusion()),
