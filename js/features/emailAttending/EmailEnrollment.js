@@ -15,7 +15,7 @@ export function EmailRequestsOffer({email, code, onEnrolled}) {
   const postEnrollment = useApiMutation('POST', '/email-attendings', {isAnonymous: true});
   // The invitation remounts its fields when a tablet rotates, so a failure is a toast and not local state.
   const [enrollAttending, isEnrolling] = useAsyncAction(async () =>
-    onEnrolled(await postEnrollment({body: {email, code}})),
+    onEnrolled(await postEnrollment({body: {email, code}}, 'Request emails are on')),
   );
   return (
     <>
@@ -31,13 +31,13 @@ export function EmailRequestsOffer({email, code, onEnrolled}) {
   );
 }
 
-function describeNextStep({email, programName, isAwaitingConfirmation, pendingCount}) {
+function describeNextStep({programName, isAwaitingConfirmation, pendingCount}) {
   if (isAwaitingConfirmation) {
-    return `Requests will go to ${email} once the director of ${programName} confirms you.`;
+    return `Requests start once the director of ${programName} confirms you.`;
   }
   return pendingCount > 0
-    ? `We’re sending ${formatCount(pendingCount, 'waiting request')} to ${email} now.`
-    : `When a fellow asks for your feedback, we’ll email ${email}.`;
+    ? `We’re sending ${formatCount(pendingCount, 'waiting request')} to you now.`
+    : 'When a fellow asks for your feedback, we’ll email you.';
 }
 
 export function EmailEnrollmentResult({settings}) {

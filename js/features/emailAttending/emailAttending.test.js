@@ -38,7 +38,7 @@ describe('an invitation', () => {
   });
 
   test.each([
-    [{pendingCount: 2}, /^We’re sending 2 waiting requests to pat@example.org now/],
+    [{pendingCount: 2}, /^We’re sending 2 waiting requests to you now/],
     [{isAwaitingConfirmation: true}, /once the director of Lakeside confirms you/],
   ])('says what happens next for %j', async (settings, expectedText) => {
     await renderInvitation({settings});

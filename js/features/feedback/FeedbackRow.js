@@ -5,13 +5,23 @@ import {Avatar} from '../../components/content/Thumbnail';
 import {Touchable} from '../../components/controls/Touchable';
 import {Row, Stack} from '../../components/layout/Layout';
 import {describeRequestedOperation} from '../../domain/feedback/requests';
+import {joinDetails} from '../../domain/text/formatting';
+import {CASE_ROLE_LABELS} from '../../domain/text/labels';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {FeedbackContent} from './FeedbackContent';
 
+function describeCase(request, detail) {
+  if (!detail) {
+    return describeRequestedOperation(request);
+  }
+  const {role, ...operation} = request;
+  return `${describeRequestedOperation(operation)}\n${joinDetails(CASE_ROLE_LABELS[role], detail)}`;
+}
+
 /**
- * A request in a list, under the name of the other person. `detail` is a second line about the case.
+ * A request in a list, under the name of the other person. `detail` shares a second line with the role.
  * In the wide layout, a row that `isFullWidth` has the note and the answer in a second column.
  */
 export function FeedbackRow({request, personName, detail, badge, isFullWidth = false, onPress}) {
@@ -31,7 +41,7 @@ export function FeedbackRow({request, personName, detail, badge, isFullWidth = f
             {badge}
           </Row>
           <Text variant="caption" color="textMuted">
-            {[describeRequestedOperation(request), detail].filter(Boolean).join('\n')}
+            {describeCase(request, detail)}
           </Text>
         </Stack>
         {!hasColumns && content}

@@ -34,7 +34,7 @@ function LevelTile({level, isSelected, onPress}) {
           <Text weight="semibold" color={isSelected ? 'primary' : 'text'} style={styles.title}>
             {ZWISCH_LEVEL_LABELS[level]}
           </Text>
-          {isSelected && <Icon name="check-circle" size={20} />}
+          {isSelected && <Icon name="check-circle" size={18} />}
         </Row>
         <Text variant="caption" color="textMuted">
           {LEVEL_DESCRIPTIONS[level]}

@@ -41,7 +41,7 @@ test('the Answered list shows what the attending sent', async () => {
 test('a row shows the steps and the eye', async () => {
   const request = buildListedRequest('first', {stepKeys: ['sf6', 'endolaser'], eye: 'left'});
   await renderInbox({[INBOX_ROUTE]: () => buildPage([request])});
-  expect(screen.getByText('PPV + ERM peel · EL/SF6 · Left eye · Primary ERM')).toBeOnTheScreen();
+  expect(screen.getByText('PPV + ERM peel · EL/SF6 · Left eye Primary · ERM')).toBeOnTheScreen();
 });
 
 test('a row whose request was withdrawn opens without the patient code', async () => {

@@ -34,7 +34,7 @@ function ReviewRow({request, onRoute}) {
     <FeedbackRow
       request={request}
       personName={request.fellowName}
-      detail={attendingName && `Attending: ${attendingName}`}
+      detail={attendingName && `With ${attendingName}`}
       {...routingProps}
     />
   );

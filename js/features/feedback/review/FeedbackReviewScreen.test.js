@@ -58,7 +58,7 @@ test.each([
 
 test('an answer is listed with its attending’s full name and its comment', async () => {
   await renderReview();
-  expect(screen.getByText('PPV + ERM peel · Primary Attending: Luis Muñoz')).toBeOnTheScreen();
+  expect(screen.getByText('PPV + ERM peel Primary · With Luis Muñoz')).toBeOnTheScreen();
   expect(screen.getByText('Controlled peel.')).toBeOnTheScreen();
 });
 

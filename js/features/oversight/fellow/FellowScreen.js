@@ -17,7 +17,7 @@ import {FellowActivities, hasActivities} from './FellowActivities';
 import {FellowCases, hasCases} from './FellowCases';
 import {FellowLeaves} from './FellowLeaves';
 import {FellowStats} from './FellowStats';
-import {SummaryPdfButton} from './SummaryPdfButton';
+import {StaffSummarySheet} from './StaffSummarySheet';
 
 const SECTION_OPTIONS = listOptions({
   cases: 'Cases',
@@ -58,6 +58,7 @@ export function FellowScreen({navigation, route: {params}}) {
   const isWide = useIsWideLayout();
   const [filter, setFilter] = useState({...EMPTY_CASE_FILTER, attendingKey, from, to});
   const [activityType, setActivityType] = useState(null);
+  const [isSummaryOpen, setIsSummaryOpen] = useState(false);
   const query = useApiQuery('/oversight/fellows/{fellowId}', {path: {fellowId}});
   const overview = query.currentData;
 
@@ -85,7 +86,7 @@ export function FellowScreen({navigation, route: {params}}) {
   const hasOwnList = section === 'cases' || (section === 'activities' && hasActivities(history));
   const actions = (
     <>
-      <SummaryPdfButton overview={overview} filter={section === 'cases' ? filter : EMPTY_CASE_FILTER} />
+      <ExportButton label="Share PDF" icon="file-chart-outline" onPress={() => setIsSummaryOpen(true)} />
       {section === 'cases' && hasCases(log) && <ExportCsvButton overview={overview} filter={filter} />}
       {isWide && <ReviewReportButton isCompact overview={overview} />}
     </>
@@ -122,6 +123,13 @@ export function FellowScreen({navigation, route: {params}}) {
       )}
       {section === 'leave' && <QueryContent query={query}>{() => <FellowLeaves overview={overview} />}</QueryContent>}
       {section === 'signed' && <FellowSignedLogs fellowId={fellowId} />}
+      {isSummaryOpen && (
+        <StaffSummarySheet
+          overview={overview}
+          filter={section === 'cases' ? filter : EMPTY_CASE_FILTER}
+          onDismiss={() => setIsSummaryOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -14,14 +14,15 @@ const LARGEST_GAP_COUNT = 3;
 
 function GapsCard({figures: {surgicalGaps, minorGaps}, fellowship}) {
   const shownGaps = [...surgicalGaps, ...minorGaps].slice(0, LARGEST_GAP_COUNT);
+  const otherMinorGaps = minorGaps.filter((progress) => !shownGaps.includes(progress));
   return (
     <Card title={surgicalGaps.length > 0 ? 'Largest gaps' : 'No surgical gap'} style={styles.gapsCard}>
       {shownGaps.map((progress) => (
         <RequirementBar key={progress.key} progress={progress} fellowship={fellowship} />
       ))}
-      {minorGaps.length > 0 && (
+      {otherMinorGaps.length > 0 && (
         <Text variant="caption" color="textMuted">
-          Minor gaps: {minorGaps.map(({label}) => label).join(', ')}
+          Also minor gaps in: {otherMinorGaps.map(({label}) => label).join(', ')}
         </Text>
       )}
     </Card>

@@ -6,11 +6,13 @@ import {Row, Stack} from '../../../components/layout/Layout';
 import {Badge} from '../../../components/status/Badge';
 import {describeGaps} from '../../../domain/progress/pace';
 import {formatCount, formatNumber} from '../../../domain/text/formatting';
+import {useIsNarrowLayout} from '../../../theme/layout';
 
 export function FellowIdentity({name, subtitle}) {
+  const hasAvatar = !useIsNarrowLayout();
   return (
     <Row fill gap="md">
-      <Avatar name={name} />
+      {hasAvatar && <Avatar name={name} />}
       <Stack fill gap="none">
         <Text weight="semibold">{name}</Text>
         <Text variant="caption" color="textMuted">

@@ -1,12 +1,11 @@
-import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useApiQuery} from '../../../api/hooks';
 import {listSharedMenus} from '../../cases/filterMenus';
-import {ExportButton} from '../../exports/ExportButton';
 import {SummarySheet} from '../../exports/SummarySheet';
 import {shareFellowSummary} from '../staffExports';
 
-function StaffSummarySheet({overview, filter, onDismiss}) {
+/** Share PDF for the fellow of a FellowOverview. */
+export function StaffSummarySheet({overview, filter, onDismiss}) {
   const dispatch = useDispatch();
   const {log, requirements, today} = overview;
   const logValues = useApiQuery('/oversight/fellows/{fellowId}/cases/values', {
@@ -21,16 +20,5 @@ function StaffSummarySheet({overview, filter, onDismiss}) {
       onShare={(options) => dispatch(shareFellowSummary(overview, options))}
       onDismiss={onDismiss}
     />
-  );
-}
-
-/** Share PDF for the fellow of a FellowOverview. */
-export function SummaryPdfButton(props) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <ExportButton label="Share PDF" icon="file-chart-outline" onPress={() => setIsOpen(true)} />
-      {isOpen && <StaffSummarySheet {...props} onDismiss={() => setIsOpen(false)} />}
-    </>
   );
 }
