@@ -110,6 +110,12 @@ export const REPORT_STYLE = html`<style>
   footer {
     break-inside: avoid;
   }
+  .new-page {
+    break-before: page;
+  }
+  .new-page h2 {
+    margin-top: 0;
+  }
   table {
     width: 100%;
     border-collapse: collapse;
@@ -145,6 +151,8 @@ export const REPORT_STYLE = html`<style>
   .matrix td {
     padding: 1.25pt 4pt;
     font-size: 8.5pt;
+  }
+  .matrix th {
     vertical-align: bottom;
   }
   .matrix th.numeric {

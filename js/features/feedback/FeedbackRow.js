@@ -6,23 +6,34 @@ import {Touchable} from '../../components/controls/Touchable';
 import {Row, Stack} from '../../components/layout/Layout';
 import {describeRequestedOperation} from '../../domain/feedback/requests';
 import {joinDetails} from '../../domain/text/formatting';
+import {CASE_ROLE_LABELS} from '../../domain/text/labels';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 import {FeedbackContent} from './FeedbackContent';
 
+function describeCase(request, detail) {
+  if (!detail) {
+    return describeRequestedOperation(request);
+  }
+  const {role, ...operation} = request;
+  return `${describeRequestedOperation(operation)}\n${joinDetails(CASE_ROLE_LABELS[role], detail)}`;
+}
+
 /**
- * A request in a list, under the name of the other person. `detail` extends the line that describes the case.
+ * A request in a list, under the name of the other person. `detail` shares a second line with the role.
  * In the wide layout, a row that `isFullWidth` has the note and the answer in a second column.
  */
 export function FeedbackRow({request, personName, detail, badge, isFullWidth = false, onPress}) {
   const hasColumns = useIsWideLayout() && isFullWidth;
+  const hasAvatar = !useIsNarrowLayout();
   const Container = onPress ? Touchable : View;
   const content = <FeedbackContent request={request} />;
   return (
     <Container onPress={onPress} style={[styles.row, hasColumns && styles.centered]}>
-      <Avatar name={personName} />
+      {hasAvatar && <Avatar name={personName} />}
       <Stack fill gap="sm">
-        <Stack gap="none">
+        <Stack gap={badge ? 'xs' : 'none'}>
           <Row wrap spread gap="xs">
             <Text weight="semibold" style={styles.name}>
               {personName}
@@ -30,7 +41,7 @@ export function FeedbackRow({request, personName, detail, badge, isFullWidth = f
             {badge}
           </Row>
           <Text variant="caption" color="textMuted">
-            {joinDetails(describeRequestedOperation(request), detail)}
+            {describeCase(request, detail)}
           </Text>
         </Stack>
         {!hasColumns && content}

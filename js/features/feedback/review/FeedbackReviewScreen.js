@@ -1,9 +1,7 @@
 import {useCallback, useState} from 'react';
-import {useDispatch} from 'react-redux';
 import {combineQueries} from '../../../api/combineQueries';
 import {useApiPages, useApiQuery} from '../../../api/hooks';
 import {Button} from '../../../components/controls/Button';
-import {useAsyncAction} from '../../../components/hooks/useAsyncAction';
 import {Screen} from '../../../components/layout/Screen';
 import {PagedDayList} from '../../../components/lists/PagedDayList';
 import {EmptyState} from '../../../components/status/EmptyState';
@@ -11,8 +9,8 @@ import {getSurgeryDate} from '../../../domain/cases/caseFields';
 import {buildFeedbackCsv} from '../../../domain/feedback/feedbackCsv';
 import {isOpen} from '../../../domain/feedback/requests';
 import {DELETED_AUTHOR_NAME} from '../../../domain/text/attendingNames';
-import {EXPORT_FAILURE_MESSAGE} from '../../exports/exportActions';
 import {ExportButton} from '../../exports/ExportButton';
+import {useServerExport} from '../../exports/useServerExport';
 import {DeliveryBadge} from '../FeedbackContent';
 import {FeedbackRow} from '../FeedbackRow';
 import {RecipientSheet} from '../routing/RecipientSheet';
@@ -30,10 +28,16 @@ const shareFeedbackCsv =
   };
 
 function ReviewRow({request, onRoute}) {
-  const rowProps = isOpen(request)
-    ? {detail: request.attendingName, badge: <DeliveryBadge request={request} />, onPress: () => onRoute(request)}
-    : {detail: request.attendingName ?? DELETED_AUTHOR_NAME};
-  return <FeedbackRow request={request} personName={request.fellowName} {...rowProps} />;
+  const attendingName = request.attendingName ?? (isOpen(request) ? null : DELETED_AUTHOR_NAME);
+  const routingProps = isOpen(request) && {badge: <DeliveryBadge request={request} />, onPress: () => onRoute(request)};
+  return (
+    <FeedbackRow
+      request={request}
+      personName={request.fellowName}
+      detail={attendingName && `With ${attendingName}`}
+      {...routingProps}
+    />
+  );
 }
 
 function NoFeedback({hasFilter, onClearFilters}) {
@@ -55,9 +59,10 @@ function NoFeedback({hasFilter, onClearFilters}) {
 }
 
 export function FeedbackReviewScreen() {
-  const dispatch = useDispatch();
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  // The summary remounts when a tablet rotates, so its state is here.
   const [isSummaryExpanded, setIsSummaryExpanded] = useState(false);
+  const [plottedFellowId, setPlottedFellowId] = useState(null);
   const [routedRequest, setRoutedRequest] = useState(null);
   const dateQuery = useApiQuery('/oversight/date');
   const fellowsQuery = useApiQuery('/feedback/review/fellows');
@@ -65,10 +70,7 @@ export function FeedbackReviewScreen() {
   const summaryQuery = useApiQuery('/feedback/review/summary', {query: filter});
   const requestsQuery = useApiPages('/feedback/review', {query: filter});
   const today = dateQuery.currentData?.today;
-  const [exportCsv, isExporting] = useAsyncAction(
-    () => dispatch(shareFeedbackCsv(filter, today)),
-    EXPORT_FAILURE_MESSAGE,
-  );
+  const [runExport, isExporting] = useServerExport();
   const renderRow = useCallback((request) => <ReviewRow request={request} onRoute={setRoutedRequest} />, []);
   const updateFilter = (changes) => setFilter({...filter, ...changes});
 
@@ -77,13 +79,23 @@ export function FeedbackReviewScreen() {
       <FeedbackSwitch />
       <ReviewSummary summary={summary} isExpanded={isSummaryExpanded} onChangeExpanded={setIsSummaryExpanded}>
         {summary.ratedFellows.length > 0 && (
-          <FellowAutonomy fellows={summary.ratedFellows} filter={filter} onChangeFilter={updateFilter} />
+          <FellowAutonomy
+            fellows={summary.ratedFellows}
+            chosenId={plottedFellowId}
+            filter={filter}
+            onChoose={setPlottedFellowId}
+            onChangeFilter={updateFilter}
+          />
         )}
       </ReviewSummary>
     </>
   );
   const exportButton = today && requestsQuery.items.length > 0 && (
-    <ExportButton label="Export CSV" isExporting={isExporting} onPress={exportCsv} />
+    <ExportButton
+      label="Export CSV"
+      isExporting={isExporting}
+      onPress={() => runExport(shareFeedbackCsv(filter, today))}
+    />
   );
 
   return (
