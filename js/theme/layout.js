@@ -10,8 +10,6 @@ const TWO_COLUMNS_MIN_WIDTH = 1008;
 const STAFF_TABLE_MIN_WIDTH = 1080;
 // The side menu and seven table columns, one with a thumbnail.
 const ALL_CASE_COLUMNS_MIN_WIDTH = 1180;
-// The side menu and eight table columns that break no word.
-const IMPORT_TABLE_MIN_WIDTH = 1200;
 const LARGE_TEXT_MIN_FONT_SCALE = 1.3;
 
 export const useIsTextLarge = () => useWindowDimensions().fontScale >= LARGE_TEXT_MIN_FONT_SCALE;
@@ -38,5 +36,3 @@ export const useIsTableLayout = () => useHasTableWidth(WIDE_LAYOUT_MIN_WIDTH);
 export const useIsStaffTableLayout = () => useHasTableWidth(STAFF_TABLE_MIN_WIDTH);
 
 export const useHasAllCaseColumns = () => useHasTableWidth(ALL_CASE_COLUMNS_MIN_WIDTH);
-
-export const useIsImportTableLayout = () => useHasTableWidth(IMPORT_TABLE_MIN_WIDTH);

@@ -9,7 +9,7 @@ export function NoFellows({isCompact}) {
       isCompact={isCompact}
       icon="account-group-outline"
       title="No current fellows"
-      message="Invite your fellows, and their progress will appear here.">
+      message="Fellows and their progress appear here once they accept an invitation.">
       <Button label="Send invitations" onPress={() => openScreen('Invitations')} />
     </EmptyState>
   );

@@ -10,7 +10,7 @@ import {EmptyState} from '../../../components/status/EmptyState';
 import {VirtualTable} from '../../../components/tables/VirtualTable';
 import {countRecords} from '../../../domain/caseImport/preview';
 import {formatRecordCounts} from '../../../domain/text/recordCounts';
-import {useIsImportTableLayout} from '../../../theme/layout';
+import {useIsStaffTableLayout} from '../../../theme/layout';
 import {useIsWideLayout} from '../../../theme/theme';
 import {SPACING} from '../../../theme/tokens';
 import {StepHeading} from '../StepHeading';
@@ -42,7 +42,7 @@ const getRowKey = ({key}) => key;
 export function ReviewStep({fileName, sourceType, wizard, onClose}) {
   const {preview, confirmImport} = wizard;
   const isWide = useIsWideLayout();
-  const isTable = useIsImportTableLayout();
+  const isTable = useIsStaffTableLayout();
   const [chosenListName, setChosenListName] = useState(null);
   const [openRowKey, setOpenRowKey] = useState(null);
   const listName = chosenListName ?? LIST_NAMES.find((name) => preview[name].length > 0) ?? 'ready';
