@@ -1,11 +1,9 @@
-import {useDispatch} from 'react-redux';
 import {Text} from '../../components/content/Text';
 import {Button} from '../../components/controls/Button';
-import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Banner} from '../../components/status/Banner';
 import {MessageCard} from '../../components/status/MessageCard';
 import {formatLocalDate} from '../../domain/text/formatting';
-import {EXPORT_FAILURE_MESSAGE} from '../exports/exportActions';
+import {useServerExport} from '../exports/useServerExport';
 import {UnsyncedNotice} from './UnsyncedNotice';
 
 const shareDataCopy =
@@ -16,8 +14,8 @@ const shareDataCopy =
   };
 
 function DataCopyActions({dataCopy, isRequesting, onRequestCopy}) {
-  const dispatch = useDispatch();
-  const [downloadCopy, isDownloading] = useAsyncAction(() => dispatch(shareDataCopy()), EXPORT_FAILURE_MESSAGE);
+  const [runExport, isDownloading] = useServerExport();
+  const downloadCopy = () => runExport(shareDataCopy());
   if (!dataCopy) {
     return <Button label="Request a data copy" isLoading={isRequesting} onPress={onRequestCopy} />;
   }
