@@ -9,6 +9,9 @@ import {acknowledgeVersion, buildVersion, requeueVersion, SYNCED} from './versio
  * @typedef {{record: ?object, lostValues?: object}} Merge
  */
 
+// The item status of a feedback request whose case was refused. It stays pending and uploads with the corrected case.
+const FAILED_DEPENDENCY = 424;
+
 const isChanged = (stored, field) => stored.changedFields?.includes(field) ?? true;
 
 function listDifferingFields(collection, stored, serverRecord) {
@@ -83,7 +86,7 @@ export function mergePushResult(collection, stored, pushed, result) {
   if (result.status < 300) {
     return {record: acknowledgeVersion(stored)};
   }
-  if (result.status < 500) {
+  if (result.status < 500 && result.status !== FAILED_DEPENDENCY) {
     return {record: {...stored, syncState: 'error', syncError: {message: result.message, field: result.field ?? null}}};
   }
   return {record: stored};

@@ -1,4 +1,5 @@
 // The device's position in the server's log: its pull cursor and its sync epoch.
+import {ApiError} from '../api/ApiError';
 import {saveUserValue, selectUserValue} from '../storage/userValues';
 import {COLLECTIONS} from './collections';
 import {markAllRecordsPending} from './recordStorage';
@@ -6,6 +7,8 @@ import {PULL_STATE_KEY} from './valueKeys';
 
 // A cursor is valid only for the collections and fields that were read up to it.
 const PULL_FORMAT = JSON.stringify(COLLECTIONS);
+
+export const EPOCH_CHANGED = {status: 0, code: 'epoch_changed', message: 'Couldn’t finish syncing. Try again shortly.'};
 
 /** A sync epoch is `<database epoch>:<program id>`. */
 const getDatabaseEpoch = (syncEpoch) => syncEpoch.split(':')[0];
@@ -31,16 +34,18 @@ export const savePageCursor = (page) => (dispatch, getState) => {
   return dispatch(saveUserValue(PULL_STATE_KEY, pullState));
 };
 
-/** Stores `syncEpoch`. If it replaces another one, queues every record, resets the cursor and resolves to true. */
+/** Stores `syncEpoch`. If it replaces another one, queues every record, resets the cursor and throws EPOCH_CHANGED. */
 export const adoptEpoch = (userId, syncEpoch) => async (dispatch, getState) => {
   const {epoch, isComplete} = selectPullState(getState());
   if (epoch === syncEpoch) {
-    return false;
+    return;
   }
   if (epoch) {
     const isServerRestored = getDatabaseEpoch(epoch) !== getDatabaseEpoch(syncEpoch);
     await dispatch(markAllRecordsPending(userId, {isServerRestored}));
   }
   await dispatch(saveUserValue(PULL_STATE_KEY, {epoch: syncEpoch, isComplete}));
-  return Boolean(epoch);
+  if (epoch) {
+    throw new ApiError(EPOCH_CHANGED);
+  }
 };

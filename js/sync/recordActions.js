@@ -3,7 +3,7 @@ import {ApiError, SESSION_EXPIRED} from '../api/ApiError';
 import {pickFields} from '../domain/collections';
 import {selectUserId} from '../state/sessionSlice';
 import {listEntries} from './collections';
-import {selectConflicts, selectFeedbackRequests} from './recordSelectors';
+import {selectConflicts} from './recordSelectors';
 import {updateStoredRecords} from './recordStorage';
 import {buildVersion, retryVersion} from './versions';
 
@@ -26,27 +26,27 @@ export const saveRecords = (changesByCollection) =>
   updateAndSync(listEntries(changesByCollection), (stored, {record}) => buildVersion(stored, record, Date.now()));
 
 const buildDismissal = ({id}) => ({id, lostValues: {}, deletedAt: new Date().toISOString()});
+const buildReopening = ({id, lostValues}) => ({id, lostValues, deletedAt: null});
 
 /** Only the server sets `fellowId`. */
 export const isAcceptedByServer = (request) => request.fellowId !== undefined;
 
+function buildDeletionChanges(idsByCollection, deletedAt) {
+  return Object.fromEntries(
+    Object.entries(idsByCollection).map(([collection, ids]) => [collection, ids.map((id) => ({id, deletedAt}))]),
+  );
+}
+
 /**
- * Deletes records, all or none: `deleteRecords({cases: [id]})`. The server withdraws the feedback requests that it has
- * for a deleted case. Any other is deleted here, because it could wait indefinitely for a case that was refused.
- * The conflicts of a deleted record are dismissed.
+ * Deletes records and dismisses their conflicts, all or none: `deleteRecords({cases: [id]})`.
+ * Resolves to the argument of `saveRecords` that undoes both.
  */
-export const deleteRecords = (idsByCollection) => (dispatch, getState) => {
-  const deletedAt = new Date().toISOString();
-  const caseIds = new Set(idsByCollection.cases);
-  const feedbackRequests = selectFeedbackRequests(getState())
-    .filter((request) => caseIds.has(request.caseId) && !isAcceptedByServer(request))
-    .map(({id}) => ({id, deletedAt}));
+export const deleteRecords = (idsByCollection) => async (dispatch, getState) => {
   const recordIds = new Set(Object.values(idsByCollection).flat());
-  const conflicts = selectConflicts(getState())
-    .filter(({recordId}) => recordIds.has(recordId))
-    .map(buildDismissal);
-  const deletions = Object.entries(idsByCollection).map(([name, ids]) => [name, ids.map((id) => ({id, deletedAt}))]);
-  return dispatch(saveRecords({feedbackRequests, conflicts, ...Object.fromEntries(deletions)}));
+  const conflicts = selectConflicts(getState()).filter(({recordId}) => recordIds.has(recordId));
+  const deletions = buildDeletionChanges(idsByCollection, new Date().toISOString());
+  await dispatch(saveRecords({...deletions, conflicts: conflicts.map(buildDismissal)}));
+  return {...buildDeletionChanges(idsByCollection, null), conflicts: conflicts.map(buildReopening)};
 };
 
 /** Queues refused records for another upload. */
@@ -64,8 +64,6 @@ export const restoreConflict = (notice) =>
     [notice.collection]: [{...notice.lostValues, id: notice.record.id}],
     conflicts: [buildDismissal(notice)],
   });
-
-const buildReopening = ({id, lostValues}) => ({id, lostValues, deletedAt: null});
 
 /** Undoes the dismissal of `notice`. */
 export const reopenConflict = (notice) => saveRecords({conflicts: [buildReopening(notice)]});

@@ -9,8 +9,7 @@ import {writeMergedEntries} from './recordStorage';
 import {selectPendingEntries} from './statusSelectors';
 import {buildPushItem, buildVersion} from './versions';
 
-// The item status of a feedback request whose case was refused. It stays pending and uploads with the corrected case.
-const FAILED_DEPENDENCY = 424;
+const REPEATED_PAGE = {status: 0, code: 'repeated_page', message: 'Couldn’t download your log. Check your connection.'};
 
 const isRefusal = (error) => error instanceof ApiError && error.status !== 401 && !isTransientError(error);
 
@@ -54,41 +53,36 @@ const uploadBatch =
     }
   };
 
-/** A feedback request is deleted if it waits for a deleted case, which the server will never store. */
-function mergePushedEntry(state, stored, {collection, record}, result) {
-  if (result.status === FAILED_DEPENDENCY) {
-    const deletedAt = state.records.cases.find(({id}) => id === record.caseId)?.deletedAt;
-    return {record: deletedAt ? buildVersion(stored, {deletedAt}, Date.now()) : stored};
-  }
-  return mergePushResult(collection, stored, record, result);
-}
-
 export const pushRecords =
   (userId) =>
   async (dispatch, getState, {batchSizers}) => {
-    let queue = selectUploadQueue(getState());
+    const queue = selectUploadQueue(getState());
     while (queue.length > 0) {
       const batch = queue.splice(0, batchSizers.push.getSize());
       const response = await dispatch(uploadBatch(batch));
-      if (await dispatch(adoptEpoch(userId, response.syncEpoch))) {
-        queue = selectUploadQueue(getState());
-        continue;
-      }
+      await dispatch(adoptEpoch(userId, response.syncEpoch));
       const results = indexById(response.results);
       const answeredEntries = batch.filter(({record}) => results.has(record.id));
-      const mergeResult = (stored, entry) => mergePushedEntry(getState(), stored, entry, results.get(entry.record.id));
+      const mergeResult = (stored, {collection, record}) =>
+        mergePushResult(collection, stored, record, results.get(record.id));
       await dispatch(saveServerChanges(userId, answeredEntries, mergeResult));
     }
   };
 
 const downloadPage =
   () =>
-  (_dispatch, getState, {apiClient, batchSizers}) => {
+  async (_dispatch, getState, {apiClient, batchSizers}) => {
     const query = {since: selectValidCursor(getState()), limit: batchSizers.pull.getSize()};
-    return batchSizers.pull.measureRequest(
+    /** @type {import('../api/types').Schemas['PullPage']} */
+    const page = await batchSizers.pull.measureRequest(
       () => apiClient.sendRequest('GET', '/sync/pull', {params: {query}, requiredField: 'syncEpoch'}),
-      (page) => listEntries(page).length,
+      (response) => listEntries(response).length,
     );
+    // The server's cursor advances while it has more records, so this page is a proxy's copy of an earlier one.
+    if (page.hasMore && query.since && page.nextCursor <= query.since) {
+      throw new ApiError(REPEATED_PAGE);
+    }
+    return page;
   };
 
 const mergePulledEntry = (stored, {collection, record}) => mergeServerRecord(collection, stored, record);
@@ -96,12 +90,8 @@ const mergePulledEntry = (stored, {collection, record}) => mergeServerRecord(col
 export const pullRecords = (userId) => async (dispatch) => {
   let hasMore = true;
   while (hasMore) {
-    /** @type {import('../api/types').Schemas['PullPage']} */
     const page = await dispatch(downloadPage());
-    if (await dispatch(adoptEpoch(userId, page.syncEpoch))) {
-      await dispatch(pushRecords(userId));
-      continue;
-    }
+    await dispatch(adoptEpoch(userId, page.syncEpoch));
     // The page is stored before its cursor, so an interruption repeats a page and never skips one.
     await dispatch(saveServerChanges(userId, listEntries(page), mergePulledEntry));
     await dispatch(savePageCursor(page));

@@ -3,7 +3,8 @@ import {selectUserId} from '../state/sessionSlice';
 import {loadSignedInUserId} from '../storage/deviceStorage';
 import {STORAGE_LOCK} from '../storage/userValues';
 import {selectAccount} from './accountSelectors';
-import {selectIsLogCurrent} from './pullState';
+import {deleteOrphanedRequests} from './orphanedRequests';
+import {EPOCH_CHANGED, selectIsLogCurrent} from './pullState';
 import {restoreEvictedData} from './recordStorage';
 import {convertReplacedEdits} from './replacedEdits';
 import {pullRecords, pushRecords} from './replication';
@@ -14,6 +15,9 @@ import {syncFailed, syncSucceeded} from './syncSlice';
 /** Held for a whole sync, and while a session opens or closes. */
 export const SYNC_LOCK = 'sync';
 
+// The next sync uploads any version that is still pending after this many extra pushes.
+const MAX_EXTRA_PUSH_COUNT = 10;
+
 // After a restore, a fellow can hold records while they wait to be admitted again.
 const canSyncLog = (state) => selectAccount(state)?.permissions.includes('sync_own_log');
 
@@ -22,6 +26,7 @@ const exchangeData = (userId, isUploadOnly) => async (dispatch, getState) => {
   const pushedRecords = new Set();
 
   async function pushNewVersions() {
+    await dispatch(deleteOrphanedRequests(userId));
     const records = selectPendingEntries(getState()).map(({record}) => record);
     if (!canSyncLog(getState()) || records.every((record) => pushedRecords.has(record))) {
       return false;
@@ -38,8 +43,20 @@ const exchangeData = (userId, isUploadOnly) => async (dispatch, getState) => {
     await dispatch(pullRecords(userId));
   }
   // A merge can reapply an edit or create a conflict.
-  while (await pushNewVersions()) {
+  for (let pushCount = 0; pushCount < MAX_EXTRA_PUSH_COUNT && (await pushNewVersions()); pushCount++) {
     await dispatch(pullRecords(userId));
+  }
+};
+
+/** A new sync epoch restarts the exchange. A second one fails the sync, because a proxy can alternate two of them. */
+const exchangeDataWithRestart = (userId, isUploadOnly) => async (dispatch) => {
+  try {
+    await dispatch(exchangeData(userId, isUploadOnly));
+  } catch (error) {
+    if (error.code !== EPOCH_CHANGED.code) {
+      throw error;
+    }
+    await dispatch(exchangeData(userId, isUploadOnly));
   }
 };
 
@@ -57,7 +74,7 @@ export const runSync =
         // Another instance of the app may have closed the session while this one waited for the lock.
         if (userId !== null && userId === (await loadSignedInUserId(storage))) {
           await dispatch(convertReplacedEdits(userId));
-          await dispatch(exchangeData(userId, isUploadOnly));
+          await dispatch(exchangeDataWithRestart(userId, isUploadOnly));
           dispatch(syncSucceeded(new Date().toISOString()));
         }
         return null;

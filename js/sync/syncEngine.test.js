@@ -2,8 +2,8 @@ import {buildErrorResponse} from '../../dev/standIns/fakeServer';
 import {flushPromises, startDevice, startSignedInDevice} from '../../testing/device';
 import {buildCase, NOW} from '../../testing/fixtures';
 import {REQUEST_TIMEOUT_MS} from '../api/httpClient';
-import {deleteRecords, saveRecords} from './recordActions';
-import {selectCases, selectConflicts, selectFeedbackRequests} from './recordSelectors';
+import {saveRecords} from './recordActions';
+import {selectCases, selectConflicts} from './recordSelectors';
 
 const PUSH = 'POST /sync/push';
 
@@ -64,15 +64,6 @@ test('one invalid item does not stop the rest of its batch', async () => {
     {id: 'valid', syncState: 'synced'},
     {id: 'invalid', syncState: 'error', syncError: {message: 'Refused.', field: 'diagnosis'}},
   ]);
-});
-
-test('deleting a case deletes its unsynced feedback request', async () => {
-  const {device} = await startSignedInDevice();
-  device.services.connectivity.setOnline(false);
-  const feedbackRequests = [{id: 'request-1', caseId: 'case-1'}];
-  await device.dispatch(saveRecords({cases: [buildCase({id: 'case-1'})], feedbackRequests}));
-  await device.dispatch(deleteRecords({cases: ['case-1']}));
-  expect(device.select(selectFeedbackRequests)).toEqual([]);
 });
 
 test.each([
