@@ -4,12 +4,10 @@ from datetime import date
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from plana.core.database import db
-from plana.core.dates import EARLIEST_TIME_ZONE, get_today
-from plana.core.errors import FieldError
 from plana.core.schemas import Schema
 from plana.directory.leaves import Leave
 from plana.directory.memberships import Membership
@@ -23,6 +21,20 @@ MEMBER_LEAVES = (
     .where(Leave.member_id == Membership.id)
     .scalar_subquery()
     .label("leaves")
+)
+FELLOWSHIPS_QUERY = (
+    select(
+        Membership.program_id,
+        Program.name.label("program_name"),
+        Program.requirements_confirmed,
+        Membership.fellowship_start.label("start"),
+        Membership.fellowship_end.label("end"),
+        LAST_FELLOWSHIP_DATE.label("last_date"),
+        MEMBER_LEAVES,
+    )
+    .join(Program)
+    .where(Membership.user_id == bindparam("user_id"), Membership.fellowship_start.is_not(None))
+    .order_by(Membership.is_current.desc(), Membership.fellowship_start.desc())
 )
 
 
@@ -45,27 +57,4 @@ class Fellowship(Schema):
 
 def list_fellowships(user_id: UUID) -> list[Fellowship]:
     """Return the fellowships of `user_id`, with the current or most recent one first."""
-    rows = db.session.execute(
-        select(
-            Membership.program_id,
-            Program.name.label("program_name"),
-            Program.requirements_confirmed,
-            Membership.fellowship_start.label("start"),
-            Membership.fellowship_end.label("end"),
-            LAST_FELLOWSHIP_DATE.label("last_date"),
-            MEMBER_LEAVES,
-        )
-        .join(Program)
-        .where(Membership.user_id == user_id, Membership.fellowship_start.is_not(None))
-        .order_by(Membership.is_current.desc(), Membership.fellowship_start.desc())
-    )
-    return [Fellowship.model_validate(row) for row in rows]
-
-
-def check_record_date(record_date: date, fellowship: Fellowship, field: str) -> None:
-    if record_date > get_today(EARLIEST_TIME_ZONE):
-        raise FieldError(field, "The date can’t be in the future.")
-    if record_date < fellowship.start:
-        raise FieldError(field, "The date is before your fellowship started.")
-    if record_date > fellowship.last_date:
-        raise FieldError(field, "The date is after your fellowship ended.")
+    return [Fellowship.model_validate(row) for row in db.session.execute(FELLOWSHIPS_QUERY, {"user_id": user_id})]

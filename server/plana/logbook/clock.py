@@ -40,6 +40,12 @@ CLOCK_QUERY = (
 # FOR NO KEY UPDATE, which does not block inserts that reference the program.
 LOCK_QUERY = CLOCK_QUERY.with_for_update(key_share=True)
 NOWAIT_LOCK_QUERY = CLOCK_QUERY.with_for_update(key_share=True, nowait=True)
+RESERVATION_STATEMENT = (
+    update(Program)
+    .where(Program.id.in_(bindparam("program_ids")))
+    .values(last_synced_at=bindparam("last_timestamp"))
+    .execution_options(synchronize_session=False)
+)
 
 # The programs whose latest lock attempt in this process failed. Their next attempts do not wait, because the retries of
 # one stalled program would otherwise occupy every thread.
@@ -57,12 +63,8 @@ class SyncClock:
         """Reserve `row_count` consecutive microseconds and return the first."""
         first_timestamp = self.next_timestamp
         self.next_timestamp += row_count * MICROSECOND
-        db.session.execute(
-            update(Program)
-            .where(Program.id.in_(self.program_ids))
-            .values(last_synced_at=self.next_timestamp - MICROSECOND)
-            .execution_options(synchronize_session=False)
-        )
+        parameters = {"program_ids": self.program_ids, "last_timestamp": self.next_timestamp - MICROSECOND}
+        db.session.execute(RESERVATION_STATEMENT, parameters)
         return first_timestamp
 
     def update_rows(

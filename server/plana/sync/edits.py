@@ -50,6 +50,14 @@ def keep_unchanged_fields(edit: Edit, pushed: JsonFields, stored: JsonFields) ->
     return {field: value if field in replaced_fields else stored.get(field) for field, value in pushed.items()}
 
 
+def revert_changes(edit: Edit, pushed: JsonFields) -> JsonFields:
+    """Return `pushed`, with the content that its record had before the device's unsynced edits."""
+    prior_values = edit.prior_values or {}
+    return pushed | {
+        field: values[0] for field, values in prior_values.items() if values and field not in VERSION_FIELDS
+    }
+
+
 def list_differing_fields(stored: StoredVersion, fields: JsonFields) -> list[str]:
     """Compare the values that `fields` supplies, except VERSION_FIELDS."""
     return [

@@ -1,14 +1,19 @@
 """Per-account limits on synced records. Tombstones count, because they are stored indefinitely."""
 
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cache, cached_property
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from plana.core.database import db
 from plana.core.errors import ApiError
 from plana.logbook.models import SyncedEntity
+
+
+@cache
+def build_count_query(model: type[SyncedEntity]) -> Select[int]:
+    return select(func.count()).where(model.__table__.c[model.owner_column] == bindparam("user_id"))
 
 
 @dataclass(frozen=True)
@@ -29,8 +34,7 @@ class RecordQuota:
 
     @cached_property
     def stored_count(self) -> int:
-        owner_id = self.model.__table__.c[self.model.owner_column]
-        return db.session.scalars(select(func.count()).where(owner_id == self.user_id)).one()
+        return db.session.scalars(build_count_query(self.model), {"user_id": self.user_id}).one()
 
     def reserve_row(self) -> None:
         """Raise ApiError if one more row would exceed the limit."""

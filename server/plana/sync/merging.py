@@ -11,7 +11,7 @@ from plana.sync.collections.conflicts import ConflictCollection
 from plana.sync.edits import JsonFields, build_field_changed_at, find_lost_values
 from plana.sync.limits import RecordQuota
 from plana.sync.parsing import ParsedEdit, ParsedItem
-from plana.sync.upsert import upsert_rows
+from plana.sync.upsert import insert_rows, upsert_rows
 
 
 class MergeOutcome(Enum):
@@ -67,9 +67,10 @@ class BatchWriter:
             self.conflict_rows.append(conflict_row)
 
     def write_rows(self) -> None:
-        clock = self.collection.context.clock
-        if rows := list(self.changed_rows.values()):
-            upsert_rows(clock, self.collection.model, rows)
-            self.collection.handle_written_rows(rows)
-        if self.conflict_rows:
-            upsert_rows(clock, Conflict, self.conflict_rows)
+        """If another program inserts one of the new ids concurrently, the push fails, and its retry is refused."""
+        clock, model = self.collection.context.clock, self.collection.model
+        rows = list(self.changed_rows.values())
+        upsert_rows(clock, model, [row for row in rows if row["id"] in self.stored_rows])
+        insert_rows(clock, model, [row for row in rows if row["id"] not in self.stored_rows])
+        self.collection.handle_written_rows(rows)
+        insert_rows(clock, Conflict, self.conflict_rows)

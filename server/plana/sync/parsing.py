@@ -28,16 +28,32 @@ class ParsedEdit(ParsedItem):
     stored: StoredVersion
 
 
+@dataclass(slots=True)
+class ParsedDeletion:
+    """A tombstone whose content is not validated."""
+
+    pushed_fields: JsonFields
+    edit: Edit
+
+
 def get_raw_id(raw_item: object) -> str | None:
     raw_id = raw_item.get("id") if isinstance(raw_item, dict) else None
     return raw_id if isinstance(raw_id, str) and raw_id.isascii() else None
 
 
-def parse_id(raw_item: object) -> UUID | None:
+def parse_id(raw_id: str | None) -> UUID | None:
     try:
-        return ID_ADAPTER.validate_python(get_raw_id(raw_item))
+        return ID_ADAPTER.validate_python(raw_id)
     except ValidationError:
         return None
+
+
+def parse_deletion(raw_item: Any) -> ParsedDeletion | None:
+    try:
+        edit = Edit.model_validate(raw_item)
+    except ValidationError:
+        return None
+    return ParsedDeletion(raw_item, edit) if edit.deleted_at else None
 
 
 def parse_item(

@@ -5,19 +5,15 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from pydantic import ValidationError
-
 from plana.auth.caller import Caller
-from plana.core.database import match_any_id
 from plana.core.errors import ApiError
 from plana.directory.fellowships import list_fellowships
 from plana.logbook.clock import lock_program
-from plana.logbook.schemas import SyncItem
 from plana.sync.collections.base import Collection, PushContext, RowValues
-from plana.sync.edits import VERSION_FIELDS, Edit, JsonFields, list_later_fields
+from plana.sync.edits import list_later_fields, revert_changes
 from plana.sync.epoch import build_sync_epoch, is_epoch_stale
 from plana.sync.merging import BatchWriter, MergeOutcome
-from plana.sync.parsing import ParsedEdit, ParsedItem, get_raw_id, parse_id, parse_item
+from plana.sync.parsing import ParsedDeletion, ParsedEdit, ParsedItem, get_raw_id, parse_deletion, parse_id, parse_item
 from plana.sync.registry import COLLECTIONS
 from plana.sync.schemas import PushBody, PushResult, PushResults
 
@@ -47,79 +43,62 @@ def push_collection(
     """Return one result per item, in the order of `raw_items`."""
     results = write_items(collection_class, context, raw_items)
     # A user cannot correct a record that they have deleted, so invalid content never blocks a deletion.
-    deletion_ids = {
-        index: deletion.id
+    deletions = {
+        index: deletion
         for index, result in enumerate(results)
         if result["status"] in CONTENT_REFUSAL_STATUSES and (deletion := parse_deletion(raw_items[index]))
     }
-    if deletion_ids:
-        raw_deletions = {record_id: raw_items[index] for index, record_id in deletion_ids.items()}
-        results_by_id = delete_stored_records(collection_class, context, raw_deletions)
-        for index, record_id in deletion_ids.items():
-            results[index] = results_by_id[record_id]
+    if deletions:
+        results_by_id = write_tombstones(collection_class, context, list(deletions.values()))
+        for index, deletion in deletions.items():
+            results[index] = results_by_id[deletion.edit.id]
     return results
 
 
-def parse_deletion(raw_item: object) -> SyncItem | None:
-    """Return the id and timestamps of `raw_item` if it is a tombstone, whatever its other fields hold."""
-    try:
-        item = SyncItem.model_validate(raw_item)
-    except ValidationError:
-        return None
-    return item if item.deleted_at else None
-
-
-def revert_changes(raw_deletion: JsonFields) -> JsonFields:
-    """Return `raw_deletion` with the content that its record had before the device's unsynced edits."""
-    try:
-        prior_values = Edit.model_validate(raw_deletion).prior_values or {}
-    except ValidationError:
-        return raw_deletion
-    return raw_deletion | {
-        field: values[0] for field, values in prior_values.items() if values and field not in VERSION_FIELDS
-    }
-
-
-def delete_stored_records(
-    collection_class: type[Collection[Any]], context: PushContext, raw_deletions: dict[UUID, JsonFields]
+def write_tombstones(
+    collection_class: type[Collection[Any]], context: PushContext, deletions: list[ParsedDeletion]
 ) -> dict[UUID, PushResult]:
-    """Apply each of `raw_deletions` to the stored content, or else to the content before the refused edit."""
-    stored_rows = collection_class.load_rows(match_any_id(collection_class.model.id, raw_deletions))
-    tombstones: dict[UUID, JsonFields] = {
-        row["id"]: raw_deletions[row["id"]] | {"changedFields": []} for row in stored_rows
-    }
+    """Apply each of `deletions` to the stored content, or else to the content before the refused edit."""
+    deletions_by_id = {deletion.edit.id: deletion for deletion in deletions}
+    stored_ids = collection_class.load_rows_by_id(deletions_by_id).keys()
+    tombstones = [deletions_by_id[record_id].pushed_fields | {"changedFields": []} for record_id in stored_ids]
     # A stale epoch would override `changedFields`.
-    stored_results = write_items(collection_class, replace(context, is_epoch_stale=False), list(tombstones.values()))
+    stored_results = write_items(collection_class, replace(context, is_epoch_stale=False), tombstones)
     # After a restore, another device can still upload such a record. One that was never valid needs no tombstone.
-    reverted = [revert_changes(raw) for record_id, raw in raw_deletions.items() if record_id not in tombstones]
+    reverted = [
+        revert_changes(deletion.edit, deletion.pushed_fields)
+        for deletion in deletions
+        if deletion.edit.id not in stored_ids
+    ]
     if reverted:
         write_items(collection_class, context, reverted)
-    results = {record_id: PushResult(id=str(record_id), status=200) for record_id in raw_deletions}
-    return results | dict(zip(tombstones, stored_results, strict=True))
+    results = {record_id: PushResult(id=str(record_id), status=200) for record_id in deletions_by_id}
+    return results | dict(zip(stored_ids, stored_results, strict=True))
 
 
 def write_items(
     collection_class: type[Collection[Any]], context: PushContext, raw_items: list[Any]
 ) -> list[PushResult]:
-    record_ids = [parse_id(raw_item) for raw_item in raw_items]
-    is_pushed = match_any_id(collection_class.model.id, filter(None, record_ids))
-    stored_rows = {row["id"]: row for row in collection_class.load_rows(is_pushed)}
+    raw_ids = [get_raw_id(raw_item) for raw_item in raw_items]
+    record_ids = [parse_id(raw_id) for raw_id in raw_ids]
+    stored_rows = collection_class.load_rows_by_id(filter(None, record_ids))
 
     results: dict[int, PushResult] = {}
     parsed_items: dict[int, ParsedItem] = {}
-    for index, raw_item in enumerate(raw_items):
+    for index, (raw_item, record_id) in enumerate(zip(raw_items, record_ids, strict=True)):
+        stored = stored_rows.get(record_id) if record_id else None
         try:
-            parsed_items[index] = parse_item(collection_class, context, raw_item, stored_rows.get(record_ids[index]))
+            parsed_items[index] = parse_item(collection_class, context, raw_item, stored)
         except ApiError as error:
-            results[index] = build_refusal(get_raw_id(raw_item), error)
+            results[index] = build_refusal(raw_ids[index], error)
 
     writer = BatchWriter(collection_class(context, [parsed.item for parsed in parsed_items.values()]), stored_rows)
     for index, parsed in parsed_items.items():
         try:
             outcome, row = writer.merge_item(parsed)
-            results[index] = build_acceptance(collection_class, parsed, outcome, row)
+            results[index] = build_acceptance(raw_ids[index], collection_class, parsed, outcome, row)
         except ApiError as error:
-            results[index] = build_refusal(str(parsed.item.id), error)
+            results[index] = build_refusal(raw_ids[index], error)
     writer.write_rows()
     return [results[index] for index in range(len(raw_items))]
 
@@ -132,10 +111,14 @@ def build_refusal(item_id: str | None, error: ApiError) -> PushResult:
 
 
 def build_acceptance(
-    collection_class: type[Collection[Any]], parsed: ParsedItem, outcome: MergeOutcome, row: RowValues
+    item_id: str | None,
+    collection_class: type[Collection[Any]],
+    parsed: ParsedItem,
+    outcome: MergeOutcome,
+    row: RowValues,
 ) -> PushResult:
     """The result includes the stored record if that is not the pushed version."""
-    result: PushResult = {"id": str(row["id"]), "status": 200}
+    result: PushResult = {"id": item_id, "status": 200}
     is_superseded = outcome is MergeOutcome.SUPERSEDED
     if is_superseded:
         result["later_fields"] = list_later_fields(parsed.edit, parsed.stored) if isinstance(parsed, ParsedEdit) else []

@@ -1,48 +1,20 @@
-"""The set-based write of pushed rows."""
+"""The set-based writes of synced rows."""
 
-from functools import cache
-from typing import Any
-
-from pydantic_core import to_json
-from sqlalchemy import ARRAY, ColumnElement, TextClause, text
-
-from plana.core.database import db
+from plana.core.bulk_writes import Rows, run_bulk_insert, run_bulk_upsert
 from plana.logbook.clock import MICROSECOND, SyncClock
 from plana.logbook.models import SyncedEntity
-from plana.sync.collections.base import RowValues
 
 
-def build_cast_expression(column: ColumnElement[Any]) -> str:
-    """Return the SQL that converts the text of a JSON value to the type of `column`."""
-    name, type_name = f'"{column.name}"', column.type.compile(db.engine.dialect)
-    if isinstance(column.type, ARRAY):
-        return (
-            f"CASE WHEN {name} IS NOT NULL THEN ARRAY(SELECT json_array_elements_text({name}::json))::{type_name} END"
-        )
-    return f"{name}::{type_name}"
-
-
-@cache
-def build_upsert_statement(model: type[SyncedEntity]) -> TextClause:
-    """Build a statement that takes one JSON array per column, which is faster than an object or parameters per row."""
-    table_name, columns = model.__tablename__, model.__table__.columns
-    names = ", ".join(f'"{column.name}"' for column in columns)
-    arrays = ", ".join(f"json_array_elements_text(:{column.name})" for column in columns)
-    assignments = ", ".join(f'"{column.name}" = excluded."{column.name}"' for column in columns)
-    return text(
-        f"INSERT INTO {table_name} ({names}) SELECT {', '.join(map(build_cast_expression, columns))} "
-        f"FROM ROWS FROM ({arrays}) AS pushed ({names}) "
-        f"ON CONFLICT (id) DO UPDATE SET {assignments} "
-        # The caller has checked ownership and versions. This guards against a concurrent insert by another program.
-        f"WHERE {table_name}.{model.owner_column} = excluded.{model.owner_column}"
-    )
-
-
-def upsert_rows(clock: SyncClock, model: type[SyncedEntity], rows: list[RowValues]) -> None:
-    """Insert or replace `rows`. A column that a row omits becomes NULL."""
+def assign_synced_at(clock: SyncClock, rows: Rows) -> Rows:
     first_timestamp = clock.reserve_timestamps(len(rows))
-    column_names = model.__table__.columns.keys()
-    values_by_column: dict[str, list[Any]] = {name: [row.get(name) for row in rows] for name in map(str, column_names)}
-    values_by_column["synced_at"] = [first_timestamp + index * MICROSECOND for index in range(len(rows))]
-    parameters = {name: to_json(values).decode() for name, values in values_by_column.items()}
-    db.session.execute(build_upsert_statement(model), parameters)
+    return [{**row, "synced_at": first_timestamp + index * MICROSECOND} for index, row in enumerate(rows)]
+
+
+def insert_rows(clock: SyncClock, model: type[SyncedEntity], rows: Rows) -> None:
+    if rows:
+        run_bulk_insert(model, assign_synced_at(clock, rows))
+
+
+def upsert_rows(clock: SyncClock, model: type[SyncedEntity], rows: Rows) -> None:
+    if rows:
+        run_bulk_upsert(model, assign_synced_at(clock, rows))

@@ -49,6 +49,11 @@ def test_nul_character_is_named_as_the_cause(fellow):
     assert list_values(results, "message") == ["The diagnosis has a hidden character. Type it again."]
 
 
+def test_unpaired_surrogate_refuses_only_its_item(fellow):
+    results = fellow.push(cases=[build_case(fellow, diagnosis="ERM \ud83d"), build_case(fellow)])
+    assert list_values(results, "status") == [422, 200]
+
+
 def test_body_of_2_mb_is_accepted(fellow):
     assert send_body(fellow, "{}".ljust(2_097_152)) == (200, {"results": [], "syncEpoch": fellow.pull()["syncEpoch"]})
 

@@ -1,6 +1,5 @@
 """Sync rules of activities."""
 
-from plana.directory.fellowships import check_record_date
 from plana.logbook.activities.models import Activity
 from plana.logbook.activities.schemas import ActivityItem, ActivityRecord
 from plana.sync.collections.base import Collection, RowValues, is_date_changed
@@ -19,7 +18,7 @@ class ActivityCollection(Collection[ActivityItem]):
         matching = (fellowship for fellowship in fellowships if fellowship.start <= item.date <= fellowship.last_date)
         fellowship = next(matching, fellowships[0])
         if is_date_changed(item, stored, "date"):
-            check_record_date(item.date, fellowship, "date")
+            self.context.check_record_date(item.date, fellowship, "date")
         return {
             # Only a new date can move an activity to another program; a change to the fellowship's dates cannot.
             "program_id": stored["program_id"] if stored and stored["date"] == item.date else fellowship.program_id,

@@ -1,14 +1,17 @@
 """The interface between the sync protocol and each synced resource."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from datetime import date
 from functools import cached_property
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy import BindParameter, ColumnElement, select
 
-from plana.core.database import db, load_dicts
+from plana.core.database import db, load_dicts, match_any_id
+from plana.core.dates import EARLIEST_TIME_ZONE, get_today
+from plana.core.errors import FieldError
 from plana.directory.fellowships import Fellowship
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.logbook.clock import SyncClock
@@ -39,6 +42,18 @@ class PushContext:
         is_active_fellow = (Membership.status == MemberStatus.ACTIVE) & (Membership.role == MemberRole.FELLOW)
         is_current = (Membership.user_id == self.user_id) & Membership.is_current
         return db.session.scalar(select(Membership.program_id).where(is_current, is_active_fellow))
+
+    @cached_property
+    def latest_date(self) -> date:
+        return get_today(EARLIEST_TIME_ZONE)
+
+    def check_record_date(self, record_date: date, fellowship: Fellowship, field: str) -> None:
+        if record_date > self.latest_date:
+            raise FieldError(field, "The date can’t be in the future.")
+        if record_date < fellowship.start:
+            raise FieldError(field, "The date is before your fellowship started.")
+        if record_date > fellowship.last_date:
+            raise FieldError(field, "The date is after your fellowship ended.")
 
 
 class Collection(Generic[ItemT]):
@@ -72,6 +87,10 @@ class Collection(Generic[ItemT]):
     @classmethod
     def load_rows(cls, *conditions: ColumnElement[bool]) -> Sequence[RowValues]:
         return load_dicts(select(cls.model.__table__).where(*conditions).order_by(cls.model.synced_at))
+
+    @classmethod
+    def load_rows_by_id(cls, record_ids: Iterable[UUID]) -> dict[UUID, RowValues]:
+        return {row["id"]: row for row in cls.load_rows(match_any_id(cls.model.id, record_ids))}
 
     @classmethod
     def dump_item_fields(cls, row: RowValues) -> JsonFields:

@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, select
 from plana.core.database import db, match_any_id
 from plana.core.errors import FieldError
 from plana.directory.faculty import NameVariation
-from plana.directory.fellowships import Fellowship, check_record_date
+from plana.directory.fellowships import Fellowship
 from plana.directory.names import normalize_name
 from plana.directory.programs import Location
 from plana.feedback.models import FeedbackRequest, WithdrawalReason
@@ -52,7 +52,7 @@ class CaseCollection(Collection[CaseItem]):
         check_procedure_id(item.procedure_id, self.procedure_ids)
         fellowship = self.get_fellowship(item, stored)
         if is_date_changed(item, stored, "surgery_date"):
-            check_record_date(item.surgery_date, fellowship, "surgeryDate")
+            self.context.check_record_date(item.surgery_date, fellowship, "surgeryDate")
         columns = self.match_attending(item, stored, fellowship.program_id)
         columns["program_id"] = fellowship.program_id
         columns["logged_local_date"] = item.logged_local_date or item.logged_at.date()
