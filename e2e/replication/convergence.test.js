@@ -106,3 +106,41 @@ test.each(SEEDS)(
   },
   SEED_TIMEOUT_MS,
 );
+
+describe('an edit that another device deletes unseen stays restorable', () => {
+  const buildStep = (type, deviceIndex, parameters) => ({
+    type,
+    deviceIndex,
+    clockSkewMs: 0,
+    caseIndex: 0,
+    ...parameters,
+  });
+  const editSteps = [
+    buildStep('editCase', 1, {fieldNames: ['diagnosis'], attendingName: LINKABLE_NAME}),
+    buildStep('sync', 1),
+  ];
+
+  test.each([
+    [
+      'when the deletion is saved during the pull of the edit',
+      [buildStep('deleteDuringSync', 0, {faultPath: '/sync/pull'})],
+    ],
+    [
+      'when a restored server receives the deletion without the edit',
+      [
+        buildStep('deleteCase', 0),
+        buildStep('syncWithFault', 0, {fault: 'loseResponse', faultPath: '/sync/push', faultIndex: 0}),
+        buildStep('sync', 1),
+        buildStep('restoreBackup', 0),
+      ],
+    ],
+    [
+      'when a restore discards the conflict before a device has pulled it',
+      [
+        buildStep('deleteCase', 0),
+        buildStep('syncWithFault', 0, {fault: 'loseRequest', faultPath: '/sync/pull', faultIndex: 0}),
+        buildStep('restoreBackup', 0),
+      ],
+    ],
+  ])('%s', (_description, steps) => runSimulation([...editSteps, ...steps]));
+});

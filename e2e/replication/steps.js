@@ -112,27 +112,27 @@ async function toggleLink(simulation) {
   simulation.linkedMemberId = simulation.linkedMemberId ? null : directorMemberId;
 }
 
-/** Applies `fault` to the request at `faultIndex` among those to `faultPath`. */
+/** Applies `fault` to the request at `faultIndex` among those to `faultPath`, or to each of them if it is null. */
 function syncWithFault(_simulation, device, {fault, faultPath, faultIndex}) {
   let requestIndex = 0;
   return device.syncOnline((request) => {
-    const isFaulty = request.path === faultPath && requestIndex++ === faultIndex;
+    const isFaulty = request.path === faultPath && (faultIndex === null || requestIndex++ === faultIndex);
     return isFaulty ? FAULTS[fault](request) : request.send();
   });
 }
 
-/** Edits a case after the server has answered a request, and before the device receives the answer. */
-function editDuringSync(simulation, device, step) {
-  let hasEdited = false;
+/** Runs `changeCase` after the server has answered a request, and before the device receives the answer. */
+const runDuringSync = (changeCase) => (simulation, device, step) => {
+  let hasChanged = false;
   return device.syncOnline(async ({path, send}) => {
     const response = await send();
-    if (path === step.faultPath && !hasEdited) {
-      hasEdited = true;
-      await editCase(simulation, device, step);
+    if (path === step.faultPath && !hasChanged) {
+      hasChanged = true;
+      await changeCase(simulation, device, step);
     }
     return response;
   });
-}
+};
 
 const caseIndex = fc.nat(2);
 const faultPath = fc.constantFrom('/sync/push', '/sync/pull');
@@ -154,10 +154,11 @@ const STEP_TYPES = {
   sync: {weight: 5, run: (_simulation, device) => device.syncOnline()},
   syncWithFault: {
     weight: 6,
-    parameters: {fault: fc.constantFrom(...Object.keys(FAULTS)), faultPath, faultIndex: fc.constantFrom(0, 0, 0, 1)},
+    parameters: {fault: fc.constantFrom(...Object.keys(FAULTS)), faultPath, faultIndex: fc.constantFrom(0, 0, null, 1)},
     run: syncWithFault,
   },
-  editDuringSync: {weight: 2, parameters: {...editParameters, faultPath}, run: editDuringSync},
+  editDuringSync: {weight: 2, parameters: {...editParameters, faultPath}, run: runDuringSync(editCase)},
+  deleteDuringSync: {weight: 1, parameters: {caseIndex, faultPath}, run: runDuringSync(deleteCase)},
   deliverDelayedRequest: {weight: 2, run: (_simulation, device) => device.delayedRequests.pop()?.()},
   restart: {weight: 1, run: (_simulation, device) => device.restart()},
   signOutAndIn: {weight: 1, run: signOutAndIn},

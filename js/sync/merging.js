@@ -25,7 +25,11 @@ function mergeEarlierRecord(collection, stored, serverRecord) {
     return {record: {...requeueVersion(stored), pullCursor: null}};
   }
   const fields = listDifferingFields(collection, stored, serverRecord).filter((field) => !isChanged(stored, field));
-  return {record: fields.length > 0 ? {...stored, ...pickFields(serverRecord, fields)} : stored};
+  if (fields.length === 0) {
+    return {record: stored};
+  }
+  // A deletion keeps the values that the user saw, so that the server creates a conflict for the unseen ones.
+  return {record: {...stored, ...(stored.deletedAt ? {pullCursor: null} : pickFields(serverRecord, fields))}};
 }
 
 /** The server's version is kept. An unsynced change to a field that it has not changed is applied on top of it. */
@@ -71,6 +75,10 @@ export function mergeServerRecord(collection, stored, serverRecord, laterFields 
  */
 export function mergePushResult(collection, stored, pushed, result) {
   const isPushedVersion = stored?.updatedAt === pushed.updatedAt;
+  // The server's tombstone can hold an unseen edit, so it is adopted from the pull, which also has that edit's conflict.
+  if (isPushedVersion && pushed.deletedAt && result.record?.deletedAt) {
+    return {record: acknowledgeVersion(stored)};
+  }
   if (result.record) {
     const isAccepted = isPushedVersion && result.laterFields === undefined;
     return mergeServerRecord(

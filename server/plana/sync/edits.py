@@ -96,7 +96,9 @@ def find_lost_values(edit: Edit, stored: StoredVersion, pushed: JsonFields, merg
     was_deleted, is_deleted = stored.fields["deletedAt"] is not None, merged["deletedAt"] is not None
     if was_deleted and not is_deleted and stored.fields["deletedAt"] not in prior_values.get("deletedAt", []):
         lost_fields.append("deletedAt")
-    # A deletion also discards the stored values that it does not replace.
-    if is_deleted and not was_deleted and not all(map(is_known, list_differing_fields(stored, pushed))):
-        lost_fields.append("deletedAt")
+    if is_deleted and not was_deleted:
+        # The conflict holds the values that a deletion hides, because a restore can remove them from the tombstone.
+        unseen_fields = [field for field in list_differing_fields(stored, pushed) if not is_known(field)]
+        if unseen_fields:
+            lost_fields += [*unseen_fields, "deletedAt"]
     return {field: stored.fields[field] for field in lost_fields}

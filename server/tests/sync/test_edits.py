@@ -107,13 +107,13 @@ def test_edit_that_undoes_a_concurrent_deletion_creates_a_conflict(fellow, case)
 def test_deletion_of_a_concurrently_edited_case_creates_a_conflict(fellow, case):
     fellow.push(cases=[build_edit(case, LATER, diagnosis="VMT")])
     fellow.push(cases=[build_edit(case, LATEST, deletedAt=LATEST)])
-    assert pull_lost_values(fellow) == [{"deletedAt": None}]
+    assert pull_lost_values(fellow) == [{"deletedAt": None, "diagnosis": "VMT"}]
 
 
 def test_deletion_with_refused_content_also_creates_a_conflict(fellow, case):
     fellow.push(cases=[build_edit(case, LATER, role="assisting")])
     fellow.push(cases=[build_edit(case, LATEST, deletedAt=LATEST, diagnosis="MRN 4471")])
-    assert pull_lost_values(fellow) == [{"deletedAt": None}]
+    assert pull_lost_values(fellow) == [{"deletedAt": None, "role": "assisting"}]
 
 
 def test_deletion_of_a_known_version_creates_no_conflict(fellow, case):
