@@ -38,7 +38,15 @@ afterAll(() => server.stop());
 async function startSimulation() {
   const program = await server.runCommand('create_program');
   const devices = await Promise.all(program.deviceTokens.map((tokens) => startFaultyDevice(server.url, tokens)));
-  return {program, devices, server, history: createValueHistory(), saveCount: 0, linkedMemberId: null};
+  return {
+    program,
+    devices,
+    server,
+    history: createValueHistory(),
+    saveCount: 0,
+    linkedMemberId: null,
+    backupLinkedMemberId: null,
+  };
 }
 
 /** Ends all faults: the fellow corrects each refused case, and each device receives the other's last upload. */

@@ -4,13 +4,15 @@ import json
 import sys
 from uuid import uuid4
 
-from sqlalchemy import delete, insert, update
+from sqlalchemy import delete, insert, select, update
 
 from plana.app import create_app
 from plana.auth.models import ClientType
 from plana.auth.service import create_session, create_tokens
-from plana.core.database import db
+from plana.core.database import db, load_dicts
 from plana.core.epoch import DatabaseEpoch
+from plana.directory.faculty import NameVariation
+from plana.directory.memberships import Membership
 from plana.sync.registry import COLLECTIONS
 from tests.factories import create_member, create_test_program
 
@@ -28,6 +30,7 @@ def create_program():
     """Return the tokens of a new program's members. This is much faster than signing in."""
     program = create_test_program()
     fellow, director = (create_member(program, role, uuid4().hex) for role in ("fellow", "director"))
+    create_backup(str(fellow.user.id))
     return {
         "deviceTokens": [create_device_tokens(fellow.user) for _ in range(DEVICE_COUNT)],
         "fellowId": str(fellow.user.id),
@@ -37,19 +40,28 @@ def create_program():
     }
 
 
+def build_backup_conditions(user_id):
+    """By table, the rows that a simulation changes: the name links of the program of `user_id`, and their records."""
+    program_ids = select(Membership.program_id).where(Membership.user_id == user_id)
+    return {NameVariation.__table__: NameVariation.program_id.in_(program_ids)} | {
+        collection.model.__table__: collection.build_owner_condition(user_id) for collection in COLLECTIONS
+    }
+
+
 def create_backup(user_id):
     backups_by_user_id[user_id] = {
-        collection: collection.load_rows(collection.build_owner_condition(user_id)) for collection in COLLECTIONS
+        table: load_dicts(select(table).where(condition))
+        for table, condition in build_backup_conditions(user_id).items()
     }
 
 
 def restore_backup(user_id):
-    """Return the synced rows of `user_id` to the latest backup, or to none, and change the database epoch."""
-    for collection in reversed(COLLECTIONS):
-        db.session.execute(delete(collection.model.__table__).where(collection.build_owner_condition(user_id)))
-    for collection, rows in backups_by_user_id.get(user_id, {}).items():
+    """Restore the latest backup of `user_id`, and change the database epoch."""
+    for table, condition in reversed(build_backup_conditions(user_id).items()):
+        db.session.execute(delete(table).where(condition))
+    for table, rows in backups_by_user_id[user_id].items():
         if rows:
-            db.session.execute(insert(collection.model.__table__), rows)
+            db.session.execute(insert(table), rows)
     db.session.execute(update(DatabaseEpoch).values(id=uuid4()))
 
 

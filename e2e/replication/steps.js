@@ -77,10 +77,16 @@ async function resolveConflict({history}, device, {isRestored}) {
 
 export const pullServerLog = ({server, program}) => server.sendRequest(program.fellowToken, 'GET', '/sync/pull');
 
+async function createBackup(simulation) {
+  await simulation.server.runCommand('create_backup', simulation.program.fellowId);
+  simulation.backupLinkedMemberId = simulation.linkedMemberId;
+}
+
 /** With `revokesSessions`, the server signs out every device, as it does after `finish-restore`. */
 async function restoreBackup(simulation, _device, {revokesSessions}) {
   const {server, program, devices, history} = simulation;
   await server.runCommand('restore_backup', program.fellowId);
+  simulation.linkedMemberId = simulation.backupLinkedMemberId;
   history.recordRestore([
     await pullServerLog(simulation),
     ...devices.map(({app}) => app.select(({records}) => records)),
@@ -147,7 +153,7 @@ const STEP_TYPES = {
   createCase: {weight: 1, parameters: {...editParameters, hasFeedbackRequest: fc.boolean()}, run: createCase},
   editCase: {weight: 10, parameters: editParameters, run: editCase},
   resolveConflict: {weight: 2, parameters: {isRestored: fc.boolean()}, run: resolveConflict},
-  createBackup: {weight: 2, run: ({server, program}) => server.runCommand('create_backup', program.fellowId)},
+  createBackup: {weight: 2, run: createBackup},
   restoreBackup: {weight: 2, parameters: {revokesSessions: fc.boolean()}, run: restoreBackup},
   deleteCase: {weight: 1, parameters: {caseIndex}, run: deleteCase},
   toggleLink: {weight: 1, run: toggleLink},
