@@ -73,20 +73,23 @@ def index_cases(records: LogRecords) -> dict[ContentKey, LogCase]:
     procedures = {str(row.id): (row.name, frozenset(row.requirement_keys)) for row in records.procedures}
     return {
         (
-            case.id,
-            case.surgery_date,
-            procedures[case.procedure_id],
-            frozenset(case.step_keys),
-            case.role,
-            case.location_id,
-            case.attending_name,
+            case["id"],
+            case["surgery_date"],
+            procedures[case["procedure_id"]],
+            frozenset(case["step_keys"]),
+            case["role"],
+            case["location_id"],
+            case["attending_name"],
         ): case
         for case in records.cases
     }
 
 
 def index_activities(records: LogRecords) -> dict[ContentKey, LogActivity]:
-    return {(row.id, row.date, row.type, row.title, row.venue, row.laser_type): row for row in records.activities}
+    return {
+        (row["id"], row["date"], row["type"], row["title"], row["venue"], row["laser_type"]): row
+        for row in records.activities
+    }
 
 
 def list_differences(

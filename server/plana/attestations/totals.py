@@ -1,6 +1,6 @@
 """The totals of a signed log. The server computes them, so no client can choose what a verification link shows."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Iterable
 
 from plana.attestations.schemas import SignedTotal
@@ -31,17 +31,18 @@ def get_requirement_keys(procedure_keys: Iterable[str], step_keys: Iterable[Step
     return {*procedure_keys, *(STEP_CREDITS[key] for key in step_keys if key in STEP_CREDITS)}
 
 
-def count_roles(label: str, roles: Iterable[CaseRole]) -> SignedTotal:
-    counts = Counter(roles)
-    return SignedTotal(label=label, primary=counts[CaseRole.PRIMARY], assisting=counts[CaseRole.ASSISTING])
+def build_total(label: str, role_counts: Counter[CaseRole]) -> SignedTotal:
+    return SignedTotal(label=label, primary=role_counts[CaseRole.PRIMARY], assisting=role_counts[CaseRole.ASSISTING])
 
 
 def compute_totals(records: LogRecords) -> list[SignedTotal]:
     procedure_keys = {str(procedure.id): procedure.requirement_keys for procedure in records.procedures}
-    case_credits = [
-        (case.role, get_requirement_keys(procedure_keys[case.procedure_id], case.step_keys)) for case in records.cases
-    ]
-    requirement_totals = [
-        count_roles(label, (role for role, keys in case_credits if key in keys)) for key, label in TOTAL_LABELS.items()
-    ]
-    return [count_roles("All cases", (case.role for case in records.cases)), *requirement_totals]
+    case_counts = Counter((case["procedure_id"], tuple(case["step_keys"]), case["role"]) for case in records.cases)
+    role_counts: Counter[CaseRole] = Counter()
+    role_counts_by_key: defaultdict[str, Counter[CaseRole]] = defaultdict(Counter)
+    for (procedure_id, step_keys, role), case_count in case_counts.items():
+        role_counts[role] += case_count
+        for key in get_requirement_keys(procedure_keys[procedure_id], step_keys):
+            role_counts_by_key[key][role] += case_count
+    requirement_totals = [build_total(label, role_counts_by_key[key]) for key, label in TOTAL_LABELS.items()]
+    return [build_total("All cases", role_counts), *requirement_totals]

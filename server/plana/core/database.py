@@ -20,7 +20,9 @@ from sqlalchemy import (
     Uuid,
     any_,
     cast,
+    func,
     literal,
+    select,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -65,11 +67,16 @@ class Entity(Base):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
-def load_dicts(query: Query) -> list[dict[str, Any]]:
+def load_dicts(query: Query, parameters: dict[str, Any] | None = None) -> list[dict[str, Any]]:
     """Return the rows of `query` as dicts, which a Schema validates several times faster than Row objects."""
-    result = db.session.execute(query)
+    result = db.session.execute(query, parameters)
     column_names = [str(name) for name in result.keys()]  # noqa: SIM118
     return [dict(zip(column_names, row, strict=True)) for row in result]
+
+
+def load_json_rows(query: Query) -> list[dict[str, Any]]:
+    """Like `load_dicts`, with ids and dates as strings. One JSON value decodes faster than thousands of rows."""
+    return db.session.scalar(select(func.json_agg(query.subquery().table_valued()))) or []
 
 
 def start_snapshot() -> None:
@@ -78,7 +85,15 @@ def start_snapshot() -> None:
     db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
+def format_id_array(ids: Iterable[UUID]) -> str:
+    return "{" + ",".join(row_id.hex for row_id in ids) + "}"
+
+
+def match_id_array(column: SQLColumnExpression[Any], id_array: ColumnElement[str]) -> ColumnElement[bool]:
+    """The value of `id_array` is a result of `format_id_array`."""
+    return column == any_(cast(id_array, ARRAY(Uuid)))
+
+
 def match_any_id(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, with one array parameter, which is faster for hundreds of ids."""
-    array_literal = "{" + ",".join(row_id.hex for row_id in ids) + "}"
-    return column == any_(cast(literal(array_literal), ARRAY(Uuid)))
+    return match_id_array(column, literal(format_id_array(ids)))

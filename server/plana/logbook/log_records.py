@@ -5,9 +5,10 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, WithJsonSchema
-from sqlalchemy import ColumnElement, Text, case, cast, select
+from sqlalchemy import ColumnElement, case, select
+from typing_extensions import TypedDict
 
-from plana.core.database import load_dicts, match_any_id
+from plana.core.database import load_json_rows, match_any_id
 from plana.core.schemas import Schema
 from plana.directory.programs import Location
 from plana.logbook.activities.models import Activity, ActivityType, LaserType
@@ -23,16 +24,16 @@ IS_SCHOLARLY = Activity.type.in_(
     [ActivityType.PRESENTATION, ActivityType.PUBLICATION, ActivityType.CONFERENCE, ActivityType.DIDACTIC]
 )
 CASES_QUERY = select(
-    cast(Case.id, Text).label("id"),
+    Case.id,
     Case.surgery_date,
-    cast(Case.procedure_id, Text).label("procedure_id"),
+    Case.procedure_id,
     Case.step_keys,
     Case.role,
-    cast(Case.location_id, Text).label("location_id"),
+    Case.location_id,
     Case.attending_name,
 ).order_by(Case.surgery_date.desc(), Case.logged_at.desc(), Case.id.desc())
 ACTIVITIES_QUERY = select(
-    cast(Activity.id, Text).label("id"),
+    Activity.id,
     Activity.date,
     Activity.type,
     case((IS_SCHOLARLY, Activity.title)).label("title"),
@@ -62,7 +63,8 @@ class LogLocation(Schema):
     name: str
 
 
-class LogCase(Schema):
+# A dict is several times faster to validate and to serialize than a Schema.
+class LogCase(TypedDict):
     id: UuidText
     surgery_date: datetime.date
     procedure_id: UuidText
@@ -72,7 +74,7 @@ class LogCase(Schema):
     attending_name: str
 
 
-class LogActivity(Schema):
+class LogActivity(TypedDict):
     id: UuidText
     date: datetime.date
     type: ActivityType
@@ -92,12 +94,12 @@ class LogRecords(Schema):
 
 def load_log_records(case_condition: ColumnElement[bool], activity_condition: ColumnElement[bool]) -> LogRecords:
     """Equal data gives an equal result, because every list has a total order."""
-    cases = load_dicts(CASES_QUERY.where(case_condition))
+    cases = load_json_rows(CASES_QUERY.where(case_condition))
     procedure_ids = map(UUID, {row["procedure_id"] for row in cases})
     location_ids = map(UUID, {row["location_id"] for row in cases})
     return LogRecords(
         cases=cases,
-        activities=load_dicts(ACTIVITIES_QUERY.where(activity_condition)),
-        procedures=load_dicts(PROCEDURES_QUERY.where(match_any_id(Procedure.id, procedure_ids))),
-        locations=load_dicts(LOCATIONS_QUERY.where(match_any_id(Location.id, location_ids))),
+        activities=load_json_rows(ACTIVITIES_QUERY.where(activity_condition)),
+        procedures=load_json_rows(PROCEDURES_QUERY.where(match_any_id(Procedure.id, procedure_ids))),
+        locations=load_json_rows(LOCATIONS_QUERY.where(match_any_id(Location.id, location_ids))),
     )

@@ -1,4 +1,4 @@
-"""POST /sync/push: validate each item, then write each collection with one statement."""
+"""POST /sync/push: validate each item, then write the rows of each collection together."""
 
 from dataclasses import replace
 from http import HTTPStatus
@@ -10,7 +10,7 @@ from plana.core.errors import ApiError
 from plana.directory.fellowships import list_fellowships
 from plana.logbook.clock import lock_program
 from plana.sync.collections.base import Collection, PushContext, RowValues
-from plana.sync.edits import list_later_fields, revert_changes
+from plana.sync.edits import JsonFields, list_later_fields, revert_changes
 from plana.sync.epoch import build_sync_epoch, is_epoch_stale
 from plana.sync.merging import BatchWriter, MergeOutcome
 from plana.sync.parsing import ParsedDeletion, ParsedEdit, ParsedItem, get_raw_id, parse_deletion, parse_id, parse_item
@@ -61,7 +61,9 @@ def write_tombstones(
     """Apply each of `deletions` to the stored content, or else to the content before the refused edit."""
     deletions_by_id = {deletion.edit.id: deletion for deletion in deletions}
     stored_ids = collection_class.load_rows_by_id(deletions_by_id).keys()
-    tombstones = [deletions_by_id[record_id].pushed_fields | {"changedFields": []} for record_id in stored_ids]
+    tombstones: list[JsonFields] = [
+        deletions_by_id[record_id].pushed_fields | {"changedFields": []} for record_id in stored_ids
+    ]
     # A stale epoch would override `changedFields`.
     stored_results = write_items(collection_class, replace(context, is_epoch_stale=False), tombstones)
     # After a restore, another device can still upload such a record. One that was never valid needs no tombstone.

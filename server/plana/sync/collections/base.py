@@ -1,15 +1,15 @@
 """The interface between the sync protocol and each synced resource."""
 
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 from datetime import date
-from functools import cached_property
+from functools import cache, cached_property
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, select
+from sqlalchemy import BindParameter, ColumnElement, Text, bindparam, select
 
-from plana.core.database import db, load_dicts, match_any_id
+from plana.core.database import Query, db, format_id_array, load_dicts, match_id_array
 from plana.core.dates import EARLIEST_TIME_ZONE, get_today
 from plana.core.errors import FieldError
 from plana.directory.fellowships import Fellowship
@@ -56,6 +56,12 @@ class PushContext:
             raise FieldError(field, "The date is after your fellowship ended.")
 
 
+@cache
+def build_rows_query(model: type[SyncedEntity]) -> Query:
+    table = model.__table__
+    return select(table).where(match_id_array(table.c.id, bindparam("ids", type_=Text)))
+
+
 class Collection(Generic[ItemT]):
     """A synced resource. One instance processes that resource's items in one push, under the program lock."""
 
@@ -85,12 +91,9 @@ class Collection(Generic[ItemT]):
         return cls.model.__table__.c[cls.model.owner_column] == user_id
 
     @classmethod
-    def load_rows(cls, *conditions: ColumnElement[bool]) -> Sequence[RowValues]:
-        return load_dicts(select(cls.model.__table__).where(*conditions).order_by(cls.model.synced_at))
-
-    @classmethod
     def load_rows_by_id(cls, record_ids: Iterable[UUID]) -> dict[UUID, RowValues]:
-        return {row["id"]: row for row in cls.load_rows(match_any_id(cls.model.id, record_ids))}
+        rows = load_dicts(build_rows_query(cls.model), {"ids": format_id_array(record_ids)})
+        return {row["id"]: row for row in rows}
 
     @classmethod
     def dump_item_fields(cls, row: RowValues) -> JsonFields:

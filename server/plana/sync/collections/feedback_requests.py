@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import RowMapping, select
 
-from plana.core.database import db, match_any_id
+from plana.core.database import db, load_dicts, match_any_id
 from plana.core.errors import ApiError
 from plana.directory.memberships import Membership
 from plana.directory.programs import Program
@@ -65,10 +65,10 @@ class FeedbackRequestCollection(Collection[FeedbackRequestItem]):
             is_withdrawable = row["status"] in OPEN_STATUSES and row["id"] in withdrawal_times
             return is_withdrawable and withdrawal_times[row["id"]] > row["updated_at"]
 
-        rows = self.load_rows(
+        query = select(FeedbackRequest.__table__).where(
             match_any_id(FeedbackRequest.case_id, self.cases), FeedbackRequest.status != FeedbackStatus.WITHDRAWN
         )
-        return {row["case_id"] for row in rows if not is_withdrawn_by_push(row)}
+        return {row["case_id"] for row in load_dicts(query) if not is_withdrawn_by_push(row)}
 
     def resolve_columns(self, item: FeedbackRequestItem, stored: RowValues | None) -> RowValues:
         if stored:
