@@ -1,8 +1,7 @@
 """A director's review, signature and revocation. Callers that write hold the program lock."""
 
 from collections.abc import Sequence
-from datetime import date, datetime
-from zoneinfo import ZoneInfo
+from datetime import datetime
 
 from sqlalchemy import select
 
@@ -12,17 +11,12 @@ from plana.attestations.models import Attestation, SignatureStatus, SignOffReque
 from plana.attestations.schemas import SignOffReview
 from plana.attestations.snapshots import compute_digest, load_snapshot
 from plana.core.database import db
-from plana.core.dates import get_now
+from plana.core.dates import get_local_date, get_now
 from plana.core.errors import ApiError, ForbiddenError
 from plana.core.events.kinds import EventKind
 from plana.core.events.recording import record_event
 from plana.directory.memberships import Membership
-from plana.directory.programs import Program
 from plana.directory.users import User
-
-
-def get_program_date(program: Program, instant: datetime) -> date:
-    return instant.astimezone(ZoneInfo(program.time_zone)).date()
 
 
 def list_overlapping_attestations(request: SignOffRequest) -> Sequence[Attestation]:
@@ -47,7 +41,7 @@ def load_review(request: SignOffRequest) -> SignOffReview:
 
 def set_status(attestation: Attestation, status: SignatureStatus, changed_at: datetime) -> None:
     attestation.status = status
-    attestation.status_date = get_program_date(attestation.program, changed_at)
+    attestation.status_date = get_local_date(changed_at, attestation.program.time_zone)
 
 
 def sign_request(request: SignOffRequest, reviewed_digest: str, signer: User, membership: Membership) -> Attestation:
@@ -71,7 +65,7 @@ def sign_request(request: SignOffRequest, reviewed_digest: str, signer: User, me
         signer_id=signer.id,
         signer_name=membership.faculty_name or signer.display_name,
         signed_at=signed_at,
-        signed_date=get_program_date(request.program, signed_at),
+        signed_date=get_local_date(signed_at, request.program.time_zone),
         verification_code=generate_verification_code(),
     )
     db.session.add(attestation)

@@ -13,3 +13,7 @@ def get_now() -> datetime:
 
 def get_today(time_zone: str) -> date:
     return datetime.now(ZoneInfo(time_zone)).date()
+
+
+def get_local_date(instant: datetime, time_zone: str) -> date:
+    return instant.astimezone(ZoneInfo(time_zone)).date()

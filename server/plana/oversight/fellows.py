@@ -2,11 +2,11 @@
 
 from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, func, select
 
 from plana.core.database import db
+from plana.core.dates import get_local_date
 from plana.core.errors import NotFoundError
 from plana.core.text import fold_text
 from plana.directory.fellowships import LAST_FELLOWSHIP_DATE, MEMBER_LEAVES, Fellowship
@@ -41,7 +41,7 @@ def list_fellows(program: Program, today: date, *conditions: ColumnElement[bool]
             id=row.id,
             name=row.display_name,
             is_current=row.is_active_fellow and today <= row.last_date,
-            joined_date=row.joined_at.astimezone(ZoneInfo(program.time_zone)).date(),
+            joined_date=get_local_date(row.joined_at, program.time_zone),
             fellowship=Fellowship(
                 program_id=program.id,
                 program_name=program.name,

@@ -1,8 +1,7 @@
 """Replay of the events that reduce a member's access. Each function ignores a subject that the backup lacks."""
 
-from zoneinfo import ZoneInfo
-
 from plana.core.database import db
+from plana.core.dates import get_local_date
 from plana.core.events.storage import LoggedEvent
 from plana.directory.faculty import NameVariation
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
@@ -29,7 +28,7 @@ def replay_removal(event: LoggedEvent) -> None:
     lock_program(member.program_id)
     remove_member(member)
     if member.role == MemberRole.FELLOW:
-        member.fellowship_exit_date = event.recorded_at.astimezone(ZoneInfo(member.program.time_zone)).date()
+        member.fellowship_exit_date = get_local_date(event.recorded_at, member.program.time_zone)
 
 
 def replay_role_change(event: LoggedEvent, role: MemberRole) -> None:
