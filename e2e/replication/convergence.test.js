@@ -38,7 +38,15 @@ afterAll(() => server.stop());
 async function startSimulation() {
   const program = await server.runCommand('create_program');
   const devices = await Promise.all(program.deviceTokens.map((tokens) => startFaultyDevice(server.url, tokens)));
-  return {program, devices, server, history: createValueHistory(), saveCount: 0, linkedMemberId: null};
+  return {
+    program,
+    devices,
+    server,
+    history: createValueHistory(),
+    saveCount: 0,
+    linkedMemberId: null,
+    backupLinkedMemberId: null,
+  };
 }
 
 /** Ends all faults: the fellow corrects each refused case, and each device receives the other's last upload. */
@@ -106,3 +114,41 @@ test.each(SEEDS)(
   },
   SEED_TIMEOUT_MS,
 );
+
+describe('an edit that another device deletes unseen stays restorable', () => {
+  const buildStep = (type, deviceIndex, parameters) => ({
+    type,
+    deviceIndex,
+    clockSkewMs: 0,
+    caseIndex: 0,
+    ...parameters,
+  });
+  const editSteps = [
+    buildStep('editCase', 1, {fieldNames: ['diagnosis'], attendingName: LINKABLE_NAME}),
+    buildStep('sync', 1),
+  ];
+
+  test.each([
+    [
+      'when the deletion is saved during the pull of the edit',
+      [buildStep('deleteDuringSync', 0, {faultPath: '/sync/pull'})],
+    ],
+    [
+      'when a restored server receives the deletion without the edit',
+      [
+        buildStep('deleteCase', 0),
+        buildStep('syncWithFault', 0, {fault: 'loseResponse', faultPath: '/sync/push', faultIndex: 0}),
+        buildStep('sync', 1),
+        buildStep('restoreBackup', 0),
+      ],
+    ],
+    [
+      'when a restore discards the conflict before a device has pulled it',
+      [
+        buildStep('deleteCase', 0),
+        buildStep('syncWithFault', 0, {fault: 'loseRequest', faultPath: '/sync/pull', faultIndex: 0}),
+        buildStep('restoreBackup', 0),
+      ],
+    ],
+  ])('%s', (_description, steps) => runSimulation([...editSteps, ...steps]));
+});

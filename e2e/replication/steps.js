@@ -77,10 +77,16 @@ async function resolveConflict({history}, device, {isRestored}) {
 
 export const pullServerLog = ({server, program}) => server.sendRequest(program.fellowToken, 'GET', '/sync/pull');
 
+async function createBackup(simulation) {
+  await simulation.server.runCommand('create_backup', simulation.program.fellowId);
+  simulation.backupLinkedMemberId = simulation.linkedMemberId;
+}
+
 /** With `revokesSessions`, the server signs out every device, as it does after `finish-restore`. */
 async function restoreBackup(simulation, _device, {revokesSessions}) {
   const {server, program, devices, history} = simulation;
   await server.runCommand('restore_backup', program.fellowId);
+  simulation.linkedMemberId = simulation.backupLinkedMemberId;
   history.recordRestore([
     await pullServerLog(simulation),
     ...devices.map(({app}) => app.select(({records}) => records)),
@@ -112,27 +118,27 @@ async function toggleLink(simulation) {
   simulation.linkedMemberId = simulation.linkedMemberId ? null : directorMemberId;
 }
 
-/** Applies `fault` to the request at `faultIndex` among those to `faultPath`. */
+/** Applies `fault` to the request at `faultIndex` among those to `faultPath`, or to each of them if it is null. */
 function syncWithFault(_simulation, device, {fault, faultPath, faultIndex}) {
   let requestIndex = 0;
   return device.syncOnline((request) => {
-    const isFaulty = request.path === faultPath && requestIndex++ === faultIndex;
+    const isFaulty = request.path === faultPath && (faultIndex === null || requestIndex++ === faultIndex);
     return isFaulty ? FAULTS[fault](request) : request.send();
   });
 }
 
-/** Edits a case after the server has answered a request, and before the device receives the answer. */
-function editDuringSync(simulation, device, step) {
-  let hasEdited = false;
+/** Runs `changeCase` after the server has answered a request, and before the device receives the answer. */
+const runDuringSync = (changeCase) => (simulation, device, step) => {
+  let hasChanged = false;
   return device.syncOnline(async ({path, send}) => {
     const response = await send();
-    if (path === step.faultPath && !hasEdited) {
-      hasEdited = true;
-      await editCase(simulation, device, step);
+    if (path === step.faultPath && !hasChanged) {
+      hasChanged = true;
+      await changeCase(simulation, device, step);
     }
     return response;
   });
-}
+};
 
 const caseIndex = fc.nat(2);
 const faultPath = fc.constantFrom('/sync/push', '/sync/pull');
@@ -147,17 +153,18 @@ const STEP_TYPES = {
   createCase: {weight: 1, parameters: {...editParameters, hasFeedbackRequest: fc.boolean()}, run: createCase},
   editCase: {weight: 10, parameters: editParameters, run: editCase},
   resolveConflict: {weight: 2, parameters: {isRestored: fc.boolean()}, run: resolveConflict},
-  createBackup: {weight: 2, run: ({server, program}) => server.runCommand('create_backup', program.fellowId)},
+  createBackup: {weight: 2, run: createBackup},
   restoreBackup: {weight: 2, parameters: {revokesSessions: fc.boolean()}, run: restoreBackup},
   deleteCase: {weight: 1, parameters: {caseIndex}, run: deleteCase},
   toggleLink: {weight: 1, run: toggleLink},
   sync: {weight: 5, run: (_simulation, device) => device.syncOnline()},
   syncWithFault: {
     weight: 6,
-    parameters: {fault: fc.constantFrom(...Object.keys(FAULTS)), faultPath, faultIndex: fc.constantFrom(0, 0, 0, 1)},
+    parameters: {fault: fc.constantFrom(...Object.keys(FAULTS)), faultPath, faultIndex: fc.constantFrom(0, 0, null, 1)},
     run: syncWithFault,
   },
-  editDuringSync: {weight: 2, parameters: {...editParameters, faultPath}, run: editDuringSync},
+  editDuringSync: {weight: 2, parameters: {...editParameters, faultPath}, run: runDuringSync(editCase)},
+  deleteDuringSync: {weight: 1, parameters: {caseIndex, faultPath}, run: runDuringSync(deleteCase)},
   deliverDelayedRequest: {weight: 2, run: (_simulation, device) => device.delayedRequests.pop()?.()},
   restart: {weight: 1, run: (_simulation, device) => device.restart()},
   signOutAndIn: {weight: 1, run: signOutAndIn},

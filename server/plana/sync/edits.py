@@ -50,6 +50,14 @@ def keep_unchanged_fields(edit: Edit, pushed: JsonFields, stored: JsonFields) ->
     return {field: value if field in replaced_fields else stored.get(field) for field, value in pushed.items()}
 
 
+def revert_changes(edit: Edit, pushed: JsonFields) -> JsonFields:
+    """Return `pushed`, with the content that its record had before the device's unsynced edits."""
+    prior_values = edit.prior_values or {}
+    return pushed | {
+        field: values[0] for field, values in prior_values.items() if values and field not in VERSION_FIELDS
+    }
+
+
 def list_differing_fields(stored: StoredVersion, fields: JsonFields) -> list[str]:
     """Compare the values that `fields` supplies, except VERSION_FIELDS."""
     return [
@@ -88,7 +96,9 @@ def find_lost_values(edit: Edit, stored: StoredVersion, pushed: JsonFields, merg
     was_deleted, is_deleted = stored.fields["deletedAt"] is not None, merged["deletedAt"] is not None
     if was_deleted and not is_deleted and stored.fields["deletedAt"] not in prior_values.get("deletedAt", []):
         lost_fields.append("deletedAt")
-    # A deletion also discards the stored values that it does not replace.
-    if is_deleted and not was_deleted and not all(map(is_known, list_differing_fields(stored, pushed))):
-        lost_fields.append("deletedAt")
+    if is_deleted and not was_deleted:
+        # The conflict holds the values that a deletion hides, because a restore can remove them from the tombstone.
+        unseen_fields = [field for field in list_differing_fields(stored, pushed) if not is_known(field)]
+        if unseen_fields:
+            lost_fields += [*unseen_fields, "deletedAt"]
     return {field: stored.fields[field] for field in lost_fields}

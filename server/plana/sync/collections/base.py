@@ -1,14 +1,17 @@
 """The interface between the sync protocol and each synced resource."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
-from functools import cached_property
+from datetime import date
+from functools import cache, cached_property
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, select
+from sqlalchemy import BindParameter, ColumnElement, Text, bindparam, select
 
-from plana.core.database import db, load_dicts
+from plana.core.database import Query, db, format_id_array, load_dicts, match_id_array
+from plana.core.dates import EARLIEST_TIME_ZONE, get_today
+from plana.core.errors import FieldError
 from plana.directory.fellowships import Fellowship
 from plana.directory.memberships import MemberRole, Membership, MemberStatus
 from plana.logbook.clock import SyncClock
@@ -40,6 +43,24 @@ class PushContext:
         is_current = (Membership.user_id == self.user_id) & Membership.is_current
         return db.session.scalar(select(Membership.program_id).where(is_current, is_active_fellow))
 
+    @cached_property
+    def latest_date(self) -> date:
+        return get_today(EARLIEST_TIME_ZONE)
+
+    def check_record_date(self, record_date: date, fellowship: Fellowship, field: str) -> None:
+        if record_date > self.latest_date:
+            raise FieldError(field, "The date can’t be in the future.")
+        if record_date < fellowship.start:
+            raise FieldError(field, "The date is before your fellowship started.")
+        if record_date > fellowship.last_date:
+            raise FieldError(field, "The date is after your fellowship ended.")
+
+
+@cache
+def build_rows_query(model: type[SyncedEntity]) -> Query:
+    table = model.__table__
+    return select(table).where(match_id_array(table.c.id, bindparam("ids", type_=Text)))
+
 
 class Collection(Generic[ItemT]):
     """A synced resource. One instance processes that resource's items in one push, under the program lock."""
@@ -70,8 +91,9 @@ class Collection(Generic[ItemT]):
         return cls.model.__table__.c[cls.model.owner_column] == user_id
 
     @classmethod
-    def load_rows(cls, *conditions: ColumnElement[bool]) -> Sequence[RowValues]:
-        return load_dicts(select(cls.model.__table__).where(*conditions).order_by(cls.model.synced_at))
+    def load_rows_by_id(cls, record_ids: Iterable[UUID]) -> dict[UUID, RowValues]:
+        rows = load_dicts(build_rows_query(cls.model), {"ids": format_id_array(record_ids)})
+        return {row["id"]: row for row in rows}
 
     @classmethod
     def dump_item_fields(cls, row: RowValues) -> JsonFields:
