@@ -10,7 +10,7 @@ export const requestFeedback = (caseId, note) =>
   saveRecords({feedbackRequests: [buildFeedbackRequest(caseId, note, new Date().toISOString())]});
 
 /** A request that the server has not accepted is also deleted, because the server never refuses a deletion. */
-function buildWithdrawal(request) {
+export function buildWithdrawal(request) {
   return {
     id: request.id,
     status: 'withdrawn',
