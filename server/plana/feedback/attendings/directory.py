@@ -59,11 +59,18 @@ def load_typed_names(program_id: UUID) -> dict[str, TypedName]:
 
 
 def load_linked_names(program_id: UUID, typed_names: dict[str, TypedName]) -> dict[UUID, list[LinkedName]]:
-    """Return the variations by member id. A variation that no case uses is spelled in title case."""
+    """Return the variations by member id. One that no case uses is spelled as the member's name, or in title case."""
     linked_names = defaultdict(list)
-    variations = select(NameVariation).where(NameVariation.program_id == program_id).order_by(NameVariation.variant)
-    for variation in db.session.scalars(variations):
-        unused = TypedName(variant=variation.variant, name=variation.variant.title(), case_count=0, request_count=0)
+    rows = db.session.execute(
+        select(NameVariation, Membership.faculty_name)
+        .join(Membership, Membership.id == NameVariation.member_id)
+        .where(NameVariation.program_id == program_id)
+        .order_by(NameVariation.variant)
+    )
+    for variation, faculty_name in rows:
+        is_faculty_name = normalize_name(faculty_name or "") == variation.variant
+        name = faculty_name if is_faculty_name else variation.variant.title()
+        unused = TypedName(variant=variation.variant, name=name, case_count=0, request_count=0)
         typed = typed_names.get(variation.variant, unused)
         linked_names[variation.member_id].append(LinkedName(id=variation.id, **vars(typed)))
     return linked_names

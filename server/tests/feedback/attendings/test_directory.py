@@ -30,4 +30,4 @@ def test_faculty_member_counts_the_cases_of_each_variation(fellow, attending, di
     link_name(director, get_member_id(attending), MISSPELLING)
     member = get_directory(director)["faculty"][1]
     variations = [pick_fields(variation, "name", "caseCount") for variation in member["variations"]]
-    assert (member["caseCount"], variations) == (1, [("Luis Munoz", 0), ("Dr Munos", 1)])
+    assert (member["caseCount"], variations) == (1, [("Luis Muñoz", 0), ("Dr Munos", 1)])
