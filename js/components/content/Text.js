@@ -3,6 +3,7 @@ import {Text as NativeText, StyleSheet} from 'react-native';
 import {createStyleHook, createTokenStyles} from '../../theme/theme';
 import {FONTS, TYPOGRAPHY} from '../../theme/tokens';
 import {useAnnouncement} from './announcements';
+import {addEmailBreaks} from './emailBreaks';
 
 const variantStyles = StyleSheet.create(TYPOGRAPHY);
 const weightStyles = createTokenStyles(FONTS, (fontFamily) => ({fontFamily}));
@@ -26,13 +27,14 @@ function LiveText({role, isAnnouncedOnMount = role === 'alert', ...props}) {
  * `variant`, `weight` and `color` are token names.
  * A screen reader announces role "status" when the text changes, and role "alert" also when it appears.
  */
-export function Text({variant = 'body', weight, color = 'text', align, style, ...props}) {
+export function Text({variant = 'body', weight, color = 'text', align, style, children, ...props}) {
   const colorStyles = useColorStyles();
   const Component = props.role === 'alert' || props.role === 'status' ? LiveText : NativeText;
   return (
     <Component
       {...props}
-      style={[variantStyles[variant], colorStyles[color], weightStyles[weight], alignStyles[align], style]}
-    />
+      style={[variantStyles[variant], colorStyles[color], weightStyles[weight], alignStyles[align], style]}>
+      {addEmailBreaks(children)}
+    </Component>
   );
 }
