@@ -3,6 +3,7 @@ import {memo, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Svg, {Path, Text as SvgText} from 'react-native-svg';
 import {useAnimatedNumber} from '../../components/charts/useAnimatedNumber';
+import {useChartTextScale} from '../../components/charts/useChartTextScale';
 import {Touchable} from '../../components/controls/Touchable';
 import {useMeasuredWidth} from '../../components/hooks/useMeasuredWidth';
 import {countBothRoles} from '../../domain/progress/logSummary';
@@ -34,7 +35,8 @@ function getMonthWidth(monthCount, viewportWidth) {
 const describeMonth = ({month, primary, assisting}) =>
   `${formatMonth(month, 'MMMM YYYY')}: ${primary} primary, ${assisting} assisting`;
 
-function MonthBar({row, width, yScale, label}) {
+/** `width` and the other lengths are before the enlargement by `textScale`. */
+function MonthBar({row, width, yScale, textScale, label}) {
   const {colors} = useTheme();
   const total = countBothRoles(row);
   const totalY = useAnimatedNumber(yScale(total));
@@ -49,7 +51,7 @@ function MonthBar({row, width, yScale, label}) {
     textAnchor: 'middle',
   };
   return (
-    <Svg width={width} height={HEIGHT}>
+    <Svg width={width * textScale} height={HEIGHT * textScale} viewBox={`0 0 ${width} ${HEIGHT}`}>
       {row.assisting > 0 && <Path d={buildBarPath(x, barWidth, totalY, BAR_RADIUS)} fill={colors.chartSecondary} />}
       <Path
         d={buildBarPath(x, barWidth, primaryY, Math.max(BAR_RADIUS - (primaryY - totalY), 0))}
@@ -65,13 +67,15 @@ function MonthBar({row, width, yScale, label}) {
   );
 }
 
-const MonthColumn = memo(({month, primary, assisting, maxCount, width, hasYearLabel, onOpenCases}) => {
+const MonthColumn = memo(({month, primary, assisting, maxCount, width, textScale, hasYearLabel, onOpenCases}) => {
   const row = {month, primary, assisting};
   const yScale = scaleLinear([0, maxCount], [BASELINE, LABEL_HEIGHT]);
   const label = formatMonth(month, hasYearLabel ? 'YYYY' : 'MMM');
   return (
-    <View style={styles.month}>
-      <View aria-hidden>{width > 0 && <MonthBar row={row} width={width} yScale={yScale} label={label} />}</View>
+    <View style={{height: HEIGHT * textScale}}>
+      <View aria-hidden>
+        {width > 0 && <MonthBar row={row} width={width} yScale={yScale} textScale={textScale} label={label} />}
+      </View>
       <Touchable
         label={describeMonth(row)}
         onPress={() => onOpenCases({month})}
@@ -85,6 +89,7 @@ const MonthColumn = memo(({month, primary, assisting, maxCount, width, hasYearLa
 export function MonthlyChart({months, onOpenCases}) {
   const scrollRef = useRef(null);
   const [viewportWidth, viewProps] = useMeasuredWidth();
+  const textScale = useChartTextScale();
   const maxCount = Math.max(...months.map(countBothRoles), 1);
   const showLatestMonth = () => {
     scrollRef.current?.scrollToEnd({animated: false});
@@ -100,7 +105,8 @@ export function MonthlyChart({months, onOpenCases}) {
             key={row.month}
             {...row}
             maxCount={maxCount}
-            width={getMonthWidth(months.length, viewportWidth)}
+            width={getMonthWidth(months.length, viewportWidth / textScale)}
+            textScale={textScale}
             hasYearLabel={months.length > 12 && row.month.endsWith('-01')}
             onOpenCases={onOpenCases}
           />
@@ -110,4 +116,4 @@ export function MonthlyChart({months, onOpenCases}) {
   );
 }
 
-const styles = StyleSheet.create({month: {height: HEIGHT}, button: {borderRadius: BAR_RADIUS}});
+const styles = StyleSheet.create({button: {borderRadius: BAR_RADIUS}});

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, G, Line, Path, Rect, Text as SvgText} from 'react-native-svg';
+import {useChartTextScale} from '../../../components/charts/useChartTextScale';
 import {useMeasuredWidth} from '../../../components/hooks/useMeasuredWidth';
 import {parseDate} from '../../../domain/calendar/dates';
 import {buildCurve} from '../../../domain/progress/curves';
@@ -96,7 +97,7 @@ function EvenPace({points, isLate, layout: {plot, getY, buildPath}}) {
 /** The mark and label of the day on which the minimum was or will be reached, and the dotted line to a future one. */
 function Completion({progress, curve: {points, completion}, fellowship, layout}) {
   const {colors} = useTheme();
-  const {plot, getX, getY, getLabelX, buildPath} = layout;
+  const {plot, getX, getY, fitLabel, buildPath} = layout;
   const lastDay = countDays(fellowship.start, fellowship.end);
   const projection = truncateLine([points.at(-1), {day: completion.day, count: progress.minimum}], 'day', lastDay);
   const text = describeCompletion(progress, completion, fellowship);
@@ -121,14 +122,15 @@ function Completion({progress, curve: {points, completion}, fellowship, layout})
       {completion.day <= lastDay && (
         <Circle cx={getX(completion.day)} cy={getY(progress.minimum)} r={5} fill={colors.accent} />
       )}
-      <Label x={getLabelX(completion.day, text)} y={plot.top - 13} color="text" weight="semibold">
+      <Label {...fitLabel(completion.day, text)} y={plot.top - 13} color="text" weight="semibold">
         {text}
       </Label>
     </>
   );
 }
 
-function Plot({progress, curve, fellowship, earlierCurves, width, height}) {
+/** `width` and `height` are the size before the enlargement by `textScale`. */
+function Plot({progress, curve, fellowship, earlierCurves, width, height, textScale}) {
   const {colors} = useTheme();
   const {minimum, count} = progress;
   const maxCount = Math.max(minimum, count, ...earlierCurves.map((earlier) => earlier.count));
@@ -137,7 +139,7 @@ function Plot({progress, curve, fellowship, earlierCurves, width, height}) {
   const isLate = !curve.completion || curve.completion.date > fellowship.end;
   const curvePath = buildPath(curve.points);
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width * textScale} height={height * textScale} viewBox={`0 0 ${width} ${height}`}>
       <LeaveBands fellowship={fellowship} layout={layout} />
       <Axes layout={layout} />
       <Path d={`${curvePath}V${plot.bottom}Z`} fill={colors.brand} opacity={0.16} />
@@ -176,6 +178,7 @@ function Plot({progress, curve, fellowship, earlierCurves, width, height}) {
 /** One requirement's cumulative count over the whole fellowship, against an even pace and any `earlierCurves`. */
 export function CurveChart({progress, fellowship, date, earlierCurves = []}) {
   const height = useIsWideLayout() ? 220 : 156;
+  const textScale = useChartTextScale();
   const [width, viewProps] = useMeasuredWidth();
   const curve = useMemo(() => buildCurve(progress, fellowship, date), [progress, fellowship, date]);
   const sentences = [
@@ -184,15 +187,21 @@ export function CurveChart({progress, fellowship, date, earlierCurves = []}) {
     curve.completion && describeCompletion(progress, curve.completion, fellowship),
   ];
   return (
-    <View accessible role="img" aria-label={sentences.filter(Boolean).join('. ')} {...viewProps} style={{height}}>
+    <View
+      accessible
+      role="img"
+      aria-label={sentences.filter(Boolean).join('. ')}
+      {...viewProps}
+      style={{height: height * textScale}}>
       {width > 0 && (
         <Plot
           progress={progress}
           curve={curve}
           fellowship={fellowship}
           earlierCurves={earlierCurves}
-          width={width}
+          width={width / textScale}
           height={height}
+          textScale={textScale}
         />
       )}
     </View>

@@ -10,6 +10,7 @@ const MIN_TICK_DISTANCE = 18;
 const MONTH_INTERVAL_COUNT = 4;
 // Below a pace line that ends lower than this, its label has no room.
 const MIN_PACE_HEIGHT = 72;
+const PACE_LABEL_WIDTH = 60;
 
 /** Returns labels at equal numbers of months from the start, and one for the last month. */
 function listMonthTicks({start, end}) {
@@ -41,10 +42,14 @@ export function layOutCurve({width, height, fellowship, minimum, maxCount}) {
     countTicks: listCountTicks(getY, minimum),
     buildPath: (points) =>
       `M${points.map(({day, count}) => `${getX(day).toFixed(1)} ${getY(count).toFixed(1)}`).join('L')}`,
-    /** Returns the center for `text` that is nearest to `day` and keeps the text inside the chart. */
-    getLabelX(day, text) {
-      const halfWidth = (text.length * CHARACTER_WIDTH) / 2;
-      return Math.min(Math.max(getX(day), left + halfWidth), width - halfWidth);
+    /** Returns the center `x` nearest to `day`, and the `fontSize`, that keep `text` inside the chart. */
+    fitLabel(day, text) {
+      const textWidth = text.length * CHARACTER_WIDTH;
+      const halfWidth = Math.min(textWidth, width) / 2;
+      return {
+        x: Math.min(Math.max(getX(day), left + halfWidth), width - halfWidth),
+        fontSize: LABEL_FONT_SIZE * Math.min(width / textWidth, 1),
+      };
     },
   };
 }
@@ -60,7 +65,7 @@ export function getPaceLabelPosition({left, right, bottom}, endY, isLate) {
   }
   return isLate
     ? {x: right - (right - left) * 0.2, y: endY + lineHeight * 0.2 - 6}
-    : {x: right - 4, y: endY + lineHeight * 0.25 + 15};
+    : {x: right - 4, y: endY + (lineHeight * PACE_LABEL_WIDTH) / (right - left) + 16};
 }
 
 /** Cuts the rising line of `points` where their `field`, 'day' or 'count', passes `limit`. */
