@@ -27,6 +27,7 @@ test('case form', async ({openApp}) => {
   await toggleCheckbox(page, 'C3F8');
   await chooseOption(page, 'Mac-off RRD');
   await captureScreen(page, 'log-case-complete');
+  await expect(page.getByRole('switch', {name: 'Request feedback'})).toBeInViewport({ratio: 1});
   await pressButton(page, 'All steps');
   await captureScreen(page, 'log-case-steps');
   await pressButton(page, 'Done');

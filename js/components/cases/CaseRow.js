@@ -17,7 +17,7 @@ export function CaseRow({record, procedure, ...props}) {
       title={describeOperation(procedure, record.stepKeys)}
       // The diagnosis is last, because it can be too long for the line.
       subtitle={joinDetails(CASE_ROLE_LABELS[record.role], getSurname(record.attendingName), record.diagnosis)}
-      subtitleLineCount={1}
+      subtitleLineCount={isNarrow || props.action ? 2 : 1}
       {...props}
     />
   );

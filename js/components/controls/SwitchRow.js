@@ -47,7 +47,7 @@ export function SwitchRow({title, value, onChange, isDisabled, ...props}) {
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  track: {width: 50, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.chartNeutral},
+  track: {width: 50, marginVertical: -3, padding: 3, borderRadius: RADII.pill, backgroundColor: colors.chartNeutral},
   checkedTrack: {borderRadius: RADII.pill, backgroundColor: colors.primary},
   thumb: {width: 24, height: 24, borderRadius: RADII.pill, backgroundColor: colors.onGradient},
   checkedThumb: {backgroundColor: colors.onPrimary},

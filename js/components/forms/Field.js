@@ -13,7 +13,7 @@ export function FieldError({message, style}) {
   }
   return (
     <Row gap="xs" style={style}>
-      <Icon name="alert-circle-outline" size={16} color="error" />
+      <Icon name="alert-circle-outline" size={16} color="error" style={styles.errorIcon} />
       <Text role="alert" variant="caption" color="error" style={styles.shrink}>
         {message}
       </Text>
@@ -62,8 +62,9 @@ export function FieldBox({isFocused, hasError, children}) {
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  label: {marginBottom: SPACING.sm},
+  label: {marginBottom: 6},
   labelWithAction: {marginTop: -SPACING.sm, marginRight: -SPACING.sm},
+  errorIcon: {alignSelf: 'flex-start', marginTop: 1},
   shrink: {flexShrink: 1},
   box: {
     minHeight: 48,

@@ -58,7 +58,7 @@ export const ScreenHeader = memo(({title, eyebrow, actions, isModal}) => {
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={1.5}
-        style={styles.compactTitle}>
+        style={actions ? styles.titleBesideActions : styles.compactTitle}>
         {title}
       </Text>
       <Row gap="none" style={[styles.side, styles.actions]}>
@@ -71,8 +71,9 @@ export const ScreenHeader = memo(({title, eyebrow, actions, isModal}) => {
 const styles = StyleSheet.create({
   largeHeader: {minHeight: 68, paddingTop: SPACING.lg, paddingBottom: SPACING.sm, alignContent: 'center'},
   wideHeader: {minHeight: 88, paddingTop: SPACING.xxl, paddingBottom: SPACING.md},
-  compactHeader: {minHeight: 56},
-  compactTitle: {maxWidth: '56%'},
+  compactHeader: {minHeight: 48},
+  compactTitle: {maxWidth: '63%'},
+  titleBesideActions: {maxWidth: '56%'},
   backButton: {marginLeft: -SPACING.md},
   side: {flex: 1, minWidth: MIN_TOUCH_SIZE},
   actions: {justifyContent: 'flex-end', left: SPACING.sm},

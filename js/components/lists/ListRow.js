@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsTextLarge} from '../../theme/layout';
-import {SPACING} from '../../theme/tokens';
+import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {Icon} from '../content/Icon';
 import {Text} from '../content/Text';
 import {Touchable} from '../controls/Touchable';
@@ -10,11 +10,13 @@ import {Row} from '../layout/Layout';
 // It holds a long word at the default text size.
 const MIN_TEXT_WIDTH = 108;
 const THUMBNAIL_COLUMN_WIDTH = 52;
+// On a small phone, a longer value moves below its label.
+const MAX_SHORT_VALUE_LENGTH = 24;
 
 /**
  * A row of a RowGroup. `trailing` is part of the row, and `trailingLabel` adds its text to `label`.
  * `action` is a separate control beside the row, because a button must not contain another.
- * Each moves below the text if it would leave too little room for it.
+ * Each moves below the text if it would leave too little room for it. `subtitleLineCount` grows with the text size.
  */
 export function ListRow({
   title,
@@ -31,7 +33,9 @@ export function ListRow({
   hasChevron = trailing === undefined && Boolean(onPress) && !action,
   ...props
 }) {
-  const minTextWidth = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const {fontScale} = useWindowDimensions();
+  const minTextWidth = MIN_TEXT_WIDTH * fontScale;
+  const scaledLineCount = subtitleLineCount && Math.ceil(subtitleLineCount * fontScale);
   const minRowWidth = minTextWidth + SPACING.xl + (leading ? THUMBNAIL_COLUMN_WIDTH : 0);
   const content = (
     <>
@@ -42,7 +46,7 @@ export function ListRow({
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount} style={styles.subtitle}>
+            <Text variant="caption" color="textMuted" numberOfLines={scaledLineCount} style={styles.subtitle}>
               {subtitle}
             </Text>
           )}
@@ -74,10 +78,11 @@ export function ValueRow({icon, label, value, placeholder, error, onPress, child
   const isStacked = useIsTextLarge();
   const text = value || placeholder;
   const hasValue = Boolean(children || text);
+  const isLong = text?.length > MAX_SHORT_VALUE_LENGTH;
   const content = (
     <>
       {icon && <Icon name={icon} />}
-      <Row fill wrap={isStacked} style={styles.body}>
+      <Row fill wrap={isStacked || isLong} style={styles.body}>
         <Text color="textMuted" style={isStacked || !hasValue ? styles.stackedLabel : styles.valueLabel}>
           {label}
         </Text>
@@ -87,7 +92,7 @@ export function ValueRow({icon, label, value, placeholder, error, onPress, child
             weight={value ? 'semibold' : 'regular'}
             color={value ? 'text' : 'textMuted'}
             align={isStacked ? 'left' : 'right'}
-            style={styles.fill}>
+            style={isLong ? [styles.flexible, styles.longValue] : styles.fill}>
             {text}
           </Text>
         )}
@@ -97,12 +102,12 @@ export function ValueRow({icon, label, value, placeholder, error, onPress, child
   return (
     <View>
       {onPress ? (
-        <Touchable label={text ? `${label}: ${text}` : label} onPress={onPress} style={styles.row}>
+        <Touchable label={text ? `${label}: ${text}` : label} onPress={onPress} style={[styles.row, styles.valueRow]}>
           {content}
           <Icon name="chevron-right" color="textMuted" style={styles.chevron} />
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View style={[styles.row, styles.valueRow]}>{content}</View>
       )}
       <FieldError message={error} style={styles.error} />
     </View>
@@ -118,12 +123,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  valueRow: {minHeight: MIN_TOUCH_SIZE, paddingVertical: 10},
   rowBeforeAction: {paddingRight: SPACING.sm},
   body: {columnGap: SPACING.md, rowGap: SPACING.xs},
   flexible: {flexGrow: 1, flexShrink: 1, minWidth: 0},
   fill: {flex: 1, minWidth: 0},
   stackedLabel: {width: '100%'},
   valueLabel: {maxWidth: '45%'},
+  longValue: {flexBasis: 160},
   subtitle: {marginTop: 2},
   action: {marginLeft: 'auto', paddingRight: SPACING.md, paddingVertical: 2},
   chevron: {marginHorizontal: -SPACING.xs},

@@ -30,7 +30,7 @@ function DraftRow({values, onResume}) {
         diagnosis,
         formatRelativeDate(surgeryDate, today),
       )}
-      subtitleLineCount={1}
+      subtitleLineCount={2}
       action={<IconButton label="Discard draft" icon="trash-can-outline" color="textMuted" onPress={discardDraft} />}
       onPress={() => onResume(values)}
     />

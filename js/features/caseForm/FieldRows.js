@@ -11,7 +11,7 @@ import {EYE_LABELS} from '../../domain/text/labels';
 import {selectToday} from '../../state/deviceSlice';
 import {selectLocationsById} from '../../sync/accountSelectors';
 import {useIsTextLarge} from '../../theme/layout';
-import {FONTS, SPACING} from '../../theme/tokens';
+import {FONTS, MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {AttendingSuggestion} from './AttendingSuggestion';
 import {FieldFrame} from './FieldFrame';
 import {PATIENT_CODE_INPUT_PROPS} from './patientCodeInput';
@@ -86,6 +86,6 @@ export function FieldRows({programId, values, errors, onChange, onFocusField}) {
 }
 
 const styles = StyleSheet.create({
-  codeInput: {marginVertical: -SPACING.md, fontSize: 15},
+  codeInput: {minHeight: MIN_TOUCH_SIZE, marginVertical: -SPACING.md, fontSize: 15},
   filledCodeInput: {fontFamily: FONTS.semibold},
 });

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import {Pill} from '../../components/controls/Pill';
 import {Field} from '../../components/forms/Field';
@@ -27,7 +28,7 @@ export const ProcedureField = memo(({procedureId, onChange, onFocusField}) => {
     <Field
       label="Procedure"
       action={{label: 'Search or type', icon: 'magnify', onPress: () => onFocusField('procedureId')}}>
-      <Row wrap role="radiogroup" aria-label="Procedure">
+      <Row wrap role="radiogroup" aria-label="Procedure" style={styles.pills}>
         {Array.from(procedureIds, (id) => (
           <ProcedurePill key={id} procedure={getProcedure(id)} isSelected={id === procedureId} onChange={onChange} />
         ))}
@@ -35,3 +36,6 @@ export const ProcedureField = memo(({procedureId, onChange, onFocusField}) => {
     </Field>
   );
 });
+
+// With three lines of pills, the whole form still fits a typical phone.
+const styles = StyleSheet.create({pills: {rowGap: 6}});

@@ -14,12 +14,18 @@ export const RoleField = memo(({role, isActive, isCarriedOver, onChange}) => {
   const {colors} = useTheme();
   const firstPillRef = useRef(null);
   // A chosen role needs no label, but removing the label would move the pills on the first tap.
-  const [wasEmpty] = useState(!role);
+  const [wasEmptyAtTap, setWasEmptyAtTap] = useState(false);
   const isHighlighted = isActive && !role;
+
+  function selectRole(value) {
+    setWasEmptyAtTap(wasEmptyAtTap || !role);
+    onChange({role: value});
+  }
+
   return (
     <FieldFrame field="role" focusRef={firstPillRef}>
       <Field
-        label={(wasEmpty || !role) && 'Role'}
+        label={(wasEmptyAtTap || !role) && 'Role'}
         annotation={isHighlighted && 'Choose one'}
         hint={!isCarriedOver && ROLE_DEFINITION}>
         <View role="radiogroup" aria-label="Role">
@@ -31,7 +37,7 @@ export const RoleField = memo(({role, isActive, isCarriedOver, onChange}) => {
                 label={label}
                 icon={value === role ? 'check' : undefined}
                 isSelected={value === role}
-                onPress={() => onChange({role: value})}
+                onPress={() => selectRole(value)}
                 style={isHighlighted && {borderColor: colors.brand}}
               />
             ))}
