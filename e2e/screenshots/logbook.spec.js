@@ -36,6 +36,12 @@ test('a graduate’s log of about 1,000 cases', async ({openApp}) => {
   const page = await openSyncedApp(openApp, 'elena');
   await pressButton(page, 'Log case');
   await captureScreen(page, 'log-case-graduate');
+  await pressButton(page, /^Date:/);
+  await chooseOption(page, 'July 2024');
+  await captureScreen(page, 'log-case-date-first-month', () =>
+    expect(page.getByRole('radio', {name: 'July 2024'})).toBeInViewport(),
+  );
+  await page.keyboard.press('Escape');
   await pressButton(page, 'Close');
   await captureTabs(page, 'graduate');
   await pressButton(page, 'Share PDF');

@@ -4,6 +4,7 @@ const {capturePdf} = require('../support/capturePdf');
 const {captureScreen, captureScrolled, captureScrolledToText} = require('../support/captureScreen');
 const {openCohort} = require('../support/cohort');
 const {expect, test} = require('../support/fixtures');
+const {openSyncedApp} = require('../support/logbook');
 const {fillCurrentLeave, fillStepRequirement, openFellowSection} = require('../support/progress');
 
 test('a fellow’s curves', async ({openApp}) => {
@@ -14,6 +15,13 @@ test('a fellow’s curves', async ({openApp}) => {
   await chooseOption(page, 'Complex RD repair');
   await pressButton(page, /^Primary complex RD repair:/);
   await captureScreen(page, 'progress-requirement');
+});
+
+test('a curve that a Dashboard tile opens', async ({openApp}) => {
+  const page = await openSyncedApp(openApp, 'maya');
+  await pressButton(page, /^\d+ Injections$/);
+  await expect(page.getByRole('radio', {name: 'Injections'})).toBeInViewport({ratio: 1});
+  await captureScreen(page, 'progress-curve-injections');
 });
 
 test('the comparison with earlier fellows', async ({openApp}) => {

@@ -1,11 +1,14 @@
-import {useEffect, useRef} from 'react';
+import {createContext, useContext, useEffect, useMemo, useRef} from 'react';
 import {ScrollView} from 'react-native';
-import {createStyleHook, useIsWideLayout} from '../../theme/theme';
+import {createStyleHook, useIsMotionReduced, useIsWideLayout} from '../../theme/theme';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {Icon} from '../content/Icon';
 import {Text} from '../content/Text';
 import {Row} from '../layout/Layout';
 import {Touchable} from './Touchable';
+
+/** `{scrollRef, isWide}` of the enclosing PillScroller. */
+const ScrollerContext = createContext(null);
 
 /** A choice. Use role "checkbox" if several can be selected, and "button" if it opens a menu or performs an action. */
 export function Pill({
@@ -26,7 +29,7 @@ export function Pill({
       role={role}
       label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
-      style={[styles.pill, isSelected && styles.selected, style]}>
+      style={[styles.pill, trailingIcon && styles.withTrailingIcon, isSelected && styles.selected, style]}>
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text weight={isSelected ? 'semibold' : 'medium'} color={color} style={styles.label}>
         {label}
@@ -36,14 +39,40 @@ export function Pill({
   );
 }
 
-/** A single choice among `options`, which are `{value, label}`. */
+function centerPill(pill, scrollView, animated) {
+  pill.measure((x, _y, width) => {
+    // The pill can be hidden or unmounted before the measurement.
+    if (width) {
+      const offset = SPACING.lg + x + (width - scrollView.getBoundingClientRect().width) / 2;
+      scrollView.scrollTo({x: Math.max(offset, 0), animated});
+    }
+  });
+}
+
+/**
+ * A single choice among `options`, which are `{value, label, accessibilityLabel?}`.
+ * As the first child of a PillScroller, it scrolls the selected pill into view.
+ */
 export function PillGroup({label, options, value, onChange}) {
+  const styles = useStyles();
+  const scroller = useContext(ScrollerContext);
+  const selectedPillRef = useRef(null);
+  const isMotionReduced = useIsMotionReduced();
+
+  useEffect(() => {
+    if (scroller && !scroller.isWide && selectedPillRef.current) {
+      centerPill(selectedPillRef.current, scroller.scrollRef.current, !isMotionReduced);
+    }
+  }, [value, scroller, isMotionReduced]);
+
   return (
-    <Row wrap role="radiogroup" aria-label={label}>
+    <Row wrap role="radiogroup" aria-label={label} style={scroller?.isWide && styles.wrappedGroup}>
       {options.map((option) => (
         <Pill
           key={option.value}
+          ref={option.value === value ? selectedPillRef : undefined}
           label={option.label}
+          accessibilityLabel={option.accessibilityLabel}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -62,6 +91,7 @@ export function PillScroller({resetKey, children}) {
   const isWide = useIsWideLayout();
   const scrollRef = useRef(null);
   const offsetRef = useRef(0);
+  const scroller = useMemo(() => ({scrollRef, isWide}), [isWide]);
 
   useEffect(() => {
     if (offsetRef.current > 0) {
@@ -79,7 +109,7 @@ export function PillScroller({resetKey, children}) {
       onScroll={(event) => (offsetRef.current = event.nativeEvent.contentOffset.x)}
       style={styles.scroller}
       contentContainerStyle={[styles.scrollerContent, isWide && styles.wrappedContent]}>
-      {children}
+      <ScrollerContext value={scroller}>{children}</ScrollerContext>
     </ScrollView>
   );
 }
@@ -100,9 +130,11 @@ const useStyles = createStyleHook(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  withTrailingIcon: {gap: 2, paddingRight: 10},
   selected: {borderColor: colors.brand, backgroundColor: colors.selectedBackground},
   label: {flexShrink: 1, fontSize: 14},
   scroller: {flexGrow: 0, flexShrink: 0, minHeight: MIN_TOUCH_SIZE, marginHorizontal: -SPACING.lg},
   wrappedContent: {flexDirection: 'row', flexWrap: 'wrap'},
+  wrappedGroup: {flexShrink: 1},
   scrollerContent: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
 }));

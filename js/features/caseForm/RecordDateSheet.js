@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import {Pill, PillScroller} from '../../components/controls/Pill';
+import {PillGroup, PillScroller} from '../../components/controls/Pill';
 import {Field} from '../../components/forms/Field';
 import {Sheet} from '../../components/sheets/Sheet';
 import {clampDate} from '../../domain/calendar/dates';
@@ -14,14 +14,7 @@ function OptionLine({label, options, value, error, onChange}) {
   return (
     <Field label={label} error={error}>
       <PillScroller>
-        {options.map(({value: optionValue, ...labels}) => (
-          <Pill
-            key={optionValue}
-            {...labels}
-            isSelected={optionValue === value}
-            onPress={() => onChange(optionValue)}
-          />
-        ))}
+        <PillGroup label={label} options={options} value={value} onChange={onChange} />
       </PillScroller>
     </Field>
   );

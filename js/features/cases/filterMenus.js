@@ -21,8 +21,8 @@ export function listSharedMenus({attendingCounts, locations, procedures, require
   return [
     {field: 'role', label: 'Role', options: listOptions(CASE_ROLE_LABELS)},
     {field: 'category', label: 'Category', options: listOptions(CATEGORY_LABELS)},
-    {field: 'group', label: 'Group', options: listOptions(GROUP_LABELS)},
     {field: 'attendingKey', label: 'Attending', options: attendingOptions},
+    {field: 'group', label: 'Group', options: listOptions(GROUP_LABELS)},
     {field: 'locationId', label: 'Location', options: listNamedOptions(locations)},
     {field: 'requirementKey', label: 'Requirement', options: requirementOptions},
     {field: 'procedureId', label: 'Procedure', options: listNamedOptions(procedures), isLinkOnly: true},
