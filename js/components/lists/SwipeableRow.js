@@ -88,6 +88,8 @@ export function SwipeableRow({actions, isOpen, isEnabled, testID, onChangeOpen, 
           {children(phase !== 'closed')}
           {phase !== 'closed' && (
             <Pressable
+              // A drag replaces the element, so that it does not receive the click that ends the drag.
+              key={phase}
               role="button"
               aria-label="Hide actions"
               onPress={() => onChangeOpen(false)}
