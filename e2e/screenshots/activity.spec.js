@@ -1,4 +1,4 @@
-const {fillField, getButton, openTab, pressButton} = require('../support/actions');
+const {fillField, getButton, getText, openTab, pressButton} = require('../support/actions');
 const {captureScreen, captureScrolled} = require('../support/captureScreen');
 const {expect, test} = require('../support/fixtures');
 const {openSyncedApp} = require('../support/logbook');
@@ -26,6 +26,7 @@ test('activities', async ({openApp}) => {
   await pressButton(page, 'Back');
 
   await page.context().setOffline(false);
+  await expect(getText(page, /^(You’re offline|Can’t sync|Pending)/)).toHaveCount(0);
   await keepToastsOpen(page);
   await pressButton(page, /Lasers. Log one/);
   await waitForToast(page, '1 laser logged');

@@ -25,8 +25,7 @@ export function OperationCard({record, procedure, badge, children}) {
         </Stack>
         {!isNarrow && badge}
       </Row>
-      <StepBadges stepKeys={record.stepKeys} />
-      {isNarrow && badge && <Row>{badge}</Row>}
+      <StepBadges stepKeys={record.stepKeys}>{isNarrow && badge}</StepBadges>
       {children}
     </Card>
   );

@@ -26,6 +26,6 @@ export function StatTile({label, value, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, gap: 0, padding: SPACING.md, borderRadius: RADII.tile},
+  tile: {flexGrow: 1, gap: 0, padding: SPACING.md, paddingRight: 2, borderRadius: RADII.tile},
   longValue: {fontSize: 22},
 });

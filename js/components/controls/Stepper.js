@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {formatNumber} from '../../domain/text/formatting';
 import {FONTS} from '../../theme/tokens';
 import {Field, FieldBox} from '../forms/Field';
 import {PlainTextInput} from '../forms/TextField';
@@ -18,7 +19,7 @@ export function Stepper({label, value, maximum, onChange}) {
   }
 
   return (
-    <Field label={label} annotation={`Up to ${maximum}`}>
+    <Field label={label} annotation={`Up to ${formatNumber(maximum)}`}>
       <FieldBox>
         <IconButton label="One fewer" icon="minus" isDisabled={value <= 1} onPress={() => changeValue(value - 1)} />
         <PlainTextInput

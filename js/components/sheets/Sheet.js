@@ -52,11 +52,11 @@ function SheetFrame({title, header, footer, isTall = false, onDismiss, children}
             </Row>
           </View>
           {header && <Stack style={styles.header}>{header}</Stack>}
-          <FormScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <FormScrollView tabIndex={0} contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}>
             {children}
           </FormScrollView>
           {footer && (
-            <Stack gap="sm" style={styles.footer}>
+            <Stack gap="sm" style={[styles.footer, isTall && styles.tallFooter]}>
               {footer}
             </Stack>
           )}
@@ -124,9 +124,12 @@ const useStyles = createStyleHook(({colors}) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.chartNeutral,
   },
-  titleRow: {paddingTop: SPACING.lg, paddingLeft: SPACING.lg, paddingRight: SPACING.sm},
-  title: {flex: 1},
+  titleRow: {alignItems: 'flex-start', paddingTop: SPACING.lg, paddingLeft: SPACING.lg, paddingRight: SPACING.sm},
+  // The padding centers the first line beside Close.
+  title: {flex: 1, paddingVertical: 9},
   header: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm},
   content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm},
-  footer: {padding: SPACING.lg, paddingTop: SPACING.xs},
+  contentAboveFooter: {paddingBottom: SPACING.sm},
+  footer: {padding: SPACING.lg, paddingTop: SPACING.md},
+  tallFooter: {borderTopWidth: 1, borderTopColor: colors.border},
 }));

@@ -6,8 +6,8 @@ import {Text} from '../content/Text';
 import {Touchable} from '../controls/Touchable';
 import {Row} from '../layout/Layout';
 
-// At the default text size.
-const MIN_MESSAGE_WIDTH = 140;
+// With its icon and padding, at the default text size.
+const MIN_MESSAGE_WIDTH = 170;
 const TONE_ICONS = {
   brand: 'information-outline',
   success: 'check-circle-outline',
@@ -21,33 +21,34 @@ export function Banner({message, tone = 'brand', icon = TONE_ICONS[tone], action
   const flexBasis = MIN_MESSAGE_WIDTH * useWindowDimensions().fontScale;
   const {foreground, background} = TONES[tone];
   return (
-    <Row gap="none" style={[styles.banner, {backgroundColor: colors[background]}]}>
-      <Icon name={icon} size={18} color={foreground} />
-      <Row fill wrap gap="none">
+    <Row wrap gap="none" style={[styles.banner, {backgroundColor: colors[background]}]}>
+      <Row style={[styles.content, {flexBasis}]}>
+        <Icon name={icon} size={18} color={foreground} />
         <Text
           role={tone === 'error' ? 'alert' : 'status'}
           isAnnouncedOnMount={tone !== 'brand'}
           variant="caption"
           weight="medium"
           color={foreground}
-          style={[styles.message, {flexBasis}]}>
+          style={styles.message}>
           {message}
         </Text>
-        {action && (
-          <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="caption" weight="bold" color={foreground}>
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
       </Row>
+      {action && (
+        <Touchable label={action.label} onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="caption" weight="bold" color={foreground}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {paddingLeft: SPACING.md, borderRadius: RADII.field},
-  message: {flexGrow: 1, flexShrink: 1, minWidth: 0, paddingHorizontal: SPACING.sm, paddingVertical: 10},
+  banner: {borderRadius: RADII.field},
+  content: {flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md, paddingVertical: 10},
+  message: {flex: 1, minWidth: 0},
   action: {
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,

@@ -95,7 +95,7 @@ export function ActivityScreen({navigation}) {
       <Columns>
         <Stack>
           <Text variant="caption" color="textMuted" style={isWide && styles.wideHint}>
-            Tap to log one. Use Add several for a whole clinic.
+            Tap to log one. Use Add several for a clinic.
           </Text>
           <Grid columnCount={2}>
             {Object.keys(ACTIVITY_LABELS).map((type) => (

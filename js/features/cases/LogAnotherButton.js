@@ -6,7 +6,7 @@ import {parseDate} from '../../domain/calendar/dates';
 import {validateRecordDate} from '../../domain/cases/caseValidation';
 import {selectToday} from '../../state/deviceSlice';
 import {selectFellowship} from '../../sync/accountSelectors';
-import {useIsTextLarge} from '../../theme/layout';
+import {useIsNarrowLayout} from '../../theme/layout';
 import {useIsWideLayout} from '../../theme/theme';
 import {SPACING} from '../../theme/tokens';
 
@@ -14,14 +14,14 @@ import {SPACING} from '../../theme/tokens';
 export function LogAnotherButton({date}) {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
-  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsNarrowLayout();
   const today = useSelector(selectToday);
   const fellowship = useSelector(selectFellowship);
   const keepsDate = date < today && !validateRecordDate(date, fellowship, today);
   return (
     <Button
       label={keepsDate ? `Another for ${parseDate(date).format('MMM D')}` : 'Log another'}
-      icon={isTextLarge ? undefined : 'plus'}
+      icon={isNarrow ? undefined : 'plus'}
       onPress={() => navigation.replace('LogCase', keepsDate ? {date} : undefined)}
       style={!isWide && styles.phoneButton}
     />

@@ -1,8 +1,8 @@
 import {memo} from 'react';
-import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Text} from '../../components/content/Text';
 import {Card} from '../../components/layout/Card';
+import {Stack} from '../../components/layout/Layout';
 import {Badge} from '../../components/status/Badge';
 import {ANY_COMPLICATION} from '../../domain/cases/caseFilter';
 import {formatNumber} from '../../domain/text/formatting';
@@ -16,7 +16,7 @@ export const ComplicationsCard = memo(({onOpenCases}) => {
   const groups = useSelector(selectComplications);
   return (
     <Card title="Complications" action={<Badge tone="neutral" icon="lock-outline" label="Only you" />}>
-      <View>
+      <Stack gap="sm">
         {groups.map((group) => (
           <GroupRow
             key={group.key}
@@ -33,7 +33,7 @@ export const ComplicationsCard = memo(({onOpenCases}) => {
         {groups.length === 0 && (
           <Text color="textMuted">None recorded. Any that you add to a case appear here by group.</Text>
         )}
-      </View>
+      </Stack>
     </Card>
   );
 });

@@ -8,18 +8,21 @@ import {isSurgicalGap} from '../../domain/progress/pace';
 import {describeProjection} from '../../domain/progress/projection';
 import {describeCountedRoles} from '../../domain/progress/requirements';
 import {formatNumber, joinDetails} from '../../domain/text/formatting';
+import {useIsWideLayout} from '../../theme/theme';
 import {PaceBadge} from './PaceBadge';
 
 /** One requirement's count, bar, pace mark and projection. */
 export function RequirementBar({progress, fellowship, hasChevron = false}) {
   const {label, count, minimum, fraction, expectedCount, paceGap, isMet} = progress;
+  const isWide = useIsWideLayout();
+  const details = [describeProjection(progress, fellowship), describeCountedRoles(progress)].filter(Boolean);
   return (
     <Stack gap="sm">
       <Row spread wrap>
-        <Text weight="medium" style={styles.label}>
+        <Text weight="medium" style={styles.name}>
           {label}
         </Text>
-        <Row>
+        <Row spread wrap style={styles.status}>
           {paceGap > 0 && <PaceBadge progress={progress} />}
           {isMet && <Icon name="check-circle" size={18} color="success" />}
           <Text color="textMuted">
@@ -36,8 +39,8 @@ export function RequirementBar({progress, fellowship, hasChevron = false}) {
         color={isSurgicalGap(progress) ? 'accent' : 'brand'}
       />
       <Row spread>
-        <Text variant="caption" color="textMuted" style={styles.label}>
-          {joinDetails(describeProjection(progress, fellowship), describeCountedRoles(progress))}
+        <Text variant="caption" color="textMuted" style={styles.details}>
+          {isWide ? joinDetails(...details) : details.join('\n')}
         </Text>
         {hasChevron && <Icon name="chevron-right" size={18} color="textMuted" />}
       </Row>
@@ -45,4 +48,9 @@ export function RequirementBar({progress, fellowship, hasChevron = false}) {
   );
 }
 
-const styles = StyleSheet.create({label: {flex: 1, minWidth: 96}});
+const styles = StyleSheet.create({
+  // The name takes the free space of a shared line. The status fills a line of its own.
+  name: {flexGrow: 1000, flexShrink: 1},
+  status: {flexGrow: 1, flexShrink: 1},
+  details: {flex: 1},
+});

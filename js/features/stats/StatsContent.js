@@ -48,13 +48,13 @@ export function StatsContent({
           {!isWide && requirementsCard}
           {hasCases && <AttendingsCard attendings={figures.attendings} onOpenCases={onOpenCases} />}
           <InjectionsAndLasersCard figures={figures} onOpenCases={onOpenCases} onOpenActivities={onOpenActivities} />
+          {hasCases && <TotalsCard figures={figures} onOpenCases={onOpenCases} />}
         </DeferredContent>
       </Stack>
       <DeferredContent>
         <Stack gap={gap}>
           {isWide && caseMixCard}
           {isWide && requirementsCard}
-          {hasCases && <TotalsCard figures={figures} onOpenCases={onOpenCases} />}
           {hasCases && privateCard}
         </Stack>
       </DeferredContent>

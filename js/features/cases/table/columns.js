@@ -49,7 +49,7 @@ const buildMainColumns = ({hasThumbnail}) => [
   DATE_COLUMN,
   {
     title: 'Procedure and diagnosis',
-    flex: 4,
+    flex: hasThumbnail ? 5 : 4,
     renderCell: (record) => <OwnProcedureCell record={record} hasThumbnail={hasThumbnail} />,
   },
   ROLE_COLUMN,
