@@ -11,14 +11,15 @@ import {AnimatedCount} from './AnimatedCount';
 export function StatTile({label, value, onPress}) {
   const isCount = typeof value === 'number';
   const text = isCount ? formatNumber(value) : value;
-  const maxLength = useIsNarrowLayout() ? 4 : 5;
+  const isNarrow = useIsNarrowLayout();
+  const maxLength = isNarrow ? 4 : 5;
   const isLong = !useIsWideLayout() && text.length > maxLength;
   return (
-    <Card label={`${text} ${label}`} onPress={onPress} style={styles.tile}>
+    <Card label={`${text} ${label}`} onPress={onPress} style={[styles.tile, isNarrow && styles.narrowTile]}>
       <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={isLong && styles.longValue}>
         {isCount ? <AnimatedCount count={value} /> : value}
       </Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant={isNarrow ? 'small' : 'caption'} weight="regular" color="textMuted">
         {label}
       </Text>
     </Card>
@@ -26,6 +27,7 @@ export function StatTile({label, value, onPress}) {
 }
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, gap: 0, padding: SPACING.md, paddingRight: 2, borderRadius: RADII.tile},
+  tile: {flexGrow: 1, gap: 0, padding: SPACING.md, borderRadius: RADII.tile},
+  narrowTile: {paddingHorizontal: SPACING.sm},
   longValue: {fontSize: 22},
 });

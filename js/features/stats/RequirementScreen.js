@@ -19,7 +19,7 @@ import {RequirementNotes} from './RequirementsCard';
 
 const SKELETON = (
   <Columns>
-    <SkeletonCard height={72} />
+    <SkeletonCard height={300} />
     <SkeletonRows />
   </Columns>
 );
