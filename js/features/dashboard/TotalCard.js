@@ -22,22 +22,14 @@ function describeDifference({difference, lastMonth, lastMonthCount}) {
   return `${sign}${formatNumber(Math.abs(difference))} vs ${formatNumber(lastMonthCount)} in ${monthName}`;
 }
 
-/** Returns this month's count and its change, or the fellowship's period once its last month has passed. */
-function describeMonths(monthDelta, fellowship) {
-  const [firstMonth, finalMonth] = [fellowship.start, fellowship.end].map((date) => date.slice(0, 7));
-  if (monthDelta.thisMonth > finalMonth) {
-    return [`${formatMonth(firstMonth, 'MMM YYYY')} to ${formatMonth(finalMonth, 'MMM YYYY')}`];
-  }
-  const monthName = hasLeftEarly(fellowship) ? `in ${formatMonth(monthDelta.thisMonth, 'MMM')}` : 'this month';
-  return [`${formatNumber(monthDelta.thisMonthCount)} ${monthName}`, describeDifference(monthDelta)];
-}
-
 export function TotalCard({figures, fellowship, onPress}) {
+  const {monthDelta} = figures;
+  const monthName = hasLeftEarly(fellowship) ? `in ${formatMonth(monthDelta.thisMonth, 'MMM')}` : 'this month';
   const separator = useIsNarrowLayout() ? '\n' : ' · ';
   return (
     <Card onPress={onPress} style={styles.card}>
       <GradientBackground />
-      <Row style={styles.figures}>
+      <Row>
         <Stack fill gap="none">
           <Text variant="caption" color="onGradientMuted">
             Total cases
@@ -46,7 +38,9 @@ export function TotalCard({figures, fellowship, onPress}) {
             <AnimatedCount count={figures.cases.total} />
           </Text>
           <Text variant="caption" color="onGradientMuted">
-            {describeMonths(figures.monthDelta, fellowship).join(separator)}
+            {[`${formatNumber(monthDelta.thisMonthCount)} ${monthName}`, describeDifference(monthDelta)].join(
+              separator,
+            )}
           </Text>
         </Stack>
         <Stack gap="xs" style={styles.ring}>
@@ -63,6 +57,5 @@ export function TotalCard({figures, fellowship, onPress}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm, overflow: 'hidden'},
-  figures: {alignItems: 'flex-end'},
   ring: {alignItems: 'center'},
 });
