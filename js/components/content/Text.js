@@ -34,7 +34,8 @@ export function Text({variant = 'body', weight, color = 'text', align, style, ch
     <Component
       {...props}
       style={[variantStyles[variant], colorStyles[color], weightStyles[weight], alignStyles[align], style]}>
-      {addEmailBreaks(children)}
+      {/* A phone would copy the break characters of selectable text. */}
+      {props.selectable ? children : addEmailBreaks(children)}
     </Component>
   );
 }

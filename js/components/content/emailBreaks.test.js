@@ -10,3 +10,8 @@ test.each([
   render(<Text>{children}</Text>);
   expect(screen.root).toHaveTextContent(expected.replaceAll('|', '\u200b'));
 });
+
+test('a selectable address has no break character', () => {
+  render(<Text selectable>elena.petrova@example.org</Text>);
+  expect(screen.root).toHaveTextContent('elena.petrova@example.org');
+});

@@ -1,9 +1,10 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {memo, useDeferredValue, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {CheckPill} from '../../components/cases/CheckPill';
 import {PillScroller} from '../../components/controls/Pill';
 import {Field} from '../../components/forms/Field';
+import {useBackgroundValue} from '../../components/hooks/useBackgroundValue';
 import {listSuggestedStepKeys} from '../../domain/cases/stepSuggestions';
 import {toggleItem} from '../../domain/collections';
 import {sortStepKeys, STEP_LABELS} from '../../domain/operations/steps';
@@ -31,11 +32,15 @@ const StepPills = memo(({procedureId, stepKeys, onChange}) => {
 
 /** One line with the chosen steps, followed by those that the fellow most often adds to the procedure. */
 export const StepsField = memo(({procedureId, stepKeys, onChange, onFocusField}) => {
-  // The pills render in the background, so that the tap on a procedure is answered first.
-  const pills = useDeferredValue(<StepPills procedureId={procedureId} stepKeys={stepKeys} onChange={onChange} />, null);
+  // A new procedure's pills render in the background, so that the tap on it is answered first.
+  const operation = useMemo(() => ({procedureId, stepKeys}), [procedureId, stepKeys]);
+  const listedOperation = useBackgroundValue(operation, null);
+  const pillProps = listedOperation?.procedureId === procedureId ? operation : listedOperation;
   return (
     <Field label="Also done" action={{label: 'All steps', onPress: () => onFocusField('stepKeys')}}>
-      <PillScroller resetKey={procedureId}>{pills}</PillScroller>
+      <PillScroller resetKey={procedureId}>
+        {pillProps && <StepPills {...pillProps} onChange={onChange} />}
+      </PillScroller>
     </Field>
   );
 });

@@ -7,11 +7,6 @@ import {ListRow} from '../../components/lists/ListRow';
 import {Banner} from '../../components/status/Banner';
 import {formatCount} from '../../domain/text/formatting';
 
-const ZERO_WIDTH_SPACE = '\u200b';
-
-/** Lets a long address wrap before its domain. */
-const addLineBreakHint = (email) => email.replace('@', `${ZERO_WIDTH_SPACE}@`);
-
 /** `params` carry the token of the settings link. */
 export function SubscriptionRows({
   settings: {email, programName, isSubscribed, isAwaitingConfirmation, pendingCount},
@@ -36,7 +31,7 @@ export function SubscriptionRows({
         <SwitchRow
           icon="email-outline"
           title="Email me requests"
-          subtitle={addLineBreakHint(email)}
+          subtitle={email}
           value={isSubscribed}
           isDisabled={isSaving}
           onChange={saveSubscription}
