@@ -57,20 +57,21 @@ export function mergeSorted(first, second, compare) {
 
 /** Returns the items of each array between their common start and their common end, compared by identity. */
 export function findChangedItems(previousItems, items) {
-  let startIndex = 0;
-  let previousEndIndex = previousItems.length;
-  let endIndex = items.length;
-  const hasCandidates = () => startIndex < previousEndIndex && startIndex < endIndex;
-  while (hasCandidates() && previousItems[startIndex] === items[startIndex]) {
-    startIndex += 1;
+  const maxCommonCount = Math.min(previousItems.length, items.length);
+  let startCount = 0;
+  while (startCount < maxCommonCount && previousItems[startCount] === items[startCount]) {
+    startCount += 1;
   }
-  while (hasCandidates() && previousItems[previousEndIndex - 1] === items[endIndex - 1]) {
-    previousEndIndex -= 1;
-    endIndex -= 1;
+  let endCount = 0;
+  while (
+    startCount + endCount < maxCommonCount &&
+    previousItems[previousItems.length - 1 - endCount] === items[items.length - 1 - endCount]
+  ) {
+    endCount += 1;
   }
   return {
-    removedItems: previousItems.slice(startIndex, previousEndIndex),
-    addedItems: items.slice(startIndex, endIndex),
+    removedItems: previousItems.slice(startCount, previousItems.length - endCount),
+    addedItems: items.slice(startCount, items.length - endCount),
   };
 }
 

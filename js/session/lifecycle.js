@@ -4,6 +4,7 @@ import {invalidateQueries} from '../api/queryCache';
 import {getToday} from '../domain/calendar/dates';
 import {connectivityChanged, dateChanged, selectIsOnline, selectToday} from '../state/deviceSlice';
 import {selectUserId} from '../state/sessionSlice';
+import {syncFailureCleared} from '../sync/syncSlice';
 import {closeSession, restoreSession} from './sessionActions';
 import {reloadUserData} from './userData';
 
@@ -27,6 +28,7 @@ const handleConnectivity = (isOnline) => (dispatch, getState) => {
   const wasOnline = selectIsOnline(getState());
   dispatch(connectivityChanged(isOnline));
   if (isOnline && !wasOnline) {
+    dispatch(syncFailureCleared());
     dispatch(refreshData());
   }
 };

@@ -4,6 +4,7 @@ import {buildCase, NOW} from '../../testing/fixtures';
 import {REQUEST_TIMEOUT_MS} from '../api/httpClient';
 import {saveRecords} from './recordActions';
 import {selectCases, selectConflicts} from './recordSelectors';
+import {selectSyncStatus} from './statusSelectors';
 
 const PUSH = 'POST /sync/push';
 
@@ -98,6 +99,14 @@ test('an offline device sends no request', async () => {
   device.services.connectivity.setOnline(false);
   await saveCases(device, buildCase());
   expect(server.listRequests(PUSH)).toEqual([]);
+});
+
+test('the upload after a reconnection does not report the offline attempt as a failure', async () => {
+  const {device} = await startSignedInDevice();
+  device.services.connectivity.setOnline(false);
+  await saveCases(device, buildCase());
+  device.services.connectivity.setOnline(true);
+  expect(device.select(selectSyncStatus)).toBe('syncing');
 });
 
 test('a failing sync is retried with growing delays', async () => {

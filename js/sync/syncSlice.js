@@ -20,6 +20,9 @@ export const syncSlice = createSlice({
     syncFailed(state, {payload: failureMessage}) {
       state.progress.failureMessage = failureMessage;
     },
+    syncFailureCleared(state) {
+      state.progress.failureMessage = null;
+    },
     serverStatusReceived(state, {payload: serverStatus}) {
       state.serverStatus = serverStatus;
     },
@@ -32,5 +35,5 @@ export const syncSlice = createSlice({
   },
 });
 
-export const {serverStatusReceived, syncSucceeded, syncFailed} = syncSlice.actions;
+export const {serverStatusReceived, syncSucceeded, syncFailed, syncFailureCleared} = syncSlice.actions;
 export const {selectClockOffsetMs, selectServerStatus, selectSyncProgress} = syncSlice.selectors;
