@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildErrorResponse} from '../../../../dev/standIns/fakeServer';
+import {leaveAndReturn} from '../../../../testing/appState';
 import {buildListedRequest, buildPage} from '../../../../testing/feedbackFixtures';
 import {buildAccount} from '../../../../testing/fixtures';
 import {chooseOption, fillField, launchApp, pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
@@ -60,6 +61,16 @@ test('the last answer ends with “all caught up”', async () => {
   await sendAnswer();
   await sendAnswer();
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+});
+
+test('“all caught up” stays during a background refetch', async () => {
+  const {server} = await renderInbox();
+  await sendAnswer();
+  await sendAnswer();
+  await screen.findByText('You’re all caught up');
+  server.setRoute('GET /feedback/inbox', () => new Promise(() => {}));
+  await leaveAndReturn(1000);
+  expect(screen.getByText('You’re all caught up')).toBeOnTheScreen();
 });
 
 test('a failed Send keeps the level and the comment', async () => {

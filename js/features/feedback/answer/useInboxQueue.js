@@ -31,13 +31,14 @@ export function useInboxQueue(firstRequestId) {
     }
   });
 
+  const isRechecking = query.isFetching && Boolean(nextRequest || query.error);
   const unloadedCount = (query.currentData?.pages[0].totalCount ?? 0) - query.items.length;
   return {
     query,
     request,
     position,
     totalCount: position + openRequests.filter(({id}) => id !== request?.id).length + unloadedCount,
-    isLoading: !isChecked || query.isFetching || isInLaterPage,
+    isLoading: !isChecked || isRechecking || isInLaterPage,
     openNextRequest() {
       setClosedIds([...closedIds, request.id]);
       setRequest(undefined);
