@@ -1,4 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
+import {buildRequest} from '../../../testing/feedbackFixtures';
 import {buildAccount, buildCase} from '../../../testing/fixtures';
 import {setUpWideLayout} from '../../../testing/layout';
 import {chooseOption, fillField, pressButton, renderApp} from '../../../testing/renderApp';
@@ -62,6 +63,11 @@ describe('in the wide layout', () => {
     await pressButton('Save');
     await pressButton('Done');
   }
+
+  test('a row with an open feedback request says Waiting', async () => {
+    await renderCases({records: {cases: CASES, feedbackRequests: [buildRequest(CASES[0].id)]}});
+    expect(within(screen.getByRole('button', {name: 'Z-99'})).getByText('Waiting')).toBeOnTheScreen();
+  });
 
   test('a row of the table has every field and the sync state', async () => {
     await renderCases();

@@ -4,8 +4,10 @@ import {LevelBars} from '../../../components/charts/LevelBars';
 import {Icon} from '../../../components/content/Icon';
 import {Text} from '../../../components/content/Text';
 import {TitleCell} from '../../../components/tables/TitleCell';
+import {isOpen} from '../../../domain/feedback/requests';
 import {selectLocationsById} from '../../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../../sync/recordSelectors';
+import {selectFeedbackOfCase} from '../../feedback/fellow/feedbackSelectors';
 import {SYNC_STATE_LABELS, SyncStateBadge} from '../../syncStatus/SyncStateBadge';
 import {selectZwischLevel} from '../caseSelectors';
 import {RetryButton} from '../RetryButton';
@@ -23,6 +25,14 @@ function AttendingCell({record}) {
 
 function FeedbackCell({record}) {
   const level = useSelector((state) => selectZwischLevel(state, record.id));
+  const request = useSelector((state) => selectFeedbackOfCase(state, record.id));
+  if (request && isOpen(request)) {
+    return (
+      <Text variant="caption" color="warning">
+        Waiting
+      </Text>
+    );
+  }
   return level ? <LevelBars level={level} /> : null;
 }
 
