@@ -58,8 +58,14 @@ def load_typed_names(program_id: UUID) -> dict[str, TypedName]:
     return typed_names
 
 
+def find_spelling(variant: str, faculty_name: str) -> str:
+    """Return `faculty_name` or its word that normalizes to `variant`, or else `variant` in title case."""
+    spellings = {normalize_name(text): text for text in [*faculty_name.replace(",", " ").split(), faculty_name]}
+    return spellings.get(variant, variant.title())
+
+
 def load_linked_names(program_id: UUID, typed_names: dict[str, TypedName]) -> dict[UUID, list[LinkedName]]:
-    """Return the variations by member id. One that no case uses is spelled as the member's name, or in title case."""
+    """Return the variations by member id."""
     linked_names = defaultdict(list)
     rows = db.session.execute(
         select(NameVariation, Membership.faculty_name)
@@ -68,8 +74,7 @@ def load_linked_names(program_id: UUID, typed_names: dict[str, TypedName]) -> di
         .order_by(NameVariation.variant)
     )
     for variation, faculty_name in rows:
-        is_faculty_name = normalize_name(faculty_name or "") == variation.variant
-        name = faculty_name if is_faculty_name else variation.variant.title()
+        name = find_spelling(variation.variant, faculty_name or "")
         unused = TypedName(variant=variation.variant, name=name, case_count=0, request_count=0)
         typed = typed_names.get(variation.variant, unused)
         linked_names[variation.member_id].append(LinkedName(id=variation.id, **vars(typed)))

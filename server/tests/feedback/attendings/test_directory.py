@@ -25,6 +25,12 @@ def test_unlinked_name_merges_its_spellings_and_counts_what_a_link_moves(fellow,
     ]
 
 
+def test_unused_surname_has_the_spelling_of_its_member(attending, director):
+    link_name(director, get_member_id(attending), "munoz")
+    variations = get_directory(director)["faculty"][1]["variations"]
+    assert [variation["name"] for variation in variations] == ["Luis Muñoz", "Muñoz"]
+
+
 def test_faculty_member_counts_the_cases_of_each_variation(fellow, attending, director):
     push_misspelled_case(fellow)
     link_name(director, get_member_id(attending), MISSPELLING)
