@@ -49,7 +49,7 @@ test('case form', async ({openApp}) => {
   await captureScreen(page, 'log-case-attending-near-match');
   await page.keyboard.press('Enter');
   await page.getByRole('switch', {name: 'Request feedback'}).click();
-  await captureScrolled(getText(page, /^This name isn’t linked/), 'log-case-feedback');
+  await captureScrolled(getText(page, /^This case isn’t linked/), 'log-case-feedback');
   await fillField(page, 'Patient code', '03/04/1960');
   await captureScrolled(page.getByRole('alert'), 'log-case-invalid');
   await pressButton(page, 'Close');

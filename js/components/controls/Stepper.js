@@ -10,6 +10,7 @@ import {IconButton} from './Button';
 export function Stepper({label, value, maximum, onChange}) {
   // The input can be empty while the user replaces its digits. `value` then keeps the last number.
   const [isCleared, setIsCleared] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
 
   function changeValue(nextValue) {
     setIsCleared(nextValue === 0);
@@ -18,9 +19,14 @@ export function Stepper({label, value, maximum, onChange}) {
     }
   }
 
+  function handleBlur() {
+    setIsFocused(false);
+    setIsCleared(false);
+  }
+
   return (
     <Field label={label} annotation={`Up to ${formatNumber(maximum)}`}>
-      <FieldBox>
+      <FieldBox isFocused={isFocused}>
         <IconButton label="One fewer" icon="minus" isDisabled={value <= 1} onPress={() => changeValue(value - 1)} />
         <PlainTextInput
           selectTextOnFocus
@@ -29,7 +35,8 @@ export function Stepper({label, value, maximum, onChange}) {
           enterKeyHint="done"
           value={isCleared ? '' : String(value)}
           onChangeText={(text) => changeValue(Number(text.replace(/\D/g, '')))}
-          onBlur={() => setIsCleared(false)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
           style={styles.input}
         />
         <IconButton label="One more" icon="plus" isDisabled={value >= maximum} onPress={() => changeValue(value + 1)} />

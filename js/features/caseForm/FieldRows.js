@@ -63,7 +63,7 @@ const DetailsRow = memo(({summary, error, onFocusField}) => (
 
 function summarizeDetails({eye, complicationKeys, privateNote}) {
   const complications = complicationKeys.length > 0 && formatCount(complicationKeys.length, 'complication');
-  return joinDetails(EYE_LABELS[eye], complications, privateNote.trim() && 'Note');
+  return joinDetails(EYE_LABELS[eye], complications, privateNote.trim() && 'Private note');
 }
 
 /** The location, attending, date, patient code and further details of a CaseForm. */

@@ -47,7 +47,7 @@ function ColumnRow({table, mapping, column, onPress}) {
   const align = useIsTextLarge() ? 'left' : 'right';
   const indexes = listMappedIndexes({[column]: mapping[column]});
   const header = indexes.length > 0 ? indexes.map((index) => table.headers[index]).join(', ') : undefined;
-  const sample = column === 'caseId' ? 'Only combines rows' : describeSample(table, indexes[0]);
+  const sample = column === 'caseId' ? 'Combines rows' : describeSample(table, indexes[0]);
   const {text: detail, color = 'textMuted'} = header ? {text: sample} : describeMissingColumn(column, mapping);
   return (
     <ValueRow

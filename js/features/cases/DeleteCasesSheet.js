@@ -21,7 +21,7 @@ export function DeleteCasesSheet({caseIds, onDeleted, onDismiss}) {
   return (
     <ConfirmSheet
       title={isSingle ? 'Delete this case?' : `Delete ${countText}?`}
-      message={`${isSingle ? 'It' : 'They'} will leave your log and your totals on every device.`}
+      message={`${isSingle ? 'It' : 'They'} will be removed from your log and your totals on every device.`}
       confirmLabel={isSingle ? 'Delete' : `Delete ${countText}`}
       isDestructive
       onConfirm={confirmDeletion}

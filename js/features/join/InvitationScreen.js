@@ -20,12 +20,12 @@ const REFUSALS = {
   invitation_expired: {
     icon: 'clock-alert-outline',
     title: 'This invitation has expired',
-    message: 'Ask your program’s director or coordinator to resend it.',
+    message: 'Ask whoever invited you to resend it.',
   },
   invitation_revoked: {
     icon: 'email-remove-outline',
     title: 'This invitation was withdrawn',
-    message: 'Ask your program’s director or coordinator for a new one.',
+    message: 'Ask whoever invited you for a new one.',
   },
 };
 const INVALID_LINK = {

@@ -53,6 +53,7 @@ function PreferenceRow({type, isEnabled, isDisabled}) {
 }
 
 function PreferenceList({enabledTypes, isOnline}) {
+  const {permission} = usePush();
   const {clientType} = useServices();
   const receivableTypes = listReceivableTypes(useSelector(selectAccount));
   // A type that was enabled in an earlier role stays listed until the user disables it.
@@ -70,7 +71,7 @@ function PreferenceList({enabledTypes, isOnline}) {
       </RowGroup>
       <Section title="Good to know">
         <RowGroup>
-          <ListRow {...DELIVERY_NOTES[clientType]} />
+          {permission !== 'unsupported' && <ListRow {...DELIVERY_NOTES[clientType]} />}
           <ListRow
             icon="email-outline"
             title="They come by email too"

@@ -40,7 +40,7 @@ export function DataCopyCard({request, ...actionProps}) {
       {request ? (
         <Banner
           icon="progress-clock"
-          message={`We’re preparing your copy and will email you. It usually takes a minute, and is due by ${formatLocalDate(request.dueAt)}.`}
+          message={`We’re preparing your copy and will email you. It usually takes a minute, and is due by ${formatLocalDate(request.dueAt)} at the latest.`}
         />
       ) : (
         <DataCopyActions {...actionProps} />

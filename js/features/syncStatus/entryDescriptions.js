@@ -12,7 +12,7 @@ const GROUP_DESCRIBERS = {
   cases: ([record], getProcedure) => joinDetails(getProcedure(record.procedureId).name, formatDate(record.surgeryDate)),
   activities: (records) =>
     joinDetails(formatActivityCount(records.length, records[0].type), formatDate(records[0].date)),
-  conflicts: () => 'Replaced edit',
+  conflicts: () => 'Notice of a replaced edit',
   feedbackRequests: () => 'Feedback request',
   procedures: ([record]) => joinDetails('Custom procedure', record.name),
   favorites: ([record], getProcedure) => joinDetails('Favorite', getProcedure(record.procedureId).name),

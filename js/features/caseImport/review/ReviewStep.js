@@ -59,7 +59,7 @@ export function ReviewStep({fileName, sourceType, wizard, onClose}) {
   );
   const header = (
     <Stack style={styles.header}>
-      <StepHeading stepNumber={3} title="Review the cases" message={`Nothing from ${fileName} is saved yet.`} />
+      <StepHeading stepNumber={3} title="Review the cases" message={`Nothing new from ${fileName} is saved yet.`} />
       <PreviewFilter preview={preview} listName={listName} onChange={setChosenListName} />
       <ReviewNotices listName={listName} wizard={wizard} />
       {listName === 'ready' && rows.length > 0 && <RequirementChanges rows={rows} />}

@@ -69,7 +69,7 @@ function OpenRequestCard({request, canRequestAgain}) {
       {isWithdrawalOpen && (
         <ConfirmSheet
           title="Withdraw this request?"
-          message={`It will leave your attending’s inbox. ${canRequestAgain ? 'You can ask again later.' : 'You can’t send a new one right now.'}`}
+          message={`It will no longer wait for an answer. ${canRequestAgain ? 'You can ask again later.' : 'You can’t send a new one right now.'}`}
           confirmLabel="Withdraw"
           isDestructive
           onConfirm={() => dispatch(withdrawRequest(request))}

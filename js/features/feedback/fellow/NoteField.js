@@ -10,7 +10,7 @@ export function NoteField({isAttendingLinked, ...props}) {
       placeholder="What would you like feedback on?"
       hint={
         !isAttendingLinked &&
-        'This name isn’t linked to an attending yet. Your program director will pass the request on.'
+        'This case isn’t linked to an attending yet. Your program director will pass the request on.'
       }
       maxLength={MAX_LENGTHS.note}
       {...props}

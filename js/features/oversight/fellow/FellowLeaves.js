@@ -13,8 +13,7 @@ import {countDays} from '../../../domain/progress/trainingDays';
 import {formatCount, joinDetails} from '../../../domain/text/formatting';
 import {LeaveSheet} from './LeaveSheet';
 
-const EXPLANATION =
-  'Days of leave don’t count toward pace or Stopped logging, and reminders pause. Plana keeps no reason.';
+const EXPLANATION = 'Leave pauses pace, reminders and Stopped logging. Plana records the dates, never the reason.';
 
 const formatLeave = ({start, end}) => formatRange({from: start, to: end});
 

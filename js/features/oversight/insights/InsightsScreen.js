@@ -53,7 +53,7 @@ function NoCasesInRange({range, onChangeRange}) {
     <EmptyState
       icon="chart-box-outline"
       title={isAllDates ? 'No cases yet' : 'No cases in this period'}
-      message="Case mix and cases by attending appear as your fellows log.">
+      message="Case mix and cases by attending appear once your fellows log cases.">
       {!isAllDates && <Button label="Show all dates" variant="outlined" onPress={() => onChangeRange(ALL_DATES)} />}
     </EmptyState>
   );

@@ -70,7 +70,7 @@ function LocationList({locations, onEdit, onPaste}) {
               <ListRow
                 leading={<Thumbnail icon="archive-outline" tone="neutral" />}
                 title="Nothing archived"
-                subtitle="Archive a location that closes. Its cases keep it."
+                subtitle="Archive a location that closes. Past cases still show it."
               />
             )}
           </RowGroup>

@@ -37,7 +37,14 @@ export function TimeZoneSheet({value, onSelect, onDismiss}) {
   function renderZones({items}) {
     const zones = listVisibleZones(items, search, value);
     if (zones.length === 0) {
-      return <EmptyState isCompact icon="earth" title="No time zone matches" message="Try the nearest large city." />;
+      return (
+        <EmptyState
+          isCompact
+          icon="earth"
+          title="No time zone matches"
+          message="Try its name, such as Eastern, or a capital city."
+        />
+      );
     }
     return (
       <RowGroup>
@@ -55,7 +62,7 @@ export function TimeZoneSheet({value, onSelect, onDismiss}) {
   }
 
   const searchField = (
-    <SearchField label="Search time zones" placeholder="Search by city" value={search} onChangeText={setSearch} />
+    <SearchField label="Search time zones" placeholder="Time zone or city" value={search} onChangeText={setSearch} />
   );
   return (
     <Sheet isTall title="Time zone" header={searchField} onDismiss={onDismiss}>

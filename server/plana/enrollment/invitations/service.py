@@ -67,7 +67,7 @@ def leave_program(membership: Membership, new_program: Program, is_confirmed: bo
         message = f"You’re the only director of {program_name}. Make someone else a director there first."
         raise ApiError(409, "last_director", message)
     if not is_confirmed:
-        raise ApiError(409, "leave_required", f"Joining {new_program.name} ends your membership of {program_name}.")
+        raise ApiError(409, "leave_required", f"Joining {new_program.name} ends your membership in {program_name}.")
     remove_member(membership)
 
 
