@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
+import {useEffect, useImperativeHandle, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KEYBOARD_DISMISS_MODE} from '../forms/FormScrollView';
@@ -23,14 +23,32 @@ function ListCell({index, ...props}) {
   return <View {...props} dataSet={{listIndex: index}} />;
 }
 
-/** A FlashList of items that have an `id`. `bottomSpace` is added to the safe area below its last row. */
+/**
+ * A FlashList of items that have an `id`. `bottomSpace` is added to the safe area below its last row.
+ * Its ref has FlashList's `scrollToOffset` and `scrollToIndex`.
+ */
 export function VirtualList({ref, data, bottomSpace = 0, onRefresh, onEndReached, ...props}) {
-  const listRef = useTabScrollRef(ref);
+  const listRef = useTabScrollRef();
   const refreshControl = useRefreshControl(onRefresh);
   const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE);
   const paddingBottom = bottomSpace + useSafeAreaInsets().bottom;
   const [itemLimit, setItemLimit] = useState(INITIAL_ITEM_LIMIT);
   const listedItems = useMemo(() => data.slice(0, itemLimit), [data, itemLimit]);
+  const [scrollRequest, setScrollRequest] = useState(null);
+
+  // The list must have the item before it can scroll to it.
+  function scrollToIndex(options) {
+    setItemLimit(Math.max(itemLimit, options.index + 1));
+    return new Promise((resolve) => setScrollRequest({options, resolve}));
+  }
+
+  useEffect(() => {
+    scrollRequest?.resolve(listRef.current.scrollToIndex(scrollRequest.options));
+  }, [listRef, scrollRequest]);
+  useImperativeHandle(ref, () => ({
+    scrollToIndex,
+    scrollToOffset: (options) => listRef.current.scrollToOffset(options),
+  }));
 
   function extendList() {
     setItemLimit(Math.max(itemLimit, 2 * listedItems.length));
