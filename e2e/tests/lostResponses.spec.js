@@ -29,7 +29,7 @@ test('Publish posts once when it is retried after a lost response', async ({open
   await expect(getText(page, UNREACHABLE_MESSAGE)).toBeVisible();
   await pressButton(page, 'Publish');
   await expect(getText(page, 'Post published')).toBeVisible();
-  await page.reload();
+  await page.goto('admin/announcements');
   await expect(getButton(page, /^Grand rounds/)).toHaveCount(1);
 });
 

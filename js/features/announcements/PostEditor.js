@@ -37,7 +37,7 @@ export function PostEditor({post}) {
     defaultValues: {kind: post.kind, title: post.title, body: post.body, isPublished: wasPublished},
     async onSubmit(body) {
       await savePost({...params, body});
-      closeEditor(describeSave({wasPublished, isPublished: body.isPublished}));
+      await closeEditor(describeSave({wasPublished, isPublished: body.isPublished}));
     },
   });
   const {isRestored, clearStoredChanges, discardChanges} = useUnsavedPost(post, form);
@@ -47,15 +47,15 @@ export function PostEditor({post}) {
     clearStoredChanges,
   );
 
-  function closeEditor(message) {
-    clearStoredChanges();
+  async function closeEditor(message) {
+    await clearStoredChanges();
     showToast({message});
     leaveScreen(() => openScreen('AdminAnnouncements'));
   }
 
   async function removePost() {
     await deletePost(params);
-    closeEditor('Post removed');
+    await closeEditor('Post removed');
   }
 
   const getSubmitProps = (isPublished) => ({
