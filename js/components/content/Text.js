@@ -1,4 +1,4 @@
-import {Children} from 'react';
+import {Children, memo} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {createStyleHook, createTokenStyles} from '../../theme/theme';
 import {FONTS, TYPOGRAPHY} from '../../theme/tokens';
@@ -27,7 +27,7 @@ function LiveText({role, isAnnouncedOnMount = role === 'alert', ...props}) {
  * `variant`, `weight` and `color` are token names.
  * A screen reader announces role "status" when the text changes, and role "alert" also when it appears.
  */
-export function Text({variant = 'body', weight, color = 'text', align, style, children, ...props}) {
+export const Text = memo(({variant = 'body', weight, color = 'text', align, style, children, ...props}) => {
   const colorStyles = useColorStyles();
   const Component = props.role === 'alert' || props.role === 'status' ? LiveText : NativeText;
   return (
@@ -38,4 +38,4 @@ export function Text({variant = 'body', weight, color = 'text', align, style, ch
       {props.selectable ? children : addEmailBreaks(children)}
     </Component>
   );
-}
+});

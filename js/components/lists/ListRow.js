@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsTextLarge} from '../../theme/layout';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
@@ -74,7 +75,7 @@ export function ListRow({
 }
 
 /** A row with a muted label on the left and its value on the right. `children` replace the value text. */
-export function ValueRow({icon, label, value, placeholder, error, onPress, children}) {
+export const ValueRow = memo(({icon, label, value, placeholder, error, onPress, children}) => {
   const isStacked = useIsTextLarge();
   const text = value || placeholder;
   const hasValue = Boolean(children || text);
@@ -112,7 +113,7 @@ export function ValueRow({icon, label, value, placeholder, error, onPress, child
       <FieldError message={error} style={styles.error} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
