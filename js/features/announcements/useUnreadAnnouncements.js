@@ -2,6 +2,6 @@ import {useApiQuery} from '../../api/hooks';
 
 const NO_UNREAD = {announcement: 0, whatsNew: 0};
 
-export function useUnreadAnnouncements() {
-  return useApiQuery('/announcements/unread').currentData ?? NO_UNREAD;
+export function useUnreadAnnouncements(options) {
+  return useApiQuery('/announcements/unread', undefined, options).currentData ?? NO_UNREAD;
 }

@@ -3,6 +3,7 @@ import {AppState} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {logError} from '../../api/ApiError';
 import {invalidateQueries} from '../../api/queryCache';
+import {useBackgroundValue} from '../../components/hooks/useBackgroundValue';
 import {useToast} from '../../components/status/Toast';
 import {selectSessionStatus} from '../../state/sessionSlice';
 import {selectServerStatus} from '../../sync/syncSlice';
@@ -78,7 +79,8 @@ export function PushProvider({children}) {
   const dispatch = useDispatch();
   const [pushService] = useState(() => dispatch(createPushService()));
   const [pressedMessage, setPressedMessage] = useState(null);
-  const hasEnabledType = useSelector(selectHasEnabledType);
+  // Registration waits until the first screen has rendered.
+  const hasEnabledType = useBackgroundValue(useSelector(selectHasEnabledType));
   const isSignedOut = useSelector(selectSessionStatus) === 'signedOut';
   const {permission, registerDevice} = useRegistration(pushService, hasEnabledType);
 

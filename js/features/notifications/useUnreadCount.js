@@ -1,6 +1,6 @@
 import {useApiQuery} from '../../api/hooks';
 
 /** Returns 0 until the count has loaded. */
-export function useUnreadCount() {
-  return useApiQuery('/notifications/unread-count').currentData?.unreadCount ?? 0;
+export function useUnreadCount(options) {
+  return useApiQuery('/notifications/unread-count', undefined, options).currentData?.unreadCount ?? 0;
 }
