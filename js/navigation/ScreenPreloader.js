@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue, useEffect, useState} from 'react';
 import {useServices} from '../state/services';
 
-// The phone waits for the end of the screen's transition.
-export const PRELOAD_DELAYS_MS = {app: 500, web: 100};
+// The focused screen first finishes its background renders and, on the phone, its transition.
+export const PRELOAD_DELAYS_MS = {app: 500, web: 200};
 
 // The name of each mounted screen, by route key.
 const mountedScreenNames = new Map();

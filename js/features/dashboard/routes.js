@@ -5,6 +5,6 @@ export const dashboardRoutes = [
     title: 'Dashboard',
     getComponent: () => require('./DashboardScreen').DashboardScreen,
     access: 'log_cases',
-    nextScreenNames: ['LogCase', 'Cases', 'Activity', 'Stats'],
+    nextScreenNames: ['LogCase', 'Cases'],
   },
 ];

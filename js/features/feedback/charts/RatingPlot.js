@@ -1,7 +1,7 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Line, Polyline} from 'react-native-svg';
 import {Text} from '../../../components/content/Text';
+import {useMeasuredWidth} from '../../../components/hooks/useMeasuredWidth';
 import {ZWISCH_LEVELS} from '../../../domain/feedback/autonomy';
 import {getLevelY, layOutRatings, PLOT_HEIGHT} from '../../../domain/feedback/ratingPlot';
 import {useTheme} from '../../../theme/theme';
@@ -9,11 +9,11 @@ import {useTheme} from '../../../theme/theme';
 /** One dot for each of `ratings`, oldest first. Its parent provides the text equivalent. */
 export function RatingPlot({group, ratings}) {
   const {colors, groupColors} = useTheme();
-  const [width, setWidth] = useState(0);
+  const [width, viewProps] = useMeasuredWidth();
   const {dots, radius, linePoints} = layOutRatings(ratings, width);
   const color = groupColors[group];
   return (
-    <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={{minHeight: PLOT_HEIGHT}}>
+    <View aria-hidden {...viewProps} style={{minHeight: PLOT_HEIGHT}}>
       {width > 0 && (
         <>
           <Svg width="100%" height={PLOT_HEIGHT}>
