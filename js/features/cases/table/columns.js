@@ -7,9 +7,8 @@ import {TitleCell} from '../../../components/tables/TitleCell';
 import {isOpen} from '../../../domain/feedback/requests';
 import {selectLocationsById} from '../../../sync/accountSelectors';
 import {selectProcedureLookup} from '../../../sync/recordSelectors';
-import {selectFeedbackOfCase} from '../../feedback/fellow/feedbackSelectors';
+import {selectRequestOfCase} from '../../feedback/fellow/feedbackSelectors';
 import {SYNC_STATE_LABELS, SyncStateBadge} from '../../syncStatus/SyncStateBadge';
-import {selectZwischLevel} from '../caseSelectors';
 import {RetryButton} from '../RetryButton';
 import {SelectionMark, useRowSelection} from '../selection/rowSelection';
 
@@ -24,8 +23,7 @@ function AttendingCell({record}) {
 }
 
 function FeedbackCell({record}) {
-  const level = useSelector((state) => selectZwischLevel(state, record.id));
-  const request = useSelector((state) => selectFeedbackOfCase(state, record.id));
+  const request = useSelector((state) => selectRequestOfCase(state, record.id));
   if (request && isOpen(request)) {
     return (
       <Text variant="caption" color="warning">
@@ -33,7 +31,7 @@ function FeedbackCell({record}) {
       </Text>
     );
   }
-  return level ? <LevelBars level={level} /> : null;
+  return request?.zwischLevel ? <LevelBars level={request.zwischLevel} /> : null;
 }
 
 /** Nearly every case is synced, so that state is plain text, and only the others are highlighted. */

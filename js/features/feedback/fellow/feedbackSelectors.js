@@ -25,6 +25,8 @@ const selectRequestsByCaseId = createSelector([selectFeedbackRequests], (request
   return new Map(Array.from(groups, ([caseId, caseRequests]) => [caseId, chooseRequest(caseRequests)]));
 });
 
+export const selectRequestOfCase = (state, caseId) => selectRequestsByCaseId(state).get(caseId);
+
 function joinRequest(request, record, getProcedure, attendingsById) {
   return {
     ...request,
@@ -49,12 +51,7 @@ const selectCaseFeedback = createSelector(
 );
 
 export const selectFeedbackOfCase = createSelector(
-  [
-    (state, caseId) => selectRequestsByCaseId(state).get(caseId),
-    selectCase,
-    selectProcedureLookup,
-    selectAttendingsById,
-  ],
+  [selectRequestOfCase, selectCase, selectProcedureLookup, selectAttendingsById],
   (request, record, ...lookups) => request && record && joinRequest(request, record, ...lookups),
 );
 
