@@ -4,6 +4,8 @@ import {DateRangeSheet} from '../sheets/DateRangeSheet';
 import {OptionSheet} from '../sheets/OptionSheet';
 import {Pill} from './Pill';
 
+export const findOptionLabel = (options, value) => options.find((option) => option.value === value)?.label;
+
 function MenuPill({label, selectedLabel, onPress}) {
   return (
     <Pill
@@ -22,11 +24,7 @@ export function FilterPill({label, options, value, onChange}) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <MenuPill
-        label={label}
-        selectedLabel={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
+      <MenuPill label={label} selectedLabel={findOptionLabel(options, value)} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionSheet
           title={label}

@@ -2,7 +2,7 @@ import {memo, useCallback, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
 import {Text} from '../../components/content/Text';
 import {Button} from '../../components/controls/Button';
-import {DateRangePill, FilterPill} from '../../components/controls/FilterPill';
+import {DateRangePill, FilterPill, findOptionLabel} from '../../components/controls/FilterPill';
 import {PillScroller} from '../../components/controls/Pill';
 import {SearchField} from '../../components/forms/TextField';
 import {Row} from '../../components/layout/Layout';
@@ -45,7 +45,7 @@ const FilterPills = memo(({menus, today, onChange, ...choices}) => {
 });
 
 function listChoiceLabels(filter, menus, today) {
-  const labels = menus.map(({field, options}) => options.find(({value}) => value === filter[field])?.label);
+  const labels = menus.map(({field, options}) => findOptionLabel(options, filter[field]));
   return [(filter.from || filter.to) && describeRange(filter, today), ...labels].filter(Boolean);
 }
 

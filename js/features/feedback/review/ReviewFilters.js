@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Text} from '../../../components/content/Text';
 import {Button} from '../../../components/controls/Button';
-import {DateRangePill, FilterPill} from '../../../components/controls/FilterPill';
+import {DateRangePill, FilterPill, findOptionLabel} from '../../../components/controls/FilterPill';
 import {PillScroller} from '../../../components/controls/Pill';
 import {Row} from '../../../components/layout/Layout';
 import {ALL_DATES, describeRange} from '../../../domain/calendar/dateRanges';
@@ -38,7 +38,7 @@ export function ReviewFilters({filter, fellows, procedures, today, onChange}) {
     {field: 'procedureId', label: 'Procedure', options: listNamedOptions(procedures)},
   ];
   const activeLabels = [
-    ...menus.map(({field, options}) => options.find(({value}) => value === filter[field])?.label),
+    ...menus.map(({field, options}) => findOptionLabel(options, filter[field])),
     (filter.from || filter.to) && describeRange(filter, today),
   ].filter(Boolean);
   return (
