@@ -59,6 +59,8 @@ module.exports = (_environment, {mode = 'production'}) => {
       extensions: ['.web.js', '.js', '.json'],
     },
     module: {rules: RULES},
+    // Routes require() their screens. Concatenating those would turn every use of an import into a function call.
+    optimization: {concatenateModules: isProduction && {commonjs: false}},
     plugins: [
       new HtmlWebpackPlugin({template: 'web/index.html'}),
       new webpack.DefinePlugin({__DEV__: !isProduction}),
