@@ -1,7 +1,7 @@
 // Figures from a fellow's records, for the tests of js/domain/progress.
 import {indexById} from '../js/domain/collections';
 import {computeFigures} from '../js/domain/progress/figures';
-import {listActivityDates, listOperationDates} from '../js/domain/progress/logHistory';
+import {listActivityDates} from '../js/domain/progress/logHistory';
 import {countActivities, summarizeCases} from '../js/domain/progress/logSummary';
 import {buildCase, CATALOG, FELLOWSHIP, TODAY} from './fixtures';
 
@@ -24,6 +24,6 @@ export function getFigures(
     ...summarizeCases(cases, getProcedure, indexById(CATALOG.attendings)),
     activityCounts: countActivities(activities),
   };
-  const history = {operations: listOperationDates(cases, getProcedure), activities: listActivityDates(activities)};
+  const history = {operations: summary.operations, activities: listActivityDates(activities)};
   return computeFigures(summary, requirements, fellowship, today, history);
 }

@@ -55,26 +55,6 @@ export function mergeSorted(first, second, compare) {
   return merged.concat(first.slice(firstIndex));
 }
 
-/** Returns the items of each array between their common start and their common end, compared by identity. */
-export function findChangedItems(previousItems, items) {
-  const maxCommonCount = Math.min(previousItems.length, items.length);
-  let startCount = 0;
-  while (startCount < maxCommonCount && previousItems[startCount] === items[startCount]) {
-    startCount += 1;
-  }
-  let endCount = 0;
-  while (
-    startCount + endCount < maxCommonCount &&
-    previousItems[previousItems.length - 1 - endCount] === items[items.length - 1 - endCount]
-  ) {
-    endCount += 1;
-  }
-  return {
-    removedItems: previousItems.slice(startCount, previousItems.length - endCount),
-    addedItems: items.slice(startCount, items.length - endCount),
-  };
-}
-
 /** Caches the results of a one-argument function, for a pass over records that repeat a few values. */
 export function memoizeByArgument(computeResult) {
   const results = new Map();

@@ -1,8 +1,10 @@
 // The signed-in fellow's figures, computed on the device so that they work offline.
 import {createSelector} from '@reduxjs/toolkit';
+import {createIncrementalFilter} from '../domain/arrayChanges';
+import {memoizeByArgument} from '../domain/collections';
 import {summarizeComplications} from '../domain/progress/complications';
 import {computeFigures} from '../domain/progress/figures';
-import {listActivityDates, listOperationDates} from '../domain/progress/logHistory';
+import {listActivityDates} from '../domain/progress/logHistory';
 import {countActivities, createCaseSummarizer} from '../domain/progress/logSummary';
 import {selectToday} from '../state/deviceSlice';
 import {selectAttendingsById, selectFellowship, selectRequirements} from './accountSelectors';
@@ -11,10 +13,12 @@ import {selectActivities, selectCases, selectProcedureLookup} from './recordSele
 const selectProgramId = (state) => selectFellowship(state)?.programId;
 
 /** Records from an earlier program stay in the log, but the current program's director cannot count them. */
-const createFellowshipSelector = (selectRecords) =>
-  createSelector([selectRecords, selectProgramId], (records, programId) =>
-    records.filter((record) => record.programId === programId),
+function createFellowshipSelector(selectRecords) {
+  const getFilter = memoizeByArgument((programId) =>
+    createIncrementalFilter((record) => record.programId === programId),
   );
+  return createSelector([selectRecords, selectProgramId], (records, programId) => getFilter(programId)(records));
+}
 
 export const selectFellowshipCases = createFellowshipSelector(selectCases);
 export const selectFellowshipActivities = createFellowshipSelector(selectActivities);
@@ -40,9 +44,8 @@ const computeOwnFigures = (summary, requirements, fellowship, today, history) =>
 /** It has no curves or projections, which need another pass over the log. */
 export const selectFigures = createSelector(FIGURE_INPUTS, computeOwnFigures);
 
-const selectOperationDates = createSelector([selectFellowshipCases, selectProcedureLookup], listOperationDates);
 const selectActivityDates = createSelector([selectFellowshipActivities], listActivityDates);
-const selectLogHistory = createSelector([selectOperationDates, selectActivityDates], (operations, activities) => ({
+const selectLogHistory = createSelector([selectCaseSummary, selectActivityDates], ({operations}, activities) => ({
   operations,
   activities,
 }));

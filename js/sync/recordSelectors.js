@@ -1,5 +1,6 @@
 // The signed-in user's own records. Lists omit deleted records and are sorted latest first.
 import {createSelector} from '@reduxjs/toolkit';
+import {createIncrementalFilter} from '../domain/arrayChanges';
 import {indexById} from '../domain/collections';
 import {attachProgramRequirements} from '../domain/operations/requirementKeys';
 import {selectCatalog} from './accountSelectors';
@@ -11,7 +12,10 @@ import {selectCatalog} from './accountSelectors';
 const UNKNOWN_PROCEDURE = {name: 'Custom procedure', category: 'other', group: 'other', requirementKeys: []};
 
 const createUndeletedSelector = (collection) =>
-  createSelector([(state) => state.records[collection]], (records) => records.filter((record) => !record.deletedAt));
+  createSelector(
+    [(state) => state.records[collection]],
+    createIncrementalFilter((record) => !record.deletedAt),
+  );
 
 /** @type {(state: object) => Case[]} */
 export const selectCases = createUndeletedSelector('cases');

@@ -1,14 +1,17 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {createIncrementalFilter} from '../domain/arrayChanges';
 import {selectIsOnline} from '../state/deviceSlice';
 import {selectUserValue} from '../storage/userValues';
 import {COLLECTION_NAMES} from './collections';
 import {selectSyncProgress} from './syncSlice';
 import {PULL_STATE_KEY} from './valueKeys';
 
-const createUnsyncedSelector = (collection) =>
-  createSelector([(state) => state.records[collection]], (records) =>
-    records.filter((record) => record.syncState !== 'synced').map((record) => ({collection, record})),
+function createUnsyncedSelector(collection) {
+  const filterUnsynced = createIncrementalFilter((record) => record.syncState !== 'synced');
+  return createSelector([(state) => state.records[collection]], (records) =>
+    filterUnsynced(records).map((record) => ({collection, record})),
   );
+}
 
 /** The records that the server has not accepted, in upload order. */
 export const selectUnsyncedEntries = createSelector(COLLECTION_NAMES.map(createUnsyncedSelector), (...entryLists) =>

@@ -1,12 +1,12 @@
 // The running counts behind a LogSummary. A save changes one case of thousands, so only that case is counted again.
+import {findChangedItems} from '../arrayChanges';
 import {getNextDate} from '../calendar/dates';
-import {findChangedItems} from '../collections';
 
 const isTimely = ({surgeryDate, loggedLocalDate, importBatchId}) =>
   !importBatchId && (loggedLocalDate === surgeryDate || loggedLocalDate === getNextDate(surgeryDate));
 
 /** Adds `increment` to the RoleCounts that `countsByKey` holds for `key`. A key without cases is removed. */
-function addCount(countsByKey, key, role, increment) {
+function addCount(countsByKey, key, {role}, increment) {
   const counts = countsByKey.get(key) ?? countsByKey.set(key, {primary: 0, assisting: 0}).get(key);
   counts[role] += increment;
   if (counts.primary + counts.assisting === 0) {
@@ -14,32 +14,48 @@ function addCount(countsByKey, key, role, increment) {
   }
 }
 
-/** Like addCount, for the Map that `mapsByKey` holds for `outerKey`. */
-function addNestedCount(mapsByKey, outerKey, key, role, increment) {
-  const countsByKey = mapsByKey.get(outerKey) ?? mapsByKey.set(outerKey, new Map()).get(outerKey);
-  addCount(countsByKey, key, role, increment);
-  if (countsByKey.size === 0) {
-    mapsByKey.delete(outerKey);
+/** Like addCount, for lists of surgery dates by role. An `increment` of -1 removes the date. */
+function addDate(datesByKey, key, {role, surgeryDate}, increment) {
+  const dates = datesByKey.get(key) ?? datesByKey.set(key, {primary: [], assisting: []}).get(key);
+  if (increment > 0) {
+    dates[role].push(surgeryDate);
+  } else {
+    dates[role].splice(dates[role].indexOf(surgeryDate), 1);
+  }
+  if (dates.primary.length + dates.assisting.length === 0) {
+    datesByKey.delete(key);
   }
 }
 
-/** Returns `tallyCases(cases)`. Its result holds Maps of RoleCounts in no order, which the next call modifies. */
+/** Calls `updateMap` with the Map that `mapsByKey` holds for `key`. An empty Map is removed. */
+function updateNestedMap(mapsByKey, key, updateMap) {
+  const nestedMap = mapsByKey.get(key) ?? mapsByKey.set(key, new Map()).get(key);
+  updateMap(nestedMap);
+  if (nestedMap.size === 0) {
+    mapsByKey.delete(key);
+  }
+}
+
+/** Returns `tallyCases(cases)`. Its result holds Maps in no order, which the next call modifies. */
 export function createCaseTally(getAttendingKey) {
   let talliedCases = [];
   const tally = {
-    byProcedureAndSteps: new Map(),
+    datesByProcedureAndSteps: new Map(),
     byAttendingAndSpelling: new Map(),
     byDate: new Map(),
     byTimelyDate: new Map(),
   };
 
   function addCase(record, increment) {
-    const {procedureId, stepKeys, attendingName, surgeryDate, role} = record;
-    addNestedCount(tally.byProcedureAndSteps, procedureId, stepKeys.join(), role, increment);
-    addNestedCount(tally.byAttendingAndSpelling, getAttendingKey(record), attendingName, role, increment);
-    addCount(tally.byDate, surgeryDate, role, increment);
+    updateNestedMap(tally.datesByProcedureAndSteps, record.procedureId, (datesBySteps) =>
+      addDate(datesBySteps, record.stepKeys.join(), record, increment),
+    );
+    updateNestedMap(tally.byAttendingAndSpelling, getAttendingKey(record), (countsBySpelling) =>
+      addCount(countsBySpelling, record.attendingName, record, increment),
+    );
+    addCount(tally.byDate, record.surgeryDate, record, increment);
     if (isTimely(record)) {
-      addCount(tally.byTimelyDate, surgeryDate, role, increment);
+      addCount(tally.byTimelyDate, record.surgeryDate, record, increment);
     }
   }
 

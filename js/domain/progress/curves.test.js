@@ -7,7 +7,7 @@ import {
   VITRECTOMY,
 } from '../../../testing/progress';
 import {buildCurve, compareWithEarlierFellows} from './curves';
-import {listOperationDates} from './logHistory';
+import {summarizeCases} from './logSummary';
 
 const buildCasesByDate = (caseCounts) =>
   Object.entries(caseCounts).flatMap(([surgeryDate, count]) => buildCases(count, {surgeryDate}));
@@ -54,7 +54,7 @@ describe('a comparison on training day 100', () => {
   const cases = buildCasesByDate({'2023-10-08': 12, '2023-10-09': 5, '2023-10-19': 1});
 
   function compareWith(fields) {
-    const history = {operations: listOperationDates(cases, getProcedure), activities: []};
+    const history = {operations: summarizeCases(cases, getProcedure, new Map()).operations, activities: []};
     const earlierFellow = {fellow: {fellowship: {...EARLIER_FELLOWSHIP, ...fields}}, history};
     return compareWithEarlierFellows([earlierFellow], VITRECTOMY, TWO_YEARS, {date: '2025-10-08', today: '2025-10-08'});
   }

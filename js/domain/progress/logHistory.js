@@ -4,16 +4,6 @@ import {createRequirementKeyGetter} from './logSummary';
 
 /** @typedef {import('../../api/types').Schemas['LogHistory']} LogHistory */
 
-/** Returns the `operations` of a LogHistory. */
-export function listOperationDates(cases, getProcedure) {
-  const groups = groupItems(cases, ({procedureId, role, stepKeys}) => `${procedureId}/${role}/${stepKeys}`);
-  return Array.from(groups.values(), (records) => {
-    const {procedureId, stepKeys, role} = records[0];
-    const {requirementKeys} = getProcedure(procedureId);
-    return {procedureId, requirementKeys, stepKeys, role, dates: records.map((record) => record.surgeryDate)};
-  });
-}
-
 /** Returns the `activities` of a LogHistory. */
 export function listActivityDates(activities) {
   const groups = groupItems(activities, (activity) => activity.type);

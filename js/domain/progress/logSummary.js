@@ -69,13 +69,30 @@ export function createAttendingKeyGetter() {
       : (record.attendingMemberId ?? getNormalizedName(record.attendingName));
 }
 
-/** The keys of `countsBySteps` are comma-separated step keys. */
-function buildProcedureCounts({id, name, category, group, cptCode = null, requirementKeys}, countsBySteps) {
-  const stepCounts = Array.from(countsBySteps, ([keys, counts]) => ({
-    stepKeys: keys ? keys.split(',') : [],
-    ...counts,
+const splitStepKeys = (joinedKeys) => (joinedKeys ? joinedKeys.split(',') : []);
+
+function buildProcedureCounts({id, name, category, group, cptCode = null, requirementKeys}, datesBySteps) {
+  const stepCounts = Array.from(datesBySteps, ([joinedKeys, dates]) => ({
+    stepKeys: splitStepKeys(joinedKeys),
+    primary: dates.primary.length,
+    assisting: dates.assisting.length,
   }));
   return {procedureId: id, name, category, group, cptCode, requirementKeys, stepCounts, ...sumRoleCounts(stepCounts)};
+}
+
+/** Returns one procedure's `operations` of a LogHistory. */
+function listOperations({id, requirementKeys}, datesBySteps) {
+  return Array.from(datesBySteps).flatMap(([joinedKeys, datesByRole]) =>
+    Object.entries(datesByRole)
+      .filter(([, dates]) => dates.length > 0)
+      .map(([role, dates]) => ({
+        procedureId: id,
+        requirementKeys,
+        stepKeys: splitStepKeys(joinedKeys),
+        role,
+        dates: dates.slice(),
+      })),
+  );
 }
 
 function sumByMonth(countsByDate) {
@@ -97,10 +114,10 @@ export function createCaseSummarizer() {
   const tallyCases = createCaseTally(createAttendingKeyGetter());
   return (cases, getProcedure, attendingsById) => {
     const tally = tallyCases(cases);
+    const procedureEntries = Array.from(tally.datesByProcedureAndSteps);
     return {
-      procedureCounts: Array.from(tally.byProcedureAndSteps, ([procedureId, countsBySteps]) =>
-        buildProcedureCounts(getProcedure(procedureId), countsBySteps),
-      ),
+      procedureCounts: procedureEntries.map(([id, dates]) => buildProcedureCounts(getProcedure(id), dates)),
+      operations: procedureEntries.flatMap(([id, dates]) => listOperations(getProcedure(id), dates)),
       monthCounts: sumByMonth(tally.byDate),
       attendingCounts: Array.from(tally.byAttendingAndSpelling, ([key, countsBySpelling]) =>
         buildAttendingCounts(key, countsBySpelling, attendingsById),
@@ -111,7 +128,7 @@ export function createCaseSummarizer() {
   };
 }
 
-/** Returns every field of a LogSummary except `activityCounts`. `cases` are undeleted. */
+/** Returns a LogSummary without `activityCounts`, and with the `operations` of a LogHistory. `cases` are undeleted. */
 export function summarizeCases(cases, getProcedure, attendingsById) {
   return createCaseSummarizer()(cases, getProcedure, attendingsById);
 }

@@ -12,10 +12,11 @@ function summarizeInSequence(...logs) {
   return logs.map((cases) => summarizeLog(cases, ...LOOKUPS));
 }
 
-function ignoreRowOrder({procedureCounts, monthCounts, attendingCounts, ...dates}) {
+function ignoreRowOrder({procedureCounts, operations, monthCounts, attendingCounts, ...dates}) {
   return {
     ...dates,
     procedureCounts: new Set(procedureCounts.map((row) => ({...row, stepCounts: new Set(row.stepCounts)}))),
+    operations: new Set(operations.map((row) => ({...row, dates: [...row.dates].sort()}))),
     monthCounts: new Set(monthCounts),
     attendingCounts: new Set(attendingCounts),
   };
@@ -31,6 +32,7 @@ test('the deletion of the only case leaves no row', () => {
   const [, summary] = summarizeInSequence([buildCase()], []);
   expect(summary).toEqual({
     procedureCounts: [],
+    operations: [],
     monthCounts: [],
     attendingCounts: [],
     surgeryDates: [],
