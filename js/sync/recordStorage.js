@@ -9,9 +9,11 @@ import {upgradeRecord} from './storedFormats';
 import {PULL_STATE_KEY} from './valueKeys';
 import {requeueAllFields, requeueVersion} from './versions';
 
-export const isRecordKey = (key) => key.startsWith('records/');
+const RECORD_KEY_PREFIX = 'records/';
 
-export const getRecordKey = ({collection, record}) => `records/${collection}/${record.id}`;
+export const isRecordKey = (key) => key.startsWith(RECORD_KEY_PREFIX);
+
+export const getRecordKey = ({collection, record}) => `${RECORD_KEY_PREFIX}${collection}/${record.id}`;
 
 /**
  * Returns the records among the `[key, value]` pairs of `storageEntries`, and omits those that have been removed.
@@ -22,7 +24,7 @@ export function listRecordEntries(storageEntries) {
   return storageEntries
     .filter(([key, value]) => isRecordKey(key) && value !== null)
     .map(([key, record]) => {
-      const collection = key.split('/')[1];
+      const collection = key.slice(RECORD_KEY_PREFIX.length, key.indexOf('/', RECORD_KEY_PREFIX.length));
       return {collection, record: upgradeRecord(collection, record)};
     });
 }
