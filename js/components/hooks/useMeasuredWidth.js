@@ -1,7 +1,9 @@
-import {useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 
-/** Returns `[width, viewProps]`. `width` is 0 until the View that takes `viewProps` has been measured. */
+/** Returns `[width, viewProps]`. `width` is 0 in the first render, and is measured before that render is shown. */
 export function useMeasuredWidth() {
+  const ref = useRef(null);
   const [width, setWidth] = useState(0);
-  return [width, {onLayout: (event) => setWidth(event.nativeEvent.layout.width)}];
+  useLayoutEffect(() => setWidth(ref.current.offsetWidth), []);
+  return [width, {ref, onLayout: (event) => setWidth(Math.round(event.nativeEvent.layout.width))}];
 }

@@ -1,5 +1,5 @@
 import {scaleLinear} from 'd3-scale';
-import {memo, useEffect, useRef} from 'react';
+import {memo, useEffect, useMemo, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Svg, {Path, Text as SvgText} from 'react-native-svg';
 import {useAnimatedNumber} from '../../components/charts/useAnimatedNumber';
@@ -32,27 +32,24 @@ function getMonthWidth(monthCount, viewportWidth) {
   return Math.min(viewportWidth / visibleCount, MAX_MONTH_WIDTH);
 }
 
-const describeMonth = ({month, primary, assisting}) =>
-  `${formatMonth(month, 'MMMM YYYY')}: ${primary} primary, ${assisting} assisting`;
-
-/** `width` and the other lengths are before the enlargement by `textScale`. */
-function MonthBar({row, width, yScale, textScale, label}) {
+/** The lengths are those before the enlargement by the text scale. */
+const MonthBar = memo(({label, primary, assisting, left, width, yScale}) => {
   const {colors} = useTheme();
-  const total = countBothRoles(row);
+  const total = primary + assisting;
   const totalY = useAnimatedNumber(yScale(total));
-  const primaryY = useAnimatedNumber(yScale(row.primary));
+  const primaryY = useAnimatedNumber(yScale(primary));
   const barWidth = width * BAR_WIDTH_FRACTION;
-  const x = (width - barWidth) / 2;
+  const x = left + (width - barWidth) / 2;
   const labelProps = {
-    x: width / 2,
+    x: left + width / 2,
     fill: colors.textMuted,
     fontFamily: FONTS.regular,
     fontSize: 12,
     textAnchor: 'middle',
   };
   return (
-    <Svg width={width * textScale} height={HEIGHT * textScale} viewBox={`0 0 ${width} ${HEIGHT}`}>
-      {row.assisting > 0 && <Path d={buildBarPath(x, barWidth, totalY, BAR_RADIUS)} fill={colors.chartSecondary} />}
+    <>
+      {assisting > 0 && <Path d={buildBarPath(x, barWidth, totalY, BAR_RADIUS)} fill={colors.chartSecondary} />}
       <Path
         d={buildBarPath(x, barWidth, primaryY, Math.max(BAR_RADIUS - (primaryY - totalY), 0))}
         fill={colors.chartPrimary}
@@ -63,34 +60,45 @@ function MonthBar({row, width, yScale, textScale, label}) {
       <SvgText {...labelProps} y={HEIGHT - 5}>
         {label}
       </SvgText>
+    </>
+  );
+});
+
+function MonthBars({months, monthWidth, textScale}) {
+  const maxCount = Math.max(...months.map(countBothRoles), 1);
+  const yScale = useMemo(() => scaleLinear([0, maxCount], [BASELINE, LABEL_HEIGHT]), [maxCount]);
+  const width = months.length * monthWidth;
+  return (
+    <Svg width={width * textScale} height={HEIGHT * textScale} viewBox={`0 0 ${width} ${HEIGHT}`}>
+      {months.map(({month, primary, assisting}, index) => (
+        <MonthBar
+          key={month}
+          label={formatMonth(month, months.length > 12 && month.endsWith('-01') ? 'YYYY' : 'MMM')}
+          primary={primary}
+          assisting={assisting}
+          left={index * monthWidth}
+          width={monthWidth}
+          yScale={yScale}
+        />
+      ))}
     </Svg>
   );
 }
 
-const MonthColumn = memo(({month, primary, assisting, maxCount, width, textScale, hasYearLabel, onOpenCases}) => {
-  const row = {month, primary, assisting};
-  const yScale = scaleLinear([0, maxCount], [BASELINE, LABEL_HEIGHT]);
-  const label = formatMonth(month, hasYearLabel ? 'YYYY' : 'MMM');
-  return (
-    <View style={{height: HEIGHT * textScale}}>
-      <View aria-hidden>
-        {width > 0 && <MonthBar row={row} width={width} yScale={yScale} textScale={textScale} label={label} />}
-      </View>
-      <Touchable
-        label={describeMonth(row)}
-        onPress={() => onOpenCases({month})}
-        style={[StyleSheet.absoluteFill, styles.button]}
-      />
-    </View>
-  );
-});
+const MonthButton = memo(({month, primary, assisting, onOpenCases}) => (
+  <Touchable
+    label={`${formatMonth(month, 'MMMM YYYY')}: ${primary} primary, ${assisting} assisting`}
+    onPress={() => onOpenCases({month})}
+    style={styles.button}
+  />
+));
 
 /** Stacked bars of `months`, each a button. A long fellowship scrolls sideways, starting at the latest month. */
 export function MonthlyChart({months, onOpenCases}) {
   const scrollRef = useRef(null);
   const [viewportWidth, viewProps] = useMeasuredWidth();
   const textScale = useChartTextScale();
-  const maxCount = Math.max(...months.map(countBothRoles), 1);
+  const monthWidth = getMonthWidth(months.length, viewportWidth / textScale);
   const showLatestMonth = () => {
     scrollRef.current?.scrollToEnd({animated: false});
   };
@@ -100,20 +108,19 @@ export function MonthlyChart({months, onOpenCases}) {
   return (
     <View {...viewProps}>
       <ScrollView ref={scrollRef} horizontal onContentSizeChange={showLatestMonth}>
-        {months.map((row) => (
-          <MonthColumn
-            key={row.month}
-            {...row}
-            maxCount={maxCount}
-            width={getMonthWidth(months.length, viewportWidth / textScale)}
-            textScale={textScale}
-            hasYearLabel={months.length > 12 && row.month.endsWith('-01')}
-            onOpenCases={onOpenCases}
-          />
-        ))}
+        <View>
+          <View aria-hidden style={{height: HEIGHT * textScale}}>
+            {monthWidth > 0 && <MonthBars months={months} monthWidth={monthWidth} textScale={textScale} />}
+          </View>
+          <View style={[StyleSheet.absoluteFill, styles.buttons]}>
+            {months.map((row) => (
+              <MonthButton key={row.month} {...row} onOpenCases={onOpenCases} />
+            ))}
+          </View>
+        </View>
       </ScrollView>
     </View>
   );
 }
 
-const styles = StyleSheet.create({button: {borderRadius: BAR_RADIUS}});
+const styles = StyleSheet.create({buttons: {flexDirection: 'row'}, button: {flex: 1, borderRadius: BAR_RADIUS}});

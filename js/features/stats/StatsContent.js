@@ -43,8 +43,8 @@ export function StatsContent({
       <Stack gap={gap}>
         {curveCard}
         {!isWide && caseMixCard}
-        <MonthlyCard figures={figures} onOpenCases={onOpenCases} />
         <DeferredContent>
+          <MonthlyCard figures={figures} onOpenCases={onOpenCases} />
           {!isWide && requirementsCard}
           {hasCases && <AttendingsCard attendings={figures.attendings} onOpenCases={onOpenCases} />}
           <InjectionsAndLasersCard figures={figures} onOpenCases={onOpenCases} onOpenActivities={onOpenActivities} />
