@@ -1,6 +1,7 @@
 import {Children, memo} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
-import {createStyleHook, createTokenStyles} from '../../theme/theme';
+import {memoizeByArgument} from '../../domain/collections';
+import {createTokenStyles, useTheme} from '../../theme/theme';
 import {FONTS, TYPOGRAPHY} from '../../theme/tokens';
 import {useAnnouncement} from './announcements';
 import {addEmailBreaks} from './emailBreaks';
@@ -12,9 +13,7 @@ const alignStyles = StyleSheet.create({
   center: {textAlign: 'center'},
   right: {textAlign: 'right'},
 });
-const useColorStyles = createStyleHook(({colors: {elevation: _elevation, ...colors}}) =>
-  createTokenStyles(colors, (color) => ({color})),
-);
+const getColorStyle = memoizeByArgument((color) => StyleSheet.create({text: {color}}).text);
 
 /** React Native announces nothing for a live region role, and its Text ignores `aria-live`. */
 function LiveText({role, isAnnouncedOnMount = role === 'alert', ...props}) {
@@ -28,12 +27,12 @@ function LiveText({role, isAnnouncedOnMount = role === 'alert', ...props}) {
  * A screen reader announces role "status" when the text changes, and role "alert" also when it appears.
  */
 export const Text = memo(({variant = 'body', weight, color = 'text', align, style, children, ...props}) => {
-  const colorStyles = useColorStyles();
+  const {colors} = useTheme();
   const Component = props.role === 'alert' || props.role === 'status' ? LiveText : NativeText;
   return (
     <Component
       {...props}
-      style={[variantStyles[variant], colorStyles[color], weightStyles[weight], alignStyles[align], style]}>
+      style={[variantStyles[variant], getColorStyle(colors[color]), weightStyles[weight], alignStyles[align], style]}>
       {/* A phone would copy the break characters of selectable text. */}
       {props.selectable ? children : addEmailBreaks(children)}
     </Component>

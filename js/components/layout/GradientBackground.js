@@ -1,10 +1,10 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../theme/theme';
 
 /** Fills its parent with the teal header gradient. A rounded parent needs `overflow: 'hidden'`. */
-export function GradientBackground() {
+export const GradientBackground = memo(() => {
   const {colors} = useTheme();
   const gradientId = useId();
   return (
@@ -20,6 +20,6 @@ export function GradientBackground() {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({background: {pointerEvents: 'none'}});

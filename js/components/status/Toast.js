@@ -58,11 +58,7 @@ export function ToastProvider({children}) {
   );
 }
 
-/**
- * The position of the toast in a screen or a sheet. The toast takes its own space in that layout, so it covers no
- * control and moves with the keyboard. The latest outlet that `isInSheet` has priority over the focused screen's.
- */
-export function ToastOutlet({isInSheet = false, style}) {
+function RegisteredOutlet({isInSheet, style}) {
   const {toast, dismissToast, activeOutletId, setOutletIds} = useContext(OutletContext);
   const outletId = useId();
   const isFocused = useIsScreenFocused();
@@ -100,6 +96,16 @@ export function ToastOutlet({isInSheet = false, style}) {
       </Row>
     </Snackbar>
   );
+}
+
+/**
+ * The position of the toast in a screen or a sheet. The toast takes its own space in that layout, so it covers no
+ * control and moves with the keyboard. The latest outlet that `isInSheet` has priority over the focused screen's.
+ */
+export function ToastOutlet({isInSheet = false, style}) {
+  const {toast} = useContext(OutletContext);
+  // A screen registers only during a toast, so that navigation causes no further render.
+  return (isInSheet || toast) && <RegisteredOutlet isInSheet={isInSheet} style={style} />;
 }
 
 const styles = StyleSheet.create({
