@@ -17,8 +17,9 @@ export function LatestActivities() {
   const today = useSelector(selectToday);
   const groups = listLatestGroups(useSelector(selectActivities), GROUP_COUNT);
   if (groups.length === 0) {
+    // The screen's SyncBanner reports a failed download.
     return (
-      <CompleteLogGate>
+      <CompleteLogGate failureState={null}>
         <NoActivities isCompact />
       </CompleteLogGate>
     );

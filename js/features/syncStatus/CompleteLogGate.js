@@ -31,13 +31,13 @@ function DownloadFailure() {
 
 /**
  * Renders `children` once the whole log is on this device. Until then a figure would be too low and an empty state
- * would be false, so it renders `skeleton`, or the reason why the download stopped.
+ * would be false, so it renders `skeleton`, or `failureState` if the download has stopped.
  */
-export function CompleteLogGate({skeleton = <SkeletonRows />, children}) {
+export function CompleteLogGate({skeleton = <SkeletonRows />, failureState = <DownloadFailure />, children}) {
   const isComplete = useSelector(selectIsLogComplete);
   const isLoading = useSelector(selectIsLogLoading);
   if (isComplete) {
     return children;
   }
-  return isLoading ? <Skeleton>{skeleton}</Skeleton> : <DownloadFailure />;
+  return isLoading ? <Skeleton>{skeleton}</Skeleton> : failureState;
 }

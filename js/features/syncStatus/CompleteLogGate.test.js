@@ -26,6 +26,11 @@ test.each([
   expect(headings.slice(1)).toEqual(['Couldn’t download your log']);
 });
 
+test('Activity reports a failed first download once', async () => {
+  await renderDuringOutage('activity');
+  expect(screen.getAllByRole('button', {name: 'Retry'})).toHaveLength(1);
+});
+
 test('Retry completes the download', async () => {
   const {endOutage} = await renderDuringOutage('dashboard');
   endOutage();
