@@ -1,8 +1,12 @@
 import {Field} from '../../components/forms/Field';
 import {SearchField} from '../../components/forms/TextField';
+import {useBackgroundValue} from '../../components/hooks/useBackgroundValue';
 import {RowGroup} from '../../components/layout/Card';
 import {Sheet} from '../../components/sheets/Sheet';
 import {EmptyState} from '../../components/status/EmptyState';
+
+// The further sections start below the edge of the sheet, and mount in the background.
+const INITIAL_SECTION_COUNT = 2;
 
 /**
  * A search box above the element `bestMatch`, if there is one, and `sections`, which are `{title, items}`.
@@ -19,6 +23,7 @@ export function ProcedureSearchSheet({
   ...props
 }) {
   const filledSections = sections.filter(({items}) => items.length > 0);
+  const maxSectionCount = useBackgroundValue(Infinity, INITIAL_SECTION_COUNT);
   const searchField = (
     <SearchField
       label="Search procedures"
@@ -40,7 +45,7 @@ export function ProcedureSearchSheet({
           message="Try another word, or add it as a custom procedure."
         />
       )}
-      {filledSections.map(({title, items}) => (
+      {filledSections.slice(0, maxSectionCount).map(({title, items}) => (
         <Field key={title} label={title}>
           <RowGroup>{items.map(renderRow)}</RowGroup>
         </Field>
