@@ -21,8 +21,9 @@ export function joinRequirementLabels(requirements) {
   return [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(labels.length > 2 ? ', and ' : ' and ');
 }
 
-/** "Counts toward vitrectomy and RD repair". */
-export function describeCredit(requirements, procedure, stepKeys) {
-  const labels = joinRequirementLabels(listCreditedRequirements(requirements, procedure, stepKeys));
-  return `Counts toward ${labels || 'your total only'}`;
+/** "Counts toward vitrectomy and RD repair". If the chosen `role` would lose any of that credit, it names the role. */
+export function describeCredit(requirements, procedure, stepKeys, role) {
+  const credited = listCreditedRequirements(requirements, procedure, stepKeys);
+  const losesCredit = role === 'assisting' && credited.some((requirement) => requirement.role === 'primary');
+  return `${losesCredit ? 'As primary, counts' : 'Counts'} toward ${joinRequirementLabels(credited) || 'your total only'}`;
 }

@@ -16,6 +16,7 @@ export function FieldSheet({field, programId, values, errors, onChange, onDismis
         <ProcedureSheet
           value={values.procedureId}
           diagnosis={values.diagnosis}
+          caseRole={values.role}
           onSelect={selectOperation}
           onDismiss={onDismiss}
         />

@@ -10,12 +10,12 @@ import {selectProcedureLookup} from '../../sync/recordSelectors';
 import {CreditText} from '../procedures/CreditText';
 
 /** Every step that can be added to the form's procedure. Each tap changes the form at once. */
-export function StepsSheet({values: {procedureId, stepKeys}, onChange, onDismiss}) {
+export function StepsSheet({values: {procedureId, stepKeys, role}, onChange, onDismiss}) {
   const procedure = useSelector(selectProcedureLookup)(procedureId);
   const [sections] = useState(() => listStepSections(procedure, stepKeys));
   const footer = (
     <>
-      <CreditText procedure={procedure} stepKeys={stepKeys} align="center" />
+      <CreditText procedure={procedure} stepKeys={stepKeys} caseRole={role} align="center" />
       <Button label="Done" onPress={onDismiss} />
     </>
   );

@@ -15,7 +15,7 @@ import {CreditText} from './CreditText';
 import {ProcedureButtons} from './ProcedureButtons';
 
 /** What the picker understood of the typed text, what that counts toward, and the `unknownTerms` that it left out. */
-export function BestMatchCard({procedure, stepKeys, eye, unknownTerms, onSelect, onEdit}) {
+export function BestMatchCard({procedure, stepKeys, caseRole, eye, unknownTerms, onSelect, onEdit}) {
   const styles = useStyles();
   const buttonsWidth = MIN_TOUCH_SIZE * (procedure.custom ? 2 : 1);
   const quotedTerms = unknownTerms.map((term) => `“${term}”`).join(', ');
@@ -34,7 +34,12 @@ export function BestMatchCard({procedure, stepKeys, eye, unknownTerms, onSelect,
             <Icon name="chevron-right" color="textMuted" />
           </Row>
           <StepBadges stepKeys={stepKeys} />
-          <CreditText procedure={procedure} stepKeys={stepKeys} style={{marginRight: buttonsWidth}} />
+          <CreditText
+            procedure={procedure}
+            stepKeys={stepKeys}
+            caseRole={caseRole}
+            style={{marginRight: buttonsWidth}}
+          />
         </Card>
         {/* They lie above the card, because a button must not contain another. */}
         <View style={styles.buttons}>

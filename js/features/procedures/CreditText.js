@@ -4,11 +4,11 @@ import {describeCredit} from '../../domain/cases/credit';
 import {selectCaseRequirements} from './procedureSelectors';
 
 /** A sentence that names what an operation counts toward. Other props go to Text. */
-export function CreditText({procedure, stepKeys, ...props}) {
+export function CreditText({procedure, stepKeys, caseRole, ...props}) {
   const requirements = useSelector(selectCaseRequirements);
   return (
     <Text variant="caption" color="textMuted" {...props}>
-      {describeCredit(requirements, procedure, stepKeys)}
+      {describeCredit(requirements, procedure, stepKeys, caseRole)}
     </Text>
   );
 }

@@ -30,7 +30,7 @@ function listCatalogSections(procedures, favoriteIds) {
  * Chooses an operation by name or shorthand, or a procedure from Favorites, Custom and the catalog. `value` is the
  * current procedure's id, and `diagnosis` helps to read shorthand. `onSelect` receives `{procedureId, stepKeys, eye}`.
  */
-export function ProcedureSheet({value, diagnosis, onSelect, onDismiss}) {
+export function ProcedureSheet({value, diagnosis, caseRole, onSelect, onDismiss}) {
   const procedures = useSelector(selectProcedures);
   const getProcedure = useSelector(selectProcedureLookup);
   const favoriteIds = useSelector(selectFavoriteIds);
@@ -88,7 +88,11 @@ export function ProcedureSheet({value, diagnosis, onSelect, onDismiss}) {
       autoFocus
       title="Procedure"
       query={query}
-      bestMatch={bestMatch && <BestMatchCard eye={eye} unknownTerms={unknownTerms} {...getOperationProps(bestMatch)} />}
+      bestMatch={
+        bestMatch && (
+          <BestMatchCard caseRole={caseRole} eye={eye} unknownTerms={unknownTerms} {...getOperationProps(bestMatch)} />
+        )
+      }
       sections={
         hasResults ? [{title: 'Or did you mean', items: otherMatches}] : listCatalogSections(procedures, favoriteIds)
       }

@@ -90,6 +90,12 @@ describe('shorthand', () => {
     expect(screen.getByText('Counts toward vitrectomy and scleral buckle')).toBeOnTheScreen();
   });
 
+  test('for an assisting case, the best match says that its credit needs the primary role', async () => {
+    await openPicker({cases: [buildCase({role: 'assisting'})]});
+    await fillField('Search procedures', 'PPV/SB');
+    expect(screen.getByText('As primary, counts toward vitrectomy and scleral buckle')).toBeOnTheScreen();
+  });
+
   test('the best match sets the procedure, steps and eye', async () => {
     const {syncStore} = await typeShorthand();
     await submitQuery();
