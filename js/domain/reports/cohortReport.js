@@ -1,10 +1,11 @@
 import {splitIntoChunks} from '../collections';
-import {computeInsights, formatPrimaryShare, formatShare, listInsightTotals} from '../progress/insights';
+import {computeInsights, formatPrimaryShare, formatShare} from '../progress/insights';
 import {countBothRoles} from '../progress/logSummary';
 import {isSurgicalGap} from '../progress/pace';
 import {buildRosterEntries} from '../progress/roster';
 import {formatDate, formatNumber, joinDetails} from '../text/formatting';
 import {html} from './html';
+import {listProgramTotals} from './programTotals';
 import {
   listNumericColumns,
   NO_CASES_MESSAGE,
@@ -114,7 +115,7 @@ export function buildCohortReport(report, range) {
       ['Prepared', formatDate(today)],
     ],
     sections: [
-      renderFigures(listInsightTotals(insights)),
+      renderFigures(listProgramTotals(insights)),
       renderSection('Cases by fellow', renderFellowTotals(insights)),
       renderSection('Case mix', renderCaseMix(insights)),
       renderProgressSections(report, getProgressDate(range, today)),

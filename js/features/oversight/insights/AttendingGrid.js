@@ -6,7 +6,6 @@ import {Stack} from '../../../components/layout/Layout';
 import {Table} from '../../../components/tables/Table';
 import {splitIntoChunks} from '../../../domain/collections';
 import {shortenNames} from '../../../domain/text/attendingNames';
-import {formatCount} from '../../../domain/text/formatting';
 import {useIsWideLayout} from '../../../theme/theme';
 import {SPACING} from '../../../theme/tokens';
 import {buildAttendingColumns, COMPACT_NAME_COLUMN, NAME_COLUMN, TOTAL_COLUMN} from './attendingGridColumns';
@@ -56,7 +55,7 @@ export function AttendingGrid({insights, onOpenCell}) {
   return (
     <Card title="Cases by attending" style={styles.card}>
       <Text variant="caption" color="textMuted">
-        {formatCount(insights.attendings.length, 'attending')}, busiest first. A count opens its cases.
+        Busiest first. A count opens its cases.
         {Math.round(contentWidth) > Math.round(visibleWidth) && ' Scroll sideways for more.'}
       </Text>
       <View style={styles.grid}>

@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import {StatTile} from '../../../components/charts/StatTile';
+import {Text} from '../../../components/content/Text';
 import {Button} from '../../../components/controls/Button';
 import {PillGroup} from '../../../components/controls/Pill';
 import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
@@ -10,8 +11,9 @@ import {QueryContent} from '../../../components/status/QueryContent';
 import {SkeletonCard} from '../../../components/status/Skeleton';
 import {ALL_DATES, isSameRange} from '../../../domain/calendar/dateRanges';
 import {omitNullFields} from '../../../domain/collections';
-import {computeInsights, listInsightTotals} from '../../../domain/progress/insights';
+import {computeInsights} from '../../../domain/progress/insights';
 import {countBothRoles} from '../../../domain/progress/logSummary';
+import {listProgramTotals} from '../../../domain/reports/programTotals';
 import {listOptions} from '../../../domain/text/labels';
 import {useIsWideLayout} from '../../../theme/theme';
 import {CaseMixCard} from '../../stats/CaseMixCard';
@@ -73,11 +75,18 @@ function InsightsContent({logs, view, range, onChangeRange}) {
   if (countBothRoles(insights.cases) === 0) {
     return <NoCasesInRange range={range} onChangeRange={onChangeRange} />;
   }
-  const caseMixCard = <CaseMixCard hasShares groups={insights.groups} />;
+  const caseMixCard = (
+    <Stack gap="sm">
+      <CaseMixCard hasShares groups={insights.groups} />
+      <Text variant="caption" color="textMuted">
+        A group’s percentage is its share of all cases.
+      </Text>
+    </Stack>
+  );
   return (
     <Stack gap={gap}>
       <TileGrid>
-        {listInsightTotals(insights).map(([label, value]) => (
+        {listProgramTotals(insights).map(([label, value]) => (
           <StatTile key={label} label={label} value={value} />
         ))}
       </TileGrid>

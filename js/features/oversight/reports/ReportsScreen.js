@@ -8,9 +8,10 @@ import {ListRow, ValueRow} from '../../../components/lists/ListRow';
 import {EmptyState} from '../../../components/status/EmptyState';
 import {QueryContent} from '../../../components/status/QueryContent';
 import {SkeletonCard, SkeletonRows} from '../../../components/status/Skeleton';
-import {computeInsights, listInsightTotals} from '../../../domain/progress/insights';
+import {computeInsights} from '../../../domain/progress/insights';
 import {countBothRoles, sumRoleCounts} from '../../../domain/progress/logSummary';
 import {describeStanding} from '../../../domain/progress/roster';
+import {listProgramTotals} from '../../../domain/reports/programTotals';
 import {formatCount, joinDetails} from '../../../domain/text/formatting';
 import {usePermission} from '../../../session/usePermission';
 import {useIsNarrowLayout} from '../../../theme/layout';
@@ -29,7 +30,7 @@ function CohortReportCard({logs, range}) {
         title="Cohort report"
         subtitle="Totals, each fellow’s requirement progress, case mix and attendings"
       />
-      {listInsightTotals(computeInsights(logs)).map(([label, value]) => (
+      {listProgramTotals(computeInsights(logs)).map(([label, value]) => (
         <ValueRow key={label} label={label} value={value} />
       ))}
       <Stack style={styles.footer}>
