@@ -1,18 +1,15 @@
 import {memo, useCallback, useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
-import {Text} from '../../components/content/Text';
-import {Button} from '../../components/controls/Button';
 import {DateRangePill, FilterPill, findOptionLabel} from '../../components/controls/FilterPill';
+import {FilterSummary} from '../../components/controls/FilterSummary';
 import {PillScroller} from '../../components/controls/Pill';
 import {SearchField} from '../../components/forms/TextField';
-import {Row} from '../../components/layout/Layout';
 import {EmptyState} from '../../components/status/EmptyState';
 import {describeRange} from '../../domain/calendar/dateRanges';
 import {EMPTY_CASE_FILTER, isFilterActive} from '../../domain/cases/caseFilter';
-import {formatCount, joinDetails} from '../../domain/text/formatting';
+import {formatCount} from '../../domain/text/formatting';
 import {useIsNarrowLayout} from '../../theme/layout';
 import {useIsWideLayout} from '../../theme/theme';
-import {SPACING} from '../../theme/tokens';
 
 // The further pills start beyond the edge of a phone, and mount in the background.
 const INITIAL_PILL_COUNT = 5;
@@ -49,22 +46,6 @@ function listChoiceLabels(filter, menus, today) {
   return [(filter.from || filter.to) && describeRange(filter, today), ...labels].filter(Boolean);
 }
 
-/** Two active pills can be wider than a phone, so this line then names them all. */
-function ResultLine({resultCount, choiceLabels, onClear}) {
-  const hasSummary = !useIsWideLayout() && choiceLabels.length > 1;
-  return (
-    <Row style={styles.results}>
-      <Text role="status" weight="semibold">
-        {resultCount === undefined ? 'Searching…' : formatCount(resultCount, 'result')}
-      </Text>
-      <Text variant="caption" color="textMuted" style={styles.summary}>
-        {hasSummary && joinDetails(...choiceLabels)}
-      </Text>
-      <Button label="Clear" variant="text" onPress={onClear} />
-    </Row>
-  );
-}
-
 /**
  * The search box and filters of a case log. `menus` come from filterMenus.js.
  * `onChange` receives a function from the current filter to the next, like a state setter.
@@ -72,6 +53,9 @@ function ResultLine({resultCount, choiceLabels, onClear}) {
 export function CaseFilterBar({filter, today, menus, resultCount, queryError, hasPills = true, onChange}) {
   const isNarrow = useIsNarrowLayout();
   const {query, ...choices} = filter;
+  const choiceLabels = listChoiceLabels(filter, menus, today);
+  // Two active pills can be wider than a phone, so the summary then names them all.
+  const hasHiddenChoices = !useIsWideLayout() && choiceLabels.length > 1;
   const applyChanges = useCallback((changes) => onChange((current) => ({...current, ...changes})), [onChange]);
   return (
     <>
@@ -85,9 +69,9 @@ export function CaseFilterBar({filter, today, menus, resultCount, queryError, ha
       />
       {hasPills && <FilterPills {...choices} menus={menus} today={today} onChange={applyChanges} />}
       {isFilterActive(filter) && !queryError && (
-        <ResultLine
-          resultCount={resultCount}
-          choiceLabels={listChoiceLabels(filter, menus, today)}
+        <FilterSummary
+          status={resultCount === undefined ? 'Searching…' : formatCount(resultCount, 'result')}
+          labels={hasHiddenChoices ? choiceLabels : []}
           onClear={() => applyChanges(EMPTY_CASE_FILTER)}
         />
       )}
@@ -103,6 +87,4 @@ export function NoMatchingCases() {
 
 const styles = StyleSheet.create({
   search: {fontSize: 15},
-  results: {marginTop: -SPACING.sm, marginBottom: -SPACING.md, marginRight: -SPACING.sm},
-  summary: {flex: 1},
 });

@@ -1,33 +1,16 @@
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Text} from '../../../components/content/Text';
-import {Button} from '../../../components/controls/Button';
 import {DateRangePill, FilterPill, findOptionLabel} from '../../../components/controls/FilterPill';
+import {FilterSummary} from '../../../components/controls/FilterSummary';
 import {PillScroller} from '../../../components/controls/Pill';
-import {Row} from '../../../components/layout/Layout';
 import {ALL_DATES, describeRange} from '../../../domain/calendar/dateRanges';
 import {GROUP_LABELS} from '../../../domain/operations/groups';
-import {joinDetails} from '../../../domain/text/formatting';
 import {listNamedOptions, listOptions} from '../../../domain/text/labels';
 import {selectAttendings, selectProgram} from '../../../sync/accountSelectors';
 import {useIsWideLayout} from '../../../theme/theme';
-import {SPACING} from '../../../theme/tokens';
 
 export const EMPTY_FILTER = {fellowId: null, attendingId: null, procedureId: null, group: null, ...ALL_DATES};
 
-/** An active pill can be beyond the edge of a phone, so this line names them all. */
-function FilterSummary({labels, onClear}) {
-  return (
-    <Row style={styles.summary}>
-      <Text variant="caption" color="textMuted" style={styles.labels}>
-        {joinDetails(...labels)}
-      </Text>
-      <Button label="Clear" variant="text" onPress={onClear} />
-    </Row>
-  );
-}
-
-/** `onChange` receives the changed fields of `filter`. */
+/** `onChange` receives the changed fields of `filter`. A phone also names the active pills, which can be off screen. */
 export function ReviewFilters({filter, fellows, procedures, today, onChange}) {
   const isWide = useIsWideLayout();
   const attendings = useSelector((state) => selectAttendings(state, selectProgram(state)?.id));
@@ -55,8 +38,3 @@ export function ReviewFilters({filter, fellows, procedures, today, onChange}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {marginVertical: -SPACING.sm, marginRight: -SPACING.sm},
-  labels: {flex: 1},
-});
