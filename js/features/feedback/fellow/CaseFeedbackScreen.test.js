@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {buildAnswer, buildRatedOperation, buildRequest} from '../../../../testing/feedbackFixtures';
 import {buildAccount, buildCase} from '../../../../testing/fixtures';
-import {chooseOption, pressButton, renderApp} from '../../../../testing/renderApp';
+import {setUpWideLayout} from '../../../../testing/layout';
+import {chooseOption, pressButton, renderApp, runAndFlush} from '../../../../testing/renderApp';
 
 const RECORDS = {
   cases: [
@@ -91,4 +93,15 @@ test('a request opens its case', async () => {
   await renderFeedback();
   await pressButton(/Open note/);
   expect(screen.getByRole('button', {name: 'Withdraw request'})).toBeOnTheScreen();
+});
+
+describe('when the window becomes narrow', () => {
+  setUpWideLayout();
+
+  test('the list stays mounted', async () => {
+    await renderFeedback();
+    const comment = screen.getByText('Controlled peel.');
+    await runAndFlush(() => Dimensions.set({window: {...Dimensions.get('window'), width: 390}}));
+    expect(comment).toBeOnTheScreen();
+  });
 });
