@@ -4,6 +4,7 @@ import {Text} from '../../../components/content/Text';
 import {Card} from '../../../components/layout/Card';
 import {Columns} from '../../../components/layout/Layout';
 import {computeFigures} from '../../../domain/progress/figures';
+import {isActivityOnly} from '../../../domain/progress/pace';
 import {FigureTiles} from '../../dashboard/FigureTiles';
 import {FigureNotices} from '../../stats/FigureNotices';
 import {RequirementBar} from '../../stats/RequirementBar';
@@ -41,7 +42,7 @@ export function FellowStats({overview: {log, history, requirements, today}, onOp
 
   const openRequirement = useCallback(
     ({key, role, caseCount, activityCount}) =>
-      activityCount > caseCount
+      isActivityOnly({key}) || activityCount > caseCount
         ? onOpenActivities(key)
         : onOpenCases({requirementKey: key, ...(role === 'primary' && {role})}),
     [onOpenActivities, onOpenCases],

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {buildAccount, FELLOWSHIP} from '../../../../testing/fixtures';
+import {buildAccount, CATALOG, FELLOWSHIP, TODAY} from '../../../../testing/fixtures';
 import {buildFellowLog, buildHistory, buildStaffRoutes} from '../../../../testing/oversightFixtures';
-import {pressButton, pressRole, renderApp} from '../../../../testing/renderApp';
+import {chooseOption, pressButton, pressRole, renderApp} from '../../../../testing/renderApp';
 
+const mayaLog = buildFellowLog('Maya Raman');
 const graduateLog = buildFellowLog('Elena Petrova', {
   procedures: {PPV: [41, 9]},
   fellow: {
@@ -16,7 +17,13 @@ function renderStats(earlierFellows = []) {
     path: 'fellows/maya?section=stats',
     account: buildAccount('director'),
     routes: {
-      ...buildStaffRoutes([buildFellowLog('Maya Raman')]),
+      ...buildStaffRoutes([mayaLog]),
+      'GET /oversight/fellows/maya': () => ({
+        today: TODAY,
+        requirements: CATALOG.requirements,
+        log: mayaLog,
+        history: buildHistory(mayaLog),
+      }),
       'GET /oversight/fellows/maya/earlier-fellows': () => ({items: earlierFellows}),
     },
   });
@@ -43,4 +50,11 @@ test('a group of the case mix opens the fellow’s cases of that group', async (
   await renderStats();
   await pressButton(/^Buckle alone:/);
   expect(screen.getByRole('button', {name: 'Group filter: Buckle alone'})).toBeOnTheScreen();
+});
+
+test('a requirement that only activities count toward opens Activities, even at a count of 0', async () => {
+  await renderStats();
+  await chooseOption('ASRS');
+  await pressButton(/^Didactics/);
+  expect(screen.getByRole('radio', {name: 'Activities'})).toBeChecked();
 });
