@@ -11,9 +11,9 @@ import {getSurgeryDate} from '../../../domain/cases/caseFields';
 import {isFilterActive} from '../../../domain/cases/caseFilter';
 import {createSearchBuilder, MAX_QUERY_LENGTH} from '../../../domain/cases/staffSearch';
 import {validateLength} from '../../../domain/text/deidentification';
+import {CaseSheet} from '../../attendings/CaseSheet';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
 import {listSharedMenus} from '../../cases/filterMenus';
-import {CaseSheet} from '../CaseSheet';
 
 const NO_VALUES = {procedures: [], diagnoses: [], locations: []};
 const COLUMNS = buildStaffCaseColumns('Attending', 'attendingName');

@@ -12,7 +12,7 @@ import {CASE_ROLE_LABELS} from '../../../domain/text/labels';
 import {describeSurgeons} from '../../../domain/text/surgeonNames';
 import {selectAttendings, selectProgram} from '../../../sync/accountSelectors';
 import {useIsNarrowLayout} from '../../../theme/layout';
-import {CaseSheet} from '../CaseSheet';
+import {CaseSheet} from '../../attendings/CaseSheet';
 
 /** A narrow row has no room for a badge, so its role is in the subtitle. */
 function LatestCaseRow({record, surgeons, today, onPress}) {

@@ -2,11 +2,9 @@ import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {DATE_COLUMN, ProcedureCell, ROLE_COLUMN} from '../../../components/cases/caseColumns';
 import {CaseRow} from '../../../components/cases/CaseRow';
-import {CaseSummary} from '../../../components/cases/CaseSummary';
 import {Thumbnail} from '../../../components/content/Thumbnail';
 import {DayGroupedList} from '../../../components/lists/DayGroupedList';
 import {ListRow} from '../../../components/lists/ListRow';
-import {Sheet} from '../../../components/sheets/Sheet';
 import {EmptyState} from '../../../components/status/EmptyState';
 import {TitleCell} from '../../../components/tables/TitleCell';
 import {VirtualTable} from '../../../components/tables/VirtualTable';
@@ -18,6 +16,7 @@ import {CASE_ROLE_LABELS} from '../../../domain/text/labels';
 import {selectToday} from '../../../state/deviceSlice';
 import {useIsStaffTableLayout} from '../../../theme/layout';
 import {ACTIVITY_ICONS} from '../../activity/ActivityTile';
+import {CaseSheet} from '../../attendings/CaseSheet';
 
 const CASE_COLUMNS = [
   DATE_COLUMN,
@@ -65,16 +64,7 @@ function CaseTable({cases, fellowName}) {
   return (
     <>
       <VirtualTable label="Cases" columns={CASE_COLUMNS} records={cases} onPressRow={setOpenCase} />
-      {openCase && (
-        <Sheet title={fellowName} onDismiss={() => setOpenCase(null)}>
-          <CaseSummary
-            record={openCase}
-            procedure={openCase.procedure}
-            locationName={openCase.locationName}
-            today={today}
-          />
-        </Sheet>
-      )}
+      {openCase && <CaseSheet record={{...openCase, fellowName}} today={today} onDismiss={() => setOpenCase(null)} />}
     </>
   );
 }
