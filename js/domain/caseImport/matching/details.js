@@ -41,6 +41,8 @@ export function matchComplications(text) {
     return undefined;
   }
   const phrases = text
+    .replace(/\bw\/o(ut)?\b/gi, 'without')
+    .replace(/\bn\/a\b/gi, 'none')
     .split(/[;,/+]|\b(?:and|but)\b/i)
     .map(getPhrase)
     .filter((phrase) => phrase && !NO_COMPLICATION.test(phrase));

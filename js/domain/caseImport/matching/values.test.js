@@ -93,6 +93,8 @@ test.each([
   ['Suprachoroidal haemorrhage', ['choroidal_hemorrhage']],
   ['Corneal abrasion', ['other']],
   ['No breaks', []],
+  ['w/o complications', []],
+  ['None, N/A', []],
 ])('the complications "%s" are %j', (text, expected) => {
   expect(matchComplications(text).candidates[0].value).toEqual(expected);
 });
