@@ -6,8 +6,8 @@ import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/status/EmptyState';
 import {countRecords} from '../../domain/caseImport/preview';
-import {formatCount, formatNumber} from '../../domain/text/formatting';
-import {formatRecordCounts, sumRecordCounts} from '../../domain/text/recordCounts';
+import {formatCount} from '../../domain/text/formatting';
+import {formatPartialCount, formatRecordCounts, sumRecordCounts} from '../../domain/text/recordCounts';
 import {SyncBanner} from '../syncStatus/SyncBanner';
 import {selectImportedCounts} from './importSelectors';
 import {UndoImportSheet} from './UndoImportSheet';
@@ -30,10 +30,7 @@ function describeFailure({ready}, savedCount, error) {
   return {
     icon: 'alert-circle-outline',
     tone: 'error',
-    title:
-      savedCount > 0
-        ? `${formatNumber(savedCount)} of ${formatRecordCounts(countRecords(ready))} saved`
-        : 'Nothing saved',
+    title: savedCount > 0 ? `${formatPartialCount(savedCount, countRecords(ready))} saved` : 'Nothing saved',
     message: `${getErrorMessage(error)} Nothing is added twice.`,
   };
 }

@@ -1,8 +1,7 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Banner} from '../../components/status/Banner';
-import {formatNumber} from '../../domain/text/formatting';
-import {formatRecordCounts, sumRecordCounts} from '../../domain/text/recordCounts';
+import {formatPartialCount, sumRecordCounts} from '../../domain/text/recordCounts';
 import {selectImportedCounts} from './importSelectors';
 import {dismissUnfinishedImport, selectUnfinishedImport} from './unfinishedImport';
 
@@ -17,7 +16,7 @@ export function UnfinishedImportBanner() {
   if (savedCount === 0 || savedCount >= sumRecordCounts(unfinishedImport)) {
     return null;
   }
-  const countText = `${formatNumber(savedCount)} of ${formatRecordCounts(unfinishedImport)}`;
+  const countText = formatPartialCount(savedCount, unfinishedImport);
   return (
     <Banner
       tone="warning"
