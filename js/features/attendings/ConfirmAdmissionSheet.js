@@ -4,9 +4,9 @@ import {Field} from '../../components/forms/Field';
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {RowGroup} from '../../components/layout/Card';
-import {OptionRow} from '../../components/sheets/OptionSheet';
 import {formatCount} from '../../domain/text/formatting';
 import {ChangeSheet} from '../feedback/routing/ChangeSheet';
+import {RadioRow} from '../feedback/routing/RadioRow';
 import {describeAdmission} from './changePreviews';
 import {validateName} from './directoryNames';
 import {NameField} from './NameField';
@@ -19,9 +19,9 @@ function ClaimField({control, attendings}) {
   return (
     <Field label={label} role="radiogroup" aria-label={label}>
       <RowGroup>
-        <OptionRow title="No, a new attending" isSelected={field.value === null} onPress={() => field.onChange(null)} />
+        <RadioRow title="No, a new attending" isSelected={field.value === null} onPress={() => field.onChange(null)} />
         {attendings.map(({id, name, caseCount}) => (
-          <OptionRow
+          <RadioRow
             key={id}
             title={name}
             subtitle={formatCount(caseCount, 'case')}

@@ -1,11 +1,10 @@
-import {Icon} from '../../../components/content/Icon';
 import {Text} from '../../../components/content/Text';
 import {RowGroup} from '../../../components/layout/Card';
 import {Stack} from '../../../components/layout/Layout';
-import {OptionRow} from '../../../components/sheets/OptionSheet';
 import {describeOperationCells} from '../../../domain/caseImport/cells';
 import {formatRowNumbers, quoteCell} from '../../../domain/caseImport/textKeys';
 import {formatCount, formatDate} from '../../../domain/text/formatting';
+import {RadioRow} from '../../feedback/routing/RadioRow';
 
 const MAX_LISTED_SURNAME_COUNT = 4;
 
@@ -68,18 +67,11 @@ export function QuestionField({question, onAnswer}) {
       </Stack>
       <RowGroup>
         {options.map(([answer, optionTitle, subtitle]) => (
-          <OptionRow
+          <RadioRow
             key={optionTitle}
             title={optionTitle}
             subtitle={subtitle}
             isSelected={answer === question.answer}
-            trailing={
-              answer === question.answer ? (
-                <Icon name="check-circle" />
-              ) : (
-                <Icon name="circle-outline" color="textMuted" />
-              )
-            }
             onPress={() => onAnswer(question.key, answer)}
           />
         ))}

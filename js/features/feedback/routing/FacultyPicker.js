@@ -1,10 +1,9 @@
-import {Icon} from '../../../components/content/Icon';
 import {Avatar} from '../../../components/content/Thumbnail';
 import {Field} from '../../../components/forms/Field';
 import {RowGroup} from '../../../components/layout/Card';
-import {OptionRow} from '../../../components/sheets/OptionSheet';
 import {removeDuplicates} from '../../../domain/collections';
 import {joinDetails} from '../../../domain/text/formatting';
+import {RadioRow} from './RadioRow';
 
 export const FACULTY_STATUS_LABELS = {invited: 'Invited', no_account: 'No account', inactive: 'Inactive'};
 
@@ -15,15 +14,12 @@ export function FacultyPicker({label, faculty, suggestedIds, value, onChange}) {
     <Field label={label} role="radiogroup" aria-label={label}>
       <RowGroup>
         {removeDuplicates([...suggested, ...faculty], (member) => member.id).map((member) => (
-          <OptionRow
+          <RadioRow
             key={member.id}
             leading={<Avatar name={member.name} />}
             title={member.name}
             subtitle={joinDetails(suggested.includes(member) && 'Suggested', FACULTY_STATUS_LABELS[member.status])}
             isSelected={member.id === value}
-            trailing={
-              member.id === value ? <Icon name="check-circle" /> : <Icon name="circle-outline" color="textMuted" />
-            }
             onPress={() => onChange(member.id)}
           />
         ))}

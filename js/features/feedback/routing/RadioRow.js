@@ -1,0 +1,8 @@
+import {Icon} from '../../../components/content/Icon';
+import {OptionRow} from '../../../components/sheets/OptionSheet';
+
+/** An OptionRow for a form, where an empty circle shows that an unselected row is an option. */
+export function RadioRow({isSelected, ...props}) {
+  const icon = isSelected ? <Icon name="check-circle" /> : <Icon name="circle-outline" color="textMuted" />;
+  return <OptionRow {...props} isSelected={isSelected} trailing={icon} />;
+}
