@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ProgressBar} from '../../../components/charts/ProgressBar';
@@ -34,12 +34,11 @@ function RequirementChange({change: {label, count, addedCount, minimum}}) {
   );
 }
 
-/** Each requirement's count before and after importing `rows`. Those that do not change are shown on request. */
-export function RequirementChanges({rows}) {
+/** Each requirement's count before and after importing `rows`. Those that do not change show if `isExpanded`. */
+export function RequirementChanges({rows, isExpanded, onChangeExpanded}) {
   const isWide = useIsWideLayout();
   const {requirements} = useSelector(selectFigures);
   const {requirementsConfirmed} = useSelector(selectFellowship);
-  const [isExpanded, setIsExpanded] = useState(false);
   const changes = useMemo(() => listRequirementChanges(requirements, rows), [requirements, rows]);
   const increases = changes.filter(({addedCount}) => addedCount > 0);
   const shownChanges = isExpanded ? changes : increases;
@@ -47,7 +46,7 @@ export function RequirementChanges({rows}) {
     <Button
       variant="text"
       label={isExpanded ? 'Show changed' : 'Show all'}
-      onPress={() => setIsExpanded(!isExpanded)}
+      onPress={() => onChangeExpanded(!isExpanded)}
       style={styles.toggle}
     />
   );

@@ -45,6 +45,8 @@ export function ReviewStep({fileName, sourceType, wizard, onClose}) {
   const isTable = useIsStaffTableLayout();
   const [chosenListName, setChosenListName] = useState(null);
   const [openRowKey, setOpenRowKey] = useState(null);
+  // The header remounts when the list becomes a table, so its state is here.
+  const [areRequirementsExpanded, setAreRequirementsExpanded] = useState(false);
   const listName = chosenListName ?? LIST_NAMES.find((name) => preview[name].length > 0) ?? 'ready';
   const rows = preview[listName];
   // A correction can move the open row to another list.
@@ -62,7 +64,13 @@ export function ReviewStep({fileName, sourceType, wizard, onClose}) {
       <StepHeading stepNumber={3} title="Review the cases" message={`Nothing new from ${fileName} is saved yet.`} />
       <PreviewFilter preview={preview} listName={listName} onChange={setChosenListName} />
       <ReviewNotices listName={listName} wizard={wizard} />
-      {listName === 'ready' && rows.length > 0 && <RequirementChanges rows={rows} />}
+      {listName === 'ready' && rows.length > 0 && (
+        <RequirementChanges
+          rows={rows}
+          isExpanded={areRequirementsExpanded}
+          onChangeExpanded={setAreRequirementsExpanded}
+        />
+      )}
       {rows.length > 0 && (
         <Text variant="caption" color="textMuted">
           {LIST_HINTS[listName]}

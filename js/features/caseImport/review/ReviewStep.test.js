@@ -1,6 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {buildCase} from '../../../../testing/fixtures';
-import {chooseOption, fillField, pressButton, pressRole} from '../../../../testing/renderApp';
+import {setUpWideLayout} from '../../../../testing/layout';
+import {chooseOption, fillField, pressButton, pressRole, runAndFlush} from '../../../../testing/renderApp';
 import {buildCsv, readSample} from '../../../../testing/spreadsheets';
 import {continueToReview, openImport, pressAndWait} from '../../../../testing/spreadsheets/openImport';
 
@@ -24,6 +26,13 @@ test('an unmapped column reaches neither storage nor the server', async () => {
     expect(JSON.stringify(data)).toContain('Macular hole');
     expect(JSON.stringify(data)).not.toContain('Jane Roe');
   }
+});
+
+test('a row’s steps omit those that its procedure includes', async () => {
+  await openReview([{Procedure: 'PPV + SB'}]);
+  await pressButton(/Row 2/);
+  await pressButton(/^Steps/);
+  expect(screen.getByRole('checkbox', {name: /^(Buckle|Endolaser)$/})).toHaveAccessibleName('Endolaser');
 });
 
 describe('notices', () => {
@@ -109,5 +118,16 @@ describe('one row', () => {
     await pressButton(/Rows 2–3/);
     await pressAndWait('Separate these rows');
     expect(screen.getByRole('button', {name: 'Import 2 cases'})).toBeOnTheScreen();
+  });
+});
+
+describe('when the window becomes narrow', () => {
+  setUpWideLayout();
+
+  test('the unchanged requirements stay listed', async () => {
+    await openReview([{}]);
+    await pressButton('Show all');
+    await runAndFlush(() => Dimensions.set({window: {...Dimensions.get('window'), width: 390}}));
+    expect(screen.getByLabelText(/^Didactics: 0 now/)).toBeOnTheScreen();
   });
 });

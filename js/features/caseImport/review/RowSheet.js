@@ -44,6 +44,7 @@ export function RowSheet({row, wizard: {rowEdits, editRows, separateRows}, onDis
         field={openField}
         title={ROW_FIELDS[openField].label}
         cells={source.cells}
+        procedure={options.procedureId?.procedure}
         candidates={source.groups[openField]?.candidates ?? []}
         option={options[openField] ?? (hasValidValue ? toTextOption(values[openField]) : null)}
         onSelect={(option) => editRows({[key]: editField(edit, openField, option)})}

@@ -9,6 +9,7 @@ import {toLocationOption} from '../../../domain/caseImport/matching/locations';
 import {toTextOption} from '../../../domain/caseImport/matching/match';
 import {CASE_FIELDS} from '../../../domain/cases/caseFields';
 import {removeDuplicates} from '../../../domain/collections';
+import {listImpliedStepKeys} from '../../../domain/operations/impliedSteps';
 import {formatDate} from '../../../domain/text/formatting';
 import {CASE_ROLE_LABELS, listOptions} from '../../../domain/text/labels';
 import {selectToday} from '../../../state/deviceSlice';
@@ -95,11 +96,11 @@ function DateValueSheet({option, onSelect, onDismiss}) {
   );
 }
 
-function ListValueSheet({field, title, option, onSelect, onDismiss}) {
+function ListValueSheet({field, title, option, hiddenKeys = [], onSelect, onDismiss}) {
   return (
     <MultipleChoiceSheet
       title={title}
-      options={listOptions(CASE_FIELDS[field].valueLabels)}
+      options={listOptions(CASE_FIELDS[field].valueLabels).filter(({value}) => !hiddenKeys.includes(value))}
       values={option.value}
       onSelect={(keys) => onSelect(toListOption(field, keys))}
       onDismiss={onDismiss}
@@ -107,9 +108,13 @@ function ListValueSheet({field, title, option, onSelect, onDismiss}) {
   );
 }
 
+function StepsValueSheet({procedure, ...props}) {
+  return <ListValueSheet {...props} hiddenKeys={procedure ? listImpliedStepKeys(procedure) : []} />;
+}
+
 const FIELD_SHEETS = {
   procedureId: ProcedureValueSheet,
-  stepKeys: ListValueSheet,
+  stepKeys: StepsValueSheet,
   role: RoleValueSheet,
   locationId: LocationValueSheet,
   attendingName: AttendingValueSheet,
@@ -121,6 +126,7 @@ const FIELD_SHEETS = {
 /**
  * Replaces the current `option` of a `field`, for a value group or for one row. `cells` are those of the file, and
  * `candidates` are listed first. `onSelect` receives the new option, or null from the button named `skipLabel`.
+ * A row also passes its `procedure`, if it has one.
  */
 export function ValueSheet(props) {
   const FieldSheet = FIELD_SHEETS[props.field] ?? TextValueSheet;
