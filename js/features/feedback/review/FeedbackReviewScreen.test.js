@@ -72,7 +72,8 @@ test('the breakdown stays expanded when the filter changes', async () => {
 
 test('autonomy is plotted for one fellow at a time', async () => {
   await renderReview();
-  await chooseOption('Hana Cho · 1');
+  await pressButton('Change fellow');
+  await chooseOption('Hana Cho');
   expect(await screen.findByLabelText(/^Lens, 1 answer · Latest: Active help/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Macula/)).toBeNull();
 });

@@ -1,9 +1,10 @@
+import {useState} from 'react';
 import {useApiQuery} from '../../../api/hooks';
-import {Pill, PillScroller} from '../../../components/controls/Pill';
 import {Section} from '../../../components/layout/Section';
+import {OptionSheet} from '../../../components/sheets/OptionSheet';
 import {QueryContent} from '../../../components/status/QueryContent';
 import {SkeletonCard} from '../../../components/status/Skeleton';
-import {formatNumber, joinDetails} from '../../../domain/text/formatting';
+import {formatCount} from '../../../domain/text/formatting';
 import {RatedGroupCards} from '../charts/GroupCards';
 
 function FellowRatings({filter, onSelectGroup}) {
@@ -17,27 +18,31 @@ function FellowRatings({filter, onSelectGroup}) {
 
 /** The ratings that match `filter`, for one of `fellows` at a time, because fellows are at different stages. */
 export function FellowAutonomy({fellows, chosenId, filter, onChoose, onChangeFilter}) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const fellow = fellows.find(({id}) => id === chosenId) ?? fellows[0];
+  const options = fellows.map(({id, name, answerCount}) => ({
+    value: id,
+    label: name,
+    description: formatCount(answerCount, 'answer'),
+  }));
+  const changeAction = {label: 'Change', accessibilityLabel: 'Change fellow', onPress: () => setIsSheetOpen(true)};
   return (
-    <Section title={`Autonomy: ${fellow.name}`}>
-      {fellows.length > 1 && (
-        <PillScroller>
-          {fellows.map(({id, name, answerCount}) => (
-            <Pill
-              key={id}
-              label={joinDetails(name, formatNumber(answerCount))}
-              isSelected={id === fellow.id}
-              onPress={() => onChoose(id)}
-            />
-          ))}
-        </PillScroller>
-      )}
+    <Section title={`Autonomy: ${fellow.name}`} action={fellows.length > 1 && changeAction}>
       <FellowRatings
         // A refresh that changes the count also reloads the ratings.
         key={fellow.answerCount}
         filter={{...filter, fellowId: fellow.id}}
         onSelectGroup={(group) => onChangeFilter({fellowId: fellow.id, group})}
       />
+      {isSheetOpen && (
+        <OptionSheet
+          title="Whose autonomy?"
+          options={options}
+          value={fellow.id}
+          onSelect={onChoose}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
     </Section>
   );
 }
