@@ -55,8 +55,8 @@ function SupervisedCaseRow({record}) {
       record={record}
       procedure={record.procedure}
       onPress={() => openCase(record)}
-      subtitle={joinDetails(record.fellowName, CASE_ROLE_LABELS[record.role], record.diagnosis)}
-      subtitleLineCount={2}
+      subtitle={`${joinDetails(record.fellowName, CASE_ROLE_LABELS[record.role])}\n${record.diagnosis}`}
+      subtitleLineCount={3}
       trailing={<FeedbackIndicator record={record} />}
     />
   );
