@@ -1,3 +1,4 @@
+import {MAX_ACTIVITY_TEXT_LENGTH} from '../activities/activities';
 import {CASE_FIELDS, FREE_TEXT_FIELDS} from '../cases/caseFields';
 import {listEmptyFields, MAX_LENGTHS, validateRecordDate} from '../cases/caseValidation';
 import {memoizeByArgument, pickFields} from '../collections';
@@ -24,8 +25,8 @@ const ACTIVITY_TEXT_FIELDS = ['title', 'venue'];
 /** The fields that the user can correct in a row. */
 export const ROW_FIELDS = {
   ...CASE_FIELDS,
-  title: {label: 'Title', maxLength: 200},
-  venue: {label: 'Venue', maxLength: 200},
+  title: {label: 'Title', maxLength: MAX_ACTIVITY_TEXT_LENGTH},
+  venue: {label: 'Venue', maxLength: MAX_ACTIVITY_TEXT_LENGTH},
 };
 /** The record is complete without these, so the user can drop those that are invalid. */
 export const NOTE_FIELDS = ['privateNote', ...ACTIVITY_TEXT_FIELDS];

@@ -1,4 +1,5 @@
 // A table of any length whose cells wrap. Each page is one section, so that its heading names the subject and period.
+import {sumBy} from '../collections';
 import {html} from '../reports/html';
 import {renderPages} from '../reports/pages';
 import {renderSection} from '../reports/reportParts';
@@ -32,9 +33,8 @@ const listLines = (cell) => [cell].flat().filter(Boolean);
 
 function estimateRowHeight(cells, columns) {
   const countWrappedLines = (cell, index) =>
-    listLines(cell).reduce(
-      (sum, line) => sum + Math.ceil((line.length * CHARACTER_WIDTH) / (columns[index].width - CELL_PADDING)),
-      0,
+    sumBy(listLines(cell), (line) =>
+      Math.ceil((line.length * CHARACTER_WIDTH) / (columns[index].width - CELL_PADDING)),
     );
   return Math.max(...cells.map(countWrappedLines)) * LINE_HEIGHT + ROW_PADDING;
 }

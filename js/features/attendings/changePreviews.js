@@ -1,4 +1,5 @@
 // The sentences that tell staff what a change will move, before they confirm it.
+import {sumBy} from '../../domain/collections';
 import {normalizeName} from '../../domain/text/attendingNames';
 import {formatCount, joinDetails} from '../../domain/text/formatting';
 import {findNameOwner, findUnlinkedName} from './directoryNames';
@@ -31,9 +32,11 @@ export const describeRemoval = (member) =>
 /** Counts the cases of `fullName`, of the claimed attending, and of an attending without an account who has that name. */
 function countGrantedCases({fullName, claimedMemberId}, directory) {
   const owner = findNameOwner(fullName, directory);
-  return directory.faculty
-    .filter((member) => member.id === claimedMemberId || (member === owner && member.status === 'no_account'))
-    .reduce((sum, member) => sum + member.caseCount, findUnlinkedName(fullName, directory)?.caseCount ?? 0);
+  const members = directory.faculty.filter(
+    (member) => member.id === claimedMemberId || (member === owner && member.status === 'no_account'),
+  );
+  const unlinkedCaseCount = findUnlinkedName(fullName, directory)?.caseCount ?? 0;
+  return unlinkedCaseCount + sumBy(members, ({caseCount}) => caseCount);
 }
 
 export const describeAdmission = (admission, directory) =>
