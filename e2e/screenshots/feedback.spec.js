@@ -181,6 +181,7 @@ test('an answer link', async ({openApp, inbox}) => {
 test('Feedback review', async ({openApp}) => {
   const page = await openApp({user: 'ada', path: 'feedback-review'});
   await captureWithText(page, 'Each dot is one answer', 'feedback-review');
+  await captureSheet(page, 'Change fellow', 'feedback-review-fellows');
   await chooseFilter(page, 'Fellow', 'Maya Raman');
   await page.getByRole('switch', {name: 'Feedback requests'}).click();
   await captureWithText(page, 'Feedback is off', 'feedback-review-off');

@@ -15,7 +15,7 @@ import {DeliveryBadge} from '../FeedbackContent';
 import {FeedbackRow} from '../FeedbackRow';
 import {RecipientSheet} from '../routing/RecipientSheet';
 import {FeedbackSwitch} from './FeedbackSwitch';
-import {FellowAutonomy} from './FellowAutonomy';
+import {FellowAutonomy, PlottedFellowSheet} from './FellowAutonomy';
 import {EMPTY_FILTER, ReviewFilters} from './ReviewFilters';
 import {ReviewSummary} from './ReviewSummary';
 
@@ -63,6 +63,7 @@ export function FeedbackReviewScreen() {
   // The summary remounts when a tablet rotates, so its state is here.
   const [isSummaryExpanded, setIsSummaryExpanded] = useState(false);
   const [plottedFellowId, setPlottedFellowId] = useState(null);
+  const [isFellowSheetOpen, setIsFellowSheetOpen] = useState(false);
   const [routedRequest, setRoutedRequest] = useState(null);
   const dateQuery = useApiQuery('/oversight/date');
   const fellowsQuery = useApiQuery('/feedback/review/fellows');
@@ -83,7 +84,7 @@ export function FeedbackReviewScreen() {
             fellows={summary.ratedFellows}
             chosenId={plottedFellowId}
             filter={filter}
-            onChoose={setPlottedFellowId}
+            onPressChange={() => setIsFellowSheetOpen(true)}
             onChangeFilter={updateFilter}
           />
         )}
@@ -126,6 +127,14 @@ export function FeedbackReviewScreen() {
           </>
         }
       />
+      {isFellowSheetOpen && (
+        <PlottedFellowSheet
+          fellows={summaryQuery.currentData?.ratedFellows}
+          chosenId={plottedFellowId}
+          onSelect={setPlottedFellowId}
+          onDismiss={() => setIsFellowSheetOpen(false)}
+        />
+      )}
       {routedRequest && (
         <RecipientSheet request={routedRequest} today={today} onDismiss={() => setRoutedRequest(null)} />
       )}

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useApiQuery} from '../../../api/hooks';
 import {Section} from '../../../components/layout/Section';
 import {OptionSheet} from '../../../components/sheets/OptionSheet';
@@ -6,6 +5,8 @@ import {QueryContent} from '../../../components/status/QueryContent';
 import {SkeletonCard} from '../../../components/status/Skeleton';
 import {formatCount} from '../../../domain/text/formatting';
 import {RatedGroupCards} from '../charts/GroupCards';
+
+const getPlottedFellow = (fellows, chosenId) => fellows.find(({id}) => id === chosenId) ?? fellows[0];
 
 function FellowRatings({filter, onSelectGroup}) {
   const query = useApiQuery('/feedback/review/ratings', {query: filter});
@@ -17,15 +18,9 @@ function FellowRatings({filter, onSelectGroup}) {
 }
 
 /** The ratings that match `filter`, for one of `fellows` at a time, because fellows are at different stages. */
-export function FellowAutonomy({fellows, chosenId, filter, onChoose, onChangeFilter}) {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const fellow = fellows.find(({id}) => id === chosenId) ?? fellows[0];
-  const options = fellows.map(({id, name, answerCount}) => ({
-    value: id,
-    label: name,
-    description: formatCount(answerCount, 'answer'),
-  }));
-  const changeAction = {label: 'Change', accessibilityLabel: 'Change fellow', onPress: () => setIsSheetOpen(true)};
+export function FellowAutonomy({fellows, chosenId, filter, onPressChange, onChangeFilter}) {
+  const fellow = getPlottedFellow(fellows, chosenId);
+  const changeAction = {label: 'Change', accessibilityLabel: 'Change fellow', onPress: onPressChange};
   return (
     <Section title={`Autonomy: ${fellow.name}`} action={fellows.length > 1 && changeAction}>
       <FellowRatings
@@ -34,15 +29,18 @@ export function FellowAutonomy({fellows, chosenId, filter, onChoose, onChangeFil
         filter={{...filter, fellowId: fellow.id}}
         onSelectGroup={(group) => onChangeFilter({fellowId: fellow.id, group})}
       />
-      {isSheetOpen && (
-        <OptionSheet
-          title="Whose autonomy?"
-          options={options}
-          value={fellow.id}
-          onSelect={onChoose}
-          onDismiss={() => setIsSheetOpen(false)}
-        />
-      )}
     </Section>
+  );
+}
+
+/** Chooses the fellow of FellowAutonomy. Other props go to OptionSheet. */
+export function PlottedFellowSheet({fellows = [], chosenId, ...props}) {
+  const options = fellows.map(({id, name, answerCount}) => ({
+    value: id,
+    label: name,
+    description: formatCount(answerCount, 'answer'),
+  }));
+  return (
+    <OptionSheet {...props} title="Whose autonomy?" options={options} value={getPlottedFellow(fellows, chosenId)?.id} />
   );
 }
