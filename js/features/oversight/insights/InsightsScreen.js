@@ -35,7 +35,7 @@ function TileGrid({children}) {
   );
 }
 
-function InsightsSkeleton() {
+function InsightsSkeleton({view}) {
   return (
     <>
       <TileGrid>
@@ -43,8 +43,10 @@ function InsightsSkeleton() {
           <SkeletonCard key={index} height={12} />
         ))}
       </TileGrid>
-      <SkeletonCard height={32} />
-      <SkeletonCard height={240} />
+      <Columns>
+        <SkeletonCard height={400} />
+        {view === 'program' && <SkeletonCard height={280} />}
+      </Columns>
     </>
   );
 }
@@ -126,7 +128,7 @@ export function InsightsScreen() {
   return (
     <Screen title="Insights" width="full" actions={isWide ? controls : <ReportsButton />} onRefresh={query.refetch}>
       {!isWide && <Stack gap="sm">{controls}</Stack>}
-      <QueryContent query={query} skeleton={<InsightsSkeleton />}>
+      <QueryContent query={query} skeleton={<InsightsSkeleton view={view} />}>
         {({logs}) => <InsightsContent logs={logs} view={view} range={range} onChangeRange={setRange} />}
       </QueryContent>
       {periodSheet}

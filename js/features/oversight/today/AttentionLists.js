@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Text} from '../../../components/content/Text';
 import {Avatar} from '../../../components/content/Thumbnail';
 import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
-import {Card, RowGroup} from '../../../components/layout/Card';
+import {RowGroup} from '../../../components/layout/Card';
 import {Section} from '../../../components/layout/Section';
 import {ListRow} from '../../../components/lists/ListRow';
 import {Badge} from '../../../components/status/Badge';
@@ -115,9 +115,9 @@ export function AttentionLists({entries, today}) {
   return (
     <>
       {withSurgicalGaps.length === 0 && stopped.length === 0 && (
-        <Card>
+        <RowGroup>
           <NoAlerts entries={entries} hasMinorGaps={withOnlyMinorGaps.length > 0} />
-        </Card>
+        </RowGroup>
       )}
       <FellowSection title="Behind pace" entries={withSurgicalGaps} rowComponent={SurgicalGapRow} />
       <FellowSection title="Stopped logging" entries={stopped} today={today} rowComponent={StoppedLoggingRow} />

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {useApiQuery} from '../../../api/hooks';
-import {Card} from '../../../components/layout/Card';
+import {RowGroup} from '../../../components/layout/Card';
 import {Columns, Stack} from '../../../components/layout/Layout';
 import {Screen} from '../../../components/layout/Screen';
 import {QueryContent} from '../../../components/status/QueryContent';
@@ -35,9 +35,9 @@ function TodayContent({overview}) {
         {entries.length > 0 && <AttentionLists entries={entries} today={overview.today} />}
         <SetupChecklist />
         {entries.length === 0 && (
-          <Card>
+          <RowGroup>
             <NoFellows isCompact />
-          </Card>
+          </RowGroup>
         )}
       </Stack>
       <LatestCases

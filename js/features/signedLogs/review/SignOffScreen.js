@@ -37,7 +37,9 @@ function Review({navigation, query}) {
   const footer = isOutdated ? (
     <Stack fill gap="sm">
       <Banner tone="warning" message="This log changed while you were reviewing it. Nothing was signed." />
-      <Button label="Review again" icon="refresh" onPress={restartReview} />
+      <Row style={styles.buttons}>
+        <Button label="Review again" icon="refresh" onPress={restartReview} style={buttonStyle} />
+      </Row>
     </Stack>
   ) : (
     <Row fill style={styles.buttons}>
