@@ -2,7 +2,7 @@ from datetime import datetime, time
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Uuid, func
+from sqlalchemy import ARRAY, ForeignKey, UniqueConstraint, Uuid, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plana.core.database import Base, Entity
@@ -29,8 +29,9 @@ class Program(Entity):
 
 class Location(Entity):
     __tablename__ = "locations"
+    __table_args__ = (UniqueConstraint("program_id", "id"),)
 
-    program_id: Mapped[UUID] = mapped_column(ForeignKey("programs.id"), index=True)
+    program_id: Mapped[UUID] = mapped_column(ForeignKey("programs.id"))
     name: Mapped[str]
     archived: Mapped[bool] = mapped_column(default=False)
 

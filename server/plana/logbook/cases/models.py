@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from plana.logbook.models import SyncedEntity
@@ -57,6 +57,8 @@ class ComplicationKey(StrEnum):
 class Case(SyncedEntity):
     __tablename__ = "cases"
     __table_args__ = (
+        # This key implies that the program exists, so `program_id` needs no check of its own for each inserted row.
+        ForeignKeyConstraint(["location_id", "program_id"], ["locations.id", "locations.program_id"]),
         Index(None, "fellow_id", "synced_at"),
         Index(None, "attending_member_id", "surgery_date"),
         # All programs' cases share the table's pages. This index holds every column that the staff views' counts
@@ -84,7 +86,7 @@ class Case(SyncedEntity):
     owner_column = "fellow_id"
 
     fellow_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
-    program_id: Mapped[UUID] = mapped_column(ForeignKey("programs.id"))
+    program_id: Mapped[UUID]
     # Deferred, because deleting a user cascades to both the cases and the custom procedures that they reference.
     procedure_id: Mapped[UUID] = mapped_column(
         ForeignKey("procedures.id", deferrable=True, initially="DEFERRED"), index=True
@@ -93,7 +95,7 @@ class Case(SyncedEntity):
     eye: Mapped[Eye | None]
     diagnosis: Mapped[str]
     role: Mapped[CaseRole]
-    location_id: Mapped[UUID] = mapped_column(ForeignKey("locations.id"))
+    location_id: Mapped[UUID]
     attending_name: Mapped[str]
     normalized_attending_name: Mapped[str]
     attending_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("memberships.id", ondelete="SET NULL"))
