@@ -1,5 +1,6 @@
 """Helpers of the sync tests."""
 
+from contextlib import contextmanager
 from uuid import uuid4
 
 from sqlalchemy import text
@@ -14,7 +15,7 @@ LATER = "2026-07-14T18:00:00.001Z"
 TOMBSTONE = {"updatedAt": LATER, "deletedAt": LATER}
 
 LOCK_WAITER_QUERY = text(
-    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock' OFFSET :offset"
 )
 
 
@@ -35,7 +36,15 @@ def pull_all_pages(actor, since=None):
     return pages
 
 
-def wait_for_blocked_backend():
-    """Return the process id of a backend of the test database, once one is waiting for a lock."""
+@contextmanager
+def block_activity_writes():
+    """Make a push wait after it has written its cases, and before it writes its activities."""
+    with db.engine.begin() as connection:
+        connection.execute(text("LOCK TABLE activities IN SHARE MODE"))
+        yield
+
+
+def wait_for_blocked_backend(backend_count=1):
+    """Return the process id of a backend of the test database, once `backend_count` are waiting for a lock."""
     with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        return wait_for_value(lambda: connection.scalar(LOCK_WAITER_QUERY))
+        return wait_for_value(lambda: connection.scalar(LOCK_WAITER_QUERY, {"offset": backend_count - 1}))

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from threading import Event
 
@@ -8,9 +9,9 @@ from plana.core.database import db
 from plana.logbook.cases.models import Case
 from plana.logbook.clock import lock_program
 from tests.concurrency import run_concurrently
-from tests.factories import build_activity, build_case
+from tests.factories import build_activity, build_case, create_member
 from tests.responses import list_values
-from tests.sync.support import LATER, pull_all_pages, wait_for_blocked_backend
+from tests.sync.support import LATER, block_activity_writes, build_procedure, pull_all_pages, wait_for_blocked_backend
 
 WRITER_COUNT = 3
 BATCH_COUNT = 10
@@ -84,3 +85,52 @@ def test_pull_reads_all_collections_from_one_snapshot(fellow):
         event.remove(db.engine, "after_cursor_execute", push_after_first_read)
     assert edits == []
     assert list_values(page["cases"] + page["activities"], "updatedAt") == ["2026-07-14T18:00:00.000Z"] * 2
+
+
+@pytest.fixture
+def outside_fellow(other_program):
+    return create_member(other_program, "fellow", "Noor Haddad")
+
+
+def push_in_own_context(actor, batch):
+    with actor.client.application.app_context():
+        return actor.client.post("/sync/push", json=batch)
+
+
+@pytest.fixture
+def colliding_push(fellow, outside_fellow):
+    """Push a case id while the insert of that id by `fellow` is uncommitted. Return the batch and the response."""
+    case = build_case(fellow, diagnosis="Macular hole")
+    batch = {"procedures": [build_procedure()], "cases": [build_case(outside_fellow, id=case["id"], updatedAt=LATER)]}
+    with ThreadPoolExecutor(2) as executor, block_activity_writes():
+        executor.submit(push_in_own_context, fellow, {"cases": [case], "activities": [build_activity()]})
+        wait_for_blocked_backend()
+        future = executor.submit(push_in_own_context, outside_fellow, batch)
+        wait_for_blocked_backend(backend_count=2)
+    return batch, future.result()
+
+
+def test_concurrent_insert_of_an_id_by_another_program_fails_without_details(colliding_push):
+    _, response = colliding_push
+    expected_error = {"code": "internal_server_error", "message": "Something went wrong on our side."}
+    assert (response.status_code, response.json) == (500, expected_error)
+
+
+@pytest.mark.usefixtures("colliding_push")
+def test_push_with_a_colliding_id_stores_nothing(outside_fellow):
+    page = outside_fellow.pull()
+    assert page["procedures"] + page["cases"] == []
+
+
+def test_retry_of_a_push_with_a_colliding_id_refuses_only_that_item(outside_fellow, colliding_push):
+    batch, _ = colliding_push
+    assert outside_fellow.push(**batch) == [
+        {"id": batch["procedures"][0]["id"], "status": 200},
+        {"id": batch["cases"][0]["id"], "status": 403, "message": "This record belongs to someone else."},
+    ]
+
+
+def test_colliding_id_does_not_overwrite_the_first_record(fellow, outside_fellow, colliding_push):
+    batch, _ = colliding_push
+    outside_fellow.push(**batch)
+    assert list_values(fellow.pull()["cases"], "diagnosis") == ["Macular hole"]

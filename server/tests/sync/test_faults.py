@@ -1,7 +1,6 @@
 """Failures of the API process and of the database connection."""
 
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
 from functools import partial
 
 import pytest
@@ -14,20 +13,12 @@ from tests.api_process import run_api
 from tests.auth.support import build_authorization
 from tests.concurrency import run_concurrently
 from tests.factories import build_activity, build_case
-from tests.sync.support import wait_for_blocked_backend
+from tests.sync.support import block_activity_writes, wait_for_blocked_backend
 
 
 @pytest.fixture
 def batch(fellow):
     return {"cases": [build_case(fellow)], "activities": [build_activity()]}
-
-
-@contextmanager
-def block_activity_writes():
-    """Make a push wait after it has written its cases, and before it writes its activities."""
-    with db.engine.begin() as connection:
-        connection.execute(text("LOCK TABLE activities IN SHARE MODE"))
-        yield
 
 
 def count_records(fellow):
