@@ -1,6 +1,7 @@
 """Writes of many rows with one statement, which are several times faster than bound parameters for each row.
 
-A column that a row omits becomes NULL.
+A column that a row omits becomes NULL. Values are quoted here because psycopg2 has no encoder for COPY, and the csv
+module is three times slower and writes NULL like an empty string.
 """
 
 from collections.abc import Mapping, Sequence
@@ -39,15 +40,21 @@ def quote_json(value: object) -> str:
     return quote_text(to_json(value).decode())
 
 
-def format_column(column: ColumnElement[Any], rows: Rows) -> list[str]:
-    """Return the value of `column` in each of `rows`, which is not empty, as an element of an array literal."""
-    name = str(column.name)
-    values = [row.get(name) for row in rows]
+def format_values(column: ColumnElement[Any], values: Sequence[Any]) -> list[str]:
+    """Return each of `values` as an element of an array literal."""
     for column_type, quote_value in ((String, quote_text), (ARRAY, quote_text_array), (JSON, quote_json)):
         if isinstance(column.type, column_type):
             return ["null" if value is None else quote_value(value) for value in values]
     # The JSON of an id, a date, a number or a boolean has that syntax, and contains no comma.
     return to_json(values).decode().strip("[]").split(",")
+
+
+def format_columns(model: type[Entity], rows: Rows) -> dict[str, list[str]]:
+    """Return the formatted values of `rows`, which is not empty, by column name."""
+    columns = model.__table__.columns
+    names = [str(column.name) for column in columns]
+    values_by_column = zip(*(map(row.get, names) for row in rows), strict=True)
+    return {name: format_values(columns[name], values) for name, values in zip(names, values_by_column, strict=True)}
 
 
 def format_column_names(model: type[Entity]) -> str:
@@ -58,14 +65,14 @@ class CopyInput:
     """The file that the driver sends to COPY. PostgreSQL inserts one chunk while `read` formats the next."""
 
     def __init__(self, model: type[Entity], rows: Rows) -> None:
-        self.columns = model.__table__.columns
+        self.model = model
         self.rows = rows
 
     def read(self, _size: int) -> str:
         chunk, self.rows = self.rows[:COPY_CHUNK_ROW_COUNT], self.rows[COPY_CHUNK_ROW_COUNT:]
         if not chunk:
             return ""
-        fields_by_column = [format_column(column, chunk) for column in self.columns]
+        fields_by_column = format_columns(self.model, chunk).values()
         return "\n".join(map(",".join, zip(*fields_by_column, strict=True))) + "\n"
 
 
@@ -98,5 +105,5 @@ def build_upsert_statement(model: type[Entity]) -> TextClause:
 
 def run_bulk_upsert(model: type[Entity], rows: Rows) -> None:
     """Unlike the faster `run_bulk_insert`, this replaces a stored row that has the same id."""
-    arrays = {column.name: format_array(format_column(column, rows)) for column in model.__table__.columns}
+    arrays = {name: format_array(elements) for name, elements in format_columns(model, rows).items()}
     db.session.execute(build_upsert_statement(model), arrays)

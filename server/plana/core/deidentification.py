@@ -70,8 +70,8 @@ def find_identifier(text: str) -> str | None:
 
 def check_deidentified(text: str, info: ValidationInfo) -> str:
     """The validation context is the stored row, if any. Text that an earlier rule accepted can stay unchanged."""
-    is_stored = info.context is not None and info.context.get(info.field_name) == text
-    if not is_stored and (identifier := find_identifier(text[:MAX_SEARCHED_LENGTH])):
+    identifier = find_identifier(text[:MAX_SEARCHED_LENGTH])
+    if identifier and (info.context is None or info.context.get(info.field_name) != text):
         message = "De-identified data only. Remove “{identifier}”."
         raise PydanticCustomError(USER_MESSAGE_ERROR_TYPE, message, {"identifier": identifier})
     return text

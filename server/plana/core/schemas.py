@@ -1,28 +1,31 @@
 """The base class and field types of all request and response schemas."""
 
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime
 from typing import Annotated
 
 from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
-    BeforeValidator,
     ConfigDict,
     Field,
+    GetCoreSchemaHandler,
+    GetPydanticSchema,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import CoreSchema, core_schema
 
 from plana.core.text import format_single_line
 
 NO_NUL_PATTERN = r"^[^\x00]*$"
 TIME_OF_DAY_PATTERN = "^([01][0-9]|2[0-3]):[0-5][0-9]$"
-SUPPORTED_YEARS = range(1970, 3000)
-# The largest offset in use. PostgreSQL raises an error from 16 hours.
-MAX_UTC_OFFSET_HOURS = 14
+# From 1970 to 2999.
+YEAR_PATTERN = "(19[7-9][0-9]|2[0-9]{3})"
+# At most 14 hours, which is the largest offset in use. PostgreSQL raises an error from 16 hours.
+UTC_OFFSET_PATTERN = "([Zz]|[+-](0[0-9]|1[0-3]):?[0-9]{2}|[+-]14:?00)"
 
 
 class Schema(BaseModel):
@@ -43,27 +46,20 @@ def normalize_single_line(text: str) -> str:
     return line
 
 
-def reject_number(value: object) -> object:
-    """Stop Pydantic from reading a number as a Unix timestamp."""
-    if isinstance(value, (int, float)):
-        raise ValueError("must be an ISO 8601 string")
-    return value
+def require_iso_format(pattern: str) -> GetPydanticSchema:
+    """Return an annotation that parses only a string that matches `pattern`, or a stored date.
 
+    Pydantic would otherwise read a number as a Unix timestamp. A validator function takes several times as long.
+    """
+    input_schema = core_schema.union_schema(
+        [core_schema.str_schema(pattern=pattern), core_schema.is_instance_schema(date)], mode="left_to_right"
+    )
 
-def check_year(value: date) -> date:
-    if value.year not in SUPPORTED_YEARS:
-        raise ValueError(f"year must be from {SUPPORTED_YEARS[0]} to {SUPPORTED_YEARS[-1]}")
-    return value
+    def build_schema(source_type: object, handler: GetCoreSchemaHandler) -> CoreSchema:
+        steps = core_schema.chain_schema([input_schema, handler(source_type)])
+        return core_schema.custom_error_schema(steps, "date_type")
 
-
-def check_timestamp(value: datetime) -> datetime:
-    """Check the offset of `value`, and its year both as given and in UTC, in which it is returned."""
-    check_year(value)
-    if offset := value.utcoffset():
-        if abs(offset) > timedelta(hours=MAX_UTC_OFFSET_HOURS):
-            raise ValueError(f"UTC offset must be at most {MAX_UTC_OFFSET_HOURS} hours")
-        check_year(value.astimezone(UTC))
-    return value
+    return GetPydanticSchema(build_schema)
 
 
 def remove_duplicates(values: list[str]) -> list[str]:
@@ -81,11 +77,14 @@ Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PA
 SingleLineName = Annotated[Text, Field(min_length=1, max_length=80), AfterValidator(normalize_single_line)]
 # Annotation for a list of keys: Annotated[list[StepKey], Distinct].
 Distinct = AfterValidator(remove_duplicates)
-CalendarDate = Annotated[date, BeforeValidator(reject_number), AfterValidator(check_year)]
+CalendarDate = Annotated[
+    date, require_iso_format(f"^{YEAR_PATTERN}-"), WithJsonSchema({"type": "string", "format": "date"})
+]
 Timestamp = Annotated[
     AwareDatetime,
-    BeforeValidator(reject_number),
-    AfterValidator(check_timestamp),
+    # A timestamp is returned in UTC, so that year must be valid too.
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    require_iso_format(f"^{YEAR_PATTERN}-.*{UTC_OFFSET_PATTERN}$"),
     PlainSerializer(lambda value: format_timestamp(value), when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

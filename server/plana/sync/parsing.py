@@ -1,17 +1,19 @@
 """Validation of pushed items. An item for a stored record is completed from that record first."""
 
+from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import TypeAdapter, ValidationError
+from pydantic import Field, TypeAdapter, ValidationError
 
-from plana.core.errors import FieldError, convert_validation_error
+from plana.core.errors import ApiError, FieldError, convert_validation_error
 from plana.logbook.schemas import SyncItem
 from plana.sync.collections.base import Collection, PushContext, RowValues
 from plana.sync.edits import Edit, JsonFields, StoredVersion, keep_unchanged_fields
 
-ID_ADAPTER = TypeAdapter(UUID)
+IDS_ADAPTER = TypeAdapter(list[Annotated[UUID | str | None, Field(union_mode="left_to_right")]])
 
 
 @dataclass(slots=True)
@@ -41,11 +43,8 @@ def get_raw_id(raw_item: object) -> str | None:
     return raw_id if isinstance(raw_id, str) and raw_id.isascii() else None
 
 
-def parse_id(raw_id: str | None) -> UUID | None:
-    try:
-        return ID_ADAPTER.validate_python(raw_id)
-    except ValidationError:
-        return None
+def parse_ids(raw_ids: list[str | None]) -> list[UUID | None]:
+    return [value if isinstance(value, UUID) else None for value in IDS_ADAPTER.validate_python(raw_ids)]
 
 
 def parse_deletion(raw_item: Any) -> ParsedDeletion | None:
@@ -73,3 +72,14 @@ def parse_item(
         return ParsedEdit(collection_class.item_schema.model_validate(fields, context=stored), raw_item, edit, version)
     except ValidationError as error:
         raise convert_validation_error(error) from error
+
+
+def iterate_valid_items(
+    collection_class: type[Collection[Any]],
+    context: PushContext,
+    raw_items: list[Any],
+    stored_versions: list[RowValues | None],
+) -> Iterator[SyncItem]:
+    for raw_item, stored in zip(raw_items, stored_versions, strict=True):
+        with suppress(ApiError):
+            yield parse_item(collection_class, context, raw_item, stored).item

@@ -12,8 +12,17 @@ from plana.logbook.clock import lock_program
 from plana.sync.collections.base import Collection, PushContext, RowValues
 from plana.sync.edits import JsonFields, list_later_fields, revert_changes
 from plana.sync.epoch import build_sync_epoch, is_epoch_stale
-from plana.sync.merging import BatchWriter, MergeOutcome
-from plana.sync.parsing import ParsedDeletion, ParsedEdit, ParsedItem, get_raw_id, parse_deletion, parse_id, parse_item
+from plana.sync.merging import BatchWriter
+from plana.sync.parsing import (
+    ParsedDeletion,
+    ParsedEdit,
+    ParsedItem,
+    get_raw_id,
+    iterate_valid_items,
+    parse_deletion,
+    parse_ids,
+    parse_item,
+)
 from plana.sync.registry import COLLECTIONS
 from plana.sync.schemas import PushBody, PushResult, PushResults
 
@@ -34,7 +43,7 @@ def push_records(caller: Caller, body: PushBody) -> PushResults:
     for collection_class, raw_items in batches:
         if raw_items:
             results += push_collection(collection_class, context, raw_items)
-    return PushResults(results=results, sync_epoch=sync_epoch)
+    return PushResults.model_construct(results=results, sync_epoch=sync_epoch)
 
 
 def push_collection(
@@ -81,28 +90,23 @@ def write_tombstones(
 def write_items(
     collection_class: type[Collection[Any]], context: PushContext, raw_items: list[Any]
 ) -> list[PushResult]:
+    """Each item is parsed and merged before the next, which is faster than keeping hundreds of them in memory."""
     raw_ids = [get_raw_id(raw_item) for raw_item in raw_items]
-    record_ids = [parse_id(raw_id) for raw_id in raw_ids]
+    record_ids = parse_ids(raw_ids)
     stored_rows = collection_class.load_rows_by_id(filter(None, record_ids))
-
-    results: dict[int, PushResult] = {}
-    parsed_items: dict[int, ParsedItem] = {}
-    for index, (raw_item, record_id) in enumerate(zip(raw_items, record_ids, strict=True)):
-        stored = stored_rows.get(record_id) if record_id else None
+    stored_versions = [stored_rows.get(record_id) if record_id else None for record_id in record_ids]
+    valid_items = iterate_valid_items(collection_class, context, raw_items, stored_versions)
+    writer = BatchWriter(collection_class(context, valid_items), stored_rows)
+    results = []
+    for raw_id, raw_item, stored in zip(raw_ids, raw_items, stored_versions, strict=True):
         try:
-            parsed_items[index] = parse_item(collection_class, context, raw_item, stored)
+            parsed = parse_item(collection_class, context, raw_item, stored)
+            row, is_superseded = writer.merge_item(parsed)
+            results.append(build_acceptance(raw_id, collection_class, parsed, row, is_superseded))
         except ApiError as error:
-            results[index] = build_refusal(raw_ids[index], error)
-
-    writer = BatchWriter(collection_class(context, [parsed.item for parsed in parsed_items.values()]), stored_rows)
-    for index, parsed in parsed_items.items():
-        try:
-            outcome, row = writer.merge_item(parsed)
-            results[index] = build_acceptance(raw_ids[index], collection_class, parsed, outcome, row)
-        except ApiError as error:
-            results[index] = build_refusal(raw_ids[index], error)
+            results.append(build_refusal(raw_id, error))
     writer.write_rows()
-    return [results[index] for index in range(len(raw_items))]
+    return results
 
 
 def build_refusal(item_id: str | None, error: ApiError) -> PushResult:
@@ -116,12 +120,11 @@ def build_acceptance(
     item_id: str | None,
     collection_class: type[Collection[Any]],
     parsed: ParsedItem,
-    outcome: MergeOutcome,
     row: RowValues,
+    is_superseded: bool,
 ) -> PushResult:
     """The result includes the stored record if that is not the pushed version."""
     result: PushResult = {"id": item_id, "status": 200}
-    is_superseded = outcome is MergeOutcome.SUPERSEDED
     if is_superseded:
         result["later_fields"] = list_later_fields(parsed.edit, parsed.stored) if isinstance(parsed, ParsedEdit) else []
     if is_superseded or collection_class.returns_accepted_records or is_merged(collection_class, parsed, row):

@@ -1,20 +1,28 @@
-"""The set-based writes of synced rows."""
+"""The set-based writes of synced rows. Each write sets `synced_at` in the rows that it receives."""
 
-from plana.core.bulk_writes import Rows, run_bulk_insert, run_bulk_upsert
+from typing import Any
+
+from plana.core.bulk_writes import run_bulk_insert, run_bulk_upsert
 from plana.logbook.clock import MICROSECOND, SyncClock
 from plana.logbook.models import SyncedEntity
 
-
-def assign_synced_at(clock: SyncClock, rows: Rows) -> Rows:
-    first_timestamp = clock.reserve_timestamps(len(rows))
-    return [{**row, "synced_at": first_timestamp + index * MICROSECOND} for index, row in enumerate(rows)]
+MutableRow = dict[str, Any]
 
 
-def insert_rows(clock: SyncClock, model: type[SyncedEntity], rows: Rows) -> None:
+def assign_synced_at(clock: SyncClock, rows: list[MutableRow]) -> None:
+    synced_at = clock.reserve_timestamps(len(rows))
+    for row in rows:
+        row["synced_at"] = synced_at
+        synced_at += MICROSECOND
+
+
+def insert_rows(clock: SyncClock, model: type[SyncedEntity], rows: list[MutableRow]) -> None:
     if rows:
-        run_bulk_insert(model, assign_synced_at(clock, rows))
+        assign_synced_at(clock, rows)
+        run_bulk_insert(model, rows)
 
 
-def upsert_rows(clock: SyncClock, model: type[SyncedEntity], rows: Rows) -> None:
+def upsert_rows(clock: SyncClock, model: type[SyncedEntity], rows: list[MutableRow]) -> None:
     if rows:
-        run_bulk_upsert(model, assign_synced_at(clock, rows))
+        assign_synced_at(clock, rows)
+        run_bulk_upsert(model, rows)

@@ -10,15 +10,17 @@ from plana.logbook.cases.models import CaseRole, ComplicationKey, Eye, StepKey
 from plana.logbook.procedures.schemas import ProcedureView
 from plana.logbook.schemas import SyncItem
 
+RequiredText = Annotated[Text, Field(min_length=1), Deidentified, Field(max_length=80)]
+
 
 class CaseItem(SyncItem):
     procedure_id: UUID
     step_keys: Annotated[list[StepKey], Field(max_length=len(StepKey)), Distinct] = Field(default_factory=list)
     eye: Eye | None = None
-    diagnosis: Annotated[Text, Deidentified, Field(min_length=1, max_length=80)]
+    diagnosis: RequiredText
     role: CaseRole
     location_id: UUID
-    attending_name: Annotated[Text, Deidentified, Field(min_length=1, max_length=80)]
+    attending_name: RequiredText
     surgery_date: CalendarDate
     patient_code: Annotated[Text, Deidentified, Field(max_length=12)] | None = None
     complication_keys: Annotated[list[ComplicationKey], Field(max_length=len(ComplicationKey)), Distinct] = Field(

@@ -75,9 +75,9 @@ class Collection(Generic[ItemT]):
     # Whether every result includes the stored record, and not only one that differs from the pushed item.
     returns_accepted_records: ClassVar[bool] = False
 
-    def __init__(self, context: PushContext, items: list[ItemT]) -> None:
+    def __init__(self, context: PushContext, items: Iterable[ItemT]) -> None:
+        """`items` is for a rule that depends on the other items of the push. Iterating it parses them all."""
         self.context = context
-        self.items = items
 
     def resolve_columns(self, item: ItemT, stored: RowValues | None) -> RowValues:
         """Return the server-owned column values of `item`, which override its fields. Raise ApiError to refuse it."""

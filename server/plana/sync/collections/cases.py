@@ -1,5 +1,7 @@
 """Sync rules of cases."""
 
+from collections.abc import Iterable
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -33,7 +35,7 @@ class CaseCollection(Collection[CaseItem]):
     record_schema = CaseRecord
     record_limit = RecordLimit(100_000, "cases")
 
-    def __init__(self, context: PushContext, items: list[CaseItem]) -> None:
+    def __init__(self, context: PushContext, items: Iterable[CaseItem]) -> None:
         super().__init__(context, items)
         fellowships = {fellowship.program_id: fellowship for fellowship in context.fellowships}
         parameters = {"program_ids": list(fellowships)}
@@ -41,7 +43,7 @@ class CaseCollection(Collection[CaseItem]):
         self.fellowships_by_location = {location.id: fellowships[location.program_id] for location in locations}
         variations = db.session.execute(VARIATIONS_QUERY, parameters)
         self.member_ids = {(variation.program_id, variation.variant): variation.member_id for variation in variations}
-        self.normalized_names = {name: normalize_name(name) for name in {item.attending_name for item in items}}
+        self.normalize_name = cache(normalize_name)
         self.procedure_ids = load_procedure_ids(context.user_id)
         # A new case cannot have a feedback request yet, so only these have side effects.
         self.edited_case_ids: set[UUID] = set()
@@ -83,7 +85,7 @@ class CaseCollection(Collection[CaseItem]):
         return fellowship
 
     def match_attending(self, item: CaseItem, stored: RowValues | None, program_id: UUID) -> dict[str, Any]:
-        name = self.normalized_names[item.attending_name]
+        name = self.normalize_name(item.attending_name)
         if stored and stored["has_attending_override"] and stored["normalized_attending_name"] == name:
             member_id, has_override = stored["attending_member_id"], True
         else:

@@ -1,5 +1,6 @@
 """Sync rules of feedback requests. A case has at most one request that is open or answered."""
 
+from collections.abc import Iterable
 from http import HTTPStatus
 from uuid import UUID
 
@@ -40,8 +41,9 @@ class FeedbackRequestCollection(Collection[FeedbackRequestItem]):
     record_limit = RecordLimit(50_000, "feedback requests")
     returns_accepted_records = True
 
-    def __init__(self, context: PushContext, items: list[FeedbackRequestItem]) -> None:
+    def __init__(self, context: PushContext, items: Iterable[FeedbackRequestItem]) -> None:
         super().__init__(context, items)
+        self.items = list(items)
         self.cases = self.load_cases()
         self.requested_case_ids = self.load_requested_case_ids()
         self.opened_request_ids: list[UUID] = []
