@@ -7,6 +7,7 @@ from typing import Any
 from flask import Response, request
 from flask_migrate import Migrate
 from flask_openapi3 import Info, OpenAPI
+from pydantic_core import to_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from plana.announcements.routes import blueprint as announcements_blueprint
@@ -102,9 +103,9 @@ class Application(OpenAPI):
     json_provider_class = PydanticJsonProvider
 
     def make_response(self, rv: Any) -> Response:
-        """Let a view return a Schema for 200, or None for 204."""
-        if isinstance(rv, Schema):
-            return Response(rv.model_dump_json(), mimetype="application/json")
+        """Let a view return a Schema or a dict for 200, or None for 204."""
+        if isinstance(rv, Schema | dict):
+            return Response(to_json(rv), mimetype="application/json")
         if rv is None:
             return Response(status=204)
         return super().make_response(rv)

@@ -74,12 +74,12 @@ def index_cases(records: LogRecords) -> dict[ContentKey, LogCase]:
     return {
         (
             case["id"],
-            case["surgery_date"],
-            procedures[case["procedure_id"]],
-            frozenset(case["step_keys"]),
+            case["surgeryDate"],
+            procedures[case["procedureId"]],
+            frozenset(case["stepKeys"]),
             case["role"],
-            case["location_id"],
-            case["attending_name"],
+            case["locationId"],
+            case["attendingName"],
         ): case
         for case in records.cases
     }
@@ -87,7 +87,7 @@ def index_cases(records: LogRecords) -> dict[ContentKey, LogCase]:
 
 def index_activities(records: LogRecords) -> dict[ContentKey, LogActivity]:
     return {
-        (row["id"], row["date"], row["type"], row["title"], row["venue"], row["laser_type"]): row
+        (row["id"], row["date"], row["type"], row["title"], row["venue"], row["laserType"]): row
         for row in records.activities
     }
 

@@ -37,7 +37,7 @@ def build_total(label: str, role_counts: Counter[CaseRole]) -> SignedTotal:
 
 def compute_totals(records: LogRecords) -> list[SignedTotal]:
     procedure_keys = {str(procedure.id): procedure.requirement_keys for procedure in records.procedures}
-    case_counts = Counter((case["procedure_id"], tuple(case["step_keys"]), case["role"]) for case in records.cases)
+    case_counts = Counter((case["procedureId"], tuple(case["stepKeys"]), case["role"]) for case in records.cases)
     role_counts: Counter[CaseRole] = Counter()
     role_counts_by_key: defaultdict[str, Counter[CaseRole]] = defaultdict(Counter)
     for (procedure_id, step_keys, role), case_count in case_counts.items():

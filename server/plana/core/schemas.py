@@ -62,6 +62,15 @@ def require_iso_format(pattern: str) -> GetPydanticSchema:
     return GetPydanticSchema(build_schema)
 
 
+def build_trusted_schema(source_type: object, handler: GetCoreSchemaHandler) -> CoreSchema:
+    """Only the OpenAPI document uses `source_type`. Unlike with SkipValidation, serialization ignores it too."""
+    return core_schema.json_or_python_schema(
+        json_schema=handler(source_type),
+        python_schema=core_schema.any_schema(),
+        serialization=core_schema.simple_ser_schema("any"),
+    )
+
+
 def remove_duplicates(values: list[str]) -> list[str]:
     return list(dict.fromkeys(values))
 
@@ -77,6 +86,8 @@ Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PA
 SingleLineName = Annotated[Text, Field(min_length=1, max_length=80), AfterValidator(normalize_single_line)]
 # Annotation for a list of keys: Annotated[list[StepKey], Distinct].
 Distinct = AfterValidator(remove_duplicates)
+# Annotation for a response field whose value is JSON data from the database, and is sent unchanged.
+TrustedJson = GetPydanticSchema(build_trusted_schema)
 CalendarDate = Annotated[
     date, require_iso_format(f"^{YEAR_PATTERN}-"), WithJsonSchema({"type": "string", "format": "date"})
 ]

@@ -5,6 +5,7 @@ from pathlib import Path
 
 from flask import current_app
 from pydantic import Field
+from pydantic_core import from_json
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -53,6 +54,7 @@ class Settings(BaseSettings):
                 "pool_size": DATABASE_POOL_SIZE,
                 # Keeps diagnoses and patient codes out of logged SQL errors.
                 "hide_parameters": True,
+                "json_deserializer": from_json,
                 "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
             },
             "JWT_TOKEN_LOCATION": ["headers", "cookies"],

@@ -1,6 +1,5 @@
 """The part of a log that a document can hold. It has no diagnosis, patient code, feedback or private detail."""
 
-import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -9,15 +8,15 @@ from sqlalchemy import ColumnElement, case, select
 from typing_extensions import TypedDict
 
 from plana.core.database import load_json_rows, match_any_id
-from plana.core.schemas import Schema
+from plana.core.schemas import Schema, TrustedJson
 from plana.directory.programs import Location
 from plana.logbook.activities.models import Activity, ActivityType, LaserType
 from plana.logbook.cases.models import Case, CaseRole, StepKey
 from plana.logbook.procedures.models import Procedure
 from plana.logbook.procedures.schemas import ProcedureView
 
-# A log has tens of thousands of ids, and a UUID object is slow to construct, hash and serialize.
 UuidText = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
+DateText = Annotated[str, WithJsonSchema({"type": "string", "format": "date"})]
 
 # The title of any other activity is about a patient's visit, so it can name a diagnosis.
 IS_SCHOLARLY = Activity.type.in_(
@@ -25,12 +24,12 @@ IS_SCHOLARLY = Activity.type.in_(
 )
 CASES_QUERY = select(
     Case.id,
-    Case.surgery_date,
-    Case.procedure_id,
-    Case.step_keys,
+    Case.surgery_date.label("surgeryDate"),
+    Case.procedure_id.label("procedureId"),
+    Case.step_keys.label("stepKeys"),
     Case.role,
-    Case.location_id,
-    Case.attending_name,
+    Case.location_id.label("locationId"),
+    Case.attending_name.label("attendingName"),
 ).order_by(Case.surgery_date.desc(), Case.logged_at.desc(), Case.id.desc())
 ACTIVITIES_QUERY = select(
     Activity.id,
@@ -38,7 +37,7 @@ ACTIVITIES_QUERY = select(
     Activity.type,
     case((IS_SCHOLARLY, Activity.title)).label("title"),
     case((IS_SCHOLARLY, Activity.venue)).label("venue"),
-    Activity.laser_type,
+    Activity.laser_type.label("laserType"),
 ).order_by(Activity.date.desc(), Activity.created_at.desc(), Activity.id.desc())
 PROCEDURES_QUERY = select(
     Procedure.id,
@@ -48,8 +47,8 @@ PROCEDURES_QUERY = select(
     Procedure.cpt_code,
     Procedure.custom,
     Procedure.requirement_keys,
-).order_by(Procedure.id)
-LOCATIONS_QUERY = select(Location.id, Location.name).order_by(Location.id)
+)
+LOCATIONS_QUERY = select(Location.id, Location.name)
 
 
 class LogProcedure(ProcedureView):
@@ -63,31 +62,31 @@ class LogLocation(Schema):
     name: str
 
 
-# A dict is several times faster to validate and to serialize than a Schema.
+# A log has thousands of cases and activities, so they stay the JSON data that PostgreSQL returns.
 class LogCase(TypedDict):
     id: UuidText
-    surgery_date: datetime.date
-    procedure_id: UuidText
-    step_keys: list[StepKey]
+    surgeryDate: DateText
+    procedureId: UuidText
+    stepKeys: list[StepKey]
     role: CaseRole
-    location_id: UuidText
-    attending_name: str
+    locationId: UuidText
+    attendingName: str
 
 
 class LogActivity(TypedDict):
     id: UuidText
-    date: datetime.date
+    date: DateText
     type: ActivityType
     title: str | None
     venue: str | None
-    laser_type: LaserType | None
+    laserType: LaserType | None
 
 
 class LogRecords(Schema):
     """Signed logs store this shape, so a new field needs a default."""
 
-    cases: list[LogCase] = Field(description="Latest first.")
-    activities: list[LogActivity] = Field(description="Latest first.")
+    cases: Annotated[list[LogCase], TrustedJson] = Field(description="Latest first.")
+    activities: Annotated[list[LogActivity], TrustedJson] = Field(description="Latest first.")
     procedures: list[LogProcedure] = Field(description="Those of `cases`.")
     locations: list[LogLocation] = Field(description="Those of `cases`.")
 
@@ -95,11 +94,13 @@ class LogRecords(Schema):
 def load_log_records(case_condition: ColumnElement[bool], activity_condition: ColumnElement[bool]) -> LogRecords:
     """Equal data gives an equal result, because every list has a total order."""
     cases = load_json_rows(CASES_QUERY.where(case_condition))
-    procedure_ids = map(UUID, {row["procedure_id"] for row in cases})
-    location_ids = map(UUID, {row["location_id"] for row in cases})
+    procedure_ids = map(UUID, {row["procedureId"] for row in cases})
+    location_ids = map(UUID, {row["locationId"] for row in cases})
     return LogRecords(
         cases=cases,
         activities=load_json_rows(ACTIVITIES_QUERY.where(activity_condition)),
-        procedures=load_json_rows(PROCEDURES_QUERY.where(match_any_id(Procedure.id, procedure_ids))),
-        locations=load_json_rows(LOCATIONS_QUERY.where(match_any_id(Location.id, location_ids))),
+        procedures=load_json_rows(
+            PROCEDURES_QUERY.where(match_any_id(Procedure.id, procedure_ids)).order_by(Procedure.id)
+        ),
+        locations=load_json_rows(LOCATIONS_QUERY.where(match_any_id(Location.id, location_ids)).order_by(Location.id)),
     )

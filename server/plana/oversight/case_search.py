@@ -17,6 +17,7 @@ from plana.core.text import fold_text
 from plana.directory.memberships import Membership
 from plana.directory.programs import Location
 from plana.logbook.cases.models import Case, StepKey
+from plana.logbook.log_records import LOCATIONS_QUERY, PROCEDURES_QUERY
 from plana.logbook.procedures.models import Procedure, ProcedureCategory
 from plana.oversight.case_search_schemas import FellowCaseFilter, LogValues, OperationValues, Synonyms
 from plana.oversight.scope import UNLINKED_KEY, LogScope, build_attending_key
@@ -105,16 +106,8 @@ def match_filter(scope: LogScope, case_filter: FellowCaseFilter) -> ColumnElemen
 
 def load_log_values(scope: LogScope) -> LogValues:
     is_in_scope = scope.match_cases()
-    procedures = select(
-        Procedure.id,
-        Procedure.name,
-        Procedure.category,
-        Procedure.group,
-        Procedure.cpt_code,
-        Procedure.owner_id.is_not(None).label("custom"),
-        Procedure.requirement_keys,
-    ).where(Procedure.id.in_(select(Case.procedure_id).where(is_in_scope)))
-    locations = select(Location.id, Location.name).where(Location.id.in_(select(Case.location_id).where(is_in_scope)))
+    procedures = PROCEDURES_QUERY.where(Procedure.id.in_(select(Case.procedure_id).where(is_in_scope)))
+    locations = LOCATIONS_QUERY.where(Location.id.in_(select(Case.location_id).where(is_in_scope)))
     return LogValues(
         procedures=load_dicts(procedures.order_by(Procedure.name)),
         diagnoses=db.session.scalars(
