@@ -1,6 +1,12 @@
+from typing import Annotated
 from uuid import UUID
 
-from plana.core.schemas import Schema, Timestamp
+from pydantic import Field
+
+from plana.core.deidentification import Deidentified
+from plana.core.schemas import Schema, Text, Timestamp
+
+RequiredText = Annotated[Text, Field(min_length=1), Deidentified, Field(max_length=80)]
 
 
 class SyncItem(Schema):

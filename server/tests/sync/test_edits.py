@@ -1,6 +1,7 @@
 """Two devices that change one case."""
 
 import pytest
+from pydantic.alias_generators import to_camel
 from sqlalchemy import update
 
 from plana.core.database import db
@@ -174,9 +175,10 @@ def test_push_in_the_format_of_release_1_1_0_keeps_the_fields_that_it_lacks(fell
     assert pull_case(fellow).items() >= (details | {"role": "assisting"}).items()
 
 
-def test_case_with_stored_text_that_the_current_rule_refuses_stays_editable(fellow, case):
-    db.session.execute(update(Case).values(patient_code="MRN 4471"))
-    fellow.push(cases=[case | {"updatedAt": LATER, "patientCode": "MRN 4471", "role": "assisting"}])
+@pytest.mark.parametrize("column", ["diagnosis", "attending_name", "patient_code", "private_note"])
+def test_case_with_stored_text_that_the_current_rule_refuses_stays_editable(fellow, case, column):
+    db.session.execute(update(Case).values({column: "MRN 4471"}))
+    fellow.push(cases=[case | {"updatedAt": LATER, to_camel(column): "MRN 4471", "role": "assisting"}])
     assert pull_case(fellow)["role"] == "assisting"
 
 

@@ -8,9 +8,9 @@ from plana.core.deidentification import Deidentified
 from plana.core.schemas import CalendarDate, Distinct, Schema, Text, Timestamp
 from plana.logbook.cases.models import CaseRole, ComplicationKey, Eye, StepKey
 from plana.logbook.procedures.schemas import ProcedureView
-from plana.logbook.schemas import SyncItem
+from plana.logbook.schemas import RequiredText, SyncItem
 
-RequiredText = Annotated[Text, Field(min_length=1), Deidentified, Field(max_length=80)]
+MAX_NOTE_LENGTH = 280
 
 
 class CaseItem(SyncItem):
@@ -26,7 +26,7 @@ class CaseItem(SyncItem):
     complication_keys: Annotated[list[ComplicationKey], Field(max_length=len(ComplicationKey)), Distinct] = Field(
         default_factory=list
     )
-    private_note: Annotated[Text, Deidentified, Field(max_length=280)] | None = None
+    private_note: Annotated[Text, Deidentified, Field(max_length=MAX_NOTE_LENGTH)] | None = None
     logged_at: Timestamp
     logged_local_date: CalendarDate | None = Field(None, description="Defaults to the date part of `loggedAt`.")
     import_batch_id: UUID | None = None
@@ -37,6 +37,7 @@ class CaseRecord(CaseItem):
     diagnosis: str
     attending_name: str
     patient_code: str | None
+    private_note: Annotated[Text, Field(max_length=MAX_NOTE_LENGTH)] | None = None
     surgery_date: date
     logged_local_date: date
     fellow_id: UUID

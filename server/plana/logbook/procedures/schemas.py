@@ -3,16 +3,15 @@ from uuid import UUID
 
 from pydantic import Field
 
-from plana.core.deidentification import Deidentified
-from plana.core.schemas import Distinct, Schema, Text
+from plana.core.schemas import Distinct, Schema
 from plana.logbook.procedures.models import ProcedureCategory, ProcedureGroup
-from plana.logbook.schemas import SyncItem
+from plana.logbook.schemas import RequiredText, SyncItem
 
 RequirementKey = Annotated[str, Field(pattern="^[a-z0-9_-]{1,64}$")]
 
 
 class ProcedureItem(SyncItem):
-    name: Annotated[Text, Deidentified, Field(min_length=1, max_length=80)]
+    name: RequiredText
     category: ProcedureCategory
     group: ProcedureGroup | None = Field(None, description="Defaults to that of `category`.")
     requirement_keys: Annotated[list[RequirementKey], Field(max_length=64), Distinct] | None = Field(
