@@ -4,13 +4,14 @@ from pydantic import Field
 
 from plana.core.mail.addresses import Email
 from plana.core.schemas import Schema, SingleLineName
+from plana.enrollment.faculty.schemas import FullName
 from plana.enrollment.invitations.schemas import OpenInvitation
 from plana.enrollment.programs.schemas import TimeZoneName
 from plana.enrollment.stale_forms import EditBody
 
 
 class DirectorInvitationBody(Schema):
-    director_name: SingleLineName
+    director_name: FullName
     director_email: Email
 
 

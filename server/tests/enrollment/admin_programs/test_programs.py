@@ -54,5 +54,10 @@ def test_admin_cannot_create_a_program_with_an_admin_as_director(admin):
     assert (response.json["field"], list_field(admin, "/admin/programs", "name")) == ("directorEmail", [])
 
 
+def test_director_name_without_a_letter_is_refused_in_its_own_field(admin):
+    response = admin.client.post("/admin/programs", json=NEW_PROGRAM | {"directorName": "--"})
+    assert response.json["field"] == "directorName"
+
+
 def test_admin_cannot_redeem_an_invitation(admin, director):
     assert redeem_code(admin, send_invitation(director, "director", email=admin.user.email)).status_code == 403
