@@ -58,18 +58,18 @@ def build_counter(limit: RateLimit, *key_parts: str | UUID) -> Counter:
     return Counter(limit, compute_keyed_hash("rate_limit", limit.name, *map(str, key_parts)))
 
 
-def increment_counter(connection: Connection, counter: Counter) -> timedelta | None:
-    """Count one attempt. If that exceeds the limit, return the time until the window ends."""
+def increment_counter(connection: Connection, counter: Counter, added_count: int = 1) -> timedelta | None:
+    """Count `added_count` attempts. If that exceeds the limit, return the time until the window ends."""
     now = get_now()
     window_end = now + counter.limit.window
     is_expired = RateLimitCounter.expires_at <= now
     attempt_count, expires_at = connection.execute(
         insert(RateLimitCounter)
-        .values(key_hash=counter.key_hash, attempt_count=1, expires_at=window_end)
+        .values(key_hash=counter.key_hash, attempt_count=added_count, expires_at=window_end)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key_hash],
             set_={
-                "attempt_count": case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1),
+                "attempt_count": case((is_expired, added_count), else_=RateLimitCounter.attempt_count + added_count),
                 "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
             },
         )
@@ -101,6 +101,8 @@ def refund_attempt(counters: Sequence[Counter]) -> None:
             )
 
 
-def check_rate_limit(limit: RateLimit, *key_parts: str | UUID) -> None:
-    """Count one attempt under `key_parts`, and raise RateLimitError if it exceeds `limit`."""
-    count_attempt([build_counter(limit, *key_parts)])
+def check_rate_limit(limit: RateLimit, *key_parts: str | UUID, attempt_count: int = 1) -> None:
+    """Count `attempt_count` attempts under `key_parts`. If they exceed `limit`, count none and raise RateLimitError."""
+    with db.engine.begin() as connection:
+        if retry_delay := increment_counter(connection, build_counter(limit, *key_parts), attempt_count):
+            raise RateLimitError(retry_delay)

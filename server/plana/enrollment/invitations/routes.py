@@ -49,8 +49,7 @@ def invite_person(body: InvitationBody) -> Invitation:
 
 def finish_invitations(invitations: list[Invitation]) -> None:
     """Count `invitations` toward the caller's mail limit, and notify the director once if any needs confirmation."""
-    for _ in invitations:
-        check_rate_limit(INVITATION_MAIL_LIMIT, get_caller().user.id)
+    check_rate_limit(INVITATION_MAIL_LIMIT, get_caller().user.id, attempt_count=len(invitations))
     if any(invitation.faculty_name and not invitation.is_confirmed for invitation in invitations):
         notify_waiting_faculty(get_caller().program.id)
 

@@ -45,3 +45,18 @@ def test_coordinators_batch_notifies_the_director_once(director, coordinator):
 
 def test_batch_of_101_is_refused(director):
     assert post_batch(director, *(build_attending(f"Lee{index}") for index in range(101))).json["field"] == "items"
+
+
+def post_fellow_batch(staff, indexes):
+    return post_batch(staff, *(build_assignment(email=f"fellow{index}@example.org") for index in indexes))
+
+
+def test_batch_over_the_mail_limit_is_refused(director):
+    post_fellow_batch(director, [100])
+    assert post_fellow_batch(director, range(100)).status_code == 429
+
+
+def test_batch_over_the_mail_limit_does_not_count_toward_it(director):
+    post_fellow_batch(director, [100])
+    post_fellow_batch(director, range(100))
+    assert post_fellow_batch(director, range(99)).status_code == 200
