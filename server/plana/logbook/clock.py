@@ -78,7 +78,8 @@ class SyncClock:
         synced_at = literal(self.next_timestamp) + literal(MICROSECOND).op("*", precedence=8)(numbered.c.row_index)
         statement = update(model).where(model.id == numbered.c.id).values(**values, synced_at=synced_at)
         updated_rows = statement.returning(model.id).cte()
-        self.reserve_timestamps(db.session.scalars(select(func.count()).select_from(updated_rows)).one())
+        if row_count := db.session.scalar(select(func.count()).select_from(updated_rows)):
+            self.reserve_timestamps(row_count)
 
 
 def lock_program(program_id: UUID) -> SyncClock:

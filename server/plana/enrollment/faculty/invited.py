@@ -28,6 +28,8 @@ def add_invited_attending(invitation: Invitation, full_name: str) -> None:
     if attending is None:
         attending = add_accountless_attending(invitation.program_id, full_name)
         attending.is_provisional = True
+        invitation.claimed_member_id = attending.id
+        return
     invitation.claimed_member_id = attending.id
     revoke_invitations(
         invitation.program_id, Invitation.claimed_member_id == attending.id, Invitation.id != invitation.id
