@@ -1,4 +1,4 @@
-"""The background worker. Any number can run at once: each task claims its rows with FOR UPDATE SKIP LOCKED."""
+"""The background worker. Any number can run at once: each task locks the rows that it processes."""
 
 import signal
 from collections.abc import Callable

@@ -1,13 +1,12 @@
 """Verification links. The code is in the URL's fragment, which reaches no server log."""
 
 import re
-from secrets import choice
 from textwrap import wrap
 
 from sqlalchemy import select
 
 from plana.attestations.models import Attestation
-from plana.core.codes import CODE_ALPHABET
+from plana.core.codes import generate_code
 from plana.core.database import db
 from plana.core.errors import NotFoundError
 from plana.core.events.kinds import EventKind
@@ -21,7 +20,7 @@ SEPARATOR = re.compile("[^A-Z0-9]")
 
 
 def generate_verification_code() -> str:
-    return "".join(choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+    return generate_code(CODE_LENGTH)
 
 
 def find_verification_url(attestation: Attestation) -> str | None:

@@ -15,7 +15,7 @@ from plana.auth.permissions import Permission
 from plana.core.database import db
 from plana.core.dates import EARLIEST_TIME_ZONE, get_today
 from plana.core.errors import ApiError, FieldError, ForbiddenError, NotFoundError
-from plana.core.rate_limits.service import RateLimit, build_counter, count_attempt
+from plana.core.rate_limits.service import RateLimit, check_rate_limit
 from plana.directory.fellowships import Fellowship, list_fellowships
 from plana.directory.memberships import MemberRole, Membership
 from plana.logbook.activities.models import Activity
@@ -88,7 +88,7 @@ def check_record_counts(body: SignOffRequestBody, case_count: int, activity_coun
 def create_request(fellow_id: UUID, body: SignOffRequestBody) -> SignOffRequest:
     """Store a request, which replaces the fellow's earlier one to the same program."""
     fellowship = load_fellowship(fellow_id, body.program_id)
-    count_attempt([build_counter(REQUEST_LIMIT, fellow_id)])
+    check_rate_limit(REQUEST_LIMIT, fellow_id)
     lock_program(body.program_id)
     request = SignOffRequest(
         fellow_id=fellow_id,

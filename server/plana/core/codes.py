@@ -12,8 +12,8 @@ CODE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 CODE_LENGTH = 8
 
 
-def generate_code() -> str:
-    return "".join(choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+def generate_code(length: int = CODE_LENGTH) -> str:
+    return "".join(choice(CODE_ALPHABET) for _ in range(length))
 
 
 def normalize_code(code: str) -> str:

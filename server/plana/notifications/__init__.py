@@ -1,1 +1,1 @@
-"""Notifications, their per-user preferences, and weekly summaries."""
+"""Notifications, their per-user preferences, and logging reminders."""

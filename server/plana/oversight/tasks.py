@@ -8,15 +8,15 @@ from plana.auth.permissions import Permission
 from plana.core.database import db
 from plana.directory.admissions import list_admissions
 from plana.directory.memberships import Membership, MemberStatus
-from plana.feedback.models import FeedbackRequest, FeedbackStatus
-from plana.feedback.queries import REQUESTS_WITH_CASES
+from plana.feedback.models import FeedbackRequest
+from plana.feedback.queries import IS_PENDING, IS_UNROUTED, REQUESTS_WITH_CASES
 from plana.logbook.cases.models import Case
 from plana.oversight.schemas import StaffTasks
 
 UNROUTED_NAMES_QUERY = (
     select(func.min(Case.attending_name), func.count())
     .select_from(REQUESTS_WITH_CASES)
-    .where(FeedbackRequest.status == FeedbackStatus.UNROUTED)
+    .where(IS_UNROUTED)
     .group_by(Case.normalized_attending_name)
     .order_by(func.count().desc(), Case.normalized_attending_name)
 )
@@ -51,7 +51,7 @@ def load_tasks(caller: Caller) -> StaffTasks:
             caller,
             Permission.ANSWER_FEEDBACK,
             FeedbackRequest.attending_member_id == caller.active_membership.id,
-            FeedbackRequest.status == FeedbackStatus.PENDING,
+            IS_PENDING,
         ),
         sign_off_requests=list_signable_requests(caller),
     )

@@ -1,7 +1,9 @@
 """The ZIP file of a data copy."""
 
 import csv
+from base64 import b64encode
 from collections.abc import Iterable
+from datetime import datetime
 from io import BytesIO, StringIO
 from pathlib import Path
 from typing import Any
@@ -13,6 +15,7 @@ from plana.attestations.data_copy import build_attestation_tables
 from plana.core.database import db
 from plana.directory.users import User
 from plana.privacy.case_table import build_case_tables
+from plana.privacy.schemas import DataCopyFile
 from plana.privacy.user_data import build_user_queries
 
 # The same prefixes as in js/domain/cases/caseCsv.js.
@@ -45,3 +48,7 @@ def build_archive(user: User) -> bytes:
             if rows:
                 archive.writestr(f"{name}.csv", build_csv(rows[0], rows))
     return output.getvalue()
+
+
+def build_archive_file(archive: bytes, created_at: datetime) -> DataCopyFile:
+    return DataCopyFile(file_name=f"plana-data-{created_at:%Y-%m-%d}.zip", content=b64encode(archive))

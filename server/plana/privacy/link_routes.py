@@ -1,14 +1,12 @@
 """The privacy rights of an attending without a password, who presents a settings link instead."""
 
-from base64 import b64encode
-
 from plana.auth.access import allow_anonymous
 from plana.core.blueprint import create_blueprint
 from plana.core.dates import get_now
 from plana.directory.privacy_requests import PrivacyRequestKind
 from plana.enrollment.email_attendings.settings_links import load_linked_user
 from plana.notifications.schemas import LinkHeader
-from plana.privacy.archive import build_archive
+from plana.privacy.archive import build_archive, build_archive_file
 from plana.privacy.schemas import DataCopyFile
 from plana.privacy.service import cancel_deletion, submit_request
 
@@ -20,7 +18,7 @@ blueprint = create_blueprint("privacy_links")
 def download_linked_data_copy(header: LinkHeader) -> DataCopyFile:
     """Build a copy of the attending's data. They have no log, so this needs no worker."""
     archive = build_archive(load_linked_user(header.token))
-    return DataCopyFile(file_name=f"plana-data-{get_now():%Y-%m-%d}.zip", content=b64encode(archive))
+    return build_archive_file(archive, get_now())
 
 
 @blueprint.post("/email-settings/deletion", responses={204: None})

@@ -1,5 +1,3 @@
-from base64 import b64encode
-
 from plana.auth.access import require_permission, require_user
 from plana.auth.caller import get_caller
 from plana.auth.permissions import Permission
@@ -7,6 +5,7 @@ from plana.auth.service import confirm_password
 from plana.core.blueprint import create_blueprint
 from plana.core.errors import NotFoundError
 from plana.directory.privacy_requests import PrivacyRequestKind
+from plana.privacy.archive import build_archive_file
 from plana.privacy.commands import run_erase_user
 from plana.privacy.schemas import (
     AdminPrivacyPage,
@@ -56,9 +55,7 @@ def download_data_copy() -> DataCopyFile:
     data_copy = find_data_copy(get_caller().user.id)
     if data_copy is None:
         raise NotFoundError("There is no copy to download. Request a new one.")
-    return DataCopyFile(
-        file_name=f"plana-data-{data_copy.created_at:%Y-%m-%d}.zip", content=b64encode(data_copy.archive)
-    )
+    return build_archive_file(data_copy.archive, data_copy.created_at)
 
 
 @blueprint.post("/privacy/deletion", responses={200: PrivacyRequestDetails})

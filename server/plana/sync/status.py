@@ -4,7 +4,7 @@ from hashlib import sha256
 
 from pydantic import Field
 from pydantic_core import to_json
-from sqlalchemy import exists, func, select
+from sqlalchemy import func, select
 
 from plana.announcements import service as announcements
 from plana.auth.caller import Caller
@@ -12,14 +12,15 @@ from plana.auth.permissions import Permission
 from plana.core.database import db
 from plana.core.dates import get_now
 from plana.core.schemas import Schema, Timestamp
-from plana.enrollment.accounts.routes import get_account
 from plana.enrollment.accounts.schemas import Account
+from plana.enrollment.accounts.users import load_account
 from plana.feedback.attendings.supervision import load_supervision_state
-from plana.feedback.models import FeedbackRequest, FeedbackStatus
+from plana.feedback.models import FeedbackRequest
+from plana.feedback.queries import IS_PENDING
 from plana.logbook.catalog.schemas import Catalog
 from plana.logbook.catalog.service import load_catalog
 from plana.notifications import listing as notifications
-from plana.notifications.models import Device, Notification, NotificationDelivery
+from plana.notifications.devices import is_delivery_due
 from plana.notifications.preferences import load_preferences
 from plana.sync.epoch import build_sync_epoch
 from plana.sync.pull import load_latest_cursor
@@ -69,29 +70,15 @@ def load_unread_version(caller: Caller) -> str:
     content: list[object] = [notifications.count_unread(caller.user.id), announcements.count_unread(caller.user)]
     if Permission.ANSWER_FEEDBACK in caller.permissions:
         inbox_summary = select(func.count(), func.max(FeedbackRequest.synced_at)).where(
-            FeedbackRequest.attending_member_id == caller.active_membership.id,
-            FeedbackRequest.status == FeedbackStatus.PENDING,
+            FeedbackRequest.attending_member_id == caller.active_membership.id, IS_PENDING
         )
         content.extend(db.session.execute(inbox_summary).one())
         content.extend(load_supervision_state(caller.active_membership.id))
     return compute_version(content)
 
 
-def is_delivery_due(caller: Caller) -> bool:
-    device = db.session.scalar(select(Device).where(Device.auth_session_id == caller.auth_session.id))
-    if device is None:
-        return True
-    delivered_ids = select(NotificationDelivery.notification_id).where(NotificationDelivery.device_id == device.id)
-    has_undelivered = exists().where(
-        notifications.match_unread(device.user_id),
-        Notification.created_at >= device.registered_at,
-        Notification.id.not_in(delivered_ids),
-    )
-    return db.session.scalars(select(has_undelivered)).one()
-
-
 def load_sync_status(caller: Caller, query: SyncStatusQuery) -> SyncStatus:
-    account, catalog = get_account(), load_catalog(caller.user.id)
+    account, catalog = load_account(caller), load_catalog(caller.user.id)
     account_version, catalog_version = compute_version(account), compute_version(catalog)
     return SyncStatus(
         account=None if account_version == query.account_version else account,
@@ -101,6 +88,6 @@ def load_sync_status(caller: Caller, query: SyncStatusQuery) -> SyncStatus:
         log=find_log_position(caller),
         preferences_version=compute_version(load_preferences(caller)),
         unread_version=load_unread_version(caller),
-        is_delivery_due=is_delivery_due(caller),
+        is_delivery_due=is_delivery_due(caller.auth_session),
         server_time=get_now(),
     )

@@ -5,8 +5,6 @@ from plana.auth.caller import get_caller
 from plana.auth.schemas import Tokens
 from plana.auth.service import confirm_password, start_session
 from plana.core.blueprint import create_blueprint
-from plana.directory.fellowships import list_fellowships
-from plana.directory.privacy_requests import find_erasure_time
 from plana.enrollment.accounts.commands import run_create_admin
 from plana.enrollment.accounts.email_change import complete_email_change, send_email_change_code
 from plana.enrollment.accounts.password_change import (
@@ -27,6 +25,7 @@ from plana.enrollment.accounts.schemas import (
     RegistrationBody,
     UserProfile,
 )
+from plana.enrollment.accounts.users import load_account
 
 blueprint = create_blueprint("accounts")
 blueprint.cli.add_command(run_create_admin)
@@ -36,17 +35,7 @@ blueprint.cli.add_command(run_create_admin)
 @require_user
 def get_account() -> Account:
     """Return the caller's profile, current membership and permissions."""
-    caller = get_caller()
-    fellowships = list_fellowships(caller.user.id)
-    return Account(
-        user=caller.user,
-        membership=caller.membership,
-        program=caller.membership.program if caller.membership else None,
-        fellowship=next(iter(fellowships), None),
-        earlier_fellowships=fellowships[1:],
-        permissions=sorted(caller.permissions),
-        erasure_at=find_erasure_time(caller.user.id),
-    )
+    return load_account(get_caller())
 
 
 @blueprint.patch("/me", responses={200: UserProfile})

@@ -3,12 +3,28 @@
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
+from plana.auth.caller import Caller
 from plana.auth.passwords import hash_password
 from plana.core.database import db
 from plana.core.errors import ApiError
+from plana.directory.fellowships import list_fellowships
+from plana.directory.privacy_requests import find_erasure_time
 from plana.directory.users import User
-from plana.enrollment.accounts.schemas import NewUser
+from plana.enrollment.accounts.schemas import Account, NewUser
 from plana.feedback.subscriptions.service import reroute_user_requests
+
+
+def load_account(caller: Caller) -> Account:
+    fellowships = list_fellowships(caller.user.id)
+    return Account(
+        user=caller.user,
+        membership=caller.membership,
+        program=caller.membership.program if caller.membership else None,
+        fellowship=next(iter(fellowships), None),
+        earlier_fellowships=fellowships[1:],
+        permissions=sorted(caller.permissions),
+        erasure_at=find_erasure_time(caller.user.id),
+    )
 
 
 def assign_email(user: User, email: str) -> None:

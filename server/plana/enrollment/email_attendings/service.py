@@ -7,7 +7,7 @@ from plana.core.errors import ApiError
 from plana.core.rate_limits.credentials import limit_failures
 from plana.directory.faculty import FacultyAdmission
 from plana.directory.memberships import MemberRole, Membership
-from plana.directory.privacy_requests import IS_OPEN_DELETION, PrivacyRequest
+from plana.directory.privacy_requests import find_erasure_time
 from plana.directory.users import User
 from plana.enrollment.accounts.users import assign_email, lock_passwordless_user
 from plana.enrollment.email_attendings.schemas import EmailSettings
@@ -43,12 +43,11 @@ def load_email_settings(user: User) -> EmailSettings:
     pending_count = (
         select(func.count(FeedbackRequest.id)).join(Membership).where(Membership.user_id == user.id, IS_PENDING)
     )
-    erasure_time = select(PrivacyRequest.process_after).where(PrivacyRequest.user_id == user.id, IS_OPEN_DELETION)
     return EmailSettings(
         email=user.email,
         program_name=membership.program.name if membership else None,
         is_subscribed=NotificationType.FEEDBACK_REQUEST in list_enabled_types(user.id),
         is_awaiting_confirmation=bool(membership and db.session.get(FacultyAdmission, membership.id)),
         pending_count=db.session.scalars(pending_count).one(),
-        erasure_at=db.session.scalar(erasure_time),
+        erasure_at=find_erasure_time(user.id),
     )
