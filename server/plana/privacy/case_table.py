@@ -3,6 +3,8 @@
 from collections.abc import Callable
 from typing import Any
 
+from plana.directory.program_creation import STARTER_REQUIREMENTS
+
 # Both languages are tested against vectors/case_labels.json.
 CATEGORY_LABELS = {"PPV": "PPV", "SB": "SB", "injection": "Injection", "laser": "Laser", "other": "Other"}
 ROLE_LABELS = {"primary": "Primary", "assisting": "Assisting"}
@@ -41,9 +43,27 @@ COMPLICATION_LABELS = {
     "other": "Other complication",
 }
 
+# The labels of js/domain/operations/groups.js and creditLabels.js.
+GROUP_LABELS = {
+    "detachment": "Detachment",
+    "complex_detachment": "Complex detachment",
+    "buckle_alone": "Buckle alone",
+    "macula": "Macula",
+    "vitreous": "Vitreous and diabetic",
+    "lens": "Lens",
+    "laser": "Laser",
+    "injection": "Injection",
+    "other": "Other",
+}
+CREDIT_LABELS = {key: label for key, _, label, *_ in STARTER_REQUIREMENTS}
+
 
 def join_labels(labels: dict[str, str], keys: list[str]) -> str:
     return "; ".join(label for key, label in labels.items() if key in keys)
+
+
+def format_credits(requirement_keys: list[str]) -> str:
+    return join_labels(CREDIT_LABELS, requirement_keys) or "Nothing"
 
 
 # Each function reads a row of the "cases" data set.
@@ -61,6 +81,8 @@ COLUMNS: dict[str, Callable[[dict[str, Any]], str | None]] = {
     "Eye": lambda case: EYE_LABELS.get(case["eye"]),
     "Complications": lambda case: join_labels(COMPLICATION_LABELS, case["complication_keys"]),
     "Private note": lambda case: case["private_note"],
+    "Custom procedure group": lambda case: GROUP_LABELS[case["group"]] if case["custom"] else None,
+    "Custom procedure counts toward": lambda case: format_credits(case["requirement_keys"]) if case["custom"] else None,
 }
 
 

@@ -64,6 +64,7 @@ def build_log_queries(user_id: UUID) -> dict[str, Query]:
         .join(Procedure, Procedure.id == Case.procedure_id)
         .join(Location, Location.id == Case.location_id)
         .add_columns(procedure_name, Procedure.category, Procedure.cpt_code, Location.name.label("location_name"))
+        .add_columns(Procedure.custom, Procedure.group, Procedure.requirement_keys)
         .where(Case.fellow_id == user_id)
         .order_by(Case.surgery_date, Case.logged_at),
         "activities": select_columns(Activity).where(Activity.fellow_id == user_id).order_by(Activity.date),

@@ -3,6 +3,7 @@ import pytest
 from plana.privacy import case_table
 from tests.factories import build_case
 from tests.privacy.support import download_archive
+from tests.sync.support import build_procedure
 from tests.vectors import load_vectors
 
 
@@ -15,10 +16,20 @@ def test_case_is_written_in_the_words_of_the_app(fellow):
     fellow.push(cases=[build_case(fellow, patientCode="ZQ-17", privateNote="Slow down", **details)])
     assert read_lines(download_archive(fellow), "cases.csv") == [
         "Date,Procedure,Category,CPT,Diagnosis,Role,Location,Attending,"
-        "Patient code,Steps,Eye,Complications,Private note",
+        "Patient code,Steps,Eye,Complications,Private note,Custom procedure group,Custom procedure counts toward",
         "2026-07-14,PPV,PPV,67036,Vitreous hemorrhage,Primary,Other location,Dr. Luis Muñoz,"
-        "ZQ-17,Endolaser; SF6,Left eye,Lens touch,Slow down",
+        "ZQ-17,Endolaser; SF6,Left eye,Lens touch,Slow down,,",
     ]
+
+
+@pytest.mark.parametrize(
+    ("requirement_keys", "expected_credits"), [(["vitrectomy", "rd_repair"], "Vitrectomy; RD repair"), ([], "Nothing")]
+)
+def test_custom_procedure_has_the_group_and_credits_that_import_reads(fellow, requirement_keys, expected_credits):
+    procedure = build_procedure(group="macula", requirementKeys=requirement_keys)
+    fellow.push(procedures=[procedure], cases=[build_case(fellow, procedureId=procedure["id"])])
+    _header, line = read_lines(download_archive(fellow), "cases.csv")
+    assert line.split(",")[-2:] == ["Macula", expected_credits]
 
 
 @pytest.mark.parametrize(("file_name", "expected_diagnosis"), [("cases.csv", "ERM"), ("deleted_cases.csv", "PVR")])
