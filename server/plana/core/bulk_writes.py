@@ -20,7 +20,7 @@ Rows = Sequence[Mapping[str, Any]]
 COPY_INPUT_OPTION = "copy_input"
 # With these options, a CSV field has the syntax of an element of an array literal.
 COPY_FORMAT = r"FORMAT csv, NULL 'null', ESCAPE E'\\'"
-COPY_CHUNK_ROW_COUNT = 50
+COPY_CHUNK_ROW_COUNT = 100
 
 
 def quote_text(value: str) -> str:
@@ -33,7 +33,7 @@ def format_array(elements: list[str]) -> str:
 
 
 def quote_text_array(values: list[str]) -> str:
-    return quote_text(format_array([quote_text(value) for value in values]))
+    return quote_text(format_array([quote_text(value) for value in values])) if values else '"{}"'
 
 
 def quote_json(value: object) -> str:

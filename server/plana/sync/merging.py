@@ -26,10 +26,10 @@ class BatchWriter:
         self.quota = RecordQuota(collection.model, collection.record_limit, self.user_id)
         self.conflict_quota = RecordQuota(Conflict, ConflictCollection.record_limit, self.user_id)
 
-    def merge_item(self, parsed: ParsedItem) -> tuple[RowValues, bool]:
+    def merge_item(self, parsed: ParsedItem, stored: RowValues | None) -> tuple[RowValues, bool]:
         """Return the row to keep, and whether it supersedes the item. Raise ApiError to refuse the item."""
         item = parsed.item
-        current = self.changed_rows.get(item.id) or self.stored_rows.get(item.id)
+        current = self.changed_rows.get(item.id) or stored
         if current and current[self.owner_column] != self.user_id:
             raise ForbiddenError("This record belongs to someone else.")
         if current and current["updated_at"] >= item.updated_at:

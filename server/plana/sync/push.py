@@ -101,7 +101,7 @@ def write_items(
     for raw_id, raw_item, stored in zip(raw_ids, raw_items, stored_versions, strict=True):
         try:
             parsed = parse_item(collection_class, context, raw_item, stored)
-            row, is_superseded = writer.merge_item(parsed)
+            row, is_superseded = writer.merge_item(parsed, stored)
             results.append(build_acceptance(raw_id, collection_class, parsed, row, is_superseded))
         except ApiError as error:
             results.append(build_refusal(raw_id, error))

@@ -66,7 +66,7 @@ def test_timestamp_keeps_its_microseconds(fellow, write_rows):
     assert db.session.get(Procedure, row["id"]).synced_at == TIMESTAMP
 
 
-@pytest.mark.parametrize("row_count", [50, 51, 120])
+@pytest.mark.parametrize("row_count", [100, 101, 220])
 def test_insert_stores_the_rows_of_every_chunk(fellow, row_count):
     rows = [build_procedure_row(fellow, name=f"Biopsy {index}") for index in range(row_count)]
     run_bulk_insert(Procedure, rows)
