@@ -7,6 +7,7 @@ from typing import Any
 from flask import Response, request
 from flask_migrate import Migrate
 from flask_openapi3 import Info, OpenAPI
+from pydantic_core import to_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from plana.announcements.routes import blueprint as announcements_blueprint
@@ -21,6 +22,7 @@ from plana.core.blueprint import BEARER_SCHEME
 from plana.core.database import db
 from plana.core.errors import ErrorBody, build_validation_response, check_json_body, register_error_handlers
 from plana.core.idempotency.service import IDEMPOTENCY_HEADER, run_view_once
+from plana.core.json_provider import PydanticJsonProvider
 from plana.core.mail.delivery import mail
 from plana.core.response_headers import add_response_headers
 from plana.core.schemas import Schema
@@ -98,10 +100,12 @@ BLUEPRINTS = [
 
 
 class Application(OpenAPI):
+    json_provider_class = PydanticJsonProvider
+
     def make_response(self, rv: Any) -> Response:
-        """Let a view return a Schema for 200, or None for 204."""
-        if isinstance(rv, Schema):
-            return Response(rv.model_dump_json(), mimetype="application/json")
+        """Let a view return a Schema or a dict for 200, or None for 204."""
+        if isinstance(rv, Schema | dict):
+            return Response(to_json(rv), mimetype="application/json")
         if rv is None:
             return Response(status=204)
         return super().make_response(rv)
