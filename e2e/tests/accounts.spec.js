@@ -2,6 +2,8 @@ const {runPythonModule} = require('../../dev/serverEnvironment');
 const {createAccount, fillProgramForm, NEW_PASSWORD} = require('../support/accounts');
 const {chooseOption, fillCaseForm, fillField, getButton, getText, pressButton} = require('../support/actions');
 const {createApiSession} = require('../support/api');
+const {OUTAGE} = require('../support/captureQueryStates');
+const {openAttendingInvitation} = require('../support/feedback');
 const {getAccount, signIn, WIDE_VIEWPORT} = require('../support/fixtures');
 const {expect, test} = require('../support/mail');
 const {declineNotificationOffer} = require('../support/notifications');
@@ -139,4 +141,13 @@ test.describe('on the second step of Create an account', () => {
     await pressButton(page, 'Back to sign in');
     await expect(getButton(page, 'Sign in')).toBeVisible();
   });
+});
+
+test('a toast on a wide signed-out screen stays in the form’s half', async ({inbox, openApp, server}) => {
+  const page = await openAttendingInvitation({openApp, server, inbox});
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await page.route('**/email-attendings', (route) => route.fulfill(OUTAGE));
+  await pressButton(page, 'Email me requests');
+  const {x} = await page.getByRole('alert').boundingBox();
+  expect(x).toBeGreaterThan(WIDE_VIEWPORT.width / 2);
 });

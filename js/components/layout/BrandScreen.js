@@ -26,6 +26,25 @@ function FundusPattern({size}) {
   );
 }
 
+function BrandPanel() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  return (
+    <Stack gap="xs" style={[styles.brand, isWide && styles.wideBrand, {paddingTop: insets.top + SPACING.xl}]}>
+      <GradientBackground />
+      <FundusPattern size={isWide ? 620 : 360} />
+      <Logo />
+      <Text variant="display" color="onGradient" role="heading" aria-level={1}>
+        Plana
+      </Text>
+      <Text variant="heading" weight="regular" color="onGradientMuted">
+        The case log for retina fellowships
+      </Text>
+    </Stack>
+  );
+}
+
 /** The frame of a screen before sign-in: the brand above a form, or beside it in the wide layout. */
 export function BrandScreen({children}) {
   const styles = useStyles();
@@ -35,36 +54,28 @@ export function BrandScreen({children}) {
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <FormScrollView bounces={false} contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
-        <Stack gap="xs" style={[styles.brand, isWide && styles.wideBrand, {paddingTop: insets.top + SPACING.xl}]}>
-          <GradientBackground />
-          <FundusPattern size={isWide ? 620 : 360} />
-          <Logo />
-          <Text variant="display" color="onGradient" role="heading" aria-level={1}>
-            Plana
-          </Text>
-          <Text variant="heading" weight="regular" color="onGradientMuted">
-            The case log for retina fellowships
-          </Text>
-        </Stack>
-        <View style={[styles.panel, isWide && styles.widePanel, {paddingBottom: insets.bottom + SPACING.xl}]}>
-          <Stack gap="lg" style={[styles.form, isWide && styles.wideForm]}>
-            {children}
-          </Stack>
-          <Text variant="caption" color="textMuted" align="center" style={styles.disclaimer}>
-            A training logbook. Not a medical device and not for clinical decisions.
-          </Text>
-        </View>
-      </FormScrollView>
-      <ToastOutlet style={{paddingHorizontal: SPACING.lg, marginBottom: insets.bottom}} />
+      {isWide && <BrandPanel />}
+      <Stack fill gap="none">
+        <FormScrollView bounces={false} contentContainerStyle={styles.content}>
+          {!isWide && <BrandPanel />}
+          <View style={[styles.panel, isWide && styles.widePanel, {paddingBottom: insets.bottom + SPACING.xl}]}>
+            <Stack gap="lg" style={[styles.form, isWide && styles.wideForm]}>
+              {children}
+            </Stack>
+            <Text variant="caption" color="textMuted" align="center" style={styles.disclaimer}>
+              A training logbook. Not a medical device and not for clinical decisions.
+            </Text>
+          </View>
+        </FormScrollView>
+        <ToastOutlet style={{paddingHorizontal: SPACING.lg, marginBottom: insets.bottom + SPACING.xs}} />
+      </Stack>
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStyleHook(({colors}) => ({
-  screen: {flex: 1, backgroundColor: colors.surface},
+  screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.surface},
   content: {flexGrow: 1},
-  wideContent: {flexDirection: 'row'},
   brand: {
     flexGrow: 1,
     justifyContent: 'flex-end',
@@ -72,7 +83,7 @@ const useStyles = createStyleHook(({colors}) => ({
     paddingHorizontal: 28,
     paddingBottom: PANEL_RADIUS + 40,
   },
-  wideBrand: {flexBasis: 0, justifyContent: 'center', paddingHorizontal: 64},
+  wideBrand: {flexGrow: 0, width: '50%', justifyContent: 'center', paddingHorizontal: 64},
   pattern: {position: 'absolute', top: 0, right: 0},
   panel: {
     flexGrow: 1,
@@ -84,7 +95,7 @@ const useStyles = createStyleHook(({colors}) => ({
     borderTopRightRadius: PANEL_RADIUS,
     backgroundColor: colors.surface,
   },
-  widePanel: {flexBasis: 0, marginTop: 0},
+  widePanel: {marginTop: 0},
   form: {flexGrow: 1, width: '100%', maxWidth: 400},
   wideForm: {justifyContent: 'center'},
   disclaimer: {maxWidth: 280},
