@@ -32,6 +32,13 @@ test('a finished deletion names no account', async () => {
   expect(await screen.findByText('Deleted account')).toBeOnTheScreen();
 });
 
+test('a finished request is no longer shown as due', async () => {
+  await renderRequests();
+  await chooseOption('Finished');
+  const lines = (await screen.findAllByText(/ Dec /)).map((line) => [line.props.children].flat().join(''));
+  expect(lines).toEqual(['Finished Dec 8, 2026', 'Requested Dec 1, 2026', 'Was due Dec 31, 2026']);
+});
+
 describe('in the wide layout', () => {
   setUpWideLayout();
 

@@ -48,14 +48,14 @@ function RequestCard({request}) {
       <Row spread wrap>
         <Stack gap="none">
           <Text variant="caption" weight="semibold">
-            Due {formatLocalDate(dueAt)}
+            {completedAt ? `Finished ${formatLocalDate(completedAt)}` : `Due ${formatLocalDate(dueAt)}`}
           </Text>
           <Text variant="caption" color="textMuted">
             Requested {formatLocalDate(createdAt)}
           </Text>
           {completedAt && (
             <Text variant="caption" color="textMuted">
-              Finished {formatLocalDate(completedAt)}
+              Was due {formatLocalDate(dueAt)}
             </Text>
           )}
         </Stack>

@@ -1,4 +1,7 @@
+import {useSelector} from 'react-redux';
 import {Badge} from '../../components/status/Badge';
+import {toCalendarDate} from '../../domain/calendar/dates';
+import {selectToday} from '../../state/deviceSlice';
 
 const STATUS_BADGES = {
   received: {label: 'Received', tone: 'warning'},
@@ -7,6 +10,7 @@ const STATUS_BADGES = {
 };
 
 export function RequestStatusBadge({request: {status, dueAt}}) {
-  const isOverdue = status !== 'done' && Date.parse(dueAt) < Date.now();
+  const today = useSelector(selectToday);
+  const isOverdue = status !== 'done' && toCalendarDate(dueAt) < today;
   return isOverdue ? <Badge label="Overdue" tone="error" /> : <Badge {...STATUS_BADGES[status]} />;
 }
