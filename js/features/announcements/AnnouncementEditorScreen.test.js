@@ -54,6 +54,12 @@ test('a failed save shows the cause and keeps the typed text', async () => {
   expect(screen.getByLabelText('Text')).toHaveDisplayValue('Monday night');
 });
 
+test('Save draft is disabled while the post is being published', async () => {
+  await openEditor(DRAFT, () => new Promise(() => {}));
+  await pressButton('Publish');
+  expect(screen.getByRole('button', {name: 'Save draft'})).toBeDisabled();
+});
+
 test('Back asks before discarding typed text', async () => {
   await openEditor(DRAFT);
   await fillField('Text', 'Monday night');

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {Button, IconButton} from '../../components/controls/Button';
 import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
@@ -40,6 +41,7 @@ export function PostEditor({post}) {
       await closeEditor(describeSave({wasPublished, isPublished: body.isPublished}));
     },
   });
+  const isPublishing = useWatch({control: form.control, name: 'isPublished'});
   const {isRestored, clearStoredChanges, discardChanges} = useUnsavedPost(post, form);
   const {discardSheet, leaveScreen} = useDiscardGuard(
     form.formState.isDirty,
@@ -60,7 +62,8 @@ export function PostEditor({post}) {
 
   const getSubmitProps = (isPublished) => ({
     style: !isWide && styles.phoneButton,
-    isLoading: form.isSubmitting && form.getValues('isPublished') === isPublished,
+    isLoading: form.isSubmitting && isPublished === isPublishing,
+    isDisabled: form.isSubmitting && isPublished !== isPublishing,
     onPress() {
       form.setValue('isPublished', isPublished);
       form.submitForm();

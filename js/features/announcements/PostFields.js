@@ -1,18 +1,22 @@
+import {useWatch} from 'react-hook-form';
+import {useSelector} from 'react-redux';
 import {Field} from '../../components/forms/Field';
 import {FormField} from '../../components/forms/FormField';
 import {requireText} from '../../components/forms/formRules';
 import {PillField} from '../../components/forms/PillField';
 import {Columns, Stack} from '../../components/layout/Layout';
+import {selectToday} from '../../state/deviceSlice';
 import {AnnouncementCard} from './AnnouncementCard';
 import {KIND_OPTIONS} from './announcementKinds';
 
 export function PostFields({form, publishedAt}) {
-  const {kind, title, body} = form.watch();
+  const {kind, title, body} = useWatch({control: form.control});
+  const today = useSelector(selectToday);
   const preview = {
     kind,
     title: title || 'Your title',
     body: body || 'Your text',
-    publishedAt: publishedAt ?? Date.now(),
+    publishedAt: publishedAt ?? today,
   };
   return (
     <Columns>
