@@ -64,6 +64,14 @@ test('typing a word sends one search', async () => {
   expect(server.listRequests('GET /programs').map(({query}) => query.search)).toEqual(['', 'Lake']);
 });
 
+test('a search is truncated to the 80 characters that the server accepts', async () => {
+  const {server} = await renderApp({account: NEW_ACCOUNT, routes: {'GET /programs': searchPrograms}});
+  await pressButton('Find your program');
+  await fillField('Search programs', 'a'.repeat(81));
+  await advanceTime(1000);
+  expect(server.listRequests('GET /programs').at(-1).query.search).toHaveLength(80);
+});
+
 test('a search without matches shows the empty state', async () => {
   await renderApp({account: NEW_ACCOUNT, routes: {'GET /programs': searchPrograms}});
   await pressButton('Find your program');

@@ -10,6 +10,9 @@ import {Sheet} from '../../components/sheets/Sheet';
 import {EmptyState} from '../../components/status/EmptyState';
 import {QueryContent} from '../../components/status/QueryContent';
 
+// GET /programs refuses a longer `search`.
+const MAX_SEARCH_LENGTH = 80;
+
 function ProgramResults({programs, onSelect, onRequestProgram}) {
   if (programs.length === 0) {
     return (
@@ -40,7 +43,7 @@ function ProgramResults({programs, onSelect, onRequestProgram}) {
 export function ProgramSearchSheet({onSelect, onRequestProgram, onDismiss}) {
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search.trim());
-  const query = useApiQuery('/programs', {query: {search: debouncedSearch}});
+  const query = useApiQuery('/programs', {query: {search: debouncedSearch.slice(0, MAX_SEARCH_LENGTH)}});
   // The previous results stay visible while the next ones load.
   const currentData = query.isFetching ? query.data : query.currentData;
 
