@@ -3,9 +3,7 @@ import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {FormSheet} from '../../components/sheets/FormSheet';
 import {MessageCard} from '../../components/status/MessageCard';
-import {listOptions, MEMBER_ROLE_LABELS} from '../../domain/text/labels';
-
-const ROLE_OPTIONS = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => value !== 'director');
+import {NON_DIRECTOR_ROLE_OPTIONS} from '../program/members/roleAssignment';
 
 export function JoinRequestSheet({program, onDismiss}) {
   const sendRequest = useApiMutation('POST', '/join', {waitsForSync: true});
@@ -27,7 +25,7 @@ export function JoinRequestSheet({program, onDismiss}) {
         control={form.control}
         name="role"
         label="Your role"
-        options={ROLE_OPTIONS}
+        options={NON_DIRECTOR_ROLE_OPTIONS}
         rules={{required: 'Choose your role.'}}
       />
     </FormSheet>

@@ -1,5 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {pickFields} from '../../domain/collections';
 import {useReloadDraft} from './useReloadDraft';
@@ -19,7 +20,8 @@ export function useEmailCodeFlow(codePath, {form, initialEmail = '', onExit}) {
   const [state, setState] = useState({email: initialEmail, isEmailStep: true, hasSentCode: false});
   const openEmailStep = () => setState({...state, isEmailStep: true});
 
-  const draft = {state, fields: pickFields(form.watch(), DRAFT_FIELDS)};
+  const values = useWatch({control: form.control});
+  const draft = {state, fields: pickFields(values, DRAFT_FIELDS)};
   useReloadDraft(codePath, state.isEmailStep ? null : draft, (restored) => {
     Object.entries(restored.fields).forEach(([name, value]) => form.setValue(name, value));
     setState(restored.state);

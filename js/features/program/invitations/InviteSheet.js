@@ -1,9 +1,10 @@
+import {useWatch} from 'react-hook-form';
 import {AccountEmailField} from '../../../components/forms/AccountFields';
 import {useSubmitForm} from '../../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
 import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
 import {FormSheet} from '../../../components/sheets/FormSheet';
-import {buildAssignmentValues} from '../members/roleAssignment';
+import {useAssignmentDefaults} from '../members/roleAssignment';
 import {RoleFields} from '../members/RoleFields';
 
 /** The form is prefilled from `attending`, the `{id, name}` of an attending without an account, or from `person`. */
@@ -11,13 +12,15 @@ export function InviteSheet({attending, person = {}, onDismiss}) {
   const openScreen = useOpenScreen();
   const sendInvitation = useApiMutation('POST', '/program/invitations');
   const invitee = attending ? {role: 'attending', facultyName: attending.name, claimedMemberId: attending.id} : person;
+  const assignmentDefaults = useAssignmentDefaults(invitee);
   const form = useSubmitForm({
-    defaultValues: {email: person.email ?? '', ...buildAssignmentValues(invitee)},
+    defaultValues: {email: person.email ?? '', ...assignmentDefaults},
     async onSubmit(body) {
       await sendInvitation({body}, `Invitation sent to ${body.email.trim()}`);
       onDismiss();
     },
   });
+  const email = useWatch({control: form.control, name: 'email'});
 
   function openRoster() {
     onDismiss();
@@ -37,7 +40,7 @@ export function InviteSheet({attending, person = {}, onDismiss}) {
         hint="They get a code that works only for this address."
         autoComplete="off"
       />
-      <RoleFields form={form} person={{...person, email: form.watch('email')}} />
+      <RoleFields form={form} person={{...person, email}} />
     </FormSheet>
   );
 }

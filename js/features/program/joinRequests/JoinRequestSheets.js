@@ -3,13 +3,14 @@ import {useSubmitForm} from '../../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {FormSheet} from '../../../components/sheets/FormSheet';
-import {buildAssignmentValues} from '../members/roleAssignment';
+import {useAssignmentDefaults} from '../members/roleAssignment';
 import {RoleFields} from '../members/RoleFields';
 
 export function ApprovalSheet({request, onDismiss}) {
   const approveRequest = useApiMutation('POST', '/program/join-requests/{memberId}/approve');
+  const defaultValues = useAssignmentDefaults(request);
   const form = useSubmitForm({
-    defaultValues: buildAssignmentValues(request),
+    defaultValues,
     async onSubmit(body) {
       await approveRequest({path: {memberId: request.id}, body}, `${request.displayName} joined the program`);
       onDismiss();

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useSelector} from 'react-redux';
 import {useApiQuery} from '../../../api/hooks';
 import {Text} from '../../../components/content/Text';
 import {Avatar} from '../../../components/content/Thumbnail';
@@ -10,9 +11,10 @@ import {EmptyState} from '../../../components/status/EmptyState';
 import {MessageCard} from '../../../components/status/MessageCard';
 import {QueryContent} from '../../../components/status/QueryContent';
 import {SkeletonCard} from '../../../components/status/Skeleton';
-import {getToday, toCalendarDate} from '../../../domain/calendar/dates';
+import {toCalendarDate} from '../../../domain/calendar/dates';
 import {formatRelativeDate} from '../../../domain/text/formatting';
 import {MEMBER_ROLE_LABELS} from '../../../domain/text/labels';
+import {selectToday} from '../../../state/deviceSlice';
 import {useIsWideLayout} from '../../../theme/theme';
 import {InviteSheet} from '../invitations/InviteSheet';
 import {ApprovalSheet, DeclineSheet} from './JoinRequestSheets';
@@ -25,12 +27,13 @@ const SKELETON = (
 );
 
 function RequestCard({request, onApprove, onDecline}) {
+  const today = useSelector(selectToday);
   return (
     <MessageCard leading={<Avatar name={request.displayName} />} title={request.displayName} message={request.email}>
       <Row wrap spread>
         <Badge label={`Asked to join as ${MEMBER_ROLE_LABELS[request.role].toLowerCase()}`} />
         <Text variant="caption" color="textMuted">
-          {formatRelativeDate(toCalendarDate(request.requestedAt), getToday())}
+          {formatRelativeDate(toCalendarDate(request.requestedAt), today)}
         </Text>
       </Row>
       <Grid columnCount={2}>

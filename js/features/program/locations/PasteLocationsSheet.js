@@ -1,3 +1,4 @@
+import {useWatch} from 'react-hook-form';
 import {useApiQuery} from '../../../api/hooks';
 import {Thumbnail} from '../../../components/content/Thumbnail';
 import {FormField} from '../../../components/forms/FormField';
@@ -35,7 +36,8 @@ export function PasteLocationsSheet({onDismiss}) {
   const locations = useApiQuery('/program/locations').currentData?.items ?? [];
   const addLocations = useApiMutation('POST', '/program/location-batches');
   const form = useSubmitForm({defaultValues: {text: ''}, onSubmit: saveLocations});
-  const rows = buildRows(form.watch('text'), locations);
+  const pastedText = useWatch({control: form.control, name: 'text'});
+  const rows = buildRows(pastedText, locations);
   const names = listNewNames(rows);
   const validate = (text) =>
     validateLocations(text) ??

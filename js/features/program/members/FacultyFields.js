@@ -1,4 +1,4 @@
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useApiQuery} from '../../../api/hooks';
 import {PillGroup} from '../../../components/controls/Pill';
 import {Field} from '../../../components/forms/Field';
@@ -11,14 +11,15 @@ import {NamesakeField} from './NamesakeField';
 
 const NO_CLAIM_OPTION = {value: null, label: 'Someone new'};
 
-export function FacultyFields({form: {control, setValue, watch}, email}) {
+export function FacultyFields({form: {control, setValue}, email}) {
   const canLinkAttendings = usePermission('link_attendings');
   const query = useApiQuery('/program/claimable-attendings');
   const attendings = query.currentData?.items ?? [];
   const claim = useController({control, name: 'claimedMemberId', rules: {deps: 'facultyName'}});
+  const facultyName = useWatch({control, name: 'facultyName'});
   const identifiedAttendings = query.currentData?.identifiedAttendings ?? [];
   const namesake =
-    findNamesake(watch('facultyName'), email, identifiedAttendings) ??
+    findNamesake(facultyName, email, identifiedAttendings) ??
     identifiedAttendings.find(({id}) => id === claim.field.value);
 
   function validateName(name, {claimedMemberId}) {

@@ -1,13 +1,14 @@
 import {useController} from 'react-hook-form';
+import {useSelector} from 'react-redux';
 import {PillGroup} from '../../../components/controls/Pill';
 import {DateField} from '../../../components/forms/DateField';
 import {Field} from '../../../components/forms/Field';
 import {Columns} from '../../../components/layout/Layout';
 import {Banner} from '../../../components/status/Banner';
 import {EARLIEST_DATE} from '../../../domain/calendar/dateRanges';
-import {getToday} from '../../../domain/calendar/dates';
 import {getFellowshipClasses} from '../../../domain/progress/fellowshipClasses';
 import {describeExcludedCases} from '../../../domain/setup/excludedCases';
+import {selectToday} from '../../../state/deviceSlice';
 
 const START_RULES = {
   required: 'Choose a start date.',
@@ -22,7 +23,7 @@ const END_RULES = {
 export function FellowshipDateFields({control, person}) {
   const start = useController({control, name: 'fellowshipStart', rules: START_RULES});
   const end = useController({control, name: 'fellowshipEnd', rules: END_RULES});
-  const classes = Object.values(getFellowshipClasses(getToday()));
+  const classes = Object.values(getFellowshipClasses(useSelector(selectToday)));
   const warning = describeExcludedCases(person, {fellowshipStart: start.field.value, fellowshipEnd: end.field.value});
 
   function selectClass(index) {

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {Text} from '../../../components/content/Text';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
@@ -8,7 +9,7 @@ import {isFacultyRole} from '../../../domain/account/memberRoles';
 import {describeExcludedCases} from '../../../domain/setup/excludedCases';
 import {usePermission} from '../../../session/usePermission';
 import {useEditForm} from '../useEditForm';
-import {buildAssignmentValues} from './roleAssignment';
+import {useAssignmentDefaults} from './roleAssignment';
 import {RoleFields} from './RoleFields';
 
 const REMOVAL_EFFECTS = {
@@ -25,16 +26,18 @@ export function MemberSheet({member, onDismiss}) {
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
   const path = {memberId: member.id};
   const {fellowshipStart, fellowshipEnd, facultyName, needsConfirmation} = member;
+  const defaultValues = useAssignmentDefaults(member);
   const form = useEditForm({
     values: {role: member.role, fellowshipStart, fellowshipEnd, facultyName, needsConfirmation},
-    defaultValues: buildAssignmentValues(member),
+    defaultValues,
     async onSubmit(body) {
       await updateMember({path, body}, `${member.displayName} updated`);
       onDismiss();
     },
   });
-  const role = form.watch('role');
-  const isExcludingCases = role === 'fellow' && Boolean(describeExcludedCases(member, form.watch()));
+  const assignment = useWatch({control: form.control});
+  const {role} = assignment;
+  const isExcludingCases = role === 'fellow' && Boolean(describeExcludedCases(member, assignment));
   const isLeavingFellowship = member.role === 'fellow' && role !== 'fellow';
   const isConfirmingName = member.needsConfirmation && canLinkAttendings && isFacultyRole(role);
 

@@ -1,3 +1,4 @@
+import {useWatch} from 'react-hook-form';
 import {PillField} from '../../../components/forms/PillField';
 import {isFacultyRole} from '../../../domain/account/memberRoles';
 import {listOptions, MEMBER_ROLE_LABELS} from '../../../domain/text/labels';
@@ -8,12 +9,12 @@ import {ROLE_DESCRIPTIONS, useRoleAccess} from './roleAssignment';
 const DETAIL_FIELDS = ['fellowshipStart', 'fellowshipEnd', 'facultyName', 'claimedMemberId'];
 
 /**
- * A role and the details that it needs. `form` holds the values of buildAssignmentValues.
+ * A role and the details that it needs. `form` holds the values of useAssignmentDefaults.
  * `person` is a ProgramMember, or only the `email` of someone new.
  */
 export function RoleFields({form, person, isFacultyNameEditable = true}) {
   const canManageRole = useRoleAccess();
-  const role = form.watch('role');
+  const role = useWatch({control: form.control, name: 'role'});
   const options = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => canManageRole(value));
   // A form keeps the error of a field that the new role unmounts.
   const clearDetailErrors = () => form.clearErrors(DETAIL_FIELDS);

@@ -1,6 +1,11 @@
-import {getToday, parseDate} from '../../../domain/calendar/dates';
+import {useSelector} from 'react-redux';
+import {parseDate} from '../../../domain/calendar/dates';
 import {getFellowshipClasses} from '../../../domain/progress/fellowshipClasses';
+import {listOptions, MEMBER_ROLE_LABELS} from '../../../domain/text/labels';
 import {usePermission} from '../../../session/usePermission';
+import {selectToday} from '../../../state/deviceSlice';
+
+export const NON_DIRECTOR_ROLE_OPTIONS = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => value !== 'director');
 
 export const ROLE_DESCRIPTIONS = {
   fellow: 'Logs cases and sees only their own log.',
@@ -16,8 +21,8 @@ export function useRoleAccess() {
 }
 
 /** Returns the initial values of RoleFields for `person`, whose fields are all optional. */
-export function buildAssignmentValues(person) {
-  const {firstYear} = getFellowshipClasses(getToday());
+export function useAssignmentDefaults(person) {
+  const {firstYear} = getFellowshipClasses(useSelector(selectToday));
   return {
     role: person.role ?? null,
     fellowshipStart: person.fellowshipStart ?? firstYear.start,

@@ -14,15 +14,14 @@ import {QueryContent} from '../../../components/status/QueryContent';
 import {isFacultyRole} from '../../../domain/account/memberRoles';
 import {validatePasteLength} from '../../../domain/setup/pastedText';
 import {formatCount, joinDetails} from '../../../domain/text/formatting';
-import {listOptions, MEMBER_ROLE_LABELS} from '../../../domain/text/labels';
 import {usePermission} from '../../../session/usePermission';
 import {useIsWideLayout} from '../../../theme/theme';
+import {NON_DIRECTOR_ROLE_OPTIONS} from '../members/roleAssignment';
 import {PasteField} from '../PasteField';
 import {RosterRow} from './RosterRow';
 import {useRosterForm} from './useRosterForm';
 
 const DEFAULT_ROLE_LABEL = 'Role for people without one';
-const DEFAULT_ROLE_OPTIONS = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => value !== 'director');
 
 function RosterReview({roster}) {
   const canConfirmFaculty = usePermission('link_attendings');
@@ -45,7 +44,7 @@ function RosterReview({roster}) {
         <Field label={DEFAULT_ROLE_LABEL}>
           <PillGroup
             label={DEFAULT_ROLE_LABEL}
-            options={DEFAULT_ROLE_OPTIONS}
+            options={NON_DIRECTOR_ROLE_OPTIONS}
             value={roster.defaultRole}
             onChange={roster.setDefaultRole}
           />
@@ -111,7 +110,7 @@ export function RosterScreen({navigation, route}) {
       invitations: invitations?.items ?? [],
       identifiedAttendings: attendings?.identifiedAttendings ?? [],
     },
-    initialRole: DEFAULT_ROLE_OPTIONS.find(({value}) => value === route.params?.role)?.value ?? null,
+    initialRole: NON_DIRECTOR_ROLE_OPTIONS.find(({value}) => value === route.params?.role)?.value ?? null,
     onComplete: () => leaveScreen(navigation.goBack),
   });
   const hasUnsentRows = roster.readyCount + roster.blockedCount > 0;
