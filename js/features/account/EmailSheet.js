@@ -5,7 +5,6 @@ import {ResendableCodeField} from '../../components/forms/ResendableCodeField';
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {FormSheet} from '../../components/sheets/FormSheet';
-import {useToast} from '../../components/status/Toast';
 
 function NewEmailSheet({onSubmit, onDismiss}) {
   const form = useSubmitForm({defaultValues: {email: '', password: ''}, onSubmit});
@@ -23,14 +22,12 @@ function NewEmailSheet({onSubmit, onDismiss}) {
 }
 
 function EmailCodeSheet({email, onResend, onDismiss}) {
-  const showToast = useToast();
   const changeEmail = useApiMutation('PUT', '/me/email', {waitsForSync: true});
   const form = useSubmitForm({
     defaultValues: {code: ''},
     async onSubmit({code}) {
-      await changeEmail({body: {email, code}});
+      await changeEmail({body: {email, code}}, 'Email changed');
       onDismiss();
-      showToast({message: 'Email changed'});
     },
   });
   return (

@@ -2,17 +2,14 @@ import {NameField} from '../../components/forms/AccountFields';
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {FormSheet} from '../../components/sheets/FormSheet';
-import {useToast} from '../../components/status/Toast';
 
 export function NameSheet({displayName, onDismiss}) {
-  const showToast = useToast();
   const updateProfile = useApiMutation('PATCH', '/me', {waitsForSync: true});
   const form = useSubmitForm({
     defaultValues: {displayName},
     async onSubmit(values) {
-      await updateProfile({body: values});
+      await updateProfile({body: values}, 'Name saved');
       onDismiss();
-      showToast({message: 'Name saved'});
     },
   });
   return (

@@ -3,17 +3,14 @@ import {buildNextKeyProps, CurrentPasswordField, NewPasswordField} from '../../c
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {FormSheet} from '../../components/sheets/FormSheet';
-import {useToast} from '../../components/status/Toast';
 
 export function PasswordSheet({onDismiss}) {
-  const showToast = useToast();
   const changePassword = useApiMutation('PUT', '/me/password');
   const form = useSubmitForm({
     defaultValues: {currentPassword: '', newPassword: ''},
     async onSubmit(body) {
-      await changePassword({body});
+      await changePassword({body}, 'Password changed');
       onDismiss();
-      showToast({message: 'Password changed'});
     },
   });
   return (

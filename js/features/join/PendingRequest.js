@@ -4,10 +4,10 @@ import {useDispatch} from 'react-redux';
 import {useApiQuery} from '../../api/hooks';
 import {Button} from '../../components/controls/Button';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
-import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {Banner} from '../../components/status/Banner';
 import {EmptyState} from '../../components/status/EmptyState';
 import {requestSync} from '../../sync/syncEngine';
+import {CancelRequestSheet} from './CancelRequestSheet';
 import {InvitationCodeSheet} from './InvitationCodeSheet';
 import {ROLE_PHRASES} from './rolePhrases';
 
@@ -45,12 +45,8 @@ export function PendingRequest({account: {membership, program}}) {
       </EmptyState>
       {sheetName === 'code' && <InvitationCodeSheet onDismiss={closeSheet} />}
       {sheetName === 'cancel' && (
-        <ConfirmSheet
-          title="Cancel your request?"
+        <CancelRequestSheet
           message={`${program.name} will no longer see it. You can ask again at any time.`}
-          confirmLabel="Yes, cancel it"
-          cancelLabel="Keep waiting"
-          isDestructive
           onConfirm={() => cancelRequest()}
           onDismiss={closeSheet}
         />

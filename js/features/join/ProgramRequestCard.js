@@ -6,8 +6,8 @@ import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {RowGroup} from '../../components/layout/Card';
 import {Row} from '../../components/layout/Layout';
 import {ListRow} from '../../components/lists/ListRow';
-import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
 import {MessageCard} from '../../components/status/MessageCard';
+import {CancelRequestSheet} from './CancelRequestSheet';
 import {ProgramRequestSheet} from './ProgramRequestSheet';
 
 function OpenRequest({request}) {
@@ -23,12 +23,8 @@ function OpenRequest({request}) {
         <Button isCompact label="Cancel request" variant="subtle" onPress={() => setIsCancellationOpen(true)} />
       </Row>
       {isCancellationOpen && (
-        <ConfirmSheet
-          title="Cancel your request?"
+        <CancelRequestSheet
           message={`The Plana team won’t add ${request.name}. You can ask again.`}
-          confirmLabel="Yes, cancel it"
-          cancelLabel="Keep waiting"
-          isDestructive
           onConfirm={() => cancelRequest({}, 'Request canceled')}
           onDismiss={() => setIsCancellationOpen(false)}
         />

@@ -1,20 +1,17 @@
 import {useState} from 'react';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {ConfirmSheet} from '../../components/sheets/ConfirmSheet';
-import {useToast} from '../../components/status/Toast';
 
 /**
  * Returns `redeemCode(code)`, which joins a program and then calls `onJoin`. If joining would end another membership,
  * it waits for the answer to `leaveSheet`, which the caller renders.
  */
 export function useInvitationRedemption(onJoin) {
-  const showToast = useToast();
   const sendJoin = useApiMutation('POST', '/join', {waitsForSync: true});
   const [leavePrompt, setLeavePrompt] = useState(null);
 
   async function joinProgram(body) {
-    await sendJoin({body});
-    showToast({message: 'Invitation accepted'});
+    await sendJoin({body}, 'Invitation accepted');
     onJoin?.();
   }
 

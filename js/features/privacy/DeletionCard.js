@@ -7,19 +7,16 @@ import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {Banner} from '../../components/status/Banner';
 import {MessageCard} from '../../components/status/MessageCard';
-import {useToast} from '../../components/status/Toast';
 import {isFacultyRole} from '../../domain/account/memberRoles';
 import {formatLocalDate} from '../../domain/text/formatting';
 import {selectAccount} from '../../sync/accountSelectors';
 import {DeletionSheet} from './DeletionSheet';
 
 function DeletionProgress({request}) {
-  const showToast = useToast();
   const sendCancellation = useApiMutation('DELETE', '/privacy/deletion');
-  const [cancelDeletion, isCancelling] = useAsyncAction(async () => {
-    await sendCancellation();
-    showToast({message: 'Deletion canceled. Your account stays.'});
-  });
+  const [cancelDeletion, isCancelling] = useAsyncAction(() =>
+    sendCancellation({}, 'Deletion canceled. Your account stays.'),
+  );
   const canCancel = request.status === 'received';
   const erasureTime = moment(request.processAfter).format('MMM D, YYYY [at] LT');
   return (
