@@ -92,7 +92,7 @@ export function RequirementsScreen({navigation}) {
     setSelectedRequirement(null);
   }
 
-  const footer = canEdit && (isConfirmed === false || editedKeys.length > 0) && (
+  const footer = canEdit && query.currentData && (!isConfirmed || editedKeys.length > 0) && (
     <SaveBar
       requirements={requirements}
       editCount={editedKeys.length}

@@ -35,6 +35,16 @@ test('confirmation sends the edited and the unchanged targets', async () => {
   ]);
 });
 
+test('losing access with an unsaved edit shows the refusal', async () => {
+  const {server} = await renderRequirements();
+  await changeVitrectomyMinimum('150');
+  const refuseRequest = () => buildErrorResponse(403, {code: 'forbidden', message: 'You no longer have access.'});
+  server.setRoute('PUT /program/requirements', refuseRequest);
+  server.setRoute('GET /program/requirements', refuseRequest);
+  await pressButton('Confirm targets');
+  expect(await screen.findByText('Not available')).toBeOnTheScreen();
+});
+
 test('an untracked requirement is not sent', async () => {
   const {listBodies} = await renderRequirements();
   await stopTracking(/Vitrectomy/);
