@@ -1,11 +1,9 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {Text} from '../../components/content/Text';
-import {Button} from '../../components/controls/Button';
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {RowGroup} from '../../components/layout/Card';
-import {Sheet} from '../../components/sheets/Sheet';
-import {Banner} from '../../components/status/Banner';
+import {FormSheet} from '../../components/sheets/FormSheet';
 import {listReceivableTypes} from '../../domain/account/notificationTypes';
 import {toggleItem} from '../../domain/collections';
 import {selectAccount} from '../../sync/accountSelectors';
@@ -16,20 +14,15 @@ function OfferForm({program, offeredTypes, onDecline}) {
   const dispatch = useDispatch();
   const suggestedTypes = offeredTypes.filter((type) => program.notificationDefaults.includes(type));
   const [acceptedTypes, setAcceptedTypes] = useState(suggestedTypes);
-  const {submitForm, submitError, isSubmitting} = useSubmitForm({
-    defaultValues: {},
-    onSubmit: () => dispatch(answerOffer(acceptedTypes)),
-  });
-
-  const footer = (
-    <>
-      {submitError && <Banner tone="error" message={submitError.message} />}
-      <Button label="Turn on" isDisabled={acceptedTypes.length === 0} isLoading={isSubmitting} onPress={submitForm} />
-      <Button label="Not now" variant="text" onPress={onDecline} />
-    </>
-  );
+  const form = useSubmitForm({defaultValues: {}, onSubmit: () => dispatch(answerOffer(acceptedTypes))});
   return (
-    <Sheet title="Stay in the loop" footer={footer} onDismiss={onDecline}>
+    <FormSheet
+      title="Stay in the loop"
+      form={form}
+      submitLabel="Turn on"
+      isSubmitDisabled={acceptedTypes.length === 0}
+      alternative={{label: 'Not now', onPress: onDecline}}
+      onDismiss={onDecline}>
       <Text color="textMuted">
         {suggestedTypes.length > 0
           ? `We selected what ${program.name} suggests.`
@@ -46,7 +39,7 @@ function OfferForm({program, offeredTypes, onDecline}) {
           />
         ))}
       </RowGroup>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -31,6 +31,13 @@ test('faculty are told that they can answer by email', async () => {
   expect(screen.getByText('They arrive by email, and you can answer them without the app')).toBeOnTheScreen();
 });
 
+test('"Not now" is disabled while the accepted types are being saved', async () => {
+  const {server} = await renderOffer('fellow');
+  server.setRoute('POST /notification-offer/answer', () => new Promise(() => {}));
+  await pressButton('Turn on');
+  expect(screen.getByRole('button', {name: 'Not now'})).toBeDisabled();
+});
+
 test('declining enables nothing', async () => {
   const {server} = await renderOffer('fellow');
   await pressButton('Not now');
