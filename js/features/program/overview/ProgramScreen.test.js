@@ -27,6 +27,12 @@ test('the weekly summary can move to Sunday', async () => {
   expect(listBodies()).toMatchObject([{weeklySummaryEnabled: true, weeklySummaryDay: 0}]);
 });
 
+test('the weekly summary states when it is sent', async () => {
+  await renderSettings();
+  await pressButton(/Weekly summary/);
+  expect(screen.getByText(/^Sent at 7:00 AM, .* Time/)).toBeOnTheScreen();
+});
+
 test('a notification type can be added to the defaults', async () => {
   const {listBodies} = await renderSettings();
   await pressButton(/Notification defaults/);

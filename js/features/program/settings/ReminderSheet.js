@@ -1,13 +1,15 @@
 import {useController} from 'react-hook-form';
 import {Text} from '../../../components/content/Text';
 import {IconButton} from '../../../components/controls/Button';
-import {Pill, PillGroup} from '../../../components/controls/Pill';
+import {PillGroup} from '../../../components/controls/Pill';
 import {Field, FieldBox} from '../../../components/forms/Field';
-import {Row, Stack} from '../../../components/layout/Layout';
+import {Stack} from '../../../components/layout/Layout';
 import {FormSheet} from '../../../components/sheets/FormSheet';
-import {addMinutes, formatTimeOfDay, SHORT_WEEKDAY_NAMES, WEEKDAY_NAMES} from '../../../domain/calendar/weeklySchedule';
+import {formatTimeZone} from '../../../domain/calendar/timeZones';
+import {addMinutes, formatTimeOfDay} from '../../../domain/calendar/weeklySchedule';
 import {toggleItem} from '../../../domain/collections';
 import {useSettingsForm} from './useSettingsForm';
+import {WeekdayPills} from './WeekdayPills';
 
 const STEP_MINUTES = 15;
 const TIME_OPTIONS = ['07:00', '12:00', '16:00', '18:00', '20:00', '22:00'].map((value) => ({
@@ -19,26 +21,20 @@ function DaysField({control}) {
   const {value, onChange} = useController({control, name: 'reminderDays'}).field;
   return (
     <Field label="Days" hint={value.length === 0 && 'With no days chosen, reminders are off.'}>
-      <Row wrap>
-        {WEEKDAY_NAMES.map((name, weekday) => (
-          <Pill
-            key={name}
-            role="checkbox"
-            label={SHORT_WEEKDAY_NAMES[weekday]}
-            accessibilityLabel={name}
-            isSelected={value.includes(weekday)}
-            onPress={() => onChange(toggleItem(value, weekday))}
-          />
-        ))}
-      </Row>
+      <WeekdayPills
+        label="Days"
+        role="checkbox"
+        selectedWeekdays={value}
+        onPress={(weekday) => onChange(toggleItem(value, weekday))}
+      />
     </Field>
   );
 }
 
-function TimeField({control}) {
+function TimeField({control, timeZone}) {
   const {value, onChange} = useController({control, name: 'reminderTime'}).field;
   return (
-    <Field label="Time">
+    <Field label="Time" annotation={formatTimeZone(timeZone)}>
       <FieldBox>
         <IconButton label="Earlier" icon="minus" onPress={() => onChange(addMinutes(value, -STEP_MINUTES))} />
         <Stack fill>
@@ -53,13 +49,13 @@ function TimeField({control}) {
   );
 }
 
-export function ReminderSheet({program: {reminderDays, reminderTime}, onDismiss}) {
+export function ReminderSheet({program: {reminderDays, reminderTime, timeZone}, onDismiss}) {
   const form = useSettingsForm({reminderDays, reminderTime}, onDismiss);
   return (
     <FormSheet title="Logging reminders" submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">A reminder on days with no case logged, for each fellow who turns it on.</Text>
       <DaysField control={form.control} />
-      <TimeField control={form.control} />
+      <TimeField control={form.control} timeZone={timeZone} />
     </FormSheet>
   );
 }

@@ -1,18 +1,17 @@
 import {useController} from 'react-hook-form';
 import {Text} from '../../../components/content/Text';
 import {SwitchRow} from '../../../components/controls/SwitchRow';
-import {PillField} from '../../../components/forms/PillField';
+import {Field} from '../../../components/forms/Field';
 import {RowGroup} from '../../../components/layout/Card';
 import {FormSheet} from '../../../components/sheets/FormSheet';
 import {formatTimeZone} from '../../../domain/calendar/timeZones';
-import {WEEKDAY_NAMES} from '../../../domain/calendar/weeklySchedule';
 import {useSettingsForm} from './useSettingsForm';
-
-const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((label, value) => ({value, label}));
+import {WeekdayPills} from './WeekdayPills';
 
 export function WeeklySummarySheet({program: {weeklySummaryEnabled, weeklySummaryDay, timeZone}, onDismiss}) {
   const form = useSettingsForm({weeklySummaryEnabled, weeklySummaryDay}, onDismiss);
   const {field: isEnabled} = useController({control: form.control, name: 'weeklySummaryEnabled'});
+  const {field: weekday} = useController({control: form.control, name: 'weeklySummaryDay'});
   return (
     <FormSheet title="Weekly summary" submitLabel="Save" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">An email with the past week’s counts, for each member who turns it on.</Text>
@@ -20,13 +19,9 @@ export function WeeklySummarySheet({program: {weeklySummaryEnabled, weeklySummar
         <SwitchRow title="Send weekly summaries" value={isEnabled.value} onChange={isEnabled.onChange} />
       </RowGroup>
       {isEnabled.value && (
-        <PillField
-          control={form.control}
-          name="weeklySummaryDay"
-          label="Day"
-          annotation={formatTimeZone(timeZone)}
-          options={WEEKDAY_OPTIONS}
-        />
+        <Field label="Day" hint={`Sent at 7:00 AM, ${formatTimeZone(timeZone)}.`}>
+          <WeekdayPills label="Day" role="radio" selectedWeekdays={[weekday.value]} onPress={weekday.onChange} />
+        </Field>
       )}
     </FormSheet>
   );
