@@ -53,7 +53,7 @@ export function ProgramList({programs, openSheet}) {
 
 export function ProgramListSkeleton() {
   return (
-    <>
+    <Section title="All programs">
       <Grid columnCount={3} gap="md">
         <SkeletonCard height={16} />
         <SkeletonCard height={16} />
@@ -64,6 +64,6 @@ export function ProgramListSkeleton() {
         <SkeletonCard height={72} />
         <SkeletonCard height={72} />
       </Columns>
-    </>
+    </Section>
   );
 }

@@ -3,6 +3,7 @@ import {Columns} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
 import {ErrorState} from '../../components/status/EmptyState';
 import {Skeleton, SkeletonCard} from '../../components/status/Skeleton';
+import {useIsWideLayout} from '../../theme/theme';
 import {loadScreens} from './loadScreens';
 
 const LOAD_ERROR = {
@@ -10,13 +11,14 @@ const LOAD_ERROR = {
 };
 
 function LoadingScreen() {
+  const height = useIsWideLayout() ? 380 : 84;
   return (
     <Screen title="Break room" width="full">
       <Skeleton>
         <Columns>
-          <SkeletonCard height={84} />
-          <SkeletonCard height={84} />
-          <SkeletonCard height={84} />
+          <SkeletonCard height={height} />
+          <SkeletonCard height={height} />
+          <SkeletonCard height={height} />
         </Columns>
       </Skeleton>
     </Screen>

@@ -3,7 +3,7 @@ import {Button} from '../../components/controls/Button';
 import {BrandScreen} from '../../components/layout/BrandScreen';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState, ErrorState} from '../../components/status/EmptyState';
-import {Skeleton, SkeletonCard} from '../../components/status/Skeleton';
+import {Skeleton, SkeletonBlock} from '../../components/status/Skeleton';
 import {selectAccount} from '../../sync/accountSelectors';
 import {useIsWideLayout} from '../../theme/theme';
 import {HomeRedirect} from './HomeRedirect';
@@ -33,6 +33,17 @@ const INVALID_LINK = {
   title: 'This link doesn’t work',
   message: 'Use the link or the code in your newest invitation email.',
 };
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock width={40} height={40} />
+    <SkeletonBlock width="75%" height={22} />
+    <SkeletonBlock height={14} />
+    <SkeletonBlock width="55%" height={14} />
+    <SkeletonBlock height={48} />
+    <SkeletonBlock height={48} />
+  </Skeleton>
+);
 
 function InvitationError({error, account, onRetry, onClose}) {
   if (error.status !== 422) {
@@ -67,11 +78,7 @@ export function InvitationScreen({navigation}) {
       {error && (
         <InvitationError error={error} account={account} onRetry={loadInvitation} onClose={navigation.popToTop} />
       )}
-      {!invitation && !error && (
-        <Skeleton>
-          <SkeletonCard />
-        </Skeleton>
-      )}
+      {!invitation && !error && SKELETON}
     </Frame>
   );
 }

@@ -62,7 +62,7 @@ export function ProgramSearchSheet({onSelect, onRequestProgram, onDismiss}) {
   );
   return (
     <Sheet isTall title="Find your program" header={header} onDismiss={onDismiss}>
-      <QueryContent query={{...query, currentData}}>
+      <QueryContent isErrorCompact query={{...query, currentData}}>
         {({items}) => <ProgramResults programs={items} onSelect={selectProgram} onRequestProgram={requestProgram} />}
       </QueryContent>
     </Sheet>

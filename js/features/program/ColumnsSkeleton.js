@@ -1,12 +1,22 @@
-import {Columns} from '../../components/layout/Layout';
-import {SkeletonRows} from '../../components/status/Skeleton';
+import {StyleSheet} from 'react-native';
+import {Columns, Stack} from '../../components/layout/Layout';
+import {SkeletonBlock, SkeletonRows} from '../../components/status/Skeleton';
+import {SPACING} from '../../theme/tokens';
 
-/** The placeholder of a screen with two groups of rows. */
+/** The placeholder of a screen with two sections of rows. */
 export function ColumnsSkeleton({rowCount}) {
+  const section = (
+    <Stack gap="lg" style={styles.section}>
+      <SkeletonBlock width={96} height={16} />
+      <SkeletonRows rowCount={rowCount} />
+    </Stack>
+  );
   return (
     <Columns>
-      <SkeletonRows rowCount={rowCount} />
-      <SkeletonRows rowCount={rowCount} />
+      {section}
+      {section}
     </Columns>
   );
 }
+
+const styles = StyleSheet.create({section: {paddingTop: SPACING.md}});

@@ -71,7 +71,7 @@ function LeaderboardEntries({leaderboard: {items, ownEntry}, onPlay}) {
 export function Leaderboard({gameId, scope, onPlay}) {
   const query = useApiQuery('/scores/leaderboard', {query: {game: gameId, scope}});
   return (
-    <QueryContent query={query}>
+    <QueryContent isErrorCompact query={query}>
       {(leaderboard) => <LeaderboardEntries leaderboard={leaderboard} onPlay={onPlay} />}
     </QueryContent>
   );

@@ -42,7 +42,7 @@ export function TimeZoneSheet({value, onSelect, onDismiss}) {
           isCompact
           icon="earth"
           title="No time zone matches"
-          message="Try its name, such as Eastern, or a capital city."
+          message="Try its name, such as Eastern, or the nearest major city."
         />
       );
     }
@@ -66,7 +66,9 @@ export function TimeZoneSheet({value, onSelect, onDismiss}) {
   );
   return (
     <Sheet isTall title="Time zone" header={searchField} onDismiss={onDismiss}>
-      <QueryContent query={query}>{renderZones}</QueryContent>
+      <QueryContent isErrorCompact query={query}>
+        {renderZones}
+      </QueryContent>
     </Sheet>
   );
 }
