@@ -4,6 +4,8 @@ import {useDispatch} from 'react-redux';
 import {Button} from '../../components/controls/Button';
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {BrandScreen} from '../../components/layout/BrandScreen';
+import {RowGroup} from '../../components/layout/Card';
+import {ListRow} from '../../components/lists/ListRow';
 import {Banner} from '../../components/status/Banner';
 import {EmptyState} from '../../components/status/EmptyState';
 import {EmailEnrollmentResult, EmailRequestsOffer} from '../emailAttending/EmailEnrollment';
@@ -68,10 +70,15 @@ function OtherAccountNotice({invitedEmail, userEmail}) {
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   return (
     <EmptyState
+      isCompact
       icon="account-switch-outline"
       tone="warning"
       title="This invitation is for another email"
-      message={`It was sent to ${invitedEmail}, and you’re signed in as ${userEmail}. Sign out and open the link again, or ask the program to invite this address.`}>
+      message="Sign out and open the link again, or ask the program to invite your address.">
+      <RowGroup>
+        <ListRow title="Sent to" subtitle={invitedEmail} />
+        <ListRow title="You’re signed in as" subtitle={userEmail} />
+      </RowGroup>
       <Button label="Sign out" variant="outlined" onPress={() => setIsSignOutOpen(true)} />
       {isSignOutOpen && <SignOutSheet onDismiss={() => setIsSignOutOpen(false)} />}
     </EmptyState>
