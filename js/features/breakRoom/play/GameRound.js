@@ -40,7 +40,7 @@ export function GameRound({game, initialPhase, onRestart}) {
       <GameStage
         game={game}
         isRunning={phase === 'playing'}
-        isIntroOpen={phase === 'intro'}
+        isPanelOpen={phase === 'intro' || phase === 'paused'}
         onGameOver={endGame}
         message={messages[phase]}>
         {phase === 'intro' && <IntroOverlay tips={game.tips} onStart={startCountdown} />}

@@ -115,6 +115,12 @@ test('Close during the resume countdown pauses the round again', async () => {
   expect(screen.getByRole('heading', {name: 'Paused'})).toBeOnTheScreen();
 });
 
+test('the pause panel replaces the instruction', async () => {
+  await renderRunningGame();
+  await pressButton('Pause');
+  expect(screen.queryByText(/^(Tap|Drag) to/)).toBeNull();
+});
+
 test('a laser spot plays one haptic impact', async () => {
   const {services} = await renderGame();
   await startRound();

@@ -25,7 +25,7 @@ function getFieldLayout({width, height}) {
 }
 
 /** The score and the eye of one round. `message` is centered on the eye, and `children` cover the stage. */
-export function GameStage({game, isRunning, isIntroOpen, onGameOver, message, children}) {
+export function GameStage({game, isRunning, isPanelOpen, onGameOver, message, children}) {
   const insets = useSafeAreaInsets();
   const surfaceRef = useRef(null);
   const [field, setField] = useState({size: 0, left: 0, top: 0});
@@ -61,7 +61,7 @@ export function GameStage({game, isRunning, isIntroOpen, onGameOver, message, ch
             {message}
           </View>
           <Text color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
-            {!isIntroOpen && game.instruction}
+            {!isPanelOpen && game.instruction}
           </Text>
         </View>
         {children}
