@@ -2,12 +2,14 @@ import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/dat
 import moment from 'moment';
 import {useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
+import {useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
 import {SelectBox} from '../../components/controls/SelectBox';
 import {Sheet} from '../../components/sheets/Sheet';
 import {useToast} from '../../components/status/Toast';
-import {clampDate, getToday, toCalendarDate} from '../../domain/calendar/dates';
+import {clampDate, toCalendarDate} from '../../domain/calendar/dates';
 import {formatDate} from '../../domain/text/formatting';
+import {selectToday} from '../../state/deviceSlice';
 import {useTheme} from '../../theme/theme';
 
 // Local noon exists on every date, including one whose daylight saving change skips midnight.
@@ -16,8 +18,9 @@ const toLocalNoon = (date) => moment(date).hour(12).toDate();
 export function DateInput({label, value, minimumDate, maximumDate, hasError, onChange}) {
   const theme = useTheme();
   const showToast = useToast();
+  const today = useSelector(selectToday);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const initialDate = clampDate(value ?? getToday(), minimumDate, maximumDate);
+  const initialDate = clampDate(value ?? today, minimumDate, maximumDate);
 
   function selectDate(date) {
     setIsCalendarOpen(false);
