@@ -70,7 +70,7 @@ test('email change', async ({openApp}) => {
   const page = await openApp({user: 'noor', path: 'profile'});
   await pressButton(page, /^Email/);
   await fillField(page, 'New email', NEW_USER.email);
-  await fillField(page, 'Password', getAccount('noor').password);
+  await fillField(page, 'Current password', getAccount('noor').password);
   await captureScreen(page, 'profile-email');
   await pressButton(page, 'Send code');
   await pressButton(page, 'Send a new code');

@@ -16,7 +16,12 @@ function NewEmailSheet({onSubmit, onDismiss}) {
         label="New email"
         {...buildNextKeyProps(() => form.setFocus('password'))}
       />
-      <CurrentPasswordField control={form.control} enterKeyHint="send" onSubmitEditing={form.submitForm} />
+      <CurrentPasswordField
+        control={form.control}
+        label="Current password"
+        enterKeyHint="send"
+        onSubmitEditing={form.submitForm}
+      />
     </FormSheet>
   );
 }

@@ -59,7 +59,7 @@ test('an email change sends the code with the new address', async () => {
   });
   await pressButton(/Email/);
   await fillField('New email', 'maya@example.com');
-  await fillField('Password', 'old password');
+  await fillField('Current password', 'old password');
   await pressButton('Send code');
   await fillField('Code', 'ABCD2345');
   await pressButton('Confirm email');

@@ -75,7 +75,7 @@ export function ProgramCard({program, onOpenSheet}) {
             {program.isDeletable && (
               <IconButton
                 label={`Delete ${program.name}`}
-                icon="delete-outline"
+                icon="trash-can-outline"
                 color="textMuted"
                 onPress={() => onOpenSheet('delete')}
               />

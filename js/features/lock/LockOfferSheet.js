@@ -35,7 +35,7 @@ export function LockOfferSheet() {
         isCompact
         icon={icon}
         title="For your eyes only"
-        message="Plana locks a minute after you leave it. You can unlock it offline. You can change this in More."
+        message="Plana locks a minute after you leave it, and unlocks without a connection. You can change this in More."
       />
     </Sheet>
   );

@@ -15,4 +15,4 @@ export function PasteField({isTall = false, ...props}) {
   );
 }
 
-const styles = StyleSheet.create({regular: {height: 128, lineHeight: 22}, tall: {height: 340, lineHeight: 24}});
+const styles = StyleSheet.create({regular: {height: 122, lineHeight: 22}, tall: {height: 340, lineHeight: 24}});

@@ -48,10 +48,10 @@ function buildColumns(onRevoke) {
         />
       ),
     },
-    {title: 'Status', width: 156, renderCell: describeExpiry},
+    {title: 'Status', width: 172, renderCell: describeExpiry},
     {
       title: 'Actions',
-      width: 160,
+      width: 188,
       renderCell: (invitation) => <InvitationButtons invitation={invitation} onRevoke={onRevoke} />,
     },
   ];

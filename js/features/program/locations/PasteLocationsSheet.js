@@ -28,6 +28,7 @@ function PreviewRow({name, existing}) {
       leading={<Thumbnail icon="check" tone="neutral" />}
       title={name}
       subtitle={existing.archived ? 'Archived. Restore it from Locations.' : 'Already listed'}
+      color="textMuted"
     />
   );
 }

@@ -79,7 +79,7 @@ export function FacultyFields({form: {control, setValue}, email}) {
         />
       )}
       {!canLinkAttendings && (
-        <Banner message="The program director confirms this name on Attendings before anything goes to them." />
+        <Banner message="The program director confirms this name before any case or request goes to them." />
       )}
     </>
   );
