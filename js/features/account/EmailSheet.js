@@ -5,7 +5,6 @@ import {ResendableCodeField} from '../../components/forms/ResendableCodeField';
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {FormSheet} from '../../components/sheets/FormSheet';
-import {useToast} from '../../components/status/Toast';
 
 function NewEmailSheet({onSubmit, onDismiss}) {
   const form = useSubmitForm({defaultValues: {email: '', password: ''}, onSubmit});
@@ -17,20 +16,23 @@ function NewEmailSheet({onSubmit, onDismiss}) {
         label="New email"
         {...buildNextKeyProps(() => form.setFocus('password'))}
       />
-      <CurrentPasswordField control={form.control} enterKeyHint="send" onSubmitEditing={form.submitForm} />
+      <CurrentPasswordField
+        control={form.control}
+        label="Current password"
+        enterKeyHint="send"
+        onSubmitEditing={form.submitForm}
+      />
     </FormSheet>
   );
 }
 
 function EmailCodeSheet({email, onResend, onDismiss}) {
-  const showToast = useToast();
   const changeEmail = useApiMutation('PUT', '/me/email', {waitsForSync: true});
   const form = useSubmitForm({
     defaultValues: {code: ''},
     async onSubmit({code}) {
-      await changeEmail({body: {email, code}});
+      await changeEmail({body: {email, code}}, 'Email changed');
       onDismiss();
-      showToast({message: 'Email changed'});
     },
   });
   return (

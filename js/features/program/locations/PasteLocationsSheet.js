@@ -1,3 +1,4 @@
+import {useWatch} from 'react-hook-form';
 import {useApiQuery} from '../../../api/hooks';
 import {Thumbnail} from '../../../components/content/Thumbnail';
 import {FormField} from '../../../components/forms/FormField';
@@ -27,6 +28,7 @@ function PreviewRow({name, existing}) {
       leading={<Thumbnail icon="check" tone="neutral" />}
       title={name}
       subtitle={existing.archived ? 'Archived. Restore it from Locations.' : 'Already listed'}
+      color="textMuted"
     />
   );
 }
@@ -35,7 +37,8 @@ export function PasteLocationsSheet({onDismiss}) {
   const locations = useApiQuery('/program/locations').currentData?.items ?? [];
   const addLocations = useApiMutation('POST', '/program/location-batches');
   const form = useSubmitForm({defaultValues: {text: ''}, onSubmit: saveLocations});
-  const rows = buildRows(form.watch('text'), locations);
+  const pastedText = useWatch({control: form.control, name: 'text'});
+  const rows = buildRows(pastedText, locations);
   const names = listNewNames(rows);
   const validate = (text) =>
     validateLocations(text) ??
