@@ -22,7 +22,6 @@ from plana.core.blueprint import BEARER_SCHEME
 from plana.core.database import db
 from plana.core.errors import ErrorBody, build_validation_response, check_json_body, register_error_handlers
 from plana.core.idempotency.service import IDEMPOTENCY_HEADER, run_view_once
-from plana.core.json_provider import PydanticJsonProvider
 from plana.core.mail.delivery import mail
 from plana.core.response_headers import add_response_headers
 from plana.core.schemas import Schema
@@ -100,8 +99,6 @@ BLUEPRINTS = [
 
 
 class Application(OpenAPI):
-    json_provider_class = PydanticJsonProvider
-
     def make_response(self, rv: Any) -> Response:
         """Let a view return a Schema or a dict for 200, or None for 204."""
         if isinstance(rv, Schema | dict):
