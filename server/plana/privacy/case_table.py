@@ -3,8 +3,6 @@
 from collections.abc import Callable
 from typing import Any
 
-from plana.directory.program_creation import STARTER_REQUIREMENTS
-
 # Both languages are tested against vectors/case_labels.json.
 CATEGORY_LABELS = {"PPV": "PPV", "SB": "SB", "injection": "Injection", "laser": "Laser", "other": "Other"}
 ROLE_LABELS = {"primary": "Primary", "assisting": "Assisting"}
@@ -42,8 +40,6 @@ COMPLICATION_LABELS = {
     "retinal_hemorrhage": "Retinal or subretinal hemorrhage",
     "other": "Other complication",
 }
-
-# The labels of js/domain/operations/groups.js and creditLabels.js.
 GROUP_LABELS = {
     "detachment": "Detachment",
     "complex_detachment": "Complex detachment",
@@ -55,7 +51,17 @@ GROUP_LABELS = {
     "injection": "Injection",
     "other": "Other",
 }
-CREDIT_LABELS = {key: label for key, _, label, *_ in STARTER_REQUIREMENTS}
+CREDIT_LABELS = {
+    "vitrectomy": "Vitrectomy",
+    "scleral_buckle": "Scleral buckle",
+    "laser": "Lasers",
+    "injection": "Injections",
+    "rd_repair": "RD repair",
+    "complex_rd_repair": "Complex RD repair",
+    "macular_surgery": "Macular surgery",
+    "endolaser_vitrectomy": "Vitrectomy with endolaser",
+    "lens_surgery": "Lens and IOL surgery",
+}
 
 
 def join_labels(labels: dict[str, str], keys: list[str]) -> str:

@@ -51,4 +51,6 @@ def test_labels_are_those_of_the_app():
         "eye": case_table.EYE_LABELS,
         "step": case_table.STEP_LABELS,
         "complication": case_table.COMPLICATION_LABELS,
+        "group": case_table.GROUP_LABELS,
+        "credit": case_table.CREDIT_LABELS,
     }
