@@ -10,8 +10,27 @@ const FIELDS_OF_UNSYNCED_RECORDS = {
   activities: ['type', 'date'],
 };
 
-export const upgradeProcedure = (procedure) =>
-  procedure.group ? procedure : {...procedure, group: CATEGORY_DEFAULTS[procedure.category].group};
+// The procedures of its catalog whose group is not the default of their category.
+const GROUPS_BY_CATALOG_NAME = {
+  'PPV for RD': 'detachment',
+  'PPV + SB': 'detachment',
+  'Pneumatic retinopexy': 'detachment',
+  'Complex RD repair': 'complex_detachment',
+  'Complex RD repair + SB': 'complex_detachment',
+  'PPV + ERM peel': 'macula',
+  'PPV + ILM peel': 'macula',
+  'PPV + subretinal surgery': 'macula',
+  'PPV + IOL exchange': 'lens',
+  'PPV + secondary IOL': 'lens',
+  'PPV + lensectomy': 'lens',
+  'Phaco + IOL': 'lens',
+};
+
+export function upgradeProcedure(procedure) {
+  const {name, category, group, custom} = procedure;
+  const catalogGroup = custom ? undefined : GROUPS_BY_CATALOG_NAME[name];
+  return group ? procedure : {...procedure, group: catalogGroup ?? CATEGORY_DEFAULTS[category].group};
+}
 
 const FIELD_UPGRADES = {
   procedures: upgradeProcedure,
