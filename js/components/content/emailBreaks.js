@@ -3,7 +3,8 @@ import {StyleSheet, Text} from 'react-native';
 
 // A shorter address fits on one line of a small phone.
 const LONG_ADDRESS_PATTERN = /((?=\S{20})\S+@\S+)/;
-const ADDRESS_SEGMENT_PATTERN = /[^@.]*[@.]|[^@.]+/g;
+// A local part or a domain of up to 20 characters is one segment. A longer one is split after its dots.
+const ADDRESS_SEGMENT_PATTERN = /[^@]{0,20}@|[^@]{1,20}$|[^@.]*[@.]|[^@.]+/g;
 const ZERO_WIDTH_SPACE = '\u200b';
 
 const hasAtSign = (child) => typeof child === 'string' && child.includes('@');
