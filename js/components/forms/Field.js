@@ -58,7 +58,8 @@ export function Field({label, annotation, action, hint, error, children, ...prop
 /** The outlined box of an input. */
 export function FieldBox({isFocused, hasError, children}) {
   const styles = useStyles();
-  return <Row style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>{children}</Row>;
+  const focusStyle = hasError ? styles.invalidFocused : styles.focused;
+  return <Row style={[styles.box, hasError && styles.invalid, isFocused && focusStyle]}>{children}</Row>;
 }
 
 const useStyles = createStyleHook(({colors}) => ({
@@ -75,5 +76,6 @@ const useStyles = createStyleHook(({colors}) => ({
     backgroundColor: colors.surface,
   },
   focused: {borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}`},
-  invalid: {borderColor: colors.error, boxShadow: 'none'},
+  invalid: {borderColor: colors.error},
+  invalidFocused: {boxShadow: `0 0 0 1px ${colors.error}`},
 }));

@@ -26,6 +26,9 @@ function SheetFrame({title, header, footer, isTall = false, onDismiss, children}
   // The control that opened the sheet is now hidden, and a phone's screen reader would stay on it.
   const focusTitle = () => titleRef.current && AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
   const {isClosed, motionStyles, measureSheet, dragHandlers} = useSheetMotion({onOpen: focusTitle, onDismiss});
+  const scrollRef = useRef(null);
+  // A line above the footer shows that the content continues below it.
+  const [isOverflowing, setIsOverflowing] = useState(false);
   const pressBackdrop = useDoubleTapGuard(onDismiss);
   const shapeStyle = isWide
     ? [styles.dialog, motionStyles.dialog]
@@ -52,11 +55,17 @@ function SheetFrame({title, header, footer, isTall = false, onDismiss, children}
             </Row>
           </View>
           {header && <Stack style={styles.header}>{header}</Stack>}
-          <FormScrollView tabIndex={0} contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}>
+          <FormScrollView
+            ref={scrollRef}
+            onContentSizeChange={(_width, height) =>
+              setIsOverflowing(Math.floor(height) > scrollRef.current?.offsetHeight)
+            }
+            tabIndex={0}
+            contentContainerStyle={[styles.content, footer && styles.contentAboveFooter]}>
             {children}
           </FormScrollView>
           {footer && (
-            <Stack gap="sm" style={[styles.footer, isTall && styles.tallFooter]}>
+            <Stack gap="sm" style={[styles.footer, (isTall || isOverflowing) && styles.dividedFooter]}>
               {footer}
             </Stack>
           )}
@@ -131,5 +140,5 @@ const useStyles = createStyleHook(({colors}) => ({
   content: {gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm},
   contentAboveFooter: {paddingBottom: SPACING.sm},
   footer: {padding: SPACING.lg, paddingTop: SPACING.md},
-  tallFooter: {borderTopWidth: 1, borderTopColor: colors.border},
+  dividedFooter: {borderTopWidth: 1, borderTopColor: colors.border},
 }));
