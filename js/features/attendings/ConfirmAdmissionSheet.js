@@ -1,12 +1,12 @@
 import {useController, useWatch} from 'react-hook-form';
 import {Text} from '../../components/content/Text';
 import {Field} from '../../components/forms/Field';
+import {RadioRow} from '../../components/forms/RadioRow';
 import {useSubmitForm} from '../../components/forms/useSubmitForm';
 import {useApiMutation} from '../../components/hooks/useApiMutation';
 import {RowGroup} from '../../components/layout/Card';
 import {formatCount} from '../../domain/text/formatting';
 import {ChangeSheet} from '../feedback/routing/ChangeSheet';
-import {RadioRow} from '../feedback/routing/RadioRow';
 import {describeAdmission} from './changePreviews';
 import {validateName} from './directoryNames';
 import {NameField} from './NameField';

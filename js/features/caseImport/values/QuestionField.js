@@ -1,10 +1,10 @@
 import {Text} from '../../../components/content/Text';
+import {RadioRow} from '../../../components/forms/RadioRow';
 import {RowGroup} from '../../../components/layout/Card';
 import {Stack} from '../../../components/layout/Layout';
 import {describeOperationCells} from '../../../domain/caseImport/cells';
 import {formatRowNumbers, quoteCell} from '../../../domain/caseImport/textKeys';
 import {formatCount, formatDate} from '../../../domain/text/formatting';
-import {RadioRow} from '../../feedback/routing/RadioRow';
 
 const MAX_LISTED_SURNAME_COUNT = 4;
 

@@ -1,9 +1,9 @@
 import {Avatar} from '../../../components/content/Thumbnail';
 import {Field} from '../../../components/forms/Field';
+import {RadioRow} from '../../../components/forms/RadioRow';
 import {RowGroup} from '../../../components/layout/Card';
 import {removeDuplicates} from '../../../domain/collections';
 import {joinDetails} from '../../../domain/text/formatting';
-import {RadioRow} from './RadioRow';
 
 export const FACULTY_STATUS_LABELS = {invited: 'Invited', no_account: 'No account', inactive: 'Inactive'};
 

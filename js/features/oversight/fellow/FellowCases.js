@@ -3,6 +3,7 @@ import {combineQueries} from '../../../api/combineQueries';
 import {useApiPages, useApiQuery} from '../../../api/hooks';
 import {buildStaffCaseColumns} from '../../../components/cases/caseColumns';
 import {CaseRow} from '../../../components/cases/CaseRow';
+import {CaseSheet} from '../../../components/cases/CaseSheet';
 import {useDebouncedValue} from '../../../components/hooks/useDebouncedValue';
 import {PagedDayList} from '../../../components/lists/PagedDayList';
 import {EmptyState} from '../../../components/status/EmptyState';
@@ -11,7 +12,6 @@ import {getSurgeryDate} from '../../../domain/cases/caseFields';
 import {isFilterActive} from '../../../domain/cases/caseFilter';
 import {createSearchBuilder, MAX_QUERY_LENGTH} from '../../../domain/cases/staffSearch';
 import {validateLength} from '../../../domain/text/deidentification';
-import {CaseSheet} from '../../attendings/CaseSheet';
 import {CaseFilterBar, NoMatchingCases} from '../../cases/CaseFilterBar';
 import {listSharedMenus} from '../../cases/filterMenus';
 

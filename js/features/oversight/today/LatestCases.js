@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {CaseRow} from '../../../components/cases/CaseRow';
+import {CaseSheet} from '../../../components/cases/CaseSheet';
 import {RoleBadge} from '../../../components/cases/RoleBadge';
 import {Button} from '../../../components/controls/Button';
 import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
@@ -12,7 +13,6 @@ import {CASE_ROLE_LABELS} from '../../../domain/text/labels';
 import {describeSurgeons} from '../../../domain/text/surgeonNames';
 import {selectAttendings, selectProgram} from '../../../sync/accountSelectors';
 import {useIsNarrowLayout} from '../../../theme/layout';
-import {CaseSheet} from '../../attendings/CaseSheet';
 
 /** A narrow row has no room for a badge, so its role is in the subtitle. */
 function LatestCaseRow({record, surgeons, today, onPress}) {

@@ -2,6 +2,7 @@ import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {DATE_COLUMN, ProcedureCell, ROLE_COLUMN} from '../../../components/cases/caseColumns';
 import {CaseRow} from '../../../components/cases/CaseRow';
+import {CaseSheet} from '../../../components/cases/CaseSheet';
 import {Thumbnail} from '../../../components/content/Thumbnail';
 import {DayGroupedList} from '../../../components/lists/DayGroupedList';
 import {ListRow} from '../../../components/lists/ListRow';
@@ -16,7 +17,6 @@ import {CASE_ROLE_LABELS} from '../../../domain/text/labels';
 import {selectToday} from '../../../state/deviceSlice';
 import {useIsStaffTableLayout} from '../../../theme/layout';
 import {ACTIVITY_ICONS} from '../../activity/ActivityTile';
-import {CaseSheet} from '../../attendings/CaseSheet';
 
 const CASE_COLUMNS = [
   DATE_COLUMN,

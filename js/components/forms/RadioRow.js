@@ -1,5 +1,5 @@
-import {Icon} from '../../../components/content/Icon';
-import {OptionRow} from '../../../components/sheets/OptionSheet';
+import {Icon} from '../content/Icon';
+import {OptionRow} from '../sheets/OptionSheet';
 
 /** An OptionRow for a form, where an empty circle shows that an unselected row is an option. */
 export function RadioRow({isSelected, ...props}) {

@@ -1,5 +1,5 @@
-import {CaseSummary} from '../../components/cases/CaseSummary';
-import {Sheet} from '../../components/sheets/Sheet';
+import {Sheet} from '../sheets/Sheet';
+import {CaseSummary} from './CaseSummary';
 
 /** All fields of a fellow's case, read-only. */
 export function CaseSheet({record, today, footer, onDismiss}) {
