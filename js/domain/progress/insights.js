@@ -1,6 +1,5 @@
 // A program's figures for a date range, from each fellow's grouped counts.
 import {groupItems} from '../collections';
-import {formatNumber} from '../text/formatting';
 import {countBothRoles, sortByCaseCount, sumByGroup, sumRoleCounts} from './logSummary';
 
 /** "68%". A share between 0% and 100% is never rounded to either, and a `total` of 0 has no share. */
@@ -57,14 +56,4 @@ export function computeInsights(logs) {
     attendings,
     fellows: logs.map(buildFellowRow),
   };
-}
-
-/** Returns the headline figures of `insights` as `[label, value]` pairs. */
-export function listInsightTotals({cases, fellows, attendings}) {
-  return [
-    ['Cases', formatNumber(countBothRoles(cases))],
-    ['Primary share', formatPrimaryShare(cases)],
-    ['Fellows', formatNumber(fellows.length)],
-    ['Attendings', formatNumber(attendings.length)],
-  ];
 }
