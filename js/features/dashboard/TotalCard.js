@@ -29,7 +29,7 @@ export function TotalCard({figures, fellowship, onPress}) {
   return (
     <Card onPress={onPress} style={styles.card}>
       <GradientBackground />
-      <Row>
+      <Row style={styles.figures}>
         <Stack fill gap="none">
           <Text variant="caption" color="onGradientMuted">
             Total cases
@@ -57,5 +57,6 @@ export function TotalCard({figures, fellowship, onPress}) {
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm, overflow: 'hidden'},
+  figures: {alignItems: 'flex-end'},
   ring: {alignItems: 'center'},
 });
