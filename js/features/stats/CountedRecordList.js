@@ -1,10 +1,13 @@
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {Button} from '../../components/controls/Button';
+import {useOpenScreen} from '../../components/hooks/useOpenScreen';
 import {DayGroupedList} from '../../components/lists/DayGroupedList';
 import {EmptyState} from '../../components/status/EmptyState';
-import {groupActivities} from '../../domain/activities/activities';
+import {ACTIVITY_LABELS, groupActivities} from '../../domain/activities/activities';
 import {mergeSorted} from '../../domain/collections';
 import {isCaseCounted} from '../../domain/progress/requirements';
+import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectFellowshipActivities, selectFellowshipCases} from '../../sync/figureSelectors';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
@@ -17,14 +20,21 @@ const getDate = (item) => item.surgeryDate ?? item.date;
 const compareLatestFirst = (first, second) => (getDate(first) >= getDate(second) ? -1 : 1);
 const renderRow = (item) => (item.surgeryDate ? <OwnCaseRow record={item} /> : <ActivityGroupRow group={item} />);
 
-function NoCountedRecords() {
+function NoCountedRecords({requirementKey}) {
+  const openScreen = useOpenScreen();
+  const canLog = usePermission('log_cases');
+  const action =
+    requirementKey in ACTIVITY_LABELS
+      ? {label: 'Log an activity', onPress: () => openScreen('Activity')}
+      : {label: 'Log a case', onPress: () => openScreen('LogCase')};
   return (
     <EmptyState
       isCompact
       icon="flag-outline"
       title="Nothing counts yet"
-      message="What you log toward this requirement will be listed here."
-    />
+      message="What you log toward this requirement will be listed here.">
+      {canLog && <Button {...action} />}
+    </EmptyState>
   );
 }
 
@@ -48,7 +58,7 @@ export function CountedRecordList({requirement, header}) {
       getDate={getDate}
       renderRow={renderRow}
       ListHeaderComponent={header}
-      ListEmptyComponent={NoCountedRecords}
+      ListEmptyComponent={<NoCountedRecords requirementKey={requirement.key} />}
       onRefresh={() => dispatch(requestSync())}
     />
   );

@@ -23,8 +23,8 @@ export function RequirementNotes({fellowship}) {
   return (
     <>
       <Text variant="caption" color="textMuted">
-        The mark is where an even pace would be. Pace uses the primary count. A projection continues the rate of the
-        last {RECENT_DAY_COUNT} training days.
+        The mark on a bar is an even pace. Pace uses the primary count. A projection continues the rate of the last{' '}
+        {RECENT_DAY_COUNT} training days.
       </Text>
       <StarterTargetsNotice fellowship={fellowship} />
     </>

@@ -17,6 +17,14 @@ test('a requirement opens only the records that count toward it', async () => {
 });
 
 test.each([
+  ['vitrectomy', 'Log a case'],
+  ['injection', 'Log an activity'],
+])('the requirement %s without records offers "%s"', async (requirementKey, name) => {
+  await renderApp({path: `stats/${requirementKey}`});
+  expect(screen.getByRole('button', {name})).toBeOnTheScreen();
+});
+
+test.each([
   [false, 1],
   [true, 0],
 ])('with requirementsConfirmed %s, the starter notice appears %i times', async (requirementsConfirmed, expected) => {
