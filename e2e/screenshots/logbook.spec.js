@@ -38,12 +38,14 @@ test('a graduate’s log of about 1,000 cases', async ({openApp}) => {
   await captureScreen(page, 'log-case-graduate');
   await pressButton(page, /^Date:/);
   await chooseOption(page, 'July 2024');
-  await captureScreen(page, 'log-case-date-first-month', () =>
-    expect(page.getByRole('radio', {name: 'July 2024'})).toBeInViewport(),
-  );
+  await captureScreen(page, 'log-case-date-first-month', async () => {
+    await expect(page.getByRole('radio', {name: 'July 2024'})).toBeInViewport();
+    await expect(page.getByRole('radiogroup', {name: 'July 2024'})).toBeInViewport({ratio: 1});
+  });
   await page.keyboard.press('Escape');
   await pressButton(page, 'Close');
   await captureTabs(page, 'graduate');
+  await captureScrolled(getText(page, /cases a month$/), 'stats-months-graduate');
   await pressButton(page, 'Share PDF');
   await pressButton(page, 'Create PDF');
   await capturePdf(page, 'summary-graduate');
@@ -54,6 +56,7 @@ test('requirements and tables of Stats', async ({openApp}) => {
   await pressButton(page, /^Scleral buckle/);
   await captureScreen(page, 'requirement');
   await pressButton(page, 'Back');
+  await captureScrolled(getText(page, /cases a month$/), 'stats-months');
   await chooseOption(page, 'ASRS');
   await captureScrolled(getButton(page, /^Macular surgery/), 'stats-asrs');
   await captureScrolled(page.getByRole('table').last(), 'stats-tables');

@@ -22,6 +22,7 @@ test('case form', async ({openApp}) => {
   const page = await openSyncedApp(openApp, 'maya');
   await pressButton(page, 'Log case');
   await chooseOption(page, 'PPV for RD');
+  await expect(page.getByRole('checkbox', {name: 'Endolaser'})).toBeVisible();
   await captureScreen(page, 'log-case');
   await toggleCheckbox(page, 'Endolaser');
   await toggleCheckbox(page, 'C3F8');
