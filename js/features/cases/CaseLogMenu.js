@@ -19,7 +19,7 @@ function FilteredSummarySheet(props) {
 }
 
 /** The export and import menu. `filteredCases` are those that match `filter`. */
-export function CaseLogMenu({filter, filteredCases}) {
+export function CaseLogMenu({filter, filteredCases, isLogComplete}) {
   const openScreen = useOpenScreen();
   const cases = useSelector(selectCases);
   const canLog = usePermission('log_cases');
@@ -29,7 +29,7 @@ export function CaseLogMenu({filter, filteredCases}) {
   const actions = [
     {
       label: 'Export CSV',
-      description: `Your whole log, ${formatCount(cases.length, 'case')}`,
+      description: `Your whole log, ${isLogComplete ? formatCount(cases.length, 'case') : 'once it has downloaded'}`,
       icon: 'file-delimited-outline',
       onPress: () => runExport(shareOwnCases(cases)),
     },

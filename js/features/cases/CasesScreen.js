@@ -88,7 +88,7 @@ export function CasesScreen({navigation, route}) {
   const actions = (
     <>
       {canLog && hasCases && <Button label="Select" variant="text" onPress={() => setSelectedIds(new Set())} />}
-      <CaseLogMenu filter={filter} filteredCases={results} />
+      <CaseLogMenu filter={filter} filteredCases={results} isLogComplete={isLogComplete} />
       {hasLogButton && isWide && <LogButton />}
     </>
   );

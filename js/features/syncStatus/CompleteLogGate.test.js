@@ -47,3 +47,9 @@ test('an activity tile has no count before the download completes', async () => 
   await renderDuringOutage('activity');
   expect(screen.getByRole('button', {name: 'Lasers. Log one'})).toBeOnTheScreen();
 });
+
+test('the export menu has no count before the download completes', async () => {
+  await renderDuringOutage('cases');
+  await pressButton('Export and import');
+  expect(screen.getByText('Your whole log, once it has downloaded')).toBeOnTheScreen();
+});
