@@ -51,13 +51,11 @@ export function StatsContent({
           {hasCases && <TotalsCard figures={figures} onOpenCases={onOpenCases} />}
         </DeferredContent>
       </Stack>
-      <DeferredContent>
-        <Stack gap={gap}>
-          {isWide && caseMixCard}
-          {isWide && requirementsCard}
-          {hasCases && privateCard}
-        </Stack>
-      </DeferredContent>
+      <Stack gap={gap}>
+        {isWide && caseMixCard}
+        {isWide && requirementsCard}
+        <DeferredContent>{hasCases && privateCard}</DeferredContent>
+      </Stack>
     </Columns>
   );
 }
