@@ -10,16 +10,18 @@ import {EmptyState} from '../../../components/status/EmptyState';
 import {formatNumber, joinDetails} from '../../../domain/text/formatting';
 import {selectProgram} from '../../../sync/accountSelectors';
 import {requestSync} from '../../../sync/syncEngine';
+import {useIsNarrowLayout} from '../../../theme/layout';
 import {CompleteLogGate} from '../../syncStatus/CompleteLogGate';
 import {SyncBanner} from '../../syncStatus/SyncBanner';
 import {selectActiveRequests, selectCanRequestFeedback, selectOpenRequests} from './feedbackSelectors';
 import {AnswersView, GroupsView, OpenRequestsView} from './FeedbackViews';
 
 function FeedbackHistory() {
+  const isNarrow = useIsNarrowLayout();
   const openCount = useSelector(selectOpenRequests).length;
   const [view, setView] = useState({name: 'groups'});
   const options = [
-    {value: 'groups', label: 'By procedure'},
+    {value: 'groups', label: isNarrow ? 'Trends' : 'By procedure'},
     {value: 'answers', label: 'Answers'},
     {value: 'open', label: joinDetails('Waiting', openCount > 0 && formatNumber(openCount))},
   ];

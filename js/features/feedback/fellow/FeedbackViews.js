@@ -26,7 +26,7 @@ import {CaseChoiceSheet} from './CaseChoiceSheet';
 import {selectActiveRequests, selectAnswers, selectOpenRequests} from './feedbackSelectors';
 import {UnratedGroupCards} from './UnratedGroupCards';
 
-function OwnFeedbackRow({request}) {
+function OwnFeedbackRow({request, isFullWidth}) {
   const openScreen = useOpenScreen();
   const badge = isAcceptedByServer(request) ? (
     <DeliveryBadge request={request} />
@@ -38,12 +38,14 @@ function OwnFeedbackRow({request}) {
       request={request}
       personName={request.attendingName ?? DELETED_AUTHOR_NAME}
       badge={isOpen(request) && badge}
+      isFullWidth={isFullWidth}
       onPress={() => openScreen('CaseDetail', {caseId: request.caseId})}
     />
   );
 }
 
 const renderRow = (request) => <OwnFeedbackRow request={request} />;
+const renderFullWidthRow = (request) => <OwnFeedbackRow request={request} isFullWidth />;
 
 function useListProps() {
   const dispatch = useDispatch();
@@ -58,7 +60,7 @@ function useListProps() {
 function EmptyView(props) {
   return (
     <ScrollView contentContainerStyle={styles.emptyContent}>
-      <EmptyState isCompact {...props} />
+      <EmptyState {...props} />
     </ScrollView>
   );
 }
@@ -125,7 +127,7 @@ export function OpenRequestsView() {
   const listProps = useListProps();
   const requests = useSelector(selectOpenRequests);
   return requests.length > 0 ? (
-    <DayGroupedList {...listProps} items={requests} />
+    <DayGroupedList {...listProps} items={requests} renderRow={renderFullWidthRow} />
   ) : (
     <EmptyView icon="check-all" title="Nothing is waiting" message="A request stays here until it’s answered." />
   );
