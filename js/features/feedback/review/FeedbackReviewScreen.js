@@ -11,7 +11,7 @@ import {isOpen} from '../../../domain/feedback/requests';
 import {DELETED_AUTHOR_NAME} from '../../../domain/text/attendingNames';
 import {ExportButton} from '../../exports/ExportButton';
 import {useServerExport} from '../../exports/useServerExport';
-import {DeliveryBadge} from '../FeedbackContent';
+import {DeliveryBadge, WaitingBadge} from '../FeedbackContent';
 import {FeedbackRow} from '../FeedbackRow';
 import {RecipientSheet} from '../routing/RecipientSheet';
 import {FeedbackSwitch} from './FeedbackSwitch';
@@ -29,7 +29,9 @@ const shareFeedbackCsv =
 
 function ReviewRow({request, onRoute}) {
   const attendingName = request.attendingName ?? (isOpen(request) ? null : DELETED_AUTHOR_NAME);
-  const routingProps = isOpen(request) && {badge: <DeliveryBadge request={request} />, onPress: () => onRoute(request)};
+  const badge =
+    request.status === 'unrouted' ? <WaitingBadge label="Needs routing" /> : <DeliveryBadge request={request} />;
+  const routingProps = isOpen(request) && {badge, onPress: () => onRoute(request)};
   return (
     <FeedbackRow
       request={request}

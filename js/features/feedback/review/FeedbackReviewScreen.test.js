@@ -107,6 +107,12 @@ test('Waiting includes the unrouted requests', async () => {
   expect(screen.getByText('7')).toBeOnTheScreen();
 });
 
+test('an unrouted request tells the director that it needs routing', async () => {
+  const request = buildListedRequest('request-2', {status: 'unrouted', attendingName: null});
+  await renderReview({'GET /feedback/review': () => buildPage([request])});
+  expect(screen.getByText('Needs routing')).toBeOnTheScreen();
+});
+
 test('a waiting request can be moved to another attending', async () => {
   const request = buildListedRequest('request-2', {
     status: 'pending',
@@ -174,6 +180,12 @@ test('a program without feedback still has the switch', async () => {
     'GET /feedback/review/summary': () => ({levelCounts: [], ratedFellows: [], responseCounts: [], unroutedCount: 0}),
   });
   expect(screen.getByRole('switch', {name: 'Feedback requests'})).toBeChecked();
+});
+
+test('a switch shows its new value while it saves', async () => {
+  await renderReview({'PUT /feedback/switch': () => new Promise(() => {})});
+  await pressRole('switch', 'Feedback requests');
+  expect(screen.getByRole('switch', {name: 'Feedback requests'})).not.toBeChecked();
 });
 
 test('a switch that fails to save stays on and shows the error', async () => {

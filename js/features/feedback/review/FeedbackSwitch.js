@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {SwitchRow} from '../../../components/controls/SwitchRow';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
@@ -15,12 +16,15 @@ const cacheFeedbackSetting = (feedbackEnabled) => (dispatch, getState) => {
 
 export function FeedbackSwitch() {
   const dispatch = useDispatch();
-  const isEnabled = useSelector((state) => selectProgram(state)?.feedbackEnabled);
+  const savedValue = useSelector((state) => selectProgram(state)?.feedbackEnabled);
+  const [requestedValue, setRequestedValue] = useState(null);
   const putSwitch = useApiMutation('PUT', '/feedback/switch');
   const [switchFeedback, isSaving] = useAsyncAction(async (feedbackEnabled) => {
+    setRequestedValue(feedbackEnabled);
     await putSwitch({body: {feedbackEnabled}}, feedbackEnabled ? 'Feedback is on' : 'Feedback is off');
     await dispatch(cacheFeedbackSetting(feedbackEnabled));
   });
+  const isEnabled = isSaving ? requestedValue : savedValue;
   return (
     <RowGroup>
       <SwitchRow

@@ -16,9 +16,9 @@ export function ReviewFilters({filter, fellows, procedures, today, onChange}) {
   const attendings = useSelector((state) => selectAttendings(state, selectProgram(state)?.id));
   const menus = [
     {field: 'fellowId', label: 'Fellow', options: listNamedOptions(fellows)},
-    {field: 'group', label: 'Group', options: listOptions(GROUP_LABELS)},
     {field: 'attendingId', label: 'Attending', options: listNamedOptions(attendings)},
     {field: 'procedureId', label: 'Procedure', options: listNamedOptions(procedures)},
+    {field: 'group', label: 'Group', options: listOptions(GROUP_LABELS)},
   ];
   const activeLabels = [
     ...menus.map(({field, options}) => findOptionLabel(options, filter[field])),
