@@ -6,6 +6,7 @@ import {Screen} from '../../components/layout/Screen';
 import {MessageCard} from '../../components/status/MessageCard';
 import {QueryContent} from '../../components/status/QueryContent';
 import {selectAccount} from '../../sync/accountSelectors';
+import {Wordmark} from '../feedback/Wordmark';
 import {LinkRequestScreen} from './LinkRequestScreen';
 import {PrivacyRows} from './PrivacyRows';
 import {SubscriptionRows} from './SubscriptionRows';
@@ -35,7 +36,7 @@ export function EmailSettingsScreen({navigation}) {
     </>
   );
   return (
-    <Screen title="Email settings" onRefresh={query.refetch}>
+    <Screen title="Email settings" actions={<Wordmark />} onRefresh={query.refetch}>
       <QueryContent query={query}>{renderSettings}</QueryContent>
     </Screen>
   );

@@ -5,6 +5,7 @@ import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {useLinkFragment} from '../../components/hooks/useLinkFragment';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/status/EmptyState';
+import {Wordmark} from '../feedback/Wordmark';
 import {SettingsButton} from './SettingsButton';
 
 const STATES = {
@@ -46,7 +47,7 @@ export function StopEmailsScreen() {
   });
   const state = outcome ?? (token === '' ? 'invalid' : 'ready');
   return (
-    <Screen title="Request emails">
+    <Screen title="Request emails" actions={<Wordmark />}>
       <EmptyState {...STATES[state]}>
         {state === 'ready' && <Button label="Stop request emails" isLoading={isStopping} onPress={stopEmails} />}
         <SettingsButton />

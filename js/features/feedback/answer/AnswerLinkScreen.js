@@ -1,17 +1,13 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {useApiQuery} from '../../../api/hooks';
-import {Logo} from '../../../components/content/Logo';
-import {Text} from '../../../components/content/Text';
 import {Button} from '../../../components/controls/Button';
 import {useApiMutation} from '../../../components/hooks/useApiMutation';
 import {useLinkFragment} from '../../../components/hooks/useLinkFragment';
-import {Row} from '../../../components/layout/Layout';
 import {Screen} from '../../../components/layout/Screen';
 import {EmptyState} from '../../../components/status/EmptyState';
 import {QueryContent} from '../../../components/status/QueryContent';
-import {SPACING} from '../../../theme/tokens';
 import {CaseSkeleton} from '../CaseSkeleton';
+import {Wordmark} from '../Wordmark';
 import {AnswerForm, isRequestClosed} from './AnswerForm';
 import {IncompleteLink} from './IncompleteLink';
 
@@ -31,17 +27,6 @@ const describeRefusal = ({code, message}) =>
   code === 'already_answered'
     ? ANSWERED_STATE
     : {icon: 'link-variant-off', tone: 'warning', title: 'This link no longer works', message};
-
-function Wordmark() {
-  return (
-    <Row gap="xs" style={styles.wordmark}>
-      <Logo size={24} color="brand" />
-      <Text weight="bold" color="primary" maxFontSizeMultiplier={1.2}>
-        Plana
-      </Text>
-    </Row>
-  );
-}
 
 /** The page of a mailed answer link, which needs no sign-in. */
 export function AnswerLinkScreen({navigation}) {
@@ -97,5 +82,3 @@ export function AnswerLinkScreen({navigation}) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({wordmark: {paddingRight: SPACING.sm}});
