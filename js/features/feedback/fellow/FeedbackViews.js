@@ -26,7 +26,7 @@ import {CaseChoiceSheet} from './CaseChoiceSheet';
 import {selectActiveRequests, selectAnswers, selectOpenRequests} from './feedbackSelectors';
 import {UnratedGroupCards} from './UnratedGroupCards';
 
-function OwnFeedbackRow({request, isFullWidth}) {
+function OwnFeedbackRow({request}) {
   const openScreen = useOpenScreen();
   const badge = isAcceptedByServer(request) ? (
     <DeliveryBadge request={request} />
@@ -38,14 +38,12 @@ function OwnFeedbackRow({request, isFullWidth}) {
       request={request}
       personName={request.attendingName ?? DELETED_AUTHOR_NAME}
       badge={isOpen(request) && badge}
-      isFullWidth={isFullWidth}
       onPress={() => openScreen('CaseDetail', {caseId: request.caseId})}
     />
   );
 }
 
 const renderRow = (request) => <OwnFeedbackRow request={request} />;
-const renderFullWidthRow = (request) => <OwnFeedbackRow request={request} isFullWidth />;
 
 function useListProps() {
   const dispatch = useDispatch();
@@ -127,7 +125,7 @@ export function OpenRequestsView() {
   const listProps = useListProps();
   const requests = useSelector(selectOpenRequests);
   return requests.length > 0 ? (
-    <DayGroupedList {...listProps} items={requests} renderRow={renderFullWidthRow} />
+    <DayGroupedList {...listProps} items={requests} />
   ) : (
     <EmptyView icon="check-all" title="Nothing is waiting" message="A request stays here until it’s answered." />
   );
