@@ -58,7 +58,7 @@ function useListProps() {
 function EmptyView(props) {
   return (
     <ScrollView contentContainerStyle={styles.emptyContent}>
-      <EmptyState isCompact {...props} />
+      <EmptyState {...props} />
     </ScrollView>
   );
 }
