@@ -17,32 +17,49 @@ import {SPACING} from '../../../theme/tokens';
 import {OperationThumbnail} from '../OperationThumbnail';
 import {getFieldTexts, getRowTitle} from './rowTexts';
 
+function RowThumbnail({row}) {
+  const operation = row.options.procedureId;
+  return operation ? <OperationThumbnail option={operation} /> : <Thumbnail icon="help" tone="warning" />;
+}
+
+function renderTitleCell(row) {
+  const {diagnosis, eye, title} = getFieldTexts(row);
+  const subtitle = joinDetails(diagnosis, eye, title);
+  return <TitleCell leading={<RowThumbnail row={row} />} title={getRowTitle(row)} subtitle={subtitle} />;
+}
+
 /** `getLines(texts, row)` returns a cell's title, and optionally its subtitle. */
-function buildColumn({getLines, weight = 'regular', ...column}) {
+function buildTextColumn({getLines, ...column}) {
   function renderCell(row) {
     const [title, subtitle] = getLines(getFieldTexts(row), row);
-    return <TitleCell title={title} subtitle={subtitle} weight={weight} />;
+    return <TitleCell title={title} subtitle={subtitle} weight="regular" />;
   }
   return {...column, renderCell};
 }
 
-export const PREVIEW_COLUMNS = [
-  {title: 'Row', width: 52, getLines: (_texts, row) => [row.source.rowNumbers.join(', ')]},
-  {title: 'Date', width: 108, getLines: ({surgeryDate}) => [surgeryDate]},
-  {
-    title: 'Procedure and diagnosis',
-    flex: 4,
-    weight: 'semibold',
-    getLines: ({diagnosis, eye, title}, row) => [getRowTitle(row), joinDetails(diagnosis, eye, title)],
-  },
-  {title: 'Role', width: 88, getLines: ({role}) => [role]},
-  {
+const LEADING_COLUMNS = [
+  buildTextColumn({title: 'Row', width: 52, getLines: (_texts, row) => [row.source.rowNumbers.join(', ')]}),
+  buildTextColumn({title: 'Date', width: 108, getLines: ({surgeryDate}) => [surgeryDate]}),
+];
+const CASE_COLUMNS = [
+  ...LEADING_COLUMNS,
+  {title: 'Procedure and diagnosis', flex: 5, renderCell: renderTitleCell},
+  buildTextColumn({title: 'Role', width: 88, getLines: ({role}) => [role]}),
+  buildTextColumn({
     title: 'Attending and location',
     flex: 3,
     getLines: ({attendingName, locationId, venue}) => [attendingName ?? venue, locationId],
-  },
-  {title: 'Patient code', width: 112, getLines: ({patientCode}) => [patientCode]},
-].map(buildColumn);
+  }),
+  buildTextColumn({title: 'Patient code', width: 112, getLines: ({patientCode}) => [patientCode]}),
+];
+const ACTIVITY_COLUMNS = [
+  ...LEADING_COLUMNS,
+  {title: 'Activity', flex: 5, renderCell: renderTitleCell},
+  buildTextColumn({title: 'Venue', flex: 3, getLines: ({venue}) => [venue]}),
+];
+
+/** The case columns can also show an activity, so they serve `rows` of both kinds. */
+export const getPreviewColumns = (rows) => (rows.every(({activity}) => activity) ? ACTIVITY_COLUMNS : CASE_COLUMNS);
 
 function describeDuplicate({record, isExact}, getProcedure) {
   if (!record) {
@@ -77,12 +94,10 @@ export function PreviewListRow({row, onPress}) {
     joinDetails(texts.diagnosis, texts.eye, texts.complicationKeys, texts.patientCode, texts.title),
     joinDetails(texts.locationId, texts.attendingName, texts.venue),
   ];
-  const operation = row.options.procedureId;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Row gap="md">
-        {hasThumbnail &&
-          (operation ? <OperationThumbnail option={operation} /> : <Thumbnail icon="help" tone="warning" />)}
+        {hasThumbnail && <RowThumbnail row={row} />}
         <Stack fill gap="none">
           <Text weight="semibold" numberOfLines={2}>
             {getRowTitle(row)}

@@ -15,7 +15,7 @@ import {useIsWideLayout} from '../../../theme/theme';
 import {SPACING} from '../../../theme/tokens';
 import {StepHeading} from '../StepHeading';
 import {PreviewFilter} from './PreviewFilter';
-import {PREVIEW_COLUMNS, PreviewListRow, renderRowStatus} from './PreviewRows';
+import {getPreviewColumns, PreviewListRow, renderRowStatus} from './PreviewRows';
 import {RequirementChanges} from './RequirementChanges';
 import {ReviewNotices} from './ReviewNotices';
 import {RowSheet} from './RowSheet';
@@ -61,7 +61,11 @@ export function ReviewStep({fileName, sourceType, wizard, onClose}) {
   );
   const header = (
     <Stack style={styles.header}>
-      <StepHeading stepNumber={3} title="Review the cases" message={`Nothing new from ${fileName} is saved yet.`} />
+      <StepHeading
+        stepNumber={3}
+        title="Review the rows"
+        message={`Your log doesn’t change until you import ${fileName}.`}
+      />
       <PreviewFilter preview={preview} listName={listName} onChange={setChosenListName} />
       <ReviewNotices listName={listName} wizard={wizard} />
       {listName === 'ready' && rows.length > 0 && (
@@ -97,7 +101,7 @@ export function ReviewStep({fileName, sourceType, wizard, onClose}) {
       {isTable ? (
         <VirtualTable
           label="Rows"
-          columns={PREVIEW_COLUMNS}
+          columns={getPreviewColumns(rows)}
           records={rows}
           gap="sm"
           intro={header}

@@ -121,10 +121,17 @@ describe('one row', () => {
   });
 });
 
-describe('when the window becomes narrow', () => {
+describe('in a wide window', () => {
   setUpWideLayout();
 
-  test('the unchanged requirements stay listed', async () => {
+  test('a table of activities has no case columns', async () => {
+    await openImport('Date,Injections,PRP\n2027-01-05,14,2');
+    await continueToReview();
+    expect(screen.getByText('Venue')).toBeOnTheScreen();
+    expect(screen.queryByText('Patient code')).toBeNull();
+  });
+
+  test('the unchanged requirements stay listed when the window becomes narrow', async () => {
     await openReview([{}]);
     await pressButton('Show all');
     await runAndFlush(() => Dimensions.set({window: {...Dimensions.get('window'), width: 390}}));
