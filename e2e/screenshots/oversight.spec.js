@@ -128,7 +128,7 @@ test.describe('a generated program', () => {
 
   test('a fellow who starts tomorrow', async ({server, openApp}) => {
     const page = await openCohort(server, openApp, {fellowCount: 1, attendingCount: 2, recordCount: 0, dayCount: 0});
-    await captureLoadedScreen(page, 'today-on-track');
+    await captureLoadedScreen(page, 'today-not-started');
     await openTab(page, 'Fellows');
     await pressButton(page, /^Priya Shah/);
     await captureWithText(page, 'as this fellow logs them', 'fellow-empty');

@@ -34,7 +34,7 @@ function FellowRow({entry, section, ...props}) {
 function describeCounts({primaryCount, assistingCount, minimum}) {
   const counts = [
     `${formatNumber(primaryCount)} of ${formatNumber(minimum)} primary`,
-    `${formatNumber(assistingCount)} assisting`,
+    ...(assistingCount > 0 ? [`${formatNumber(assistingCount)} assisting`] : []),
   ];
   return joinDetails(...counts.map((text) => text.replaceAll(' ', NO_BREAK_SPACE)));
 }
@@ -86,8 +86,8 @@ function FellowSection({title, note, entries, today, rowComponent: EntryRow}) {
   );
 }
 
-function NoAlerts({entries, hasMinorGaps}) {
-  if (!entries.some(({figures}) => figures.hasStarted)) {
+function NoAlerts({hasAnyoneStarted, hasMinorGaps}) {
+  if (!hasAnyoneStarted) {
     return (
       <EmptyState
         isCompact
@@ -112,17 +112,18 @@ function NoAlerts({entries, hasMinorGaps}) {
 export function AttentionLists({entries, today}) {
   const {withSurgicalGaps, withOnlyMinorGaps} = classifyFellowsBehindPace(entries);
   const stopped = listStoppedFellows(entries);
+  const hasAnyoneStarted = entries.some(({figures}) => figures.hasStarted);
   return (
     <>
       {withSurgicalGaps.length === 0 && stopped.length === 0 && (
         <RowGroup>
-          <NoAlerts entries={entries} hasMinorGaps={withOnlyMinorGaps.length > 0} />
+          <NoAlerts hasAnyoneStarted={hasAnyoneStarted} hasMinorGaps={withOnlyMinorGaps.length > 0} />
         </RowGroup>
       )}
       <FellowSection title="Behind pace" entries={withSurgicalGaps} rowComponent={SurgicalGapRow} />
       <FellowSection title="Stopped logging" entries={stopped} today={today} rowComponent={StoppedLoggingRow} />
       <FellowSection title="Minor gaps" note={MINOR_GAPS_NOTE} entries={withOnlyMinorGaps} rowComponent={MinorGapRow} />
-      <PaceNotice fellowship={entries[0].fellowship} />
+      {hasAnyoneStarted && <PaceNotice fellowship={entries[0].fellowship} />}
     </>
   );
 }

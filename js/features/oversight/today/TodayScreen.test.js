@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildAccount} from '../../../../testing/fixtures';
+import {buildAccount, FELLOWSHIP} from '../../../../testing/fixtures';
 import {buildFellowLog, buildProgramCase, buildStaffRoutes} from '../../../../testing/oversightFixtures';
 import {pressButton, renderApp} from '../../../../testing/renderApp';
 
@@ -15,6 +15,18 @@ test('a fellow behind pace is shown with the requirement, both roles’ counts a
   expect(screen.getByRole('button', {name: /Maya Raman/})).toHaveTextContent(
     /Scleral buckle 4 of 20 primary · 9 assisting\s*2 behind/,
   );
+});
+
+test('an assisting count of 0 is omitted', async () => {
+  await renderToday([buildFellowLog('Maya Raman', {procedures: {PPV: [30], 'Scleral buckle': [4]}})]);
+  expect(screen.getByRole('button', {name: /Maya Raman/})).toHaveTextContent(/4 of 20 primary\s*2 behind/);
+});
+
+test('the pace notice is omitted until a fellow has started', async () => {
+  const fellow = {fellowship: {...FELLOWSHIP, start: '2027-07-01'}};
+  await renderToday([buildFellowLog('Maya Raman', {fellow, procedures: {}, surgeryDates: []})]);
+  expect(screen.getByText('No one has started yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Pace uses the primary count')).toBeNull();
 });
 
 test('a fellow behind pace opens at their Stats', async () => {
