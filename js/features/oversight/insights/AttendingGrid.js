@@ -55,7 +55,7 @@ export function AttendingGrid({insights, onOpenCell}) {
   return (
     <Card title="Cases by attending" style={styles.card}>
       <Text variant="caption" color="textMuted">
-        Busiest first. A count opens its cases.
+        Busiest attending first. A count opens its cases.
         {Math.round(contentWidth) > Math.round(visibleWidth) && ' Scroll sideways for more.'}
       </Text>
       <View style={styles.grid}>

@@ -1,4 +1,5 @@
 // The parts that the roster's cards and its table share.
+import {StyleSheet} from 'react-native';
 import {Icon} from '../../../components/content/Icon';
 import {Text} from '../../../components/content/Text';
 import {Avatar} from '../../../components/content/Thumbnail';
@@ -42,7 +43,7 @@ export function PaceStatus({figures}) {
     <Row wrap>
       <Badge {...getPaceBadgeProps(figures)} />
       {gaps.length > 0 && (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.gaps}>
           {describeGaps(gaps)}
         </Text>
       )}
@@ -67,3 +68,8 @@ export function Streak({count, unit, text = formatCount(count, unit)}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // The text wraps beside the badge, and moves below it only if less than `flexBasis` remains.
+  gaps: {flexBasis: 140, flexGrow: 1},
+});
