@@ -21,14 +21,15 @@ const NO_LOGS = {requests: [], signedLogs: []};
 const findShownLog = (signedLogs, attestationId) =>
   signedLogs.find(({id}) => id === attestationId) ?? signedLogs.find(({status}) => status === 'valid') ?? signedLogs[0];
 
-function Introduction({hasRequest}) {
+function Introduction({hasRequest, children}) {
   return (
     <EmptyState
       isCompact={hasRequest}
       icon="check-decagram-outline"
       title={hasRequest ? 'Your signed log will be here' : 'Get your log signed'}
-      message="Hospitals ask for a case log when they grant privileges. Once your director signs yours, you can share it as a PDF that they can verify, even years later."
-    />
+      message="Hospitals ask for a case log when they grant privileges. Once your director signs yours, you can share it as a PDF that they can verify, even years later.">
+      {children}
+    </EmptyState>
   );
 }
 
@@ -61,6 +62,13 @@ export function SignedLogScreen({navigation, route}) {
   ) : (
     isAskingPrimary && <Button label="Ask for sign-off" onPress={openRequest} style={styles.fill} />
   );
+  const secondaryRequestButton = !isAskingPrimary && (
+    <Button
+      label={requests.length > 0 ? 'Ask for a different period' : 'Ask for a new signature'}
+      variant="text"
+      onPress={openRequest}
+    />
+  );
   return (
     <Screen
       title="Signed log"
@@ -84,16 +92,10 @@ export function SignedLogScreen({navigation, route}) {
               <>
                 <SignedLogDetail signedLog={shownLog} changes={detailQuery.currentData.changes} />
                 <VerificationLinkCard key={shownLog.id} signedLog={shownLog} reloadSignedLog={listQuery.refetch} />
+                {secondaryRequestButton}
               </>
             ) : (
-              <Introduction hasRequest={requests.length > 0} />
-            )}
-            {!isAskingPrimary && (
-              <Button
-                label={requests.length > 0 ? 'Ask for a different period' : 'Ask for a new signature'}
-                variant="text"
-                onPress={openRequest}
-              />
+              <Introduction hasRequest={requests.length > 0}>{secondaryRequestButton}</Introduction>
             )}
             {otherLogs.length > 0 && (
               <Section title="Other signatures">
