@@ -12,7 +12,7 @@ const CASE_COLUMNS = [
   {label: 'Procedure and steps', width: 237},
   {label: 'CPT', width: 31},
   {label: 'Role', width: 43},
-  {label: 'Attending and site', width: 126},
+  {label: 'Attending and location', width: 126},
 ];
 const ACTIVITY_COLUMNS = [
   {label: 'Date', width: 65},

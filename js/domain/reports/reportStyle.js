@@ -153,11 +153,11 @@ export const REPORT_STYLE = html`<style>
     font-size: 8.5pt;
   }
   .matrix th {
+    font-size: 8pt;
     vertical-align: bottom;
   }
   .matrix th.numeric {
     width: 50pt;
-    font-size: 8pt;
   }
   .qualifier {
     font-size: 7pt;

@@ -47,7 +47,8 @@ function renderGaps({surgicalGaps, minorGaps, hasStarted, date}) {
       Math.ceil(expectedCount),
       html`<span class="behind">${formatNumber(paceGap)}</span>`,
     ]),
-    emptyMessage: minorGaps.length > 0 ? 'No surgical gap of a whole case.' : 'On pace for every requirement.',
+    emptyMessage:
+      minorGaps.length > 0 ? 'No surgical requirement is a whole case behind pace.' : 'On pace for every requirement.',
   });
   const minorGapList = minorGaps.map((gap) => `${gap.label}, ${describePaceGap(gap)}`).join('; ');
   return [
