@@ -48,7 +48,9 @@ function renderGaps({surgicalGaps, minorGaps, hasStarted, date}) {
       html`<span class="behind">${formatNumber(paceGap)}</span>`,
     ]),
     emptyMessage:
-      minorGaps.length > 0 ? 'No surgical requirement is a whole case behind pace.' : 'On pace for every requirement.',
+      minorGaps.length > 0
+        ? 'No unmet surgical requirement is a whole case behind pace.'
+        : 'On pace for every requirement.',
   });
   const minorGapList = minorGaps.map((gap) => `${gap.label}, ${describePaceGap(gap)}`).join('; ');
   return [
