@@ -6,6 +6,7 @@ import {useOpenScreen} from '../../../components/hooks/useOpenScreen';
 import {FormSheet} from '../../../components/sheets/FormSheet';
 import {useAssignmentDefaults} from '../members/roleAssignment';
 import {RoleFields} from '../members/RoleFields';
+import {useExclusionNotice} from '../members/useExclusionNotice';
 
 /** The form is prefilled from `attending`, the `{id, name}` of an attending without an account, or from `person`. */
 export function InviteSheet({attending, person = {}, onDismiss}) {
@@ -20,6 +21,7 @@ export function InviteSheet({attending, person = {}, onDismiss}) {
       onDismiss();
     },
   });
+  const exclusionNotice = useExclusionNotice(form, person);
   const email = useWatch({control: form.control, name: 'email'});
 
   function openRoster() {
@@ -30,6 +32,7 @@ export function InviteSheet({attending, person = {}, onDismiss}) {
   const isBlank = !attending && !person.email && !form.formState.isDirty;
   return (
     <FormSheet
+      notice={exclusionNotice}
       title="Invite to the program"
       submitLabel="Send invitation"
       form={form}
@@ -40,7 +43,7 @@ export function InviteSheet({attending, person = {}, onDismiss}) {
         hint="They get a code that works only for this address."
         autoComplete="off"
       />
-      <RoleFields form={form} person={{...person, email}} />
+      <RoleFields form={form} email={email} />
     </FormSheet>
   );
 }

@@ -5,6 +5,7 @@ import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {FormSheet} from '../../../components/sheets/FormSheet';
 import {useAssignmentDefaults} from '../members/roleAssignment';
 import {RoleFields} from '../members/RoleFields';
+import {useExclusionNotice} from '../members/useExclusionNotice';
 
 export function ApprovalSheet({request, onDismiss}) {
   const approveRequest = useApiMutation('POST', '/program/join-requests/{memberId}/approve');
@@ -16,10 +17,16 @@ export function ApprovalSheet({request, onDismiss}) {
       onDismiss();
     },
   });
+  const exclusionNotice = useExclusionNotice(form, request);
   return (
-    <FormSheet title={`Approve ${request.displayName}`} submitLabel="Add to program" form={form} onDismiss={onDismiss}>
+    <FormSheet
+      notice={exclusionNotice}
+      title={`Approve ${request.displayName}`}
+      submitLabel="Add to program"
+      form={form}
+      onDismiss={onDismiss}>
       <Text color="textMuted">{request.email}</Text>
-      <RoleFields form={form} person={request} />
+      <RoleFields form={form} email={request.email} />
     </FormSheet>
   );
 }

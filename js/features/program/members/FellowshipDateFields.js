@@ -4,10 +4,8 @@ import {PillGroup} from '../../../components/controls/Pill';
 import {DateField} from '../../../components/forms/DateField';
 import {Field} from '../../../components/forms/Field';
 import {Columns} from '../../../components/layout/Layout';
-import {Banner} from '../../../components/status/Banner';
 import {EARLIEST_DATE} from '../../../domain/calendar/dateRanges';
 import {getFellowshipClasses} from '../../../domain/progress/fellowshipClasses';
-import {describeExcludedCases} from '../../../domain/setup/excludedCases';
 import {selectToday} from '../../../state/deviceSlice';
 
 const START_RULES = {
@@ -20,11 +18,10 @@ const END_RULES = {
   validate: (end, {fellowshipStart}) => end > (fellowshipStart ?? '') || 'The end date must be after the start date.',
 };
 
-export function FellowshipDateFields({control, person}) {
+export function FellowshipDateFields({control}) {
   const start = useController({control, name: 'fellowshipStart', rules: START_RULES});
   const end = useController({control, name: 'fellowshipEnd', rules: END_RULES});
   const classes = Object.values(getFellowshipClasses(useSelector(selectToday)));
-  const warning = describeExcludedCases(person, {fellowshipStart: start.field.value, fellowshipEnd: end.field.value});
 
   function selectClass(index) {
     start.field.onChange(classes[index].start);
@@ -49,7 +46,6 @@ export function FellowshipDateFields({control, person}) {
         {renderDateField('Fellowship start', start)}
         {renderDateField('Fellowship end', end)}
       </Columns>
-      {warning && <Banner tone="warning" message={warning} />}
     </>
   );
 }

@@ -6,14 +6,14 @@ import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {FormSheet} from '../../../components/sheets/FormSheet';
 import {Banner} from '../../../components/status/Banner';
 import {isFacultyRole} from '../../../domain/account/memberRoles';
-import {describeExcludedCases} from '../../../domain/setup/excludedCases';
 import {usePermission} from '../../../session/usePermission';
 import {useEditForm} from '../useEditForm';
 import {useAssignmentDefaults} from './roleAssignment';
 import {RoleFields} from './RoleFields';
+import {useExclusionNotice} from './useExclusionNotice';
 
 const REMOVAL_EFFECTS = {
-  fellow: 'They can’t log new cases, but can still read and export their own log.',
+  fellow: 'They won’t be able to log new cases, but can still read and export their own log.',
   attending: 'They lose access to the program. Their answers stay, and open requests go back to the director.',
   director: 'They lose access to the program. Their answers stay, and their invitations to staff and faculty end.',
   coordinator: 'They lose access to the program, and their invitations to staff and faculty end.',
@@ -35,9 +35,8 @@ export function MemberSheet({member, onDismiss}) {
       onDismiss();
     },
   });
-  const assignment = useWatch({control: form.control});
-  const {role} = assignment;
-  const isExcludingCases = role === 'fellow' && Boolean(describeExcludedCases(member, assignment));
+  const role = useWatch({control: form.control, name: 'role'});
+  const exclusionNotice = useExclusionNotice(form, member);
   const isLeavingFellowship = member.role === 'fellow' && role !== 'fellow';
   const isConfirmingName = member.needsConfirmation && canLinkAttendings && isFacultyRole(role);
 
@@ -61,7 +60,8 @@ export function MemberSheet({member, onDismiss}) {
   return (
     <FormSheet
       title={member.displayName}
-      submitLabel={isExcludingCases ? 'Save anyway' : 'Save'}
+      submitLabel={exclusionNotice ? 'Save anyway' : 'Save'}
+      notice={exclusionNotice}
       form={form}
       alternative={{
         label: 'Remove from program',
@@ -74,7 +74,7 @@ export function MemberSheet({member, onDismiss}) {
       </Text>
       <RoleFields
         form={form}
-        person={member}
+        email={member.email}
         isFacultyNameEditable={canLinkAttendings || !isFacultyRole(member.role)}
       />
       {isConfirmingName && (

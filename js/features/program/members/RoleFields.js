@@ -8,11 +8,8 @@ import {ROLE_DESCRIPTIONS, useRoleAccess} from './roleAssignment';
 
 const DETAIL_FIELDS = ['fellowshipStart', 'fellowshipEnd', 'facultyName', 'claimedMemberId'];
 
-/**
- * A role and the details that it needs. `form` holds the values of useAssignmentDefaults.
- * `person` is a ProgramMember, or only the `email` of someone new.
- */
-export function RoleFields({form, person, isFacultyNameEditable = true}) {
+/** A role and the details that it needs, for the person with `email`. `form` holds useAssignmentDefaults' values. */
+export function RoleFields({form, email, isFacultyNameEditable = true}) {
   const canManageRole = useRoleAccess();
   const role = useWatch({control: form.control, name: 'role'});
   const options = listOptions(MEMBER_ROLE_LABELS).filter(({value}) => canManageRole(value));
@@ -28,8 +25,8 @@ export function RoleFields({form, person, isFacultyNameEditable = true}) {
         options={options}
         rules={{required: 'Choose a role.', onChange: clearDetailErrors}}
       />
-      {role === 'fellow' && <FellowshipDateFields control={form.control} person={person} />}
-      {isFacultyRole(role) && isFacultyNameEditable && <FacultyFields form={form} email={person.email} />}
+      {role === 'fellow' && <FellowshipDateFields control={form.control} />}
+      {isFacultyRole(role) && isFacultyNameEditable && <FacultyFields form={form} email={email} />}
     </>
   );
 }

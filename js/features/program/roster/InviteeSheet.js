@@ -15,7 +15,7 @@ export function InviteeSheet({invitation: {email, ...assignment}, onSave, onDism
   return (
     <FormSheet title="Edit invitation" submitLabel="Done" form={form} onDismiss={onDismiss}>
       <Text color="textMuted">{email}</Text>
-      <RoleFields form={form} person={{email}} />
+      <RoleFields form={form} email={email} />
     </FormSheet>
   );
 }
