@@ -81,7 +81,7 @@ function reviewPerson(person, earlierRows, context) {
     return {status: 'skipped', message: skipReason, invitation};
   }
   if (!invitation.role) {
-    return {status: 'unassigned', invitation};
+    return {status: 'unassigned', message: 'Choose a role.', invitation};
   }
   const readyRows = earlierRows.filter(({status}) => status === 'ready');
   const message = context.refusalsByEmail[email] ?? validateInvitation(invitation, readyRows, context);

@@ -18,7 +18,6 @@ function InviteeRow({row: {invitation, status}, hasThumbnail, onEdit}) {
   const details = [
     invitation.facultyName && invitation.email,
     invitation.role === 'fellow' && status === 'ready' && formatFellowshipDates(invitation),
-    status === 'unassigned' && 'Needs a role',
   ];
   const editFields = (fields) => onEdit(invitation.email, fields);
   return (

@@ -53,7 +53,7 @@ test('the cells of a line without an address stay apart', async () => {
 
 test('a row without a role says so', async () => {
   await pasteRoster('Sam Ito <sam@example.org>');
-  expect(screen.getByRole('button', {name: /^Sam Ito/})).toHaveTextContent(/Needs a role/);
+  expect(screen.getByText('Line 1: Choose a role.')).toBeOnTheScreen();
 });
 
 test('a refusal by the server is shown on its row', async () => {
