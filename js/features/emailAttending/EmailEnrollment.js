@@ -8,19 +8,27 @@ import {Stack} from '../../components/layout/Layout';
 import {Screen} from '../../components/layout/Screen';
 import {EmptyState} from '../../components/status/EmptyState';
 import {formatCount} from '../../domain/text/formatting';
+import {Wordmark} from '../feedback/Wordmark';
 import {SettingsButton} from './SettingsButton';
 
-/** Precedes the fields of a new account. `onEnrolled` receives the attending's EmailSettings. */
-export function EmailRequestsOffer({email, code, onEnrolled}) {
+/**
+ * Returns the props of EmailRequestsOffer, which remounts when a tablet rotates.
+ * `onEnrolled` receives the attending's EmailSettings.
+ */
+export function useEmailEnrollment({email, code, onEnrolled}) {
   const postEnrollment = useApiMutation('POST', '/email-attendings', {isAnonymous: true});
-  // The invitation remounts its fields when a tablet rotates, so a failure is a toast and not local state.
-  const [enrollAttending, isEnrolling] = useAsyncAction(async () =>
+  const [onEnroll, isEnrolling] = useAsyncAction(async () =>
     onEnrolled(await postEnrollment({body: {email, code}}, 'Request emails are on')),
   );
+  return {onEnroll, isEnrolling};
+}
+
+/** Precedes the fields of a new account. */
+export function EmailRequestsOffer({isEnrolling, onEnroll}) {
   return (
     <>
       <Stack gap="sm">
-        <Button label="Email me requests" icon="email-fast-outline" isLoading={isEnrolling} onPress={enrollAttending} />
+        <Button label="Email me requests" icon="email-fast-outline" isLoading={isEnrolling} onPress={onEnroll} />
         <Text variant="caption" color="textMuted" align="center">
           No password or app. Answer from each email, and stop any time.
         </Text>
@@ -42,7 +50,7 @@ function describeNextStep({programName, isAwaitingConfirmation, pendingCount}) {
 
 export function EmailEnrollmentResult({settings}) {
   return (
-    <Screen title="Invitation">
+    <Screen title="Invitation" actions={<Wordmark />}>
       <EmptyState
         icon="email-check-outline"
         tone="success"

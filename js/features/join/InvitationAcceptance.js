@@ -8,7 +8,7 @@ import {RowGroup} from '../../components/layout/Card';
 import {ListRow} from '../../components/lists/ListRow';
 import {Banner} from '../../components/status/Banner';
 import {EmptyState} from '../../components/status/EmptyState';
-import {EmailEnrollmentResult, EmailRequestsOffer} from '../emailAttending/EmailEnrollment';
+import {EmailEnrollmentResult, EmailRequestsOffer, useEmailEnrollment} from '../emailAttending/EmailEnrollment';
 import {NewAccountFields} from '../signIn/NewAccountFields';
 import {PasswordResetFlow} from '../signIn/ResetPasswordScreen';
 import {registerAccount} from '../signIn/signInActions';
@@ -27,6 +27,7 @@ export function InvitedRegistration({invitation: {email, code, programName, role
     onSubmit: (values) => dispatch(registerAccount({email, code, ...values})),
   });
   const [emailSettings, setEmailSettings] = useState(null);
+  const enrollment = useEmailEnrollment({email, code, onEnrolled: setEmailSettings});
   if (emailSettings) {
     return <EmailEnrollmentResult settings={emailSettings} />;
   }
@@ -43,7 +44,7 @@ export function InvitedRegistration({invitation: {email, code, programName, role
       form={form}
       submitLabel="Create account and join"
       submitVariant={isAttending ? 'outlined' : 'filled'}>
-      {isAttending && <EmailRequestsOffer email={email} code={code} onEnrolled={setEmailSettings} />}
+      {isAttending && <EmailRequestsOffer {...enrollment} />}
       <NewAccountFields form={form} />
     </StepScreen>
   );
