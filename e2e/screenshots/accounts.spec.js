@@ -25,7 +25,7 @@ test('registration', async ({openApp}) => {
   await pressButton(page, 'Send code');
   await captureWithText(page, 'Check your email', 'create-account-details');
   await pressButton(page, 'Create account');
-  await captureWithText(page, 'Choose a password.', 'create-account-errors');
+  await captureWithText(page, 'Choose a password of at least 10 characters.', 'create-account-errors');
 });
 
 test('password reset', async ({openApp}) => {

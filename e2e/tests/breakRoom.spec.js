@@ -30,7 +30,7 @@ test('a score made offline reaches the global board after the user has left the 
   await pressButton(phone, /^Laser the Tear/);
   await pressButton(phone, 'Start');
   const score = await playToEnd(phone, 'laser_tear');
-  await pressButton(phone, 'Show me');
+  await pressButton(phone, 'Share');
   await pressButton(phone, 'Close');
   await pressButton(phone, 'Back');
 

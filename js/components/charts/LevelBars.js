@@ -16,7 +16,7 @@ export function LevelBars({level, barWidth = 6}) {
             width: barWidth,
             height: (barWidth * (5 + 2 * index)) / 3,
             borderRadius: barWidth / 2,
-            backgroundColor: index <= LEVELS.indexOf(level) ? colors.brand : colors.border,
+            backgroundColor: index <= LEVELS.indexOf(level) ? colors.brand : colors.chartNeutral,
           }}
         />
       ))}

@@ -49,7 +49,7 @@ export function CurrentPasswordField(props) {
 
 export function NewPasswordField(props) {
   const rules = {
-    required: 'Choose a password.',
+    required: `Choose a password of at least ${MIN_PASSWORD_LENGTH} characters.`,
     minLength: {value: MIN_PASSWORD_LENGTH, message: `Use at least ${MIN_PASSWORD_LENGTH} characters.`},
     maxLength: {value: MAX_PASSWORD_LENGTH, message: `Use at most ${MAX_PASSWORD_LENGTH} characters.`},
   };

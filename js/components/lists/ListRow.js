@@ -43,7 +43,7 @@ export function ListRow({
       {icon ? <Icon name={icon} color={color} /> : leading}
       <Row fill wrap style={styles.body}>
         <View style={[styles.flexible, {flexBasis: minTextWidth}]}>
-          <Text weight={subtitle ? 'semibold' : 'medium'} color={color}>
+          <Text weight={subtitle || leading ? 'semibold' : 'medium'} color={color}>
             {title}
           </Text>
           {Boolean(subtitle) && (

@@ -2,7 +2,7 @@
 import {formatNumber} from '../text/formatting';
 
 export const MINOR_GAPS_NOTE =
-  'Behind pace by less than one case, in diagnostics or scholarly work, or on a minimum that assisting cases already meet.';
+  'A gap is minor if it is under one case, in diagnostics or scholarly work, or on a minimum that assisting cases already meet.';
 
 /** Only activities credit these requirements, and none of them is a procedure. */
 const ACTIVITY_ONLY_KEYS = ['diagnostic', 'didactic', 'conference', 'presentation', 'publication'];

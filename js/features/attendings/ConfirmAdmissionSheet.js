@@ -63,7 +63,7 @@ export function ConfirmAdmissionSheet({admission, directory, onDismiss}) {
       form={form}
       preview={preview}
       submitLabel="Confirm"
-      alternative={admission.kind === 'renamed' && {label: 'Keep the current name', onPress: keepCurrentName}}
+      alternative={admission.kind === 'renamed' && {label: 'Keep the old name', onPress: keepCurrentName}}
       onDismiss={onDismiss}>
       <Text color="textMuted">
         A coordinator {COORDINATOR_ACTIONS[admission.kind]}{' '}

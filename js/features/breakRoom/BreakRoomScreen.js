@@ -17,7 +17,7 @@ export function BreakRoomScreen() {
   useScoreSync();
 
   return (
-    <Screen title="Break room" eyebrow="A minute between cases" width="full" onRefresh={() => dispatch(syncScores())}>
+    <Screen title="Break room" width="full" onRefresh={() => dispatch(syncScores())}>
       <Columns>
         {GAMES.map((game) => (
           <GameTile key={game.id} game={game} onPress={() => openScreen('Game', {gameId: game.id})} />

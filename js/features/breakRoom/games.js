@@ -50,7 +50,7 @@ export const GAMES = [
     title: 'Bubble Tamponade',
     instruction: 'Drag to hold the bubble over each break.',
     tips: {
-      controls: 'Drag anywhere to steer. Gas rises, so aim low.',
+      controls: 'Drag anywhere to hold the bubble over each break. Gas rises, so aim low.',
       combo: 'Sealing without a slip builds your combo.',
       penalty: 'Hit the wall hard and you get fish eggs.',
       keyboard: 'The arrow keys also steer.',

@@ -13,7 +13,9 @@ export function InvitationCodeSheet({onDismiss}) {
   return (
     leaveSheet ?? (
       <FormSheet title="Join with a code" form={form} submitLabel="Join program" onDismiss={onDismiss}>
-        <Text color="textMuted">Enter the code that the program sent to {user.email}.</Text>
+        <Text color="textMuted">
+          Enter the code that the program sent to {user.email}. No code? Ask the program to invite you.
+        </Text>
         <CodeField control={form.control} label="Invitation code" enterKeyHint="go" onSubmitEditing={form.submitForm} />
       </FormSheet>
     )

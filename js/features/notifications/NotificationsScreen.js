@@ -27,7 +27,7 @@ function EmptyList({onOpenSettings}) {
   const hasEnabledType = useSelector(selectHasEnabledType);
   const content = hasEnabledType
     ? {icon: 'bell-check-outline', title: 'You’re all caught up', message: 'New notifications appear here.'}
-    : {icon: 'bell-outline', title: 'Notifications are off', message: 'You get only the ones that you turn on.'};
+    : {icon: 'bell-off-outline', title: 'Notifications are off', message: 'You get only the ones that you turn on.'};
   return (
     <EmptyState {...content}>
       <Button label="Choose notifications" variant={hasEnabledType ? 'outlined' : 'filled'} onPress={onOpenSettings} />

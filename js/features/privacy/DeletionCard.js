@@ -48,8 +48,8 @@ function DeletionOffer({isOnlyAdmin, onPress}) {
 function describeDeletion({membership, permissions}) {
   return [
     permissions.includes('sync_own_log')
-      ? 'This erases your profile, log, feedback and scores. Your signed logs go too, and their verification links stop working.'
-      : 'This erases your profile, settings and scores.',
+      ? 'This erases your profile, log, feedback and game scores. Your signed logs go too, and their verification links stop working.'
+      : 'This erases your profile, settings and game scores.',
     isFacultyRole(membership?.role) &&
       'Your answers stay with each fellow, without an author. Your name stays on the cases where a fellow typed it.',
     permissions.includes('sign_logs') && 'It also stays on the logs that you signed.',

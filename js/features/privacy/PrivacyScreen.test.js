@@ -73,7 +73,7 @@ test('a case that has not synced is reported as missing from a copy', async () =
 test.each([
   ['fellow', /^This erases your profile, log, .* their verification links stop working\.$/],
   ['attending', /Your name stays on the cases where a fellow typed it\.$/],
-  ['coordinator', /^This erases your profile, settings and scores\.$/],
+  ['coordinator', /^This erases your profile, settings and game scores\.$/],
   ['director', /stays on the logs that you signed\. .* the Plana team invites a successor\.$/],
 ])('the %s is told what deletion does to their data', async (role, expectedText) => {
   await renderPrivacy({}, {account: buildAccount(role)});

@@ -24,7 +24,7 @@ test('no consent is sent until the user answers', async () => {
 });
 
 test.each([
-  ['Show me', true],
+  ['Share', true],
   ['Keep private', false],
 ])('"%s" sends isGranted as %s', async (label, expected) => {
   const {ownScores} = await renderLaserGame();

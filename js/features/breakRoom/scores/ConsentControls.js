@@ -44,7 +44,7 @@ export function ConsentPrompt() {
       </Text>
       <Grid columnCount={2}>
         <Button isCompact label="Keep private" variant="subtle" onPress={() => setIsGranted(false)} />
-        <Button isCompact label="Show me" variant="outlined" onPress={() => setIsGranted(true)} />
+        <Button isCompact label="Share" variant="outlined" onPress={() => setIsGranted(true)} />
       </Grid>
     </Card>
   );
