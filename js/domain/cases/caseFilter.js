@@ -88,7 +88,7 @@ export function filterCases(cases, filter, searchIndex) {
     attendingKey !== null && ((record) => getAttendingKey(record) === attendingKey),
     complicationKey && ((record) => hasComplication(record, complicationKey)),
     ...listOperationConditions(filter).map((condition) => createOperationMatcher(condition, searchIndex.getProcedure)),
-    ...listSearchTerms(filter.query).map((term) => createTermMatcher(term, searchIndex)),
+    ...listSearchTerms(filter.query).map((term) => createTermMatcher(term, cases, searchIndex)),
   ].filter(Boolean);
-  return cases.filter((record) => matchers.every((matchesRecord) => matchesRecord(record)));
+  return cases.filter((record, index) => matchers.every((matchesRecord) => matchesRecord(record, index)));
 }

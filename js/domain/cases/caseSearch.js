@@ -38,42 +38,56 @@ export function createVocabularyIndex(getProcedure) {
   };
 }
 
+/** Returns a Map from each distinct text of `cases` to the indexes of the cases that have it. */
+function indexByText(cases, listTexts) {
+  const indexesByText = new Map();
+  cases.forEach((record, index) => {
+    for (const text of listTexts(record)) {
+      const indexes = indexesByText.get(text) ?? indexesByText.set(text, []).get(text);
+      indexes.push(index);
+    }
+  });
+  return indexesByText;
+}
+
 /** Returns what filterCases needs for the user's own log. It caches text, so each keystroke should reuse it. */
 export function createSearchIndex(getProcedure, attendingsById) {
+  const {getProcedureText, getStepText, getDiagnosisText, getEyeText} = createVocabularyIndex(getProcedure);
   const getFoldedText = memoizeByArgument((text) => foldText(text ?? ''));
-  return {
-    ...createVocabularyIndex(getProcedure),
-    getProcedure,
-    getFoldedText,
-    getLinkedName: (memberId) => getFoldedText(attendingsById.get(memberId)?.name),
-    getComplicationText: (key) => getFoldedText(COMPLICATION_LABELS[key]),
-  };
+  const textIndexes = new WeakMap();
+
+  // The user's private details are searched too.
+  const listTexts = (record) => [
+    getProcedureText(record.procedureId),
+    getDiagnosisText(record.diagnosis),
+    getEyeText(record.eye),
+    getFoldedText(record.attendingName),
+    getFoldedText(attendingsById.get(record.attendingMemberId)?.name),
+    getFoldedText(record.privateNote),
+    ...record.stepKeys.map(getStepText),
+    ...record.complicationKeys.map((key) => getFoldedText(COMPLICATION_LABELS[key])),
+  ];
+
+  /** Builds the index of `cases` once. A keystroke then reads only the distinct texts, and no case. */
+  function getTextIndex(cases) {
+    if (!textIndexes.has(cases)) {
+      textIndexes.set(cases, {
+        byText: indexByText(cases, listTexts),
+        byPatientCode: indexByText(cases, (record) => [getFoldedText(record.patientCode)]),
+      });
+    }
+    return textIndexes.get(cases);
+  }
+
+  return {getProcedure, getTextIndex};
 }
 
-/** Returns `matchesTerm(record)` for one of the user's own cases, whose private details are searched too. */
-export function createTermMatcher(term, searchIndex) {
-  const createMatcher = (getText) => memoizeByArgument((value) => containsTerm(getText(value), term));
-  const matchesProcedure = createMatcher(searchIndex.getProcedureText);
-  const matchesStep = createMatcher(searchIndex.getStepText);
-  const matchesDiagnosis = createMatcher(searchIndex.getDiagnosisText);
-  const matchesEye = createMatcher(searchIndex.getEyeText);
-  const matchesText = createMatcher(searchIndex.getFoldedText);
-  const matchesLinkedName = createMatcher(searchIndex.getLinkedName);
-  const matchesComplication = createMatcher(searchIndex.getComplicationText);
-  return (record) =>
-    matchesProcedure(record.procedureId) ||
-    record.stepKeys.some(matchesStep) ||
-    matchesDiagnosis(record.diagnosis) ||
-    matchesEye(record.eye) ||
-    matchesText(record.attendingName) ||
-    matchesLinkedName(record.attendingMemberId) ||
-    searchIndex.getFoldedText(record.patientCode).includes(term) ||
-    record.complicationKeys.some(matchesComplication) ||
-    matchesText(record.privateNote);
-}
-
-/** Caches the text of every field of `cases`, which the first keystrokes would otherwise have to compute. */
-export function fillSearchIndex(searchIndex, cases) {
-  // No text contains this term, so the matcher reads all fields.
-  cases.forEach(createTermMatcher('\0', searchIndex));
+/** Returns `matchesTerm(record, index)` for the records of `cases`. */
+export function createTermMatcher(term, cases, searchIndex) {
+  const {byText, byPatientCode} = searchIndex.getTextIndex(cases);
+  const matchFlags = new Array(cases.length).fill(false);
+  const markMatches = (indexes) => indexes.forEach((index) => (matchFlags[index] = true));
+  byText.forEach((indexes, text) => containsTerm(text, term) && markMatches(indexes));
+  byPatientCode.forEach((indexes, code) => code.includes(term) && markMatches(indexes));
+  return (_record, index) => matchFlags[index];
 }

@@ -1,11 +1,10 @@
-import {useDeferredValue, useEffect, useEffectEvent, useMemo} from 'react';
+import {useDeferredValue, useEffect, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
 import {Screen} from '../../components/layout/Screen';
 import {Banner} from '../../components/status/Banner';
 import {SkeletonBlock, SkeletonRows} from '../../components/status/Skeleton';
 import {filterCases, isFilterActive} from '../../domain/cases/caseFilter';
-import {fillSearchIndex} from '../../domain/cases/caseSearch';
 import {usePermission} from '../../session/usePermission';
 import {selectToday} from '../../state/deviceSlice';
 import {selectCases} from '../../sync/recordSelectors';
@@ -26,6 +25,9 @@ import {SelectionHeader} from './selection/SelectionHeader';
 import {useSelection} from './selection/useSelection';
 import {useCaseFilter} from './useCaseFilter';
 
+// The screen is shown before its search index is built.
+const INDEXING_DELAY_MS = 200;
+
 const SKELETON = (
   <>
     <SkeletonBlock height={48} />
@@ -35,11 +37,10 @@ const SKELETON = (
 
 function useSearchIndex(cases) {
   const searchIndex = useSelector(selectSearchIndex);
-  const fillIndex = useEffectEvent(() => fillSearchIndex(searchIndex, cases));
   useEffect(() => {
-    const timer = setTimeout(() => fillIndex());
+    const timer = setTimeout(() => searchIndex.getTextIndex(cases), INDEXING_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [searchIndex]);
+  }, [searchIndex, cases]);
   return searchIndex;
 }
 
