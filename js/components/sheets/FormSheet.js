@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useIsTextLarge} from '../../theme/layout';
 import {Button} from '../controls/Button';
 import {Banner} from '../status/Banner';
 import {DiscardSheet} from './DiscardSheet';
@@ -18,8 +19,11 @@ export function FormSheet({
   alternative,
   hasChanges = form.formState.isDirty,
   onDismiss,
+  children,
   ...props
 }) {
+  // With large text, `notice` scrolls with the fields, because it could push the submit button off the screen.
+  const isTextLarge = useIsTextLarge();
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
 
   function requestDismissal() {
@@ -46,7 +50,7 @@ export function FormSheet({
   const hasUnfocusedError = Object.values(form.formState.errors).some((error) => !error.ref?.focus);
   const footer = (
     <>
-      {notice}
+      {!isTextLarge && notice}
       {hasUnfocusedError && <Banner tone="warning" message="Check the fields above." />}
       {form.submitError && <Banner tone="error" message={form.submitError.message} />}
       <Button
@@ -59,5 +63,10 @@ export function FormSheet({
       {alternative && <Button variant="text" isDisabled={form.isSubmitting} {...alternative} />}
     </>
   );
-  return <Sheet footer={footer} {...props} onDismiss={requestDismissal} />;
+  return (
+    <Sheet footer={footer} {...props} onDismiss={requestDismissal}>
+      {children}
+      {isTextLarge && notice}
+    </Sheet>
+  );
 }
