@@ -110,7 +110,7 @@ test.describe('the figures of a log with steps, leave and a program’s own requ
     await pressButton(page, 'Reports');
     await pressButton(page, 'Create cohort PDF');
     await expectPhrases(getPrintedReport(page), [
-      'Cases 6 Primary share 83% Fellows 1 Attendings 3',
+      'Cases 6 Primary share 83% Fellows 1 Linked attendings 2',
       'Priya Shah 5 1 6 83%',
       'Vitreous and diabetic 50% 3',
       'Vitrectomy AUPO, primary 100 (−19) 3',
@@ -132,7 +132,7 @@ test.describe('the figures of a log with steps, leave and a program’s own requ
   test('on Insights', async ({server, openApp}) => {
     const page = await openInsightsOfAllDates(server, openApp);
     await expectPhrases(getScreen(page), [
-      '6 Cases 83% Primary share 1 Fellows 3 Attendings',
+      '6 Cases 83% Primary share 1 Fellows 2 Linked attendings',
       'Vitreous and diabetic · 50% 2 of 3 Buckle alone · 17% 1 of 1',
       'Irene Castillo 100% primary 3 Mateo Novak 50% primary 2 Nováck 100% primary 1',
     ]);
