@@ -18,6 +18,11 @@ export function groupItems(items, getKey) {
   return groups;
 }
 
+/** Returns the value of `key` in `map`. A missing key first gets the result of `createValue()`. */
+export function getOrInsert(map, key, createValue) {
+  return map.get(key) ?? map.set(key, createValue()).get(key);
+}
+
 /** Keeps the first item for each key. */
 export function removeDuplicates(items, getKey) {
   return Array.from(groupItems(items, getKey).values(), (group) => group[0]);

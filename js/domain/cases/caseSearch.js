@@ -1,5 +1,5 @@
 // Text search over cases, with the vocabulary of the procedure picker.
-import {memoizeByArgument} from '../collections';
+import {getOrInsert, memoizeByArgument} from '../collections';
 import {listDiagnosisSearchWords, listProcedureSearchWords, listStepSearchWords} from '../operations/searchWords';
 import {COMPLICATION_LABELS} from '../text/labels';
 import {foldText} from '../text/text';
@@ -43,8 +43,7 @@ function indexByText(cases, listTexts) {
   const indexesByText = new Map();
   cases.forEach((record, index) => {
     for (const text of listTexts(record)) {
-      const indexes = indexesByText.get(text) ?? indexesByText.set(text, []).get(text);
-      indexes.push(index);
+      getOrInsert(indexesByText, text, () => []).push(index);
     }
   });
   return indexesByText;

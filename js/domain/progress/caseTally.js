@@ -1,13 +1,14 @@
 // The running counts behind a LogSummary. A save changes one case of thousands, so only that case is counted again.
 import {findChangedItems} from '../arrayChanges';
 import {getNextDate} from '../calendar/dates';
+import {getOrInsert} from '../collections';
 
 const isTimely = ({surgeryDate, loggedLocalDate, importBatchId}) =>
   !importBatchId && (loggedLocalDate === surgeryDate || loggedLocalDate === getNextDate(surgeryDate));
 
 /** Adds `increment` to the RoleCounts that `countsByKey` holds for `key`. A key without cases is removed. */
 function addCount(countsByKey, key, {role}, increment) {
-  const counts = countsByKey.get(key) ?? countsByKey.set(key, {primary: 0, assisting: 0}).get(key);
+  const counts = getOrInsert(countsByKey, key, () => ({primary: 0, assisting: 0}));
   counts[role] += increment;
   if (counts.primary + counts.assisting === 0) {
     countsByKey.delete(key);
@@ -16,7 +17,7 @@ function addCount(countsByKey, key, {role}, increment) {
 
 /** Like addCount, for lists of surgery dates by role. An `increment` of -1 removes the date. */
 function addDate(datesByKey, key, {role, surgeryDate}, increment) {
-  const dates = datesByKey.get(key) ?? datesByKey.set(key, {primary: [], assisting: []}).get(key);
+  const dates = getOrInsert(datesByKey, key, () => ({primary: [], assisting: []}));
   if (increment > 0) {
     dates[role].push(surgeryDate);
   } else {
@@ -29,7 +30,7 @@ function addDate(datesByKey, key, {role, surgeryDate}, increment) {
 
 /** Calls `updateMap` with the Map that `mapsByKey` holds for `key`. An empty Map is removed. */
 function updateNestedMap(mapsByKey, key, updateMap) {
-  const nestedMap = mapsByKey.get(key) ?? mapsByKey.set(key, new Map()).get(key);
+  const nestedMap = getOrInsert(mapsByKey, key, () => new Map());
   updateMap(nestedMap);
   if (nestedMap.size === 0) {
     mapsByKey.delete(key);
