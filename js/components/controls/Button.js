@@ -3,6 +3,7 @@ import {useTheme} from '../../theme/theme';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme/tokens';
 import {Icon} from '../content/Icon';
 import {Text} from '../content/Text';
+import {memoizeControl} from './memoizeControl';
 import {Touchable} from './Touchable';
 
 const VARIANTS = {
@@ -22,49 +23,58 @@ function getVariantColors(variant, isDisabled) {
 }
 
 /** A pill button. It ignores presses while `isLoading`. `accessibilityLabel` defaults to `label`. */
-export function Button({
-  label,
-  accessibilityLabel = label,
-  variant = 'filled',
-  isCompact = variant === 'text',
-  icon,
-  trailingIcon,
-  isDisabled = false,
-  isLoading = false,
-  onPress,
-  style,
-}) {
-  const {colors} = useTheme();
-  const {background, border, foreground} = getVariantColors(variant, isDisabled);
-  const colorStyle = {backgroundColor: colors[background], borderColor: colors[border ?? background] ?? 'transparent'};
-  return (
-    <Touchable
-      label={accessibilityLabel}
-      aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
-      onPress={() => onPress()}
-      style={[styles.button, isCompact && styles.compact, variant === 'text' && styles.text, colorStyle, style]}>
-      {isLoading && (
-        <View aria-hidden>
-          <ActivityIndicator size="small" color={colors[foreground]} />
-        </View>
-      )}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 22} color={foreground} />}
-      <Text weight="semibold" color={foreground} align="center" style={[styles.label, !isCompact && styles.largeLabel]}>
-        {label}
-      </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={18} color={foreground} />}
-    </Touchable>
-  );
-}
+export const Button = memoizeControl(
+  ({
+    label,
+    accessibilityLabel = label,
+    variant = 'filled',
+    isCompact = variant === 'text',
+    icon,
+    trailingIcon,
+    isDisabled = false,
+    isLoading = false,
+    onPress,
+    style,
+  }) => {
+    const {colors} = useTheme();
+    const {background, border, foreground} = getVariantColors(variant, isDisabled);
+    const colorStyle = {
+      backgroundColor: colors[background],
+      borderColor: colors[border ?? background] ?? 'transparent',
+    };
+    return (
+      <Touchable
+        label={accessibilityLabel}
+        aria-busy={isLoading}
+        isDisabled={isDisabled || isLoading}
+        onPress={() => onPress()}
+        style={[styles.button, isCompact && styles.compact, variant === 'text' && styles.text, colorStyle, style]}>
+        {isLoading && (
+          <View aria-hidden>
+            <ActivityIndicator size="small" color={colors[foreground]} />
+          </View>
+        )}
+        {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 22} color={foreground} />}
+        <Text
+          weight="semibold"
+          color={foreground}
+          align="center"
+          style={[styles.label, !isCompact && styles.largeLabel]}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={18} color={foreground} />}
+      </Touchable>
+    );
+  },
+);
 
-export function IconButton({label, icon, color = 'primary', isDisabled, onPress}) {
+export const IconButton = memoizeControl(({label, icon, color = 'primary', isDisabled, onPress}) => {
   return (
     <Touchable label={label} isDisabled={isDisabled} onPress={() => onPress()} style={styles.iconButton}>
       <Icon name={icon} size={24} color={isDisabled ? 'chartNeutral' : color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

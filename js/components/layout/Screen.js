@@ -1,14 +1,14 @@
-import {useContext, useState} from 'react';
+import {useContext, useRef, useState} from 'react';
 import {KeyboardAvoidingView, RefreshControl, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook, useIsWideLayout, useTheme} from '../../theme/theme';
 import {CONTENT_WIDTHS, SPACING} from '../../theme/tokens';
 import {FormScrollView} from '../forms/FormScrollView';
-import {useTabScrollRef} from '../hooks/useTabScrollRef';
 import {ToastOutlet} from '../status/Toast';
 import {Row} from './Layout';
 import {ScreenHeader} from './ScreenHeader';
 import {ScreenNoticeContext} from './ScreenNoticeContext';
+import {TabScrollListener} from './TabScrollListener';
 
 // A floating button with its margins.
 const FLOATING_ACTION_HEIGHT = 72;
@@ -72,7 +72,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const notice = useContext(ScreenNoticeContext);
   const refreshControl = useRefreshControl(onRefresh);
-  const scrollViewRef = useTabScrollRef(scrollRef);
+  const ownScrollRef = useRef(null);
+  const scrollViewRef = scrollRef ?? ownScrollRef;
   const paddingHorizontal = useIsWideLayout() ? SPACING.xxl : SPACING.lg;
   const columnStyle = [styles.column, {maxWidth: CONTENT_WIDTHS[width] + 2 * paddingHorizontal, paddingHorizontal}];
   const paddingBottom = (floatingAction ? FLOATING_ACTION_CLEARANCE : SPACING.xl) + (footer ? 0 : insets.bottom);
@@ -100,6 +101,7 @@ export function Screen({
       ) : (
         <View style={[columnStyle, styles.content, styles.fixedContent]}>{children}</View>
       )}
+      <TabScrollListener scrollRef={scrollViewRef} />
       <ToastOutlet style={{paddingHorizontal, marginBottom: toastMargin}} />
       {footer && (
         <View style={[styles.footer, {paddingBottom: insets.bottom + SPACING.md}]}>

@@ -1,9 +1,9 @@
-import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsTextLarge} from '../../theme/layout';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {Icon} from '../content/Icon';
 import {Text} from '../content/Text';
+import {memoizeControl} from '../controls/memoizeControl';
 import {Touchable} from '../controls/Touchable';
 import {FieldError} from '../forms/Field';
 import {Row} from '../layout/Layout';
@@ -19,63 +19,65 @@ const MAX_SHORT_VALUE_LENGTH = 24;
  * `action` is a separate control beside the row, because a button must not contain another.
  * Each moves below the text if it would leave too little room for it. `subtitleLineCount` grows with the text size.
  */
-export function ListRow({
-  title,
-  label,
-  subtitle,
-  subtitleLineCount,
-  icon,
-  leading,
-  trailing,
-  trailingLabel,
-  action,
-  color,
-  onPress,
-  hasChevron = trailing === undefined && Boolean(onPress) && !action,
-  ...props
-}) {
-  const {fontScale} = useWindowDimensions();
-  const minTextWidth = MIN_TEXT_WIDTH * fontScale;
-  const scaledLineCount = subtitleLineCount && Math.ceil(subtitleLineCount * fontScale);
-  const minRowWidth = minTextWidth + SPACING.xl + (leading ? THUMBNAIL_COLUMN_WIDTH : 0);
-  const content = (
-    <>
-      {icon ? <Icon name={icon} color={color} /> : leading}
-      <Row fill wrap style={styles.body}>
-        <View style={[styles.flexible, {flexBasis: minTextWidth}]}>
-          <Text weight={subtitle || leading ? 'semibold' : 'medium'} color={color}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Text variant="caption" color="textMuted" numberOfLines={scaledLineCount} style={styles.subtitle}>
-              {subtitle}
+export const ListRow = memoizeControl(
+  ({
+    title,
+    label,
+    subtitle,
+    subtitleLineCount,
+    icon,
+    leading,
+    trailing,
+    trailingLabel,
+    action,
+    color,
+    onPress,
+    hasChevron = trailing === undefined && Boolean(onPress) && !action,
+    ...props
+  }) => {
+    const {fontScale} = useWindowDimensions();
+    const minTextWidth = MIN_TEXT_WIDTH * fontScale;
+    const scaledLineCount = subtitleLineCount && Math.ceil(subtitleLineCount * fontScale);
+    const minRowWidth = minTextWidth + SPACING.xl + (leading ? THUMBNAIL_COLUMN_WIDTH : 0);
+    const content = (
+      <>
+        {icon ? <Icon name={icon} color={color} /> : leading}
+        <Row fill wrap style={styles.body}>
+          <View style={[styles.flexible, {flexBasis: minTextWidth}]}>
+            <Text weight={subtitle || leading ? 'semibold' : 'medium'} color={color}>
+              {title}
             </Text>
-          )}
-        </View>
-        {trailing}
+            {Boolean(subtitle) && (
+              <Text variant="caption" color="textMuted" numberOfLines={scaledLineCount} style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {trailing}
+        </Row>
+        {hasChevron && <Icon name="chevron-right" color="textMuted" />}
+      </>
+    );
+    // A label replaces the row's text for assistive technology, so it must include the subtitle.
+    const fullLabel = label && [label, subtitle, trailingLabel].filter(Boolean).join(', ');
+    const Container = onPress ? Touchable : View;
+    return (
+      <Row wrap gap="none">
+        <Container
+          {...props}
+          label={fullLabel}
+          onPress={onPress}
+          style={[styles.row, styles.flexible, {flexBasis: minRowWidth}, action && styles.rowBeforeAction]}>
+          {content}
+        </Container>
+        {action && <Row style={styles.action}>{action}</Row>}
       </Row>
-      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
-    </>
-  );
-  // A label replaces the row's text for assistive technology, so it must include the subtitle.
-  const fullLabel = label && [label, subtitle, trailingLabel].filter(Boolean).join(', ');
-  const Container = onPress ? Touchable : View;
-  return (
-    <Row wrap gap="none">
-      <Container
-        {...props}
-        label={fullLabel}
-        onPress={onPress}
-        style={[styles.row, styles.flexible, {flexBasis: minRowWidth}, action && styles.rowBeforeAction]}>
-        {content}
-      </Container>
-      {action && <Row style={styles.action}>{action}</Row>}
-    </Row>
-  );
-}
+    );
+  },
+);
 
 /** A row with a muted label on the left and its value on the right. `children` replace the value text. */
-export const ValueRow = memo(({icon, label, value, placeholder, error, onPress, children}) => {
+export const ValueRow = memoizeControl(({icon, label, value, placeholder, error, onPress, children}) => {
   const isStacked = useIsTextLarge();
   const text = value || placeholder;
   const hasValue = Boolean(children || text);

@@ -1,10 +1,10 @@
 import {FlashList} from '@shopify/flash-list';
-import {useEffect, useImperativeHandle, useMemo, useState} from 'react';
+import {useEffect, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KEYBOARD_DISMISS_MODE} from '../forms/FormScrollView';
-import {useTabScrollRef} from '../hooks/useTabScrollRef';
 import {useRefreshControl} from '../layout/Screen';
+import {TabScrollListener} from '../layout/TabScrollListener';
 
 const getItemId = (item) => item.id;
 // By default FlashList keeps the visible rows in place, which would hide a new first row above the viewport.
@@ -28,7 +28,7 @@ function ListCell({index, ...props}) {
  * Its ref has FlashList's `scrollToOffset` and `scrollToIndex`.
  */
 export function VirtualList({ref, data, bottomSpace = 0, onRefresh, onEndReached, ...props}) {
-  const listRef = useTabScrollRef();
+  const listRef = useRef(null);
   const refreshControl = useRefreshControl(onRefresh);
   const [drawDistance, setDrawDistance] = useState(INITIAL_DRAW_DISTANCE);
   const paddingBottom = bottomSpace + useSafeAreaInsets().bottom;
@@ -44,7 +44,7 @@ export function VirtualList({ref, data, bottomSpace = 0, onRefresh, onEndReached
 
   useEffect(() => {
     scrollRequest?.resolve(listRef.current.scrollToIndex(scrollRequest.options));
-  }, [listRef, scrollRequest]);
+  }, [scrollRequest]);
   useImperativeHandle(ref, () => ({
     scrollToIndex,
     scrollToOffset: (options) => listRef.current.scrollToOffset(options),
@@ -58,23 +58,26 @@ export function VirtualList({ref, data, bottomSpace = 0, onRefresh, onEndReached
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={listedItems}
-      onEndReached={extendList}
-      onEndReachedThreshold={END_THRESHOLD_VIEWPORT_COUNT}
-      CellRendererComponent={ListCell}
-      keyExtractor={getItemId}
-      drawDistance={drawDistance}
-      overrideProps={OVERRIDE_PROPS}
-      onScroll={() => setDrawDistance(SCROLLING_DRAW_DISTANCE)}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{paddingBottom}}
-      {...props}
-    />
+    <>
+      <TabScrollListener scrollRef={listRef} />
+      <FlashList
+        ref={listRef}
+        data={listedItems}
+        onEndReached={extendList}
+        onEndReachedThreshold={END_THRESHOLD_VIEWPORT_COUNT}
+        CellRendererComponent={ListCell}
+        keyExtractor={getItemId}
+        drawDistance={drawDistance}
+        overrideProps={OVERRIDE_PROPS}
+        onScroll={() => setDrawDistance(SCROLLING_DRAW_DISTANCE)}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{paddingBottom}}
+        {...props}
+      />
+    </>
   );
 }

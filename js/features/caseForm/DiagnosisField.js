@@ -4,33 +4,40 @@ import {Keyboard} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import {Pill, PillScroller} from '../../components/controls/Pill';
 import {TextField} from '../../components/forms/TextField';
+import {useBackgroundValue} from '../../components/hooks/useBackgroundValue';
 import {Stack} from '../../components/layout/Layout';
 import {listDiagnoses} from '../../domain/cases/suggestions';
 import {searchItems} from '../../domain/text/text';
 import {selectCases, selectProcedure} from '../../sync/recordSelectors';
 import {FieldFrame} from './FieldFrame';
+import {useFieldError, useFieldValue, useFormContext} from './formHooks';
 
 const selectDiagnoses = createSelector([selectCases, selectProcedure], listDiagnoses);
 
-const SuggestionPill = memo(({diagnosis, onChange}) => {
+const SuggestionPill = memo(({diagnosis}) => {
+  const {changeValues} = useFormContext();
+
   function selectDiagnosis() {
     Keyboard.dismiss();
-    onChange({diagnosis});
+    changeValues({diagnosis});
   }
 
   return <Pill label={diagnosis} onPress={selectDiagnosis} />;
 });
 
 /** Offers the procedure's diagnoses until one is chosen. Those that contain the typed text come first. */
-export const DiagnosisField = memo(({procedureId, diagnosis, error, onChange}) => {
+const DiagnosisInput = memo(({procedureId}) => {
+  const {changeValues} = useFormContext();
+  const diagnosis = useFieldValue('diagnosis');
+  const error = useFieldError('diagnosis');
   const inputRef = useRef(null);
   const diagnoses = useSelector((state) => (procedureId ? selectDiagnoses(state, procedureId) : []), shallowEqual);
   const isChosen = diagnoses.includes(diagnosis);
   const suggestions = isChosen ? [] : [...new Set([...searchItems(diagnoses, diagnosis, String), ...diagnoses])];
-  const clearButton = {label: 'Clear diagnosis', icon: 'close', onPress: () => onChange({diagnosis: ''})};
+  const clearButton = {label: 'Clear diagnosis', icon: 'close', onPress: () => changeValues({diagnosis: ''})};
 
   return (
-    <FieldFrame field="diagnosis" error={error} focusRef={inputRef}>
+    <FieldFrame field="diagnosis" focusRef={inputRef}>
       <Stack gap="sm">
         <TextField
           ref={inputRef}
@@ -42,12 +49,12 @@ export const DiagnosisField = memo(({procedureId, diagnosis, error, onChange}) =
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="done"
-          onChangeText={(text) => onChange({diagnosis: text})}
+          onChangeText={(text) => changeValues({diagnosis: text})}
         />
         {suggestions.length > 0 && (
           <PillScroller resetKey={procedureId}>
             {suggestions.map((suggestion) => (
-              <SuggestionPill key={suggestion} diagnosis={suggestion} onChange={onChange} />
+              <SuggestionPill key={suggestion} diagnosis={suggestion} />
             ))}
           </PillScroller>
         )}
@@ -55,3 +62,9 @@ export const DiagnosisField = memo(({procedureId, diagnosis, error, onChange}) =
     </FieldFrame>
   );
 });
+
+/** The suggestions render in the background, so that the tap on a procedure is answered first. */
+export function DiagnosisField() {
+  const procedureId = useBackgroundValue(useFieldValue('procedureId'));
+  return <DiagnosisInput procedureId={procedureId} />;
+}

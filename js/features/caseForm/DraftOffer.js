@@ -6,12 +6,17 @@ import {useAsyncAction} from '../../components/hooks/useAsyncAction';
 import {useUndoToast} from '../../components/hooks/useUndoToast';
 import {RowGroup} from '../../components/layout/Card';
 import {ListRow} from '../../components/lists/ListRow';
+import {clearArchivedLocation} from '../../domain/cases/suggestions';
 import {formatCount, formatRelativeDate, joinDetails} from '../../domain/text/formatting';
 import {selectToday} from '../../state/deviceSlice';
 import {selectProcedureLookup} from '../../sync/recordSelectors';
+import {selectOwnLocations} from './defaultValues';
 import {removeDraft, saveDraft, selectDrafts} from './drafts';
+import {useFormContext, useFormState} from './formHooks';
 
-function DraftRow({values, onResume}) {
+function DraftRow({values}) {
+  const {updateState} = useFormContext();
+  const locations = useSelector(selectOwnLocations);
   const dispatch = useDispatch();
   const showUndoToast = useUndoToast();
   const today = useSelector(selectToday);
@@ -32,13 +37,12 @@ function DraftRow({values, onResume}) {
       )}
       subtitleLineCount={2}
       action={<IconButton label="Discard draft" icon="trash-can-outline" color="textMuted" onPress={discardDraft} />}
-      onPress={() => onResume(values)}
+      onPress={() => updateState({changes: clearArchivedLocation(values, locations)})}
     />
   );
 }
 
-/** Offers the latest draft, and the older ones on request. `onResume` receives the draft's values. */
-export function DraftOffer({onResume}) {
+function DraftList() {
   const drafts = useSelector(selectDrafts);
   const [isExpanded, setIsExpanded] = useState(false);
   if (drafts.length === 0) {
@@ -48,7 +52,7 @@ export function DraftOffer({onResume}) {
   return (
     <RowGroup>
       {listedDrafts.map(({values}) => (
-        <DraftRow key={values.id} values={values} onResume={onResume} />
+        <DraftRow key={values.id} values={values} />
       ))}
       {listedDrafts.length < drafts.length && (
         <Button
@@ -60,4 +64,10 @@ export function DraftOffer({onResume}) {
       )}
     </RowGroup>
   );
+}
+
+/** Until the form has a draft of its own, offers the latest one, and the older ones on request. */
+export function DraftOffer() {
+  const hasDraft = useFormState(({changes}) => changes !== null);
+  return !hasDraft && <DraftList />;
 }

@@ -1,4 +1,3 @@
-import {useCallback, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
 import {listChangedFields, toFormValues} from '../../domain/cases/caseFields';
@@ -7,36 +6,40 @@ import {MissingCaseScreen} from '../syncStatus/MissingCaseScreen';
 import {RefusalBanner} from '../syncStatus/RefusalBanner';
 import {updateCases} from './caseActions';
 import {CaseForm} from './CaseForm';
+import {FormContext, useCaseForm, useFormContext, useFormState} from './formHooks';
 
-function EditCaseForm({navigation, record}) {
+const selectHasChanges = ({baseValues, values}) => listChangedFields(baseValues, values).length > 0;
+
+function GuardedForm({navigation, record}) {
   const dispatch = useDispatch();
-  // Sync can change `record` while the form is open, and Save must not revert the fields that the user did not edit.
-  const [changes, setChanges] = useState({});
-  const changeValues = useCallback((change) => setChanges((previous) => ({...previous, ...change})), []);
-  const values = {...toFormValues(record), ...changes};
-  const {discardSheet, leaveScreen} = useDiscardGuard(
-    listChangedFields(record, values).length > 0,
-    'The case will stay as it was.',
-  );
+  const form = useFormContext();
+  const {discardSheet, leaveScreen} = useDiscardGuard(useFormState(selectHasChanges), 'The case will stay as it was.');
 
+  // Sync can change `record` while the form is open, and Save must not revert the fields that the user did not edit.
   async function saveCase() {
-    await dispatch(updateCases([record], changes));
+    await dispatch(updateCases([record], form.getState().changes));
     leaveScreen(() => navigation.popTo('CaseDetail', {caseId: record.id}));
   }
 
+  const notices = record.syncError && <RefusalBanner syncError={record.syncError} />;
   return (
     <>
-      <CaseForm
-        title="Edit case"
-        notices={record.syncError && <RefusalBanner syncError={record.syncError} />}
-        programId={record.programId}
-        values={values}
-        acceptedValues={record.syncError?.field ? {...record, [record.syncError.field]: undefined} : record}
-        onChange={changeValues}
-        onSave={saveCase}
-      />
+      <CaseForm title="Edit case" notices={notices} onSave={saveCase} />
       {discardSheet}
     </>
+  );
+}
+
+function EditCaseForm({navigation, record}) {
+  const form = useCaseForm({
+    programId: record.programId,
+    baseValues: toFormValues(record),
+    acceptedValues: record.syncError?.field ? {...record, [record.syncError.field]: undefined} : record,
+  });
+  return (
+    <FormContext value={form}>
+      <GuardedForm navigation={navigation} record={record} />
+    </FormContext>
   );
 }
 

@@ -1,36 +1,58 @@
-import {memo, useRef} from 'react';
+import {useRef} from 'react';
 import {useSelector} from 'react-redux';
 import {SwitchRow} from '../../components/controls/SwitchRow';
 import {RowGroup} from '../../components/layout/Card';
+import {Banner} from '../../components/status/Banner';
 import {matchAttending} from '../../domain/text/attendingNames';
 import {selectAttendings, selectFellowship} from '../../sync/accountSelectors';
 import {NoteField} from '../feedback/fellow/NoteField';
 import {FieldFrame} from './FieldFrame';
+import {useFieldError, useFieldValue, useFormContext, useFormState} from './formHooks';
 
-export const FeedbackRequestFields = memo(({attendingName, isRequested, note, error, onChange}) => {
+function RequestNoteField() {
+  const {changeValues} = useFormContext();
+  const attendingName = useFieldValue('attendingName');
+  const note = useFieldValue('note');
+  const error = useFieldError('note');
   const {programId} = useSelector(selectFellowship);
   const attendings = useSelector((state) => selectAttendings(state, programId));
   const inputRef = useRef(null);
   return (
+    <FieldFrame field="note" focusRef={inputRef}>
+      <NoteField
+        ref={inputRef}
+        isAttendingLinked={!attendingName || Boolean(matchAttending(attendingName, attendings))}
+        value={note}
+        error={error}
+        onChangeText={(text) => changeValues({note: text})}
+      />
+    </FieldFrame>
+  );
+}
+
+export function FeedbackRequestFields() {
+  const {changeValues} = useFormContext();
+  const canRequest = useFormState((state) => state.canRequestFeedback);
+  const isBlocked = useFormState((state) => state.isRequestBlocked);
+  const isRequested = useFieldValue('isFeedbackRequested');
+  return (
     <>
-      <RowGroup>
-        <SwitchRow
-          title="Request feedback"
-          value={isRequested}
-          onChange={(isFeedbackRequested) => onChange({isFeedbackRequested})}
-        />
-      </RowGroup>
-      {isRequested && (
-        <FieldFrame field="note" error={error} focusRef={inputRef}>
-          <NoteField
-            ref={inputRef}
-            isAttendingLinked={!attendingName || Boolean(matchAttending(attendingName, attendings))}
-            value={note}
-            error={error}
-            onChangeText={(text) => onChange({note: text})}
+      {canRequest && (
+        <RowGroup>
+          <SwitchRow
+            title="Request feedback"
+            value={isRequested}
+            onChange={(isFeedbackRequested) => changeValues({isFeedbackRequested})}
           />
-        </FieldFrame>
+        </RowGroup>
+      )}
+      {isRequested && <RequestNoteField />}
+      {isBlocked && (
+        <Banner
+          tone="warning"
+          message="Your program has turned feedback off, so your request and its note won’t be sent."
+        />
       )}
     </>
   );
-});
+}

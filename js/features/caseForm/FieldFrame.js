@@ -1,9 +1,7 @@
-import {createContext, useContext, useEffect, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {SPACING} from '../../theme/tokens';
-
-/** The `scrollRef` and `focusRequest` of a CaseForm. */
-export const FieldFocusContext = createContext(null);
+import {useFieldError, useFormContext, useFormState} from './formHooks';
 
 /** Scrolls by the least distance that shows all of `view`, or its end if it does not fit. */
 function scrollIntoView(view, scrollView) {
@@ -23,11 +21,13 @@ function scrollIntoView(view, scrollView) {
 }
 
 /**
- * Keeps `field` and its `error` clear of the footer: when the error appears, and when Next or Save leads to the field.
+ * Keeps `field` and its error clear of the footer: when the error appears, and when Next or Save leads to the field.
  * The latter also focuses the control of `focusRef`.
  */
-export function FieldFrame({field, error, focusRef, children}) {
-  const {scrollRef, focusRequest} = useContext(FieldFocusContext);
+export function FieldFrame({field, focusRef, children}) {
+  const {scrollRef} = useFormContext();
+  const error = useFieldError(field);
+  const ownRequest = useFormState(({focusRequest}) => focusRequest?.field === field && focusRequest);
   const viewRef = useRef(null);
 
   useEffect(() => {
@@ -37,11 +37,11 @@ export function FieldFrame({field, error, focusRef, children}) {
   }, [error, scrollRef]);
 
   useEffect(() => {
-    if (focusRequest?.field === field) {
+    if (ownRequest) {
       focusRef?.current.focus();
       scrollIntoView(viewRef.current, scrollRef.current);
     }
-  }, [focusRequest, field, focusRef, scrollRef]);
+  }, [ownRequest, focusRef, scrollRef]);
 
   return (
     <View ref={viewRef} collapsable={false}>

@@ -1,4 +1,4 @@
-import {memo, useRef} from 'react';
+import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {CASE_FIELD_ICONS} from '../../components/cases/fieldIcons';
@@ -14,26 +14,55 @@ import {useIsTextLarge} from '../../theme/layout';
 import {FONTS, MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {AttendingSuggestion} from './AttendingSuggestion';
 import {FieldFrame} from './FieldFrame';
+import {useFieldError, useFieldValue, useFormContext, useFormState} from './formHooks';
 import {PATIENT_CODE_INPUT_PROPS} from './patientCodeInput';
 
-const PickerRow = memo(({field, text, error, onFocusField}) => (
-  <FieldFrame field={field} error={error}>
-    <ValueRow
-      icon={CASE_FIELD_ICONS[field]}
-      label={CASE_FIELDS[field].label}
-      value={text}
-      placeholder="Choose"
-      error={error}
-      onPress={() => onFocusField(field)}
-    />
-  </FieldFrame>
-));
+function PickerRow({field, ...props}) {
+  const {focusField} = useFormContext();
+  const error = useFieldError(field);
+  return (
+    <FieldFrame field={field}>
+      <ValueRow
+        icon={CASE_FIELD_ICONS[field]}
+        label={CASE_FIELDS[field].label}
+        placeholder="Choose"
+        error={error}
+        onPress={() => focusField(field)}
+        {...props}
+      />
+    </FieldFrame>
+  );
+}
 
-const PatientCodeRow = memo(({patientCode, error, onChange}) => {
+function LocationRow() {
+  const location = useSelector(selectLocationsById).get(useFieldValue('locationId'));
+  return <PickerRow field="locationId" value={location?.name} />;
+}
+
+function AttendingRow() {
+  const attendingName = useFieldValue('attendingName');
+  return (
+    <>
+      <PickerRow field="attendingName" value={attendingName} />
+      <AttendingSuggestion attendingName={attendingName} />
+    </>
+  );
+}
+
+function DateRow() {
+  const today = useSelector(selectToday);
+  const surgeryDate = useFieldValue('surgeryDate');
+  return <PickerRow field="surgeryDate" value={formatDateWithDayName(surgeryDate, today)} />;
+}
+
+function PatientCodeRow() {
+  const {changeValues} = useFormContext();
+  const patientCode = useFieldValue('patientCode');
+  const error = useFieldError('patientCode');
   const inputRef = useRef(null);
   const textAlign = useIsTextLarge() ? 'left' : 'right';
   return (
-    <FieldFrame field="patientCode" error={error} focusRef={inputRef}>
+    <FieldFrame field="patientCode" focusRef={inputRef}>
       <ValueRow icon={CASE_FIELD_ICONS.patientCode} label="Patient code" error={error}>
         <PlainTextInput
           {...PATIENT_CODE_INPUT_PROPS}
@@ -41,46 +70,33 @@ const PatientCodeRow = memo(({patientCode, error, onChange}) => {
           aria-label="Patient code"
           aria-invalid={Boolean(error)}
           value={patientCode}
-          onChangeText={(text) => onChange({patientCode: text})}
+          onChangeText={(text) => changeValues({patientCode: text})}
           style={[styles.codeInput, {textAlign}, patientCode !== '' && styles.filledCodeInput]}
         />
       </ValueRow>
     </FieldFrame>
   );
-});
-
-const DetailsRow = memo(({summary, error, onFocusField}) => (
-  <FieldFrame field="privateNote" error={error}>
-    <ValueRow
-      icon="text-box-plus-outline"
-      label={summary ? 'Details' : 'Eye, complications, note'}
-      value={summary}
-      error={error}
-      onPress={() => onFocusField('privateNote')}
-    />
-  </FieldFrame>
-));
+}
 
 function summarizeDetails({eye, complicationKeys, privateNote}) {
   const complications = complicationKeys.length > 0 && formatCount(complicationKeys.length, 'complication');
   return joinDetails(EYE_LABELS[eye], complications, privateNote.trim() && 'Private note');
 }
 
-/** The location, attending, date, patient code and further details of a CaseForm. */
-export function FieldRows({programId, values, errors, onChange, onFocusField}) {
-  const today = useSelector(selectToday);
-  const location = useSelector(selectLocationsById).get(values.locationId);
-  const getPickerProps = (field) => ({field, error: errors[field], onFocusField});
+function DetailsRow() {
+  const summary = useFormState(({values}) => summarizeDetails(values));
+  const label = summary ? 'Details' : 'Eye, complications, note';
+  return <PickerRow field="privateNote" icon="text-box-plus-outline" label={label} value={summary} placeholder="" />;
+}
+
+export function FieldRows() {
   return (
     <RowGroup>
-      <PickerRow {...getPickerProps('locationId')} text={location?.name} />
-      <>
-        <PickerRow {...getPickerProps('attendingName')} text={values.attendingName} />
-        <AttendingSuggestion programId={programId} attendingName={values.attendingName} onChange={onChange} />
-      </>
-      <PickerRow {...getPickerProps('surgeryDate')} text={formatDateWithDayName(values.surgeryDate, today)} />
-      <PatientCodeRow patientCode={values.patientCode} error={errors.patientCode} onChange={onChange} />
-      <DetailsRow summary={summarizeDetails(values)} error={errors.privateNote} onFocusField={onFocusField} />
+      <LocationRow />
+      <AttendingRow />
+      <DateRow />
+      <PatientCodeRow />
+      <DetailsRow />
     </RowGroup>
   );
 }

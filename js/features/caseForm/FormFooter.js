@@ -5,9 +5,12 @@ import {useDebouncedValue} from '../../components/hooks/useDebouncedValue';
 import {CASE_FIELDS} from '../../domain/cases/caseFields';
 import {useServices} from '../../state/services';
 import {SPACING} from '../../theme/tokens';
+import {useFormContext, useFormState} from './formHooks';
 
-/** Next leads to `emptyField`. Save leads to `invalidField`, or else calls `onSave`. */
-export function FormFooter({emptyField, invalidField, onFocusField, onSave}) {
+/** Next leads to the first empty field. Save leads to the first invalid field, or else calls `onSave`. */
+export function FormFooter({onSave}) {
+  const {getState, focusField} = useFormContext();
+  const emptyField = useFormState(({emptyFields}) => emptyFields[0]);
   const {haptics} = useServices();
   const [saveCase, isSaving] = useAsyncAction(async () => {
     await onSave();
@@ -17,9 +20,10 @@ export function FormFooter({emptyField, invalidField, onFocusField, onSave}) {
   const isSaveSlow = useDebouncedValue(isSaving) && isSaving;
 
   function submitForm() {
+    const [invalidField] = Object.keys(getState().errors);
     if (invalidField) {
       haptics.playEffect('error');
-      onFocusField(invalidField);
+      focusField(invalidField);
     } else {
       saveCase();
     }
@@ -31,7 +35,7 @@ export function FormFooter({emptyField, invalidField, onFocusField, onSave}) {
         <Button
           label={`Next: ${CASE_FIELDS[emptyField].label}`}
           trailingIcon="arrow-right"
-          onPress={() => onFocusField(emptyField)}
+          onPress={() => focusField(emptyField)}
           style={styles.nextButton}
         />
       )}

@@ -8,34 +8,35 @@ import {Row} from '../../components/layout/Layout';
 import {listTopProcedures} from '../../domain/cases/suggestions';
 import {selectToday} from '../../state/deviceSlice';
 import {selectCases, selectProcedureLookup, selectProcedures} from '../../sync/recordSelectors';
+import {useFormContext, useFormState} from './formHooks';
 
 const selectTopProcedures = createSelector([selectCases, selectProcedures, selectToday], listTopProcedures);
 
-// Steps belong to the procedure that they were added to, and would give another one unearned credit.
-const ProcedurePill = memo(({procedure, isSelected, onChange}) => (
-  <Pill
-    label={procedure.name}
-    isSelected={isSelected}
-    onPress={() => isSelected || onChange({procedureId: procedure.id, stepKeys: []})}
-  />
-));
+const ProcedurePill = memo(({procedure}) => {
+  const {changeValues} = useFormContext();
+  const isSelected = useFormState(({values}) => values.procedureId === procedure.id);
+  // Steps belong to the procedure that they were added to, and would give another one unearned credit.
+  const selectProcedure = () => isSelected || changeValues({procedureId: procedure.id, stepKeys: []});
+  return <Pill label={procedure.name} isSelected={isSelected} onPress={selectProcedure} />;
+});
 
-export const ProcedureField = memo(({procedureId, onChange, onFocusField}) => {
+export function ProcedureField() {
+  const {focusField} = useFormContext();
   const getProcedure = useSelector(selectProcedureLookup);
-  const topProcedureIds = useSelector(selectTopProcedures, shallowEqual).map((procedure) => procedure.id);
-  const procedureIds = new Set([...topProcedureIds, procedureId].filter(Boolean));
+  const topIds = useSelector(selectTopProcedures, shallowEqual).map((procedure) => procedure.id);
+  const additionalId = useFormState(({values: {procedureId}}) => (topIds.includes(procedureId) ? null : procedureId));
   return (
     <Field
       label="Procedure"
-      action={{label: 'Search or type', icon: 'magnify', onPress: () => onFocusField('procedureId')}}>
+      action={{label: 'Search or type', icon: 'magnify', onPress: () => focusField('procedureId')}}>
       <Row wrap role="radiogroup" aria-label="Procedure" style={styles.pills}>
-        {Array.from(procedureIds, (id) => (
-          <ProcedurePill key={id} procedure={getProcedure(id)} isSelected={id === procedureId} onChange={onChange} />
+        {[...topIds, additionalId].filter(Boolean).map((id) => (
+          <ProcedurePill key={id} procedure={getProcedure(id)} />
         ))}
       </Row>
     </Field>
   );
-});
+}
 
 // With three lines of pills, the whole form still fits a typical phone.
 const styles = StyleSheet.create({pills: {rowGap: 6}});

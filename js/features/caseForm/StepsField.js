@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {memo, useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import {CheckPill} from '../../components/cases/CheckPill';
 import {PillScroller} from '../../components/controls/Pill';
@@ -9,10 +10,13 @@ import {listSuggestedStepKeys} from '../../domain/cases/stepSuggestions';
 import {toggleItem} from '../../domain/collections';
 import {sortStepKeys, STEP_LABELS} from '../../domain/operations/steps';
 import {selectCases, selectProcedure} from '../../sync/recordSelectors';
+import {MIN_TOUCH_SIZE} from '../../theme/tokens';
+import {useFieldValue, useFormContext, useFormState} from './formHooks';
 
 const selectSuggestedKeys = createSelector([selectCases, selectProcedure], listSuggestedStepKeys);
 
-const StepPills = memo(({procedureId, stepKeys, onChange}) => {
+const StepPills = memo(({procedureId, stepKeys}) => {
+  const {changeValues} = useFormContext();
   const suggestedKeys = useSelector((state) => selectSuggestedKeys(state, procedureId), shallowEqual);
   // After a tap in the line, it keeps its order, so that no pill moves from under the finger.
   const [lastTap, setLastTap] = useState(null);
@@ -22,25 +26,45 @@ const StepPills = memo(({procedureId, stepKeys, onChange}) => {
   function toggleStep(key) {
     const nextKeys = sortStepKeys(toggleItem(stepKeys, key));
     setLastTap({stepKeys: nextKeys, lineKeys});
-    onChange({stepKeys: nextKeys});
+    changeValues({stepKeys: nextKeys});
   }
 
-  return lineKeys.map((key) => (
-    <CheckPill key={key} label={STEP_LABELS[key]} isSelected={stepKeys.includes(key)} onPress={() => toggleStep(key)} />
-  ));
+  return (
+    <PillScroller resetKey={procedureId}>
+      {lineKeys.map((key) => (
+        <CheckPill
+          key={key}
+          label={STEP_LABELS[key]}
+          isSelected={stepKeys.includes(key)}
+          onPress={() => toggleStep(key)}
+        />
+      ))}
+    </PillScroller>
+  );
 });
 
-/** One line with the chosen steps, followed by those that the fellow most often adds to the procedure. */
-export const StepsField = memo(({procedureId, stepKeys, onChange, onFocusField}) => {
-  // A new procedure's pills render in the background, so that the tap on it is answered first.
+/** A new procedure's pills render in the background, so that the tap on it is answered first. */
+function StepLine() {
+  const procedureId = useFieldValue('procedureId');
+  const stepKeys = useFieldValue('stepKeys');
   const operation = useMemo(() => ({procedureId, stepKeys}), [procedureId, stepKeys]);
   const listedOperation = useBackgroundValue(operation, null);
   const pillProps = listedOperation?.procedureId === procedureId ? operation : listedOperation;
+  return <View style={styles.line}>{pillProps && <StepPills {...pillProps} />}</View>;
+}
+
+/** One line with the chosen steps, followed by those that the fellow most often adds to the procedure. */
+export function StepsField() {
+  const {focusField} = useFormContext();
+  const hasProcedure = useFormState(({values}) => Boolean(values.procedureId));
   return (
-    <Field label="Also done" action={{label: 'All steps', onPress: () => onFocusField('stepKeys')}}>
-      <PillScroller resetKey={procedureId}>
-        {pillProps && <StepPills {...pillProps} onChange={onChange} />}
-      </PillScroller>
-    </Field>
+    hasProcedure && (
+      <Field label="Also done" action={{label: 'All steps', onPress: () => focusField('stepKeys')}}>
+        <StepLine />
+      </Field>
+    )
   );
-});
+}
+
+// The form does not move when the pills arrive.
+const styles = StyleSheet.create({line: {minHeight: MIN_TOUCH_SIZE}});

@@ -14,6 +14,9 @@ export const selectDrafts = createSelector([selectUserValues, (state) => state.r
     .sort((first, second) => second.savedAt - first.savedAt),
 );
 
+// The form holds the values whether or not its draft is written, and Save reports a storage failure.
+export const ignoreDraftFailure = () => {};
+
 export function saveDraft(values) {
   const clearedFields = [...FREE_TEXT_FIELDS, 'note']
     .filter((field) => containsIdentifier(values[field]))
