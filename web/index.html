@@ -29,6 +29,15 @@
       [inert] main {
         content-visibility: hidden;
       }
+      /* A preloaded list measures its rows as it mounts. In an excluded screen, each measurement costs a layout. */
+      main {
+        animation: stay-included 0s 100ms backwards;
+      }
+      @keyframes stay-included {
+        from {
+          content-visibility: visible;
+        }
+      }
       :focus-visible {
         outline: 2px solid #1db3b3;
         outline-offset: -2px;

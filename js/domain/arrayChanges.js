@@ -18,7 +18,7 @@ function countCommonItems(previousItems, items) {
 }
 
 /** Returns the items of each array between their common start and their common end, and the index of the first. */
-export function findChangedItems(previousItems, items) {
+function findChangedRange(previousItems, items) {
   const {startCount, endCount} = countCommonItems(previousItems, items);
   return {
     startIndex: startCount,
@@ -27,12 +27,21 @@ export function findChangedItems(previousItems, items) {
   };
 }
 
+/** Returns the items that only `previousItems` has, and those that only `items` has. Neither may repeat an item. */
+export function findChangedItems(previousItems, items) {
+  const range = findChangedRange(previousItems, items);
+  // The changes of a bulk edit are scattered, so most items of the range are in both arrays.
+  const removedItems = new Set(range.removedItems);
+  const addedItems = range.addedItems.filter((item) => !removedItems.delete(item));
+  return {removedItems: Array.from(removedItems), addedItems};
+}
+
 /** Returns `filterItems(items)`, which calls `isIncluded` only for the items that differ from its previous call's. */
 export function createIncrementalFilter(isIncluded) {
   let previousItems = [];
   let inclusionFlags = [];
   return function filterItems(items) {
-    const {startIndex, removedItems, addedItems} = findChangedItems(previousItems, items);
+    const {startIndex, removedItems, addedItems} = findChangedRange(previousItems, items);
     const endFlags = inclusionFlags.slice(startIndex + removedItems.length);
     inclusionFlags = inclusionFlags.slice(0, startIndex).concat(addedItems.map(isIncluded), endFlags);
     previousItems = items;

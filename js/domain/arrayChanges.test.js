@@ -1,7 +1,11 @@
 import fc from 'fast-check';
-import {createIncrementalFilter} from './arrayChanges';
+import {createIncrementalFilter, findChangedItems} from './arrayChanges';
 
 const isEven = (number) => number % 2 === 0;
+
+test('the items between two changes do not count as changed', () => {
+  expect(findChangedItems([1, 2, 3, 4, 5], [1, 7, 3, 8, 5])).toEqual({removedItems: [2, 4], addedItems: [7, 8]});
+});
 
 test('an incremental filter tests only an inserted item', () => {
   const isIncluded = jest.fn(isEven);

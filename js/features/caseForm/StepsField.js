@@ -47,8 +47,8 @@ const StepPills = memo(({procedureId, stepKeys}) => {
 function StepLine() {
   const procedureId = useFieldValue('procedureId');
   const stepKeys = useFieldValue('stepKeys');
-  const operation = useMemo(() => ({procedureId, stepKeys}), [procedureId, stepKeys]);
-  const listedOperation = useBackgroundValue(operation, null);
+  const operation = useMemo(() => procedureId && {procedureId, stepKeys}, [procedureId, stepKeys]);
+  const listedOperation = useBackgroundValue(operation);
   const pillProps = listedOperation?.procedureId === procedureId ? operation : listedOperation;
   return <View style={styles.line}>{pillProps && <StepPills {...pillProps} />}</View>;
 }
@@ -57,14 +57,19 @@ function StepLine() {
 export function StepsField() {
   const {focusField} = useFormContext();
   const hasProcedure = useFormState(({values}) => Boolean(values.procedureId));
+  // It is mounted before it is needed, so that the tap on the first procedure only has to show it.
   return (
-    hasProcedure && (
-      <Field label="Also done" action={{label: 'All steps', onPress: () => focusField('stepKeys')}}>
-        <StepLine />
-      </Field>
-    )
+    <Field
+      label="Also done"
+      action={{label: 'All steps', onPress: () => focusField('stepKeys')}}
+      style={!hasProcedure && styles.hidden}>
+      <StepLine />
+    </Field>
   );
 }
 
-// The form does not move when the pills arrive.
-const styles = StyleSheet.create({line: {minHeight: MIN_TOUCH_SIZE}});
+const styles = StyleSheet.create({
+  hidden: {display: 'none'},
+  // The form does not move when the pills arrive.
+  line: {minHeight: MIN_TOUCH_SIZE},
+});

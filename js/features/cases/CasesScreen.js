@@ -1,4 +1,5 @@
-import {useDeferredValue, useEffect, useMemo} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useDeferredValue, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {Button} from '../../components/controls/Button';
 import {Screen} from '../../components/layout/Screen';
@@ -22,7 +23,7 @@ import {OwnCaseList} from './OwnCaseList';
 import {SelectionContext} from './selection/rowSelection';
 import {SelectionFooter} from './selection/SelectionFooter';
 import {SelectionHeader} from './selection/SelectionHeader';
-import {useSelection} from './selection/useSelection';
+import {useSelectedCases, useSelection} from './selection/useSelection';
 import {useCaseFilter} from './useCaseFilter';
 
 // The screen is shown before its search index is built.
@@ -37,10 +38,12 @@ const SKELETON = (
 
 function useSearchIndex(cases) {
   const searchIndex = useSelector(selectSearchIndex);
-  useEffect(() => {
-    const timer = setTimeout(() => searchIndex.getTextIndex(cases), INDEXING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [searchIndex, cases]);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => searchIndex.getTextIndex(cases), INDEXING_DELAY_MS);
+      return () => clearTimeout(timer);
+    }, [searchIndex, cases]),
+  );
   return searchIndex;
 }
 
@@ -81,7 +84,7 @@ export function CasesScreen({navigation, route}) {
   const selection = useSelection(navigation);
   const {selectedIds, setSelectedIds} = selection;
   const isSelecting = selectedIds !== null;
-  const selectedCases = useMemo(() => selectedIds && cases.filter(({id}) => selectedIds.has(id)), [cases, selectedIds]);
+  const selectedCases = useSelectedCases(cases, selectedIds);
   const hasCases = cases.length > 0;
   // EmptyLog has its own button.
   const hasLogButton = canLog && !isSelecting && (hasCases || !isLogComplete);

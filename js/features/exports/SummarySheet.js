@@ -11,6 +11,7 @@ import {STARTER_TARGETS_NOTICE} from '../../domain/progress/requirements';
 import {useIsTextLarge} from '../../theme/layout';
 import {EXPORT_FAILURE_MESSAGE} from './exportActions';
 import {usePeriodChoice} from './usePeriodChoice';
+import {waitForPaint} from './waitForPaint';
 
 /**
  * @typedef {object} SummaryOptions
@@ -51,6 +52,7 @@ export function SummarySheet({
     hasProgress: progressChoices[programId] ?? (requirementsConfirmed && !isFiltered),
   };
   const [sharePdf, isSharing] = useAsyncAction(async () => {
+    await waitForPaint();
     await onShare(options);
     onDismiss();
   }, EXPORT_FAILURE_MESSAGE);

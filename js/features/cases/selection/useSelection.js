@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
 import {BackHandler} from 'react-native';
-import {toggleItem} from '../../../domain/collections';
+import {indexById, toggleItem} from '../../../domain/collections';
 import {useServices} from '../../../state/services';
 
 /**
@@ -43,4 +43,11 @@ export function useSelection(navigation) {
   );
 
   return useMemo(() => ({selectedIds, setSelectedIds, toggleCase}), [selectedIds, toggleCase]);
+}
+
+/** Returns the selected ones of `cases`, or null without a selection. A tap reads only those, and not the whole log. */
+export function useSelectedCases(cases, selectedIds) {
+  const isSelecting = selectedIds !== null;
+  const casesById = useMemo(() => (isSelecting ? indexById(cases) : null), [cases, isSelecting]);
+  return casesById && Array.from(selectedIds, (id) => casesById.get(id)).filter(Boolean);
 }
