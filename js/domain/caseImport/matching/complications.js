@@ -1,0 +1,59 @@
+import {isPlaceholder} from '../cells';
+import {getPhrase} from '../textKeys';
+import {toListOption} from './details';
+import {buildCertainMatch, buildSuggestedMatch} from './match';
+
+// The first pattern that matches applies, so "capsule tear" is not a retinal tear.
+const COMPLICATION_PATTERNS = {
+  capsule_rupture: /\b(pcr|pc (tear|rent|rupture)|capsul(e|ar) (rupture|tear|rent|break))/,
+  lens_touch: /\blens (touch|trauma|damage|nick)/,
+  retinal_touch: /\b(retinal?|macular?) (touch|trauma)/,
+  iatrogenic_tear: /\b(tear|break|iatrogenic hole)/,
+  choroidal_hemorrhage: /choroidal (ha?em|bleed)|\bsch\b/,
+  retinal_hemorrhage: /retinal (ha?em|bleed)/,
+  dropped_lens_fragment: /\bdropped (lens|nucleus|fragment)/,
+  misplaced_infusion: /\binfusion\b/,
+  other: /^other( complication)?$/,
+};
+const CLAUSE_SEPARATOR = /;|\bbut\b/i;
+const ITEM_SEPARATOR = /[,+]|\band\b/i;
+// A slash beside a single character belongs to an abbreviation, such as "s/p" or "2/2".
+const LIST_SLASH = /(?<!\b\w)\/(?!\w\b)/;
+// What follows describes the complication, and can name another one.
+const DETAIL_SEPARATOR = /\bwith\b|\b\w\/(?:\w\b)?/i;
+const NEGATION = /\b(?:otherwise )?(?:no|none|nil|n\/a|without|w\/o(?:ut)?|uncomplicated|uneventful)\b/i;
+
+function findKey(text) {
+  const phrase = getPhrase(text);
+  return Object.keys(COMPLICATION_PATTERNS).find((key) => COMPLICATION_PATTERNS[key].test(phrase));
+}
+
+/** No requirement depends on a complication, so an unlisted one is "Other complication" without a question. */
+function listFindingKeys(finding) {
+  const keys = finding.split(DETAIL_SEPARATOR).map(findKey).filter(Boolean);
+  return keys.length > 0 ? keys : ['other'];
+}
+
+/** A negation covers the rest of `item`, as in "no tear/break". */
+function listItemKeys(item) {
+  const [affirmedText] = item.split(NEGATION);
+  return affirmedText.split(LIST_SLASH).filter(getPhrase).flatMap(listFindingKeys);
+}
+
+/** "No tear, break or hemorrhage" negates its whole list, and "no tear, lens touch" may not. */
+function hasUnclearNegation(items) {
+  const negatedIndex = items.findIndex((item) => NEGATION.test(item));
+  return negatedIndex >= 0 && items.slice(negatedIndex + 1).flatMap(listItemKeys).length > 0;
+}
+
+/** Returns a match for the text of a complications column, or undefined if it is blank. The text is never stored. */
+export function matchComplications(text) {
+  if (isPlaceholder(text)) {
+    return undefined;
+  }
+  const clauses = text.split(CLAUSE_SEPARATOR).map((clause) => clause.split(ITEM_SEPARATOR));
+  const option = toListOption('complicationKeys', [...new Set(clauses.flat().flatMap(listItemKeys))]);
+  return clauses.some(hasUnclearNegation)
+    ? buildSuggestedMatch([option], 'It isn’t clear how much of this list is ruled out.')
+    : buildCertainMatch(option);
+}
