@@ -45,10 +45,10 @@ export function listStepSections(procedure, chosenKeys) {
   }));
 }
 
-/** Returns the keys of the steps that `cases` most often add to `procedure`, then its typical ones. */
-export function listSuggestedStepKeys(cases, procedure) {
-  const {id, category, group} = procedure;
-  const usedKeys = cases.filter((record) => record.procedureId === id).flatMap((record) => record.stepKeys);
+/** Returns the keys of the steps that `procedureCases` most often add to `procedure`, then its typical ones. */
+export function listSuggestedStepKeys(procedureCases, procedure) {
+  const {category, group} = procedure;
+  const usedKeys = procedureCases.flatMap((record) => record.stepKeys);
   const typicalKeys = (category === 'PPV' && VITRECTOMY_STEPS_BY_GROUP[group]) || STEPS_BY_CATEGORY[category];
   const addableKeys = listAddableStepKeys(procedure);
   return [...new Set([...rankByFrequency(usedKeys, (key) => key), ...typicalKeys])]

@@ -1,11 +1,11 @@
 import {buildCase, CATALOG} from '../../../testing/fixtures';
 import {listSuggestedStepKeys} from './stepSuggestions';
+import {listProcedureCases} from './suggestions';
 
-const listKeys = (cases, name) =>
-  listSuggestedStepKeys(
-    cases,
-    CATALOG.procedures.find(({id}) => id === name),
-  );
+function listKeys(cases, name) {
+  const procedure = CATALOG.procedures.find(({id}) => id === name);
+  return listSuggestedStepKeys(listProcedureCases(cases, procedure), procedure);
+}
 
 test('the steps that the fellow most often adds are first', () => {
   const cases = [['pfo', 'silicone_oil'], ['silicone_oil']].map((stepKeys) => buildCase({stepKeys}));

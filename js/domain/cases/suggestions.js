@@ -7,6 +7,7 @@ import {foldText} from '../text/text';
 const TOP_PROCEDURE_COUNT = 6;
 const FREQUENCY_WINDOW_DAYS = 90;
 const DIAGNOSIS_COUNT = 8;
+const MAX_SAMPLE_SIZE = 200;
 const CARRIED_FIELDS = ['role', 'locationId', 'attendingName'];
 
 /** Returns the most frequent procedures of the last 90 days, filled up from the start of `procedures`. */
@@ -20,9 +21,19 @@ export function listTopProcedures(cases, procedures, today) {
   return Array.from(new Set([...frequent, ...procedures])).slice(0, TOP_PROCEDURE_COUNT);
 }
 
-/** Returns the fellow's own diagnoses for `procedure` by frequency, then its typical ones. */
-export function listDiagnoses(cases, procedure) {
-  const procedureCases = cases.filter((record) => record.procedureId === procedure.id);
+/** Returns the latest 200 `cases` of `procedure`, from which its diagnoses and steps are suggested. */
+export function listProcedureCases(cases, procedure) {
+  const procedureCases = [];
+  for (let index = 0; index < cases.length && procedureCases.length < MAX_SAMPLE_SIZE; index++) {
+    if (cases[index].procedureId === procedure.id) {
+      procedureCases.push(cases[index]);
+    }
+  }
+  return procedureCases;
+}
+
+/** Returns the diagnoses of `procedureCases` by frequency, then the typical ones of `procedure`. */
+export function listDiagnoses(procedureCases, procedure) {
   const ownDiagnoses = rankByFrequency(procedureCases, (record) => record.diagnosis);
   return removeDuplicates([...ownDiagnoses, ...(procedure.diagnoses ?? [])], foldText).slice(0, DIAGNOSIS_COUNT);
 }

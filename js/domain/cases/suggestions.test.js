@@ -1,5 +1,5 @@
 import {buildCase, CATALOG, NOW, TODAY} from '../../../testing/fixtures';
-import {getCarryOver, listAttendingNames, listDiagnoses, listTopProcedures} from './suggestions';
+import {getCarryOver, listAttendingNames, listDiagnoses, listProcedureCases, listTopProcedures} from './suggestions';
 
 const listTopNames = (cases) => listTopProcedures(cases, CATALOG.procedures, TODAY).map(({name}) => name);
 const activeLocations = CATALOG.locations.filter((location) => !location.archived);
@@ -28,6 +28,12 @@ test('the diagnoses that the fellow has used precede the typical ones', () => {
   const cases = ['mac-on rrd', 'Giant tear', 'Giant tear'].map((diagnosis) => buildCase({diagnosis}));
   const procedure = CATALOG.procedures.find(({name}) => name === 'PPV for RD');
   expect(listDiagnoses(cases, procedure)).toEqual(['Giant tear', 'mac-on rrd', 'Mac-off RRD']);
+});
+
+test('suggestions come from the latest 200 cases of the procedure', () => {
+  const cases = Array.from({length: 402}, (_, index) => buildCase({procedureId: index % 2 ? 'PDT' : 'Plaque'}));
+  const expected = cases.slice(0, 400).filter(({procedureId}) => procedureId === 'PDT');
+  expect(listProcedureCases(cases, {id: 'PDT'})).toEqual(expected);
 });
 
 test('a linked misspelling is suggested under the confirmed name', () => {

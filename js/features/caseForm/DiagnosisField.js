@@ -1,4 +1,3 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {memo, useRef} from 'react';
 import {Keyboard} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
@@ -6,13 +5,10 @@ import {Pill, PillScroller} from '../../components/controls/Pill';
 import {TextField} from '../../components/forms/TextField';
 import {useBackgroundValue} from '../../components/hooks/useBackgroundValue';
 import {Stack} from '../../components/layout/Layout';
-import {listDiagnoses} from '../../domain/cases/suggestions';
 import {searchItems} from '../../domain/text/text';
-import {selectCases, selectProcedure} from '../../sync/recordSelectors';
 import {FieldFrame} from './FieldFrame';
 import {useFieldError, useFieldValue, useFormContext} from './formHooks';
-
-const selectDiagnoses = createSelector([selectCases, selectProcedure], listDiagnoses);
+import {selectDiagnoses} from './suggestionSelectors';
 
 const SuggestionPill = memo(({diagnosis}) => {
   const {changeValues} = useFormContext();

@@ -1,4 +1,3 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {memo, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
@@ -6,18 +5,15 @@ import {CheckPill} from '../../components/cases/CheckPill';
 import {PillScroller} from '../../components/controls/Pill';
 import {Field} from '../../components/forms/Field';
 import {useBackgroundValue} from '../../components/hooks/useBackgroundValue';
-import {listSuggestedStepKeys} from '../../domain/cases/stepSuggestions';
 import {toggleItem} from '../../domain/collections';
 import {sortStepKeys, STEP_LABELS} from '../../domain/operations/steps';
-import {selectCases, selectProcedure} from '../../sync/recordSelectors';
 import {MIN_TOUCH_SIZE} from '../../theme/tokens';
 import {useFieldValue, useFormContext, useFormState} from './formHooks';
-
-const selectSuggestedKeys = createSelector([selectCases, selectProcedure], listSuggestedStepKeys);
+import {selectSuggestedStepKeys} from './suggestionSelectors';
 
 const StepPills = memo(({procedureId, stepKeys}) => {
   const {changeValues} = useFormContext();
-  const suggestedKeys = useSelector((state) => selectSuggestedKeys(state, procedureId), shallowEqual);
+  const suggestedKeys = useSelector((state) => selectSuggestedStepKeys(state, procedureId), shallowEqual);
   // After a tap in the line, it keeps its order, so that no pill moves from under the finger.
   const [lastTap, setLastTap] = useState(null);
   const lineKeys =
