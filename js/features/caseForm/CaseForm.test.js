@@ -8,6 +8,11 @@ async function saveCase({syncStore}) {
 }
 
 describe('steps', () => {
+  test('no step is offered before a procedure is chosen', async () => {
+    await renderWithOneCase();
+    expect(screen.queryByRole('button', {name: 'All steps'})).toBeNull();
+  });
+
   test('the fellow’s usual step is offered first, unselected', async () => {
     await renderWithOneCase({stepKeys: ['pfo']});
     await chooseOption('PPV for RD');

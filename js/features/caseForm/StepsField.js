@@ -12,7 +12,7 @@ import {useFieldValue, useFormContext, useFormState} from './formHooks';
 import {selectSuggestedStepKeys} from './suggestionSelectors';
 
 const StepPills = memo(({procedureId, stepKeys}) => {
-  const {changeValues} = useFormContext();
+  const {getState, changeValues} = useFormContext();
   const suggestedKeys = useSelector((state) => selectSuggestedStepKeys(state, procedureId), shallowEqual);
   // After a tap in the line, it keeps its order, so that no pill moves from under the finger.
   const [lastTap, setLastTap] = useState(null);
@@ -20,7 +20,8 @@ const StepPills = memo(({procedureId, stepKeys}) => {
     lastTap?.stepKeys === stepKeys ? lastTap.lineKeys : [...new Set([...sortStepKeys(stepKeys), ...suggestedKeys])];
 
   function toggleStep(key) {
-    const nextKeys = sortStepKeys(toggleItem(stepKeys, key));
+    // Until the background render, `stepKeys` are those of the previous procedure.
+    const nextKeys = sortStepKeys(toggleItem(getState().values.stepKeys, key));
     setLastTap({stepKeys: nextKeys, lineKeys});
     changeValues({stepKeys: nextKeys});
   }

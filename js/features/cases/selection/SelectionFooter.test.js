@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildCase} from '../../../../testing/fixtures';
+import {waitForNextSync} from '../../../../testing/logbook';
 import {chooseOption, fillField, pressButton, pressRole, renderApp, runAndFlush} from '../../../../testing/renderApp';
 
 const CASES = [
@@ -45,6 +46,14 @@ test('a deletion removes only the selected cases', async () => {
   await pressButton('Delete selected');
   await pressButton('Delete 2 cases');
   expect(listValues(syncStore, 'deletedAt').map(Boolean)).toEqual([true, true, false]);
+});
+
+test('a case that another device deletes leaves the selection', async () => {
+  const {syncStore} = await selectTwoCases();
+  const now = new Date().toISOString();
+  syncStore.writeRecords({cases: [{...CASES[0], deletedAt: now, updatedAt: now}]});
+  await waitForNextSync();
+  expect(screen.getByRole('heading', {name: '1 selected'})).toBeOnTheScreen();
 });
 
 test('a failed write keeps the selection', async () => {
