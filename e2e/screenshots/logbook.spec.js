@@ -119,5 +119,6 @@ test('a fellow’s log as staff filter it', async ({openApp}) => {
   await pressButton(page, 'Group filter: All');
   await chooseOption(page, 'Vitreous and diabetic');
   await expect(getText(page, /^\d+ results?$/)).toBeVisible();
+  await expect(getButton(page, 'Attending filter: Ada Okafor')).toBeInViewport({ratio: 1});
   await captureScreen(page, 'cases-staff-filtered');
 });

@@ -90,11 +90,12 @@ export function PillScroller({resetKey, children}) {
   // Both layouts use one element type, so a pill keeps its open sheet when the window is resized.
   const isWide = useIsWideLayout();
   const scrollRef = useRef(null);
-  const offsetRef = useRef(0);
+  // Scrolling forces a layout, so an untouched line skips it. The offset of a throttled event could be out of date.
+  const hasScrolledRef = useRef(false);
   const scroller = useMemo(() => ({scrollRef, isWide}), [isWide]);
 
   useEffect(() => {
-    if (offsetRef.current > 0) {
+    if (hasScrolledRef.current) {
       scrollRef.current.scrollTo({x: 0, animated: false});
     }
   }, [resetKey]);
@@ -106,7 +107,7 @@ export function PillScroller({resetKey, children}) {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={50}
-      onScroll={(event) => (offsetRef.current = event.nativeEvent.contentOffset.x)}
+      onScroll={() => (hasScrolledRef.current = true)}
       style={styles.scroller}
       contentContainerStyle={[styles.scrollerContent, isWide && styles.wrappedContent]}>
       <ScrollerContext value={scroller}>{children}</ScrollerContext>
