@@ -130,7 +130,7 @@ def create_app(settings: Settings | None = None) -> Application:
     settings = settings or Settings()
     app = Application(
         "plana",
-        info=Info(title="Plana API", description=API_DESCRIPTION, version="1.4.0"),
+        info=Info(title="Plana API", description=API_DESCRIPTION, version="1.4.1"),
         security_schemes={BEARER_SCHEME: {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}},
         validation_error_model=ErrorBody,
         validation_error_callback=build_validation_response,
