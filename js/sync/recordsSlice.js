@@ -31,11 +31,21 @@ function sortRecords(collection, records) {
   return sortedGroups.sort((first, second) => compare(first[0], second[0])).flat();
 }
 
+/** Returns `records` without those that have the id of one of `omittedRecords`. */
+function omitRecords(records, omittedRecords) {
+  // A save writes one record. Comparing its id is faster than the Set, which hashes every id of the log.
+  if (omittedRecords.length === 1) {
+    const index = records.findIndex(({id}) => id === omittedRecords[0].id);
+    return index < 0 ? records : records.slice(0, index).concat(records.slice(index + 1));
+  }
+  const omittedIds = new Set(omittedRecords.map(({id}) => id));
+  return records.filter(({id}) => !omittedIds.has(id));
+}
+
 function upsertRecords(state, recordsByCollection) {
   const nextState = {...state};
   for (const [collection, records] of Object.entries(recordsByCollection)) {
-    const changedIds = new Set(records.map((record) => record.id));
-    const unchanged = state[collection].filter((record) => !changedIds.has(record.id));
+    const unchanged = omitRecords(state[collection], records);
     nextState[collection] = mergeSorted(unchanged, sortRecords(collection, records), createComparator(collection));
   }
   return nextState;

@@ -45,7 +45,7 @@ function StepLine() {
   const procedureId = useFieldValue('procedureId');
   const stepKeys = useFieldValue('stepKeys');
   const operation = useMemo(() => procedureId && {procedureId, stepKeys}, [procedureId, stepKeys]);
-  const listedOperation = useBackgroundValue(operation);
+  const listedOperation = useBackgroundValue(operation, null);
   const pillProps = listedOperation?.procedureId === procedureId ? operation : listedOperation;
   return <View style={styles.line}>{pillProps && <StepPills {...pillProps} />}</View>;
 }
