@@ -15,13 +15,14 @@ const COMPLICATION_PATTERNS = {
   misplaced_infusion: /\binfusion\b/,
   other: /^other( complication)?$/,
 };
-const CLAUSE_SEPARATOR = /;|\bbut\b/i;
+const CLAUSE_SEPARATOR = /;|\b(?:but|except)\b/i;
 const ITEM_SEPARATOR = /[,+]|\band\b/i;
 // A slash beside a single character belongs to an abbreviation, such as "s/p" or "2/2".
 const LIST_SLASH = /(?<!\b\w)\/(?!\w\b)/;
 // What follows describes the complication, and can name another one.
 const DETAIL_SEPARATOR = /\bwith\b|\b\w\/(?:\w\b)?/i;
-const NEGATION = /\b(?:otherwise )?(?:no|none|nil|n\/a|without|w\/o(?:ut)?|uncomplicated|uneventful)\b/i;
+// Within an item, a negation covers the rest of its sentence, as in "no tear/break".
+const NEGATED_TEXT = /\b(?:otherwise )?(?:no|none|nil|n\/a|without|w\/o(?:ut)?|uncomplicated|uneventful)\b[^.]*/i;
 
 function findKey(text) {
   const phrase = getPhrase(text);
@@ -34,15 +35,14 @@ function listFindingKeys(finding) {
   return keys.length > 0 ? keys : ['other'];
 }
 
-/** A negation covers the rest of `item`, as in "no tear/break". */
 function listItemKeys(item) {
-  const [affirmedText] = item.split(NEGATION);
-  return affirmedText.split(LIST_SLASH).filter(getPhrase).flatMap(listFindingKeys);
+  const findings = item.split(NEGATED_TEXT).flatMap((affirmedText) => affirmedText.split(LIST_SLASH));
+  return findings.filter(getPhrase).flatMap(listFindingKeys);
 }
 
 /** "No tear, break or hemorrhage" negates its whole list, and "no tear, lens touch" may not. */
 function hasUnclearNegation(items) {
-  const negatedIndex = items.findIndex((item) => NEGATION.test(item));
+  const negatedIndex = items.findIndex((item) => NEGATED_TEXT.test(item));
   return negatedIndex >= 0 && items.slice(negatedIndex + 1).flatMap(listItemKeys).length > 0;
 }
 
