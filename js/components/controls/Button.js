@@ -68,13 +68,11 @@ export const Button = memoizeControl(
   },
 );
 
-export const IconButton = memoizeControl(({label, icon, color = 'primary', isDisabled, onPress}) => {
-  return (
-    <Touchable label={label} isDisabled={isDisabled} onPress={() => onPress()} style={styles.iconButton}>
-      <Icon name={icon} size={24} color={isDisabled ? 'chartNeutral' : color} />
-    </Touchable>
-  );
-});
+export const IconButton = memoizeControl(({label, icon, color = 'primary', isDisabled, onPress}) => (
+  <Touchable label={label} isDisabled={isDisabled} onPress={() => onPress()} style={styles.iconButton}>
+    <Icon name={icon} size={24} color={isDisabled ? 'chartNeutral' : color} />
+  </Touchable>
+));
 
 const styles = StyleSheet.create({
   button: {

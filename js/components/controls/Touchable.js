@@ -3,7 +3,7 @@ import {useDoubleTapGuard} from '../hooks/useDoubleTapGuard';
 
 const PRESSED_COLOR = 'rgba(29, 179, 179, 0.18)';
 const HOVERED_COLOR = 'rgba(29, 179, 179, 0.09)';
-// Before Android 9, a borderless ripple cannot be drawn in the foreground.
+// From Android 9, a borderless ripple must be in the foreground, where `overflow` clips it.
 const MIN_FOREGROUND_RIPPLE_API_LEVEL = 28;
 const RIPPLE = Platform.select({
   android: {color: PRESSED_COLOR, borderless: true, foreground: Platform.Version >= MIN_FOREGROUND_RIPPLE_API_LEVEL},
