@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
 import {BackHandler} from 'react-native';
-import {indexById, toggleItem} from '../../../domain/collections';
+import {toggleItem} from '../../../domain/collections';
 import {useServices} from '../../../state/services';
 
 /**
@@ -45,9 +45,15 @@ export function useSelection(navigation) {
   return useMemo(() => ({selectedIds, setSelectedIds, toggleCase}), [selectedIds, toggleCase]);
 }
 
-/** Returns the selected ones of `cases`, or null without a selection. A tap reads only those, and not the whole log. */
+const mapIndexesById = (cases) => new Map(cases.map(({id}, index) => [id, index]));
+
+/** Returns the selected `cases` in their order, or null without a selection. A tap does not read the whole log. */
 export function useSelectedCases(cases, selectedIds) {
   const isSelecting = selectedIds !== null;
-  const casesById = useMemo(() => (isSelecting ? indexById(cases) : null), [cases, isSelecting]);
-  return casesById && Array.from(selectedIds, (id) => casesById.get(id)).filter(Boolean);
+  const indexesById = useMemo(() => (isSelecting ? mapIndexesById(cases) : null), [cases, isSelecting]);
+  if (!isSelecting) {
+    return null;
+  }
+  const indexes = Array.from(selectedIds, (id) => indexesById.get(id)).filter((index) => index !== undefined);
+  return indexes.sort((first, second) => first - second).map((index) => cases[index]);
 }
