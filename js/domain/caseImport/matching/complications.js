@@ -35,10 +35,17 @@ function listFindingKeys(finding) {
   return keys.length > 0 ? keys : ['other'];
 }
 
+const listTextKeys = (text) => text.split(LIST_SLASH).filter(getPhrase).flatMap(listFindingKeys);
+
+const listKeysAfterNegation = (item) => item.split(NEGATED_TEXT).slice(1).flatMap(listTextKeys);
+
+/** An unlisted sentence after a negation is taken as a remark, as in "No complications. Discharged home." */
 function listItemKeys(item) {
-  const findings = item.split(NEGATED_TEXT).flatMap((affirmedText) => affirmedText.split(LIST_SLASH));
-  return findings.filter(getPhrase).flatMap(listFindingKeys);
+  const [leadingText] = item.split(NEGATED_TEXT);
+  return [...listTextKeys(leadingText), ...listKeysAfterNegation(item).filter((key) => key !== 'other')];
 }
+
+const hasRemark = (item) => listKeysAfterNegation(item).includes('other');
 
 /** "No tear, break or hemorrhage" negates its whole list, and "no tear, lens touch" may not. */
 function hasUnclearNegation(items) {
@@ -53,7 +60,7 @@ export function matchComplications(text) {
   }
   const clauses = text.split(CLAUSE_SEPARATOR).map((clause) => clause.split(ITEM_SEPARATOR));
   const option = toListOption('complicationKeys', [...new Set(clauses.flat().flatMap(listItemKeys))]);
-  return clauses.some(hasUnclearNegation)
-    ? buildSuggestedMatch([option], 'It isn’t clear how much of this list is ruled out.')
+  return clauses.some(hasUnclearNegation) || clauses.flat().some(hasRemark)
+    ? buildSuggestedMatch([option], 'It isn’t clear how much of this is a complication.')
     : buildCertainMatch(option);
 }

@@ -29,6 +29,15 @@ test.each([
   expect(matchComplications(text)).toMatchObject({confidence: 'certain', candidates: [{value: expected}]});
 });
 
-test.each(['No tears, breaks or hemorrhage', 'No PCR and lens touch'])('the user is asked about "%s"', (text) => {
+test.each([
+  'No tears, breaks or hemorrhage',
+  'No PCR and lens touch',
+  'No complications. Discharged home.',
+  'None per Dr. Lee',
+])('the user is asked about "%s"', (text) => {
   expect(matchComplications(text).confidence).toBe('suggested');
+});
+
+test('a remark after a negation is no complication by default', () => {
+  expect(matchComplications('No complications. Discharged home.').candidates[0].value).toEqual([]);
 });
