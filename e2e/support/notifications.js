@@ -1,9 +1,12 @@
 const {pressButton} = require('./actions');
 const {getAccount, signIn} = require('./fixtures');
 
-/** Closes the sheet that a member sees once after joining a program. */
-function declineNotificationOffer(page) {
-  return pressButton(page.getByRole('dialog', {name: 'Stay in the loop'}), 'Not now');
+/** Declines the offer that a new member sees, and waits for the response. An earlier reload would show it again. */
+async function declineNotificationOffer(page) {
+  await Promise.all([
+    page.waitForResponse((response) => response.url().endsWith('/notification-offer/answer') && response.ok()),
+    pressButton(page.getByRole('dialog', {name: 'Stay in the loop'}), 'Not now'),
+  ]);
 }
 
 /** Signs in with the browser's notification permission set to `permission`. */

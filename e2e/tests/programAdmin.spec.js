@@ -47,6 +47,7 @@ test('a fellow who becomes faculty opens their log from More', async ({openApp})
   await expect(getText(directorPage, 'Faculty · 6')).toBeVisible();
 
   const attendingPage = await openApp({user: 'elena', path: 'more'});
+  await declineNotificationOffer(attendingPage);
   await pressButton(attendingPage, 'Your fellowship log');
   await expect(attendingPage.getByRole('heading', {name: /\d+ cases?/}).first()).toBeVisible();
 });
